@@ -1,0 +1,106 @@
+import { useState, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { SPACING } from '@/config/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { useInputStyles } from './useInputStyles';
+
+type CodeKind = 'digits' | 'alphanumeric';
+
+interface CodeFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+  /** Read by screen readers. */
+  label: string;
+  kind: CodeKind;
+  length: number;
+  value: string;
+  onChangeText: (code: string) => void;
+  onComplete?: (code: string) => void;
+  error?: string | null;
+  ref?: Ref<TextInput>;
+}
+
+const REJECTED_CHARACTERS: Record<CodeKind, RegExp> = {
+  digits: /[^0-9]/g,
+  alphanumeric: /[^0-9A-Za-z]/g,
+};
+
+const KEYBOARD_PROPS: Record<CodeKind, TextInputProps> = {
+  digits: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  alphanumeric: { autoCapitalize: 'characters', autoComplete: 'off' },
+};
+
+/** Boxes drawn under one transparent input, so that paste, autofill and screen readers work. */
+export function CodeField({
+  label,
+  kind,
+  length,
+  value,
+  onChangeText,
+  onComplete,
+  error,
+  ...inputProps
+}: CodeFieldProps) {
+  const { scheme } = useTheme();
+  const inputStyles = useInputStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = isFocused && !error ? Math.min(value.length, length - 1) : null;
+
+  // The input has no maxLength, which would cut a pasted code with spaces before this runs.
+  function handleChangeText(text: string) {
+    const code = text.replace(REJECTED_CHARACTERS[kind], '').toUpperCase().slice(0, length);
+    if (code === value) return;
+    onChangeText(code);
+    if (code.length === length) onComplete?.(code);
+  }
+
+  return (
+    <View style={styles.field}>
+      <View>
+        <View aria-hidden style={[styles.boxes, length > 6 && styles.narrowBoxes]}>
+          {Array.from({ length }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                inputStyles.box,
+                styles.box,
+                index === activeIndex && inputStyles.focused,
+                Boolean(error) && inputStyles.invalid,
+              ]}
+            >
+              <AppText maxFontSizeMultiplier={1.4} style={styles.character}>
+                {value[index]}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          aria-label={label}
+          value={value}
+          onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          autoCorrect={false}
+          caretHidden
+          keyboardAppearance={scheme}
+          style={[StyleSheet.absoluteFill, inputStyles.text, styles.input]}
+          {...KEYBOARD_PROPS[kind]}
+          {...inputProps}
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.md },
+  boxes: { flexDirection: 'row', gap: SPACING.sm },
+  narrowBoxes: { gap: SPACING.xs },
+  box: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center' },
+  character: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  // iOS delivers no touches to a view whose opacity is 0.01 or less.
+  input: { opacity: 0.02, color: 'transparent' },
+});

@@ -1,0 +1,43 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/config/theme';
+
+import { Screen } from './Screen';
+import { StackHeader, type StackHeaderProps } from './StackHeader';
+import { useContentStyle } from './useContentStyle';
+
+interface FormScreenProps extends PropsWithChildren<StackHeaderProps> {
+  /** Stays above the keyboard. */
+  footer?: ReactNode;
+}
+
+// Leaves room for the error line below the focused input.
+const FOCUSED_INPUT_MARGIN = 48;
+
+export function FormScreen({ footer, children, ...headerProps }: FormScreenProps) {
+  const insets = useSafeAreaInsets();
+  const contentStyle = useContentStyle({ hasFooter: Boolean(footer) });
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Screen>
+      <StackHeader {...headerProps} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/config/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+export type PlaceholderShape = 'rows' | 'cards' | 'heroes' | 'article';
+
+const DEFAULT_ITEM_COUNTS: Record<PlaceholderShape, number> = {
+  rows: 6,
+  cards: 3,
+  heroes: 2,
+  article: 1,
+};
+
+interface LoadingPlaceholderProps {
+  shape?: PlaceholderShape;
+  itemCount?: number;
+}
+
+export function LoadingPlaceholder({
+  shape = 'rows',
+  itemCount = DEFAULT_ITEM_COUNTS[shape],
+}: LoadingPlaceholderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+      {Array.from({ length: itemCount }, (_, index) => (
+        <PlaceholderItem key={index} shape={shape} />
+      ))}
+    </View>
+  );
+}
+
+function PlaceholderItem({ shape }: { shape: PlaceholderShape }) {
+  const styles = useStyles();
+  switch (shape) {
+    case 'heroes':
+      return <View style={styles.hero} />;
+    case 'article':
+      return (
+        <>
+          <View style={styles.hero} />
+          <PlaceholderLines widthPercents={[35, 70]} />
+          <PlaceholderLines widthPercents={[100, 96, 100, 92, 60]} />
+        </>
+      );
+    default:
+      return (
+        <View style={styles.row}>
+          <View style={shape === 'rows' ? styles.thumbnail : styles.cover} />
+          <View style={styles.rowLines}>
+            <PlaceholderLines widthPercents={[45, 85, 35]} />
+          </View>
+        </View>
+      );
+  }
+}
+
+function PlaceholderLines({ widthPercents }: { widthPercents: number[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.lines}>
+      {widthPercents.map((widthPercent, index) => (
+        <View key={index} style={[styles.line, { width: `${widthPercent}%` }]} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors: { surfaceMuted: backgroundColor } }) => ({
+  list: { gap: SPACING.xxl, overflow: 'hidden' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  rowLines: { flex: 1 },
+  lines: { gap: 10 },
+  line: { height: 12, borderRadius: RADIUS.pill, backgroundColor },
+  thumbnail: { width: 64, height: 64, borderRadius: RADIUS.input, backgroundColor },
+  cover: { width: 120, height: 120, borderRadius: RADIUS.card, backgroundColor },
+  hero: { height: 300, borderRadius: RADIUS.sheet, backgroundColor },
+}));

@@ -1,0 +1,99 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OVERLAY_COLORS, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called by the close button, the backdrop and Android's back button. */
+  onClose: () => void;
+}
+
+interface SheetLayoutProps extends PropsWithChildren<SheetProps> {
+  /** False when `children` is a list. The sheet then takes its maximum height. */
+  isScrollable?: boolean;
+  footer?: ReactNode;
+}
+
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  isScrollable = true,
+  footer,
+  children,
+}: SheetLayoutProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onClose}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            !isScrollable && styles.expanded,
+            { marginTop: insets.top + SPACING.xxxl, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="cardTitle" style={styles.expanded}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: OVERLAY_COLORS.backdrop },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.divider}`,
+  },
+  expanded: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: SPACING.sm,
+  },
+  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
+}));

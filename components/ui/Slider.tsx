@@ -1,0 +1,51 @@
+import NativeSlider, {
+  type SliderProps as NativeSliderProps,
+} from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+import { AppText } from './AppText';
+
+interface SliderProps extends Pick<
+  NativeSliderProps,
+  'step' | 'disabled' | 'onValueChange' | 'onSlidingComplete'
+> {
+  /** `label` and `valueText` are read by screen readers. */
+  label: string;
+  valueText: string;
+  value: number;
+  minimumValue: number;
+  maximumValue: number;
+  minimumLabel?: string;
+  maximumLabel?: string;
+}
+
+export function Slider({ label, valueText, minimumLabel, maximumLabel, ...props }: SliderProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      {minimumLabel ? <AppText variant="secondary">{minimumLabel}</AppText> : null}
+      <NativeSlider
+        aria-label={label}
+        aria-valuetext={valueText}
+        aria-valuenow={Math.round(props.value)}
+        aria-valuemin={Math.floor(props.minimumValue)}
+        aria-valuemax={Math.ceil(props.maximumValue)}
+        tapToSeek
+        minimumTrackTintColor={colors.accentFill}
+        maximumTrackTintColor={colors.divider}
+        thumbTintColor={colors.accentText}
+        style={styles.slider}
+        {...props}
+      />
+      {maximumLabel ? <AppText variant="secondary">{maximumLabel}</AppText> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+});

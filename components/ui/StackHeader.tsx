@@ -1,0 +1,52 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
+
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+
+export interface StackHeaderProps {
+  title?: string;
+  backKind?: 'back' | 'close';
+  fallbackHref?: Href;
+  onBack?: () => void;
+  right?: ReactNode;
+}
+
+export function StackHeader({ title, backKind, fallbackHref, onBack, right }: StackHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <BackButton kind={backKind} fallbackHref={fallbackHref} onPress={onBack} />
+      </View>
+      {title ? (
+        <AppText
+          role="heading"
+          variant="rowTitle"
+          isCentered
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      ) : null}
+      <View style={[styles.side, styles.right]}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  right: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,33 @@
+import { Toaster } from 'sonner-native';
+
+import { FLOATING_SHADOW, RADIUS, TYPOGRAPHY } from '@/config/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+import { Icon } from './Icon';
+
+export function ToastHost() {
+  const { colors, scheme } = useTheme();
+  return (
+    <Toaster
+      theme={scheme}
+      position="top-center"
+      icons={{
+        success: <Icon name="checkmark-circle-outline" color="success" />,
+        error: <Icon name="alert-circle-outline" color="danger" />,
+        warning: <Icon name="warning-outline" color="accentText" />,
+        info: <Icon name="information-circle-outline" color="accentText" />,
+      }}
+      toastOptions={{
+        style: {
+          borderRadius: RADIUS.card,
+          borderWidth: 1,
+          borderColor: colors.divider,
+          backgroundColor: colors.surface,
+          boxShadow: FLOATING_SHADOW,
+        },
+        titleStyle: { ...TYPOGRAPHY.label, color: colors.text },
+        descriptionStyle: { ...TYPOGRAPHY.secondary, color: colors.textSecondary },
+      }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  choose: 'Bitte auswählen',
+  clear: 'Leeren',
+  close: 'Schließen',
+  delete: 'Löschen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  loading: 'Wird geladen',
+  remove: 'Entfernen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  share: 'Teilen',
+  goToMap: 'Zur Karte',
+  imageFailed: 'Das Bild konnte nicht geladen werden.',
+  loadFailedTitle: 'Laden fehlgeschlagen',
+  offlineMessage: 'Sie sind offline. Der Inhalt wird geladen, sobald Sie wieder verbunden sind.',
+  notFoundTitle: 'Nicht gefunden',
+  unknownLinkTitle: 'Dieser Link führt ins Leere',
+  unknownLinkMessage: 'Vielleicht ist er unvollständig oder veraltet.',
+  crashTitle: 'Etwas ist schiefgelaufen',
+  crashMessage:
+    'Bitte versuchen Sie es noch einmal. Falls es wieder passiert, schließen Sie die App und öffnen Sie sie neu.',
+  crashDetail: 'Technisches Detail: {{detail}}',
+  languageNames: { de: 'Deutsch', en: 'English' },
+  tabs: { map: 'Karte', nearby: 'Umgebung', topics: 'Themen', tours: 'Touren', account: 'Konto' },
+};
