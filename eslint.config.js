@@ -1,0 +1,68 @@
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** Each layer may import only from the layers after it. */
+const LAYERS = ['app', 'components', 'hooks', 'services', 'store', 'utils', 'types'];
+const PRODUCT_DIRECTORIES = [...LAYERS, 'config', 'context', 'legal', 'locales'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+const restrictedZones = [
+  ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
+  { target: [...PRODUCT_DIRECTORIES, 'AppRoot.tsx'], from: 'adapters/device' },
+  {
+    target: [...PRODUCT_DIRECTORIES, 'adapters', 'AppRoot.tsx', 'index.tsx'],
+    from: ['dev', 'test', 'e2e', 'server'],
+  },
+  { target: 'utils', from: ['adapters', 'context'] },
+];
+
+module.exports = defineConfig([
+  globalIgnores([
+    'server/',
+    '**/dist/',
+    '**/.expo/',
+    'android/',
+    'ios/',
+    'playwright-report/',
+    'types/api.generated.ts',
+  ]),
+  expoConfig,
+  prettierConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    rules: {
+      // TypeScript checks these, and they parse every imported package again.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'import/no-restricted-paths': ['error', { zones: restrictedZones }] },
+  },
+  {
+    files: ['utils/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*'] }] },
+  },
+  {
+    files: ['*.js', 'dev/*.js', 'plugins/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);

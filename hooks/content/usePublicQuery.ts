@@ -1,0 +1,23 @@
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
+import { useLanguage } from '@/hooks/useLanguage';
+import type { ApiClient } from '@/services/api/client';
+
+export const PUBLIC_QUERY_KEY = ['public'] as const;
+
+/** Published content in the app's language. It shows from the file cache first, then refreshes. */
+export function usePublicQuery<Data>(
+  key: string[],
+  fetchData: (client: ApiClient) => Promise<Data>,
+  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'staleTime'>,
+) {
+  const { apiClient, publicQueryPersister } = useServices();
+  const language = useLanguage();
+  return useQuery<Data>({
+    queryKey: [...PUBLIC_QUERY_KEY, language, ...key],
+    queryFn: () => fetchData(apiClient),
+    persister: publicQueryPersister,
+    ...options,
+  });
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '@/services/api/ApiError';
+
+const MESSAGE_KEYS_BY_STATUS = {
+  401: 'errors.signedOut',
+  403: 'errors.forbidden',
+  404: 'errors.notFound',
+  409: 'errors.conflict',
+  413: 'errors.tooLarge',
+  415: 'errors.unsupportedType',
+  429: 'errors.rateLimited',
+} as const;
+
+const hasMessageKey = (status: number): status is keyof typeof MESSAGE_KEYS_BY_STATUS =>
+  status in MESSAGE_KEYS_BY_STATUS;
+
+function selectMessageKey(error: unknown) {
+  if (!(error instanceof ApiError)) return 'errors.unknown';
+  if (error.status === null) {
+    return error.code === 'offline' ? 'errors.offline' : 'errors.unreachable';
+  }
+  if (hasMessageKey(error.status)) return MESSAGE_KEYS_BY_STATUS[error.status];
+  return error.status < 500 ? 'errors.invalidInput' : 'errors.server';
+}
+
+/** The general message for a failure. Features word their own error codes before they use it. */
+export function useErrorMessage(): (error: unknown) => string {
+  const { t } = useTranslation();
+  return (error) => t(selectMessageKey(error));
+}

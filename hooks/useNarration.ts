@@ -1,0 +1,19 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/context/ServicesContext';
+import type { NarrationStatus } from '@/store/narrationStore';
+
+/** The status of the item `itemId`: `idle` while nothing or another item is loaded. */
+export function useNarrationStatus(itemId: string): NarrationStatus {
+  return useStore(useServices().narration.store, ({ item, status }) =>
+    item?.id === itemId ? status : 'idle',
+  );
+}
+
+/** Changes several times a second during playback, so call it in a leaf component. */
+export function useNarrationPosition(itemId: string): { position: number; length: number } {
+  const { store } = useServices().narration;
+  const position = useStore(store, (state) => (state.item?.id === itemId ? state.position : 0));
+  const length = useStore(store, (state) => (state.item?.id === itemId ? state.length : 0));
+  return { position, length };
+}

@@ -1,0 +1,27 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = 'sonner-native|supercluster|kdbush|@shopify/flash-list';
+
+const createProject = (platform, extensions) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: extensions.map((extension) => `<rootDir>/**/*.test.${extension}`),
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/dist/'],
+  moduleNameMapper: {
+    // expo-router's test helper substitutes this mock, which breaks react-native-sortables.
+    '^react-native-reanimated/mock$': 'react-native-reanimated',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  resolver: 'react-native-worklets/jest/resolver',
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+  ),
+});
+
+// Screens (.tsx) run under both presets. Logic (.ts) is the same on both platforms and runs once.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [createProject('ios', ['ts', 'tsx']), createProject('android', ['tsx'])],
+};

@@ -1,0 +1,16 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  offline: 'Internetverbindung nötig',
+  unreachable: 'Der Server des Museums antwortet nicht. Bitte versuchen Sie es erneut.',
+  server: 'Auf dem Server des Museums ist ein Fehler aufgetreten. Bitte versuchen Sie es erneut.',
+  signedOut: 'Bitte melden Sie sich erneut an.',
+  forbidden: 'Dafür fehlt Ihrem Konto die Berechtigung.',
+  notFound: 'Dieser Inhalt ist nicht mehr verfügbar.',
+  conflict: 'Das wurde inzwischen geändert. Laden Sie es neu und versuchen Sie es erneut.',
+  tooLarge: 'Das ist zu groß zum Senden.',
+  unsupportedType: 'Diese Dateiart wird nicht unterstützt.',
+  rateLimited: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
+  invalidInput: 'Einige Angaben wurden nicht angenommen. Bitte prüfen Sie sie.',
+  unknown: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
+};

@@ -1,0 +1,3 @@
+import type { historicalMaps as english } from '../en/historicalMaps';
+
+export const historicalMaps: typeof english = {};

@@ -1,0 +1,3 @@
+import type { navigation as english } from '../en/navigation';
+
+export const navigation: typeof english = {};

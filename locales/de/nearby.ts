@@ -1,0 +1,3 @@
+import type { nearby as english } from '../en/nearby';
+
+export const nearby: typeof english = {};

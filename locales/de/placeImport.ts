@@ -1,0 +1,3 @@
+import type { placeImport as english } from '../en/placeImport';
+
+export const placeImport: typeof english = {};

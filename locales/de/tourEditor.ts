@@ -1,0 +1,3 @@
+import type { tourEditor as english } from '../en/tourEditor';
+
+export const tourEditor: typeof english = {};

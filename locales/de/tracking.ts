@@ -1,0 +1,6 @@
+import type { tracking as english } from '../en/tracking';
+
+export const tracking: typeof english = {
+  notificationTitle: 'Stadtspur führt Sie',
+  notificationBody: 'Ihr Standort wird genutzt, bis Sie die Tour oder die Navigation beenden.',
+};

@@ -1,0 +1,3 @@
+import type { welcome as english } from '../en/welcome';
+
+export const welcome: typeof english = {};

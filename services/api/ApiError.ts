@@ -1,0 +1,24 @@
+import type { Schemas } from '@/types/api';
+
+export type ApiErrorCode = Schemas['ErrorCode'] | 'offline' | 'unreachable';
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+    /** Null when no response arrived. */
+    readonly status: number | null = null,
+    readonly details?: unknown,
+  ) {
+    super(message);
+    this.name = 'ApiError';
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}

@@ -1,0 +1,64 @@
+import { create, isCancel, type AxiosError, type AxiosInstance } from 'axios';
+
+import { REQUEST_TIMEOUT_MS } from '@/config/api';
+import type { Language } from '@/types/language';
+
+import { ApiError, type ApiErrorCode } from './ApiError';
+
+export type ApiClient = AxiosInstance;
+
+interface ApiClientOptions {
+  baseUrl: string;
+  getLanguage(): Language;
+  getToken(): Promise<string | null>;
+  isOffline(): boolean;
+  /** Called when the server refuses `token`. */
+  onUnauthorized(token: string): void;
+}
+
+interface ErrorBody {
+  code?: ApiErrorCode;
+  message?: string;
+  details?: unknown;
+}
+
+const BEARER_PREFIX = 'Bearer ';
+
+function toApiError(error: AxiosError<ErrorBody | undefined>, isOffline: boolean): ApiError {
+  const body = error.response?.data;
+  if (error.response && body?.code) {
+    return new ApiError(body.code, body.message ?? body.code, error.response.status, body.details);
+  }
+  // A response without our error body comes from a proxy or a Wi-Fi login page, not from the API.
+  return new ApiError(isOffline ? 'offline' : 'unreachable', error.message);
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const client = create({
+    baseURL: options.baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // Every request, and therefore the token, goes to baseUrl.
+    allowAbsoluteUrls: false,
+    // A 200 that is not JSON, such as a Wi-Fi login page, must fail instead of entering the cache.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+  });
+
+  client.interceptors.request.use(async (request) => {
+    request.headers.set('Accept-Language', options.getLanguage(), false);
+    const token = await options.getToken();
+    if (token) request.headers.Authorization = `${BEARER_PREFIX}${token}`;
+    return request;
+  });
+
+  client.interceptors.response.use(undefined, (error: AxiosError<ErrorBody | undefined>) => {
+    const authorization = error.config?.headers.Authorization;
+    const apiError = toApiError(error, options.isOffline());
+    if (apiError.status === 401 && typeof authorization === 'string') {
+      options.onUnauthorized(authorization.slice(BEARER_PREFIX.length));
+    }
+    throw isCancel(error) ? error : apiError;
+  });
+
+  return client;
+}

@@ -1,0 +1,47 @@
+import type { Adapters } from '@/adapters/types';
+import { createConnectivityStore } from '@/store/connectivityStore';
+import { createPreferencesStore } from '@/store/preferencesStore';
+
+import { createApiClient } from './api/client';
+import { createI18n } from './createI18n';
+import { createQueryCache } from './createQueryCache';
+import { createLocationService } from './location/createLocationService';
+import { createSessionService } from './session/createSessionService';
+
+export interface ServiceOptions {
+  adapters: Adapters;
+  apiBaseUrl: string;
+}
+
+/** What every feature service builds on. */
+export function createCoreServices({ adapters, apiBaseUrl }: ServiceOptions) {
+  const preferencesStore = createPreferencesStore(adapters.keyValue);
+  const connectivityStore = createConnectivityStore(adapters.connectivity);
+  const { i18n, getLanguage, syncLanguage } = createI18n(preferencesStore, adapters.system);
+  const session = createSessionService(adapters);
+
+  const apiClient = createApiClient({
+    baseUrl: apiBaseUrl,
+    getLanguage,
+    getToken: session.getToken,
+    isOffline: () => connectivityStore.getState().isOffline,
+    onUnauthorized: session.handleUnauthorized,
+  });
+
+  return {
+    adapters,
+    apiClient,
+    connectivityStore,
+    getLanguage,
+    i18n,
+    location: createLocationService(adapters.location, i18n),
+    preferencesStore,
+    /** Resolves the API's root-relative URLs, and returns any other URI unchanged. */
+    resolveUrl: (url: string) => (url.startsWith('/') ? `${apiBaseUrl}${url}` : url),
+    session,
+    syncLanguage,
+    ...createQueryCache(adapters.files, connectivityStore),
+  };
+}
+
+export type CoreServices = ReturnType<typeof createCoreServices>;

@@ -1,0 +1,89 @@
+import type { i18n as I18n } from 'i18next';
+
+import type { LocationAdapter } from '@/adapters/types';
+import type { LocationStore } from '@/store/locationStore';
+import type { LocationFix } from '@/types/geo';
+import { calculateDistanceM, isAccurateFix } from '@/utils/geometry';
+
+export const IDLE_TIMEOUT_MS = 30 * 60_000;
+
+/** Larger than the drift of a phone that lies still. */
+const MIN_MOVEMENT_M = 50;
+
+export interface TrackingClient {
+  onFix(fix: LocationFix): void;
+  /** Tracking has stopped after IDLE_TIMEOUT_MS without movement. */
+  onIdle(): void;
+}
+
+/** The location feed that continues with the screen locked, shared by a tour and a navigation. */
+export function createLocationTracker(adapter: LocationAdapter, store: LocationStore, i18n: I18n) {
+  const clients = new Map<string, TrackingClient>();
+  let lastMovementFix: LocationFix | null = null;
+  let isUpdating = false;
+  let pendingSync = Promise.resolve();
+
+  async function applyUpdateState() {
+    const shouldUpdate = clients.size > 0 && store.getState().availability === 'available';
+    if (!shouldUpdate) {
+      await adapter.stopBackgroundUpdates();
+    } else if (!isUpdating) {
+      await adapter.startBackgroundUpdates({
+        title: i18n.t('tracking.notificationTitle'),
+        body: i18n.t('tracking.notificationBody'),
+      });
+    }
+    isUpdating = shouldUpdate;
+  }
+
+  /** Serialised, so that a stop never overtakes a start. A refused start is retried on the next call. */
+  function syncTracking(): Promise<void> {
+    pendingSync = pendingSync.then(applyUpdateState).catch((error: unknown) => {
+      console.warn('Background location updates could not be changed.', error);
+    });
+    return pendingSync;
+  }
+
+  store.subscribe((state, previousState) => {
+    if (state.availability !== previousState.availability) void syncTracking();
+  });
+
+  /** Uses the fixes' timestamps, because Android pauses timers while the screen is locked. */
+  function detectIdle(fix: LocationFix): boolean {
+    const hasMoved =
+      lastMovementFix !== null &&
+      isAccurateFix(fix) &&
+      calculateDistanceM(lastMovementFix, fix) > MIN_MOVEMENT_M;
+    if (lastMovementFix === null || hasMoved) lastMovementFix = fix;
+    return fix.timestampMs - lastMovementFix.timestampMs >= IDLE_TIMEOUT_MS;
+  }
+
+  async function handleTrackedFixes(fixes: LocationFix[]) {
+    for (const fix of fixes) {
+      store.setState({ fix });
+      const activeClients = [...clients.values()];
+      if (detectIdle(fix)) {
+        clients.clear();
+        activeClients.forEach((client) => client.onIdle());
+      } else {
+        activeClients.forEach((client) => client.onFix(fix));
+      }
+    }
+    // Also ends updates that outlived the process which started them.
+    if (clients.size === 0) await syncTracking();
+  }
+
+  /** Call it while the app is visible. Updates begin as soon as location is available. */
+  function startTracking(clientId: string, client: TrackingClient): Promise<void> {
+    clients.set(clientId, client);
+    lastMovementFix = null;
+    return syncTracking();
+  }
+
+  function stopTracking(clientId: string): Promise<void> {
+    clients.delete(clientId);
+    return syncTracking();
+  }
+
+  return { handleTrackedFixes, startTracking, stopTracking, syncTracking };
+}

@@ -1,0 +1,39 @@
+import type { Adapters } from '@/adapters/types';
+import type { NarrationItem, NarrationStore } from '@/store/narrationStore';
+import { splitSentences } from '@/utils/splitSentences';
+
+/** Speaks sentence by sentence, because Android's engine cannot pause and neither detects calls. */
+export function createSpeechReader({ audio, speech }: Adapters, store: NarrationStore) {
+  // Incremented on each interruption; a loop whose number is outdated exits without a change.
+  let readingNumber = 0;
+
+  function interrupt(): Promise<void> {
+    readingNumber += 1;
+    return speech.stop();
+  }
+
+  async function readFrom(item: NarrationItem, startIndex: number): Promise<void> {
+    const sentences = splitSentences(item.text);
+    const interruption = interrupt();
+    const ownNumber = readingNumber;
+    store.setState({ status: 'playing', position: startIndex, length: sentences.length });
+    await interruption;
+
+    for (const [index, sentence] of sentences.entries()) {
+      if (index < startIndex) continue;
+      if (ownNumber !== readingNumber) return;
+      store.setState({ position: index });
+      const result = audio.isCallActive()
+        ? 'stopped'
+        : await speech.speak(sentence, item.language).catch(() => 'failed' as const);
+      if (ownNumber !== readingNumber) return;
+      if (result !== 'done') {
+        store.setState({ status: result === 'failed' ? 'failed' : 'paused' });
+        return;
+      }
+    }
+    store.setState({ status: 'ended', position: sentences.length });
+  }
+
+  return { interrupt, readFrom };
+}

@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { KeyValueAdapter } from '@/adapters/types';
+
+export interface PersistedStore<State> extends StoreApi<State> {
+  /** Resolves once the stored state has been read. A write before then would replace it. */
+  hydration: Promise<void>;
+}
+
+interface PersistedStoreOptions<State> {
+  name: string;
+  /** Format version of the stored state. Raising it requires `migrate`. */
+  version: number;
+  storage: KeyValueAdapter;
+  initialState: State;
+  migrate?: (storedState: unknown, storedVersion: number) => State;
+}
+
+export function createPersistedStore<State extends object>({
+  name,
+  version,
+  storage,
+  initialState,
+  migrate,
+}: PersistedStoreOptions<State>): PersistedStore<State> {
+  const store = createStore<State>()(
+    persist(() => initialState, {
+      name,
+      version,
+      migrate,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    }),
+  );
+  return Object.assign(store, { hydration: Promise.resolve(store.persist.rehydrate()) });
+}

@@ -1,0 +1,18 @@
+import { createStore } from 'zustand';
+
+import type { LocationFix } from '@/types/geo';
+
+/** `unknown` lasts until the first permission check answers. */
+export type LocationAvailability =
+  'unknown' | 'undetermined' | 'denied' | 'services-off' | 'available';
+
+export interface LocationState {
+  availability: LocationAvailability;
+  fix: LocationFix | null;
+}
+
+export function createLocationStore() {
+  return createStore<LocationState>(() => ({ availability: 'unknown', fix: null }));
+}
+
+export type LocationStore = ReturnType<typeof createLocationStore>;

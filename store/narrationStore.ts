@@ -1,0 +1,43 @@
+import { createStore } from 'zustand';
+
+import type { AudioStatus } from '@/adapters/types';
+import type { Language } from '@/types/language';
+
+export interface NarrationItem {
+  id: string;
+  title: string;
+  albumTitle: string;
+  /** The language of `text`, which selects the voice. */
+  language: Language;
+  /** Read aloud when `audioUri` is null. */
+  text: string;
+  audioUri: string | null;
+  artworkUri: string | null;
+}
+
+export type NarrationStatus = 'idle' | AudioStatus['state'];
+
+export interface NarrationState {
+  item: NarrationItem | null;
+  status: NarrationStatus;
+  /** Seconds for a recording, sentences for speech. */
+  position: number;
+  length: number;
+}
+
+export const IDLE_NARRATION: NarrationState = {
+  item: null,
+  status: 'idle',
+  position: 0,
+  length: 0,
+};
+
+export function createNarrationStore() {
+  return createStore<NarrationState>(() => IDLE_NARRATION);
+}
+
+export type NarrationStore = ReturnType<typeof createNarrationStore>;
+
+export function isAudible(status: NarrationStatus): boolean {
+  return status === 'loading' || status === 'playing';
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+
+import type { Adapters, PickedFile, VideoViewProps } from '@/adapters/types';
+
+import { createListenerSet } from './createListenerSet';
+import { createFakeLocationAdapters } from './location';
+import { createFakeMapAdapter } from './map';
+import { createFakeAudioAdapter, createFakeSpeechAdapter } from './sound';
+import {
+  createFakeFileAdapter,
+  createFakeKeyValueAdapter,
+  createFakeTokenAdapter,
+} from './storage';
+
+function FakeVideoView(props: VideoViewProps) {
+  return <View testID="video" {...props} />;
+}
+
+export function createFakeAdapters() {
+  const adapters = {
+    ...createFakeLocationAdapters(),
+    audio: createFakeAudioAdapter(),
+    connectivity: createListenerSet<boolean | null>(),
+    files: createFakeFileAdapter(),
+    keyValue: createFakeKeyValueAdapter(),
+    map: createFakeMapAdapter(),
+    pickers: {
+      pickImages: jest.fn(async (): Promise<PickedFile[]> => []),
+      pickDocument: jest.fn(async (): Promise<PickedFile | null> => null),
+    },
+    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    speech: createFakeSpeechAdapter(),
+    system: {
+      createUuid: () => randomUUID(),
+      getLanguageCodes: jest.fn(() => ['en']),
+      setKeepAwake: jest.fn(),
+      triggerHaptic: jest.fn(),
+    },
+    token: createFakeTokenAdapter(),
+    upload: {
+      appendFile: async (formData: FormData, fieldName: string, file: PickedFile) =>
+        formData.append(fieldName, file.uri),
+    },
+    VideoView: FakeVideoView,
+  };
+  return adapters satisfies Adapters;
+}
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

@@ -1,0 +1,60 @@
+import type { Language } from '@/types/language';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+const joinUnit = (value: string, unit: string) => `${value}${NO_BREAK_SPACE}${unit}`;
+
+function formatClock(totalSec: number): string {
+  const wholeSec = Math.max(0, Math.round(totalSec));
+  return `${Math.floor(wholeSec / 60)}:${String(wholeSec % 60).padStart(2, '0')}`;
+}
+
+function formatPeriod(startYear: number, endYear: number | null): string {
+  return endYear === null || endYear === startYear ? String(startYear) : `${startYear}–${endYear}`;
+}
+
+export function createFormatters(language: Language) {
+  const integerFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 0 });
+  const decimalFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  const dateFormat = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+  const minuteUnit = language === 'de' ? 'Min.' : 'min';
+  const hourUnit = language === 'de' ? 'Std.' : 'h';
+
+  function formatDistance(distanceM: number): string {
+    const stepM = distanceM < 100 ? 5 : 10;
+    const roundedM = Math.round(distanceM / stepM) * stepM;
+    return roundedM < 1000
+      ? joinUnit(String(roundedM), 'm')
+      : joinUnit(decimalFormat.format(distanceM / 1000), 'km');
+  }
+
+  function formatDuration(durationMin: number): string {
+    const wholeMin = Math.max(1, Math.round(durationMin));
+    if (wholeMin < 90) return joinUnit(String(wholeMin), minuteUnit);
+    const hours = joinUnit(String(Math.floor(wholeMin / 60)), hourUnit);
+    return wholeMin % 60 === 0 ? hours : `${hours} ${joinUnit(String(wholeMin % 60), minuteUnit)}`;
+  }
+
+  function formatBytes(byteCount: number): string {
+    return byteCount < 999_500
+      ? joinUnit(integerFormat.format(byteCount / 1000), 'kB')
+      : joinUnit(decimalFormat.format(byteCount / 1_000_000), 'MB');
+  }
+
+  return {
+    formatBytes,
+    formatClock,
+    formatDate: (isoDate: string) => dateFormat.format(new Date(isoDate)),
+    formatDecimal: (value: number) => decimalFormat.format(value),
+    formatDistance,
+    formatDuration,
+    formatNumber: (value: number) => integerFormat.format(value),
+    formatPeriod,
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;
