@@ -1,0 +1,115 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioPlayer,
+  type AudioStatus as PlayerStatus,
+} from 'expo-audio';
+
+import { callState } from '@/modules/call-state';
+import { ignoreError } from '@/utils/ignoreError';
+
+import type { AudioAdapter, AudioStatus, AudioTrack } from '../types';
+import { deriveAudioState } from './audioState';
+
+const LOCK_SCREEN_OPTIONS = { showSeekBackward: true, showSeekForward: true };
+
+export function createAudioAdapter(): AudioAdapter {
+  const listeners = new Set<(status: AudioStatus) => void>();
+  let player: AudioPlayer | null = null;
+  let hasTrack = false;
+  let status: AudioStatus = { state: 'paused', positionSec: 0, durationSec: 0 };
+
+  function publishStatus(changes: Partial<AudioStatus>) {
+    const nextStatus = { ...status, ...changes };
+    status = nextStatus;
+    listeners.forEach((listener) => listener(nextStatus));
+  }
+
+  function handlePlayerStatus(event: PlayerStatus) {
+    if (!hasTrack) return;
+    // Android keeps playWhenReady after the end, so a later seek would start playback.
+    if (event.didJustFinish) player?.pause();
+    publishStatus({
+      state: deriveAudioState(status.state, event),
+      positionSec: event.currentTime,
+      durationSec: event.duration,
+    });
+  }
+
+  // One player holds the session between tracks, because iOS cannot activate it in the background.
+  function getPlayer(): AudioPlayer {
+    if (!player) {
+      player = createAudioPlayer(null, { keepAudioSessionActive: true });
+      player.addListener('playbackStatusUpdate', handlePlayerStatus);
+    }
+    return player;
+  }
+
+  // Android stops background playback after three minutes without lock-screen controls.
+  function showLockScreenControls({ title, albumTitle, artworkUri }: AudioTrack) {
+    const metadata = { title, artist: albumTitle, albumTitle, artworkUrl: artworkUri ?? undefined };
+    if (hasTrack) getPlayer().updateLockScreenMetadata(metadata);
+    else getPlayer().setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+  }
+
+  async function seekTo(positionSec: number) {
+    // The default tolerance on iOS is unbounded.
+    await player?.seekTo(positionSec, 0, 0);
+    publishStatus({ positionSec, state: status.state === 'ended' ? 'paused' : status.state });
+  }
+
+  return {
+    async activateSession() {
+      await setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        interruptionMode: 'doNotMix',
+      });
+      await setIsAudioActiveAsync(true);
+    },
+
+    async deactivateSession() {
+      hasTrack = false;
+      player?.pause();
+      player?.clearLockScreenControls();
+      // iOS deactivates the session but still reports an error while audio output is draining.
+      await setIsAudioActiveAsync(false).catch(ignoreError);
+    },
+
+    async playTrack(track) {
+      publishStatus({ state: 'loading', positionSec: 0, durationSec: 0 });
+      try {
+        // Replacing a playing track schedules a native play() that would override a later pause().
+        getPlayer().pause();
+        getPlayer().replace({ uri: track.uri });
+        showLockScreenControls(track);
+        hasTrack = true;
+        getPlayer().play();
+      } catch (error) {
+        publishStatus({ state: 'failed' });
+        throw error;
+      }
+    },
+
+    async resume() {
+      if (status.state === 'ended') await seekTo(0);
+      player?.play();
+    },
+
+    pause() {
+      player?.pause();
+      // A track that has not started emits no status event when it is paused.
+      if (status.state === 'loading') publishStatus({ state: 'paused' });
+    },
+
+    seekTo,
+
+    isCallActive: () => callState.isCallActive(),
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

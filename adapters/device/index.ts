@@ -1,0 +1,32 @@
+import type { Adapters } from '../types';
+import { createAudioAdapter } from './audio';
+import { backgroundTaskAdapter } from './backgroundTasks';
+import { createConnectivityAdapter } from './connectivity';
+import { fileAdapter } from './files';
+import { keyValueAdapter } from './keyValue';
+import { locationAdapter } from './location';
+import { createMapAdapter } from './map';
+import { pickerAdapter } from './pickers';
+import { sharingAdapter } from './sharing';
+import { createSpeechAdapter } from './speech';
+import { systemAdapter } from './system';
+import { tokenAdapter } from './token';
+import { uploadAdapter } from './upload';
+import { VideoView } from './VideoView';
+
+export const deviceAdapters: Adapters = {
+  audio: createAudioAdapter(),
+  backgroundTasks: backgroundTaskAdapter,
+  connectivity: createConnectivityAdapter(),
+  files: fileAdapter,
+  keyValue: keyValueAdapter,
+  location: locationAdapter,
+  map: createMapAdapter(process.env.EXPO_PUBLIC_MAPKIT_API_KEY),
+  pickers: pickerAdapter,
+  sharing: sharingAdapter,
+  speech: createSpeechAdapter(),
+  system: systemAdapter,
+  token: tokenAdapter,
+  upload: uploadAdapter,
+  VideoView,
+};

@@ -1,0 +1,39 @@
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { systemAdapter } from './system';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success' },
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'tr' }, { languageCode: null }, { languageCode: 'de' }],
+}));
+
+it('lists the known language codes in order of preference', () => {
+  expect(systemAdapter.getLanguageCodes()).toEqual(['tr', 'de']);
+});
+
+it.each([
+  ['selection', Haptics.selectionAsync],
+  ['notification', Haptics.notificationAsync],
+] as const)('triggers the %s haptic', (kind, expectedFunction) => {
+  systemAdapter.triggerHaptic(kind);
+
+  expect(expectedFunction).toHaveBeenCalledTimes(1);
+});
+
+it('releases the wake lock under the tag that acquired it', () => {
+  systemAdapter.setKeepAwake(true);
+  systemAdapter.setKeepAwake(false);
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('navigation');
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('navigation');
+});

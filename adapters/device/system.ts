@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+
+import { ignoreError } from '@/utils/ignoreError';
+
+import type { SystemAdapter } from '../types';
+
+const KEEP_AWAKE_TAG = 'navigation';
+
+export const systemAdapter: SystemAdapter = {
+  createUuid: () => randomUUID(),
+
+  getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+
+  triggerHaptic(kind) {
+    const feedback =
+      kind === 'selection'
+        ? Haptics.selectionAsync()
+        : Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    // Rejects on hardware without a vibration motor.
+    feedback.catch(ignoreError);
+  },
+
+  setKeepAwake(isEnabled) {
+    const update = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
+    // Rejects on Android after the activity is destroyed, which also releases the wake lock.
+    update(KEEP_AWAKE_TAG).catch(ignoreError);
+  },
+};

@@ -1,0 +1,86 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishTexts from './locales/native/en.json';
+
+const APPLICATION_ID = 'de.stadtspur.app';
+const LIGHT_BACKGROUND = '#FAF7F1';
+const DARK_BACKGROUND = '#0B0D11';
+
+const config: ExpoConfig = {
+  name: 'Stadtspur',
+  slug: 'stadtspur',
+  scheme: 'stadtspur',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  locales: { de: './locales/native/de.json', en: './locales/native/en.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon-monochrome.png',
+      backgroundColor: DARK_BACKGROUND,
+    },
+    // expo-task-manager schedules persisted jobs, which crash without this permission.
+    permissions: ['RECEIVE_BOOT_COMPLETED'],
+    // Libraries and the project template declare these; the system pickers need none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-background-task',
+    'expo-font',
+    'expo-image',
+    'expo-video',
+    ['expo-localization', { supportedLocales: ['de', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    // MapKit requires Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/images/splash-icon.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: englishTexts.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: englishTexts.ios.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    './plugins/withYandexMapKitLite',
+  ],
+};
+
+export default config;

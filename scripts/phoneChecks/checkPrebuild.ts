@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
+
+import { PROJECT_DIRECTORY, resolvePackagePath, runCommand, runExpo } from './commands';
+
+const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales/native', 'plugins'];
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_LOCATION',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'RECEIVE_BOOT_COMPLETED',
+  'VIBRATE',
+];
+const EXPECTED_IOS_USAGE_KEYS = [
+  'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+// expo-dev-client adds this key for finding Metro, and strips it from release builds.
+const DEVELOPMENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';
+
+const readText = (directory: string, path: string) => readFileSync(join(directory, path), 'utf8');
+
+async function checkAndroidProject(directory: string) {
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(directory, 'app/src/main/AndroidManifest.xml'),
+  );
+  const permissions = (manifest['uses-permission'] ?? [])
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+
+  assert.deepEqual(permissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
+  assert.match(JSON.stringify(manifest), /"android:scheme":"stadtspur"/);
+  assert.match(JSON.stringify(manifest), /"android:foregroundServiceType":"mediaPlayback"/);
+  assert.match(readText(directory, 'build.gradle'), /useYandexMapsLite = true/);
+  assert.match(readText(directory, 'gradle.properties'), /android\.minSdkVersion=26/);
+  // react-native-yamap-plus selects its Fabric sources by this property.
+  assert.match(readText(directory, 'gradle.properties'), /newArchEnabled=true/);
+}
+
+function checkIosProject(directory: string) {
+  const infoPlist = readText(directory, 'Stadtspur/Info.plist');
+  const usageKeys = infoPlist.match(/NS\w+UsageDescription/g) ?? [];
+  const backgroundModes = /UIBackgroundModes<\/key>(.*?)<\/array>/s.exec(infoPlist)?.[1] ?? '';
+
+  assert.deepEqual(
+    usageKeys.filter((key) => key !== DEVELOPMENT_USAGE_KEY).sort(),
+    EXPECTED_IOS_USAGE_KEYS,
+  );
+  for (const mode of ['audio', 'location', 'processing']) {
+    assert.match(backgroundModes, new RegExp(`<string>${mode}</string>`));
+  }
+  for (const language of ['de', 'en']) {
+    const texts = readText(directory, `Stadtspur/Supporting/${language}.lproj/InfoPlist.strings`);
+    for (const key of EXPECTED_IOS_USAGE_KEYS) assert.match(texts, new RegExp(key));
+  }
+  assert.match(infoPlist, /<string>stadtspur<\/string>/);
+  assert.match(readText(directory, 'Podfile'), /USE_YANDEX_MAPS_LITE/);
+}
+
+function checkLocalModuleLinking() {
+  for (const platform of ['android', 'apple']) {
+    const args = ['resolve', '--platform', platform, '--json'];
+    const modules = runCommand(resolvePackagePath('.bin/expo-modules-autolinking'), args);
+    assert.ok(modules.includes('CallStateModule'), `call-state is not linked on ${platform}`);
+  }
+}
+
+export async function checkPrebuild(outputDirectory: string): Promise<string> {
+  for (const path of PREBUILD_INPUTS) {
+    cpSync(join(PROJECT_DIRECTORY, path), join(outputDirectory, path), { recursive: true });
+  }
+  symlinkSync(resolvePackagePath(''), join(outputDirectory, 'node_modules'));
+  runExpo(['prebuild', '--no-install'], outputDirectory);
+
+  await checkAndroidProject(join(outputDirectory, 'android'));
+  checkIosProject(join(outputDirectory, 'ios'));
+  checkLocalModuleLinking();
+  return 'permissions, background modes and native modules as expected';
+}

@@ -1,0 +1,19 @@
+import { execFileSync } from 'node:child_process';
+import { join, resolve } from 'node:path';
+
+export const PROJECT_DIRECTORY = resolve(__dirname, '../..');
+
+export const resolvePackagePath = (path: string) => join(PROJECT_DIRECTORY, 'node_modules', path);
+
+/** Returns stdout. A failure throws an error that contains stderr. */
+export function runCommand(command: string, args: string[], cwd = PROJECT_DIRECTORY): string {
+  return execFileSync(command, args, {
+    cwd,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+export const runExpo = (args: string[], cwd?: string) =>
+  runCommand(resolvePackagePath('.bin/expo'), args, cwd);
