@@ -1,0 +1,122 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- The words by which a name is found. Street names are spelled both joined and apart, so this adds
+-- each pair of neighbours as one word, and the parts of a compound such as Fischerfeldstraße.
+CREATE FUNCTION list_search_words(name text) RETURNS text[]
+LANGUAGE plpgsql STABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+  words text[] := string_to_array(
+    regexp_replace(normalize_search_text(name), 'str\M', 'strasse', 'g'), ' '
+  );
+  result text[] := words;
+BEGIN
+  FOR word_index IN 1..cardinality(words) LOOP
+    result := result
+      || regexp_match(words[word_index], '^(.{3,}?)((?:land)?strasse|gasse|platz|allee|anlage|weg)$')
+      || (words[word_index] || words[word_index + 1]);
+  END LOOP;
+  RETURN array_remove(result, NULL);
+END;
+$$;
+
+-- The word, and the word without each of its letters. Two words that differ by one missing, extra,
+-- wrong or swapped letter share a variant. The `~` keeps variants out of prefix matches.
+CREATE FUNCTION list_typo_variants(word text) RETURNS text[]
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+  variants text[] := ARRAY['~' || word];
+BEGIN
+  IF length(word) BETWEEN 3 AND 30 AND word !~ '\d' THEN
+    FOR letter_index IN 1..length(word) LOOP
+      variants := variants || ('~' || overlay(word PLACING '' FROM letter_index FOR 1));
+    END LOOP;
+  END IF;
+  RETURN variants;
+END;
+$$;
+
+CREATE FUNCTION to_name_vector(name text) RETURNS tsvector
+LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$
+DECLARE
+  words text[] := coalesce(list_search_words(name), '{}');
+  lexemes text[] := words;
+  word text;
+BEGIN
+  FOREACH word IN ARRAY words LOOP
+    lexemes := lexemes || list_typo_variants(word);
+  END LOOP;
+  RETURN array_to_tsvector(lexemes);
+END;
+$$;
+
+-- Requires every word of `input`: as a `word`, as a `prefix`, or as a prefix or with a `typo`.
+-- Normalised words hold letters and digits only, so they need no escaping.
+CREATE FUNCTION to_name_query(input text, match_mode text) RETURNS tsquery
+LANGUAGE plpgsql STABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+  terms text[] := '{}';
+  word text;
+BEGIN
+  FOREACH word IN ARRAY string_to_array(normalize_search_text(input), ' ') LOOP
+    terms := terms || CASE match_mode
+      WHEN 'word' THEN word
+      WHEN 'prefix' THEN word || ':*'
+      WHEN 'typo' THEN format('(%s:* | %s)', word, array_to_string(list_typo_variants(word), ' | '))
+    END;
+  END LOOP;
+  RETURN nullif(array_to_string(terms, ' & '), '')::tsquery;
+END;
+$$;
+
+-- Holds every place, whatever its status. Searches join it to published_places.
+CREATE TABLE place_search (
+  place_id uuid PRIMARY KEY REFERENCES places ON DELETE CASCADE,
+  title_key_de text,
+  title_key_en text,
+  -- The titles' words, and those of titles and address with their typo variants.
+  title_vector tsvector NOT NULL,
+  name_vector tsvector NOT NULL
+);
+
+-- Apart from place_search, so that the rows which most searches read stay small.
+CREATE TABLE place_text_search (
+  place_id uuid PRIMARY KEY REFERENCES places ON DELETE CASCADE,
+  text_vector tsvector NOT NULL
+);
+
+-- With fastupdate, every search after an import would scan a list of pending entries.
+CREATE INDEX place_search_name_index ON place_search USING gin (name_vector)
+WITH (fastupdate = off);
+CREATE INDEX place_search_title_key_index ON place_search
+USING gin (title_key_de gin_trgm_ops, title_key_en gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX place_text_search_index ON place_text_search USING gin (text_vector)
+WITH (fastupdate = off);
+CREATE INDEX streets_name_vector_index ON streets USING gin (name_vector) WITH (fastupdate = off);
+CREATE INDEX streets_name_key_trigram_index ON streets USING gin (name_key gin_trgm_ops)
+WITH (fastupdate = off);
+
+CREATE FUNCTION index_place() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  titles text := concat_ws(' ', NEW.title_de, nullif(NEW.title_en, NEW.title_de));
+BEGIN
+  DELETE FROM place_search WHERE place_id = NEW.id;
+  INSERT INTO place_search VALUES (
+    NEW.id,
+    to_search_key(NEW.title_de),
+    to_search_key(NEW.title_en),
+    array_to_tsvector(list_search_words(titles)),
+    to_name_vector(titles) || to_name_vector(NEW.address)
+  );
+  DELETE FROM place_text_search WHERE place_id = NEW.id;
+  INSERT INTO place_text_search VALUES (
+    NEW.id,
+    to_tsvector('german', normalize_search_text(concat_ws(' ', NEW.title_de, NEW.summary_de, NEW.body_de)))
+      || to_tsvector('english', normalize_search_text(concat_ws(' ', NEW.title_en, NEW.summary_en, NEW.body_en)))
+  );
+  RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER places_search_index
+AFTER INSERT OR UPDATE OF title_de, title_en, summary_de, summary_en, body_de, body_en, address
+ON places FOR EACH ROW EXECUTE FUNCTION index_place();

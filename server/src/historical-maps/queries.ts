@@ -1,0 +1,86 @@
+import { execute, queryOptionalRow, queryRows, type Queryable } from '../database/queries.js';
+import type { Language } from '../http/language.js';
+import type { Bounds } from '../http/schemas.js';
+import type { MapDefinition } from './definition.js';
+import type { HistoricalMap, TileSetKey } from './schemas.js';
+
+export interface TileSet extends TileSetKey {
+  bounds: Bounds;
+  minZoom: number;
+  maxZoom: number;
+}
+
+const TILE_SET_URL = `'/historical-maps/' || id || '/' || tile_version`;
+
+/** The fields of a HistoricalMap, but for its title. */
+export const HISTORICAL_MAP_COLUMNS = `id, year, credit, bounds,
+  min_zoom AS "minZoom", max_zoom AS "maxZoom",
+  ${TILE_SET_URL} || '/thumbnail.jpg' AS "thumbnailUrl",
+  ${TILE_SET_URL} || '/{z}/{x}/{y}.png' AS "tileUrlTemplate"`;
+
+const SELECT_TILE_SET = `SELECT id, tile_version AS version, bounds,
+  min_zoom AS "minZoom", max_zoom AS "maxZoom" FROM historical_maps`;
+
+export function listHistoricalMaps(
+  database: Queryable,
+  language: Language,
+): Promise<HistoricalMap[]> {
+  return queryRows(
+    database,
+    `SELECT ${HISTORICAL_MAP_COLUMNS}, localize(title_de, title_en, $1) AS title
+     FROM published_historical_maps ORDER BY year, external_id`,
+    [language],
+  );
+}
+
+export function findTileSet(database: Queryable, key: TileSetKey): Promise<TileSet | null> {
+  const text = `${SELECT_TILE_SET} WHERE id = $1 AND tile_version = $2`;
+  return queryOptionalRow(database, { name: 'find_tile_set', text }, [key.id, key.version]);
+}
+
+export function findTileSetByExternalId(
+  database: Queryable,
+  externalId: string,
+): Promise<TileSet | null> {
+  return queryOptionalRow(database, `${SELECT_TILE_SET} WHERE external_id = $1`, [externalId]);
+}
+
+const DESCRIPTION_ASSIGNMENTS = ['title_de', 'title_en', 'year', 'credit'].map(
+  (column) => `${column} = CASE
+    WHEN stored.${column}::text IS NOT DISTINCT FROM stored.imported_description ->> '${column}'
+    THEN excluded.${column} ELSE stored.${column} END`,
+);
+
+/** Keeps what an editor has changed since the last import. Returns whether a row was written. */
+export async function upsertImportedMap(
+  database: Queryable,
+  { externalId, title, year, credit }: MapDefinition,
+  { id, version, bounds, minZoom, maxZoom }: TileSet,
+): Promise<boolean> {
+  const description = { title_de: title.de, title_en: title.en, year, credit };
+  const rowCount = await execute(
+    database,
+    `INSERT INTO historical_maps AS stored (
+       id, external_id, tile_version, bounds, min_zoom, max_zoom, imported_description,
+       title_de, title_en, year, credit
+     ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+     ON CONFLICT (external_id) DO UPDATE SET
+       tile_version = $3, bounds = $4, min_zoom = $5, max_zoom = $6, imported_description = $7,
+       revision = stored.revision + 1, ${DESCRIPTION_ASSIGNMENTS.join(', ')}
+     WHERE stored.tile_version <> $3 OR stored.imported_description <> $7`,
+    [
+      id,
+      externalId,
+      version,
+      bounds,
+      minZoom,
+      maxZoom,
+      description,
+      title.de,
+      title.en,
+      year,
+      credit,
+    ],
+  );
+  return rowCount > 0;
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { IMMUTABLE_CACHE_CONTROL, sendStoredFile } from '../http/files.js';
+import { defineOperation } from '../http/operation.js';
+import { listHistoricalMaps } from './queries.js';
+import { getTilePng } from './renderTile.js';
+import {
+  historicalMapSchema,
+  tileParamsSchema,
+  tileQuerySchema,
+  tileSetParamsSchema,
+} from './schemas.js';
+import { getTileSetDirectory, THUMBNAIL_FILE_NAME } from './storage.js';
+
+const OPACITY_STEP_PERCENT = 10;
+
+export const historicalMapOperations = [
+  defineOperation({
+    operationId: 'listHistoricalMaps',
+    summary: 'Lists the historical maps, oldest first',
+    method: 'get',
+    path: '/historical-maps',
+    access: 'public',
+    response: z.array(historicalMapSchema),
+    isCached: true,
+    handle: ({ language }, { pool }) => listHistoricalMaps(pool, language),
+  }),
+
+  defineOperation({
+    operationId: 'getHistoricalMapThumbnail',
+    summary: 'Returns the thumbnail of a historical map',
+    method: 'get',
+    path: '/historical-maps/{id}/{version}/thumbnail.jpg',
+    access: 'public',
+    params: tileSetParamsSchema,
+    responseContentType: 'image/jpeg',
+    handle: ({ params, response }, { config }) =>
+      sendStoredFile(
+        response,
+        getTileSetDirectory(config.storageDirectory, params),
+        THUMBNAIL_FILE_NAME,
+        IMMUTABLE_CACHE_CONTROL,
+      ),
+  }),
+
+  defineOperation({
+    operationId: 'getHistoricalMapTile',
+    summary: 'Returns an XYZ tile, transparent outside the bounds of its map',
+    method: 'get',
+    path: '/historical-maps/{id}/{version}/{z}/{x}/{y}.png',
+    access: 'public',
+    params: tileParamsSchema,
+    query: tileQuerySchema,
+    responseContentType: 'image/png',
+    async handle({ params, query, response }, context) {
+      const opacityPercent =
+        Math.round(query.opacity / OPACITY_STEP_PERCENT) * OPACITY_STEP_PERCENT;
+      const png = await getTilePng(context, { ...params, opacityPercent });
+      response.setHeader('Cache-Control', IMMUTABLE_CACHE_CONTROL);
+      response.setHeader('Content-Type', 'image/png');
+      response.end(png);
+    },
+  }),
+];

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { boundsSchema } from '../http/schemas.js';
+
+/** Tiles past a map's `maxZoom` are enlarged on request, up to this zoom. */
+export const MAX_REQUEST_ZOOM = 23;
+
+export const historicalMapSchema = z
+  .object({
+    id: z.uuid(),
+    title: z.string(),
+    year: z.int(),
+    credit: z.string(),
+    thumbnailUrl: z.string(),
+    tileUrlTemplate: z.string().describe('With {z}, {x} and {y}. Takes `?opacity=` in percent.'),
+    bounds: boundsSchema,
+    minZoom: z.int(),
+    maxZoom: z.int().describe(`The last stored zoom. Tiles are served up to ${MAX_REQUEST_ZOOM}.`),
+  })
+  .meta({ id: 'HistoricalMap' });
+
+export const tileSetParamsSchema = z.object({
+  id: z.uuid().toLowerCase(),
+  version: z.string().regex(/^[0-9a-f]{16}$/),
+});
+
+export const tileParamsSchema = tileSetParamsSchema.extend({
+  z: z.coerce.number().int().min(0).max(MAX_REQUEST_ZOOM),
+  x: z.coerce.number().int().min(0),
+  y: z.coerce.number().int().min(0),
+});
+
+export const tileQuerySchema = z.object({
+  opacity: z.coerce.number().min(0).max(100).default(100).describe('Rounded to a multiple of 10.'),
+});
+
+export type HistoricalMap = z.infer<typeof historicalMapSchema>;
+export type TileSetKey = z.infer<typeof tileSetParamsSchema>;

@@ -1,0 +1,63 @@
+import polylineCodec from '@mapbox/polyline';
+
+import type { Maneuver, Route, RouteStep } from './schemas.js';
+
+const SHAPE_PRECISION = 6;
+
+interface ValhallaManeuver {
+  type: number;
+  instruction: string;
+  verbal_pre_transition_instruction?: string;
+  street_names?: string[];
+  /** In kilometres. */
+  length: number;
+  begin_shape_index: number;
+}
+
+export interface ValhallaLeg {
+  shape: string;
+  summary: { length: number };
+  maneuvers: ValhallaManeuver[];
+}
+
+/** Valhalla's maneuver type numbers. Every other type is `straight`. */
+const MANEUVER_TYPES: [Maneuver, number[]][] = [
+  ['depart', [1, 2, 3]],
+  ['arrive', [4, 5, 6]],
+  ['slight-right', [9, 18, 20, 23, 37]],
+  ['right', [10]],
+  ['sharp-right', [11]],
+  ['u-turn', [12, 13]],
+  ['sharp-left', [14]],
+  ['left', [15]],
+  ['slight-left', [16, 19, 21, 24, 38]],
+  ['stairs', [40, 41]],
+];
+
+/** Joins the legs into one polyline, in which consecutive legs share their boundary point. */
+export function joinValhallaLegs(valhallaLegs: ValhallaLeg[]): Omit<Route, 'durationMin'> {
+  const route: Omit<Route, 'durationMin'> = { polyline: [], distanceM: 0, steps: [], legs: [] };
+  for (const leg of valhallaLegs) {
+    route.polyline.pop();
+    const polylineIndex = route.polyline.length;
+    const distanceM = Math.round(leg.summary.length * 1000);
+    for (const [lat, lon] of polylineCodec.decode(leg.shape, SHAPE_PRECISION)) {
+      route.polyline.push({ lat, lon });
+    }
+    route.distanceM += distanceM;
+    route.legs.push({ distanceM, polylineIndex, isStraightLine: false });
+    route.steps.push(...leg.maneuvers.map((maneuver) => toRouteStep(maneuver, polylineIndex)));
+  }
+  return route;
+}
+
+function toRouteStep(maneuver: ValhallaManeuver, legPolylineIndex: number): RouteStep {
+  return {
+    instruction: maneuver.instruction,
+    spokenInstruction: maneuver.verbal_pre_transition_instruction ?? maneuver.instruction,
+    maneuver: MANEUVER_TYPES.find(([, types]) => types.includes(maneuver.type))?.[0] ?? 'straight',
+    streetName: maneuver.street_names?.[0] ?? null,
+    distanceM: Math.round(maneuver.length * 1000),
+    polylineIndex: legPolylineIndex + maneuver.begin_shape_index,
+  };
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { defineOperation } from '../http/operation.js';
+import { searchHitSchema, searchQuerySchema } from './schemas.js';
+import { searchCity } from './service.js';
+
+export const searchOperations = [
+  defineOperation({
+    operationId: 'search',
+    summary: 'Finds published places, streets and addresses, best match first',
+    method: 'get',
+    path: '/search',
+    access: 'public',
+    query: searchQuerySchema,
+    response: z.array(searchHitSchema),
+    handle: ({ query, language }, { pool }) => searchCity(pool, query.q, language),
+  }),
+];

@@ -1,0 +1,32 @@
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { createTemporaryPath } from './files.js';
+
+const removeDirectory = (directory: string) => rm(directory, { recursive: true, force: true });
+
+/** Lets `write` fill a temporary directory, then renames it, so that no reader sees a part of it. */
+export async function writeDirectoryAtomically(
+  storageDirectory: string,
+  destinationDirectory: string,
+  write: (temporaryDirectory: string) => Promise<void>,
+): Promise<void> {
+  const temporaryDirectory = await createTemporaryPath(storageDirectory);
+  try {
+    await mkdir(temporaryDirectory);
+    await write(temporaryDirectory);
+    await mkdir(path.dirname(destinationDirectory), { recursive: true });
+    await rename(temporaryDirectory, destinationDirectory);
+  } finally {
+    await removeDirectory(temporaryDirectory);
+  }
+}
+
+export async function removeSubdirectoriesExcept(
+  parentDirectory: string,
+  keptNames: (string | null)[],
+): Promise<void> {
+  for (const name of await readdir(parentDirectory)) {
+    if (!keptNames.includes(name)) await removeDirectory(path.join(parentDirectory, name));
+  }
+}

@@ -1,0 +1,65 @@
+import { createHash } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+
+import { VALHALLA_VERSION } from '@valhallajs/valhallajs';
+
+import { OperatorError } from '../config.js';
+import type { ServiceContext } from '../context.js';
+import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
+import { buildGraph } from '../routing/graph.js';
+import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage/directories.js';
+import { isExistingPath } from '../storage/files.js';
+import { collectStreets } from './collectStreets.js';
+import { readOsmExtract } from './osmExtract.js';
+import { findStreetVersion, replaceStreets } from './queries.js';
+import {
+  getExtractPath,
+  getGraphDirectory,
+  getStreetsDirectory,
+  getVersionDirectory,
+} from './storage.js';
+
+/** Replaces the routing graph, streets and addresses together, or leaves all of them as they are. */
+export async function importStreets(
+  { pool, config: { storageDirectory } }: Pick<ServiceContext, 'pool' | 'config'>,
+  extractPath: string,
+  log: (line: string) => void,
+): Promise<{ isChanged: boolean }> {
+  const extractBytes = await readFile(extractPath);
+  // A graph is readable only by the Valhalla version that built it.
+  const hash = createHash('sha256').update(VALHALLA_VERSION).update(extractBytes);
+  const version = hash.digest('hex').slice(0, 16);
+  const versionDirectory = getVersionDirectory(storageDirectory, version);
+
+  return runInTransaction(pool, async (transaction) => {
+    await acquireAdvisoryLock(transaction, 'import_streets');
+    const previousVersion = await findStreetVersion(transaction);
+    const isBuilt = await isExistingPath(versionDirectory);
+    if (isBuilt && version === previousVersion) {
+      log('Streets: unchanged');
+      return { isChanged: false };
+    }
+
+    if (!isBuilt) {
+      log('Streets: building the routing graph');
+      await writeDirectoryAtomically(storageDirectory, versionDirectory, async (directory) => {
+        await writeFile(getExtractPath(directory), extractBytes);
+        await buildGraph(getExtractPath(directory), getGraphDirectory(directory)).catch((cause) => {
+          const message = `${extractPath}: Valhalla could not build a graph from this file`;
+          throw new OperatorError(`${message}; expected a complete OSM PBF extract`, { cause });
+        });
+      });
+    }
+
+    const streets = collectStreets(await readOsmExtract(getExtractPath(versionDirectory)));
+    if (streets.length === 0) throw new OperatorError(`${extractPath}: contains no named street`);
+    await replaceStreets(transaction, version, streets);
+    // The previous graph stays for the requests that still use it.
+    const keptVersions = [version, previousVersion];
+    await removeSubdirectoriesExcept(getStreetsDirectory(storageDirectory), keptVersions);
+
+    const addressCount = streets.reduce((count, street) => count + street.addresses.length, 0);
+    log(`Streets: ${streets.length} streets and ${addressCount} addresses`);
+    return { isChanged: true };
+  });
+}

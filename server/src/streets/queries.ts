@@ -1,0 +1,62 @@
+import type pg from 'pg';
+
+import { execute, queryOptionalRow, type Queryable } from '../database/queries.js';
+import type { Street } from './collectStreets.js';
+import { expandHouseNumber } from './houseNumbers.js';
+
+export async function findStreetVersion(database: Queryable): Promise<string | null> {
+  const row = await queryOptionalRow<{ version: string }>(database, {
+    name: 'find_street_version',
+    text: 'SELECT version FROM street_import',
+  });
+  return row?.version ?? null;
+}
+
+export async function replaceStreets(
+  transaction: pg.PoolClient,
+  version: string,
+  streets: Street[],
+): Promise<void> {
+  const streetRows = streets.map(({ addresses, ...street }, id) => ({
+    ...street,
+    id,
+    addressCount: addresses.length,
+  }));
+  const addressRows = streets.flatMap(({ addresses }, streetId) =>
+    addresses.map((address) => ({
+      ...address,
+      streetId,
+      coveredNumbers: expandHouseNumber(address.houseNumberKey),
+    })),
+  );
+
+  // Unlike TRUNCATE, DELETE lets searches read the previous rows until the commit.
+  await execute(transaction, 'DELETE FROM addresses');
+  await execute(transaction, 'DELETE FROM streets');
+  await execute(
+    transaction,
+    `INSERT INTO streets (id, name, name_key, locality, lat, lon, address_count, name_vector)
+     SELECT id, name, to_search_key(name), locality, lat, lon, "addressCount", to_name_vector(name)
+     FROM json_to_recordset($1) AS street (
+       id integer, name text, locality text, lat float8, lon float8, "addressCount" integer
+     )`,
+    [JSON.stringify(streetRows)],
+  );
+  await execute(
+    transaction,
+    `INSERT INTO addresses
+       (street_id, house_number, house_number_key, covered_numbers, postcode, city, lat, lon)
+     SELECT * FROM json_to_recordset($1) AS address (
+       "streetId" integer, "houseNumber" text, "houseNumberKey" text, "coveredNumbers" text[],
+       postcode text, city text, lat float8, lon float8
+     )`,
+    [JSON.stringify(addressRows)],
+  );
+  await execute(
+    transaction,
+    `INSERT INTO street_import (version) VALUES ($1)
+     ON CONFLICT (is_singleton) DO UPDATE SET version = excluded.version`,
+    [version],
+  );
+  await execute(transaction, 'ANALYZE streets, addresses');
+}
