@@ -13,9 +13,10 @@ interface FilterFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
-export function FilterField({ label, ...inputProps }: FilterFieldProps) {
+export function FilterField({ label, onFocus, ...inputProps }: FilterFieldProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const inputStyles = useInputStyles();
@@ -32,7 +33,10 @@ export function FilterField({ label, ...inputProps }: FilterFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={[inputStyles.text, styles.input]}
         {...inputProps}

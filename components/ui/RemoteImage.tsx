@@ -8,7 +8,7 @@ import { useServices } from '@/context/ServicesContext';
 
 import { MediaError } from './MediaError';
 
-interface RemoteImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
+interface RemoteImageProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
   /** A root-relative API URL, or a complete URI such as a downloaded file's. */
   url: string;
   /** Read by screen readers. Without it the picture is decorative. */

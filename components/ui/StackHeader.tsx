@@ -6,20 +6,34 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
 
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
+import type { IconButtonVariant } from './IconButton';
 
 export interface StackHeaderProps {
   title?: string;
   backKind?: 'back' | 'close';
+  backVariant?: IconButtonVariant;
   fallbackHref?: Href;
   onBack?: () => void;
   right?: ReactNode;
 }
 
-export function StackHeader({ title, backKind, fallbackHref, onBack, right }: StackHeaderProps) {
+export function StackHeader({
+  title,
+  backKind,
+  backVariant,
+  fallbackHref,
+  onBack,
+  right,
+}: StackHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        <BackButton kind={backKind} fallbackHref={fallbackHref} onPress={onBack} />
+        <BackButton
+          kind={backKind}
+          variant={backVariant}
+          fallbackHref={fallbackHref}
+          onPress={onBack}
+        />
       </View>
       {title ? (
         <AppText
@@ -45,8 +59,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
+    pointerEvents: 'box-none',
   },
-  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  side: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   right: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -1,3 +1,26 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  overline: 'Ihre Stadtspur',
+  settings: 'Einstellungen',
+  language: 'Sprache',
+  systemLanguage: 'Wie das Gerät',
+  appearance: 'Darstellung',
+  themes: { system: 'Wie das Gerät', light: 'Hell', dark: 'Dunkel' },
+  switches: {
+    isAutoplayEnabled: {
+      title: 'Automatisch abspielen',
+      description: 'Der Ton startet, sobald Sie eine Station erreichen.',
+    },
+    avoidStairs: {
+      title: 'Treppen vermeiden',
+      description: 'Soweit sie in den Kartendaten verzeichnet sind.',
+    },
+    hasMapConsent: {
+      title: 'Yandex-Karte anzeigen',
+      description: 'Yandex erhält IP-Adresse, Gerätedaten und Kartenausschnitt.',
+    },
+  },
+  about: 'Über Stadtspur',
+  version: 'Version {{version}}',
+};

@@ -1,3 +1,9 @@
 import type { legal as english } from '../en/legal';
 
-export const legal: typeof english = {};
+export const legal: typeof english = {
+  titles: { privacy: 'Datenschutz', imprint: 'Impressum', credits: 'Quellen und Lizenzen' },
+  controller: 'Verantwortliche Stelle',
+  operator: 'Anbieter',
+  operatorMissing: 'Der Anbieter hat seine Kontaktdaten noch nicht hinterlegt.',
+  software: 'Open-Source-Software',
+};

@@ -1,3 +1,26 @@
 import type { places as english } from '../en/places';
 
-export const places: typeof english = {};
+export const places: typeof english = {
+  notFound: 'Ort nicht gefunden',
+  remembrance: 'Dies ist ein Ort des Gedenkens.',
+  pictures: 'Bilder',
+  enlargePicture: 'Bild {{number}} vergrößern',
+  previousPicture: 'Vorheriges Bild',
+  nextPicture: 'Nächstes Bild',
+  videos_one: 'Film',
+  videos_other: 'Filme',
+  playVideo: 'Film abspielen',
+  videoFailed: 'Der Film konnte nicht geladen werden.',
+  recordings_one: 'Tonaufnahme',
+  recordings_other: 'Tonaufnahmen',
+  audioFailed: 'Die Wiedergabe ist fehlgeschlagen. Bitte versuchen Sie es erneut.',
+  listen: 'Anhören',
+  pause: 'Pause',
+  resume: 'Weiter',
+  linkedTours_one: 'Auf dieser Tour',
+  linkedTours_other: 'Auf diesen Touren',
+  stopPosition: 'Station {{number}} von {{total}}',
+  showOnMap: 'Auf der Karte zeigen',
+  source: 'Quelle',
+  openSource: 'Quelle öffnen',
+};

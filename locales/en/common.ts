@@ -22,6 +22,8 @@ export const common = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Please try again. If it keeps happening, close the app and open it again.',
   crashDetail: 'Technical detail: {{detail}}',
+  linkFailed: 'The link could not be opened.',
+  onlyIn: { de: 'Only available in German', en: 'Only available in English' },
   languageNames: { de: 'Deutsch', en: 'English' },
   tabs: { map: 'Map', nearby: 'Nearby', topics: 'Topics', tours: 'Tours', account: 'Account' },
 };

@@ -1,1 +1,17 @@
-export const topics = {};
+export const topics = {
+  overline: 'The city’s history',
+  placeCount_one: '{{formattedCount}} place',
+  placeCount_other: '{{formattedCount}} places',
+  tourCount_one: '{{count}} tour',
+  tourCount_other: '{{count}} tours',
+  tours: 'Audio tours',
+  filterLabel: 'Filter by name or street',
+  resetFilter: 'Show all places',
+  noMatchTitle: 'No place matches',
+  noMatchMessage: 'Try another spelling or another category.',
+  noPlacesTitle: 'No places yet',
+  emptyTitle: 'No topics yet',
+  emptyMessage: 'The museum is still preparing them. Please look again later.',
+  notFound: 'Topic not found',
+  showAll: 'Show all topics',
+};

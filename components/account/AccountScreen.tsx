@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/components/ui/TabScreen';
+
+import { AboutSection } from './AboutSection';
+import { SettingsSection } from './SettingsSection';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  return (
+    <TabScreen overline={t('account.overline')} title={t('common.tabs.account')}>
+      <SettingsSection />
+      <AboutSection />
+    </TabScreen>
+  );
+}

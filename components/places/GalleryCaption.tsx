@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { SPACING } from '@/config/theme';
+import { formatMediaCaption } from '@/utils/formatMediaCaption';
+import { joinLabels } from '@/utils/joinLabels';
+
+import type { GalleryProps } from './GalleryPager';
+
+/** The current picture's caption, year and credit, with buttons as the alternative to swiping. */
+export function GalleryCaption({ images, index, onIndexChange }: GalleryProps) {
+  const { t } = useTranslation();
+  const image = images[index];
+  if (!image) return null;
+  const hasSeveralImages = images.length > 1;
+  const position = hasSeveralImages ? `${index + 1} / ${images.length}` : null;
+  return (
+    <View style={styles.row}>
+      <AppText variant="secondary" aria-live="polite" style={styles.caption}>
+        {joinLabels(position, formatMediaCaption(image))}
+      </AppText>
+      {hasSeveralImages && (
+        <View style={styles.buttons}>
+          <IconButton
+            icon="chevron-back"
+            label={t('places.previousPicture')}
+            disabled={index === 0}
+            onPress={() => onIndexChange(index - 1)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label={t('places.nextPicture')}
+            disabled={index === images.length - 1}
+            onPress={() => onIndexChange(index + 1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  caption: { flex: 1 },
+  buttons: { flexDirection: 'row', marginTop: -SPACING.sm, marginRight: -SPACING.md },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FallbackLanguageLabel } from '@/components/ui/FallbackLanguageLabel';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { SPACING } from '@/config/theme';
+import { useLocationFix } from '@/hooks/location/useLocationFix';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Schemas } from '@/types/api';
+import { calculateDistanceM } from '@/utils/geometry';
+
+const MIN_MOVEMENT_M = 10;
+const MAX_WALKING_DISTANCE_M = 30_000;
+
+export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
+  const { formatDistance } = useFormatters();
+  const fix = useLocationFix(MIN_MOVEMENT_M);
+  const distanceM = fix ? calculateDistanceM(fix, place) : Infinity;
+  return (
+    <View style={styles.facts}>
+      {place.address ? <IconLabel icon="location-outline" label={place.address} /> : null}
+      {distanceM <= MAX_WALKING_DISTANCE_M && (
+        <IconLabel icon="walk-outline" label={formatDistance(distanceM)} />
+      )}
+      <FallbackLanguageLabel contentLanguage={place.contentLanguage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.sm },
+});

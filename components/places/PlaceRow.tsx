@@ -1,0 +1,67 @@
+import { useRouter } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/config/theme';
+import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
+import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import type { PlaceListItem } from '@/types/api';
+
+import { PlaceOverline } from './PlaceOverline';
+import { PlaceThumbnail } from './PlaceThumbnail';
+
+interface PlaceRowProps {
+  place: PlaceListItem;
+  /** Replaces the topic's short title in the overline. */
+  overlinePrefix?: string;
+  trailing?: ReactNode;
+  /** Replaces the default action, which opens the place. */
+  onPress?: (place: PlaceListItem) => void;
+}
+
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  overlinePrefix,
+  trailing,
+  onPress,
+}: PlaceRowProps) {
+  const router = useRouter();
+  const styles = useStyles();
+  const { isSensitive } = useCategoryLookup()(place);
+  return (
+    <RemembranceScope isActive={isSensitive}>
+      <Touchable
+        onPress={() => (onPress ? onPress(place) : router.push(`/places/${place.id}`))}
+        style={styles.row}
+      >
+        <PlaceThumbnail place={place} />
+        <View style={styles.texts}>
+          <PlaceOverline place={place} prefix={overlinePrefix} />
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {place.title}
+          </AppText>
+          {place.address ? (
+            <AppText variant="secondary" numberOfLines={2}>
+              {place.address}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </Touchable>
+    </RemembranceScope>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  texts: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { FallbackLanguageLabel } from '@/components/ui/FallbackLanguageLabel';
+import { Hero } from '@/components/ui/Hero';
+import { Paragraphs } from '@/components/ui/Paragraphs';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { TintedBackdrop } from '@/components/ui/TintedBackdrop';
+import { SCREEN_PADDING, SPACING } from '@/config/theme';
+import type { Topic } from '@/types/api';
+import { formatMediaCaption } from '@/utils/formatMediaCaption';
+import { joinLabels } from '@/utils/joinLabels';
+
+import { useTopicLabels } from './useTopicLabels';
+
+export function TopicIntro({ topic }: { topic: Topic }) {
+  const { counts, period } = useTopicLabels(topic);
+  return (
+    <>
+      <Hero overline={joinLabels(period, counts)} title={topic.title}>
+        <TintedBackdrop color={topic.color} />
+        {topic.cover && <RemoteImage url={topic.cover.url} style={StyleSheet.absoluteFill} />}
+      </Hero>
+      <View style={styles.page}>
+        {topic.cover && <AppText variant="secondary">{formatMediaCaption(topic.cover)}</AppText>}
+        <FallbackLanguageLabel contentLanguage={topic.contentLanguage} />
+        <Paragraphs text={topic.intro} language={topic.contentLanguage} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: SPACING.md, marginTop: -SPACING.xs, paddingHorizontal: SCREEN_PADDING },
+});

@@ -1,0 +1,129 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PlaceRow } from '@/components/places/PlaceRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Section } from '@/components/ui/Section';
+import { StatusView } from '@/components/ui/StatusView';
+import { SCREEN_PADDING, SPACING } from '@/config/theme';
+import { useTopicPlaces } from '@/hooks/content/useTopicPlaces';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { PlaceListItem, Topic } from '@/types/api';
+import type { PlaceFilter } from '@/utils/filterPlaces';
+
+import { TopicPlaceFilter } from './TopicPlaceFilter';
+
+interface TopicPlaceListProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
+  topic: Topic;
+  header: ReactNode;
+}
+
+const EMPTY_FILTER: PlaceFilter = { categoryKeys: [], text: '' };
+const STACK_HEADER_HEIGHT = 68;
+const MIN_ROW_HEIGHT = 89;
+const FILTER_HEIGHT = 160;
+
+export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceListProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const { formatNumber } = useFormatters();
+  const listRef = useRef<FlashListRef<PlaceListItem>>(null);
+  const filterOffsetRef = useRef(0);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const { query, places } = useTopicPlaces(topic.id, filter);
+  const count = query.data ? places.length : topic.placeCount;
+  const headerHeight = insets.top + STACK_HEADER_HEIGHT;
+  // A short result must still fill the screen, or the field would slide down behind the keyboard.
+  const footerHeight = windowHeight - headerHeight - FILTER_HEIGHT - places.length * MIN_ROW_HEIGHT;
+
+  function scrollToFilter() {
+    listRef.current?.scrollToOffset({ offset: filterOffsetRef.current - headerHeight });
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      ref={listRef}
+      data={places}
+      keyExtractor={(place) => place.id}
+      renderItem={renderPlace}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <View>
+          {header}
+          <View
+            style={styles.filter}
+            onLayout={(event) => (filterOffsetRef.current = event.nativeEvent.layout.y)}
+          >
+            <Section title={t('topics.placeCount', { count, formattedCount: formatNumber(count) })}>
+              <TopicPlaceFilter
+                categories={topic.categories}
+                filter={filter}
+                onChange={setFilter}
+                onFocus={scrollToFilter}
+              />
+            </Section>
+          </View>
+        </View>
+      }
+      ListFooterComponent={
+        <View
+          style={[
+            styles.padded,
+            { minHeight: Math.max(footerHeight, 0), paddingBottom: insets.bottom },
+          ]}
+        >
+          <QueryView query={query}>
+            {() =>
+              places.length === 0 && (
+                <NoPlaces topic={topic} onResetFilter={() => setFilter(EMPTY_FILTER)} />
+              )
+            }
+          </QueryView>
+        </View>
+      }
+    />
+  );
+}
+
+const renderPlace = ({ item }: { item: PlaceListItem }) => <TopicPlaceRow place={item} />;
+
+function TopicPlaceRow({ place }: { place: PlaceListItem }) {
+  const { formatPeriod } = useFormatters();
+  return (
+    <View style={styles.padded}>
+      <PlaceRow place={place} overlinePrefix={formatPeriod(place.periodStart, place.periodEnd)} />
+    </View>
+  );
+}
+
+function NoPlaces({ topic, onResetFilter }: { topic: Topic; onResetFilter: () => void }) {
+  const { t } = useTranslation();
+  if (topic.placeCount === 0) {
+    return (
+      <StatusView
+        icon="location-outline"
+        title={t('topics.noPlacesTitle')}
+        message={t('topics.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <StatusView
+      icon="search-outline"
+      title={t('topics.noMatchTitle')}
+      message={t('topics.noMatchMessage')}
+      secondaryAction={{ label: t('topics.resetFilter'), onPress: onResetFilter }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: SCREEN_PADDING },
+  filter: { paddingTop: SPACING.xxl, paddingHorizontal: SCREEN_PADDING },
+});

@@ -1,0 +1,52 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { HeroScreen } from '@/components/ui/HeroScreen';
+import { QueryView } from '@/components/ui/QueryView';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
+import { useTopics } from '@/hooks/content/useTopics';
+import type { Topic } from '@/types/api';
+
+import { TopicIntro } from './TopicIntro';
+import { TopicPlaceList } from './TopicPlaceList';
+
+export function TopicScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryView
+      query={useTopics()}
+      shape="article"
+      renderFrame={(state) => <StackScreen fallbackHref="/topics">{state}</StackScreen>}
+    >
+      {(topics) => {
+        const topic = topics.find((candidate) => candidate.id === id);
+        return topic ? <TopicDetail key={topic.id} topic={topic} /> : <TopicNotFound />;
+      }}
+    </QueryView>
+  );
+}
+
+function TopicDetail({ topic }: { topic: Topic }) {
+  const header = <TopicIntro topic={topic} />;
+  return (
+    <HeroScreen title={topic.title} fallbackHref="/topics">
+      {(scrollProps) => <TopicPlaceList topic={topic} header={header} {...scrollProps} />}
+    </HeroScreen>
+  );
+}
+
+function TopicNotFound() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <StackScreen fallbackHref="/topics">
+      <StatusView
+        icon="help-outline"
+        title={t('topics.notFound')}
+        message={t('errors.notFound')}
+        action={{ label: t('topics.showAll'), onPress: () => router.dismissTo('/topics') }}
+      />
+    </StackScreen>
+  );
+}

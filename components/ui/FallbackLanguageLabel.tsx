@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '@/hooks/useLanguage';
+import type { Language } from '@/types/language';
+
+import { IconLabel } from './IconLabel';
+
+/** Renders nothing when `contentLanguage` is the app's language. */
+export function FallbackLanguageLabel({ contentLanguage }: { contentLanguage: Language }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (contentLanguage === language) return null;
+  return <IconLabel icon="language-outline" label={t(`common.onlyIn.${contentLanguage}`)} />;
+}

@@ -1,0 +1,57 @@
+import { useIsFocused, type Href } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { Screen } from './Screen';
+import { StackHeader } from './StackHeader';
+
+type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>;
+
+interface HeroScreenProps {
+  title: string;
+  fallbackHref?: Href;
+  footer?: ReactNode;
+  /** Returns a scroll view or a list that starts with a Hero and receives `scrollProps`. */
+  children: (scrollProps: ScrollProps) => ReactNode;
+}
+
+const OPAQUE_HEADER_OFFSET = 180;
+
+/** A screen whose header is transparent over the hero and becomes opaque on scrolling. */
+export function HeroScreen({ title, fallbackHref, footer, children }: HeroScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [isOpaque, setIsOpaque] = useState(false);
+  return (
+    <Screen isFullBleed>
+      {isFocused && !isOpaque && <StatusBar style="light" />}
+      <View style={[styles.header, isOpaque && styles.opaqueHeader, { paddingTop: insets.top }]}>
+        <StackHeader
+          title={isOpaque ? title : undefined}
+          backVariant={isOpaque ? 'floating' : 'onPicture'}
+          fallbackHref={fallbackHref}
+        />
+      </View>
+      {children({
+        scrollEventThrottle: 32,
+        onScroll: (event) => setIsOpaque(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET),
+      })}
+      {footer}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  opaqueHeader: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.background,
+    pointerEvents: 'auto',
+  },
+}));

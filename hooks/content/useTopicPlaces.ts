@@ -1,0 +1,23 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import { filterPlaces, type PlaceFilter } from '@/utils/filterPlaces';
+
+import { usePlaces } from './usePlaces';
+
+/** The topic's places that match `filter`, those with a picture first. */
+export function useTopicPlaces(topicId: string, filter: PlaceFilter) {
+  const query = usePlaces();
+  const deferredFilter = useDeferredValue(filter);
+  const topicPlaces = useMemo(
+    () =>
+      (query.data ?? [])
+        .filter((place) => place.topicId === topicId)
+        .sort((first, second) => Number(!first.thumbnailUrl) - Number(!second.thumbnailUrl)),
+    [query.data, topicId],
+  );
+  const places = useMemo(
+    () => filterPlaces(topicPlaces, deferredFilter),
+    [topicPlaces, deferredFilter],
+  );
+  return { query, places };
+}

@@ -1,0 +1,9 @@
+import type { Media } from '@/types/api';
+
+import { joinLabels } from './joinLabels';
+
+/** Caption, year and credit. The year is left out when the caption already names it. */
+export function formatMediaCaption(media: Pick<Media, 'caption' | 'year' | 'credit'>): string {
+  const year = media.year === null ? '' : String(media.year);
+  return joinLabels(media.caption, media.caption?.includes(year) ? null : year, media.credit);
+}
