@@ -1,0 +1,55 @@
+import { Argument, Command } from 'commander';
+
+import { importCity } from '../city-import/importCity.js';
+import { OperatorError, resolveUserPath } from '../config.js';
+import { migrateDatabase } from '../database/migrate.js';
+import { parseInput } from '../http/validation.js';
+import { importPlacesCommand } from '../place-import/command.js';
+import { grantRole } from '../users/queries.js';
+import { emailSchema, roleSchema, type Role } from '../users/schemas.js';
+import { exitWithError, runWithContext } from './runCommand.js';
+
+const program = new Command('stadtspur').description('Administers a Stadtspur server');
+
+program
+  .command('migrate')
+  .description('apply pending database migrations')
+  .action(() =>
+    runWithContext(async ({ config }) => {
+      const names = await migrateDatabase(config.databaseUrl);
+      console.log(names.length > 0 ? `Applied ${names.join(', ')}` : 'No migration is pending');
+    }),
+  );
+
+program
+  .command('import-city')
+  .description('load streets, topics, places, media, tours and historical maps')
+  .argument('<directory>', 'a city data directory', resolveUserPath)
+  .option('--overwrite', 'also replace what editors have changed since the last import')
+  .action((directory: string, { overwrite }: { overwrite?: boolean }) =>
+    runWithContext(async (context) => {
+      const { refusalCount } = await importCity(context, directory, {
+        overwrite,
+        log: console.log,
+      });
+      if (refusalCount > 0) {
+        throw new OperatorError(`Refused entries: ${refusalCount}. Everything else was imported.`);
+      }
+    }),
+  );
+
+program.addCommand(importPlacesCommand);
+
+program
+  .command('grant-role')
+  .description('give an account a role, and create the account if there is none')
+  .argument('<email>')
+  .addArgument(new Argument('<role>').choices(roleSchema.options))
+  .action((email: string, role: Role) =>
+    runWithContext(async ({ pool }) => {
+      const user = await grantRole(pool, parseInput(emailSchema, email, 'email'), role);
+      console.log(`${user.email} has the roles ${user.roles.join(', ')}`);
+    }),
+  );
+
+await program.parseAsync().catch(exitWithError);

@@ -1,0 +1,79 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+/** An error whose message tells the operator what to change. It is printed without a stack. */
+export class OperatorError extends Error {}
+
+/** Resolves a path from the directory in which the user typed the npm command. */
+export function resolveUserPath(userPath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? process.cwd(), userPath);
+}
+
+const splitList = (text: string) => text.split(',').map((part) => part.trim());
+const latitudeSchema = z.coerce.number<string>().min(-90).max(90);
+const longitudeSchema = z.coerce.number<string>().min(-180).max(180);
+
+const boundsSchema = z
+  .string()
+  .transform(splitList)
+  .pipe(z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]))
+  .refine(([west, south, east, north]) => west < east && south < north, {
+    error: 'expected west,south,east,north',
+  });
+
+const centerSchema = z
+  .string()
+  .transform(splitList)
+  .pipe(z.tuple([latitudeSchema, longitudeSchema]))
+  .transform(([lat, lon]) => ({ lat, lon }));
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' }),
+  STORAGE_DIRECTORY: z.string('expected a directory path').transform(resolveUserPath),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' }),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  CITY_NAME: z.string().default('Frankfurt am Main'),
+  CITY_BOUNDS: boundsSchema.prefault('8.47,50.01,8.81,50.23'),
+  CITY_CENTER: centerSchema.prefault('50.1106,8.6821'),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
+  OPERATOR_EMAIL: z.email().optional(),
+});
+
+/** Validates environment variables, of which an empty one counts as unset. */
+export function parseSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')),
+  );
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
+  throw new OperatorError(
+    `Set these variables in the environment or in server/.env (see .env.example):\n  ${problems.join('\n  ')}`,
+  );
+}
+
+export function loadConfig(environment: NodeJS.ProcessEnv) {
+  const settings = parseSettings(settingsSchema, environment);
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    storageDirectory: settings.STORAGE_DIRECTORY,
+    publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),
+    port: settings.PORT,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    logLevel: settings.LOG_LEVEL,
+    city: { name: settings.CITY_NAME, bounds: settings.CITY_BOUNDS, center: settings.CITY_CENTER },
+    operator: {
+      name: settings.OPERATOR_NAME ?? null,
+      address: settings.OPERATOR_ADDRESS ?? null,
+      email: settings.OPERATOR_EMAIL ?? null,
+    },
+  };
+}
+
+export type Config = ReturnType<typeof loadConfig>;

@@ -1,0 +1,54 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+import { LIMITS } from '../limits.js';
+import { ApiError } from './errors.js';
+
+// Socket errors, and PostgreSQL's connection (08), resource (53) and shutdown (57P) classes.
+const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P..)$/;
+// pg gives these failures no code.
+const UNAVAILABLE_MESSAGE_PATTERN = /Connection terminated|trying to connect|not queryable/;
+
+/** Translates the 4xx errors that Express, its body parser and its file sender throw. */
+function convertClientError(status: number): ApiError {
+  switch (status) {
+    case 404:
+      return new ApiError('not_found', 'The file does not exist');
+    case 413: {
+      const limit = LIMITS.jsonBodyMaxBytes;
+      return new ApiError('payload_too_large', `The body exceeds ${limit} bytes`, { limit });
+    }
+    case 415:
+      return new ApiError('unsupported_media_type', 'The body must be JSON in UTF-8');
+    case 416:
+      return new ApiError('range_not_satisfiable', 'The Range header lies outside the file');
+    default:
+      return new ApiError('validation_failed', 'The URL, a header or the JSON body is malformed');
+  }
+}
+
+function convertToApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  const { status = 500, code = '', message = '' } = Object(error);
+  if (status >= 400 && status < 500) return convertClientError(status);
+  // sharp reports a full disk in its message alone.
+  if (code === 'ENOSPC' || code === 'EDQUOT' || message.includes('No space left on device')) {
+    return new ApiError('storage_full', 'The storage directory is full');
+  }
+  if (UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message)) {
+    return new ApiError('service_unavailable', 'The database is unavailable');
+  }
+  return new ApiError('internal_error', 'The server failed to handle the request');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    const { status, code, message, details } = convertToApiError(error);
+    if (status >= 500) logger.error({ err: error }, 'Request failed');
+    if (details?.retryAfterSec) response.set('Retry-After', String(details.retryAfterSec));
+    response.removeHeader('ETag');
+    response.status(status).set('Cache-Control', 'no-store').type('json');
+    response.json({ code, message, details });
+  };
+}

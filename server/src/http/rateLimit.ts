@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+
+import type pg from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { execute } from '../database/queries.js';
+import { ApiError } from './errors.js';
+
+/** At most `maxCount` events per subject in a window, counted across all server instances. */
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowSec: number;
+}
+
+function createLimiter(database: pg.Pool, { name, maxCount, windowSec }: RateLimit) {
+  return new RateLimiterPostgres({
+    storeClient: database,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: name,
+    points: maxCount,
+    duration: windowSec,
+  });
+}
+
+// Subjects are email and IP addresses, which the table must not hold.
+const hashSubject = (subject: string) => createHash('sha256').update(subject).digest('base64url');
+
+function createRateLimitError({ name, maxCount, windowSec }: RateLimit, state: RateLimiterRes) {
+  return new ApiError('rate_limited', `${name} is limited to ${maxCount} in ${windowSec} s`, {
+    limit: maxCount,
+    retryAfterSec: Math.max(1, Math.ceil(state.msBeforeNext / 1000)),
+  });
+}
+
+/** Counts one event, and throws `rate_limited` if it exceeds the limit. */
+export async function consumeRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
+  try {
+    await createLimiter(database, limit).consume(hashSubject(subject));
+  } catch (error) {
+    throw error instanceof RateLimiterRes ? createRateLimitError(limit, error) : error;
+  }
+}
+
+/** Throws `rate_limited` if the limit is used up, without counting an event. */
+export async function assertWithinRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
+  const state = await createLimiter(database, limit).get(hashSubject(subject));
+  if (state && state.consumedPoints >= limit.maxCount) throw createRateLimitError(limit, state);
+}
+
+export async function deleteExpiredRateLimits(database: pg.Pool): Promise<void> {
+  await execute(database, 'DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+}

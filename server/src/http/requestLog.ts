@@ -1,0 +1,21 @@
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+/** Logs the route's pattern and never the URL, which can hold a tour code or search text. */
+export function createRequestLog(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const startedAtMs = performance.now();
+    response.on('finish', () => {
+      logger.info(
+        {
+          method: request.method,
+          route: request.route?.path ?? null,
+          status: response.statusCode,
+          durationMs: Math.round(performance.now() - startedAtMs),
+        },
+        'Request completed',
+      );
+    });
+    next();
+  };
+}

@@ -1,0 +1,43 @@
+import { mkdir, rm } from 'node:fs/promises';
+import { promisify } from 'node:util';
+
+import type { Request, Response } from 'express';
+import multer, { MulterError } from 'multer';
+
+import { getTemporaryDirectory } from '../storage/files.js';
+import { ApiError, createFieldError } from './errors.js';
+
+const FIELD_LIMITS = { files: 1, fields: 10, fieldSize: 16 * 1024 };
+
+function convertUploadError(error: NodeJS.ErrnoException, limit: number): Error {
+  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
+    return new ApiError('payload_too_large', `The file exceeds ${limit} bytes`, { limit });
+  }
+  // A failed system call is the server's fault. Anything else is a malformed form.
+  return error.syscall ? error : createFieldError('file', error.message);
+}
+
+/**
+ * Streams the multipart field `file` to a temporary file, which lasts as long as the request,
+ * and puts its path into `request.body.file`.
+ */
+export async function receiveUpload(
+  request: Request,
+  response: Response,
+  { storageDirectory, maxBytes }: { storageDirectory: string; maxBytes: number },
+): Promise<void> {
+  const directory = getTemporaryDirectory(storageDirectory);
+  await mkdir(directory, { recursive: true });
+  const upload = multer({ dest: directory, limits: { ...FIELD_LIMITS, fileSize: maxBytes } });
+  await promisify(upload.single('file'))(request, response).catch((error: Error) => {
+    throw convertUploadError(error, maxBytes);
+  });
+
+  const filePath = request.file?.path;
+  // This also overwrites a text field called `file`, which must never pass for a path.
+  request.body = { ...request.body, file: filePath };
+  if (filePath) {
+    // The maintenance task removes a file that is left behind.
+    response.once('close', () => void rm(filePath, { force: true }).catch(() => undefined));
+  }
+}

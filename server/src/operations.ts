@@ -1,0 +1,37 @@
+import { adminOperations } from './admin/routes.js';
+import { authOperations } from './auth/routes.js';
+import { bundleOperations } from './bundles/routes.js';
+import { cityOperations } from './city/routes.js';
+import { historicalMapOperations } from './historical-maps/routes.js';
+import type { Operation } from './http/operation.js';
+import { meOperations } from './me/routes.js';
+import { mediaOperations } from './media/routes.js';
+import { ownTourOperations } from './own-tours/routes.js';
+import { placeImportOperations } from './place-import/routes.js';
+import { placeOperations } from './places/routes.js';
+import { proposalOperations } from './proposals/routes.js';
+import { routingOperations } from './routing/routes.js';
+import { searchOperations } from './search/routes.js';
+import { topicOperations } from './topics/routes.js';
+import { tourOperations } from './tours/routes.js';
+import { webPageOperations } from './web-pages/routes.js';
+
+/** Every operation of the API. Express tries them in this order. */
+export const operations: Operation[] = [
+  ...placeOperations,
+  ...mediaOperations,
+  ...historicalMapOperations,
+  ...searchOperations,
+  ...routingOperations,
+  ...cityOperations,
+  ...topicOperations,
+  ...tourOperations,
+  ...bundleOperations,
+  ...ownTourOperations,
+  ...authOperations,
+  ...meOperations,
+  ...proposalOperations,
+  ...placeImportOperations,
+  ...adminOperations,
+  ...webPageOperations,
+];

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import {
+  createTranslationsSchema,
+  hasTranslation,
+  keySchema,
+  titleTranslationsSchema,
+  yearSchema,
+} from '../http/schemas.js';
+import { LIMITS } from '../limits.js';
+import { pinIconSchema } from '../markers/schemas.js';
+
+const MAX_CATEGORY_COUNT = 30;
+
+const categoryInputSchema = z.object({
+  key: keySchema,
+  name: createTranslationsSchema(LIMITS.titleMaxLength).refine(hasTranslation, {
+    error: 'expected de or en',
+  }),
+  isSensitive: z.boolean().default(false),
+});
+
+/** A topic's own fields, as editors and topics.json write them. Add to it with `safeExtend`. */
+export const topicInputSchema = z
+  .object({
+    key: keySchema,
+    title: titleTranslationsSchema,
+    shortTitle: createTranslationsSchema(LIMITS.shortTitleMaxLength).prefault({}),
+    intro: createTranslationsSchema(LIMITS.bodyMaxLength).prefault({}),
+    color: z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'expected #RRGGBB'),
+    icon: pinIconSchema,
+    periodStart: yearSchema.nullable().default(null),
+    periodEnd: yearSchema.nullable().default(null),
+    status: z.enum(['draft', 'published']),
+    categories: z
+      .array(categoryInputSchema)
+      .min(1)
+      .max(MAX_CATEGORY_COUNT)
+      .refine(
+        (categories) => new Set(categories.map(({ key }) => key)).size === categories.length,
+        {
+          error: 'expected unique keys',
+        },
+      ),
+  })
+  .refine(
+    ({ periodStart, periodEnd }) =>
+      periodStart === null || periodEnd === null || periodEnd >= periodStart,
+    { path: ['periodEnd'], error: 'expected a year that is not before periodStart' },
+  );
+
+export type TopicInput = z.infer<typeof topicInputSchema>;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { defineOperation } from '../http/operation.js';
+import { idParamsSchema } from '../http/schemas.js';
+import { listPublishedTours } from './queries.js';
+import { tourCodeSchema, tourListQuerySchema, tourPageSchema, tourSchema } from './schemas.js';
+import { resolveTourCode } from './service.js';
+
+const listTours = defineOperation({
+  operationId: 'listTours',
+  summary: 'List curated tours, followed by the tours that educators have listed',
+  method: 'get',
+  path: '/tours',
+  access: 'public',
+  query: tourListQuerySchema,
+  response: tourPageSchema,
+  handle: ({ query }, { pool }) => listPublishedTours(pool, query),
+});
+
+const getTourByCode = defineOperation({
+  operationId: 'getTourByCode',
+  summary: "Get an educator's published tour by its code",
+  method: 'get',
+  path: '/tours/code/{code}',
+  access: 'public',
+  params: z.object({ code: tourCodeSchema }),
+  response: tourSchema,
+  async handle({ params, request }, { pool, manifestCache }) {
+    const tourId = await resolveTourCode(pool, params.code, request.ip ?? '');
+    return (await manifestCache.getManifest(tourId)).tour;
+  },
+});
+
+const getTour = defineOperation({
+  operationId: 'getTour',
+  summary: "Get a published tour with its route and stops, in the tour's language",
+  method: 'get',
+  path: '/tours/{id}',
+  access: 'public',
+  params: idParamsSchema,
+  response: tourSchema,
+  handle: async ({ params }, { manifestCache }) =>
+    (await manifestCache.getManifest(params.id)).tour,
+});
+
+export const tourOperations = [listTours, getTourByCode, getTour];

@@ -1,0 +1,60 @@
+import type pg from 'pg';
+
+import type { ServiceContext } from '../context.js';
+import { execute, queryRows } from '../database/queries.js';
+import type { Coordinate } from '../http/schemas.js';
+import { planWalkingRoute, storeWalkingRoute, type WalkingRoute } from './tourRoutes.js';
+
+export interface StopInput {
+  id: string;
+  placeId: string;
+  note?: string | null;
+  audioMediaId?: string | null;
+  transcript?: string | null;
+}
+
+export interface TourPlan {
+  stops: StopInput[];
+  /** The stops whose place is unknown or not published. The route leaves them out. */
+  hiddenStops: StopInput[];
+  route: WalkingRoute;
+}
+
+/** Computes the route. Call it before the transaction, since it uses the pool. */
+export async function planTourStops(
+  { pool, routingEngine }: Pick<ServiceContext, 'pool' | 'routingEngine'>,
+  stops: StopInput[],
+): Promise<TourPlan> {
+  const rows = await queryRows<Coordinate & { id: string; stopIndex: number }>(
+    pool,
+    `SELECT stop.id, stop.number - 1 AS "stopIndex", place.lat, place.lon
+     FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS stop (id, place_id, number)
+     JOIN published_places AS place ON place.id = stop.place_id
+     ORDER BY stop.number`,
+    [stops.map((stop) => stop.id), stops.map((stop) => stop.placeId)],
+  );
+  const visibleIndexes = new Set(rows.map((row) => row.stopIndex));
+  const inputs = rows.map(({ id, lat, lon }) => ({ id, lat, lon }));
+  return {
+    stops,
+    hiddenStops: stops.filter((_stop, index) => !visibleIndexes.has(index)),
+    route: await planWalkingRoute(routingEngine, inputs),
+  };
+}
+
+/** Stores the plan's stops and route. The caller has written, and so locked, the tour's row. */
+export async function replaceTourStops(
+  transaction: pg.PoolClient,
+  tourId: string,
+  plan: TourPlan,
+): Promise<void> {
+  await execute(transaction, 'DELETE FROM tour_stops WHERE tour_id = $1', [tourId]);
+  await execute(
+    transaction,
+    `INSERT INTO tour_stops (tour_id, id, place_id, note, audio_media_id, transcript, sort_index)
+     SELECT $1, * FROM jsonb_to_recordset($2) AS stop (
+       id uuid, "placeId" uuid, note text, "audioMediaId" uuid, transcript text, "sortIndex" integer)`,
+    [tourId, JSON.stringify(plan.stops.map((stop, sortIndex) => ({ ...stop, sortIndex })))],
+  );
+  await storeWalkingRoute(transaction, tourId, plan.route);
+}

@@ -1,0 +1,98 @@
+import type pg from 'pg';
+
+import type { ServiceContext } from '../context.js';
+import { execute, queryRows, runInTransaction } from '../database/queries.js';
+import type { Coordinate } from '../http/schemas.js';
+import { MINUTES_PER_STOP, WALKING_SPEED_KMH } from '../limits.js';
+import type { RoutingEngine } from '../routing/engine.js';
+import { computeTourRoute } from '../routing/tourRoute.js';
+
+const METERS_PER_MINUTE = (WALKING_SPEED_KMH * 1000) / 60;
+
+/** A visible stop, as the view `tour_route_inputs` lists it. */
+export type RouteInput = Coordinate & { id: string };
+
+export function calculateTourDurationMin(distanceM: number, stopCount: number): number {
+  return Math.round(distanceM / METERS_PER_MINUTE) + stopCount * MINUTES_PER_STOP;
+}
+
+export async function planWalkingRoute(routingEngine: RoutingEngine, inputs: RouteInput[]) {
+  const points = inputs.map(({ lat, lon }) => ({ lat, lon }));
+  const { polyline, distanceM, legs, routePoints } = await computeTourRoute(routingEngine, points);
+  return {
+    inputs,
+    polyline,
+    distanceM,
+    durationMin: calculateTourDurationMin(distanceM, inputs.length),
+    stops: inputs.map(({ id }, index) => ({
+      id,
+      ...routePoints[index],
+      polylineIndex: legs[index]?.polylineIndex ?? Math.max(0, polyline.length - 1),
+      legDistanceM: legs[index - 1]?.distanceM ?? 0,
+      isStraightLeg: legs[index - 1]?.isStraightLine ?? false,
+    })),
+  };
+}
+
+export type WalkingRoute = Awaited<ReturnType<typeof planWalkingRoute>>;
+
+/** Leaves the tour's revision alone: a new route is no edit, and must cause no conflict. */
+export async function storeWalkingRoute(
+  transaction: pg.PoolClient,
+  tourId: string,
+  route: WalkingRoute,
+): Promise<void> {
+  await execute(
+    transaction,
+    `UPDATE tours
+     SET polyline = $2, distance_m = $3, duration_min = $4, route_input_hash = md5($5::jsonb::text)
+     WHERE id = $1`,
+    [
+      tourId,
+      JSON.stringify(route.polyline),
+      route.distanceM,
+      route.durationMin,
+      JSON.stringify(route.inputs),
+    ],
+  );
+  await execute(
+    transaction,
+    `UPDATE tour_stops
+     SET route_lat = stop.lat, route_lon = stop.lon, polyline_index = stop."polylineIndex",
+         leg_distance_m = stop."legDistanceM", is_straight_leg = stop."isStraightLeg"
+     FROM jsonb_to_recordset($2) AS stop (
+       id uuid, lat float8, lon float8,
+       "polylineIndex" integer, "legDistanceM" integer, "isStraightLeg" boolean)
+     WHERE tour_stops.tour_id = $1 AND tour_stops.id = stop.id`,
+    [tourId, JSON.stringify(route.stops)],
+  );
+}
+
+/**
+ * Recomputes the route of each tour whose visible stops have moved, appeared or disappeared,
+ * and returns their number. Call it after committing a change to places, topics or streets.
+ */
+export async function refreshStaleTourRoutes({
+  pool,
+  routingEngine,
+}: Pick<ServiceContext, 'pool' | 'routingEngine'>): Promise<number> {
+  const staleTours = await queryRows<{ id: string; inputHash: string; stops: RouteInput[] }>(
+    pool,
+    `SELECT tour_id AS id, input_hash AS "inputHash", stops FROM tour_route_inputs
+     WHERE route_input_hash IS DISTINCT FROM input_hash`,
+  );
+  for (const tour of staleTours) {
+    const route = await planWalkingRoute(routingEngine, tour.stops);
+    await runInTransaction(pool, async (transaction) => {
+      await execute(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tour.id]);
+      // A write that changed the stops in the meantime brings its own route.
+      const matchCount = await execute(
+        transaction,
+        'SELECT FROM tour_route_inputs WHERE tour_id = $1 AND input_hash = $2',
+        [tour.id, tour.inputHash],
+      );
+      if (matchCount > 0) await storeWalkingRoute(transaction, tour.id, route);
+    });
+  }
+  return staleTours.length;
+}

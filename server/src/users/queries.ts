@@ -1,0 +1,18 @@
+import { queryRow, type Queryable } from '../database/queries.js';
+import type { Role, User } from './schemas.js';
+
+/** The select list that turns a row of `users` into a User. */
+export const USER_COLUMNS = `
+  users.id, users.email, users.display_name AS "displayName", users.roles,
+  users.is_publishing_barred AS "isPublishingBarred", users.created_at AS "createdAt"`;
+
+/** Adds `role`, and creates the account if `email` has none. Every account is an educator. */
+export function grantRole(database: Queryable, email: string, role: Role): Promise<User> {
+  return queryRow<User>(
+    database,
+    `INSERT INTO users (email, roles) VALUES ($1, array_remove('{educator}', $2::text) || $2::text)
+     ON CONFLICT (email) DO UPDATE SET roles = array_remove(users.roles, $2::text) || $2::text
+     RETURNING ${USER_COLUMNS}`,
+    [email, role],
+  );
+}

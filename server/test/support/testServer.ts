@@ -1,0 +1,88 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import supertest from 'supertest';
+import { afterAll, beforeAll, inject } from 'vitest';
+
+import {
+  dropDatabase,
+  replaceDatabaseName,
+  runAdministrativeStatement,
+} from '../../dev/databaseAdministration.js';
+import { createFakeMailer } from '../../dev/fakeMailer.js';
+import { createApp } from '../../src/app.js';
+import { loadConfig, type Config } from '../../src/config.js';
+import { createServiceContext, type AppDependencies } from '../../src/context.js';
+import { grantRole } from '../../src/users/queries.js';
+import type { Role } from '../../src/users/schemas.js';
+import { createSession } from '../../src/users/sessions.js';
+
+/** Starts a server on an existing database and storage directory, as a second instance does. */
+export async function startInstance(config: Config, overrides: Partial<AppDependencies> = {}) {
+  const mailer = createFakeMailer();
+  const context = { ...createServiceContext(config), mailer, ...overrides };
+  const httpServer = createApp(context).listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+
+  return {
+    context,
+    pool: context.pool,
+    mailer,
+    url,
+    /** Sends requests as a visitor. */
+    api: supertest(url),
+    /** Creates an account with `role`. Its `api` sends the account's token. */
+    async signIn(role: Role = 'educator', email = `${randomUUID()}@example.org`) {
+      const user = await grantRole(context.pool, email, role);
+      const token = await createSession(context.pool, user.id);
+      return { user, token, api: supertest.agent(url).auth(token, { type: 'bearer' }) };
+    },
+    async stop() {
+      httpServer.closeAllConnections();
+      httpServer.close();
+      await context.pool.end();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startInstance>>;
+
+/** Starts a server with its own empty database and storage directory, which `stop` removes. */
+export async function startTestServer(overrides?: Partial<AppDependencies>): Promise<TestServer> {
+  const template = inject('templateDatabase');
+  const name = `${template.name}_${randomBytes(4).toString('hex')}`;
+  await runAdministrativeStatement(
+    template.url,
+    `CREATE DATABASE ${name} TEMPLATE ${template.name}`,
+  );
+  const config = loadConfig({
+    DATABASE_URL: replaceDatabaseName(template.url, name),
+    STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'stadtspur-test-')),
+    PUBLIC_URL: 'https://stadtspur.example.org',
+    LOG_LEVEL: 'error',
+  });
+  const instance = await startInstance(config, overrides);
+  return {
+    ...instance,
+    async stop() {
+      await instance.stop();
+      await dropDatabase(config.databaseUrl);
+      await rm(config.storageDirectory, { recursive: true, force: true });
+    },
+  };
+}
+
+/** Runs one server for the enclosing file or `describe`. Its fields are set once hooks and tests run. */
+export function useTestServer(overrides?: Partial<AppDependencies>): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer(overrides));
+  });
+  afterAll(() => server.stop());
+  return server;
+}
