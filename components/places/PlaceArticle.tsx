@@ -11,6 +11,7 @@ import { RemembranceScope } from '@/context/ThemeContext';
 import type { Schemas } from '@/types/api';
 import { getPlaceText } from '@/utils/getPlaceText';
 
+import { AudioClip } from './AudioClip';
 import { GalleryCaption } from './GalleryCaption';
 import { GalleryPager } from './GalleryPager';
 import { GalleryViewer } from './GalleryViewer';
@@ -29,6 +30,7 @@ export function PlaceArticle({
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const images = place.media.filter(({ kind }) => kind === 'image');
   const videos = place.media.filter(({ kind }) => kind === 'video');
+  const recordings = place.media.filter(({ kind }) => kind === 'audio');
   const text = getPlaceText(place);
   // A refresh can remove the picture that is being shown.
   const index = imageIndex < images.length ? imageIndex : 0;
@@ -51,6 +53,13 @@ export function PlaceArticle({
           <Section title={t('places.videos', { count: videos.length })}>
             {videos.map((video) => (
               <VideoClip key={video.id} video={video} posterUrl={images[0]?.url} />
+            ))}
+          </Section>
+        )}
+        {recordings.length > 0 && (
+          <Section title={t('places.recordings', { count: recordings.length })}>
+            {recordings.map((audio) => (
+              <AudioClip key={audio.id} audio={audio} place={place} />
             ))}
           </Section>
         )}

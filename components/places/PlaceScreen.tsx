@@ -1,17 +1,21 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { HistoricalMapLinks } from '@/components/historicalMaps/HistoricalMapLinks';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { usePlace } from '@/hooks/content/usePlace';
 import { useLocationWatch } from '@/hooks/location/useLocationWatch';
 import type { Place } from '@/types/api';
+import { getPlaceText } from '@/utils/getPlaceText';
 
+import { ListenButton } from './ListenButton';
 import { PlaceArticle } from './PlaceArticle';
 import { PlaceTours } from './PlaceTours';
 
@@ -34,20 +38,25 @@ export function PlaceScreen() {
 function PlaceDetail({ place }: { place: Place }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const footer = (
+    <ActionBar>{getPlaceText(place) !== '' && <ListenButton place={place} />}</ActionBar>
+  );
   return (
     <RemembranceScope isActive={place.isSensitive}>
-      <HeroScreen title={place.title}>
+      <HeroScreen title={place.title} footer={footer}>
         {(scrollProps) => (
           <ScrollView {...scrollProps}>
             <PlaceArticle place={place}>
               <PlaceTours tours={place.tours} />
-              <ListSection>
-                <ListRow
+              <View style={{ gap: SPACING.sm }}>
+                <Button
+                  variant="secondary"
                   icon="map-outline"
-                  title={t('places.showOnMap')}
+                  label={t('places.showOnMap')}
                   onPress={() => router.dismissTo({ pathname: '/', params: { placeId: place.id } })}
                 />
-              </ListSection>
+                <HistoricalMapLinks place={place} />
+              </View>
             </PlaceArticle>
           </ScrollView>
         )}

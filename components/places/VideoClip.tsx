@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,12 +18,16 @@ import { joinLabels } from '@/utils/joinLabels';
 /** Loads nothing and plays nothing until the visitor presses Play. */
 export function VideoClip({ video, posterUrl }: { video: Media; posterUrl: string | undefined }) {
   const { t } = useTranslation();
-  const { adapters, resolveUrl } = useServices();
+  const { adapters, narration, resolveUrl } = useServices();
   const { formatClock } = useFormatters();
   const [state, setState] = useState<'idle' | 'playing' | 'failed'>('idle');
   const duration = video.durationSec ? formatClock(video.durationSec) : null;
 
+  // The screen stays mounted below the next one, where the clip would keep playing.
+  useFocusEffect(useCallback(() => () => setState('idle'), []));
+
   function playVideo() {
+    narration.pause();
     setState('playing');
   }
 

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { MiniPlayer } from '@/components/tourRun/MiniPlayer';
 import { FloatingTabs } from '@/components/ui/FloatingTabs';
 import { Icon } from '@/components/ui/Icon';
 
@@ -15,7 +16,14 @@ const TABS = [
 export function MainTabs() {
   const { t } = useTranslation();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabs {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <FloatingTabs {...props}>
+          <MiniPlayer />
+        </FloatingTabs>
+      )}
+    >
       {TABS.map(({ routeName, titleKey, icon }) => (
         <Tabs.Screen
           key={routeName}

@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 
 interface SliderProps extends Pick<
   NativeSliderProps,
-  'step' | 'disabled' | 'onValueChange' | 'onSlidingComplete'
+  'step' | 'disabled' | 'onSlidingStart' | 'onValueChange' | 'onSlidingComplete'
 > {
   /** `label` and `valueText` are read by screen readers. */
   label: string;

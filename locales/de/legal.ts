@@ -5,5 +5,4 @@ export const legal: typeof english = {
   controller: 'Verantwortliche Stelle',
   operator: 'Anbieter',
   operatorMissing: 'Der Anbieter hat seine Kontaktdaten noch nicht hinterlegt.',
-  software: 'Open-Source-Software',
 };

@@ -14,6 +14,8 @@ export const places: typeof english = {
   recordings_one: 'Tonaufnahme',
   recordings_other: 'Tonaufnahmen',
   audioFailed: 'Die Wiedergabe ist fehlgeschlagen. Bitte versuchen Sie es erneut.',
+  playRecording: 'Abspielen: {{title}}',
+  pauseRecording: 'Anhalten: {{title}}',
   listen: 'Anhören',
   pause: 'Pause',
   resume: 'Weiter',

@@ -3,5 +3,4 @@ export const legal = {
   controller: 'Who is responsible',
   operator: 'Operator',
   operatorMissing: 'The operator has not published its contact details yet.',
-  software: 'Open-source software',
 };

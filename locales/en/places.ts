@@ -12,6 +12,8 @@ export const places = {
   recordings_one: 'Recording',
   recordings_other: 'Recordings',
   audioFailed: 'This could not be played. Please try again.',
+  playRecording: 'Play: {{title}}',
+  pauseRecording: 'Pause: {{title}}',
   listen: 'Listen',
   pause: 'Pause',
   resume: 'Continue',

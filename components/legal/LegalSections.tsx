@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ExternalLink } from '@/components/ui/ExternalLink';
+import { SPACING } from '@/config/theme';
+import type { LegalSection } from '@/legal/types';
+
+interface LegalSectionsProps {
+  sections: LegalSection[];
+  variant?: 'body' | 'secondary';
+}
+
+export function LegalSections({ sections, variant = 'body' }: LegalSectionsProps) {
+  return sections.map(({ heading, paragraphs, links }) => (
+    <View key={heading} style={{ gap: SPACING.sm, paddingTop: SPACING.sm }}>
+      <AppText role="heading" variant="cardTitle">
+        {heading}
+      </AppText>
+      {paragraphs.map((paragraph) => (
+        <AppText key={paragraph} variant={variant} selectable>
+          {paragraph}
+        </AppText>
+      ))}
+      {links?.map((link) => (
+        <ExternalLink key={link.url} {...link} />
+      ))}
+    </View>
+  ));
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { Button } from '@/components/ui/Button';
+import { useScreenNarration } from '@/hooks/useScreenNarration';
+import type { Place } from '@/types/api';
+import { getPlaceText } from '@/utils/getPlaceText';
+
+/** Reads the place's text aloud, with a voice for the language that it is written in. */
+export function ListenButton({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const { status, isPlaying, togglePlayback } = useScreenNarration({
+    id: `place-${place.id}`,
+    title: place.title,
+    albumTitle: 'Stadtspur',
+    language: place.contentLanguage,
+    text: getPlaceText(place),
+    audioUri: null,
+    artworkUri: null,
+  });
+
+  useEffect(() => {
+    if (status === 'failed') toast.error(t('places.audioFailed'));
+  }, [status, t]);
+
+  const startLabel = status === 'paused' ? t('places.resume') : t('places.listen');
+  return (
+    <Button
+      variant="secondary"
+      icon={isPlaying ? 'pause' : 'headset-outline'}
+      label={isPlaying ? t('places.pause') : startLabel}
+      onPress={togglePlayback}
+      style={{ flexGrow: 1 }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { LegalSection } from './types';
+import { YANDEX_PRIVACY_URL } from './urls';
+
+export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
+  {
+    heading: 'Kurz gesagt',
+    paragraphs: [
+      'Alle Orte und Touren können Sie ohne Konto nutzen. Stadtspur zeigt keine Werbung und führt keine eigene Nutzungsanalyse durch. Die App spricht mit dem Server des Museums und, nur wenn Sie zustimmen, für die Karte mit Yandex.',
+    ],
+  },
+  {
+    heading: 'Der Server des Museums',
+    paragraphs: [
+      'Um Texte, Bilder, Ton und Suchergebnisse zu liefern, erhält der Server Ihre IP-Adresse, Ihre Sprache und Ihre Anfrage. Seine Protokolle enthalten keine Suchtexte, Positionen, E-Mail-Adressen oder Anmeldecodes.',
+      'Gegen Missbrauch zählt er manche Anfragen, etwa Anmeldeversuche und falsche Tourcodes, unter einem Hashwert der IP- oder E-Mail-Adresse. Ein Zähler wird kurz nach seinem Ablauf gelöscht. Rechtsgrundlage ist unser berechtigtes Interesse an einem funktionierenden und sicheren Dienst (Art. 6 Abs. 1 lit. f DSGVO).',
+    ],
+  },
+  {
+    heading: 'Ihr Standort',
+    paragraphs: [
+      'Die App nutzt Ihren Standort nur, wenn Sie es in den Einstellungen Ihres Geräts erlauben. Orte in der Nähe, Entfernungen und Ihre Ankunft an einer Station werden auf Ihrem Gerät berechnet.',
+      'Wenn Sie sich führen lassen, gehen Ihre Position und Ihr Ziel an den Server des Museums. Er berechnet den Weg und speichert beides nicht. Dasselbe geschieht, wenn Sie die Route verlassen.',
+      'Während einer Tour oder Navigation nutzt die App den Standort auch bei gesperrtem Bildschirm. Das endet, wenn Sie sie beenden, oder nach 30 Minuten ohne Bewegung. Sie können die Erlaubnis jederzeit entziehen (Art. 6 Abs. 1 lit. a DSGVO).',
+    ],
+  },
+  {
+    heading: 'Die Karte von Yandex',
+    paragraphs: [
+      'Die Grundkarte zeichnet Yandex MapKit. Vor Ihrer Zustimmung gibt es keine Verbindung zu Yandex. Danach erhält Yandex Ihre IP-Adresse, technische Daten und Kennungen Ihres Geräts sowie die Kartenausschnitte, die Sie ansehen. Folgt die Karte Ihrer Position, zeigen diese ungefähr, wo Sie sind. Suchen, Routen und Kontodaten gehen nicht an Yandex.',
+      'Yandex kann diese Daten außerhalb der Europäischen Union verarbeiten, auch in Russland. Für dieses Land gibt es keinen Angemessenheitsbeschluss der EU: Behörden können dort Zugriff erhalten, und Ihre Rechte lassen sich womöglich kaum durchsetzen.',
+      'Rechtsgrundlage ist Ihre Einwilligung (Art. 6 Abs. 1 lit. a und Art. 49 Abs. 1 lit. a DSGVO). Sie können sie unter Konto mit „Yandex-Karte anzeigen“ widerrufen. Die App zeigt dann keine Karte mehr; schließen Sie sie ganz, um auch die bereits laufende Kartensoftware zu beenden. Listen und Touren funktionieren weiter.',
+    ],
+    links: [{ label: 'Datenschutzerklärung von Yandex', url: YANDEX_PRIVACY_URL }],
+  },
+  {
+    heading: 'Auf Ihrem Gerät',
+    paragraphs: [
+      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher.',
+      'Texte liest der Sprachdienst Ihres Geräts vor. Je nach Einstellung kann dessen Hersteller sie online verarbeiten. Die App sieht nur die Fotos und Dateien, die Sie auswählen. Sie erkennt, ob gerade ein Anruf läuft, damit währenddessen kein Ton startet, aber nicht, wer anruft.',
+    ],
+  },
+  {
+    heading: 'Wenn Sie ein Konto haben',
+    paragraphs: [
+      'Wir speichern Ihre E-Mail-Adresse, Ihren Anzeigenamen, falls Sie einen angeben, Ihre Rollen und das Datum der Kontoeröffnung. An die Adresse senden wir Ihre Anmeldecodes. Ein Code gilt 10 Minuten, eine Anmeldung 30 Tage; beide speichern wir nur als Hashwert. Außer Ihnen sieht nur die Redaktion des Museums Ihre Adresse.',
+      'Außerdem speichern wir Ihre Touren und Vorschläge samt Bildern. Standort- und Kameradaten werden aus Bildern entfernt, ungenutzte Uploads nach einer Woche gelöscht. Eine veröffentlichte Tour ist nach Ihrer Wahl für alle oder nur mit ihrem Code zugänglich. Ein Vorschlag wird öffentlich, sobald die Redaktion ihn annimmt. Die Redaktion sieht, wer welche Inhalte geändert hat. Rechtsgrundlage ist Art. 6 Abs. 1 lit. b DSGVO.',
+    ],
+  },
+  {
+    heading: 'Eine Tour melden',
+    paragraphs: [
+      'Wenn Sie eine Tour melden, erhält die Redaktion des Museums Ihre Begründung, um die Tour zu prüfen (Art. 6 Abs. 1 lit. f DSGVO).',
+    ],
+  },
+  {
+    heading: 'Ihre Rechte',
+    paragraphs: [
+      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen und Touren sofort; Ihre Vorschläge und Uploads bleiben ohne Bezug zu Ihnen erhalten.',
+      'Sie haben das Recht auf Auskunft, Berichtigung, Löschung, Übertragung und Einschränkung der Verarbeitung, auf Widerspruch und auf den Widerruf einer Einwilligung für die Zukunft. Schreiben Sie an die oben genannte Adresse. Sie können sich auch bei einer Aufsichtsbehörde beschweren, etwa beim Hessischen Beauftragten für Datenschutz und Informationsfreiheit.',
+    ],
+  },
+];
