@@ -1,0 +1,43 @@
+import type { Queryable } from '../database/queries.js';
+import { listExportedPlaces, type ExportedPlace } from './queries.js';
+import { writeXlsxInWorker } from './spreadsheet/worker.js';
+import type { XlsxValue } from './spreadsheet/writeXlsx.js';
+
+const EXPORT_COLUMNS = [
+  'external_id',
+  'topic',
+  'category',
+  'title_de',
+  'title_en',
+  'summary_de',
+  'summary_en',
+  'body_de',
+  'body_en',
+  'address',
+  'lat',
+  'lon',
+  'period_start',
+  'period_end',
+  'credit',
+  'source_url',
+  'status',
+  'id',
+  'revision',
+] as const satisfies (keyof ExportedPlace)[];
+
+/** The importer refuses "83" as a possible abbreviation, and accepts "0083". */
+function formatYear(year: number | null): XlsxValue {
+  if (year === null || Math.abs(year) >= 100) return year;
+  return (year < 0 ? '-' : '') + String(Math.abs(year)).padStart(4, '0');
+}
+
+/** Returns an XLSX workbook that imports again without a change. */
+export async function exportPlaces(database: Queryable): Promise<Buffer> {
+  const places = await listExportedPlaces(database);
+  const rows = places.map((place) =>
+    EXPORT_COLUMNS.map((key) =>
+      key === 'period_start' || key === 'period_end' ? formatYear(place[key]) : place[key],
+    ),
+  );
+  return writeXlsxInWorker(EXPORT_COLUMNS, rows);
+}

@@ -1,0 +1,63 @@
+import type { RowValues, StoredPlace } from './rows/types.js';
+import { normalizeText } from './text.js';
+
+// About 10 cm, so that a spreadsheet program's rounding does not make a new place.
+const POSITION_KEY_DECIMALS = 6;
+
+export function createExternalIdKey({ topic_id, external_id }: RowValues): string | undefined {
+  return external_id ? JSON.stringify([topic_id, external_id]) : undefined;
+}
+
+function createTitleKey({ topic_id, lat, lon, address }: RowValues, title?: string | null): string {
+  const location =
+    lat === undefined || lon === undefined
+      ? address
+      : `${lat.toFixed(POSITION_KEY_DECIMALS)},${lon.toFixed(POSITION_KEY_DECIMALS)}`;
+  return JSON.stringify([topic_id, normalizeText(title ?? ''), location]);
+}
+
+function listTitleKeys(values: RowValues): string[] {
+  return [values.title_de, values.title_en].flatMap((title) =>
+    title ? createTitleKey(values, title) : [],
+  );
+}
+
+/**
+ * Identifies a row by what the file says. Stored as `import_key`, it finds the place again after
+ * an editor has changed its topic, title or position.
+ */
+export function createImportKey(values: RowValues): string {
+  return createExternalIdKey(values) ?? createTitleKey(values, values.title_de ?? values.title_en);
+}
+
+/** The stored places as they were before the import. */
+export class PlaceIndex {
+  private readonly placesByKey = new Map<string, StoredPlace[]>();
+
+  add(place: StoredPlace): void {
+    const keys = [
+      place.id,
+      createExternalIdKey(place),
+      place.import_key && `import:${place.import_key}`,
+      ...listTitleKeys(place),
+    ];
+    for (const key of new Set(keys)) {
+      if (key) this.placesByKey.set(key, [...this.findByKey(key), place]);
+    }
+  }
+
+  findByKey(key: string | undefined): StoredPlace[] {
+    return (key && this.placesByKey.get(key)) || [];
+  }
+
+  /** Matches by ID, else by topic and external ID, else by topic, title and position. */
+  findMatches(values: RowValues, importKey: string): StoredPlace[] {
+    for (const key of [values.id, createExternalIdKey(values), `import:${importKey}`]) {
+      const matches = this.findByKey(key);
+      if (matches.length > 0) return matches;
+    }
+    const titleMatches = new Set(listTitleKeys(values).flatMap((key) => this.findByKey(key)));
+    // Two different external IDs are two places, even with one title and position.
+    return [...titleMatches].filter((place) => !values.external_id || !place.external_id);
+  }
+}

@@ -1,0 +1,66 @@
+import { execute, queryRows, type Queryable } from '../database/queries.js';
+import type { CatalogTopic } from './rows/topicCatalog.js';
+import { PLACE_VALUE_KEYS, type StoredPlace } from './rows/types.js';
+
+const WRITTEN_COLUMNS = [
+  ...PLACE_VALUE_KEYS,
+  'is_geocoded',
+  'revision',
+  'imported_revision',
+  'import_key',
+];
+const COLUMN_LIST = WRITTEN_COLUMNS.join(', ');
+
+export function listCatalogTopics(database: Queryable): Promise<CatalogTopic[]> {
+  return queryRows(
+    database,
+    `SELECT id, key, ARRAY[title_de, title_en, short_title_de, short_title_en] AS names,
+       (SELECT coalesce(json_agg(json_build_object('key', key, 'names', ARRAY[name_de, name_en]) ORDER BY sort_index), '[]')
+        FROM categories WHERE topic_id = topics.id) AS categories
+     FROM topics ORDER BY sort_index, key`,
+  );
+}
+
+export function listStoredPlaces(database: Queryable): Promise<StoredPlace[]> {
+  return queryRows(database, `SELECT id, ${COLUMN_LIST} FROM places`);
+}
+
+export async function insertPlaces(
+  database: Queryable,
+  places: StoredPlace[],
+  createdBy: string | null,
+): Promise<void> {
+  await execute(
+    database,
+    `INSERT INTO places (id, ${COLUMN_LIST}, status, created_by)
+     SELECT id, ${COLUMN_LIST}, 'published', $2 FROM json_populate_recordset(NULL::places, $1)`,
+    [JSON.stringify(places), createdBy],
+  );
+}
+
+/** Returns the number of updated places, which omits those that were saved since they were read. */
+export function updatePlaces(database: Queryable, places: StoredPlace[]): Promise<number> {
+  return execute(
+    database,
+    `UPDATE places
+     SET ${WRITTEN_COLUMNS.map((column) => `${column} = incoming.${column}`).join(', ')},
+       last_mutation_id = NULL, updated_at = now()
+     FROM json_populate_recordset(NULL::places, $1) AS incoming
+     WHERE places.id = incoming.id AND places.revision = incoming.revision - 1`,
+    [JSON.stringify(places)],
+  );
+}
+
+export type ExportedPlace = StoredPlace & { topic: string; status: string };
+
+/** Proposals belong to their contributors until an editor approves them, and so are left out. */
+export function listExportedPlaces(database: Queryable): Promise<ExportedPlace[]> {
+  return queryRows(
+    database,
+    `SELECT places.id, ${WRITTEN_COLUMNS.map((column) => `places.${column}`).join(', ')},
+       places.status, topics.key AS topic
+     FROM places JOIN topics ON topics.id = places.topic_id
+     WHERE places.status IN ('published', 'archived')
+     ORDER BY topics.sort_index, topics.key, coalesce(places.title_de, places.title_en), places.id`,
+  );
+}

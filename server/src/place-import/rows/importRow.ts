@@ -1,0 +1,91 @@
+import type { ColumnKey } from '../columns.js';
+import type { RowProblem } from '../schemas.js';
+import type { PlaceTable, TableRow } from '../spreadsheet/types.js';
+import { truncateText } from '../text.js';
+
+type ProblemCode = RowProblem['code'];
+type ProblemDetails = Partial<
+  Pick<RowProblem, 'value' | 'min' | 'max' | 'acceptedValues' | 'otherRow' | 'placeId'>
+>;
+
+const MESSAGES: Record<ProblemCode, (details: ProblemDetails) => string> = {
+  value_missing: () => 'A value is required.',
+  text_length: ({ min, max }) => `The text must have ${min} to ${max} characters.`,
+  text_unreadable: () =>
+    'The text has unreadable characters. Correct them, and save the file as XLSX.',
+  url_invalid: () => 'The link must begin with http:// or https://.',
+  id_invalid: () =>
+    'This is not an ID from an export. For your own numbers, name the column external_id.',
+  revision_invalid: () => 'The revision must stay as it was exported.',
+  topic_unknown: ({ acceptedValues }) =>
+    `Unknown topic. Use one of: ${acceptedValues?.join(', ')}.`,
+  category_unknown: ({ acceptedValues }) =>
+    `The topic has no such category. Use one of: ${acceptedValues?.join(', ')}.`,
+  name_ambiguous: ({ acceptedValues }) =>
+    `Several entries have this name. Use one of: ${acceptedValues?.join(', ')}.`,
+  year_invalid: ({ max }) => `Expected a four-digit year up to ${max}, such as 1848.`,
+  period_reversed: () => 'The period ends before it starts.',
+  coordinate_invalid: () =>
+    'Expected one position in decimal degrees, such as latitude 50.1106 and longitude 8.6821.',
+  coordinates_swapped: () => 'Latitude and longitude look swapped.',
+  outside_covered_area: () => 'Place is outside the covered area.',
+  values_conflict: () => "This value contradicts the row's separate columns for it.",
+  position_missing: () => 'The row has neither coordinates nor an address.',
+  address_not_found: () =>
+    'No address matches exactly. Give the street and house number, or coordinates.',
+  address_ambiguous: () => 'The address exists more than once. Give coordinates.',
+  surplus_cell: () =>
+    'The row has more cells than the header. A cell may contain a separator without quotation marks.',
+  duplicate_row: ({ otherRow }) => `Row ${otherRow} describes the same place.`,
+  external_id_taken: () => 'Another place of this topic has this external ID.',
+  match_ambiguous: () => 'Several stored places match this row. Use the id column of an export.',
+  edited_since_import: () =>
+    'An editor has changed this place, so it stays as it is. Overwrite to replace the change.',
+  edited_since_export: () =>
+    'This place has changed since the export, so it stays as it is. Export again, or overwrite.',
+  remark_ignored: () => 'The remark after the coordinates is ignored.',
+};
+
+const OUTCOMES: Partial<Record<ProblemCode, RowProblem['outcome']>> = {
+  edited_since_import: 'skipped',
+  edited_since_export: 'skipped',
+  remark_ignored: 'accepted',
+};
+
+/** A row's cells, and the problems found in them so far. */
+export class ImportRow {
+  readonly rowNumber: number;
+  readonly cells: TableRow['cells'];
+  readonly problems: RowProblem[] = [];
+
+  constructor(
+    { rowNumber, cells, surplusCell }: TableRow,
+    private readonly headers: PlaceTable['headers'],
+  ) {
+    this.rowNumber = rowNumber;
+    this.cells = cells;
+    if (surplusCell) this.addProblem('surplus_cell', null, { value: surplusCell });
+  }
+
+  get isRefused(): boolean {
+    return this.problems.some(({ outcome }) => outcome === 'refused');
+  }
+
+  /** Returns the first of `keys` that the file has, for a problem that concerns any of them. */
+  selectColumn(...keys: [ColumnKey, ...ColumnKey[]]): ColumnKey {
+    return keys.find((key) => key in this.headers) ?? keys[0];
+  }
+
+  addProblem(code: ProblemCode, key: ColumnKey | null, details: ProblemDetails = {}): void {
+    const value = details.value ?? (key && this.cells[key]);
+    this.problems.push({
+      ...details,
+      row: this.rowNumber,
+      column: key && (this.headers[key] ?? key),
+      code,
+      outcome: OUTCOMES[code] ?? 'refused',
+      value: value ? truncateText(value) : null,
+      message: MESSAGES[code](details),
+    });
+  }
+}

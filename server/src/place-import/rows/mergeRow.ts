@@ -1,0 +1,80 @@
+import { normalizeText } from '../text.js';
+import type { ImportRow } from './importRow.js';
+import type { RowRules } from './parseRow.js';
+import { resolveName } from './topicCatalog.js';
+import { PLACE_VALUE_KEYS, type PlaceValues, type RowValues, type StoredPlace } from './types.js';
+
+// Spreadsheet programs keep 15 significant digits, or fewer when they save as CSV.
+const DEGREE_TOLERANCE = 1e-7;
+
+export interface MergedRow {
+  values: PlaceValues;
+  changedKeys: (keyof PlaceValues)[];
+}
+
+function isSameValue(
+  storedValue: string | number | null,
+  rowValue: string | number | null,
+): boolean {
+  if (storedValue === rowValue) return true;
+  if (typeof storedValue === 'string') return normalizeText(storedValue) === rowValue;
+  return (
+    storedValue !== null &&
+    typeof rowValue === 'number' &&
+    Math.abs(storedValue - rowValue) < DEGREE_TOLERANCE
+  );
+}
+
+function resolveCategory(
+  row: ImportRow,
+  topicId: string | undefined,
+  storedPlace: StoredPlace | undefined,
+  { topics, defaults }: RowRules,
+) {
+  const topic = topics.find(({ id }) => id === topicId);
+  const name =
+    row.cells.category || (defaults.category ?? row.cells.category ?? storedPlace?.category);
+  return topic && resolveName(row, 'category', topic.categories, name ?? '')?.key;
+}
+
+/** Lays the row over the stored place. Returns undefined if the row is refused. */
+export function mergeRow(
+  row: ImportRow,
+  rowValues: RowValues,
+  storedPlace: StoredPlace | undefined,
+  rules: RowRules,
+): MergedRow | undefined {
+  const category = resolveCategory(
+    row,
+    rowValues.topic_id ?? storedPlace?.topic_id,
+    storedPlace,
+    rules,
+  );
+  const incomingValues = { ...rowValues, category };
+  const changedKeys = PLACE_VALUE_KEYS.filter((key) => {
+    const value = incomingValues[key];
+    return value !== undefined && !isSameValue(storedPlace?.[key] ?? null, value);
+  });
+  const values: { [Key in keyof PlaceValues]?: PlaceValues[Key] | null } = Object.fromEntries(
+    PLACE_VALUE_KEYS.map((key) => [
+      key,
+      (changedKeys.includes(key) ? incomingValues[key] : storedPlace?.[key]) ?? null,
+    ]),
+  );
+
+  if (!values.title_de && !values.title_en) {
+    row.addProblem('value_missing', row.selectColumn('title_de', 'title_en'));
+  }
+  if (row.isRefused) return undefined;
+
+  const { topic_id, period_start = null, period_end = null } = values;
+  if (!topic_id) row.addProblem('value_missing', 'topic');
+  if (period_start === null) {
+    row.addProblem('value_missing', 'period_start');
+  } else if (period_end !== null && period_end < period_start) {
+    row.addProblem('period_reversed', row.selectColumn('period_end', 'period', 'period_start'), {
+      value: `${period_start}–${period_end}`,
+    });
+  }
+  return row.isRefused ? undefined : { values: values as PlaceValues, changedKeys };
+}

@@ -1,0 +1,67 @@
+import { fork } from 'node:child_process';
+import { extname } from 'node:path';
+
+import { FileRefusalError, createTooLargeError } from '../refusals.js';
+import { isZipArchive } from './fileFormat.js';
+import type { PlaceTable } from './types.js';
+import type { WorkerRequest, WorkerResponse } from './workerMain.js';
+import type { XlsxValue } from './writeXlsx.js';
+
+// The extension is .ts when running from source and .js in the compiled build.
+const WORKER_URL = new URL(`./workerMain${extname(import.meta.url)}`, import.meta.url);
+const WORKER_TIMEOUT_MS = 60_000;
+const MAX_IN_PROCESS_CSV_BYTES = 64 * 1024;
+const READ_HEAP_LIMIT_MB = 256;
+const WRITE_HEAP_LIMIT_MB = 1024;
+
+/**
+ * Spreadsheet libraries block the event loop and allocate whatever a file declares. A child
+ * process, unlike a worker thread, can run out of memory without aborting the server.
+ */
+function runWorker(request: WorkerRequest, heapLimitMb: number): Promise<PlaceTable | Buffer> {
+  const worker = fork(WORKER_URL, {
+    execArgv: [...process.execArgv, `--max-old-space-size=${heapLimitMb}`],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+    timeout: WORKER_TIMEOUT_MS,
+    killSignal: 'SIGKILL',
+  });
+  let errorOutput = '';
+  worker.stderr?.on('data', (chunk: Buffer) => (errorOutput += chunk.toString()));
+
+  return new Promise((resolve, reject) => {
+    worker.once('message', (response: WorkerResponse) => {
+      worker.kill('SIGKILL');
+      if ('refusal' in response) reject(new FileRefusalError(response.refusal));
+      else resolve(response.result);
+    });
+    worker.on('error', reject);
+    worker.once('close', (exitCode, signal) => {
+      // V8 aborts at the heap limit, and the timeout kills: both end the process by a signal.
+      reject(
+        signal && request.kind === 'read'
+          ? createTooLargeError('content_too_large')
+          : new Error(
+              `spreadsheet worker ended with ${signal ?? `exit code ${exitCode}`}: ${errorOutput}`,
+            ),
+      );
+    });
+    worker.send(request);
+  });
+}
+
+/** Reads a small CSV file in this process, which takes less time than starting a worker. */
+export async function loadPlaceTable(file: Buffer): Promise<PlaceTable> {
+  if (file.length <= MAX_IN_PROCESS_CSV_BYTES && !isZipArchive(file)) {
+    const { readPlaceTable } = await import('./readPlaceTable.js');
+    return readPlaceTable(file);
+  }
+  return (await runWorker({ kind: 'read', file }, READ_HEAP_LIMIT_MB)) as PlaceTable;
+}
+
+export async function writeXlsxInWorker(
+  headers: readonly string[],
+  rows: XlsxValue[][],
+): Promise<Buffer> {
+  return (await runWorker({ kind: 'write', headers, rows }, WRITE_HEAP_LIMIT_MB)) as Buffer;
+}

@@ -1,0 +1,96 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+import { describe, expect, it } from 'vitest';
+import { ZipFile } from 'yazl';
+
+import { LIMITS } from '../../src/limits.js';
+import { placeImportReportSchema } from '../../src/place-import/schemas.js';
+import { HEADER, ROW, createCsv, useImportServer } from './support.js';
+
+const { server, listPlaces } = useImportServer();
+
+async function postImport(file: Buffer, fields: Record<string, string> = {}) {
+  const { api } = await server.signIn('editor');
+  return api.post('/admin/place-imports').field(fields).attach('file', file, 'places');
+}
+
+function createXlsxBomb(megabyteCount: number): Promise<Buffer> {
+  const archive = new ZipFile();
+  const chunks = Array<Buffer>(megabyteCount).fill(Buffer.alloc(1024 * 1024, ' '));
+  archive.addReadStream(Readable.from(chunks), 'xl/sharedStrings.xml');
+  archive.end();
+  return buffer(archive.outputStream);
+}
+
+describe('POST /admin/place-imports', () => {
+  it('is a dry run by default', async () => {
+    const { body } = await postImport(createCsv(HEADER, ROW));
+    expect(placeImportReportSchema.parse(body)).toMatchObject({
+      dryRun: true,
+      counts: { created: 1 },
+    });
+    expect(await listPlaces()).toEqual([]);
+  });
+
+  it("saves places with the form's topic, category and period", async () => {
+    const fields = { dryRun: 'false', topic: 'history', category: 'sites', periodStart: '1848' };
+    await postImport(createCsv('Titel;Koordinaten', 'Römer;50.11, 8.68'), fields);
+    expect((await server.api.get('/places')).body).toMatchObject([
+      { title: 'Römer', periodStart: 1848 },
+    ]);
+  });
+
+  it('truncates a long list of problems and keeps its count', async () => {
+    const { body } = await postImport(createCsv(HEADER, ...Array<string>(2500).fill(ROW)));
+    expect([body.problems.length, body.problemCount]).toEqual([2000, 2499]);
+  });
+
+  it('answers 400 without a file', async () => {
+    const { api } = await server.signIn('editor');
+    const { body } = await api.post('/admin/place-imports').field('dryRun', 'true').expect(400);
+    expect(body.details.fields).toMatchObject([{ field: 'file' }]);
+  });
+
+  it('answers 413 and names the limit for a file over 20 MB', async () => {
+    const { status, body } = await postImport(Buffer.alloc(LIMITS.importMaxBytes + 1, 'a'));
+    expect([status, body.details.importRefusal]).toMatchObject([
+      413,
+      { code: 'file_too_large', max: 20 },
+    ]);
+  });
+
+  it('answers 422 for an XLSX bomb', async () => {
+    const { status, body } = await postImport(await createXlsxBomb(130));
+    expect([status, body.details.importRefusal.code]).toEqual([422, 'content_too_large']);
+  });
+
+  it('answers 422 for an XLSX bomb that understates its size', async () => {
+    const file = await createXlsxBomb(260);
+    const uncompressedSizeOffset = file.lastIndexOf('PK\x01\x02', undefined, 'latin1') + 24;
+    file.writeUInt32LE(1000, uncompressedSizeOffset);
+    const { status, body } = await postImport(file);
+    expect([status, body.details.importRefusal.code]).toEqual([422, 'content_too_large']);
+  });
+});
+
+it('GET /admin/place-export sends a private workbook that the import accepts', async () => {
+  await postImport(createCsv(HEADER, ROW), { dryRun: 'false' });
+  const { api } = await server.signIn('editor');
+  const response = await api
+    .get('/admin/place-export')
+    .responseType('blob')
+    .expect('Cache-Control', 'no-store')
+    .expect('Content-Type', /spreadsheetml/);
+  expect((await postImport(response.body)).body.counts).toMatchObject({ unchanged: 1 });
+});
+
+it.each([
+  ['post', '/admin/place-imports'],
+  ['get', '/admin/place-export'],
+] as const)('%s %s is for editors only', async (method, path) => {
+  const { api } = await server.signIn('contributor');
+  expect([(await server.api[method](path)).status, (await api[method](path)).status]).toEqual([
+    401, 403,
+  ]);
+});
