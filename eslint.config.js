@@ -62,7 +62,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*'] }] },
   },
   {
-    files: ['*.js', 'dev/*.js', 'plugins/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
 ]);

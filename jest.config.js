@@ -6,10 +6,9 @@ const createProject = (platform, extensions) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: extensions.map((extension) => `<rootDir>/**/*.test.${extension}`),
-  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/server/(?!src/limits)', '<rootDir>/dev/dist/'],
   moduleNameMapper: {
-    // expo-router's test helper substitutes this mock, which breaks react-native-sortables.
-    '^react-native-reanimated/mock$': 'react-native-reanimated',
+    '^react-native-reanimated/mock$': '<rootDir>/test/reanimated.js',
     '^@/(.*)$': '<rootDir>/$1',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],

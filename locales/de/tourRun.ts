@@ -1,3 +1,37 @@
 import type { tourRun as english } from '../en/tourRun';
 
-export const tourRun: typeof english = {};
+export const tourRun: typeof english = {
+  minimize: 'Tour minimieren',
+  open: 'Laufende Tour öffnen: {{title}}',
+  allStops: 'Alle Stationen',
+  stopPosition: 'Station {{number}} von {{count}}',
+  youAreHere: 'Sie sind da',
+  arrived: 'Sie haben Station {{number}} erreicht: {{title}}',
+  readTranscript: 'Transkript lesen',
+  readText: 'Text lesen',
+  moreAboutPlace: 'Mehr zu diesem Ort',
+  note: 'Hinweis zu dieser Station',
+  play: 'Abspielen',
+  pause: 'Pause',
+  previous: 'Vorherige Station',
+  next: 'Nächste Station',
+  rewind: '{{seconds}} Sekunden zurück',
+  forward: '{{seconds}} Sekunden vor',
+  position: 'Wiedergabeposition',
+  spokenByPhone: 'Von Ihrem Telefon vorgelesen',
+  audioFailed: 'Der Ton konnte nicht abgespielt werden.',
+  nextOverline: 'Als Nächstes',
+  walkTo: 'Zu Station {{number}}',
+  finish: 'Tour abschließen',
+  end: 'Tour beenden',
+  manualMessage: 'Ohne Standort tippen Sie an jeder Station auf „Als Nächstes“.',
+  useLocation: 'Standort nutzen',
+  idleMessage: 'Nach 30 Minuten ohne Bewegung ist GPS ausgeschaltet.',
+  resumeTracking: 'Weitergehen',
+  closing: {
+    overline: 'Ende der Tour',
+    title: 'Danke, dass Sie mitgegangen sind',
+    remembranceTitle: 'Danke, dass Sie sich Zeit zum Erinnern genommen haben',
+    moreTours: 'Weitere Touren',
+  },
+};

@@ -80,9 +80,11 @@ export function createTourRunService(core: CoreServices, narration: NarrationSer
     return stopTracking();
   }
 
-  function finish(): Promise<void> {
-    withRunningTour((tour) => tourProgress.removeProgress(tour.id));
-    return stop();
+  /** Ends the tour `tourId`, if it is the running one, and clears its progress. */
+  async function finish(tourId: string): Promise<void> {
+    if (store.getState().tour?.id !== tourId) return;
+    tourProgress.removeProgress(tourId);
+    await stop();
   }
 
   /** Applies a newer revision of the running tour. */

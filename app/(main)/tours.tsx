@@ -1,0 +1,1 @@
+export { ToursScreen as default } from '@/components/tours/ToursScreen';

@@ -1,0 +1,1 @@
+export { TourEndScreen as default } from '@/components/tourRun/TourEndScreen';

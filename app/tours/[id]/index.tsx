@@ -1,0 +1,1 @@
+export { TourDetailScreen as default } from '@/components/tours/TourDetailScreen';

@@ -1,0 +1,1 @@
+export { TourRunScreen as default } from '@/components/tourRun/TourRunScreen';

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Overline } from '@/components/ui/Overline';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/config/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
+import { useDistanceToStop } from '@/hooks/tourRun/useDistanceToStop';
+import type { TourRun } from '@/hooks/tourRun/useTourRun';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { TourStop } from '@/types/api';
+import { joinLabels } from '@/utils/joinLabels';
+import {
+  countVisitedStops,
+  findLatestQueuedStop,
+  findTargetStop,
+} from '@/utils/tourRun/tourProgress';
+
+function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { tourRun } = useServices();
+  const { distanceM } = useDistanceToStop(stop);
+  const isManual = useLocationAvailability() !== 'available';
+  const isQueued = run.progress.queuedStopIds.includes(stop.id);
+  const isCurrent = stop.id === run.stop.id;
+  const walkM = distanceM ?? stop.legDistanceM;
+
+  const heading = isCurrent
+    ? t('tourRun.walkTo', { number: run.stopIndex + 1 })
+    : t('tourRun.nextOverline');
+  const proximity = isQueued ? t('tourRun.youAreHere') : walkM > 0 && formatDistance(walkM);
+  // With location, the stop on the card needs no tap: arriving there plays it.
+  const isSelectable = !isCurrent || isManual;
+
+  const content = (
+    <>
+      <Icon name={isQueued ? 'location' : 'walk'} size={22} color="accentText" />
+      <View style={styles.text}>
+        <Overline color="textSecondary">{joinLabels(heading, proximity)}</Overline>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {(isCurrent && stop.place.address) || stop.place.title}
+        </AppText>
+      </View>
+      {isSelectable && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+  return (
+    <Card isPadded={false} style={styles.card}>
+      {isSelectable ? (
+        <Touchable style={styles.link} onPress={() => tourRun.selectStop(stop)}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.link}>{content}</View>
+      )}
+    </Card>
+  );
+}
+
+/** The stop just reached or still to walk to. After the last one, the way to the closing screen. */
+export function NextStopCard({ run }: { run: TourRun }) {
+  const { t } = useTranslation();
+  const { tour, progress } = run;
+  const stop = findLatestQueuedStop(tour, progress) ?? findTargetStop(tour, progress);
+  if (stop) return <StopLink run={run} stop={stop} />;
+  const endHref = `/tours/${tour.id}/end?visitedCount=${countVisitedStops(tour, progress)}`;
+  return (
+    <Button icon="checkmark" label={t('tourRun.finish')} onPress={() => router.replace(endHref)} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Slider } from '@/components/ui/Slider';
+import { SPACING } from '@/config/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNarrationPosition, useNarrationStatus } from '@/hooks/useNarration';
+import type { TourStop } from '@/types/api';
+
+function RecordingPosition({ stop }: { stop: TourStop }) {
+  const { t } = useTranslation();
+  const { formatClock } = useFormatters();
+  const { narration } = useServices();
+  const { position, length } = useNarrationPosition(stop.id);
+  // While the thumb is dragged, playback updates must not move it.
+  const [dragStartSec, setDragStartSec] = useState<number | null>(null);
+  const durationSec = length || stop.audio?.durationSec || 1;
+
+  function finishDrag(positionSec: number) {
+    narration.seekTo(positionSec);
+    setDragStartSec(null);
+  }
+
+  return (
+    <Slider
+      label={t('tourRun.position')}
+      valueText={formatClock(position)}
+      value={dragStartSec ?? position}
+      minimumValue={0}
+      maximumValue={durationSec}
+      minimumLabel={formatClock(position)}
+      maximumLabel={`−${formatClock(durationSec - position)}`}
+      disabled={length === 0}
+      onSlidingStart={() => setDragStartSec(position)}
+      onSlidingComplete={finishDrag}
+    />
+  );
+}
+
+function SpeechPosition({ stop }: { stop: TourStop }) {
+  const { t } = useTranslation();
+  const { position, length } = useNarrationPosition(stop.id);
+  return (
+    <View style={styles.speech}>
+      <ProgressBar label={t('tourRun.position')} progress={length > 0 ? position / length : 0} />
+      <AppText variant="secondary">{t('tourRun.spokenByPhone')}</AppText>
+    </View>
+  );
+}
+
+export function PlaybackPosition({ stop }: { stop: TourStop }) {
+  const { t } = useTranslation();
+  const { tourRun } = useServices();
+  if (useNarrationStatus(stop.id) === 'failed') {
+    return (
+      <Notice
+        tone="error"
+        message={t('tourRun.audioFailed')}
+        action={{ label: t('common.retry'), onPress: tourRun.togglePlayback }}
+      />
+    );
+  }
+  return stop.audio ? <RecordingPosition stop={stop} /> : <SpeechPosition stop={stop} />;
+}
+
+const styles = StyleSheet.create({ speech: { gap: SPACING.sm, paddingTop: SPACING.md } });

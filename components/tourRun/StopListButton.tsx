@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TourStopList } from '@/components/tours/TourStopList';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { useServices } from '@/context/ServicesContext';
+import type { TourRun } from '@/hooks/tourRun/useTourRun';
+
+/** Opens the list of all stops, from which the tour can also be ended early. */
+export function StopListButton({ run }: { run: TourRun }) {
+  const { t } = useTranslation();
+  const { tourRun } = useServices();
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="floating"
+        icon="list"
+        label={t('tourRun.allStops')}
+        onPress={() => setIsVisible(true)}
+      />
+      <Sheet
+        title={run.tour.title}
+        isVisible={isVisible}
+        onClose={() => setIsVisible(false)}
+        footer={
+          <Button variant="danger" label={t('tourRun.end')} onPress={() => void tourRun.stop()} />
+        }
+      >
+        <TourStopList
+          stops={run.tour.stops}
+          currentStopId={run.stop.id}
+          visitedStopIds={run.progress.visitedStopIds}
+          onStopPress={(stop) => {
+            setIsVisible(false);
+            tourRun.selectStop(stop);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TourQueryView } from '@/components/tours/TourQueryView';
+import { TourStats } from '@/components/tours/TourStats';
+import { TourStopList } from '@/components/tours/TourStopList';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Overline } from '@/components/ui/Overline';
+import { RingedIcon } from '@/components/ui/RingedIcon';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { SPACING } from '@/config/theme';
+import { useServices } from '@/context/ServicesContext';
+import { RemembranceScope } from '@/context/ThemeContext';
+import type { Tour } from '@/types/api';
+
+function TourEnd({ tour, visitedCount }: { tour: Tour; visitedCount: number }) {
+  const { t } = useTranslation();
+  const footer = (
+    <ActionBar>
+      <Button
+        label={t('tourRun.closing.moreTours')}
+        style={styles.button}
+        onPress={() => router.dismissTo('/tours')}
+      />
+    </ActionBar>
+  );
+  return (
+    <StackScreen backKind="close" fallbackHref="/tours" footer={footer}>
+      <View style={styles.heading}>
+        <RingedIcon name={tour.isSensitive ? 'leaf-outline' : 'footsteps-outline'} />
+        <Overline>{t('tourRun.closing.overline')}</Overline>
+        <AppText role="heading" variant="heading" isCentered>
+          {tour.isSensitive ? t('tourRun.closing.remembranceTitle') : t('tourRun.closing.title')}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {tour.title}
+          {'\n'}
+          {t('tours.progress', { visitedCount, count: tour.stops.length })}
+        </AppText>
+      </View>
+      {!tour.isSensitive && <TourStats tour={tour} />}
+      <TourStopList
+        stops={tour.stops}
+        onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
+      />
+    </StackScreen>
+  );
+}
+
+export function TourEndScreen() {
+  const { id, visitedCount } = useLocalSearchParams<{ id: string; visitedCount?: string }>();
+  const { tourRun } = useServices();
+
+  // Finishing only now keeps the run screen intact until this one has replaced it.
+  useEffect(() => void tourRun.finish(id), [id, tourRun]);
+
+  return (
+    <TourQueryView tourId={id}>
+      {(tour) => (
+        <RemembranceScope isActive={tour.isSensitive}>
+          <TourEnd tour={tour} visitedCount={Number(visitedCount) || 0} />
+        </RemembranceScope>
+      )}
+    </TourQueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,128 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TourMap } from '@/components/tours/TourMap';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
+import { useServices } from '@/context/ServicesContext';
+import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
+import { useLocationWatch } from '@/hooks/location/useLocationWatch';
+import { useArrivalAnnouncement } from '@/hooks/tourRun/useArrivalAnnouncement';
+import { useRunningTourRefresh } from '@/hooks/tourRun/useRunningTourRefresh';
+import { useTourRun, type TourRun } from '@/hooks/tourRun/useTourRun';
+import { useGoBack } from '@/hooks/useGoBack';
+
+import { NextStopCard } from './NextStopCard';
+import { PlaybackPosition } from './PlaybackPosition';
+import { PlayerControls } from './PlayerControls';
+import { StopCard } from './StopCard';
+import { StopListButton } from './StopListButton';
+import { StopProgressBar } from './StopProgressBar';
+import { TrackingNotice } from './TrackingNotice';
+
+function RunMap({ run: { tour, progress, stop, stopIndex } }: { run: TourRun }) {
+  const { tourRun } = useServices();
+  const insets = useSafeAreaInsets();
+  const adjacentPlaces = useMemo(
+    () => tour.stops.slice(Math.max(0, stopIndex - 1), stopIndex + 2).map(({ place }) => place),
+    [tour.stops, stopIndex],
+  );
+
+  function selectStopById(stopId: string) {
+    const pressedStop = tour.stops.find(({ id }) => id === stopId);
+    if (pressedStop) tourRun.selectStop(pressedStop);
+  }
+
+  return (
+    <TourMap
+      tour={tour}
+      currentStopId={stop.id}
+      visitedStopIds={progress.visitedStopIds}
+      fitPoints={adjacentPlaces}
+      hasHistoricalLayer
+      insets={{ top: insets.top + MIN_TOUCH_SIZE, bottom: RADIUS.sheet }}
+      onMarkerPress={selectStopById}
+    />
+  );
+}
+
+function RunningTour({ run }: { run: TourRun }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack('/tours');
+  useLocationWatch();
+  useRunningTourRefresh(run.tour.id);
+  useArrivalAnnouncement(run);
+
+  return (
+    <Screen isFullBleed>
+      <View style={styles.map}>
+        <RunMap run={run} />
+      </View>
+      <View style={[styles.header, { top: insets.top + SPACING.sm }]}>
+        <IconButton
+          variant="floating"
+          icon="chevron-down"
+          label={t('tourRun.minimize')}
+          onPress={goBack}
+        />
+        <StopListButton run={run} />
+      </View>
+      <ScrollView
+        style={styles.panel}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
+      >
+        <StopProgressBar run={run} />
+        <StopCard run={run} />
+        <View>
+          <PlaybackPosition stop={run.stop} />
+          <PlayerControls run={run} />
+        </View>
+        <NextStopCard run={run} />
+        <TrackingNotice />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** Shown when the tour is not running: it was ended, or the screen was opened by a link. */
+function RedirectToDetail({ tourId }: { tourId: string }) {
+  useFocusEffect(useCallback(() => router.dismissTo(`/tours/${tourId}`), [tourId]));
+  return <Screen />;
+}
+
+export function TourRunScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const run = useTourRun();
+  if (run?.tour.id !== id) return <RedirectToDetail tourId={id} />;
+  return (
+    <RemembranceScope isActive={run.stop.place.isSensitive}>
+      <RunningTour run={run} />
+    </RemembranceScope>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  map: { flex: 1, minHeight: '34%' },
+  header: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexGrow: 0,
+    marginTop: -RADIUS.sheet,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  content: { gap: SPACING.md, padding: SCREEN_PADDING },
+}));

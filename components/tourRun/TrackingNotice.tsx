@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/context/ServicesContext';
+import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
+
+/** Says why arrivals are not being detected, if they are not. */
+export function TrackingNotice() {
+  const { t } = useTranslation();
+  const { location, tourRun } = useServices();
+  const availability = useLocationAvailability();
+  const isIdle = useStore(tourRun.store, (state) => state.isIdle);
+
+  async function enableLocation() {
+    if ((await location.requestPermission()) !== 'available') await location.openSettings();
+  }
+
+  if (availability !== 'available') {
+    return (
+      <Notice
+        icon="hand-left-outline"
+        message={t('tourRun.manualMessage')}
+        action={{ label: t('tourRun.useLocation'), onPress: () => void enableLocation() }}
+      />
+    );
+  }
+  if (!isIdle) return null;
+  return (
+    <Notice
+      icon="pause-circle-outline"
+      message={t('tourRun.idleMessage')}
+      action={{ label: t('tourRun.resumeTracking'), onPress: () => void tourRun.resumeTracking() }}
+    />
+  );
+}

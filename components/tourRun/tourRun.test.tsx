@@ -1,0 +1,69 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import type { TestServiceOptions } from '@/test/createTestServices';
+import { createFakeAdapters } from '@/test/fakeAdapters';
+import { HAUPTWACHE, KAISERSAAL, PAULSKIRCHE, TOUR } from '@/test/fixtures';
+import { pressButton, renderApp } from '@/test/renderApp';
+
+async function startTour(options?: TestServiceOptions) {
+  const app = await renderApp(`/tours/${TOUR.id}`, options);
+  await pressButton(/Start tour/);
+  return app;
+}
+
+test('an arrival shows the stop and the distance to the next one', async () => {
+  const { adapters } = await startTour();
+  await act(() => adapters.location.emitFix(PAULSKIRCHE));
+  expect(screen.getByText('Stop 2 of 3 · You are here')).toBeOnTheScreen();
+  expect(screen.getByText('Next · 200 m')).toBeOnTheScreen();
+});
+
+test('without permission, Next visits and plays the next stop', async () => {
+  const adapters = createFakeAdapters();
+  adapters.location.state.permission = 'denied';
+  await startTour({ adapters });
+  await pressButton('Next stop');
+  expect(screen.getByText('Stop 2 of 3 · Visited')).toBeOnTheScreen();
+  expect(adapters.audio.playedTracks).toMatchObject([{ title: 'Paulskirche' }]);
+});
+
+test('the forward button seeks 15 seconds', async () => {
+  const { adapters } = await startTour();
+  await act(() => adapters.location.emitFix(KAISERSAAL));
+  await pressButton('Forward 15 seconds');
+  expect(adapters.audio.getStatus().positionSec).toBe(15);
+});
+
+test('a failed track can be retried', async () => {
+  const { adapters } = await startTour();
+  await act(() => adapters.location.emitFix(KAISERSAAL));
+  act(() => adapters.audio.emitStatus({ state: 'failed' }));
+  await pressButton(/Try again|Retry/);
+  expect(adapters.audio.playedTracks).toHaveLength(2);
+});
+
+test('the stop card opens the transcript', async () => {
+  await startTour();
+  await pressButton(/Read the transcript/);
+  expect(screen.getByText('Transcript of Kaisersaal.')).toBeOnTheScreen();
+});
+
+test('finishing shows the closing screen', async () => {
+  const { adapters } = await startTour();
+  await act(() => adapters.location.emitFix(HAUPTWACHE));
+  await pressButton(/Finish the tour/);
+  expect(await screen.findByText(/You have visited 1 of 3 stops/)).toBeOnTheScreen();
+});
+
+test('a tour that was ended early offers Resume', async () => {
+  await startTour();
+  await pressButton('All stops');
+  await pressButton('End the tour');
+  expect(await screen.findByRole('button', { name: /Resume/ })).toBeOnTheScreen();
+});
+
+test('the mini player shows the running tour on another tab', async () => {
+  const { services } = await renderApp('/topics');
+  await act(() => services.tourRun.start(TOUR));
+  expect(screen.getByLabelText('Open the running tour: Kaisersaal')).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { Overline } from '@/components/ui/Overline';
+import { SPACING } from '@/config/theme';
+import { RemembranceScope } from '@/context/ThemeContext';
+import { useTopic } from '@/hooks/content/useTopic';
+import { useTourProgress } from '@/hooks/tourRun/useTourProgress';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { TourSummary } from '@/types/api';
+
+import { TourCover } from './TourCover';
+import { useTourKindLabel } from './useTourKindLabel';
+
+export function TourCard({ tour }: { tour: TourSummary }) {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration } = useFormatters();
+  const topic = useTopic(tour.topicId);
+  const kindLabel = useTourKindLabel(tour);
+  const isInProgress = useTourProgress(tour.id) !== undefined;
+  return (
+    <RemembranceScope isActive={tour.isSensitive}>
+      <Card isPadded={false} style={styles.card} onPress={() => router.push(`/tours/${tour.id}`)}>
+        <TourCover tour={tour} />
+        <View style={styles.details}>
+          <View style={styles.heading}>
+            {isInProgress ? (
+              <Overline>{t('tours.inProgress')}</Overline>
+            ) : (
+              <Overline dotColor={topic?.color} color="textSecondary">
+                {kindLabel}
+              </Overline>
+            )}
+            <AppText variant="rowTitle" numberOfLines={3}>
+              {tour.title}
+            </AppText>
+          </View>
+          <View style={styles.stats}>
+            <IconLabel icon="time-outline" label={formatDuration(tour.durationMin)} />
+            <IconLabel icon="walk-outline" label={formatDistance(tour.distanceM)} />
+            <IconLabel
+              icon="location-outline"
+              label={t('tours.stopCount', { count: tour.stopCount })}
+            />
+          </View>
+        </View>
+      </Card>
+    </RemembranceScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', minHeight: 132 },
+  details: { flex: 1, justifyContent: 'space-between', gap: SPACING.md, padding: SPACING.md },
+  heading: { gap: SPACING.xs },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
+});

@@ -1,0 +1,120 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { BackButton } from '@/components/ui/BackButton';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { Overline } from '@/components/ui/Overline';
+import { Screen } from '@/components/ui/Screen';
+import { RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
+import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
+import { useTourProgress } from '@/hooks/tourRun/useTourProgress';
+import { useTourStart } from '@/hooks/tourRun/useTourStart';
+import type { Tour } from '@/types/api';
+import { countVisitedStops } from '@/utils/tourRun/tourProgress';
+
+import { TourMap } from './TourMap';
+import { TourOverview } from './TourOverview';
+import { TourQueryView } from './TourQueryView';
+import { TourStopList } from './TourStopList';
+
+const MAP_HEIGHT_FRACTION = 0.42;
+
+function TourDetail({ tour }: { tour: Tour }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
+  const progress = useTourProgress(tour.id);
+  const tourStart = useTourStart(tour);
+  const startLabel = progress ? t('tours.resume') : t('tours.start');
+
+  return (
+    <Screen isFullBleed>
+      <ScrollView>
+        <View style={{ height: mapHeight }}>
+          <TourMap
+            tour={tour}
+            visitedStopIds={progress?.visitedStopIds}
+            isInteractive={false}
+            insets={{ top: insets.top, bottom: RADIUS.sheet }}
+          />
+        </View>
+        <View style={styles.sheet}>
+          <TourOverview tour={tour} />
+          {progress && (
+            <Notice
+              icon="footsteps-outline"
+              message={t('tours.progress', {
+                visitedCount: countVisitedStops(tour, progress),
+                count: tour.stops.length,
+              })}
+              action={{
+                label: t('tours.restart'),
+                onPress: () => tourStart.requestStart('restart'),
+              }}
+            />
+          )}
+          <View>
+            <Overline role="heading">{t('tours.stopsHeading')}</Overline>
+            <TourStopList
+              stops={tour.stops}
+              visitedStopIds={progress?.visitedStopIds}
+              onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
+            />
+          </View>
+        </View>
+      </ScrollView>
+      <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
+        <BackButton fallbackHref="/tours" />
+      </View>
+      <ActionBar>
+        <Button
+          icon="play"
+          label={tourStart.isRunning ? t('tours.backToTour') : startLabel}
+          disabled={tour.stops.length === 0}
+          style={styles.startButton}
+          onPress={() => tourStart.requestStart('start')}
+        />
+      </ActionBar>
+      <ConfirmSheet
+        isVisible={tourStart.isConfirming}
+        title={t('tours.switchTitle')}
+        message={t('tours.switchMessage', { title: tourStart.runningTour?.title })}
+        confirmLabel={t('tours.switchConfirm')}
+        onConfirm={tourStart.confirmStart}
+        onClose={tourStart.cancelStart}
+      />
+    </Screen>
+  );
+}
+
+export function TourDetailScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <TourQueryView tourId={id}>
+      {(tour) => (
+        <RemembranceScope isActive={tour.isSensitive}>
+          <TourDetail tour={tour} />
+        </RemembranceScope>
+      )}
+    </TourQueryView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  sheet: {
+    gap: SPACING.lg,
+    marginTop: -RADIUS.sheet,
+    padding: SCREEN_PADDING,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+  backButton: { position: 'absolute', left: SPACING.lg },
+  startButton: { flexGrow: 1 },
+}));

@@ -1,0 +1,104 @@
+import { useMemo, useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MapMarker, MapPolyline } from '@/adapters/mapTypes';
+import { RouteSketch } from '@/components/downloads/RouteSketch';
+import { CityMap } from '@/components/map/CityMap';
+import { getStopImage } from '@/components/map/markerImages';
+import { useRouteColors } from '@/components/map/useRouteColors';
+import { Chip } from '@/components/ui/Chip';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { usePreference } from '@/hooks/usePreferences';
+import type { Tour, TourStop } from '@/types/api';
+
+interface TourMapProps extends Omit<ComponentProps<typeof CityMap>, 'markers' | 'polylines'> {
+  tour: Tour;
+  currentStopId?: string;
+  visitedStopIds?: string[];
+}
+
+function getStopVariant(stop: TourStop, currentStopId?: string, visitedStopIds?: string[]) {
+  if (stop.id === currentStopId) return stop.place.isSensitive ? 'remembrance' : 'current';
+  return visitedStopIds?.includes(stop.id) ? 'visited' : 'default';
+}
+
+function TourRouteMap({ tour, currentStopId, visitedStopIds, ...mapProps }: TourMapProps) {
+  const { t } = useTranslation();
+  const { color, outlineColor } = useRouteColors();
+
+  const markers = useMemo(
+    () =>
+      tour.stops.map((stop, index): MapMarker => ({
+        id: stop.id,
+        lat: stop.place.lat,
+        lon: stop.place.lon,
+        image: getStopImage(index + 1, getStopVariant(stop, currentStopId, visitedStopIds)),
+        accessibilityLabel: t('tours.stopLabel', { number: index + 1, title: stop.place.title }),
+        zIndex: stop.id === currentStopId ? 2 : 1,
+      })),
+    [tour.stops, currentStopId, visitedStopIds, t],
+  );
+
+  const polylines = useMemo(
+    () =>
+      tour.stops.slice(1).map((stop, previousIndex): MapPolyline => ({
+        id: stop.id,
+        points: tour.polyline.slice(
+          tour.stops[previousIndex]?.polylineIndex,
+          stop.polylineIndex + 1,
+        ),
+        color,
+        outlineColor,
+        isDashed: stop.isStraightLeg,
+      })),
+    [tour, color, outlineColor],
+  );
+
+  const routePoints = useMemo(
+    () => [...tour.polyline, ...tour.stops.map((stop) => stop.place)],
+    [tour],
+  );
+
+  return (
+    <CityMap
+      showsUser
+      fitPoints={routePoints}
+      markers={markers}
+      polylines={polylines}
+      {...mapProps}
+    />
+  );
+}
+
+/**
+ * A tour's route and numbered stops. A marker's ID is its stop's ID. Offline it starts as a
+ * sketch, because the map provider cannot say whether it has cached tiles.
+ */
+export function TourMap(props: TourMapProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const hasMapConsent = usePreference('hasMapConsent');
+  const [showsCachedMap, setShowsCachedMap] = useState(false);
+  const { tour, currentStopId, visitedStopIds, insets } = props;
+
+  const mapSwitch = isOffline && hasMapConsent && (
+    <Chip
+      isFloating
+      icon="map-outline"
+      label={t('downloads.showMap')}
+      isSelected={showsCachedMap}
+      onPress={() => setShowsCachedMap(!showsCachedMap)}
+    />
+  );
+  const sketch = (
+    <RouteSketch
+      tour={tour}
+      currentStopId={currentStopId}
+      visitedStopIds={visitedStopIds}
+      insets={insets}
+      control={mapSwitch}
+    />
+  );
+  if (isOffline && !showsCachedMap) return sketch;
+  return <TourRouteMap fallback={sketch} controls={mapSwitch} {...props} />;
+}

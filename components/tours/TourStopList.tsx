@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/config/theme';
+import { RemembranceScope } from '@/context/ThemeContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { TourStop } from '@/types/api';
+
+import { StopNumber, type StopState } from './StopNumber';
+
+interface TourStopListProps {
+  stops: TourStop[];
+  currentStopId?: string;
+  visitedStopIds?: string[];
+  onStopPress(stop: TourStop): void;
+}
+
+export function TourStopList({
+  stops,
+  currentStopId,
+  visitedStopIds = [],
+  onStopPress,
+}: TourStopListProps) {
+  const { t } = useTranslation();
+  const { formatClock, formatDistance } = useFormatters();
+
+  function describeLeg(stop: TourStop, index: number): string {
+    if (visitedStopIds.includes(stop.id)) return t('tours.visited');
+    if (index === 0) return t('tours.firstStop');
+    const distance = formatDistance(stop.legDistanceM);
+    return stop.isStraightLeg ? t('tours.straightLeg', { distance }) : distance;
+  }
+
+  function describeAudio({ audio }: TourStop): string {
+    if (!audio) return t('tours.readAloud');
+    return t('tours.audioLength', { length: formatClock(audio.durationSec ?? 0) });
+  }
+
+  function getStopState(stop: TourStop): StopState {
+    if (stop.id === currentStopId) return 'current';
+    return visitedStopIds.includes(stop.id) ? 'visited' : 'default';
+  }
+
+  return (
+    <View>
+      {stops.map((stop, index) => (
+        <RemembranceScope key={stop.id} isActive={stop.place.isSensitive}>
+          <Touchable style={styles.row} onPress={() => onStopPress(stop)}>
+            <StopNumber number={index + 1} state={getStopState(stop)} />
+            <View style={styles.text}>
+              <AppText variant="rowTitle">{stop.place.title}</AppText>
+              {stop.place.address ? (
+                <AppText variant="secondary">{stop.place.address}</AppText>
+              ) : null}
+              <AppText variant="secondary">
+                {describeLeg(stop, index)} · {describeAudio(stop)}
+              </AppText>
+              {stop.note ? (
+                <AppText variant="secondary" color="accentText" numberOfLines={3}>
+                  {stop.note}
+                </AppText>
+              ) : null}
+            </View>
+            <PlaceThumbnail place={stop.place} size={52} />
+          </Touchable>
+        </RemembranceScope>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { QueryView } from '@/components/ui/QueryView';
+import { StatusView } from '@/components/ui/StatusView';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useTours } from '@/hooks/content/useTours';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useLanguage } from '@/hooks/useLanguage';
+
+import { TourSection } from './TourSection';
+
+function ShowMoreButton({ query }: { query: ReturnType<typeof useTours> }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  if (!query.hasNextPage) return null;
+  return (
+    <>
+      <FieldError message={query.isFetchNextPageError ? getErrorMessage(query.error) : null} />
+      <Button
+        label={t('tours.showMore')}
+        variant="secondary"
+        isLoading={query.isFetchingNextPage}
+        onPress={() => void query.fetchNextPage()}
+      />
+    </>
+  );
+}
+
+export function ToursScreen() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const otherLanguage = language === 'de' ? 'en' : 'de';
+  const query = useTours({ language });
+  const otherLanguageQuery = useTours({ language: otherLanguage });
+  const otherLanguageTours = otherLanguageQuery.data ?? [];
+
+  return (
+    <TabScreen overline={t('tours.overline')} title={t('tours.title')}>
+      <QueryView query={query} shape="cards">
+        {(tours) => (
+          <>
+            <TourSection
+              title={t('tours.fromMuseum')}
+              tours={tours.filter((tour) => tour.curated)}
+            />
+            <TourSection
+              title={t('tours.fromEducators')}
+              tours={tours.filter((tour) => !tour.curated)}
+            />
+            <ShowMoreButton query={query} />
+            {tours.length === 0 && otherLanguageQuery.data?.length === 0 && (
+              <StatusView
+                icon="headset-outline"
+                title={t('tours.emptyTitle')}
+                message={t('tours.emptyMessage')}
+                action={{
+                  label: t('tours.browseTopics'),
+                  onPress: () => router.navigate('/topics'),
+                }}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+      <TourSection title={t(`tours.inLanguage.${otherLanguage}`)} tours={otherLanguageTours} />
+      <ShowMoreButton query={otherLanguageQuery} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,13 @@
+import { useLocationFix } from '@/hooks/location/useLocationFix';
+import type { TourStop } from '@/types/api';
+import { calculateDistanceM } from '@/utils/geometry';
+import { isAtStop } from '@/utils/tourRun/arrivalPolicy';
+
+const MIN_MOVEMENT_M = 3;
+
+/** `distanceM` is null while there is no fix. */
+export function useDistanceToStop(stop: TourStop): { distanceM: number | null; isHere: boolean } {
+  const fix = useLocationFix(MIN_MOVEMENT_M);
+  if (!fix) return { distanceM: null, isHere: false };
+  return { distanceM: calculateDistanceM(fix, stop.place), isHere: isAtStop(fix, stop) };
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useServices } from '@/context/ServicesContext';
+import type { Tour } from '@/types/api';
+
+import { useTourRun } from './useTourRun';
+
+type StartMode = 'start' | 'restart';
+
+/** Starts `tour` and opens its run screen. While another tour runs, it asks for confirmation. */
+export function useTourStart(tour: Tour) {
+  const { location, tourRun } = useServices();
+  const runningTour = useTourRun()?.tour;
+  const [unconfirmedMode, setUnconfirmedMode] = useState<StartMode | null>(null);
+  const isRunning = runningTour?.id === tour.id;
+
+  async function startTour(mode: StartMode) {
+    setUnconfirmedMode(null);
+    if (mode === 'restart' || !isRunning) {
+      await location.requestPermission();
+      await tourRun[mode](tour);
+    }
+    router.navigate(`/tours/${tour.id}/run`);
+  }
+
+  function requestStart(mode: StartMode) {
+    if (runningTour && !isRunning) setUnconfirmedMode(mode);
+    else void startTour(mode);
+  }
+
+  return {
+    isRunning,
+    runningTour,
+    isConfirming: unconfirmedMode !== null,
+    requestStart,
+    confirmStart: () => void startTour(unconfirmedMode ?? 'start'),
+    cancelStart: () => setUnconfirmedMode(null),
+  };
+}

@@ -1,0 +1,202 @@
+import { IDLE_TIMEOUT_MS } from '@/services/location/createLocationTracker';
+import {
+  createTestServices,
+  flushPromises,
+  type TestServiceOptions,
+} from '@/test/createTestServices';
+import { createFakeAdapters } from '@/test/fakeAdapters';
+import {
+  createPlace,
+  createTour,
+  HAUPTWACHE,
+  KAISERSAAL,
+  PAULSKIRCHE,
+  SYNAGOGUE,
+  TOUR,
+} from '@/test/fixtures';
+import type { Tour } from '@/types/api';
+import { offsetCoordinate } from '@/utils/geometry';
+
+// No screen is mounted here: every fix arrives through the background location task.
+async function startTour(tour: Tour = TOUR, options?: TestServiceOptions) {
+  const { adapters, services } = await createTestServices(options);
+  await services.tourRun.start(tour);
+  return {
+    ...adapters,
+    adapters,
+    tourRun: services.tourRun,
+    getPlayedTitles: () => adapters.audio.playedTracks.map((track) => track.title),
+    getProgress: () => services.tourRun.progressStore.getState().progressByTourId[tour.id],
+  };
+}
+
+describe('arrival', () => {
+  test('a whole tour plays each stop once, in order', async () => {
+    const { audio, location, getPlayedTitles } = await startTour();
+    for (const { place } of TOUR.stops) {
+      await location.emitFix(place);
+      audio.emitStatus({ state: 'ended' });
+    }
+    expect(getPlayedTitles()).toEqual(['Kaisersaal', 'Paulskirche', 'Hauptwache']);
+  });
+
+  test('distances of 35, 28, 33 and 27 m start the audio once', async () => {
+    const { location, getPlayedTitles } = await startTour();
+    for (const distanceM of [35, 28, 33, 27]) {
+      await location.emitFix(offsetCoordinate(KAISERSAAL, distanceM, 0));
+    }
+    expect(getPlayedTitles()).toEqual(['Kaisersaal']);
+  });
+
+  test('one fix 25 m from stop 2 visits and plays it while stop 1 is unvisited', async () => {
+    const { location, getPlayedTitles, getProgress } = await startTour();
+    await location.emitFix(offsetCoordinate(PAULSKIRCHE, 0, -25));
+    expect(getProgress()?.visitedStopIds).toEqual(['stop-2']);
+    expect(getPlayedTitles()).toEqual(['Paulskirche']);
+  });
+
+  test('of two stops 15 m apart, the second plays after the first has ended', async () => {
+    const adjacentPlace = createPlace({
+      id: 'adjacent',
+      title: 'Adjacent',
+      ...offsetCoordinate(PAULSKIRCHE, 15, 0),
+    });
+    const tour = createTour([KAISERSAAL, PAULSKIRCHE, adjacentPlace]);
+    const { audio, location, getPlayedTitles } = await startTour(tour);
+    await location.emitFix(PAULSKIRCHE);
+    await location.emitFix(adjacentPlace);
+    expect(getPlayedTitles()).toEqual(['Paulskirche']);
+    audio.emitStatus({ state: 'ended' });
+    expect(getPlayedTitles()).toEqual(['Paulskirche', 'Adjacent']);
+  });
+
+  test('a stop without a recording is read aloud', async () => {
+    const stops = TOUR.stops.map((stop) => ({ ...stop, audio: null, transcript: null }));
+    const { location, speech } = await startTour({ ...TOUR, stops });
+    await location.emitFix(KAISERSAAL);
+    await flushPromises();
+    expect(speech.utterances).toEqual([
+      { text: 'First sentence about Kaisersaal.', language: 'en' },
+    ]);
+  });
+
+  test('a stop that the visitor started on the way does not restart', async () => {
+    const { location, tourRun, getPlayedTitles } = await startTour();
+    tourRun.togglePlayback();
+    await location.emitFix(KAISERSAAL);
+    expect(getPlayedTitles()).toEqual(['Kaisersaal']);
+  });
+
+  test('with autoplay off, the card changes silently', async () => {
+    const preferences = { isAutoplayEnabled: false };
+    const { location, getPlayedTitles, getProgress } = await startTour(TOUR, { preferences });
+    await location.emitFix(PAULSKIRCHE);
+    expect(getProgress()?.currentStopId).toBe('stop-2');
+    expect(getPlayedTitles()).toEqual([]);
+  });
+
+  test('a place of remembrance triggers no haptic', async () => {
+    const { location, system } = await startTour(createTour([KAISERSAAL, SYNAGOGUE]));
+    await location.emitFix(SYNAGOGUE);
+    expect(system.triggerHaptic).not.toHaveBeenCalled();
+  });
+});
+
+describe('interruptions', () => {
+  test('playback that a call paused at 0:42 continues from 0:42', async () => {
+    const { audio, location, tourRun } = await startTour();
+    await location.emitFix(KAISERSAAL);
+    audio.emitStatus({ state: 'paused', positionSec: 42 });
+    tourRun.togglePlayback();
+    expect(audio.getStatus()).toMatchObject({ state: 'playing', positionSec: 42 });
+  });
+
+  test('an arrival during a call starts no sound', async () => {
+    const { audio, location, getPlayedTitles } = await startTour();
+    audio.isCallActive.mockReturnValue(true);
+    await location.emitFix(KAISERSAAL);
+    expect(getPlayedTitles()).toEqual([]);
+  });
+
+  test('an arrival after the visitor paused is marked but starts no sound', async () => {
+    const { audio, location, tourRun, getProgress } = await startTour();
+    await location.emitFix(KAISERSAAL);
+    tourRun.togglePlayback();
+    await location.emitFix(PAULSKIRCHE);
+    expect(getProgress()?.visitedStopIds).toContain('stop-2');
+    expect(audio.getStatus().state).toBe('paused');
+  });
+});
+
+describe('location updates', () => {
+  test('stop when the visitor ends the tour', async () => {
+    const { location, tourRun } = await startTour();
+    await tourRun.stop();
+    expect(location.state.isUpdatingInBackground).toBe(false);
+  });
+
+  test('stop after the last narration of a complete tour', async () => {
+    const { audio, location } = await startTour(createTour([KAISERSAAL]));
+    await location.emitFix(KAISERSAAL);
+    audio.emitStatus({ state: 'ended' });
+    await flushPromises();
+    expect(location.state.isUpdatingInBackground).toBe(false);
+  });
+
+  test('stop after 30 minutes without movement', async () => {
+    const { location } = await startTour();
+    const position = offsetCoordinate(KAISERSAAL, 0, 100);
+    await location.emitFix({ ...position, timestampMs: 0 });
+    await location.emitFix({ ...offsetCoordinate(position, 12, 0), timestampMs: IDLE_TIMEOUT_MS });
+    expect(location.state.isUpdatingInBackground).toBe(false);
+  });
+
+  test('continue past 30 minutes while the visitor moves', async () => {
+    const { location } = await startTour();
+    await location.emitFix({ ...offsetCoordinate(KAISERSAAL, 0, 100), timestampMs: 0 });
+    await location.emitFix({ ...HAUPTWACHE, timestampMs: IDLE_TIMEOUT_MS });
+    expect(location.state.isUpdatingInBackground).toBe(true);
+  });
+
+  test('do not start without permission', async () => {
+    const adapters = createFakeAdapters();
+    adapters.location.state.permission = 'denied';
+    await startTour(TOUR, { adapters });
+    expect(adapters.location.state.isUpdatingInBackground).toBe(false);
+  });
+});
+
+describe('progress', () => {
+  test('survives a restart of the app', async () => {
+    const { adapters, location } = await startTour();
+    await location.emitFix(PAULSKIRCHE);
+    const restarted = await startTour(TOUR, { adapters });
+    expect(restarted.getProgress()).toMatchObject({
+      currentStopId: 'stop-2',
+      visitedStopIds: ['stop-2'],
+    });
+  });
+
+  test('is cleared by starting again', async () => {
+    const { location, tourRun, getProgress } = await startTour();
+    await location.emitFix(PAULSKIRCHE);
+    await tourRun.restart(TOUR);
+    expect(getProgress()).toMatchObject({ currentStopId: 'stop-1', visitedStopIds: [] });
+  });
+
+  test('is kept when the owner reorders the stops', async () => {
+    const { audio, location, tourRun, getPlayedTitles } = await startTour();
+    await location.emitFix(KAISERSAAL);
+    audio.emitStatus({ state: 'ended' });
+    tourRun.updateTour({ ...TOUR, stops: [...TOUR.stops].reverse() });
+    await location.emitFix(KAISERSAAL);
+    expect(getPlayedTitles()).toEqual(['Kaisersaal']);
+  });
+
+  test('of a replaced tour no longer changes', async () => {
+    const { location, tourRun, getProgress } = await startTour();
+    await tourRun.start(createTour([SYNAGOGUE, HAUPTWACHE], { id: 'tour-2' }));
+    await location.emitFix(KAISERSAAL);
+    expect(getProgress()?.visitedStopIds).toEqual([]);
+  });
+});

@@ -1,0 +1,76 @@
+import { createFix } from '@/test/fakeAdapters/location';
+import { CITY_CENTER, createPlace, createTour, PAULSKIRCHE, TOUR } from '@/test/fixtures';
+import type { Tour } from '@/types/api';
+import type { Coordinate, LocationFix } from '@/types/geo';
+import { offsetCoordinate } from '@/utils/geometry';
+
+import { reduceTourRun } from './reduceTourRun';
+import { createTourProgress, findTargetStop, getCurrentStopIndex } from './tourProgress';
+
+const toCoordinate = (eastM: number, northM: number) =>
+  offsetCoordinate(CITY_CENTER, eastM, northM);
+
+function createTourAt(...offsets: [eastM: number, northM: number][]): Tour {
+  return createTour(
+    offsets.map((offset, index) =>
+      createPlace({ id: `place-${index}`, title: `Place ${index}`, ...toCoordinate(...offset) }),
+    ),
+  );
+}
+
+function applyFixes(tour: Tour, fixes: (Coordinate & Partial<LocationFix>)[]) {
+  return fixes.reduce(
+    (progress, fix) => reduceTourRun(tour, progress, { type: 'fixReceived', fix: createFix(fix) }),
+    createTourProgress(tour, '2027-01-01T10:00:00Z'),
+  );
+}
+
+test('a fix 31 m from a stop does not visit it', () => {
+  expect(applyFixes(TOUR, [offsetCoordinate(PAULSKIRCHE, 31, 0)]).visitedStopIds).toEqual([]);
+});
+
+test('a fix 10 m from a stop with an accuracy of 150 m does not visit it', () => {
+  const fix = { ...offsetCoordinate(PAULSKIRCHE, 10, 0), accuracyM: 150 };
+  expect(applyFixes(TOUR, [fix]).visitedStopIds).toEqual([]);
+});
+
+test('a fix at the route point visits a place that is 80 m from the path', () => {
+  const routePoint = offsetCoordinate(PAULSKIRCHE, 80, 0);
+  const stops = TOUR.stops.map((stop) => (stop.id === 'stop-2' ? { ...stop, routePoint } : stop));
+  expect(applyFixes({ ...TOUR, stops }, [routePoint]).visitedStopIds).toEqual(['stop-2']);
+});
+
+describe('a loop whose last stop is 10 m from the first', () => {
+  const loop = createTourAt([0, 0], [0, 300], [300, 300], [10, 0]);
+
+  test('standing at the start visits only stop 1', () => {
+    const fixes = [toCoordinate(0, 0), toCoordinate(8, 0), toCoordinate(35, 0)];
+    expect(applyFixes(loop, fixes).visitedStopIds).toEqual(['stop-1']);
+  });
+
+  test('walking the loop visits the last stop last', () => {
+    const fixes = loop.stops.map((stop) => stop.place);
+    expect(applyFixes(loop, fixes).visitedStopIds).toEqual(loop.stops.map((stop) => stop.id));
+  });
+});
+
+test('a later stop beside the current leg is deferred', () => {
+  const tour = createTourAt([0, 0], [0, 400], [200, 400], [20, 200]);
+  const progress = applyFixes(tour, [toCoordinate(0, 0), toCoordinate(0, 200)]);
+  expect(progress.visitedStopIds).toEqual(['stop-1']);
+});
+
+test('adjacent stops are queued in tour order when the later one is nearer', () => {
+  const tour = createTourAt([0, 0], [0, 300], [0, 285]);
+  const fixes = [toCoordinate(0, 0), toCoordinate(0, 260), toCoordinate(0, 280)];
+  expect(applyFixes(tour, fixes).queuedStopIds).toEqual(['stop-1', 'stop-2', 'stop-3']);
+});
+
+test('the target moves past a skipped stop', () => {
+  expect(findTargetStop(TOUR, applyFixes(TOUR, [PAULSKIRCHE]))?.id).toBe('stop-3');
+});
+
+test('the first unvisited stop replaces a current stop that was removed', () => {
+  const progress = { ...applyFixes(TOUR, [CITY_CENTER]), currentStopId: 'removed-stop' };
+  expect(getCurrentStopIndex(TOUR, progress)).toBe(1);
+});
