@@ -10,6 +10,7 @@ import type { Topic } from '@/types/api';
 
 import { TopicIntro } from './TopicIntro';
 import { TopicPlaceList } from './TopicPlaceList';
+import { TopicTours } from './TopicTours';
 
 export function TopicScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -28,7 +29,12 @@ export function TopicScreen() {
 }
 
 function TopicDetail({ topic }: { topic: Topic }) {
-  const header = <TopicIntro topic={topic} />;
+  const header = (
+    <>
+      <TopicIntro topic={topic} />
+      {topic.tourCount > 0 && <TopicTours topic={topic} />}
+    </>
+  );
   return (
     <HeroScreen title={topic.title} fallbackHref="/topics">
       {(scrollProps) => <TopicPlaceList topic={topic} header={header} {...scrollProps} />}
