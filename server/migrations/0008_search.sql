@@ -56,12 +56,16 @@ LANGUAGE plpgsql STABLE STRICT PARALLEL SAFE AS $$
 DECLARE
   terms text[] := '{}';
   word text;
+  suffix text;
 BEGIN
   FOREACH word IN ARRAY string_to_array(normalize_search_text(input), ' ') LOOP
+    -- A long word may be both mistyped and unfinished. A short one would then match too much.
+    suffix := CASE WHEN length(word) >= 7 THEN ':*' ELSE '' END;
     terms := terms || CASE match_mode
       WHEN 'word' THEN word
       WHEN 'prefix' THEN word || ':*'
-      WHEN 'typo' THEN format('(%s:* | %s)', word, array_to_string(list_typo_variants(word), ' | '))
+      WHEN 'typo' THEN
+        format('(%s:* | %s%s)', word, array_to_string(list_typo_variants(word), suffix || ' | '), suffix)
     END;
   END LOOP;
   RETURN nullif(array_to_string(terms, ' & '), '')::tsquery;

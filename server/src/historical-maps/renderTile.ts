@@ -16,11 +16,12 @@ export interface TileRequest extends TileSetKey, TileIndex {
   opacityPercent: number;
 }
 
-const transparentTile = await sharp({
-  create: { width: TILE_SIZE, height: TILE_SIZE, channels: 4, background: 'transparent' },
-})
-  .png({ palette: true })
-  .toBuffer();
+function createBlankTile(alpha: number) {
+  const background = { r: 0, g: 0, b: 0, alpha };
+  return { create: { width: TILE_SIZE, height: TILE_SIZE, channels: 4 as const, background } };
+}
+
+const transparentTile = await sharp(createBlankTile(0)).png({ palette: true }).toBuffer();
 
 // Rendered tiles are kept in memory only, so that no sequence of requests can fill the disk.
 const tileCache = new LRUCache<string, Buffer, () => Promise<Buffer>>({
@@ -68,8 +69,7 @@ async function renderTile({ pool, config }: ServiceContext, request: TileRequest
     })
     .resize(sourceSize * scale)
     .extract({ left: offset, top: offset, width: TILE_SIZE, height: TILE_SIZE })
-    .ensureAlpha()
-    .linear([1, 1, 1, request.opacityPercent / 100], [0, 0, 0, 0])
+    .composite([{ input: createBlankTile(request.opacityPercent / 100), blend: 'dest-in' }])
     .png({ palette: true, effort: 1, dither: 0 })
     .toBuffer();
 }

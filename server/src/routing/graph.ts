@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 
 import { Actor } from '@valhallajs/valhallajs';
 
+import { OperatorError } from '../config.js';
 // The output of `valhalla build_config`, without data paths and network services.
 import baseConfig from './valhalla.json' with { type: 'json' };
 
@@ -15,6 +16,8 @@ const VALHALLA_CLI_PATH = path.join(
   'bin/valhalla-cli.js',
 );
 
+const runProgram = promisify(execFile);
+
 function createConfig(graphDirectory: string) {
   return { ...baseConfig, mjolnir: { ...baseConfig.mjolnir, tile_dir: graphDirectory } };
 }
@@ -22,8 +25,13 @@ function createConfig(graphDirectory: string) {
 export async function buildGraph(extractPath: string, graphDirectory: string): Promise<void> {
   await mkdir(graphDirectory, { recursive: true });
   const config = JSON.stringify(createConfig(graphDirectory));
-  const cliArguments = [VALHALLA_CLI_PATH, 'build_tiles', '--inline-config', config, extractPath];
-  await promisify(execFile)(process.execPath, cliArguments);
+  // The builder runs directly, because the CLI exits with 0 when a signal ends its child.
+  const { stdout } = await runProgram(process.execPath, [VALHALLA_CLI_PATH, 'print_bin_path']);
+  const builderPath = path.join(stdout.trim(), 'valhalla_build_tiles');
+  await runProgram(builderPath, ['--inline-config', config, extractPath]).catch((cause) => {
+    const outcome = `${cause.signal ?? cause.code} ${cause.stderr}`.trim();
+    throw new OperatorError(`valhalla_build_tiles failed: ${outcome}`, { cause });
+  });
 }
 
 export function openGraph(graphDirectory: string): Actor {

@@ -26,7 +26,9 @@ export async function searchCity(
   }
 
   const hits = mergeHits(prefixHits, await searchTexts(database, text, language));
-  if (prefixHits.length > 0 || hits.length >= SUFFICIENT_HIT_COUNT) return hits;
+  // One mistyped word often starts another name by chance, which several words hardly ever do.
+  const isMatchedPhrase = prefixHits.length > 0 && text.includes(' ');
+  if (isMatchedPhrase || hits.length >= SUFFICIENT_HIT_COUNT) return hits;
 
   // The street data may lack the house number, and the street is then the best answer.
   const streetHits = address
@@ -39,6 +41,7 @@ export async function searchCity(
 }
 
 function mergeHits(hits: SearchHit[], laterHits: SearchHit[]): SearchHit[] {
-  const placeIds = new Set(hits.map((hit) => hit.placeId));
-  return [...hits, ...laterHits.filter((hit) => !hit.placeId || !placeIds.has(hit.placeId))];
+  const getKey = ({ placeId, title, lat, lon }: SearchHit) => placeId ?? `${title} ${lat} ${lon}`;
+  const keys = new Set(hits.map(getKey));
+  return [...hits, ...laterHits.filter((hit) => !keys.has(getKey(hit)))];
 }

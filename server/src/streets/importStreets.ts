@@ -9,7 +9,7 @@ import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
 import { buildGraph } from '../routing/graph.js';
 import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage/directories.js';
 import { isExistingPath } from '../storage/files.js';
-import { collectStreets } from './collectStreets.js';
+import { collectStreets, type Street } from './collectStreets.js';
 import { readOsmExtract } from './osmExtract.js';
 import { findStreetVersion, replaceStreets } from './queries.js';
 import {
@@ -40,19 +40,14 @@ export async function importStreets(
       return { isChanged: false };
     }
 
+    const streets = await readStreets(extractPath);
     if (!isBuilt) {
       log('Streets: building the routing graph');
       await writeDirectoryAtomically(storageDirectory, versionDirectory, async (directory) => {
         await writeFile(getExtractPath(directory), extractBytes);
-        await buildGraph(getExtractPath(directory), getGraphDirectory(directory)).catch((cause) => {
-          const message = `${extractPath}: Valhalla could not build a graph from this file`;
-          throw new OperatorError(`${message}; expected a complete OSM PBF extract`, { cause });
-        });
+        await buildGraph(getExtractPath(directory), getGraphDirectory(directory));
       });
     }
-
-    const streets = collectStreets(await readOsmExtract(getExtractPath(versionDirectory)));
-    if (streets.length === 0) throw new OperatorError(`${extractPath}: contains no named street`);
     await replaceStreets(transaction, version, streets);
     // The previous graph stays for the requests that still use it.
     const keptVersions = [version, previousVersion];
@@ -62,4 +57,13 @@ export async function importStreets(
     log(`Streets: ${streets.length} streets and ${addressCount} addresses`);
     return { isChanged: true };
   });
+}
+
+async function readStreets(extractPath: string): Promise<Street[]> {
+  const extract = await readOsmExtract(extractPath).catch((cause) => {
+    throw new OperatorError(`${extractPath}: expected a complete OSM PBF file`, { cause });
+  });
+  const streets = collectStreets(extract);
+  if (streets.length === 0) throw new OperatorError(`${extractPath}: contains no named street`);
+  return streets;
 }
