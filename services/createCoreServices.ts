@@ -5,6 +5,7 @@ import { createPreferencesStore } from '@/store/preferencesStore';
 import { createApiClient } from './api/client';
 import { createI18n } from './createI18n';
 import { createQueryCache } from './createQueryCache';
+import { createDownloadLibrary } from './downloads/createDownloadLibrary';
 import { createLocationService } from './location/createLocationService';
 import { createSessionService } from './session/createSessionService';
 
@@ -20,6 +21,14 @@ export function createCoreServices({ adapters, apiBaseUrl }: ServiceOptions) {
   const { i18n, getLanguage, syncLanguage } = createI18n(preferencesStore, adapters.system);
   const session = createSessionService(adapters);
 
+  const downloadLibrary = createDownloadLibrary(adapters);
+
+  /** Resolves the API's root-relative URLs, to a downloaded file if there is one. */
+  function resolveUrl(url: string): string {
+    if (!url.startsWith('/')) return url;
+    return downloadLibrary.findLocalUri(url) ?? `${apiBaseUrl}${url}`;
+  }
+
   const apiClient = createApiClient({
     baseUrl: apiBaseUrl,
     getLanguage,
@@ -32,12 +41,12 @@ export function createCoreServices({ adapters, apiBaseUrl }: ServiceOptions) {
     adapters,
     apiClient,
     connectivityStore,
+    downloadLibrary,
     getLanguage,
     i18n,
     location: createLocationService(adapters.location, i18n),
     preferencesStore,
-    /** Resolves the API's root-relative URLs, and returns any other URI unchanged. */
-    resolveUrl: (url: string) => (url.startsWith('/') ? `${apiBaseUrl}${url}` : url),
+    resolveUrl,
     session,
     syncLanguage,
     ...createQueryCache(adapters.files, connectivityStore),

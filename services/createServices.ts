@@ -1,5 +1,7 @@
 import { createCoreServices, type ServiceOptions } from './createCoreServices';
+import { createDownloadService } from './downloads/createDownloadService';
 import { createNarrationService } from './narration/createNarrationService';
+import { createNavigationService } from './navigation/createNavigationService';
 import { createTourRunService } from './tourRun/createTourRunService';
 
 /** Each entry point calls this once, at module scope: background tasks run without React. */
@@ -7,10 +9,16 @@ export function createServices(options: ServiceOptions) {
   const core = createCoreServices(options);
   const narration = createNarrationService(core.adapters);
   const tourRun = createTourRunService(core, narration);
+  const navigation = createNavigationService(core, narration);
+  const downloads = createDownloadService(core);
 
-  const hydration = Promise.all([core.preferencesStore.hydration, tourRun.progressStore.hydration]);
+  const hydration = Promise.all([
+    core.preferencesStore.hydration,
+    core.downloadLibrary.hydration,
+    tourRun.progressStore.hydration,
+  ]);
 
-  return { ...core, hydration, narration, tourRun };
+  return { ...core, downloads, hydration, narration, navigation, tourRun };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -57,6 +57,23 @@ it('activates an exclusive session that plays in the background and in silent mo
   expect(setIsAudioActiveAsync).toHaveBeenCalledWith(true);
 });
 
+it('plays only after a pending session activation has finished', async () => {
+  const adapter = createAudioAdapter();
+  await Promise.all([adapter.activateSession(), adapter.playTrack(TRACK)]);
+
+  const [activationOrder = Infinity] = jest.mocked(setIsAudioActiveAsync).mock.invocationCallOrder;
+  expect(mockPlayer.play.mock.invocationCallOrder[0]).toBeGreaterThan(activationOrder);
+});
+
+it('does not start a track that was paused while the session activated', async () => {
+  const adapter = createAudioAdapter();
+  const playback = Promise.all([adapter.activateSession(), adapter.playTrack(TRACK)]);
+  adapter.pause();
+  await playback;
+
+  expect(mockPlayer.play).not.toHaveBeenCalled();
+});
+
 it('plays every track on one player that keeps the session active', async () => {
   const { adapter } = await startTrack();
   await adapter.playTrack({ ...TRACK, uri: 'file:///2.m4a' });

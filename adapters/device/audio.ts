@@ -12,12 +12,20 @@ import { ignoreError } from '@/utils/ignoreError';
 import type { AudioAdapter, AudioStatus, AudioTrack } from '../types';
 import { deriveAudioState } from './audioState';
 
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'doNotMix',
+} as const;
 const LOCK_SCREEN_OPTIONS = { showSeekBackward: true, showSeekForward: true };
 
 export function createAudioAdapter(): AudioAdapter {
   const listeners = new Set<(status: AudioStatus) => void>();
   let player: AudioPlayer | null = null;
-  let hasTrack = false;
+  let requestedTrack: AudioTrack | null = null;
+  let loadedTrack: AudioTrack | null = null;
+  let hasLockScreenControls = false;
+  let pendingSessionChange = Promise.resolve();
   let status: AudioStatus = { state: 'paused', positionSec: 0, durationSec: 0 };
 
   function publishStatus(changes: Partial<AudioStatus>) {
@@ -27,7 +35,7 @@ export function createAudioAdapter(): AudioAdapter {
   }
 
   function handlePlayerStatus(event: PlayerStatus) {
-    if (!hasTrack) return;
+    if (!loadedTrack) return;
     // Android keeps playWhenReady after the end, so a later seek would start playback.
     if (event.didJustFinish) player?.pause();
     publishStatus({
@@ -49,8 +57,9 @@ export function createAudioAdapter(): AudioAdapter {
   // Android stops background playback after three minutes without lock-screen controls.
   function showLockScreenControls({ title, albumTitle, artworkUri }: AudioTrack) {
     const metadata = { title, artist: albumTitle, albumTitle, artworkUrl: artworkUri ?? undefined };
-    if (hasTrack) getPlayer().updateLockScreenMetadata(metadata);
+    if (hasLockScreenControls) getPlayer().updateLockScreenMetadata(metadata);
     else getPlayer().setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+    hasLockScreenControls = true;
   }
 
   async function seekTo(positionSec: number) {
@@ -59,42 +68,56 @@ export function createAudioAdapter(): AudioAdapter {
     publishStatus({ positionSec, state: status.state === 'ended' ? 'paused' : status.state });
   }
 
-  return {
-    async activateSession() {
-      await setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'doNotMix',
-      });
-      await setIsAudioActiveAsync(true);
-    },
+  /** Serialised, and awaited before playback: Android ignores play() on an inactive session. */
+  function changeSession(applyChange: () => Promise<void>): Promise<void> {
+    const change = pendingSessionChange.then(applyChange);
+    pendingSessionChange = change.catch(ignoreError);
+    return change;
+  }
 
-    async deactivateSession() {
-      hasTrack = false;
+  async function playTrack(track: AudioTrack) {
+    // Replacing a playing track schedules a native play() that would override a later pause().
+    getPlayer().pause();
+    requestedTrack = track;
+    loadedTrack = null;
+    publishStatus({ state: 'loading', positionSec: 0, durationSec: 0 });
+    await pendingSessionChange;
+    if (requestedTrack !== track) return;
+    try {
+      getPlayer().replace({ uri: track.uri });
+      loadedTrack = track;
+      showLockScreenControls(track);
+      if (status.state === 'loading') getPlayer().play();
+    } catch (error) {
+      publishStatus({ state: 'failed' });
+      throw error;
+    }
+  }
+
+  return {
+    activateSession: () =>
+      changeSession(async () => {
+        await setAudioModeAsync(AUDIO_MODE);
+        await setIsAudioActiveAsync(true);
+      }),
+
+    deactivateSession() {
+      requestedTrack = null;
+      hasLockScreenControls = false;
       player?.pause();
       player?.clearLockScreenControls();
       // iOS deactivates the session but still reports an error while audio output is draining.
-      await setIsAudioActiveAsync(false).catch(ignoreError);
+      return changeSession(() => setIsAudioActiveAsync(false).catch(ignoreError));
     },
 
-    async playTrack(track) {
-      publishStatus({ state: 'loading', positionSec: 0, durationSec: 0 });
-      try {
-        // Replacing a playing track schedules a native play() that would override a later pause().
-        getPlayer().pause();
-        getPlayer().replace({ uri: track.uri });
-        showLockScreenControls(track);
-        hasTrack = true;
-        getPlayer().play();
-      } catch (error) {
-        publishStatus({ state: 'failed' });
-        throw error;
-      }
-    },
+    playTrack,
 
     async resume() {
       if (status.state === 'ended') await seekTo(0);
-      player?.play();
+      await pendingSessionChange;
+      if (!loadedTrack) return;
+      showLockScreenControls(loadedTrack);
+      getPlayer().play();
     },
 
     pause() {

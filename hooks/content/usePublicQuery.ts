@@ -10,7 +10,7 @@ export const PUBLIC_QUERY_KEY = ['public'] as const;
 export function usePublicQuery<Data>(
   key: string[],
   fetchData: (client: ApiClient) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'staleTime'>,
+  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'initialData' | 'select' | 'staleTime'>,
 ) {
   const { apiClient, publicQueryPersister } = useServices();
   const language = useLanguage();
@@ -18,6 +18,8 @@ export function usePublicQuery<Data>(
     queryKey: [...PUBLIC_QUERY_KEY, language, ...key],
     queryFn: () => fetchData(apiClient),
     persister: publicQueryPersister,
+    // Downloaded content serves as initialData, and is revalidated at once.
+    initialDataUpdatedAt: 0,
     ...options,
   });
 }

@@ -1,19 +1,41 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
+import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { fetchTourPage, type TourFilter } from '@/services/api/tours';
+import type { TourSummary } from '@/types/api';
 
 import { PUBLIC_QUERY_KEY } from './usePublicQuery';
 
-/** `data` holds the tours of all pages loaded so far, curated tours first. */
+function matchesFilter(tour: TourSummary, { language, topicId }: TourFilter): boolean {
+  return (!language || tour.language === language) && (!topicId || tour.topicId === topicId);
+}
+
+/**
+ * `data` holds the tours of all pages loaded so far, curated tours first. Downloaded tours that
+ * those pages lack follow them, so that they are listed without a connection.
+ */
 export function useTours(filter: TourFilter) {
   const { apiClient, publicQueryPersister } = useServices();
-  return useInfiniteQuery({
+  const downloads = useDownloads();
+  const query = useInfiniteQuery({
     queryKey: [...PUBLIC_QUERY_KEY, 'tours', filter],
     queryFn: ({ pageParam }) => fetchTourPage(apiClient, { ...filter, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    persister: publicQueryPersister,
+    // The persister's type omits the paging context, which an infinite query's queryFn requires.
+    persister: (queryFn, context, cachedQuery) =>
+      publicQueryPersister(
+        () => queryFn({ ...context, pageParam: undefined, direction: 'forward' }),
+        context,
+        cachedQuery,
+      ),
   });
+
+  const unlistedTours = downloads
+    .map(({ manifest }) => manifest.tour)
+    .filter((tour) => matchesFilter(tour, filter) && !query.data?.some(({ id }) => id === tour.id));
+  if (unlistedTours.length === 0) return query;
+  return { ...query, data: [...(query.data ?? []), ...unlistedTours] };
 }

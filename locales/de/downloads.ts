@@ -1,3 +1,44 @@
-import type { downloads as english } from '../en/downloads';
-
-export const downloads: typeof english = {};
+export const downloads = {
+  title: 'Downloads',
+  accountSection: 'Offline',
+  summary_one: '{{count}} Tour · {{size}}',
+  summary_other: '{{count}} Touren · {{size}}',
+  none: 'Noch keine Tour heruntergeladen',
+  download: 'Für unterwegs herunterladen, {{size}}',
+  percent: '{{percent}}\u00a0%',
+  cancel: 'Download abbrechen, {{percent}}\u00a0% geladen',
+  progress: 'Fortschritt des Downloads',
+  downloaded: 'Geladen',
+  details: '{{size}} · geladen am {{date}}',
+  update: 'Aktualisieren',
+  updateLabel: 'Download aktualisieren, {{size}}',
+  updateAvailable: 'Neue Fassung verfügbar',
+  completed: 'Diese Tour funktioniert jetzt ohne Verbindung.',
+  failed: 'Der Download wurde nicht abgeschlossen. Bitte versuchen Sie es erneut.',
+  storageFull:
+    'Auf Ihrem Telefon ist nicht genug Speicher frei. Schaffen Sie Platz und versuchen Sie es erneut.',
+  unsupportedFormat: 'Bitte aktualisieren Sie die App, um diese Tour herunterzuladen.',
+  removeLabel: '{{title}} entfernen',
+  removeTitle: 'Download entfernen?',
+  removeMessage:
+    '„{{title}}“ braucht dann wieder eine Verbindung. Ihr Fortschritt bleibt erhalten.',
+  emptyTitle: 'Eine Tour mitnehmen',
+  emptyMessage: 'Eine heruntergeladene Tour läuft ohne Verbindung, mit Texten, Bildern und Audio.',
+  browseTours: 'Touren ansehen',
+  showMap: 'Karte zeigen',
+  sketchLabel_one: 'Skizze der Route mit {{count}} Station, Norden ist oben',
+  sketchLabel_other: 'Skizze der Route mit {{count}} Stationen, Norden ist oben',
+  northMark: 'N',
+  stopDirection: '{{distance}} nach {{direction}}',
+  nextStop: 'zu Station {{number}}',
+  directions: {
+    n: 'Norden',
+    ne: 'Nordosten',
+    e: 'Osten',
+    se: 'Südosten',
+    s: 'Süden',
+    sw: 'Südwesten',
+    w: 'Westen',
+    nw: 'Nordwesten',
+  },
+};

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Overline } from '@/components/ui/Overline';
+import { SPACING } from '@/config/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { Place } from '@/types/api';
+
+export function ArrivalCard({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  useAnnouncement(t('navigation.spokenArrival', { title: place.title }));
+  return (
+    <Card isFloating>
+      <View style={styles.heading}>
+        <PlaceThumbnail place={place} />
+        <View style={styles.text}>
+          <Overline>{t('navigation.arrived')}</Overline>
+          <AppText role="heading" variant="cardTitle" numberOfLines={3}>
+            {place.title}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t('navigation.openPlace')}
+          style={styles.mainAction}
+          onPress={() => router.dismissTo(`/places/${place.id}`)}
+        />
+        <Button variant="secondary" label={t('common.done')} onPress={goBack} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  mainAction: { flexGrow: 1 },
+});

@@ -1,0 +1,131 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CityMap, type CityMapHandle } from '@/components/map/CityMap';
+import { getPinImage } from '@/components/map/markerImages';
+import { useRouteColors } from '@/components/map/useRouteColors';
+import { IconButton } from '@/components/ui/IconButton';
+import { SCREEN_PADDING } from '@/config/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
+import { useTopic } from '@/hooks/content/useTopic';
+import { usePreference, useSetPreferences } from '@/hooks/usePreferences';
+import type { Place } from '@/types/api';
+import { calculateDistanceM } from '@/utils/geometry';
+import type { MapInsets } from '@/utils/mapViewport';
+import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
+
+import { StepList } from './StepList';
+
+const FOLLOW_ZOOM = 17.5;
+/** The map shows the whole route until the user is this far from its origin. */
+const OVERVIEW_DISTANCE_M = 20;
+
+type CameraMode = 'overview' | 'following' | 'free';
+
+interface NavigationMapProps {
+  place: Place;
+  route: MeasuredRoute;
+  insets: MapInsets;
+}
+
+function MuteButton() {
+  const { t } = useTranslation();
+  const isMuted = usePreference('isGuidanceMuted');
+  const setPreferences = useSetPreferences();
+  return (
+    <IconButton
+      variant="floating"
+      icon={isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
+      label={isMuted ? t('navigation.unmute') : t('navigation.mute')}
+      onPress={() => setPreferences({ isGuidanceMuted: !isMuted })}
+    />
+  );
+}
+
+export function NavigationMap({ place, route, insets }: NavigationMapProps) {
+  const { t } = useTranslation();
+  const locationStore = useServices().location.store;
+  const { colors, isRemembrance } = useTheme();
+  const { color: defaultColor, outlineColor } = useRouteColors();
+  const color = isRemembrance ? colors.remembrance : defaultColor;
+  const topic = useTopic(place.topicId);
+  const mapRef = useRef<CityMapHandle>(null);
+  const [cameraMode, setCameraMode] = useState<CameraMode>('overview');
+  const [{ origin, overviewPoints }] = useState({
+    origin: route.origin,
+    overviewPoints: [route.origin, ...route.polyline, place],
+  });
+
+  // Subscribes directly, so that a fix moves the camera without a render.
+  useEffect(() => {
+    function followFix() {
+      const { fix } = locationStore.getState();
+      if (!fix) return;
+      if (cameraMode === 'following') mapRef.current?.centerOn(fix, FOLLOW_ZOOM);
+      if (cameraMode === 'overview' && calculateDistanceM(origin, fix) > OVERVIEW_DISTANCE_M) {
+        setCameraMode('following');
+      }
+    }
+    followFix();
+    return locationStore.subscribe(followFix);
+  }, [cameraMode, locationStore, origin]);
+
+  const markers = useMemo(() => {
+    const { id, lat, lon, title, isSensitive } = place;
+    const image = getPinImage(topic, { isSelected: true, isSensitive });
+    return [{ id, lat, lon, image, accessibilityLabel: title }];
+  }, [place, topic]);
+
+  const polylines = useMemo(() => {
+    const { polyline } = route;
+    const style = { color, outlineColor };
+    return [
+      { ...style, id: 'start', points: [route.origin, ...polyline.slice(0, 1)], isDashed: true },
+      { ...style, id: 'end', points: [...polyline.slice(-1), place], isDashed: true },
+      { ...style, id: 'route', points: polyline },
+    ];
+  }, [route, place, color, outlineColor]);
+
+  return (
+    <CityMap
+      ref={mapRef}
+      showsUser
+      fitPoints={overviewPoints}
+      insets={insets}
+      markers={markers}
+      polylines={polylines}
+      onViewportChange={(_viewport, isGesture) => isGesture && setCameraMode('free')}
+      controls={
+        <>
+          {cameraMode !== 'following' && (
+            <IconButton
+              variant="floating"
+              icon="locate"
+              label={t('navigation.recenter')}
+              onPress={() => setCameraMode('following')}
+            />
+          )}
+          <MuteButton />
+        </>
+      }
+      fallback={
+        <ScrollView
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+          contentContainerStyle={styles.fallback}
+        >
+          <StepList route={route} />
+          <View style={styles.fallbackControls}>
+            <MuteButton />
+          </View>
+        </ScrollView>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fallback: { flexGrow: 1, justifyContent: 'space-between', padding: SCREEN_PADDING },
+  fallbackControls: { alignItems: 'flex-end', marginTop: SCREEN_PADDING },
+});

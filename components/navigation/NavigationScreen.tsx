@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { NotFoundScreen } from '@/components/root/NotFoundScreen';
+import { QueryView } from '@/components/ui/QueryView';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useServices } from '@/context/ServicesContext';
+import { RemembranceScope } from '@/context/ThemeContext';
+import { usePlace } from '@/hooks/content/usePlace';
+import { useNavigationSession, useNavigationValue } from '@/hooks/navigation/useNavigationSession';
+import type { Place } from '@/types/api';
+
+import { NavigationStatus } from './NavigationStatus';
+import { RouteGuidance } from './RouteGuidance';
+
+function StatusFrame({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('navigation.title')} backKind="close">
+      {children}
+    </StackScreen>
+  );
+}
+
+function PlaceNavigation({ place }: { place: Place }) {
+  const restart = useNavigationSession(place);
+  const route = useNavigationValue((navigation) => navigation.route);
+  const isIdle = useStore(useServices().navigation.store, (state) => state.isIdle);
+  if (route && !isIdle) return <RouteGuidance place={place} route={route} />;
+  return (
+    <StatusFrame>
+      <NavigationStatus place={place} onRestart={restart} />
+    </StatusFrame>
+  );
+}
+
+function DestinationQuery({ placeId }: { placeId: string }) {
+  return (
+    <QueryView
+      query={usePlace(placeId)}
+      renderFrame={(state) => <StatusFrame>{state}</StatusFrame>}
+    >
+      {(place) => (
+        <RemembranceScope isActive={place.isSensitive}>
+          <PlaceNavigation key={place.id} place={place} />
+        </RemembranceScope>
+      )}
+    </QueryView>
+  );
+}
+
+export function NavigationScreen() {
+  const { placeId } = useLocalSearchParams<{ placeId?: string }>();
+  return placeId ? <DestinationQuery placeId={placeId} /> : <NotFoundScreen />;
+}

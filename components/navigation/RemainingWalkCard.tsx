@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { useGuidance } from '@/hooks/navigation/useGuidance';
+import { useNavigationValue } from '@/hooks/navigation/useNavigationSession';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useGoBack } from '@/hooks/useGoBack';
+import { hasErrorCode } from '@/services/api/ApiError';
+import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
+
+export function RemainingWalkCard({ route, title }: { route: MeasuredRoute; title: string }) {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration } = useFormatters();
+  const { remainingDistanceM, remainingDurationMin } = useGuidance(route);
+  const rerouteError = useNavigationValue(({ error }) => error);
+  const goBack = useGoBack();
+  const errorKey = hasErrorCode(rerouteError, 'offline') ? 'rerouteOffline' : 'rerouteFailed';
+
+  return (
+    <>
+      {rerouteError && <Notice tone="error" message={t(`navigation.${errorKey}`)} />}
+      <Card isFloating style={styles.card}>
+        <View style={styles.text}>
+          <AppText variant="cardTitle" maxFontSizeMultiplier={1.5}>
+            {`${formatDuration(remainingDurationMin)} · ${formatDistance(remainingDistanceM)}`}
+          </AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {t('navigation.destination', { title })}
+          </AppText>
+        </View>
+        <Button variant="secondary" label={t('navigation.end')} onPress={goBack} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, gap: 2 },
+});

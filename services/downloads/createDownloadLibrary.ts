@@ -1,0 +1,65 @@
+import type { Adapters } from '@/adapters/types';
+import {
+  createDownloadRecordStore,
+  createDownloadStore,
+  type Download,
+  type DownloadRecord,
+} from '@/store/downloadStore';
+import { ignoreError } from '@/utils/ignoreError';
+
+import { DOWNLOADS_DIRECTORY, readBundle } from './bundleFiles';
+
+/** The complete downloads on this phone. */
+export function createDownloadLibrary({ files, keyValue }: Adapters) {
+  const recordStore = createDownloadRecordStore(keyValue);
+  const store = createDownloadStore();
+
+  async function loadDownload(record: DownloadRecord): Promise<Download[]> {
+    try {
+      return [{ ...record, manifest: await readBundle(files, record.directoryPath) }];
+    } catch {
+      // An unreadable copy counts as not downloaded. Its record stays, as the fault may be temporary.
+      return [];
+    }
+  }
+
+  /** Deletes what a terminated download left behind. */
+  async function removeUnrecordedFiles(records: DownloadRecord[]) {
+    for (const name of await files.listDirectory(DOWNLOADS_DIRECTORY)) {
+      const path = `${DOWNLOADS_DIRECTORY}/${name}`;
+      if (!records.some((record) => record.directoryPath === path)) await files.remove(path);
+    }
+  }
+
+  const hydration = recordStore.hydration.then(async () => {
+    const { records } = recordStore.getState();
+    store.setState({ downloads: (await Promise.all(records.map(loadDownload))).flat() });
+    await removeUnrecordedFiles(records).catch(ignoreError);
+  });
+
+  /** Replaces the tour's earlier copy, whose files are deleted last. Null removes the tour. */
+  async function replaceDownload(tourId: string, download: Download | null): Promise<void> {
+    const isOtherTour = (record: DownloadRecord) => record.tourId !== tourId;
+    const previousRecord = recordStore.getState().records.find((record) => !isOtherTour(record));
+    if (!previousRecord && !download) return;
+    const additions = download ? [download] : [];
+    const addedRecords = additions.map(({ manifest: _manifest, ...record }) => record);
+
+    store.setState({
+      downloads: [...additions, ...store.getState().downloads.filter(isOtherTour)],
+    });
+    recordStore.setState({
+      records: [...addedRecords, ...recordStore.getState().records.filter(isOtherTour)],
+    });
+    if (previousRecord) await files.remove(previousRecord.directoryPath).catch(ignoreError);
+  }
+
+  function findLocalUri(mediaUrl: string): string | undefined {
+    const download = store.getState().downloads.find(({ manifest }) => mediaUrl in manifest.files);
+    return (
+      download && files.resolveUri(`${download.directoryPath}/${download.manifest.files[mediaUrl]}`)
+    );
+  }
+
+  return { store, hydration, findLocalUri, replaceDownload };
+}
