@@ -1,0 +1,24 @@
+.preview-map {
+  position: absolute;
+  inset: 0;
+  isolation: isolate;
+}
+
+.preview-map > .maplibregl-map {
+  height: 100%;
+}
+
+.preview-map .maplibregl-marker img {
+  display: block;
+  cursor: pointer;
+}
+
+.preview-map small {
+  position: absolute;
+  left: 18px;
+  padding: 1px 5px;
+  border-radius: 4px;
+  background: #faf7f1;
+  color: #635c52;
+  font: 9px system-ui;
+}

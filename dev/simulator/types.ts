@@ -1,0 +1,44 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AudioStatus, AudioTrack, LocationPermission } from '@/adapters/types';
+import type { Camera, Coordinate } from '@/types/geo';
+
+export const SIMULATOR_STORAGE_KEY = 'simulator';
+
+/** The part of the state that localStorage keeps across reloads. */
+export interface SimulatorSettings {
+  /** Overrides EXPO_PUBLIC_API_URL at the next page load. */
+  apiBaseUrl: string | null;
+  permission: LocationPermission['status'];
+  hasLocationServices: boolean;
+  /** Null while the phone has no fix. */
+  position: Coordinate | null;
+  accuracyM: number;
+  isOnline: boolean;
+}
+
+export interface SimulatorState extends SimulatorSettings {
+  isCallActive: boolean;
+  isWalking: boolean;
+  /** The route that a map drew last. */
+  route: Coordinate[];
+  audio: (AudioTrack & AudioStatus) | null;
+  spokenTexts: string[];
+  sharedTexts: string[];
+  settingsOpenCount: number;
+  hasBackgroundUpdates: boolean;
+  /** The map that is on screen. */
+  map: { getCamera(): Camera; panTo(camera: Camera): void } | null;
+}
+
+/** The simulated phone. The panel and the end-to-end tests write to it; the adapters obey it. */
+export interface Simulator extends StoreApi<SimulatorState> {
+  walkAlong(points: Coordinate[], speedMps: number): void;
+  stopWalking(): void;
+}
+
+declare global {
+  interface Window {
+    simulator: Simulator;
+  }
+}

@@ -1,0 +1,28 @@
+import { AxiosError } from 'axios';
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/AppRoot';
+import { createServices } from '@/services/createServices';
+import { defineBackgroundTasks } from '@/services/defineBackgroundTasks';
+
+import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { createSimulator } from './simulator/createSimulator';
+
+const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000';
+
+export async function startApp(): Promise<void> {
+  const simulator = createSimulator();
+  const apiBaseUrl = simulator.getState().apiBaseUrl ?? DEFAULT_API_URL;
+  const adapters = await createPreviewAdapters(simulator, apiBaseUrl);
+  const services = createServices({ adapters, apiBaseUrl });
+  defineBackgroundTasks(services);
+
+  services.apiClient.interceptors.request.use((request) => {
+    if (simulator.getState().isOnline) return request;
+    throw new AxiosError('The simulator is offline', AxiosError.ERR_NETWORK, request);
+  });
+
+  window.simulator = simulator;
+  window.frameElement?.dispatchEvent(new Event('simulatorready'));
+  registerRootComponent(() => <AppRoot services={services} />);
+}

@@ -1,0 +1,129 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
+
+import { SIMULATOR_STORAGE_KEY } from '@/dev/simulator/types';
+import type { SimulatorSettings, SimulatorState } from '@/dev/simulator/types';
+import type { Preferences } from '@/store/preferencesStore';
+import type { Camera, Coordinate } from '@/types/geo';
+import type { Language } from '@/types/language';
+
+import { API_URL, PREVIEW_URL } from './settings';
+
+export interface DeviceOptions {
+  /** Defaults to a granted permission on the Römerberg. `null` is a phone without a fix. */
+  location?: Coordinate | null | 'denied' | 'undetermined' | 'services-off';
+  language?: Language;
+  theme?: 'light' | 'dark';
+  /** Defaults to a visitor who has passed Welcome and agreed to the map. */
+  preferences?: Partial<Preferences>;
+  /** A session token, as left in the keychain by an earlier sign-in. */
+  token?: string;
+  viewport?: { width: number; height: number };
+}
+
+function toSimulatorSettings(location: DeviceOptions['location']): Partial<SimulatorSettings> {
+  if (location === 'services-off') return { permission: 'granted', hasLocationServices: false };
+  if (typeof location === 'string') return { permission: location };
+  return { permission: 'granted', position: location };
+}
+
+function createLocalStorage({ location, preferences, token }: DeviceOptions) {
+  const simulatorState = { apiBaseUrl: API_URL, ...toSimulatorSettings(location) };
+  const preferenceState = { hasSeenWelcome: true, hasMapConsent: true, ...preferences };
+  return [
+    { name: SIMULATOR_STORAGE_KEY, value: JSON.stringify({ state: simulatorState, version: 0 }) },
+    { name: 'preferences', value: JSON.stringify({ state: preferenceState, version: 1 }) },
+    ...(token ? [{ name: 'token', value: token }] : []),
+  ];
+}
+
+/** One phone: a browser context with its own storage, and the preview's simulator. */
+export class Device {
+  readonly pageErrors: Error[] = [];
+
+  private constructor(readonly page: Page) {
+    page.on('pageerror', (error) => this.pageErrors.push(error));
+  }
+
+  static async create(browser: Browser, options: DeviceOptions): Promise<Device> {
+    const context = await browser.newContext({
+      baseURL: PREVIEW_URL,
+      colorScheme: options.theme ?? 'light',
+      locale: options.language ?? 'en',
+      reducedMotion: 'reduce',
+      viewport: options.viewport ?? { width: 390, height: 844 },
+      storageState: {
+        cookies: [],
+        origins: [{ origin: PREVIEW_URL, localStorage: createLocalStorage(options) }],
+      },
+    });
+    return new Device(await context.newPage());
+  }
+
+  /** A cold start at `path`. Storage and simulator settings survive it. */
+  async launch(path: string): Promise<void> {
+    await this.page.goto(path);
+    await this.page.waitForFunction(() => 'simulator' in window);
+  }
+
+  async simulate(changes: Partial<SimulatorSettings & { isCallActive: boolean }>): Promise<void> {
+    await this.page.evaluate((state) => window.simulator.setState(state), changes);
+  }
+
+  readSimulator(): Promise<Omit<SimulatorState, 'map'>> {
+    return this.page.evaluate(() => ({ ...window.simulator.getState(), map: undefined }));
+  }
+
+  async moveTo({ lat, lon }: Coordinate, accuracyM = 8): Promise<void> {
+    await this.simulate({ position: { lat, lon }, accuracyM });
+  }
+
+  /** Resolves when the walk has started. `readSimulator().isWalking` tells when it ends. */
+  async walkAlong(points: Coordinate[], speedMps: number): Promise<void> {
+    await this.page.evaluate((walk) => window.simulator.walkAlong(walk.points, walk.speedMps), {
+      points,
+      speedMps,
+    });
+  }
+
+  /** Airplane mode: every request to the API is aborted. */
+  async goOffline(): Promise<void> {
+    await this.page.context().route(`${API_URL}/**`, (route) => route.abort());
+    await this.simulate({ isOnline: false });
+  }
+
+  async goOnline(): Promise<void> {
+    await this.page.context().unroute(`${API_URL}/**`);
+    await this.simulate({ isOnline: true });
+  }
+
+  /** Waits until the visible map has drawn all of its tiles. */
+  async waitForMap(): Promise<void> {
+    await expect(this.page.locator('.maplibregl-map:visible').last()).toHaveAttribute(
+      'aria-busy',
+      'false',
+    );
+  }
+
+  readCamera(): Promise<Camera | undefined> {
+    return this.page.evaluate(() => window.simulator.getState().map?.getCamera());
+  }
+
+  /** Moves the map as a gesture would. */
+  async panMapTo(camera: Camera): Promise<void> {
+    await this.waitForMap();
+    await this.page.evaluate((target) => window.simulator.getState().map?.panTo(target), camera);
+    await this.waitForMap();
+  }
+
+  async expectAccessible(): Promise<void> {
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .analyze();
+    const problems = violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html}`),
+    );
+    expect(problems).toEqual([]);
+  }
+}

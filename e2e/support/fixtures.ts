@@ -1,0 +1,38 @@
+import { test as base, expect } from '@playwright/test';
+import type { APIRequestContext } from '@playwright/test';
+
+import { Device } from './Device';
+import type { DeviceOptions } from './Device';
+import { API_URL } from './settings';
+
+interface Fixtures {
+  /** Starts the app on a new device; a second call is a second phone. Page errors fail the test. */
+  openApp(path: string, options?: DeviceOptions): Promise<Device>;
+  /** The real API, in English, for arranging and checking data. */
+  api: APIRequestContext;
+}
+
+export const test = base.extend<Fixtures>({
+  async openApp({ browser }, provide) {
+    const devices: Device[] = [];
+    await provide(async (path, options = {}) => {
+      const device = await Device.create(browser, options);
+      devices.push(device);
+      await device.launch(path);
+      return device;
+    });
+    await Promise.all(devices.map(({ page }) => page.context().close()));
+    expect(devices.flatMap(({ pageErrors }) => pageErrors)).toEqual([]);
+  },
+
+  async api({ playwright }, provide) {
+    const api = await playwright.request.newContext({
+      baseURL: API_URL,
+      extraHTTPHeaders: { 'Accept-Language': 'en' },
+    });
+    await provide(api);
+    await api.dispose();
+  },
+});
+
+export { expect };
