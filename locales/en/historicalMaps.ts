@@ -1,1 +1,16 @@
-export const historicalMaps = {};
+export const historicalMaps = {
+  title: 'Historical maps',
+  overline: 'Historical map',
+  today: 'Today',
+  none: 'No historical map',
+  hide: 'Hide the historical map',
+  opacity: 'Opacity of the historical map',
+  percent: '{{opacity}}%',
+  decreaseOpacity: 'Less opaque',
+  increaseOpacity: 'More opaque',
+  outOfView: 'The {{year}} map does not cover this view.',
+  showCoveredArea: 'Go to the covered area',
+  seePlace: 'See it on the {{year}} map',
+  empty: 'The museum has not added a historical map yet.',
+  offline: 'Historical maps need a connection.',
+};

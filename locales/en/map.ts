@@ -1,1 +1,29 @@
-export const map = {};
+export const map = {
+  title: 'Map',
+  yourPosition: 'Your position',
+  nearMe: 'Near me',
+  topicFilter: 'Topics on the map',
+  cluster_one: '{{count}} place',
+  cluster_other: '{{count}} places',
+  placesHere_one: '{{count}} place here',
+  placesHere_other: '{{count}} places here',
+  readStory: 'Read the story',
+  noConsentTitle: 'The map is switched off',
+  noConsentMessage:
+    'Yandex supplies the map. If you show it, Yandex receives your IP address, device details and the area you look at.',
+  giveConsent: 'Agree and show the map',
+  unavailableTitle: 'The map is not available',
+  missingKey:
+    'This version of the app was built without a Yandex MapKit key. Lists, search and tours still work.',
+  providerFailed: 'The map could not be started. Lists, search and tours still work.',
+  loadingPlaces: 'Loading places…',
+  loadFailed: 'The places could not be loaded',
+  noPlaces: 'The museum has not published any places yet.',
+  allTopicsHidden: 'Choose a topic above to see its places.',
+  offline: 'You are offline. The map shows what is saved on this phone.',
+  outsideCity: 'You are outside {{city}}, so the map shows the city centre.',
+  locating: 'Looking for your position…',
+  locationDenied: 'Allow location access to see where you are.',
+  locationServicesOff: 'Location services are switched off on this phone.',
+  openSettings: 'Open settings',
+};

@@ -1,1 +1,21 @@
-export const nearby = {};
+export const nearby = {
+  title: 'Nearby',
+  overline: 'Around you',
+  summary_one: '{{placeCount}} place within {{radius}}',
+  summary_other: '{{placeCount}} places within {{radius}}',
+  radius: 'Search radius',
+  kilometres: '{{value}}\u00a0km',
+  permissionTitle: 'See what happened here',
+  permissionMessage:
+    'Allow location access to list the places around you. Distances are worked out on your phone.',
+  allowLocation: 'Allow location access',
+  browseTopics: 'Browse by topic instead',
+  servicesOffTitle: 'Location is switched off',
+  servicesOffMessage:
+    'Switch on location services in your phone’s settings to list the places around you.',
+  noFixTitle: 'Finding your position',
+  noFixMessage: 'This can take a moment, especially indoors and in narrow streets.',
+  emptyTitle: 'Nothing within {{radius}}',
+  emptyMessage: 'The nearest place is {{distance}} away.',
+  widenRadius: 'Widen to {{radius}}',
+};

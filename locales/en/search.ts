@@ -1,1 +1,15 @@
-export const search = {};
+export const search = {
+  title: 'Search',
+  label: 'Search places and addresses',
+  placesLabel: 'Search places',
+  promptTitle: 'What are you looking for?',
+  prompt: 'Type a place, a person’s name, a street or an address.',
+  emptyTitle: 'Nothing found',
+  empty: 'Nothing matches “{{text}}”. Try fewer words or another spelling.',
+  offline: 'Search works again as soon as you are online.',
+  hitCount_one: '{{count}} result',
+  hitCount_other: '{{count}} results',
+  place: 'Place',
+  address: 'Address',
+  street: 'Street',
+};

@@ -1,0 +1,137 @@
+import { router } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SearchBar } from '@/components/search/SearchBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SPACING } from '@/config/theme';
+import { usePlacesById } from '@/hooks/content/usePlacesById';
+import { useMapLink } from '@/hooks/map/useMapLink';
+import { useMapStatus } from '@/hooks/map/useMapStatus';
+import { useNearMe } from '@/hooks/map/useNearMe';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { usePreference } from '@/hooks/usePreferences';
+import type { SearchHit } from '@/types/api';
+import type { Coordinate } from '@/types/geo';
+
+import { AddressPreviewCard } from './AddressPreviewCard';
+import type { CityMapHandle } from './CityMap';
+import { MapNotice } from './MapNotice';
+import { SEARCH_PIN_IMAGE } from './markerImages';
+import { PlacePreviewCard } from './PlacePreviewCard';
+import { PlacesMap } from './PlacesMap';
+import { TopicFilter } from './TopicFilter';
+
+const SELECTION_ZOOM = 17.5;
+/** The search bar and the topic chips. */
+const HEADER_HEIGHT = 116;
+
+interface Selection {
+  placeId: string | null;
+  /** Shown when the selection is not in the place list: an address or a street. */
+  hit?: SearchHit;
+}
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  const mapRef = useRef<CityMapHandle>(null);
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const { status } = useMapStatus();
+  const hasMap = status === 'ready' || status === 'loading';
+  const hiddenTopicIds = usePreference('hiddenTopicIds');
+  const placesById = usePlacesById();
+  const nearMe = useNearMe(mapRef);
+  const [selection, setSelection] = useState<Selection | null>(null);
+
+  const place = placesById.get(selection?.placeId ?? '');
+  const hit = place ? undefined : selection?.hit;
+  const selectedPlaces = useMemo(() => (place ? [place] : []), [place]);
+  const hitMarkers = useMemo(
+    () =>
+      hit
+        ? [
+            {
+              id: 'search-hit',
+              lat: hit.lat,
+              lon: hit.lon,
+              image: SEARCH_PIN_IMAGE,
+              accessibilityLabel: hit.title,
+              zIndex: 3,
+            },
+          ]
+        : [],
+    [hit],
+  );
+
+  function select(nextSelection: Selection | null): void {
+    nearMe.cancel();
+    setSelection(nextSelection);
+  }
+
+  function selectAndCenter(nextSelection: Selection, target: Coordinate, zoom?: number): void {
+    select(nextSelection);
+    mapRef.current?.centerOn(target, zoom);
+  }
+
+  function handleSearchHit(selectedHit: SearchHit): void {
+    const { placeId } = selectedHit;
+    if (placeId && !(hasMap && placesById.has(placeId))) router.push(`/places/${placeId}`);
+    else selectAndCenter({ placeId, hit: selectedHit }, selectedHit, SELECTION_ZOOM);
+  }
+
+  useMapLink((linked) => selectAndCenter({ placeId: linked.id }, linked, SELECTION_ZOOM));
+
+  return (
+    <Screen isFullBleed>
+      <PlacesMap
+        ref={mapRef}
+        showsUser
+        hasHistoricalLayer
+        insets={{ top: topInset + HEADER_HEIGHT, bottom: bottomInset }}
+        hiddenTopicIds={hiddenTopicIds}
+        selectedPlaces={selectedPlaces}
+        markers={hitMarkers}
+        controls={
+          <IconButton
+            icon="locate"
+            variant="floating"
+            label={t('map.nearMe')}
+            onPress={() => void nearMe.locate()}
+          />
+        }
+        card={
+          place ? (
+            <PlacePreviewCard place={place} onClose={() => select(null)} />
+          ) : (
+            hit && <AddressPreviewCard hit={hit} onClose={() => select(null)} />
+          )
+        }
+        onPlacePress={(pressed) => selectAndCenter({ placeId: pressed.id }, pressed)}
+        onMapPress={() => select(null)}
+        onViewportChange={(_viewport, isGesture) => isGesture && nearMe.cancel()}
+      />
+      <View style={[styles.header, { top: topInset + SPACING.sm }]}>
+        <View style={styles.inset}>
+          <SearchBar scope={hasMap ? 'all' : 'places'} onSelect={handleSearchHit} />
+        </View>
+        {hasMap && (
+          <>
+            <TopicFilter onTopicHidden={(topicId) => topicId === place?.topicId && select(null)} />
+            <View style={styles.inset}>
+              <MapNotice nearMeNotice={nearMe.notice} />
+            </View>
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  inset: { marginHorizontal: SPACING.lg },
+});

@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlaceRow } from '@/components/places/PlaceRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { SCREEN_PADDING } from '@/config/theme';
+import type { PlaceListItem } from '@/types/api';
+
+/** A longer list fills the screen and is virtualised. */
+const MAX_SHORT_LIST_LENGTH = 8;
+
+interface PlaceListSheetProps {
+  places: PlaceListItem[];
+  onPlacePress(place: PlaceListItem): void;
+  onClose(): void;
+}
+
+/** The places of a cluster that no zoom level splits. */
+export function PlaceListSheet({ places, onPlacePress, onClose }: PlaceListSheetProps) {
+  const { t } = useTranslation();
+  const isShort = places.length <= MAX_SHORT_LIST_LENGTH;
+  return (
+    <Sheet
+      isVisible
+      isScrollable={isShort}
+      title={t('map.placesHere', { count: places.length })}
+      onClose={onClose}
+    >
+      {isShort ? (
+        <View>
+          {places.map((place) => (
+            <PlaceRow key={place.id} place={place} onPress={onPlacePress} />
+          ))}
+        </View>
+      ) : (
+        <FlashList
+          data={places}
+          renderItem={({ item }) => <PlaceRow place={item} onPress={onPlacePress} />}
+          contentContainerStyle={styles.list}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: SCREEN_PADDING } });

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlaceOverline } from '@/components/places/PlaceOverline';
+import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { SPACING } from '@/config/theme';
+import { RemembranceScope } from '@/context/ThemeContext';
+import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { usePlace } from '@/hooks/content/usePlace';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { PlaceListItem } from '@/types/api';
+
+export function PlacePreviewCard({ place, onClose }: { place: PlaceListItem; onClose(): void }) {
+  const { t } = useTranslation();
+  const { formatPeriod } = useFormatters();
+  const { isSensitive } = useCategoryLookup()(place);
+  // The list has no summaries. This request also lets the detail screen open at once.
+  const summary = usePlace(place.id).data?.summary;
+  useAnnouncement(place.title);
+
+  return (
+    <RemembranceScope isActive={isSensitive}>
+      <Card isFloating>
+        <View style={styles.header}>
+          <PlaceThumbnail place={place} size={88} />
+          <View style={styles.texts}>
+            <View style={styles.titles}>
+              <PlaceOverline
+                place={place}
+                prefix={formatPeriod(place.periodStart, place.periodEnd)}
+              />
+              <AppText role="heading" variant="cardTitle" numberOfLines={2}>
+                {place.title}
+              </AppText>
+            </View>
+            {place.address ? (
+              <AppText variant="secondaryStrong" color="textSecondary" numberOfLines={1}>
+                {place.address}
+              </AppText>
+            ) : null}
+            <AppText variant="secondary" numberOfLines={2} style={styles.summary}>
+              {summary}
+            </AppText>
+          </View>
+        </View>
+        <View style={styles.actions}>
+          <Button
+            label={t('map.readStory')}
+            style={styles.mainAction}
+            onPress={() => router.push(`/places/${place.id}`)}
+          />
+        </View>
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.close}
+        />
+      </Card>
+    </RemembranceScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+  titles: { gap: 2, paddingRight: SPACING.xxl },
+  // Reserves two lines, so that the card does not grow when the summary arrives.
+  summary: { minHeight: 36 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  mainAction: { flexGrow: 1 },
+  close: { position: 'absolute', top: 0, right: 0 },
+});

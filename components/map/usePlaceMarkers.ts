@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MapMarker } from '@/adapters/mapTypes';
+import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { useTopics } from '@/hooks/content/useTopics';
+import type { PlaceListItem } from '@/types/api';
+import type { MapItem, PlaceCluster } from '@/utils/placeClusters';
+
+import { getClusterImage, getPinImage } from './markerImages';
+
+export function getMarkerId(item: MapItem): string {
+  return item.kind === 'place' ? item.place.id : `cluster-${item.clusterId}`;
+}
+
+/** The markers of `items`. Each selected place gets a large pin, also while it is in a cluster. */
+export function usePlaceMarkers(items: MapItem[], selectedPlaces: PlaceListItem[]): MapMarker[] {
+  const { t } = useTranslation();
+  const topics = useTopics().data;
+  const getCategory = useCategoryLookup();
+
+  return useMemo(() => {
+    if (!topics) return [];
+
+    function createPinMarker(place: PlaceListItem, isSelected: boolean): MapMarker {
+      const { topic, isSensitive } = getCategory(place);
+      return {
+        id: place.id,
+        lat: place.lat,
+        lon: place.lon,
+        image: getPinImage(topic, { isSelected, isSensitive }),
+        accessibilityLabel: [place.title, topic?.shortTitle].filter(Boolean).join(', '),
+        zIndex: isSelected ? 3 : 1,
+      };
+    }
+
+    function createClusterMarker(cluster: PlaceCluster): MapMarker {
+      const topic = topics?.find(({ id }) => id === cluster.topicId);
+      const countText = t('map.cluster', { count: cluster.placeCount });
+      return {
+        id: getMarkerId(cluster),
+        lat: cluster.lat,
+        lon: cluster.lon,
+        image: getClusterImage(topic, cluster.placeCount),
+        accessibilityLabel: [countText, topic?.shortTitle].filter(Boolean).join(', '),
+        zIndex: 2,
+      };
+    }
+
+    const selectedIds = new Set(selectedPlaces.map(({ id }) => id));
+    return [
+      ...items
+        .filter((item) => !selectedIds.has(getMarkerId(item)))
+        .map((item) =>
+          item.kind === 'place' ? createPinMarker(item.place, false) : createClusterMarker(item),
+        ),
+      ...selectedPlaces.map((place) => createPinMarker(place, true)),
+    ];
+  }, [items, selectedPlaces, topics, getCategory, t]);
+}

@@ -1,0 +1,17 @@
+import type { PlaceListItem } from '@/types/api';
+
+import { usePlaces } from './usePlaces';
+
+const NO_PLACES: PlaceListItem[] = [];
+const lookupsByList = new WeakMap<PlaceListItem[], Map<string, PlaceListItem>>();
+
+function getLookup(places: PlaceListItem[]): Map<string, PlaceListItem> {
+  const lookup = lookupsByList.get(places) ?? new Map(places.map((place) => [place.id, place]));
+  lookupsByList.set(places, lookup);
+  return lookup;
+}
+
+/** The published places by ID, empty until they load. All callers share one map. */
+export function usePlacesById(): ReadonlyMap<string, PlaceListItem> {
+  return getLookup(usePlaces().data ?? NO_PLACES);
+}

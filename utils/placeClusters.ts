@@ -1,0 +1,102 @@
+import Supercluster from 'supercluster';
+
+import type { PlaceListItem } from '@/types/api';
+import type { Bounds, Coordinate } from '@/types/geo';
+
+import { padBounds, type Viewport } from './mapViewport';
+
+const MIN_CLUSTER_ZOOM = 8;
+/** Places that still overlap at this zoom, about 15 m apart, open as a list. */
+const MAX_CLUSTER_ZOOM = 18;
+const CLUSTER_RADIUS = 44;
+/** Markers just outside the viewport are mounted, so that a short pan shows no gap. */
+const OVERSCAN_RATIO = 0.3;
+const LABEL_THRESHOLDS = [500, 250, 100, 50, 25, 10];
+
+export interface PlaceCluster extends Coordinate {
+  kind: 'cluster';
+  clusterId: number;
+  placeCount: number;
+  /** Null when the places belong to several topics. */
+  topicId: string | null;
+}
+
+export type MapItem = PlaceCluster | { kind: 'place'; place: PlaceListItem };
+
+type ClusterProperties = Pick<PlaceCluster, 'topicId'>;
+
+export type ClusterIndex = Supercluster<PlaceListItem, ClusterProperties>;
+
+function createClusterIndex(places: PlaceListItem[]): ClusterIndex {
+  const index = new Supercluster<PlaceListItem, ClusterProperties>({
+    // With an extent of one tile's 256 points, the radius is in points.
+    extent: 256,
+    radius: CLUSTER_RADIUS,
+    minZoom: MIN_CLUSTER_ZOOM,
+    maxZoom: MAX_CLUSTER_ZOOM,
+    map: ({ topicId }) => ({ topicId }),
+    reduce(cluster, { topicId }) {
+      if (cluster.topicId !== topicId) cluster.topicId = null;
+    },
+  });
+  return index.load(
+    places.map((place) => ({
+      type: 'Feature',
+      properties: place,
+      geometry: { type: 'Point', coordinates: [place.lon, place.lat] },
+    })),
+  );
+}
+
+/** Returns a function that builds the index of each topic filter once. */
+export function createClusterIndexCache(places: PlaceListItem[]) {
+  const indexesByFilter = new Map<string, ClusterIndex>();
+  return function getClusterIndex(hiddenTopicIds: string[]): ClusterIndex {
+    const filterKey = [...hiddenTopicIds].sort().join();
+    const index =
+      indexesByFilter.get(filterKey) ??
+      createClusterIndex(places.filter(({ topicId }) => !hiddenTopicIds.includes(topicId)));
+    indexesByFilter.set(filterKey, index);
+    return index;
+  };
+}
+
+function queryMapItems(index: ClusterIndex, bounds: Bounds, zoom: number): MapItem[] {
+  return index.getClusters(bounds, zoom).map(({ properties, geometry }) => {
+    if (!('cluster' in properties)) return { kind: 'place', place: properties };
+    const [lon = 0, lat = 0] = geometry.coordinates;
+    const { cluster_id: clusterId, point_count: placeCount, topicId } = properties;
+    return { kind: 'cluster', clusterId, placeCount, topicId, lat, lon };
+  });
+}
+
+/** Above `maxCount` it drops the overscan, then clusters more coarsely. No visible place is lost. */
+export function selectMapItems(
+  index: ClusterIndex,
+  { camera, bounds }: Viewport,
+  maxCount: number,
+): MapItem[] {
+  let zoom = Math.min(Math.floor(camera.zoom), MAX_CLUSTER_ZOOM);
+  let items = queryMapItems(index, padBounds(bounds, OVERSCAN_RATIO), zoom);
+  while (items.length > maxCount && zoom >= MIN_CLUSTER_ZOOM) {
+    items = queryMapItems(index, bounds, zoom);
+    zoom -= 1;
+  }
+  return items;
+}
+
+/** The zoom at which a cluster splits, or its places if it never does. */
+export function expandCluster(
+  index: ClusterIndex,
+  clusterId: number,
+): { zoom: number } | { places: PlaceListItem[] } {
+  const zoom = index.getClusterExpansionZoom(clusterId);
+  if (zoom <= MAX_CLUSTER_ZOOM) return { zoom };
+  return { places: index.getLeaves(clusterId, Infinity).map(({ properties }) => properties) };
+}
+
+/** One of the labels that the marker images exist for: 2 to 9, 10+, 25+ and so on. */
+export function getClusterLabel(placeCount: number): string {
+  const threshold = LABEL_THRESHOLDS.find((minCount) => placeCount >= minCount);
+  return threshold ? `${threshold}+` : String(placeCount);
+}
