@@ -1,5 +1,3 @@
-import './workbench.css';
-
 import { registerRootComponent } from 'expo';
 import { useCallback, useState } from 'react';
 

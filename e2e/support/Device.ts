@@ -5,6 +5,7 @@ import type { Browser, Page } from '@playwright/test';
 import { SIMULATOR_STORAGE_KEY } from '@/dev/simulator/types';
 import type { SimulatorSettings, SimulatorState } from '@/dev/simulator/types';
 import type { Preferences } from '@/store/preferencesStore';
+import type { Schemas } from '@/types/api';
 import type { Camera, Coordinate } from '@/types/geo';
 import type { Language } from '@/types/language';
 
@@ -17,8 +18,8 @@ export interface DeviceOptions {
   theme?: 'light' | 'dark';
   /** Defaults to a visitor who has passed Welcome and agreed to the map. */
   preferences?: Partial<Preferences>;
-  /** A session token, as left in the keychain by an earlier sign-in. */
-  token?: string;
+  /** An earlier sign-in on this phone. */
+  session?: Schemas['Session'];
   viewport?: { width: number; height: number };
 }
 
@@ -28,13 +29,20 @@ function toSimulatorSettings(location: DeviceOptions['location']): Partial<Simul
   return { permission: 'granted', position: location };
 }
 
-function createLocalStorage({ location, preferences, token }: DeviceOptions) {
+function toSessionEntries({ token, user }: Schemas['Session']) {
+  return [
+    { name: 'token', value: token },
+    { name: 'session', value: JSON.stringify({ state: { user, isExpired: false }, version: 1 }) },
+  ];
+}
+
+function createLocalStorage({ location, preferences, session }: DeviceOptions) {
   const simulatorState = { apiBaseUrl: API_URL, ...toSimulatorSettings(location) };
   const preferenceState = { hasSeenWelcome: true, hasMapConsent: true, ...preferences };
   return [
     { name: SIMULATOR_STORAGE_KEY, value: JSON.stringify({ state: simulatorState, version: 0 }) },
     { name: 'preferences', value: JSON.stringify({ state: preferenceState, version: 1 }) },
-    ...(token ? [{ name: 'token', value: token }] : []),
+    ...(session ? toSessionEntries(session) : []),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { APIRequestContext } from '@playwright/test';
 
-import type { PlaceListItem } from '@/types/api';
+import type { PlaceListItem, Schemas } from '@/types/api';
 
 import { MAIL_URL } from './settings';
 
@@ -27,18 +27,20 @@ export async function readMailedCode(api: APIRequestContext, email: string): Pro
   await expect(async () => {
     const url = `${MAIL_URL}/messages?to=${encodeURIComponent(email)}`;
     const [message] = await fetchJson<{ text: string }[]>(api, url);
-    code = message?.text.match(/\b\d{6,8}\b/)?.[0] ?? '';
+    code = message?.text.match(/\b\d{8}\b/)?.[0] ?? '';
     expect(code).not.toBe('');
   }).toPass({ timeout: 20_000 });
   return code;
 }
 
-/** Signs in through the API and returns the token, for `openApp(path, { token })`. */
-export async function fetchSessionToken(api: APIRequestContext, email: string): Promise<string> {
+/** Signs in through the API without the screens, for `openApp(path, { session })`. */
+export async function fetchSession(
+  api: APIRequestContext,
+  email: string,
+): Promise<Schemas['Session']> {
   await expect(await api.post('/auth/request', { data: { email } })).toBeOK();
   const code = await readMailedCode(api, email);
   const response = await api.post('/auth/verify', { data: { email, code } });
   await expect(response).toBeOK();
-  const { token }: { token: string } = await response.json();
-  return token;
+  return response.json();
 }

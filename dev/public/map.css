@@ -5,7 +5,16 @@
 }
 
 .preview-map > .maplibregl-map {
+  position: relative;
   height: 100%;
+  overflow: hidden;
+}
+
+.preview-map :is(canvas, .maplibregl-marker) {
+  position: absolute;
+  top: 0;
+  left: 0;
+  touch-action: none;
 }
 
 .preview-map .maplibregl-marker img {
