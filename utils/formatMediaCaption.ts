@@ -5,5 +5,8 @@ import { joinLabels } from './joinLabels';
 /** Caption, year and credit. The year is left out when the caption already names it. */
 export function formatMediaCaption(media: Pick<Media, 'caption' | 'year' | 'credit'>): string {
   const year = media.year === null ? '' : String(media.year);
-  return joinLabels(media.caption, media.caption?.includes(year) ? null : year, media.credit);
+  const details = joinLabels(!media.caption?.includes(year) && year, media.credit);
+  return media.caption?.endsWith('.')
+    ? `${media.caption} ${details}`.trim()
+    : joinLabels(media.caption, details);
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DownloadsSection } from '@/components/downloads/DownloadsSection';
 import { TabScreen } from '@/components/ui/TabScreen';
 
 import { AboutSection } from './AboutSection';
@@ -9,6 +10,7 @@ export function AccountScreen() {
   const { t } = useTranslation();
   return (
     <TabScreen overline={t('account.overline')} title={t('common.tabs.account')}>
+      <DownloadsSection />
       <SettingsSection />
       <AboutSection />
     </TabScreen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { Button } from '@/components/ui/Button';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useScreenNarration } from '@/hooks/useScreenNarration';
 import type { Place } from '@/types/api';
 import { getPlaceText } from '@/utils/getPlaceText';
@@ -10,12 +11,14 @@ import { getPlaceText } from '@/utils/getPlaceText';
 /** Reads the place's text aloud, with a voice for the language that it is written in. */
 export function ListenButton({ place }: { place: Place }) {
   const { t } = useTranslation();
+  // An untranslated body can have a translated summary, which its voice would mispronounce.
+  const isBodyUntranslated = place.contentLanguage !== useLanguage() && place.body !== '';
   const { status, isPlaying, togglePlayback } = useScreenNarration({
     id: `place-${place.id}`,
     title: place.title,
     albumTitle: 'Stadtspur',
     language: place.contentLanguage,
-    text: getPlaceText(place),
+    text: isBodyUntranslated ? place.body : getPlaceText(place),
     audioUri: null,
     artworkUri: null,
   });

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FallbackLanguageLabel } from '@/components/ui/FallbackLanguageLabel';
@@ -12,7 +13,8 @@ const MIN_MOVEMENT_M = 10;
 const MAX_WALKING_DISTANCE_M = 30_000;
 
 export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
-  const { formatDistance } = useFormatters();
+  const { t } = useTranslation();
+  const { formatDistance, formatPeriod } = useFormatters();
   const fix = useLocationFix(MIN_MOVEMENT_M);
   const distanceM = fix ? calculateDistanceM(fix, place) : Infinity;
   return (
@@ -20,6 +22,12 @@ export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
       {place.address ? <IconLabel icon="location-outline" label={place.address} /> : null}
       {distanceM <= MAX_WALKING_DISTANCE_M && (
         <IconLabel icon="walk-outline" label={formatDistance(distanceM)} />
+      )}
+      {place.isSensitive && (
+        <IconLabel
+          icon="time-outline"
+          label={t('places.period', { period: formatPeriod(place.periodStart, place.periodEnd) })}
+        />
       )}
       <FallbackLanguageLabel contentLanguage={place.contentLanguage} />
     </View>

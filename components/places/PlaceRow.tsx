@@ -14,19 +14,12 @@ import { PlaceThumbnail } from './PlaceThumbnail';
 
 interface PlaceRowProps {
   place: PlaceListItem;
-  /** Replaces the topic's short title in the overline. */
-  overlinePrefix?: string;
   trailing?: ReactNode;
   /** Replaces the default action, which opens the place. */
   onPress?: (place: PlaceListItem) => void;
 }
 
-export const PlaceRow = memo(function PlaceRow({
-  place,
-  overlinePrefix,
-  trailing,
-  onPress,
-}: PlaceRowProps) {
+export const PlaceRow = memo(function PlaceRow({ place, trailing, onPress }: PlaceRowProps) {
   const router = useRouter();
   const styles = useStyles();
   const { isSensitive } = useCategoryLookup()(place);
@@ -38,7 +31,7 @@ export const PlaceRow = memo(function PlaceRow({
       >
         <PlaceThumbnail place={place} />
         <View style={styles.texts}>
-          <PlaceOverline place={place} prefix={overlinePrefix} />
+          <PlaceOverline place={place} />
           <AppText variant="rowTitle" numberOfLines={3}>
             {place.title}
           </AppText>

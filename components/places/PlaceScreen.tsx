@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { HistoricalMapLinks } from '@/components/historicalMaps/HistoricalMapLinks';
+import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
@@ -39,7 +40,10 @@ function PlaceDetail({ place }: { place: Place }) {
   const { t } = useTranslation();
   const router = useRouter();
   const footer = (
-    <ActionBar>{getPlaceText(place) !== '' && <ListenButton place={place} />}</ActionBar>
+    <ActionBar>
+      <NavigateButton place={place} style={{ flexGrow: 5 }} />
+      {getPlaceText(place) !== '' && <ListenButton place={place} />}
+    </ActionBar>
   );
   return (
     <RemembranceScope isActive={place.isSensitive}>

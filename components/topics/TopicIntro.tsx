@@ -5,7 +5,6 @@ import { FallbackLanguageLabel } from '@/components/ui/FallbackLanguageLabel';
 import { Hero } from '@/components/ui/Hero';
 import { Paragraphs } from '@/components/ui/Paragraphs';
 import { RemoteImage } from '@/components/ui/RemoteImage';
-import { TintedBackdrop } from '@/components/ui/TintedBackdrop';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import type { Topic } from '@/types/api';
 import { formatMediaCaption } from '@/utils/formatMediaCaption';
@@ -17,8 +16,7 @@ export function TopicIntro({ topic }: { topic: Topic }) {
   const { counts, period } = useTopicLabels(topic);
   return (
     <>
-      <Hero overline={joinLabels(period, counts)} title={topic.title}>
-        <TintedBackdrop color={topic.color} />
+      <Hero overline={joinLabels(period, counts)} title={topic.title} tintColor={topic.color}>
         {topic.cover && <RemoteImage url={topic.cover.url} style={StyleSheet.absoluteFill} />}
       </Hero>
       <View style={styles.page}>

@@ -91,13 +91,10 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
   );
 }
 
-const renderPlace = ({ item }: { item: PlaceListItem }) => <TopicPlaceRow place={item} />;
-
-function TopicPlaceRow({ place }: { place: PlaceListItem }) {
-  const { formatPeriod } = useFormatters();
+function renderPlace({ item }: { item: PlaceListItem }) {
   return (
     <View style={styles.padded}>
-      <PlaceRow place={place} overlinePrefix={formatPeriod(place.periodStart, place.periodEnd)} />
+      <PlaceRow place={item} />
     </View>
   );
 }

@@ -7,11 +7,14 @@ import { DarkScope, useTheme } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
 import { Overline } from './Overline';
-import { PictureScrim } from './PictureScrim';
+import { TextScrim, TopScrim } from './TextScrim';
+import { TintedBackdrop } from './TintedBackdrop';
 
 interface HeroProps extends PropsWithChildren {
   overline: string;
   title: string;
+  /** Fills the hero when there are no `children`. */
+  tintColor?: string;
   /** Drawn above the overline. */
   lead?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -20,16 +23,18 @@ interface HeroProps extends PropsWithChildren {
 const HEADER_CLEARANCE = 96;
 const LONG_TITLE_LENGTH = 44;
 
-/** A title over `children`, which fill the background, and the rounded edge of the page below. */
-export function Hero({ overline, title, lead, style, children }: HeroProps) {
+/** A title over `children`, the pictures, and the rounded edge of the page below. */
+export function Hero({ overline, title, tintColor, lead, style, children }: HeroProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.hero, { paddingTop: insets.top + HEADER_CLEARANCE }, style]}>
       <DarkScope>
+        {!children && tintColor ? <TintedBackdrop color={tintColor} /> : null}
         {children}
-        <PictureScrim />
+        {children ? <TopScrim /> : null}
         <View style={styles.texts}>
+          {children ? <TextScrim /> : null}
           {lead}
           <Overline>{overline}</Overline>
           <AppText
@@ -47,18 +52,22 @@ export function Hero({ overline, title, lead, style, children }: HeroProps) {
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: 400, justifyContent: 'flex-end', backgroundColor: OVERLAY_COLORS.scrim },
+  hero: { minHeight: 420, justifyContent: 'flex-end', backgroundColor: OVERLAY_COLORS.scrim },
   texts: {
     gap: SPACING.xs,
     paddingHorizontal: SCREEN_PADDING,
-    paddingBottom: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg + RADIUS.sheet,
     pointerEvents: 'none',
   },
   title: { color: OVERLAY_COLORS.text },
   pageEdge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
     height: RADIUS.sheet,
     // Overlaps the page, so that pixel rounding leaves no line of the picture between them.
-    marginBottom: -1,
+    bottom: -1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },

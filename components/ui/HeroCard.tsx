@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { OVERLAY_COLORS, RADIUS, SPACING } from '@/config/theme';
-import { DarkScope } from '@/context/ThemeContext';
+import { DarkScope, useTheme } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
 import { Overline } from './Overline';
-import { PictureScrim } from './PictureScrim';
 import { RemoteImage } from './RemoteImage';
+import { TextScrim, TopScrim } from './TextScrim';
 import { TintedBackdrop } from './TintedBackdrop';
 import { Touchable } from './Touchable';
 
@@ -23,51 +23,57 @@ interface HeroCardProps {
 
 export function HeroCard(props: HeroCardProps) {
   const { imageUrl, tintColor, overline, period, title, description, onPress } = props;
+  const { colors } = useTheme();
   return (
     <DarkScope>
-      <Touchable onPress={onPress} style={styles.card}>
+      <Touchable onPress={onPress} style={[styles.card, { borderColor: colors.divider }]}>
         <TintedBackdrop color={tintColor} />
         {imageUrl ? (
           <RemoteImage url={imageUrl} fallback={null} style={StyleSheet.absoluteFill} />
         ) : null}
-        <PictureScrim />
-        <View style={styles.frame}>
+        {imageUrl ? <TopScrim /> : null}
+        <View style={styles.header}>
           <Overline dotColor={tintColor} style={styles.lightText}>
             {overline}
           </Overline>
-          <View style={styles.texts}>
-            {period ? (
-              <View style={styles.periodRow}>
-                <AppText variant="display" style={styles.lightText}>
-                  {period}
-                </AppText>
-                <View style={styles.rule} />
-              </View>
-            ) : null}
-            <AppText variant="heading" style={styles.lightText}>
-              {title}
-            </AppText>
-            {description ? <AppText numberOfLines={2}>{description}</AppText> : null}
-          </View>
         </View>
+        <View style={styles.texts}>
+          {imageUrl ? <TextScrim /> : null}
+          {period ? (
+            <AppText variant="display" style={styles.lightText}>
+              {period}
+            </AppText>
+          ) : null}
+          <AppText variant="heading" style={styles.lightText}>
+            {title}
+          </AppText>
+          {description ? <AppText numberOfLines={2}>{description}</AppText> : null}
+        </View>
+        <View style={styles.frame} />
       </Touchable>
     </DarkScope>
   );
 }
 
+const CONTENT_PADDING = 26;
+
 const styles = StyleSheet.create({
-  card: { minHeight: 340, padding: SPACING.md, borderRadius: RADIUS.sheet, overflow: 'hidden' },
-  frame: {
-    flexGrow: 1,
+  card: {
+    minHeight: 380,
     justifyContent: 'space-between',
-    gap: 96,
-    padding: 14,
+    gap: 120,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  header: { padding: CONTENT_PADDING },
+  texts: { gap: SPACING.xs, paddingHorizontal: CONTENT_PADDING, paddingBottom: CONTENT_PADDING },
+  frame: {
+    position: 'absolute',
+    inset: SPACING.md,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: OVERLAY_COLORS.frame,
   },
-  texts: { gap: SPACING.xs },
-  periodRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  rule: { width: 36, height: 1, marginTop: SPACING.sm, backgroundColor: OVERLAY_COLORS.frame },
   lightText: { color: OVERLAY_COLORS.text },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { hasErrorCode, isNotFoundError } from '@/services/api/ApiError';
+import { ApiError, hasErrorCode, isNotFoundError } from '@/services/api/ApiError';
 
 import { StatusView, type StatusViewProps } from './StatusView';
 
@@ -25,11 +25,12 @@ function useErrorStatus({ error, onRetry, notFound }: QueryErrorProps): StatusVi
   const router = useRouter();
   const getErrorMessage = useErrorMessage();
 
-  if (isNotFoundError(error)) {
+  // A read is answered with 400 when its link holds a malformed ID, which Retry cannot fix.
+  if (isNotFoundError(error) || (error instanceof ApiError && error.status === 400)) {
     return {
       icon: 'help-outline',
       title: t('common.notFoundTitle'),
-      message: getErrorMessage(error),
+      message: t('errors.notFound'),
       action: { label: t('common.goToMap'), onPress: () => router.dismissTo('/') },
       ...notFound,
     };

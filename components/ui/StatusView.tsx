@@ -22,7 +22,7 @@ export function StatusView({ icon, title, message, action, secondaryAction }: St
   return (
     <View style={styles.container}>
       <RingedIcon name={icon} />
-      <AppText role="heading" variant="heading" isCentered>
+      <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
       {message ? (
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: SPACING.xxxl,
   },
+  title: { marginTop: SPACING.xs },
   message: { maxWidth: 320 },
   action: { marginTop: SPACING.lg, paddingHorizontal: SPACING.xxl },
 });

@@ -8,7 +8,7 @@ import { applyOpacity } from '@/utils/color';
 export function TintedBackdrop({ color }: { color: string }) {
   return (
     <LinearGradient
-      colors={[applyOpacity(color, 0.9), applyOpacity(color, 0.3)]}
+      colors={[applyOpacity(color, 0.9), applyOpacity(color, 0.25)]}
       start={{ x: 1, y: 0 }}
       end={{ x: 0.2, y: 1 }}
       style={[StyleSheet.absoluteFill, { backgroundColor: OVERLAY_COLORS.scrim }]}

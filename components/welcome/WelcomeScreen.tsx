@@ -89,7 +89,7 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, minHeight: 280 },
-  language: { position: 'absolute', right: SPACING.lg },
+  language: { position: 'absolute', left: SCREEN_PADDING },
   page: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING },
   point: { flexDirection: 'row', gap: SPACING.md },
   pointTexts: { flex: 1, gap: 2 },

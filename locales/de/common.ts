@@ -26,7 +26,7 @@ export const common: typeof english = {
     'Bitte versuchen Sie es noch einmal. Falls es wieder passiert, schließen Sie die App und öffnen Sie sie neu.',
   crashDetail: 'Technisches Detail: {{detail}}',
   linkFailed: 'Der Link konnte nicht geöffnet werden.',
-  onlyIn: { de: 'Nur auf Deutsch verfügbar', en: 'Nur auf Englisch verfügbar' },
+  onlyIn: { de: 'Volltext nur auf Deutsch', en: 'Volltext nur auf Englisch' },
   languageNames: { de: 'Deutsch', en: 'English' },
   tabs: { map: 'Karte', nearby: 'Umgebung', topics: 'Themen', tours: 'Touren', account: 'Konto' },
 };

@@ -3,6 +3,7 @@ import type { places as english } from '../en/places';
 export const places: typeof english = {
   notFound: 'Ort nicht gefunden',
   remembrance: 'Dies ist ein Ort des Gedenkens.',
+  period: 'Zeitraum: {{period}}',
   pictures: 'Bilder',
   enlargePicture: 'Bild {{number}} vergrößern',
   previousPicture: 'Vorheriges Bild',

@@ -7,10 +7,10 @@ export const account = {
   themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
   switches: {
     isAutoplayEnabled: {
-      title: 'Play stops automatically',
-      description: 'The audio starts when you arrive.',
+      title: 'Autoplay',
+      description: 'Starts the audio when you reach a stop.',
     },
-    avoidStairs: { title: 'Avoid stairs', description: 'Where the map data knows of them.' },
+    avoidStairs: { title: 'Avoid stairs', description: 'Routes go around known flights of steps.' },
     hasMapConsent: {
       title: 'Show the Yandex map',
       description: 'Yandex receives your IP address, device data and the area you view.',

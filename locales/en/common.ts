@@ -23,7 +23,7 @@ export const common = {
   crashMessage: 'Please try again. If it keeps happening, close the app and open it again.',
   crashDetail: 'Technical detail: {{detail}}',
   linkFailed: 'The link could not be opened.',
-  onlyIn: { de: 'Only available in German', en: 'Only available in English' },
+  onlyIn: { de: 'Full text in German only', en: 'Full text in English only' },
   languageNames: { de: 'Deutsch', en: 'English' },
   tabs: { map: 'Map', nearby: 'Nearby', topics: 'Topics', tours: 'Tours', account: 'Account' },
 };

@@ -1,6 +1,7 @@
 export const places = {
   notFound: 'Place not found',
   remembrance: 'This is a place of remembrance.',
+  period: 'Period: {{period}}',
   pictures: 'Pictures',
   enlargePicture: 'Enlarge picture {{number}}',
   previousPicture: 'Previous picture',
