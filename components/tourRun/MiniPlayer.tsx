@@ -19,7 +19,7 @@ export function MiniPlayer() {
   if (!run) return null;
   const { place } = run.stop;
   return (
-    <RemembranceScope isActive={place.isSensitive}>
+    <RemembranceScope isActive={run.tour.isSensitive}>
       <Card isFloating style={styles.card}>
         <Touchable
           aria-label={t('tourRun.open', { title: place.title })}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -35,7 +36,8 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
   const heading = isCurrent
     ? t('tourRun.walkTo', { number: run.stopIndex + 1 })
     : t('tourRun.nextOverline');
-  const proximity = isQueued ? t('tourRun.youAreHere') : walkM > 0 && formatDistance(walkM);
+  const distanceLabel = walkM > 0 ? formatDistance(walkM) : null;
+  const proximity = isQueued ? t('tourRun.youAreHere') : distanceLabel;
   // With location, the stop on the card needs no tap: arriving there plays it.
   const isSelectable = !isCurrent || isManual;
 
@@ -48,7 +50,7 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
           {(isCurrent && stop.place.address) || stop.place.title}
         </AppText>
       </View>
-      {isSelectable && <Icon name="chevron-forward" size={18} />}
+      {(isQueued || isManual) && <Icon name="chevron-forward" size={18} />}
     </>
   );
   return (
@@ -59,6 +61,9 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
         </Touchable>
       ) : (
         <View style={styles.link}>{content}</View>
+      )}
+      {!isQueued && !isManual && (
+        <NavigateButton place={stop.place} isCompact style={styles.navigateButton} />
       )}
     </Card>
   );
@@ -86,5 +91,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  navigateButton: { marginRight: SPACING.xs },
   text: { flex: 1, gap: 2 },
 });

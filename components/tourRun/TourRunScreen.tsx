@@ -101,7 +101,7 @@ export function TourRunScreen() {
   const run = useTourRun();
   if (run?.tour.id !== id) return <RedirectToDetail tourId={id} />;
   return (
-    <RemembranceScope isActive={run.stop.place.isSensitive}>
+    <RemembranceScope isActive={run.tour.isSensitive}>
       <RunningTour run={run} />
     </RemembranceScope>
   );

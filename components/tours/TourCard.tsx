@@ -9,6 +9,7 @@ import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { useTopic } from '@/hooks/content/useTopic';
+import { useDownload } from '@/hooks/downloads/useDownloads';
 import { useTourProgress } from '@/hooks/tourRun/useTourProgress';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TourSummary } from '@/types/api';
@@ -16,25 +17,31 @@ import type { TourSummary } from '@/types/api';
 import { TourCover } from './TourCover';
 import { useTourKindLabel } from './useTourKindLabel';
 
+function TourOverline({ tour }: { tour: TourSummary }) {
+  const { t } = useTranslation();
+  const topic = useTopic(tour.topicId);
+  const kindLabel = useTourKindLabel(tour);
+  const progress = useTourProgress(tour.id);
+  const download = useDownload(tour.id);
+  if (progress) return <Overline>{t('tours.inProgress')}</Overline>;
+  if (download) return <Overline color="success">{t('downloads.downloaded')}</Overline>;
+  return (
+    <Overline dotColor={topic?.color} color="textSecondary">
+      {kindLabel}
+    </Overline>
+  );
+}
+
 export function TourCard({ tour }: { tour: TourSummary }) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
-  const topic = useTopic(tour.topicId);
-  const kindLabel = useTourKindLabel(tour);
-  const isInProgress = useTourProgress(tour.id) !== undefined;
   return (
     <RemembranceScope isActive={tour.isSensitive}>
       <Card isPadded={false} style={styles.card} onPress={() => router.push(`/tours/${tour.id}`)}>
         <TourCover tour={tour} />
         <View style={styles.details}>
           <View style={styles.heading}>
-            {isInProgress ? (
-              <Overline>{t('tours.inProgress')}</Overline>
-            ) : (
-              <Overline dotColor={topic?.color} color="textSecondary">
-                {kindLabel}
-              </Overline>
-            )}
+            <TourOverline tour={tour} />
             <AppText variant="rowTitle" numberOfLines={3}>
               {tour.title}
             </AppText>

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DownloadButton } from '@/components/downloads/DownloadButton';
+import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
@@ -31,6 +33,7 @@ function TourDetail({ tour }: { tour: Tour }) {
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const progress = useTourProgress(tour.id);
   const tourStart = useTourStart(tour);
+  const [firstStop] = tour.stops;
   const startLabel = progress ? t('tours.resume') : t('tours.start');
 
   return (
@@ -67,6 +70,13 @@ function TourDetail({ tour }: { tour: Tour }) {
               onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
             />
           </View>
+          {firstStop && (
+            <NavigateButton
+              place={firstStop.place}
+              variant="secondary"
+              label={t('navigation.navigateToStop', { number: 1 })}
+            />
+          )}
         </View>
       </ScrollView>
       <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
@@ -80,6 +90,7 @@ function TourDetail({ tour }: { tour: Tour }) {
           style={styles.startButton}
           onPress={() => tourStart.requestStart('start')}
         />
+        <DownloadButton tour={tour} />
       </ActionBar>
       <ConfirmSheet
         isVisible={tourStart.isConfirming}

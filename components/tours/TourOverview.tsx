@@ -17,7 +17,8 @@ export function TourOverview({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
   const topic = useTopic(tour.topicId);
   const kindLabel = useTourKindLabel(tour);
-  const languageLabel = useLanguage() !== tour.language && t(`tours.inLanguage.${tour.language}`);
+  const languageLabel =
+    useLanguage() === tour.language ? null : t(`tours.inLanguage.${tour.language}`);
   return (
     <>
       <View style={styles.heading}>

@@ -1,7 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Overline } from '@/components/ui/Overline';
-import { SPACING } from '@/config/theme';
+import { Section } from '@/components/ui/Section';
 import type { TourSummary } from '@/types/api';
 
 import { TourCard } from './TourCard';
@@ -9,13 +6,10 @@ import { TourCard } from './TourCard';
 export function TourSection({ title, tours }: { title: string; tours: TourSummary[] }) {
   if (tours.length === 0) return null;
   return (
-    <View style={styles.section}>
-      <Overline role="heading">{title}</Overline>
+    <Section title={title}>
       {tours.map((tour) => (
         <TourCard key={tour.id} tour={tour} />
       ))}
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: SPACING.md } });

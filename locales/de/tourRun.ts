@@ -24,7 +24,7 @@ export const tourRun: typeof english = {
   walkTo: 'Zu Station {{number}}',
   finish: 'Tour abschließen',
   end: 'Tour beenden',
-  manualMessage: 'Ohne Standort tippen Sie an jeder Station auf „Als Nächstes“.',
+  manualMessage: 'Ohne Standort tippen Sie jede Station an, sobald Sie dort sind.',
   useLocation: 'Standort nutzen',
   idleMessage: 'Nach 30 Minuten ohne Bewegung ist GPS ausgeschaltet.',
   resumeTracking: 'Weitergehen',

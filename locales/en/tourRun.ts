@@ -22,7 +22,7 @@ export const tourRun = {
   walkTo: 'Walk to stop {{number}}',
   finish: 'Finish the tour',
   end: 'End the tour',
-  manualMessage: 'Without your location, tap Next when you reach a stop.',
+  manualMessage: 'Without your location, tap each stop when you reach it.',
   useLocation: 'Use location',
   idleMessage: 'GPS is off after 30 minutes without movement.',
   resumeTracking: 'Continue walking',
