@@ -1,12 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import cors from 'cors';
 import express from 'express';
 
 import { createApp } from '../src/app.js';
 import { importCity } from '../src/city-import/importCity.js';
 import { exitWithError } from '../src/cli/runCommand.js';
+import { loadEnvironment } from '../src/config.js';
 import { createServiceContext } from '../src/context.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { listen, serveUntilSignal } from '../src/server.js';
@@ -27,7 +27,7 @@ function createInboxApp(mailer: FakeMailer) {
 
 async function startDevServer(): Promise<void> {
   const { values: options } = parseArgs({ options: { reset: { type: 'boolean' } } });
-  const { config, mailPort, cityDataDirectory } = loadDevSettings(process.env);
+  const { config, mailPort, cityDataDirectory } = loadDevSettings(loadEnvironment());
   if (options.reset) {
     await dropDatabase(config.databaseUrl);
     await rm(config.storageDirectory, { recursive: true, force: true });
@@ -43,7 +43,6 @@ async function startDevServer(): Promise<void> {
     console.log(`Mail to ${to}: ${subject}\n${text}`);
   });
   const app = express()
-    .use('/dev', cors({ origin: PREVIEW_ORIGINS }))
     .use(createBaseMapRouter(context))
     .use(createApp({ ...context, mailer, allowedOrigins: PREVIEW_ORIGINS }));
   const servers = [

@@ -7,7 +7,6 @@ import { getDatabaseName } from './databaseAdministration.js';
 
 const devSettingsSchema = z.object({
   DATABASE_URL: z.url().default('postgres://localhost:5432/stadtspur_dev'),
-  PORT: z.coerce.number().int().default(4000),
   DEV_MAIL_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
   CITY_DATA_DIRECTORY: z.string().transform(resolveUserPath).optional(),
 });
@@ -24,7 +23,6 @@ export function loadDevSettings(environment: NodeJS.ProcessEnv) {
     ...environment,
     DATABASE_URL: settings.DATABASE_URL,
     STORAGE_DIRECTORY: environment.STORAGE_DIRECTORY || fileURLToPath(storageUrl),
-    PUBLIC_URL: environment.PUBLIC_URL || `http://localhost:${settings.PORT}`,
     LOG_LEVEL: environment.LOG_LEVEL || 'warn',
   });
   return {

@@ -1,6 +1,9 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
+
+import { isWithinBounds } from './city/bounds.js';
 
 /** An error whose message tells the operator what to change. It is printed without a stack. */
 export class OperatorError extends Error {}
@@ -10,9 +13,21 @@ export function resolveUserPath(userPath: string): string {
   return path.resolve(process.env.INIT_CWD ?? process.cwd(), userPath);
 }
 
+/** Returns the environment, after filling its unset variables from server/.env if that exists. */
+export function loadEnvironment(): NodeJS.ProcessEnv {
+  const fileUrl = new URL('../.env', import.meta.url);
+  if (existsSync(fileUrl)) process.loadEnvFile(fileUrl);
+  return process.env;
+}
+
+export const publicUrlSchema = z.url({
+  protocol: /^https?$/,
+  error: 'expected an http:// or https:// URL',
+});
+
 const splitList = (text: string) => text.split(',').map((part) => part.trim());
-const latitudeSchema = z.coerce.number<string>().min(-90).max(90);
-const longitudeSchema = z.coerce.number<string>().min(-180).max(180);
+const latitudeSchema = z.string().min(1).transform(Number).pipe(z.number().min(-90).max(90));
+const longitudeSchema = z.string().min(1).transform(Number).pipe(z.number().min(-180).max(180));
 
 const boundsSchema = z
   .string()
@@ -28,20 +43,26 @@ const centerSchema = z
   .pipe(z.tuple([latitudeSchema, longitudeSchema]))
   .transform(([lat, lon]) => ({ lat, lon }));
 
-const settingsSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' }),
-  STORAGE_DIRECTORY: z.string('expected a directory path').transform(resolveUserPath),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' }),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  CITY_NAME: z.string().default('Frankfurt am Main'),
-  CITY_BOUNDS: boundsSchema.prefault('8.47,50.01,8.81,50.23'),
-  CITY_CENTER: centerSchema.prefault('50.1106,8.6821'),
-  OPERATOR_NAME: z.string().optional(),
-  OPERATOR_ADDRESS: z.string().optional(),
-  OPERATOR_EMAIL: z.email().optional(),
-});
+const settingsSchema = z
+  .object({
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' }),
+    STORAGE_DIRECTORY: z.string('expected a directory path').transform(resolveUserPath),
+    PUBLIC_URL: publicUrlSchema.optional(),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    CITY_NAME: z.string().default('Frankfurt am Main'),
+    CITY_BOUNDS: boundsSchema.prefault('8.47,50.01,8.81,50.23'),
+    CITY_CENTER: centerSchema.prefault('50.1106,8.6821'),
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_ADDRESS: z.string().optional(),
+    OPERATOR_EMAIL: z.email().optional(),
+  })
+  .refine(({ CITY_CENTER, CITY_BOUNDS }) => isWithinBounds(CITY_CENTER, CITY_BOUNDS), {
+    path: ['CITY_CENTER'],
+    error: 'expected lat,lon within CITY_BOUNDS',
+    when: ({ issues }) => issues.length === 0,
+  });
 
 /** Validates environment variables, of which an empty one counts as unset. */
 export function parseSettings<Schema extends z.ZodType>(
@@ -63,7 +84,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv) {
   return {
     databaseUrl: settings.DATABASE_URL,
     storageDirectory: settings.STORAGE_DIRECTORY,
-    publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),
+    publicUrl: settings.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://localhost:${settings.PORT}`,
     port: settings.PORT,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     logLevel: settings.LOG_LEVEL,

@@ -1,24 +1,34 @@
 import { mkdir } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
 
 import { z } from 'zod';
 
 import { createApp } from './app.js';
 import { exitWithError } from './cli/runCommand.js';
-import { loadConfig, OperatorError, parseSettings } from './config.js';
+import {
+  loadConfig,
+  loadEnvironment,
+  OperatorError,
+  parseSettings,
+  publicUrlSchema,
+} from './config.js';
 import { createServiceContext } from './context.js';
 import { assertDatabaseReachable } from './database/connection.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { listen, serveUntilSignal } from './server.js';
 
-const mailSettingsSchema = z.object({
+// The commands and the dev server work without these.
+const productionSettingsSchema = z.object({
+  PUBLIC_URL: publicUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('expected a sender, such as Stadtspur <app@museum.example>'),
 });
 
 async function startServer(): Promise<void> {
-  const config = loadConfig(process.env);
-  const mailSettings = parseSettings(mailSettingsSchema, process.env);
+  const environment = loadEnvironment();
+  const config = loadConfig(environment);
+  const settings = parseSettings(productionSettingsSchema, environment);
   await mkdir(config.storageDirectory, { recursive: true }).catch((error: Error) => {
     throw new OperatorError(`Set STORAGE_DIRECTORY to a writable directory: ${error.message}`);
   });
@@ -26,9 +36,10 @@ async function startServer(): Promise<void> {
   const migrationNames = await migrateDatabase(config.databaseUrl);
 
   const context = createServiceContext(config);
-  const mailer = createSmtpMailer({ smtpUrl: mailSettings.SMTP_URL, from: mailSettings.MAIL_FROM });
+  const mailer = createSmtpMailer({ smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM });
   const server = await listen(createApp({ ...context, mailer }), config.port);
-  context.logger.info({ port: config.port, migrationNames }, 'Listening');
+  const { port } = server.address() as AddressInfo;
+  context.logger.info({ port, migrationNames }, 'Listening');
   await serveUntilSignal(context, [server]);
 }
 

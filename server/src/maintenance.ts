@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { deleteExpiredEmailCodes } from './auth/queries.js';
 import { deleteStaleBundles } from './bundles/storage.js';
 import type { ServiceContext } from './context.js';
 import { deleteExpiredRateLimits } from './http/rateLimit.js';
@@ -21,6 +22,7 @@ async function deleteAbandonedTemporaryFiles({ config }: ServiceContext): Promis
 /** Each task must be safe to run on several instances at once. */
 const TASKS: Record<string, (context: ServiceContext) => Promise<unknown>> = {
   deleteExpiredSessions: ({ pool }) => deleteExpiredSessions(pool),
+  deleteExpiredEmailCodes: ({ pool }) => deleteExpiredEmailCodes(pool),
   deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
   deleteAbandonedTemporaryFiles,
   deleteUnattachedMedia,

@@ -1,18 +1,22 @@
 import { adminOperations } from './admin/routes.js';
 import { authOperations } from './auth/routes.js';
 import { bundleOperations } from './bundles/routes.js';
+import { changeOperations } from './changes/routes.js';
 import { cityOperations } from './city/routes.js';
+import { curatedTourOperations } from './curated-tours/routes.js';
 import { historicalMapOperations } from './historical-maps/routes.js';
 import type { Operation } from './http/operation.js';
 import { meOperations } from './me/routes.js';
 import { mediaOperations } from './media/routes.js';
 import { ownTourOperations } from './own-tours/routes.js';
+import { peopleOperations } from './people/routes.js';
 import { placeImportOperations } from './place-import/routes.js';
 import { placeOperations } from './places/routes.js';
 import { proposalOperations } from './proposals/routes.js';
 import { routingOperations } from './routing/routes.js';
 import { searchOperations } from './search/routes.js';
 import { topicOperations } from './topics/routes.js';
+import { tourReportOperations } from './tour-reports/routes.js';
 import { tourOperations } from './tours/routes.js';
 import { webPageOperations } from './web-pages/routes.js';
 
@@ -28,10 +32,14 @@ export const operations: Operation[] = [
   ...tourOperations,
   ...bundleOperations,
   ...ownTourOperations,
+  ...curatedTourOperations,
+  ...tourReportOperations,
   ...authOperations,
   ...meOperations,
   ...proposalOperations,
   ...placeImportOperations,
   ...adminOperations,
+  ...peopleOperations,
+  ...changeOperations,
   ...webPageOperations,
 ];

@@ -49,12 +49,13 @@ async function listParts(directory: string): Promise<[string, ImportPart][]> {
       .map((name) => [`${subdirectory}/${name}`, importPart]);
   }
   return [
+    // Decoding a large scan needs the most memory, so it runs before the streets grow the heap.
+    ...(await listFiles('historical-maps', /\.json$/i, importHistoricalMapFile)),
     ...(await listFile('streets.osm.pbf', importStreetFile)),
     ...(await listFile('topics.json', importTopics)),
     ...(await listFiles('places', /\.(csv|xlsx)$/i, importPlaceFile)),
     ...(await listFile('media.csv', importPlaceMedia)),
     ...(await listFile('tours.json', importTours)),
-    ...(await listFiles('historical-maps', /\.json$/i, importHistoricalMapFile)),
   ];
 }
 

@@ -73,27 +73,27 @@ export async function importEntries<Entry>(
   run.log(`${fileName}: ${totals.join(', ')}`);
 }
 
-/** Reads an array whose entries have unique keys, and pairs each entry with its key. */
-export async function readKeyedEntries(
+/** Parses a file of the directory. A file that cannot be parsed ends the import. */
+export async function parseImportFile<Content>(
   run: ImportRun,
   fileName: string,
-): Promise<[string, unknown][]> {
+  parse: (bytes: Buffer) => Content,
+): Promise<Content> {
   try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(
-      await readFile(path.join(run.directory, fileName)),
-    );
-    const entries = parseInput(
-      z.array(z.looseObject({ key: z.string() })),
-      JSON.parse(text),
-      'content',
-    );
-    const keys = entries.map((entry) => entry.key);
-    const duplicateKey = keys.find((key, index) => keys.indexOf(key) !== index);
-    if (duplicateKey) throw new Error(`the key ${duplicateKey} occurs twice`);
-    return entries.map((entry) => [entry.key, entry]);
+    return parse(await readFile(path.join(run.directory, fileName)));
   } catch (error) {
     throw new OperatorError(`${fileName} cannot be read: ${(error as Error).message}`, {
       cause: error,
     });
   }
+}
+
+/** Parses a JSON array whose entries have unique keys, and pairs each entry with its key. */
+export function parseKeyedEntries(bytes: Buffer): [string, unknown][] {
+  const content: unknown = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  const entries = parseInput(z.array(z.looseObject({ key: z.string() })), content, 'content');
+  const keys = entries.map((entry) => entry.key);
+  const duplicateKey = keys.find((key, index) => keys.indexOf(key) !== index);
+  if (duplicateKey) throw new Error(`the key ${duplicateKey} occurs twice`);
+  return entries.map((entry) => [entry.key, entry]);
 }

@@ -1,14 +1,11 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
-import { OperatorError } from '../config.js';
 import { execute, queryRows, runInTransaction } from '../database/queries.js';
 import { createFieldError } from '../http/errors.js';
 import { parseInput } from '../http/validation.js';
 import { mediaKindSchema, yearTextSchema, type Media } from '../media/schemas.js';
 import { readCsv } from '../place-import/spreadsheet/readCsv.js';
-import { importEntries, type ImportOutcome, type ImportRun } from './importRun.js';
+import { importEntries, parseImportFile, type ImportOutcome, type ImportRun } from './importRun.js';
 import { importMediaFile, mediaFileSchema } from './mediaFiles.js';
 
 const REQUIRED_HEADERS = ['place_external_id', 'file_name'];
@@ -22,13 +19,11 @@ interface Gallery {
   rows: MediaRow[];
 }
 
-async function readGalleries(run: ImportRun, fileName: string): Promise<Map<string, Gallery>> {
-  const [headerCells = [], ...cellRows] = readCsv(
-    await readFile(path.join(run.directory, fileName)),
-  );
+function parseGalleries(bytes: Buffer): Map<string, Gallery> {
+  const [headerCells = [], ...cellRows] = readCsv(bytes);
   const headers = headerCells.map((header) => header.trim().toLowerCase());
   const missingHeader = REQUIRED_HEADERS.find((header) => !headers.includes(header));
-  if (missingHeader) throw new OperatorError(`${fileName} lacks the column ${missingHeader}`);
+  if (missingHeader) throw new Error(`the column ${missingHeader} is missing`);
 
   const galleries = new Map<string, Gallery>();
   for (const cells of cellRows.filter((row) => row.some((cell) => cell.trim()))) {
@@ -112,6 +107,6 @@ async function importGallery(run: ImportRun, gallery: Gallery): Promise<ImportOu
 }
 
 export async function importPlaceMedia(run: ImportRun, fileName: string): Promise<void> {
-  const galleries = await readGalleries(run, fileName);
+  const galleries = await parseImportFile(run, fileName, parseGalleries);
   await importEntries(run, fileName, galleries, (gallery) => importGallery(run, gallery));
 }

@@ -11,7 +11,8 @@ import {
   findSkipOutcome,
   IMPORT_STATE_COLUMNS,
   importEntries,
-  readKeyedEntries,
+  parseImportFile,
+  parseKeyedEntries,
   type ImportOutcome,
   type ImportRun,
   type ImportState,
@@ -50,6 +51,6 @@ async function importTopic(run: ImportRun, entry: unknown): Promise<ImportOutcom
 }
 
 export async function importTopics(run: ImportRun, fileName: string): Promise<void> {
-  const entries = await readKeyedEntries(run, fileName);
+  const entries = await parseImportFile(run, fileName, parseKeyedEntries);
   await importEntries(run, fileName, entries, (entry) => importTopic(run, entry));
 }

@@ -15,7 +15,8 @@ import {
   findSkipOutcome,
   IMPORT_STATE_COLUMNS,
   importEntries,
-  readKeyedEntries,
+  parseImportFile,
+  parseKeyedEntries,
   type ImportOutcome,
   type ImportRun,
   type ImportState,
@@ -109,6 +110,6 @@ async function importTour(run: ImportRun, entry: unknown): Promise<ImportOutcome
 }
 
 export async function importTours(run: ImportRun, fileName: string): Promise<void> {
-  const entries = await readKeyedEntries(run, fileName);
+  const entries = await parseImportFile(run, fileName, parseKeyedEntries);
   await importEntries(run, fileName, entries, (entry) => importTour(run, entry));
 }

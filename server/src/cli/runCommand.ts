@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-import { loadConfig, OperatorError } from '../config.js';
+import { loadConfig, loadEnvironment, OperatorError } from '../config.js';
 import { createServiceContext, type ServiceContext } from '../context.js';
 import { assertDatabaseReachable } from '../database/connection.js';
 import { ApiError } from '../http/errors.js';
@@ -9,7 +9,7 @@ const UNDEFINED_TABLE_CODE = '42P01';
 
 /** Runs a command against the configured database, and closes the connections afterwards. */
 export async function runWithContext(command: (context: ServiceContext) => Promise<void>) {
-  const config = loadConfig(process.env);
+  const config = loadConfig(loadEnvironment());
   await assertDatabaseReachable(config.databaseUrl);
   const context = createServiceContext(config);
   try {

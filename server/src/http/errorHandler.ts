@@ -4,8 +4,10 @@ import type { Logger } from 'pino';
 import { LIMITS } from '../limits.js';
 import { ApiError } from './errors.js';
 
-// Socket errors, and PostgreSQL's connection (08), resource (53) and shutdown (57P) classes.
-const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P..)$/;
+// Socket errors; PostgreSQL's connection (08), resource (53) and shutdown (57P) classes; and a
+// database that accepts no connections (55000).
+const UNAVAILABLE_CODE_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|55000|57P..)$/;
 // pg gives these failures no code.
 const UNAVAILABLE_MESSAGE_PATTERN = /Connection terminated|trying to connect|not queryable/;
 

@@ -6,6 +6,7 @@ const STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
   outside_covered_area: 400,
   invalid_sign_in_code: 400,
+  sign_in_code_expired: 400,
   unauthenticated: 401,
   forbidden: 403,
   publishing_barred: 403,

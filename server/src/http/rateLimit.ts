@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { execute } from '../database/queries.js';
+import { execute, type Queryable } from '../database/queries.js';
 import { ApiError } from './errors.js';
 
 /** At most `maxCount` events per subject in a window, counted across all server instances. */
@@ -49,6 +49,18 @@ export async function consumeRateLimit(database: pg.Pool, limit: RateLimit, subj
 export async function assertWithinRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
   const state = await createLimiter(database, limit).get(hashSubject(subject));
   if (state && state.consumedPoints >= limit.maxCount) throw createRateLimitError(limit, state);
+}
+
+/** Takes back one counted event. */
+export async function refundRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
+  await createLimiter(database, limit).reward(hashSubject(subject));
+}
+
+/** Removes the counters of every limit for `subjects`. */
+export async function deleteRateLimits(database: Queryable, subjects: string[]): Promise<void> {
+  await execute(database, `DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)`, [
+    subjects.map(hashSubject),
+  ]);
 }
 
 export async function deleteExpiredRateLimits(database: pg.Pool): Promise<void> {

@@ -11,7 +11,8 @@ export function grantRole(database: Queryable, email: string, role: Role): Promi
   return queryRow<User>(
     database,
     `INSERT INTO users (email, roles) VALUES ($1, array_remove('{educator}', $2::text) || $2::text)
-     ON CONFLICT (email) DO UPDATE SET roles = array_remove(users.roles, $2::text) || $2::text
+     ON CONFLICT (email) DO UPDATE
+     SET roles = CASE WHEN $2 = ANY(users.roles) THEN users.roles ELSE users.roles || $2::text END
      RETURNING ${USER_COLUMNS}`,
     [email, role],
   );

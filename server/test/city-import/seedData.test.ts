@@ -1,0 +1,60 @@
+import { readdir } from 'node:fs/promises';
+
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { SEED_DATA_DIRECTORY } from '../../dev/seed.js';
+import { importCity } from '../../src/city-import/importCity.js';
+import { tourPageSchema, tourSchema, type Tour } from '../../src/tours/schemas.js';
+import { useTestServer } from '../support/testServer.js';
+
+const IMPORT_TIMEOUT_MS = 240_000;
+
+const server = useTestServer();
+const importSeedData = () =>
+  importCity(server.context, SEED_DATA_DIRECTORY, { log: () => undefined });
+
+let refusalCount: number;
+let tours: Tour[];
+
+beforeAll(async () => {
+  ({ refusalCount } = await importSeedData());
+  const { items } = tourPageSchema.parse((await server.api.get('/tours')).body);
+  tours = await Promise.all(
+    items.map(async ({ id }) => tourSchema.parse((await server.api.get(`/tours/${id}`)).body)),
+  );
+}, IMPORT_TIMEOUT_MS);
+
+describe('the seed data', () => {
+  it('imports 60 places and 8 tours without a refusal', async () => {
+    const placeCount = (await server.api.get('/places')).body.length;
+    expect({ refusalCount, placeCount, tourCount: tours.length }).toEqual({
+      refusalCount: 0,
+      placeCount: 60,
+      tourCount: 8,
+    });
+  });
+
+  it('gives every stop audio, a transcript and a walking route', () => {
+    const stops = tours.flatMap((tour) => tour.stops);
+    expect(stops.filter((stop) => !stop.audio || !stop.transcript || stop.isStraightLeg)).toEqual(
+      [],
+    );
+  });
+
+  it('keeps every bundle under 8 MB', async () => {
+    for (const { id } of tours) {
+      const response = await server.api.head(`/tours/${id}/bundle`).expect(200);
+      expect(Number(response.headers['content-length'])).toBeLessThan(8_000_000);
+    }
+  });
+
+  it('changes nothing when it is imported again', async () => {
+    const readState = async () => ({
+      version: (await server.pool.query('SELECT version FROM content_version')).rows,
+      files: await readdir(server.context.config.storageDirectory, { recursive: true }),
+    });
+    const expectedState = await readState();
+    await importSeedData();
+    expect(await readState()).toEqual(expectedState);
+  });
+});

@@ -1,0 +1,137 @@
+import { readdir, rename, stat, utimes } from 'node:fs/promises';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+
+import { describe, expect, it } from 'vitest';
+import yauzl, { type Entry, type ZipFile } from 'yauzl';
+
+import { tourBundleManifestSchema } from '../../src/bundles/schemas.js';
+import { deleteStaleBundles } from '../../src/bundles/storage.js';
+import { createLogger } from '../../src/logger.js';
+import { listDirectory } from '../../src/storage/files.js';
+import { insertPlace, insertTour } from '../support/fixtures.js';
+import { attachMedia, createMp3, storeMedia } from '../support/mediaFixtures.js';
+import { startInstance, useTestServer } from '../support/testServer.js';
+
+const server = useTestServer({ logger: createLogger('silent') });
+
+async function createTour() {
+  const place = await insertPlace(server.pool);
+  const [image, audio] = [await storeMedia(server), await storeMedia(server, createMp3(60))];
+  await attachMedia(server, place.id, [image]);
+  const { id } = await insertTour(server.pool, [{ place_id: place.id, audio_media_id: audio.id }]);
+  const directory = path.join(server.context.config.storageDirectory, 'bundles', id);
+  return { id, place, image, audio, directory };
+}
+
+const download = async (url: string, { api } = server): Promise<Buffer> =>
+  (await api.get(url).responseType('blob').expect(200)).body;
+const getTour = async (id: string) => (await server.api.get(`/tours/${id}`).expect(200)).body;
+const editPlace = (id: string) =>
+  server.pool.query(`UPDATE places SET body_de = 'Neuer Text.' WHERE id = $1`, [id]);
+
+async function downloadBundle(tourId: string) {
+  const bytes = await download(`/tours/${tourId}/bundle`);
+  const zip = await promisify<Buffer, ZipFile>(yauzl.fromBuffer)(bytes);
+  const entries: Entry[] = [];
+  zip.on('entry', (entry: Entry) => entries.push(entry));
+  await new Promise((resolve) => zip.on('end', resolve));
+  const files = new Map<string, Buffer>();
+  for (const entry of entries) {
+    files.set(entry.fileName, await buffer(await promisify(zip.openReadStream.bind(zip))(entry)));
+  }
+  const manifest = tourBundleManifestSchema.parse(JSON.parse(String(files.get('tour.json'))));
+  return { bytes, files, manifest };
+}
+
+describe('GET /tours/{id}/bundle', () => {
+  it('holds the tour and the topics of its places', async () => {
+    const { id, place } = await createTour();
+    const { manifest } = await downloadBundle(id);
+    expect(manifest.tour).toEqual(await getTour(id));
+    expect(manifest.topics).toMatchObject([{ id: place.topic_id }]);
+  });
+
+  it('holds the bytes of every picture, thumbnail and track', async () => {
+    const { id, image, audio } = await createTour();
+    const { manifest, files } = await downloadBundle(id);
+    expect(Object.keys(manifest.files)).toEqual([image.url, image.thumbnailUrl, audio.url]);
+    for (const [url, fileName] of Object.entries(manifest.files)) {
+      expect(files.get(fileName)?.equals(await download(url))).toBe(true);
+    }
+  });
+
+  it('leaves out video', async () => {
+    const { id, image } = await createTour();
+    await server.pool.query(`UPDATE media SET kind = 'video' WHERE id = $1`, [image.id]);
+    expect((await downloadBundle(id)).manifest.files).not.toHaveProperty([image.url]);
+  });
+
+  it('is within 10 kB of the announced size', async () => {
+    const { bytes, manifest } = await downloadBundle((await createTour()).id);
+    expect(Math.abs(bytes.length - manifest.tour.bundleBytes)).toBeLessThan(10_000);
+  });
+
+  it('changes with one of its places', async () => {
+    const { id, place } = await createTour();
+    const earlierTour = (await downloadBundle(id)).manifest.tour;
+    await editPlace(place.id);
+    const { tour } = (await downloadBundle(id)).manifest;
+    expect(tour.stops[0]?.place.body).toBe('Neuer Text.');
+    expect(tour.contentRevision).not.toBe(earlierTour.contentRevision);
+  });
+
+  it('keeps its revision when another place joins the topic', async () => {
+    const { id, place } = await createTour();
+    const { contentRevision } = await getTour(id);
+    await insertPlace(server.pool, { topic_id: place.topic_id });
+    expect((await getTour(id)).contentRevision).toBe(contentRevision);
+  });
+
+  it('is built once when 30 phones ask two instances at the same moment', async () => {
+    const { id, directory } = await createTour();
+    const secondInstance = await startInstance(server.context.config);
+    const inodes = await Promise.all(
+      Array.from({ length: 30 }, async (_value, index) => {
+        await download(`/tours/${id}/bundle`, index % 2 ? server : secondInstance);
+        const [fileName = ''] = await readdir(directory);
+        return (await stat(path.join(directory, fileName))).ino;
+      }),
+    ).finally(secondInstance.stop);
+    expect(new Set(inodes).size).toBe(1);
+  });
+
+  it('leaves no file after a failed build, and succeeds on the next request', async () => {
+    const { id, audio, directory } = await createTour();
+    const audioPath = path.join(server.context.config.storageDirectory, audio.url);
+    await rename(audioPath, `${audioPath}.moved`);
+    await server.api.get(`/tours/${id}/bundle`).expect(500);
+    expect(await listDirectory(directory)).toEqual([]);
+
+    await rename(`${audioPath}.moved`, audioPath);
+    expect((await downloadBundle(id)).files.size).toBe(4);
+  });
+});
+
+describe('deleteStaleBundles', () => {
+  it('keeps only the current revision', async () => {
+    const { id, place, directory } = await createTour();
+    await downloadBundle(id);
+    await editPlace(place.id);
+    const { manifest } = await downloadBundle(id);
+    for (const fileName of await readdir(directory))
+      await utimes(path.join(directory, fileName), 0, 0);
+
+    await deleteStaleBundles(server.context);
+    expect(await readdir(directory)).toEqual([`${manifest.tour.contentRevision}.zip`]);
+  });
+
+  it('removes the bundles of a deleted tour', async () => {
+    const { id, directory } = await createTour();
+    await downloadBundle(id);
+    await server.pool.query('DELETE FROM tours WHERE id = $1', [id]);
+    await deleteStaleBundles(server.context);
+    expect(await listDirectory(directory)).toEqual([]);
+  });
+});
