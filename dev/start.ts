@@ -2,8 +2,9 @@
 import { spawn } from 'node:child_process';
 import type { ChildProcess, SpawnOptions } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { networkInterfaces } from 'node:os';
 import { setTimeout as delay } from 'node:timers/promises';
+
+import { lanNetwork } from 'lan-network';
 
 const API_PORT = process.env.PORT ?? '4000';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
@@ -34,10 +35,8 @@ function startExpo(args: string[], apiUrl: string, stdio: SpawnOptions['stdio'])
   });
 }
 
-function findLanAddress(): string {
-  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
-  const lanEntry = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
-  return lanEntry?.address ?? 'localhost';
+async function findLanAddress(): Promise<string> {
+  return (await lanNetwork({ noProbe: true, noDhcp: true })).address;
 }
 
 async function waitForResponse(url: string): Promise<void> {
@@ -52,7 +51,7 @@ async function startAll(): Promise<void> {
   const localApiUrl = `http://localhost:${API_PORT}`;
   const previewUrl = `http://localhost:${PREVIEW_PORT}`;
   // Expo puts this address into the QR code.
-  const lanAddress = (process.env.REACT_NATIVE_PACKAGER_HOSTNAME ??= findLanAddress());
+  const lanAddress = (process.env.REACT_NATIVE_PACKAGER_HOSTNAME ??= await findLanAddress());
   const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${lanAddress}:${API_PORT}`;
 
   startNode(['--import=tsx', '--env-file-if-exists=.env', 'dev/main.ts'], {

@@ -75,6 +75,19 @@ export function calculateFittedCamera(
   return calculateCenteredCamera(center, zoom, insets);
 }
 
+/** The candidate that is drawn nearest to `origin` at `zoom`, within `maxDistance` points. */
+export function findNearestOnScreen<Candidate extends Coordinate>(
+  candidates: Candidate[],
+  origin: Coordinate,
+  { zoom, maxDistance }: { zoom: number; maxDistance: number },
+): Candidate | undefined {
+  const measure = ({ lat, lon }: Coordinate) =>
+    Math.hypot(toX(lon) - toX(origin.lon), toY(lat) - toY(origin.lat)) * getWorldSize(zoom);
+  return candidates
+    .filter((candidate) => measure(candidate) <= maxDistance)
+    .sort((first, second) => measure(first) - measure(second))[0];
+}
+
 /** Grows `bounds` on each side by `ratio` of its width or height. */
 export function padBounds([west, south, east, north]: Bounds, ratio: number): Bounds {
   const lonPadding = (east - west) * ratio;

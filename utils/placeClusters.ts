@@ -8,6 +8,8 @@ import { padBounds, type Viewport } from './mapViewport';
 const MIN_CLUSTER_ZOOM = 8;
 /** Places that still overlap at this zoom, about 15 m apart, open as a list. */
 const MAX_CLUSTER_ZOOM = 18;
+/** A move to zoom 17 can end at 16.9999, and must still split the clusters of 16. */
+const ZOOM_TOLERANCE = 0.05;
 const CLUSTER_RADIUS = 44;
 /** Markers just outside the viewport are mounted, so that a short pan shows no gap. */
 const OVERSCAN_RATIO = 0.3;
@@ -76,7 +78,7 @@ export function selectMapItems(
   { camera, bounds }: Viewport,
   maxCount: number,
 ): MapItem[] {
-  let zoom = Math.min(Math.floor(camera.zoom), MAX_CLUSTER_ZOOM);
+  let zoom = Math.min(Math.floor(camera.zoom + ZOOM_TOLERANCE), MAX_CLUSTER_ZOOM);
   let items = queryMapItems(index, padBounds(bounds, OVERSCAN_RATIO), zoom);
   while (items.length > maxCount && zoom >= MIN_CLUSTER_ZOOM) {
     items = queryMapItems(index, bounds, zoom);

@@ -14,17 +14,19 @@ export function HistoricalMapLinks({
 }) {
   const { t } = useTranslation();
   const historicalMaps = useHistoricalMaps().data ?? [];
-  return historicalMaps
-    .filter(({ bounds }) => isInsideBounds(place, bounds))
-    .map(({ id, year }) => (
-      <Button
-        key={id}
-        variant="secondary"
-        icon="layers-outline"
-        label={t('historicalMaps.seePlace', { year })}
-        onPress={() =>
-          router.dismissTo({ pathname: '/', params: { placeId: place.id, historicalMapId: id } })
-        }
-      />
-    ));
+  const coveringMaps = historicalMaps.filter(({ bounds }) => isInsideBounds(place, bounds));
+  const areYearsUnique = new Set(coveringMaps.map(({ year }) => year)).size === coveringMaps.length;
+  const labelKey = areYearsUnique ? 'historicalMaps.seePlace' : 'historicalMaps.seePlaceByTitle';
+
+  return coveringMaps.map(({ id, year, title }) => (
+    <Button
+      key={id}
+      variant="secondary"
+      icon="layers-outline"
+      label={t(labelKey, { year, title })}
+      onPress={() =>
+        router.dismissTo({ pathname: '/', params: { placeId: place.id, historicalMapId: id } })
+      }
+    />
+  ));
 }

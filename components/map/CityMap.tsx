@@ -69,6 +69,7 @@ export function CityMap({
     initialCamera: props.initialCamera ?? cityCamera,
     fitPoints: props.fitPoints,
     insets,
+    cardHeight,
     onViewportChange: props.onViewportChange,
   });
   useImperativeHandle(ref, () => handle);
@@ -100,7 +101,7 @@ export function CityMap({
       {status === 'ready' && viewport && (
         <Surface
           ref={mapRef}
-          initialCamera={viewport.camera}
+          camera={viewport.camera}
           markers={markers}
           polylines={polylines}
           tileOverlay={tileOverlay}

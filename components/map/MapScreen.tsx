@@ -25,7 +25,7 @@ import { PlacePreviewCard } from './PlacePreviewCard';
 import { PlacesMap } from './PlacesMap';
 import { TopicFilter } from './TopicFilter';
 
-const SELECTION_ZOOM = 17.5;
+const SELECTION_ZOOM = 18;
 /** The search bar and the topic chips. */
 const HEADER_HEIGHT = 116;
 

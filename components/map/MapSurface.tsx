@@ -6,18 +6,24 @@ import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useLocationFix } from '@/hooks/location/useLocationFix';
 import { useLocationWatch } from '@/hooks/location/useLocationWatch';
+import type { Camera } from '@/types/geo';
+import { findNearestOnScreen } from '@/utils/mapViewport';
 
 import { USER_DOT_IMAGE } from './markerImages';
 
 const USER_MARKER_ID = 'user';
+const USER_Z_INDEX = 10;
+const USER_DOT_SIZE = 44;
 const MIN_DOT_MOVEMENT_M = 1;
 
-type MapSurfaceProps = Omit<MapViewProps, 'isDark'>;
+interface MapSurfaceProps extends Omit<MapViewProps, 'isDark' | 'initialCamera'> {
+  camera: Camera;
+}
 
-export function MapSurface(props: MapSurfaceProps) {
+export function MapSurface({ camera, ...props }: MapSurfaceProps) {
   const { View } = useServices().adapters.map;
   const { scheme } = useTheme();
-  const [initialCamera] = useState(props.initialCamera);
+  const [initialCamera] = useState(camera);
   return <View {...props} initialCamera={initialCamera} isDark={scheme === 'dark'} />;
 }
 
@@ -35,17 +41,20 @@ export function MapSurfaceWithUser({ markers, onMarkerPress, ...props }: MapSurf
       lon: fix.lon,
       image: USER_DOT_IMAGE,
       accessibilityLabel: t('map.yourPosition'),
-      // Below the pins, so that the dot never takes a tap meant for the place one stands at.
-      zIndex: 0,
+      zIndex: USER_Z_INDEX,
     };
     return [userMarker, ...markers];
   }, [fix, markers, t]);
 
-  return (
-    <MapSurface
-      {...props}
-      markers={allMarkers}
-      onMarkerPress={(markerId) => markerId !== USER_MARKER_ID && onMarkerPress?.(markerId)}
-    />
-  );
+  /** The dot lies above the pins, so a tap on it goes to the pin underneath. */
+  function handleMarkerPress(markerId: string): void {
+    if (markerId !== USER_MARKER_ID || !fix) return onMarkerPress?.(markerId);
+    const coveredMarker = findNearestOnScreen(markers, fix, {
+      zoom: props.camera.zoom,
+      maxDistance: USER_DOT_SIZE,
+    });
+    if (coveredMarker) onMarkerPress?.(coveredMarker.id);
+  }
+
+  return <MapSurface {...props} markers={allMarkers} onMarkerPress={handleMarkerPress} />;
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlaceOverline } from '@/components/places/PlaceOverline';
 import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
@@ -16,7 +17,20 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem } from '@/types/api';
 
-export function PlacePreviewCard({ place, onClose }: { place: PlaceListItem; onClose(): void }) {
+import { DistanceButton } from './DistanceButton';
+
+/** Above this, the text needs the thumbnail's width. */
+const MAX_THUMBNAIL_FONT_SCALE = 1.3;
+
+interface PlacePreviewCardProps {
+  place: PlaceListItem;
+  /** Replaces the buttons that open the place and start a navigation. */
+  actions?: ReactNode;
+  onClose(): void;
+}
+
+export function PlacePreviewCard({ place, actions, onClose }: PlacePreviewCardProps) {
+  const { fontScale } = useWindowDimensions();
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
   const { isSensitive } = useCategoryLookup()(place);
@@ -28,7 +42,7 @@ export function PlacePreviewCard({ place, onClose }: { place: PlaceListItem; onC
     <RemembranceScope isActive={isSensitive}>
       <Card isFloating>
         <View style={styles.header}>
-          <PlaceThumbnail place={place} size={88} />
+          {fontScale <= MAX_THUMBNAIL_FONT_SCALE && <PlaceThumbnail place={place} size={88} />}
           <View style={styles.texts}>
             <View style={styles.titles}>
               <PlaceOverline
@@ -49,13 +63,16 @@ export function PlacePreviewCard({ place, onClose }: { place: PlaceListItem; onC
             </AppText>
           </View>
         </View>
-        <View style={styles.actions}>
-          <Button
-            label={t('map.readStory')}
-            style={styles.mainAction}
-            onPress={() => router.push(`/places/${place.id}`)}
-          />
-        </View>
+        {actions ?? (
+          <View style={styles.actions}>
+            <Button
+              label={t('map.readStory')}
+              style={styles.mainAction}
+              onPress={() => router.push(`/places/${place.id}`)}
+            />
+            <DistanceButton place={place} />
+          </View>
+        )}
         <IconButton
           icon="close"
           color="textSecondary"

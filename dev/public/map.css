@@ -25,6 +25,7 @@
 .preview-map small {
   position: absolute;
   left: 18px;
+  z-index: 20;
   padding: 1px 5px;
   border-radius: 4px;
   background: #faf7f1;

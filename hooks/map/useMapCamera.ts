@@ -25,6 +25,8 @@ interface MapCameraOptions {
   initialCamera: Camera | undefined;
   fitPoints: Coordinate[] | undefined;
   insets: MapInsets;
+  /** Points that a card covers above the bottom inset. */
+  cardHeight: number;
   onViewportChange?(viewport: Viewport, isGesture: boolean): void;
 }
 
@@ -33,9 +35,11 @@ export function useMapCamera({
   initialCamera,
   fitPoints,
   insets,
+  cardHeight,
   onViewportChange,
 }: MapCameraOptions) {
   const mapRef = useRef<MapHandle>(null);
+  const centerTargetRef = useRef<Camera>(null);
   const isMotionReduced = useReducedMotion();
   const windowSize = useWindowDimensions();
   const [layoutSize, setLayoutSize] = useState<Size | null>(null);
@@ -72,14 +76,32 @@ export function useMapCamera({
     else setLastMove({ camera: target, isGesture: false });
   }
 
+  const uncoveredInsets = { top, bottom: bottom + cardHeight };
   const handle: CityMapHandle = {
-    centerOn: (coordinate, zoom = camera?.zoom ?? STREET_ZOOM) =>
-      moveCamera(calculateCenteredCamera(coordinate, zoom, insets)),
-    fitTo: (points) => moveCamera(calculateFittedCamera(points, size, insets)),
+    centerOn(center, zoom = camera?.zoom ?? STREET_ZOOM) {
+      centerTargetRef.current = { center, zoom };
+      moveCamera(calculateCenteredCamera(center, zoom, uncoveredInsets));
+    },
+    fitTo(points) {
+      centerTargetRef.current = null;
+      moveCamera(calculateFittedCamera(points, size, uncoveredInsets));
+    },
   };
 
+  // A card is measured after the move that came with it, and must not cover that move's target.
+  const repeatCentering = useEffectEvent(() => {
+    const target = centerTargetRef.current;
+    if (target) handle.centerOn(target.center, target.zoom);
+  });
+  useEffect(() => {
+    if (cardHeight > 0) repeatCentering();
+  }, [cardHeight]);
+
   function handleCameraChange(changedCamera: Camera, isChangedByGesture: boolean): void {
-    if (isChangedByGesture) setAbandonedFitPoints(fitPoints);
+    if (isChangedByGesture) {
+      centerTargetRef.current = null;
+      setAbandonedFitPoints(fitPoints);
+    }
     setLastMove({ camera: changedCamera, isGesture: isChangedByGesture });
   }
 

@@ -12,6 +12,7 @@ export const historicalMaps: typeof english = {
   increaseOpacity: 'Mehr Deckkraft',
   outOfView: 'Die Karte von {{year}} deckt diesen Ausschnitt nicht ab.',
   showCoveredArea: 'Zum abgedeckten Gebiet',
+  seePlaceByTitle: 'Ansehen auf: {{title}} ({{year}})',
   seePlace: 'Auf der Karte von {{year}} ansehen',
   empty: 'Das Museum hat noch keine historische Karte hinzugefügt.',
   offline: 'Historische Karten brauchen eine Verbindung.',

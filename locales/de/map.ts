@@ -9,6 +9,7 @@ export const map: typeof english = {
   cluster_other: '{{count}} Orte',
   placesHere_one: '{{count}} Ort an dieser Stelle',
   placesHere_other: '{{count}} Orte an dieser Stelle',
+  navigate: 'Navigieren, {{distance}}',
   readStory: 'Geschichte lesen',
   noConsentTitle: 'Die Karte ist ausgeschaltet',
   noConsentMessage:

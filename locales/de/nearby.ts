@@ -1,7 +1,7 @@
 import type { nearby as english } from '../en/nearby';
 
 export const nearby: typeof english = {
-  title: 'In der Nähe',
+  title: 'Umgebung',
   overline: 'Um Sie herum',
   summary_one: '{{placeCount}} Ort im Umkreis von {{radius}}',
   summary_other: '{{placeCount}} Orte im Umkreis von {{radius}}',

@@ -10,6 +10,7 @@ export const historicalMaps = {
   increaseOpacity: 'More opaque',
   outOfView: 'The {{year}} map does not cover this view.',
   showCoveredArea: 'Go to the covered area',
+  seePlaceByTitle: 'See it on: {{title}} ({{year}})',
   seePlace: 'See it on the {{year}} map',
   empty: 'The museum has not added a historical map yet.',
   offline: 'Historical maps need a connection.',

@@ -7,6 +7,7 @@ export const map = {
   cluster_other: '{{count}} places',
   placesHere_one: '{{count}} place here',
   placesHere_other: '{{count}} places here',
+  navigate: 'Navigate, {{distance}}',
   readStory: 'Read the story',
   noConsentTitle: 'The map is switched off',
   noConsentMessage:
