@@ -1,0 +1,106 @@
+import { randomBytes, randomInt, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import type pg from 'pg';
+
+import type { AppContext } from '../context.js';
+import { runInTransaction } from '../database/queries.js';
+import { ApiError } from '../http/errors.js';
+import type { Language } from '../http/language.js';
+import {
+  assertWithinRateLimit,
+  consumeRateLimit,
+  deleteRateLimits,
+  refundRateLimit,
+  type RateLimit,
+} from '../http/rateLimit.js';
+import { createCodeMail } from './codeMail.js';
+import { deleteEmailCode, replaceEmailCode, reserveCodeAttempt } from './queries.js';
+import { CODE_LENGTH, type CodePurpose, type CodeVerification } from './schemas.js';
+
+export const EMAIL_REQUEST_LIMIT: RateLimit = {
+  name: 'code_requests',
+  maxCount: 5,
+  windowSec: 15 * 60,
+};
+
+export const EMAIL_FAILURE_LIMIT: RateLimit = {
+  name: 'code_failures',
+  maxCount: 15,
+  windowSec: 60 * 60,
+};
+
+// Room for 300 pupils behind one address who each use up EMAIL_REQUEST_LIMIT.
+export const CLIENT_REQUEST_LIMIT: RateLimit = {
+  name: 'code_requests_per_client',
+  maxCount: 300 * EMAIL_REQUEST_LIMIT.maxCount,
+  windowSec: EMAIL_REQUEST_LIMIT.windowSec,
+};
+
+const SALT_BYTE_COUNT = 16;
+const HASH_BYTE_COUNT = 32;
+// A fast hash of 8 digits is reversed in seconds. At this cost it takes days of CPU time.
+const SCRYPT_OPTIONS = { cost: 2048 };
+
+const deriveKey = promisify<string, Buffer, number, ScryptOptions, Buffer>(scrypt);
+const hashCode = (code: string, salt: Buffer) =>
+  deriveKey(code, salt, HASH_BYTE_COUNT, SCRYPT_OPTIONS);
+
+interface CodeRequest {
+  email: string;
+  purpose: CodePurpose;
+  language: Language;
+  clientAddress: string;
+}
+
+/** Never reads `users`, so neither the answer nor its timing reveals whether an account exists. */
+export async function sendEmailCode(
+  { pool, mailer, logger }: AppContext,
+  { email, purpose, language, clientAddress }: CodeRequest,
+): Promise<void> {
+  await consumeRateLimit(pool, CLIENT_REQUEST_LIMIT, clientAddress);
+  await assertWithinRateLimit(pool, EMAIL_FAILURE_LIMIT, email);
+  await consumeRateLimit(pool, EMAIL_REQUEST_LIMIT, email);
+
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const salt = randomBytes(SALT_BYTE_COUNT);
+  const codeHash = await hashCode(code, salt);
+  try {
+    await mailer.sendMail(createCodeMail(email, code, purpose, language));
+  } catch (error) {
+    // The error's message can quote the recipient, which must stay out of the log.
+    const { code: errorCode, responseCode } = Object(error);
+    logger.error({ errorCode, responseCode }, 'SMTP delivery failed');
+    await refundRateLimit(pool, EMAIL_REQUEST_LIMIT, email);
+    throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message');
+  }
+  // Stored after sending, so that a failed delivery leaves the previous code valid.
+  await replaceEmailCode(pool, email, purpose, { salt, codeHash });
+}
+
+const createExpiredCodeError = () =>
+  new ApiError('sign_in_code_expired', 'No code is valid for this email; request a new one');
+
+/** Uses up the code and runs `work` in one transaction, so that a failed `work` keeps the code. */
+export async function redeemEmailCode<Result>(
+  pool: pg.Pool,
+  { email, code }: CodeVerification,
+  purpose: CodePurpose,
+  work: (transaction: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const storedCode = await reserveCodeAttempt(pool, email, purpose);
+  if (!storedCode) throw createExpiredCodeError();
+  // Every attempt counts as a failure until it has succeeded.
+  await consumeRateLimit(pool, EMAIL_FAILURE_LIMIT, email);
+
+  if (!timingSafeEqual(await hashCode(code, storedCode.salt), storedCode.codeHash)) {
+    if (storedCode.remainingAttemptCount === 0) throw createExpiredCodeError();
+    throw new ApiError('invalid_sign_in_code', 'The code does not match');
+  }
+  return runInTransaction(pool, async (transaction) => {
+    if (!(await deleteEmailCode(transaction, email, storedCode.codeHash)))
+      throw createExpiredCodeError();
+    await deleteRateLimits(transaction, [email]);
+    return work(transaction);
+  });
+}

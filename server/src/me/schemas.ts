@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+import { changeSchema } from '../changes/schemas.js';
+import { languageSchema } from '../http/language.js';
+import { LIMITS } from '../limits.js';
+import { userSchema } from '../users/schemas.js';
+
+export const profileUpdateSchema = z
+  .object({
+    displayName: z
+      .string()
+      .trim()
+      .max(LIMITS.displayNameMaxLength)
+      .regex(/^\P{Cc}*$/u, 'expected one line without control characters')
+      .nullable()
+      .describe('Null or blank text removes the name.'),
+  })
+  .meta({ id: 'ProfileUpdate' });
+
+const optionalTextSchema = z.string().nullable();
+const translationsSchema = z.object({ de: optionalTextSchema, en: optionalTextSchema });
+const timestampSchema = z.iso.datetime();
+
+const exportedTourSchema = z.object({
+  id: z.uuid(),
+  title: z.string(),
+  description: z.string(),
+  language: languageSchema,
+  status: z.string(),
+  isListed: z.boolean(),
+  code: optionalTextSchema,
+  takedownReason: optionalTextSchema,
+  distanceM: z.int(),
+  durationMin: z.int(),
+  stops: z.array(
+    z.object({ placeId: z.uuid(), placeTitle: optionalTextSchema, note: optionalTextSchema }),
+  ),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+const exportedPlaceSchema = z.object({
+  id: z.uuid(),
+  topicId: z.uuid(),
+  category: z.string(),
+  title: translationsSchema,
+  summary: translationsSchema,
+  body: translationsSchema,
+  address: optionalTextSchema,
+  lat: z.number(),
+  lon: z.number(),
+  periodStart: z.int(),
+  periodEnd: z.int().nullable(),
+  credit: optionalTextSchema,
+  sourceUrl: optionalTextSchema,
+  status: z.string(),
+  rejectReason: optionalTextSchema,
+  mediaIds: z.array(z.uuid()),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+const exportedUploadSchema = z.object({
+  id: z.uuid(),
+  kind: z.string(),
+  url: z.string(),
+  caption: translationsSchema,
+  credit: optionalTextSchema,
+  year: z.int().nullable(),
+  createdAt: timestampSchema,
+});
+
+export const accountExportSchema = z
+  .object({
+    formatVersion: z.literal(1),
+    exportedAt: timestampSchema,
+    serverUrl: z.string().describe('The address against which the URLs of uploads resolve.'),
+    user: userSchema,
+    sessions: z.array(z.object({ createdAt: timestampSchema, expiresAt: timestampSchema })),
+    tours: z.array(exportedTourSchema),
+    proposals: z.array(exportedPlaceSchema).describe('Every place that the account created.'),
+    uploads: z.array(exportedUploadSchema),
+    changes: z
+      .array(
+        changeSchema.pick({ action: true, subjectType: true, subjectId: true, createdAt: true }),
+      )
+      .describe('Changes made by the account or to it.'),
+  })
+  .meta({ id: 'AccountExport' });
+
+export type AccountExport = z.infer<typeof accountExportSchema>;

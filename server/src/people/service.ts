@@ -1,0 +1,61 @@
+import type pg from 'pg';
+
+import { recordChange, type NewChange } from '../changes/queries.js';
+import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
+import { ApiError } from '../http/errors.js';
+import { grantRole } from '../users/queries.js';
+import type { User } from '../users/schemas.js';
+import { clearPublishingBar, hasEditor, lockUserByEmail, removeRole } from './queries.js';
+import type { RoleAssignment } from './schemas.js';
+
+function recordUserChange(
+  transaction: pg.PoolClient,
+  actorId: string,
+  action: NewChange['action'],
+  userId: string,
+) {
+  return recordChange(transaction, { actorId, action, subjectType: 'user', subjectId: userId });
+}
+
+export function assignRole(
+  pool: pg.Pool,
+  actorId: string,
+  { email, role }: RoleAssignment,
+): Promise<User> {
+  return runInTransaction(pool, async (transaction) => {
+    const existingUser = await lockUserByEmail(transaction, email);
+    if (existingUser?.roles.includes(role)) return existingUser;
+    const user = await grantRole(transaction, email, role);
+    await recordUserChange(transaction, actorId, `${role}_granted`, user.id);
+    return user;
+  });
+}
+
+export function revokeRole(
+  pool: pg.Pool,
+  actorId: string,
+  { email, role }: RoleAssignment,
+): Promise<User> {
+  return runInTransaction(pool, async (transaction) => {
+    // Without the lock, two editors who revoke each other would each still count the other.
+    await acquireAdvisoryLock(transaction, 'role_revocation');
+    const existingUser = await lockUserByEmail(transaction, email);
+    if (!existingUser) throw new ApiError('user_not_found', 'No account has this email');
+    if (!existingUser.roles.includes(role)) return existingUser;
+
+    const user = await removeRole(transaction, existingUser.id, role);
+    if (role === 'editor' && !(await hasEditor(transaction))) {
+      throw new ApiError('last_editor', 'The role editor cannot be revoked from the only editor');
+    }
+    await recordUserChange(transaction, actorId, `${role}_revoked`, user.id);
+    return user;
+  });
+}
+
+export function liftPublishingBar(pool: pg.Pool, actorId: string, userId: string): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    if (await clearPublishingBar(transaction, userId)) {
+      await recordUserChange(transaction, actorId, 'publishing_bar_lifted', userId);
+    }
+  });
+}
