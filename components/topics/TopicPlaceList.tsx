@@ -55,11 +55,10 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View>
-          {header}
-          <View
-            style={styles.filter}
-            onLayout={(event) => (filterOffsetRef.current = event.nativeEvent.layout.y)}
-          >
+          <View onLayout={(event) => (filterOffsetRef.current = event.nativeEvent.layout.height)}>
+            {header}
+          </View>
+          <View style={styles.filter}>
             <Section title={t('topics.placeCount', { count, formattedCount: formatNumber(count) })}>
               <TopicPlaceFilter
                 categories={topic.categories}

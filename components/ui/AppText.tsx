@@ -12,8 +12,8 @@ export interface AppTextProps extends TextProps {
 // Large titles scale less than body text, as the system's own do, so that words still fit a line.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
-  screenTitle: 1.4,
-  heading: 1.6,
+  screenTitle: 1.3,
+  heading: 1.4,
 };
 
 export function AppText({

@@ -94,7 +94,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: applyOpacity(colors.surface, 0.94),
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
-  capsule: { width: 48, height: 30, alignItems: 'center', justifyContent: 'center' },
-  focusedCapsule: { borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
+  capsule: {
+    width: 48,
+    height: 30,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  focusedCapsule: { backgroundColor: colors.surfaceMuted },
   label: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
 }));

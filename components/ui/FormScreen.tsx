@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,12 +12,13 @@ import { useContentStyle } from './useContentStyle';
 interface FormScreenProps extends PropsWithChildren<StackHeaderProps> {
   /** Stays above the keyboard. */
   footer?: ReactNode;
+  scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
 }
 
 // Leaves room for the error line below the focused input.
 const FOCUSED_INPUT_MARGIN = 48;
 
-export function FormScreen({ footer, children, ...headerProps }: FormScreenProps) {
+export function FormScreen({ footer, scrollRef, children, ...headerProps }: FormScreenProps) {
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle({ hasFooter: Boolean(footer) });
   const [footerHeight, setFooterHeight] = useState(0);
@@ -25,6 +26,7 @@ export function FormScreen({ footer, children, ...headerProps }: FormScreenProps
     <Screen>
       <StackHeader {...headerProps} />
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}

@@ -1,5 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScaledSize,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OVERLAY_COLORS, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
@@ -21,12 +28,20 @@ interface HeroProps extends PropsWithChildren {
 }
 
 const HEADER_CLEARANCE = 96;
-const LONG_TITLE_LENGTH = 44;
+const TITLE_CHARACTER_WIDTH = 17;
+
+/** The smaller size when the larger would need a third line or break a long German word. */
+function selectTitleVariant(title: string, { width, fontScale }: ScaledSize) {
+  const lineLength = (width - 2 * SCREEN_PADDING) / (TITLE_CHARACTER_WIDTH * fontScale);
+  const hasLongWord = title.split(/[\s-]/).some((word) => word.length > lineLength);
+  return hasLongWord || title.length > 2 * lineLength ? 'heading' : 'screenTitle';
+}
 
 /** A title over `children`, the pictures, and the rounded edge of the page below. */
 export function Hero({ overline, title, tintColor, lead, style, children }: HeroProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
   return (
     <View style={[styles.hero, { paddingTop: insets.top + HEADER_CLEARANCE }, style]}>
       <DarkScope>
@@ -39,7 +54,7 @@ export function Hero({ overline, title, tintColor, lead, style, children }: Hero
           <Overline>{overline}</Overline>
           <AppText
             role="heading"
-            variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'screenTitle'}
+            variant={selectTitleVariant(title, windowSize)}
             style={styles.title}
           >
             {title}

@@ -28,7 +28,9 @@ export function Slider({ label, valueText, minimumLabel, maximumLabel, ...props 
     <View style={styles.row}>
       {minimumLabel ? <AppText variant="secondary">{minimumLabel}</AppText> : null}
       <NativeSlider
-        aria-label={label}
+        // The native slider is not a View, which is what translates the aria props on a phone.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         aria-valuetext={valueText}
         aria-valuenow={Math.round(props.value)}
         aria-valuemin={Math.floor(props.minimumValue)}
