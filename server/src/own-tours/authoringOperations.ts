@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import type { Language } from '../http/language.js';
+import { defineOperation, type Operation } from '../http/operation.js';
+import { idParamsSchema } from '../http/schemas.js';
+import type { User } from '../users/schemas.js';
+import type { Author, TourRequest } from './author.js';
+import { getAuthoredTour, listAuthoredTours } from './queries.js';
+import { saveTour } from './saveTour.js';
+import { authoredTourSchema, type TourInput } from './schemas.js';
+import { deleteTour, publishTour, unpublishTour } from './tourStatus.js';
+
+interface AuthoringScope {
+  /** Completes the operation IDs, as in `saveOwnTour`. */
+  resourceName: string;
+  /** Completes the summaries, as in "Publish one own tour". */
+  resourceLabel: string;
+  access: 'signed-in' | 'editor';
+  readPath: string;
+  writePath: string;
+  inputSchema: z.ZodType<TourInput>;
+  /** Omitted when tours are always listed. */
+  publishInputSchema?: z.ZodType<{ isListed: boolean }>;
+  toAuthor: (user: User) => Author;
+}
+
+/** Educators' tours and curated tours have the same operations under different paths. */
+export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
+  const { access, readPath, resourceLabel, resourceName, toAuthor, writePath } = scope;
+  const common = { access, params: idParamsSchema };
+  const toRequest = (input: {
+    params: { id: string };
+    user: User;
+    language: Language;
+  }): TourRequest => ({
+    author: toAuthor(input.user),
+    tourId: input.params.id,
+    language: input.language,
+  });
+
+  return [
+    defineOperation({
+      operationId: `list${resourceName}s`,
+      summary: `List every ${resourceLabel} with its stops, most recently changed first`,
+      method: 'get',
+      path: readPath,
+      access,
+      response: z.array(authoredTourSchema),
+      handle: ({ user, language }, { pool }) => listAuthoredTours(pool, toAuthor(user), language),
+    }),
+    defineOperation({
+      ...common,
+      operationId: `get${resourceName}`,
+      summary: `Get one ${resourceLabel} of any status, including its hidden stops`,
+      method: 'get',
+      path: `${readPath}/{id}`,
+      response: authoredTourSchema,
+      handle: (input, { pool }) => getAuthoredTour(pool, toRequest(input)),
+    }),
+    defineOperation({
+      ...common,
+      operationId: `save${resourceName}`,
+      summary: `Create or replace one ${resourceLabel}, and compute its route`,
+      method: 'put',
+      path: `${writePath}/{id}`,
+      body: scope.inputSchema,
+      response: authoredTourSchema,
+      handle: (input, context) => saveTour(context, toRequest(input), input.body),
+    }),
+    defineOperation({
+      ...common,
+      operationId: `publish${resourceName}`,
+      summary: `Publish one ${resourceLabel}`,
+      method: 'post',
+      path: `${writePath}/{id}/publish`,
+      body: scope.publishInputSchema,
+      response: authoredTourSchema,
+      handle: (input, context) =>
+        publishTour(context, toRequest(input), input.body?.isListed ?? true),
+    }),
+    defineOperation({
+      ...common,
+      operationId: `unpublish${resourceName}`,
+      summary: `Turn one ${resourceLabel} back into a draft`,
+      method: 'post',
+      path: `${writePath}/{id}/unpublish`,
+      response: authoredTourSchema,
+      handle: (input, context) => unpublishTour(context, toRequest(input)),
+    }),
+    defineOperation({
+      ...common,
+      operationId: `delete${resourceName}`,
+      summary: `Delete one ${resourceLabel} for good`,
+      method: 'delete',
+      path: `${writePath}/{id}`,
+      handle: (input, context) => deleteTour(context, toRequest(input)),
+    }),
+  ];
+}

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import { languageSchema } from '../http/language.js';
+import { coordinateSchema, createOptionalTextSchema, titleSchema } from '../http/schemas.js';
+import { LIMITS } from '../limits.js';
+import { nullableMediaSchema } from '../media/schemas.js';
+import { tourStopSchema, tourSummarySchema } from '../tours/schemas.js';
+import type { StopInput } from '../tours/stops.js';
+
+// PostgreSQL returns UUIDs in lower case, and the rules compare them as strings.
+const inputIdSchema = z.uuid().toLowerCase();
+
+const stopInputSchema = z.object({
+  id: inputIdSchema,
+  placeId: inputIdSchema,
+  note: createOptionalTextSchema(LIMITS.noteMaxLength),
+});
+
+function createStopListSchema<Stop extends z.ZodType<{ id: string }>>(stopSchema: Stop) {
+  return z
+    .array(stopSchema)
+    .max(LIMITS.tourMaxStops)
+    .refine((stops) => new Set(stops.map((stop) => stop.id)).size === stops.length, {
+      error: 'expected a unique id for each stop',
+    })
+    .describe('Every stop, including hidden ones. A stored stop that is missing here is removed.');
+}
+
+export const ownTourInputSchema = z
+  .object({
+    title: titleSchema,
+    description: z.string().trim().max(LIMITS.bodyMaxLength).default(''),
+    language: languageSchema,
+    stops: createStopListSchema(stopInputSchema),
+    revision: z.int32().min(0).describe('The revision that the edit started from; 0 creates.'),
+    mutationId: inputIdSchema.describe('The same for every retry of one save.'),
+  })
+  .meta({ id: 'OwnTourInput' });
+
+export const curatedTourInputSchema = z
+  .object({
+    ...ownTourInputSchema.shape,
+    topicId: z.uuid().nullish(),
+    stops: createStopListSchema(
+      stopInputSchema.extend({
+        audioMediaId: inputIdSchema.nullish(),
+        transcript: createOptionalTextSchema(LIMITS.bodyMaxLength),
+      }),
+    ),
+  })
+  .meta({ id: 'CuratedTourInput' });
+
+export const publishInputSchema = z
+  .object({ isListed: z.boolean().describe('False keeps the tour out of the public list.') })
+  .meta({ id: 'PublishInput' });
+
+const authoredStopSchema = z
+  .object({
+    id: z.uuid(),
+    placeId: z.uuid(),
+    isHidden: z.boolean().describe('True while the place is not published.'),
+    title: z.string().nullable().describe('Null while the place is pending or rejected.'),
+    position: z.union([coordinateSchema, z.null()]).describe('Null for a hidden stop.'),
+    note: z.string().nullable(),
+    audio: nullableMediaSchema,
+    transcript: z.string().nullable(),
+    isStraightLeg: tourStopSchema.shape.isStraightLeg,
+  })
+  .meta({ id: 'AuthoredStop' });
+
+export const authoredTourSchema = z
+  .object({
+    ...tourSummarySchema.pick({
+      id: true,
+      title: true,
+      description: true,
+      language: true,
+      curated: true,
+      topicId: true,
+      durationMin: true,
+      distanceM: true,
+      revision: true,
+    }).shape,
+    status: z.enum(['draft', 'published']),
+    isListed: z.boolean(),
+    code: z.string().nullable().describe("Set from an educator's first publish onwards."),
+    takedownReason: z.string().nullable(),
+    updatedAt: z.iso.datetime(),
+    stops: z.array(authoredStopSchema),
+  })
+  .meta({ id: 'AuthoredTour', description: 'A tour of any status, as its author edits it.' });
+
+export const routePreviewInputSchema = z
+  .object({ placeIds: z.array(inputIdSchema).max(LIMITS.tourMaxStops) })
+  .meta({ id: 'TourRoutePreviewInput' });
+
+export const routePreviewSchema = z
+  .object({
+    distanceM: z.int(),
+    durationMin: z.int(),
+    polyline: z.array(coordinateSchema),
+    stops: z
+      .array(authoredStopSchema.pick({ isHidden: true, isStraightLeg: true }))
+      .describe('In the order of placeIds.'),
+  })
+  .meta({ id: 'TourRoutePreview' });
+
+export type TourInput = Omit<z.infer<typeof curatedTourInputSchema>, 'stops'> & {
+  stops: StopInput[];
+};
+export type AuthoredTour = z.infer<typeof authoredTourSchema>;
+export type RoutePreview = z.infer<typeof routePreviewSchema>;

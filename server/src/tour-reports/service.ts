@@ -1,0 +1,102 @@
+import type pg from 'pg';
+
+import { deleteTourBundles } from '../bundles/storage.js';
+import { recordChange, type NewChange } from '../changes/queries.js';
+import type { ServiceContext } from '../context.js';
+import { execute, queryOptionalRow, runInTransaction } from '../database/queries.js';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
+import { createTourNotFoundError } from '../tours/service.js';
+import { deleteReports, insertReport } from './queries.js';
+import type { ReportInput, TakedownInput } from './schemas.js';
+
+// Room for one report from each of 300 pupils behind one address.
+export const REPORT_LIMIT: RateLimit = { name: 'tour_reports', maxCount: 300, windowSec: 60 * 60 };
+
+interface Decision {
+  actorId: string;
+  tourId: string;
+}
+
+export async function reportTour(
+  pool: pg.Pool,
+  tourId: string,
+  input: ReportInput,
+  clientAddress: string,
+): Promise<void> {
+  await consumeRateLimit(pool, REPORT_LIMIT, clientAddress);
+  if (!(await insertReport(pool, tourId, input))) throw createTourNotFoundError();
+}
+
+/** Returns the owner's ID. It takes the lock that each of the owner's own writes takes first. */
+async function lockTourOwner(transaction: pg.PoolClient, tourId: string): Promise<string> {
+  const owner = await queryOptionalRow<{ id: string }>(
+    transaction,
+    'SELECT id FROM users WHERE id = (SELECT owner_id FROM tours WHERE id = $1) FOR NO KEY UPDATE',
+    [tourId],
+  );
+  if (!owner) throw createTourNotFoundError();
+  return owner.id;
+}
+
+function recordDecision(
+  transaction: pg.PoolClient,
+  { actorId, tourId }: Decision,
+  action: NewChange['action'],
+): Promise<void> {
+  return recordChange(transaction, { actorId, action, subjectType: 'tour', subjectId: tourId });
+}
+
+export function dismissReports(pool: pg.Pool, decision: Decision): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    await lockTourOwner(transaction, decision.tourId);
+    const deletedCount = await deleteReports(transaction, decision.tourId);
+    if (deletedCount > 0) await recordDecision(transaction, decision, 'reports_dismissed');
+  });
+}
+
+async function barOwner(transaction: pg.PoolClient, actorId: string, ownerId: string) {
+  const updatedCount = await execute(
+    transaction,
+    'UPDATE users SET is_publishing_barred = true WHERE id = $1 AND NOT is_publishing_barred',
+    [ownerId],
+  );
+  if (updatedCount === 0) return;
+  const action = 'publishing_barred';
+  await recordChange(transaction, { actorId, action, subjectType: 'user', subjectId: ownerId });
+}
+
+/** The tour becomes a draft that its owner can edit but not publish. */
+export async function takeDownTour(
+  { config, pool }: ServiceContext,
+  decision: Decision,
+  { reason, barsOwner }: TakedownInput,
+): Promise<void> {
+  await runInTransaction(pool, async (transaction) => {
+    const ownerId = await lockTourOwner(transaction, decision.tourId);
+    // A tour without a code has never been public, and so is not for editors to see.
+    const updatedCount = await execute(
+      transaction,
+      `UPDATE tours SET status = 'draft', takedown_reason = $2, updated_at = now()
+       WHERE id = $1 AND code IS NOT NULL`,
+      [decision.tourId, reason],
+    );
+    if (updatedCount === 0) throw createTourNotFoundError();
+    await deleteReports(transaction, decision.tourId);
+    await recordDecision(transaction, decision, 'taken_down');
+    if (barsOwner) await barOwner(transaction, decision.actorId, ownerId);
+  });
+  await deleteTourBundles(config.storageDirectory, [decision.tourId]);
+}
+
+/** The tour stays a draft: its owner may have edited it since, and decides when to publish. */
+export function liftTakedown(pool: pg.Pool, decision: Decision): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    await lockTourOwner(transaction, decision.tourId);
+    const updatedCount = await execute(
+      transaction,
+      'UPDATE tours SET takedown_reason = NULL WHERE id = $1 AND takedown_reason IS NOT NULL',
+      [decision.tourId],
+    );
+    if (updatedCount > 0) await recordDecision(transaction, decision, 'restored');
+  });
+}

@@ -1,0 +1,78 @@
+import { expect, test } from 'vitest';
+
+import type { AuthoredTour } from '../../src/own-tours/schemas.js';
+import {
+  createDraft,
+  createEditInput,
+  createPublishedTour,
+  useServerWithStreets,
+} from './support.js';
+
+const server = useServerWithStreets();
+
+async function setFirstPlaceStatus(tour: AuthoredTour, status: string) {
+  await server.pool.query(
+    `UPDATE places SET status = $2, reject_reason = 'Duplikat' WHERE id = $1`,
+    [tour.stops[0]?.placeId, status],
+  );
+}
+
+test.each([
+  ['archived', 'Altes Rathaus'],
+  ['rejected', null],
+])(
+  'the owner sees a stop whose place is %s as hidden, with the title %s',
+  async (status, title) => {
+    const owner = await server.signIn();
+    const tour = await createPublishedTour(server, owner, 3);
+    await setFirstPlaceStatus(tour, status);
+
+    const response = await owner.api.get(`/me/tours/${tour.id}`);
+
+    expect(response.body.stops).toMatchObject([
+      { isHidden: true, title, position: null },
+      { isHidden: false },
+      { isHidden: false },
+    ]);
+  },
+);
+
+test('a hidden stop survives a save, and returns with its place', async () => {
+  const owner = await server.signIn();
+  const tour = await createPublishedTour(server, owner, 3);
+  await setFirstPlaceStatus(tour, 'archived');
+
+  await owner.api.put(`/tours/${tour.id}`).send(createEditInput(tour)).expect(200);
+  expect((await server.api.get(`/tours/${tour.id}`)).body.stopCount).toBe(2);
+  await setFirstPlaceStatus(tour, 'published');
+
+  expect((await server.api.get(`/tours/${tour.id}`)).body.stopCount).toBe(3);
+});
+
+test('a draft with a hidden stop cannot be published', async () => {
+  const owner = await server.signIn();
+  const tour = await createDraft(server, owner, 3);
+  await setFirstPlaceStatus(tour, 'archived');
+
+  const response = await owner.api.post(`/tours/${tour.id}/publish`).send({ isListed: false });
+
+  expect(response.body).toMatchObject({
+    code: 'place_not_published',
+    details: { placeIds: [tour.stops[0]?.placeId] },
+  });
+});
+
+test('the route preview marks a hidden stop and leaves it out of the duration', async () => {
+  const owner = await server.signIn();
+  const tour = await createDraft(server, owner, 2);
+  await setFirstPlaceStatus(tour, 'archived');
+
+  const response = await owner.api
+    .post('/tours/route-preview')
+    .send({ placeIds: tour.stops.map((stop) => stop.placeId) });
+
+  expect(response.body).toMatchObject({
+    durationMin: 5,
+    stops: [{ isHidden: true }, { isHidden: false }],
+  });
+});
