@@ -1,0 +1,87 @@
+import type { APIRequestContext } from '@playwright/test';
+
+import type { Tour, TourPage } from '@/types/api';
+import { offsetCoordinate } from '@/utils/geometry';
+
+import { fetchJson } from './support/api';
+import type { Device } from './support/Device';
+import { expect, test } from './support/fixtures';
+
+async function fetchTheatresTour(api: APIRequestContext): Promise<Tour> {
+  const { items } = await fetchJson<TourPage>(api, '/tours?language=en');
+  const summary = items.find((tour) => tour.title === 'Theatres of the revolution');
+  return fetchJson<Tour>(api, `/tours/${summary?.id}`);
+}
+
+async function startTour({ page }: Device) {
+  await page.getByRole('button', { name: 'Start tour' }).click();
+  await expect(page.getByRole('button', { name: 'Stop 1 of 7' })).toBeVisible();
+}
+
+async function expectPlaying(device: Device, title: string) {
+  await expect
+    .poll(async () => (await device.readSimulator()).audio)
+    .toMatchObject({ title, state: 'playing' });
+}
+
+test('check 4: arriving within 30 m of stop 2 marks it visited and plays it', async ({
+  api,
+  openApp,
+}) => {
+  const tour = await fetchTheatresTour(api);
+  const device = await openApp('/tours', { location: null });
+  await device.page.getByRole('button', { name: tour.title }).click();
+  await startTour(device);
+
+  await device.moveTo(offsetCoordinate(tour.stops[1]!.place, 0, 25));
+
+  await expectPlaying(device, 'Paulskirche');
+  await device.page.getByRole('button', { name: 'All stops' }).click();
+  const stopList = device.page.getByRole('dialog');
+  await expect(stopList.getByRole('button', { name: /Paulskirche/ })).toContainText('Visited');
+});
+
+test('progress survives a restart', async ({ api, openApp }) => {
+  const tour = await fetchTheatresTour(api);
+  const device = await openApp(`/tours/${tour.id}`, { location: null });
+  await startTour(device);
+  await device.moveTo(tour.stops[1]!.place);
+  await expectPlaying(device, 'Paulskirche');
+
+  await device.launch(`/tours/${tour.id}`);
+  await device.page.getByRole('button', { name: 'Resume' }).click();
+
+  await expect(device.page.getByRole('button', { name: 'Stop 2 of 7' })).toBeVisible();
+});
+
+test('without location, Next leads through the tour to its closing screen', async ({
+  api,
+  openApp,
+}) => {
+  const tour = await fetchTheatresTour(api);
+  const device = await openApp(`/tours/${tour.id}`, { location: 'denied' });
+  await startTour(device);
+  await device.page.getByRole('button', { name: 'Play', exact: true }).click();
+
+  for (const { place } of tour.stops.slice(1)) {
+    await device.page.getByRole('button', { name: 'Next stop' }).click();
+    await expectPlaying(device, place.title);
+  }
+  await device.page.getByRole('button', { name: 'Finish the tour' }).click();
+
+  await expect(device.page.getByText('You have visited 7 of 7 stops.').last()).toBeVisible();
+});
+
+test('the tour list, detail and run screens have no accessibility violation', async ({
+  openApp,
+}) => {
+  const device = await openApp('/tours', { location: null });
+  const tourCard = device.page.getByRole('button', { name: 'Theatres of the revolution' });
+  await tourCard.waitFor();
+  await device.expectAccessible();
+  await tourCard.click();
+  await device.waitForMap();
+  await device.expectAccessible();
+  await startTour(device);
+  await device.expectAccessible();
+});
