@@ -1,17 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
-import { DownloadsSection } from '@/components/downloads/DownloadsSection';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useSession } from '@/hooks/account/useSession';
 
 import { AboutSection } from './AboutSection';
+import { AccountActionsSection } from './AccountActionsSection';
+import { MuseumSection } from './MuseumSection';
+import { ProfileSection } from './ProfileSection';
 import { SettingsSection } from './SettingsSection';
+import { YoursSection } from './YoursSection';
 
 export function AccountScreen() {
   const { t } = useTranslation();
+  const { isSignedIn } = useSession();
   return (
-    <TabScreen overline={t('account.overline')} title={t('common.tabs.account')}>
-      <DownloadsSection />
+    <TabScreen
+      overline={t(isSignedIn ? 'auth.signedIn' : 'account.overline')}
+      title={t('common.tabs.account')}
+    >
+      <ProfileSection />
+      <YoursSection />
+      <MuseumSection />
       <SettingsSection />
+      <AccountActionsSection />
       <AboutSection />
     </TabScreen>
   );

@@ -9,6 +9,7 @@ export { legal } from './legal';
 export { map } from './map';
 export { navigation } from './navigation';
 export { nearby } from './nearby';
+export { people } from './people';
 export { placeImport } from './placeImport';
 export { places } from './places';
 export { proposals } from './proposals';

@@ -1,0 +1,1 @@
+export { ChangeHistoryScreen as default } from '@/components/people/ChangeHistoryScreen';

@@ -1,0 +1,27 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { useSession } from '@/hooks/account/useSession';
+
+export function MuseumSection() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { hasRole } = useSession();
+  if (!hasRole('editor')) return null;
+  return (
+    <ListSection title={t('auth.sections.museum')}>
+      <ListRow
+        icon="people-outline"
+        title={t('people.title')}
+        onPress={() => router.push('/admin/people')}
+      />
+      <ListRow
+        icon="time-outline"
+        title={t('people.history.title')}
+        onPress={() => router.push('/admin/changes')}
+      />
+    </ListSection>
+  );
+}

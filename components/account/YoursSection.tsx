@@ -1,0 +1,22 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useDownloadSummary } from '@/components/downloads/useDownloadSummary';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+
+export function YoursSection() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const downloadSummary = useDownloadSummary();
+  return (
+    <ListSection title={t('auth.sections.yours')}>
+      <ListRow
+        icon="download-outline"
+        title={t('downloads.title')}
+        subtitle={downloadSummary}
+        onPress={() => router.push('/downloads')}
+      />
+    </ListSection>
+  );
+}

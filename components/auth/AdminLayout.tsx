@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+
+import { useTheme } from '@/context/ThemeContext';
+
+import { RoleGate } from './RoleGate';
+
+/** Gates each screen instead of the stack, so that a link still opens its screen after sign-in. */
+export function AdminLayout() {
+  const { colors } = useTheme();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenLayout={({ children }) => <RoleGate requiredRole="editor">{children}</RoleGate>}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { useSignInErrorMessage } from '@/hooks/account/useSignInErrorMessage';
+import { hasErrorCode } from '@/services/api/ApiError';
+
+/** A failure that is not about what the user typed. */
+export function SignInError({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useSignInErrorMessage();
+  const action = hasErrorCode(error, 'rate_limited')
+    ? undefined
+    : { label: t('common.retry'), onPress: onRetry };
+  return <Notice tone="error" message={getErrorMessage(error)} action={action} />;
+}

@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import { Divider } from '@/components/ui/Divider';
+import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
+import { QueryError } from '@/components/ui/QueryError';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
+import { useContentStyle } from '@/components/ui/useContentStyle';
+import { useChanges } from '@/hooks/account/useChanges';
+import { usePeople } from '@/hooks/account/usePeople';
+
+import { ChangeRow } from './ChangeRow';
+
+export function ChangeHistoryScreen() {
+  const { t } = useTranslation();
+  const contentStyle = useContentStyle();
+  const query = useChanges();
+  const people = usePeople().data ?? [];
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  const footer = query.isFetchNextPageError ? (
+    <QueryError error={query.error} onRetry={loadNextPage} />
+  ) : (
+    query.hasNextPage && <LoadingPlaceholder shape="rows" itemCount={1} />
+  );
+  return (
+    <StackScreen title={t('people.history.title')} fallbackHref="/account" isScrollable={false}>
+      <QueryView
+        query={query}
+        shape="rows"
+        renderFrame={(state) => <ScrollContent>{state}</ScrollContent>}
+      >
+        {(changes) => (
+          <FlashList
+            data={changes}
+            keyExtractor={({ id }) => String(id)}
+            renderItem={({ item }) => <ChangeRow change={item} people={people} />}
+            ItemSeparatorComponent={Divider}
+            ListEmptyComponent={
+              <StatusView
+                icon="time-outline"
+                title={t('people.history.emptyTitle')}
+                message={t('people.history.emptyMessage')}
+              />
+            }
+            ListFooterComponent={footer || null}
+            onEndReached={loadNextPage}
+            contentContainerStyle={contentStyle}
+          />
+        )}
+      </QueryView>
+    </StackScreen>
+  );
+}

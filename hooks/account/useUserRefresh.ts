@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { useServices } from '@/context/ServicesContext';
+import { fetchCurrentUser } from '@/services/api/account';
+
+import { useSession } from './useSession';
+
+/** Rereads the user when the screen or the app gains focus, since editors can change the roles. */
+export function useUserRefresh(): void {
+  const { apiClient, session } = useServices();
+  const { user, isSignedIn } = useSession();
+  useQuery({
+    queryKey: ['private', 'me', user?.id],
+    async queryFn() {
+      const currentUser = await fetchCurrentUser(apiClient);
+      session.updateUser(currentUser);
+      return currentUser;
+    },
+    enabled: useIsFocused() && isSignedIn,
+    staleTime: 0,
+  });
+}

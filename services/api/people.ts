@@ -1,0 +1,29 @@
+import type { User } from '@/types/account';
+import type { Schemas } from '@/types/api';
+
+import type { ApiClient } from './client';
+
+export type RoleAssignment = Schemas['RoleAssignment'];
+
+export async function fetchPeople(client: ApiClient): Promise<User[]> {
+  return (await client.get<User[]>('/admin/people')).data;
+}
+
+export async function grantRole(client: ApiClient, assignment: RoleAssignment): Promise<User> {
+  return (await client.post<User>('/admin/people/grant', assignment)).data;
+}
+
+export async function revokeRole(client: ApiClient, assignment: RoleAssignment): Promise<User> {
+  return (await client.post<User>('/admin/people/revoke', assignment)).data;
+}
+
+export async function liftPublishingBar(client: ApiClient, userId: string): Promise<void> {
+  await client.delete(`/admin/people/${encodeURIComponent(userId)}/publishing-bar`);
+}
+
+export async function fetchChangePage(
+  client: ApiClient,
+  cursor?: string,
+): Promise<Schemas['ChangePage']> {
+  return (await client.get<Schemas['ChangePage']>('/admin/changes', { params: { cursor } })).data;
+}
