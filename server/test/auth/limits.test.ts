@@ -1,0 +1,104 @@
+import { expect, test } from 'vitest';
+
+import {
+  CLIENT_REQUEST_LIMIT,
+  EMAIL_FAILURE_LIMIT,
+  EMAIL_REQUEST_LIMIT,
+} from '../../src/auth/emailCodes.js';
+import { MAX_ATTEMPTS_PER_CODE } from '../../src/auth/queries.js';
+import { execute } from '../../src/database/queries.js';
+import { createEmail, createWrongCode, requestCode, verifyCode } from '../support/emailCodes.js';
+import { startInstance, useTestServer } from '../support/testServer.js';
+
+const server = useTestServer();
+
+const runInParallel = <Result>(count: number, run: (index: number) => PromiseLike<Result>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => run(index)));
+
+async function requestCodeAndFail(email: string, failureCount: number): Promise<string> {
+  const code = await requestCode(server, email);
+  await runInParallel(failureCount, () =>
+    verifyCode(server, email, createWrongCode(code)).expect(400),
+  );
+  return code;
+}
+
+test('a code survives four failed attempts', async () => {
+  const email = createEmail();
+  await verifyCode(server, email, await requestCodeAndFail(email, 4)).expect(200);
+});
+
+test('five failed attempts end a code', async () => {
+  const email = createEmail();
+  const { body } = await verifyCode(server, email, await requestCodeAndFail(email, 5)).expect(400);
+  expect(body.code).toBe('sign_in_code_expired');
+});
+
+test('of 40 parallel attempts on two instances, five are compared', async () => {
+  const secondServer = await startInstance(server.context.config);
+  const email = createEmail();
+  const code = await requestCode(server, email);
+
+  const responses = await runInParallel(40, (index) =>
+    verifyCode(index % 2 ? server : secondServer, email, createWrongCode(code)),
+  );
+  await secondServer.stop();
+
+  // The fifth comparison already reports that the code has ended.
+  expect(responses.filter(({ body }) => body.code === 'invalid_sign_in_code')).toHaveLength(4);
+  await verifyCode(server, email, code).expect(400);
+});
+
+test('a new code does not reset the hourly count of failures', async () => {
+  const email = createEmail();
+  for (let count = 1; count < EMAIL_FAILURE_LIMIT.maxCount; count += MAX_ATTEMPTS_PER_CODE) {
+    await requestCodeAndFail(
+      email,
+      Math.min(MAX_ATTEMPTS_PER_CODE, EMAIL_FAILURE_LIMIT.maxCount - count),
+    );
+  }
+  const code = await requestCodeAndFail(email, 1);
+
+  await verifyCode(server, email, code).expect(429);
+  await server.api.post('/auth/request').send({ email }).expect(429);
+});
+
+test('requests per address are limited, and the refusal says for how long', async () => {
+  const email = createEmail();
+
+  const responses = await runInParallel(EMAIL_REQUEST_LIMIT.maxCount + 3, () =>
+    server.api.post('/auth/request').send({ email }),
+  );
+
+  const refusals = responses.filter(({ status }) => status === 429);
+  expect(refusals).toHaveLength(3);
+  expect(Number(refusals[0]?.headers['retry-after'])).toBeGreaterThan(0);
+  expect(server.mailer.listMessages(email)).toHaveLength(EMAIL_REQUEST_LIMIT.maxCount);
+});
+
+test('successful sign-ins do not use up the limits', async () => {
+  const email = createEmail();
+  for (let count = 0; count <= EMAIL_FAILURE_LIMIT.maxCount; count++) {
+    await verifyCode(server, email, await requestCode(server, email)).expect(200);
+  }
+});
+
+test('28 pupils behind one IP address sign in at once, each after a typing mistake', async () => {
+  const responses = await runInParallel(28, async () => {
+    const email = createEmail();
+    return verifyCode(server, email, await requestCodeAndFail(email, 1));
+  });
+
+  expect(responses.map(({ status }) => status)).toEqual(Array(28).fill(200));
+});
+
+test('one IP address cannot mail any number of addresses', async () => {
+  await requestCode(server, createEmail());
+  await execute(server.pool, 'UPDATE rate_limits SET points = $1 WHERE starts_with(key, $2)', [
+    CLIENT_REQUEST_LIMIT.maxCount,
+    CLIENT_REQUEST_LIMIT.name,
+  ]);
+
+  await server.api.post('/auth/request').send({ email: createEmail() }).expect(429);
+  await execute(server.pool, 'DELETE FROM rate_limits');
+});

@@ -1,0 +1,110 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+
+import { pino } from 'pino';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { EMAIL_REQUEST_LIMIT } from '../../src/auth/emailCodes.js';
+import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
+import { createEmail, extractCode, requestCode, verifyCode } from '../support/emailCodes.js';
+import { startInstance, useTestServer } from '../support/testServer.js';
+
+const STALL_TIMEOUT_MS = 200;
+
+const server = useTestServer();
+
+/** Starts an SMTP server on loopback, and an API instance that sends through it. */
+async function startWithSmtp(handlers: SMTPServerOptions = {}, timeoutMs?: number) {
+  const messages: { recipients: string[]; source: string }[] = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    async onData(stream, { envelope }, callback) {
+      messages.push({
+        recipients: envelope.rcptTo.map(({ address }) => address),
+        source: await text(stream),
+      });
+      callback();
+    },
+    ...handlers,
+  });
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  const logLines: string[] = [];
+  const smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  const instance = await startInstance(server.context.config, {
+    mailer: createSmtpMailer({ smtpUrl, from: 'Stadtspur <noreply@example.org>', timeoutMs }),
+    logger: pino({}, { write: (line) => logLines.push(line) }),
+  });
+  onTestFinished(async () => {
+    smtpServer.close();
+    await instance.stop();
+  });
+  const postRequest = (email: string) => instance.api.post('/auth/request').send({ email });
+  return { logLines, messages, postRequest };
+}
+
+const REFUSING_HANDLERS: SMTPServerOptions = {
+  onRcptTo: ({ address }, _session, callback) => callback(new Error(`No mailbox ${address}`)),
+};
+
+test.each([
+  ['de-DE', 'Subject: =?UTF-8?Q?Ihr_Anmeldecode', 'Er gilt 10 Minuten'],
+  ['en-GB', 'Subject: Your Stadtspur sign-in code', 'for 10 minutes'],
+])('delivers a working code in the language %s', async (language, subject, sentence) => {
+  const { messages, postRequest } = await startWithSmtp();
+  const email = createEmail();
+
+  await postRequest(email).set('Accept-Language', language).expect(204);
+
+  expect(messages).toEqual([{ recipients: [email], source: expect.stringContaining(subject) }]);
+  const source = messages[0]?.source ?? '';
+  const body = source.slice(source.indexOf('\r\n\r\n'));
+  expect(body).toContain(sentence);
+  await verifyCode(server, email, extractCode(body)).expect(200);
+});
+
+test('reports a refused delivery without logging the address', async () => {
+  const { logLines, postRequest } = await startWithSmtp(REFUSING_HANDLERS);
+  const email = createEmail();
+
+  const { body } = await postRequest(email).expect(503);
+
+  expect(body.code).toBe('mail_unavailable');
+  expect(logLines.join()).toContain('SMTP delivery failed');
+  expect(logLines.join()).not.toContain(email);
+});
+
+test.each<[string, SMTPServerOptions]>([
+  ['its greeting', { onConnect: () => undefined }],
+  ['accepting the message', { onData: (stream) => stream.resume() }],
+])('reports a server that stalls before %s', async (_stage, handlers) => {
+  const { postRequest } = await startWithSmtp(handlers, STALL_TIMEOUT_MS);
+
+  const { body } = await postRequest(createEmail()).expect(503);
+
+  expect(body.code).toBe('mail_unavailable');
+});
+
+test('a failed delivery leaves the previous code valid', async () => {
+  const { postRequest } = await startWithSmtp(REFUSING_HANDLERS);
+  const email = createEmail();
+  const code = await requestCode(server, email);
+
+  await postRequest(email).expect(503);
+
+  await verifyCode(server, email, code).expect(200);
+});
+
+test("failed deliveries do not count against the address's limit", async () => {
+  const { postRequest } = await startWithSmtp(REFUSING_HANDLERS);
+  const email = createEmail();
+  for (let count = 0; count < EMAIL_REQUEST_LIMIT.maxCount; count++)
+    await postRequest(email).expect(503);
+
+  await verifyCode(server, email, await requestCode(server, email)).expect(200);
+});

@@ -1,0 +1,51 @@
+import { recordChange } from '../../src/changes/queries.js';
+import { execute } from '../../src/database/queries.js';
+import { insertOwnedTour } from '../permissions/ownedTour.js';
+import { requestCode } from '../support/emailCodes.js';
+import { insertPlace, insertTour } from '../support/fixtures.js';
+import { createImage } from '../support/mediaFixtures.js';
+import type { TestServer } from '../support/testServer.js';
+
+/** An editor who has used every feature that stores something about a user. */
+export async function createActiveAccount(server: TestServer) {
+  const { pool } = server;
+  const account = await server.signIn('editor');
+  const { id, email } = account.user;
+
+  const tour = await insertOwnedTour(server, account.user);
+  const draft = await insertTour(pool, [{ place_id: tour.placeId, note: 'Gruppenarbeit' }], {
+    owner_id: id,
+    status: 'draft',
+  });
+  const proposal = await insertPlace(pool, {
+    created_by: id,
+    status: 'pending',
+    body_de: 'Mein Text',
+  });
+  const upload = await account.api
+    .post('/media')
+    .attach('file', await createImage().jpeg().toBuffer(), 'a.jpg')
+    .expect(201);
+  await execute(pool, 'INSERT INTO place_media VALUES ($1, $2, 0)', [proposal.id, upload.body.id]);
+  await recordChange(pool, {
+    actorId: id,
+    action: 'submitted',
+    subjectType: 'place',
+    subjectId: proposal.id,
+  });
+  await recordChange(pool, {
+    actorId: null,
+    action: 'editor_granted',
+    subjectType: 'user',
+    subjectId: id,
+  });
+  await recordChange(pool, {
+    actorId: null,
+    action: 'reports_dismissed',
+    subjectType: 'tour',
+    subjectId: tour.id,
+  });
+  const pendingCode = await requestCode(server, email);
+
+  return { ...account, tour, draft, proposal, uploadId: upload.body.id as string, pendingCode };
+}

@@ -1,0 +1,146 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { recordChange } from '../../src/changes/queries.js';
+import { execute } from '../../src/database/queries.js';
+import { createEmail, requestCode, verifyCode } from '../support/emailCodes.js';
+import { insertPlace } from '../support/fixtures.js';
+import { useTestServer } from '../support/testServer.js';
+
+const server = useTestServer();
+let editor: Awaited<ReturnType<typeof server.signIn>>;
+
+beforeEach(async () => {
+  await execute(server.pool, 'DELETE FROM users');
+  await execute(server.pool, 'DELETE FROM changes');
+  editor = await server.signIn('editor', 'editor@example.org');
+});
+
+const grant = (email: string, role: string) =>
+  editor.api.post('/admin/people/grant').send({ email, role });
+const revoke = (email: string, role: string, caller = editor) =>
+  caller.api.post('/admin/people/revoke').send({ email, role });
+
+async function createBarredAccount() {
+  const account = await server.signIn('educator', 'barred@example.org');
+  await execute(server.pool, 'UPDATE users SET is_publishing_barred = true WHERE id = $1', [
+    account.user.id,
+  ]);
+  return account;
+}
+
+describe('people', () => {
+  test('the list has editors, contributors and barred accounts, and no other educator', async () => {
+    await server.signIn('contributor', 'archive@example.org');
+    await server.signIn('educator');
+    await createBarredAccount();
+
+    const { body } = await editor.api.get('/admin/people').expect(200);
+
+    expect(body).toMatchObject([
+      { email: 'archive@example.org' },
+      { email: 'barred@example.org' },
+      { email: 'editor@example.org' },
+    ]);
+  });
+
+  test('a role granted before the first sign-in is there afterwards', async () => {
+    const email = createEmail();
+    await grant(` ${email.toUpperCase()} `, 'contributor').expect(200);
+
+    const { body } = await verifyCode(server, email, await requestCode(server, email));
+
+    expect(body.user.roles).toEqual(['educator', 'contributor']);
+  });
+
+  test('a grant and a revocation apply to the very next request', async () => {
+    const { api, user } = await server.signIn();
+
+    await grant(user.email, 'editor').expect(200);
+    await api.get('/admin/people').expect(200);
+    await revoke(user.email, 'editor').expect(200);
+    await api.get('/admin/people').expect(403);
+  });
+
+  test('the educator role cannot be revoked', async () => {
+    await revoke(editor.user.email, 'educator').expect(400);
+  });
+
+  test('revoking from an unknown address is a 404', async () => {
+    await revoke(createEmail(), 'editor').expect(404);
+  });
+
+  test('the only editor keeps the role', async () => {
+    const { body } = await revoke(editor.user.email, 'editor').expect(409);
+
+    expect(body.code).toBe('last_editor');
+    await editor.api.get('/admin/people').expect(200);
+  });
+
+  test('of several editors who resign at once, one remains', async () => {
+    const editors = [editor, ...(await Promise.all([1, 2, 3].map(() => server.signIn('editor'))))];
+
+    const responses = await Promise.all(
+      editors.map((caller) => revoke(caller.user.email, 'editor', caller)),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 409]);
+  });
+
+  test('a publishing bar can be lifted', async () => {
+    const { api, user } = await createBarredAccount();
+
+    await editor.api.delete(`/admin/people/${user.id}/publishing-bar`).expect(204);
+
+    expect((await api.get('/me')).body.isPublishingBarred).toBe(false);
+  });
+});
+
+describe('change history', () => {
+  test('has one record per effective change of a person, newest first', async () => {
+    const { user } = await createBarredAccount();
+    await editor.api.patch('/me').send({ displayName: 'Museum team' });
+
+    await grant(user.email, 'contributor');
+    await grant(user.email, 'contributor');
+    await revoke(user.email, 'editor');
+    await revoke(user.email, 'contributor');
+    await editor.api.delete(`/admin/people/${user.id}/publishing-bar`);
+
+    const { body } = await editor.api.get('/admin/changes').expect(200);
+    expect(body.items).toMatchObject(
+      ['publishing_bar_lifted', 'contributor_revoked', 'contributor_granted'].map((action) => ({
+        action,
+        actorName: 'Museum team',
+        subjectId: user.id,
+      })),
+    );
+  });
+
+  test("pages through one subject's records under its title", async () => {
+    const place = await insertPlace(server.pool, { title_en: 'Old town hall' });
+    await grant(createEmail(), 'editor');
+    for (let count = 0; count < 51; count++) {
+      await recordChange(server.pool, {
+        actorId: editor.user.id,
+        action: 'updated',
+        subjectType: 'place',
+        subjectId: place.id,
+      });
+    }
+    const getPage = async (cursor?: string) =>
+      (
+        await editor.api
+          .get('/admin/changes')
+          .query({ subjectId: place.id, cursor })
+          .set('Accept-Language', 'en')
+      ).body;
+
+    const firstPage = await getPage();
+
+    expect(firstPage.items).toHaveLength(50);
+    expect(await getPage(firstPage.nextCursor)).toMatchObject({
+      items: [{ subjectTitle: 'Old town hall' }],
+      nextCursor: null,
+    });
+  });
+});
