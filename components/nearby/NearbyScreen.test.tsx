@@ -1,0 +1,66 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { createFakeAdapters, type FakeAdapters } from '@/test/fakeAdapters';
+import { CITY_CENTER, createPlace } from '@/test/fixtures';
+import { pressButton, renderApp } from '@/test/renderApp';
+import { offsetCoordinate } from '@/utils/geometry';
+
+const PLACES = [1400, 300, 80].map((northM) =>
+  createPlace({
+    id: `${northM}`,
+    title: `Site ${northM}`,
+    ...offsetCoordinate(CITY_CENTER, 0, northM),
+  }),
+);
+
+async function renderNearby(state: Partial<FakeAdapters['location']['state']> = {}) {
+  const adapters = createFakeAdapters();
+  Object.assign(adapters.location.state, state);
+  const app = await renderApp('/nearby', {
+    adapters,
+    mockApi: (api) => void api.onGet('/places').reply(200, PLACES),
+  });
+  const moveNorth = (northM: number) =>
+    act(() => adapters.location.emitFix(offsetCoordinate(CITY_CENTER, 0, northM)));
+  return { ...app, moveNorth };
+}
+
+it('lists the places within 1 km, nearest first', async () => {
+  const { moveNorth } = await renderNearby();
+  await moveNorth(0);
+  const titles = await screen.findAllByText(/^Site/);
+  expect(titles.map(({ props }) => props.children)).toEqual(['Site 80', 'Site 300']);
+});
+
+it('updates only after more than 25 m of movement', async () => {
+  const { moveNorth } = await renderNearby();
+  await moveNorth(0);
+  await moveNorth(20);
+  expect(await screen.findByText('80 m')).toBeOnTheScreen();
+  await moveNorth(30);
+  expect(screen.getByText('50 m')).toBeOnTheScreen();
+});
+
+it('offers the radius that reaches the nearest place', async () => {
+  const { moveNorth } = await renderNearby();
+  await moveNorth(-1200);
+  await pressButton(/^Widen to 1.5\skm/);
+  expect(await screen.findByText('Site 80')).toBeOnTheScreen();
+});
+
+it('asks for permission, then waits for a fix', async () => {
+  await renderNearby({ permission: 'undetermined' });
+  await pressButton('Allow location access');
+  expect(screen.getByText('Finding your position')).toBeOnTheScreen();
+});
+
+it('opens the settings when permission is denied', async () => {
+  const { adapters } = await renderNearby({ permission: 'denied' });
+  await pressButton('Open settings');
+  expect(adapters.location.openSettings).toHaveBeenCalled();
+});
+
+it('says when location services are off', async () => {
+  await renderNearby({ hasServicesEnabled: false });
+  expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+});

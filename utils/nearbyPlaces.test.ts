@@ -1,0 +1,26 @@
+import { CITY_CENTER, createPlace } from '@/test/fixtures';
+
+import { offsetCoordinate } from './geometry';
+import { findNearbyPlaces, findNearestDistanceM, selectCoveringRadiusM } from './nearbyPlaces';
+
+const PLACES = [999, 40, 1001, 300].map((northM) =>
+  createPlace({ id: `${northM}`, title: 'Place', ...offsetCoordinate(CITY_CENTER, 0, northM) }),
+);
+
+it('lists the places within the radius, nearest first', () => {
+  const nearbyPlaces = findNearbyPlaces(PLACES, CITY_CENTER, 1000);
+  expect(nearbyPlaces.map(({ distanceM }) => Math.round(distanceM))).toEqual([40, 300, 999]);
+});
+
+it('finds the distance to the nearest place', () => {
+  expect(findNearestDistanceM(PLACES, CITY_CENTER)).toBeCloseTo(40);
+});
+
+it.each([
+  [1001, 1500],
+  [5000, 5000],
+  [5001, null],
+  [Infinity, null],
+])('covers a distance of %d m with the radius %s', (distanceM, expectedRadiusM) => {
+  expect(selectCoveringRadiusM(distanceM)).toBe(expectedRadiusM);
+});
