@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { OperatorError } from '../config.js';
 import type { ServiceContext } from '../context.js';
+import { execute } from '../database/queries.js';
 import { importHistoricalMap } from '../historical-maps/importHistoricalMap.js';
 import { formatReport } from '../place-import/formatReport.js';
 import { importPlaces } from '../place-import/importPlaces.js';
@@ -76,5 +77,7 @@ export async function importCity(
     const tourCount = await refreshStaleTourRoutes(context);
     if (tourCount > 0) log(`Recomputed the routes of ${tourCount} tours`);
   }
+  // Until autovacuum gets to them, freshly loaded tables have no statistics and get poor plans.
+  await execute(context.pool, 'ANALYZE');
   return { refusalCount: run.refusalCount };
 }

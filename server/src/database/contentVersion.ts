@@ -2,7 +2,12 @@ import type pg from 'pg';
 
 import { queryRow } from './queries.js';
 
-const STATEMENT = { name: 'read_content_version', text: 'SELECT version FROM content_version' };
+const STATEMENT = {
+  name: 'read_content_version',
+  text: 'SELECT version FROM content_version',
+  // Reads queue behind one another, so one on a dead connection must not wait forever.
+  query_timeout: 10_000,
+};
 
 /**
  * Concurrent callers share one query. They join only a query that has not started yet, so each

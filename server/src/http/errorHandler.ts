@@ -9,7 +9,8 @@ import { ApiError } from './errors.js';
 const UNAVAILABLE_CODE_PATTERN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|55000|57P..)$/;
 // pg gives these failures no code.
-const UNAVAILABLE_MESSAGE_PATTERN = /Connection terminated|trying to connect|not queryable/;
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /Connection terminated|trying to connect|not queryable|read timeout/;
 
 /** Translates the 4xx errors that Express, its body parser and its file sender throw. */
 function convertClientError(status: number): ApiError {

@@ -94,7 +94,8 @@ export function defineOperation<
     const body = description.body && parseInput(description.body, request.body, 'body');
     const language = getRequestLanguage(request);
     const input = { params, query, body, user, language, request, response };
-    const runHandler = () => handle(input as Parameters<typeof handle>[0], context);
+    const runHandler = async (): Promise<unknown> =>
+      handle(input as Parameters<typeof handle>[0], context);
 
     response.status(getSuccessStatus(description));
     if (description.responseContentType) {

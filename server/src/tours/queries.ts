@@ -50,16 +50,19 @@ export async function listPublishedTours(
 ): Promise<TourPage> {
   const rows = await queryRows<TourSummary & { sortKey: string }>(
     database,
-    `SELECT ${TOUR_SUMMARY_COLUMNS}, tour.sort_key AS "sortKey"
-     FROM (
-       SELECT * FROM published_tours
-       WHERE (curated OR is_listed)
-         AND ($1::text IS NULL OR language = $1)
-         AND ($2::uuid IS NULL OR topic_id = $2)
-         AND ($3::text IS NULL OR sort_key > $3)
-       ORDER BY sort_key LIMIT $4
-     ) AS tour ${TOUR_SUMMARY_JOIN}
-     ORDER BY tour.sort_key`,
+    {
+      name: 'list_published_tours',
+      text: `SELECT ${TOUR_SUMMARY_COLUMNS}, tour.sort_key AS "sortKey"
+             FROM (
+               SELECT * FROM published_tours
+               WHERE (curated OR is_listed)
+                 AND ($1::text IS NULL OR language = $1)
+                 AND ($2::uuid IS NULL OR topic_id = $2)
+                 AND ($3::text IS NULL OR sort_key > $3)
+               ORDER BY sort_key LIMIT $4
+             ) AS tour ${TOUR_SUMMARY_JOIN}
+             ORDER BY tour.sort_key`,
+    },
     [language, topicId, cursor, limit + 1],
   );
   return {
