@@ -1,16 +1,14 @@
-import type pg from 'pg';
-
+import { recordChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
-import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
+import { acquireAdvisoryLock, runInTransaction, type Queryable } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
 import { refreshStaleTourRoutes } from '../tours/tourRoutes.js';
-import { splitIntoBatches } from './batches.js';
 import { isPlannedWrite, type PlannedWrite } from './importPlanner.js';
 import { planImport } from './planImport.js';
 import { insertPlaces, updatePlaces } from './queries.js';
 import { createTooLargeError } from './refusals.js';
-import { createReport } from './report.js';
+import { addRowToReport, createEmptyReport } from './report.js';
 import type { ImportDefaults, PlaceImportReport } from './schemas.js';
 import { loadPlaceTable } from './spreadsheet/worker.js';
 
@@ -24,22 +22,20 @@ export interface PlaceImportOptions {
 }
 
 async function applyWrites(
-  transaction: pg.PoolClient,
+  transaction: Queryable,
   writes: PlannedWrite[],
   actorId: string | null,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(writes)) {
-    const newPlaces = batch.filter(({ action }) => action === 'created').map(({ place }) => place);
-    const changedPlaces = batch
-      .filter(({ action }) => action === 'updated')
-      .map(({ place }) => place);
-    await insertPlaces(transaction, newPlaces, actorId);
-    if ((await updatePlaces(transaction, changedPlaces)) !== changedPlaces.length) {
-      throw new ApiError(
-        'revision_conflict',
-        'A place was edited during the import, so nothing was saved. Import the file again.',
-      );
-    }
+  const newPlaces = writes.filter(({ action }) => action === 'created').map(({ place }) => place);
+  const changedPlaces = writes
+    .filter(({ action }) => action === 'updated')
+    .map(({ place }) => place);
+  await insertPlaces(transaction, newPlaces, actorId);
+  if ((await updatePlaces(transaction, changedPlaces)) !== changedPlaces.length) {
+    throw new ApiError(
+      'revision_conflict',
+      'A place was edited during the import, so nothing was saved. Import the file again.',
+    );
   }
 }
 
@@ -52,15 +48,24 @@ export async function importPlaces(
   if (file.length > LIMITS.importMaxBytes) throw createTooLargeError('file_too_large');
   const table = await loadPlaceTable(file);
   const planOptions = { bounds: context.config.city.bounds, defaults, overwrite };
-  if (dryRun) return createReport(table, await planImport(context.pool, table, planOptions), true);
+  const report = createEmptyReport(table, dryRun);
 
-  const plannedRows = await runInTransaction(context.pool, async (transaction) => {
+  await runInTransaction(context.pool, async (transaction) => {
     // Two simultaneous imports of one file would each create its places.
-    await acquireAdvisoryLock(transaction, 'place-import');
-    const rows = await planImport(transaction, table, planOptions);
-    await applyWrites(transaction, rows.filter(isPlannedWrite), actorId);
-    return rows;
+    if (!dryRun) await acquireAdvisoryLock(transaction, 'place-import');
+    for await (const plannedRows of planImport(transaction, table, planOptions)) {
+      for (const plannedRow of plannedRows) addRowToReport(report, plannedRow);
+      if (!dryRun) await applyWrites(transaction, plannedRows.filter(isPlannedWrite), actorId);
+    }
+    if (!dryRun && report.changes.length > 0) {
+      await recordChange(transaction, {
+        actorId,
+        action: 'imported',
+        subjectType: 'place',
+        subjectId: null,
+      });
+    }
   });
-  await refreshStaleTourRoutes(context);
-  return createReport(table, plannedRows, false);
+  if (!dryRun) await refreshStaleTourRoutes(context);
+  return report;
 }

@@ -12,6 +12,14 @@ import {
 } from './rows/resolvePosition.js';
 import type { PlaceValues, RowValues, StoredPlace } from './rows/types.js';
 
+interface MatchedRow {
+  row: ImportRow;
+  rowValues: RowValues;
+  importKey: string;
+  addressPositions: Coordinate[];
+  placeId: string | undefined;
+}
+
 export interface PlannedWrite {
   action: 'created' | 'updated';
   row: ImportRow;
@@ -36,14 +44,22 @@ export class ImportPlanner {
     private readonly overwrite: boolean,
   ) {}
 
-  planRow(row: ImportRow, addressPositions: Coordinate[]): PlannedRow {
+  matchRow(row: ImportRow, addressPositions: Coordinate[]): MatchedRow {
     const rowValues = parseRow(row, this.rules);
     const importKey = createImportKey(rowValues);
-    const matches = this.index.findMatches({ ...addressPositions[0], ...rowValues }, importKey);
-    const [storedPlace] = matches;
-    if (storedPlace) this.matchCount += 1;
-    if (matches.length > 1) row.addProblem('match_ambiguous', null);
+    const [match, otherMatch] = this.index.findMatches(
+      { ...addressPositions[0], ...rowValues },
+      importKey,
+    );
+    if (match) this.matchCount += 1;
+    if (otherMatch) row.addProblem('match_ambiguous', null);
+    return { row, rowValues, importKey, addressPositions, placeId: match?.id };
+  }
 
+  planRow(
+    { row, rowValues, importKey, addressPositions }: MatchedRow,
+    storedPlace: StoredPlace | undefined,
+  ): PlannedRow {
     const isGeocoded = !hasCoordinates(row) && !keepsStoredPosition(row, storedPlace);
     if (isGeocoded)
       Object.assign(rowValues, selectAddressPosition(row, addressPositions, this.rules.bounds));
@@ -94,7 +110,7 @@ export class ImportPlanner {
         otherRow,
         value: values.external_id ?? values.title_de ?? values.title_en,
       });
-    } else if (externalIdOwner && externalIdOwner !== storedPlace) {
+    } else if (externalIdOwner && externalIdOwner.id !== storedPlace?.id) {
       row.addProblem('external_id_taken', 'external_id', { placeId: externalIdOwner.id });
     } else {
       for (const key of keys) this.rowNumberByKey.set(key, row.rowNumber);

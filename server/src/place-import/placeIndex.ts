@@ -30,28 +30,34 @@ export function createImportKey(values: RowValues): string {
   return createExternalIdKey(values) ?? createTitleKey(values, values.title_de ?? values.title_en);
 }
 
-/** The stored places as they were before the import. */
-export class PlaceIndex {
-  private readonly placesByKey = new Map<string, StoredPlace[]>();
+export type PlaceIdentity = Pick<
+  StoredPlace,
+  'id' | 'topic_id' | 'external_id' | 'import_key' | 'title_de' | 'title_en' | 'lat' | 'lon'
+>;
 
-  add(place: StoredPlace): void {
-    const keys = [
-      place.id,
-      createExternalIdKey(place),
-      place.import_key && `import:${place.import_key}`,
-      ...listTitleKeys(place),
-    ];
+/** The identities of the stored places as they were before the import. */
+export class PlaceIndex {
+  private readonly placesByKey = new Map<string, PlaceIdentity[]>();
+
+  add(place: PlaceIdentity): void {
+    const externalIdKey = createExternalIdKey(place);
+    const keys = [place.id, externalIdKey, ...listTitleKeys(place)];
+    if (place.import_key && place.import_key !== externalIdKey)
+      keys.push(`import:${place.import_key}`);
     for (const key of new Set(keys)) {
-      if (key) this.placesByKey.set(key, [...this.findByKey(key), place]);
+      if (!key) continue;
+      const places = this.placesByKey.get(key);
+      if (places) places.push(place);
+      else this.placesByKey.set(key, [place]);
     }
   }
 
-  findByKey(key: string | undefined): StoredPlace[] {
+  findByKey(key: string | undefined): PlaceIdentity[] {
     return (key && this.placesByKey.get(key)) || [];
   }
 
   /** Matches by ID, else by topic and external ID, else by topic, title and position. */
-  findMatches(values: RowValues, importKey: string): StoredPlace[] {
+  findMatches(values: RowValues, importKey: string): PlaceIdentity[] {
     for (const key of [values.id, createExternalIdKey(values), `import:${importKey}`]) {
       const matches = this.findByKey(key);
       if (matches.length > 0) return matches;

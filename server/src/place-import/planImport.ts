@@ -1,19 +1,18 @@
-import { setImmediate } from 'node:timers/promises';
-
 import type { Queryable } from '../database/queries.js';
 import { createFieldError } from '../http/errors.js';
 import type { Bounds } from '../http/schemas.js';
 import { geocodeAddresses } from '../streets/geocode.js';
-import { splitIntoBatches } from './batches.js';
 import { ImportPlanner, type PlannedRow } from './importPlanner.js';
 import { PlaceIndex } from './placeIndex.js';
-import { listCatalogTopics, listStoredPlaces } from './queries.js';
+import { listCatalogTopics, listPlaceIdentities, listStoredPlaces } from './queries.js';
 import { createMissingColumnsError, listMissingColumns } from './requiredColumns.js';
 import { ImportRow } from './rows/importRow.js';
 import { hasCoordinates } from './rows/resolvePosition.js';
 import { findEntries, type CatalogTopic } from './rows/topicCatalog.js';
 import type { ImportDefaults } from './schemas.js';
-import type { PlaceTable } from './spreadsheet/types.js';
+import { decodeRowBatch, type BatchedPlaceTable } from './spreadsheet/rowBatches.js';
+
+const IDENTITY_PAGE_SIZE = 2000;
 
 function assertValidDefaults(
   topics: CatalogTopic[],
@@ -37,18 +36,39 @@ function assertValidDefaults(
 
 async function loadPlaceIndex(database: Queryable): Promise<PlaceIndex> {
   const index = new PlaceIndex();
-  for (const places of splitIntoBatches(await listStoredPlaces(database))) {
+  let afterId: string | null = null;
+  do {
+    const places = await listPlaceIdentities(database, afterId, IDENTITY_PAGE_SIZE);
     for (const place of places) index.add(place);
-    await setImmediate();
-  }
+    afterId = places[IDENTITY_PAGE_SIZE - 1]?.id ?? null;
+  } while (afterId);
   return index;
 }
 
-export async function planImport(
+async function planBatch(
   database: Queryable,
-  table: PlaceTable,
-  { bounds, defaults, overwrite }: { bounds: Bounds; defaults: ImportDefaults; overwrite: boolean },
+  planner: ImportPlanner,
+  rows: ImportRow[],
 ): Promise<PlannedRow[]> {
+  const addresses = rows.flatMap((row) => (!hasCoordinates(row) && row.cells.address) || []);
+  const positionsByAddress = await geocodeAddresses(database, addresses);
+  const matches = rows.map((row) =>
+    planner.matchRow(row, positionsByAddress.get(row.cells.address ?? '') ?? []),
+  );
+  const storedPlaces = await listStoredPlaces(
+    database,
+    matches.flatMap(({ placeId }) => placeId ?? []),
+  );
+  const placesById = new Map(storedPlaces.map((place) => [place.id, place]));
+  return matches.map((match) => planner.planRow(match, placesById.get(match.placeId ?? '')));
+}
+
+/** Yields the decision for each row, one batch at a time. */
+export async function* planImport(
+  database: Queryable,
+  table: BatchedPlaceTable,
+  { bounds, defaults, overwrite }: { bounds: Bounds; defaults: ImportDefaults; overwrite: boolean },
+): AsyncGenerator<PlannedRow[]> {
   const topics = await listCatalogTopics(database);
   assertValidDefaults(topics, defaults);
 
@@ -63,19 +83,14 @@ export async function planImport(
     { topics, bounds, defaults },
     overwrite,
   );
-  const plannedRows: PlannedRow[] = [];
-  for (const tableRows of splitIntoBatches(table.rows)) {
-    const rows = tableRows.map((tableRow) => new ImportRow(tableRow, table.headers));
-    const addresses = rows.flatMap((row) => (!hasCoordinates(row) && row.cells.address) || []);
-    const positionsByAddress = await geocodeAddresses(database, addresses);
-    plannedRows.push(
-      ...rows.map((row) =>
-        planner.planRow(row, positionsByAddress.get(row.cells.address ?? '') ?? []),
-      ),
+  for (const rowBatch of table.rowBatches) {
+    yield planBatch(
+      database,
+      planner,
+      decodeRowBatch(rowBatch).map((row) => new ImportRow(row, table.headers)),
     );
   }
 
   if (missingColumns.length > 0 && planner.matchCount === 0)
     throw createMissingColumnsError(table, missingColumns);
-  return plannedRows;
 }

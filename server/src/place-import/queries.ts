@@ -1,4 +1,5 @@
 import { execute, queryRows, type Queryable } from '../database/queries.js';
+import type { PlaceIdentity } from './placeIndex.js';
 import type { CatalogTopic } from './rows/topicCatalog.js';
 import { PLACE_VALUE_KEYS, type StoredPlace } from './rows/types.js';
 
@@ -21,8 +22,22 @@ export function listCatalogTopics(database: Queryable): Promise<CatalogTopic[]> 
   );
 }
 
-export function listStoredPlaces(database: Queryable): Promise<StoredPlace[]> {
-  return queryRows(database, `SELECT id, ${COLUMN_LIST} FROM places`);
+/** Returns up to `pageSize` places whose ID follows `afterId`. */
+export function listPlaceIdentities(
+  database: Queryable,
+  afterId: string | null,
+  pageSize: number,
+): Promise<PlaceIdentity[]> {
+  return queryRows(
+    database,
+    `SELECT id, topic_id, external_id, import_key, title_de, title_en, lat, lon FROM places
+     WHERE $1::uuid IS NULL OR id > $1 ORDER BY id LIMIT $2`,
+    [afterId, pageSize],
+  );
+}
+
+export function listStoredPlaces(database: Queryable, ids: string[]): Promise<StoredPlace[]> {
+  return queryRows(database, `SELECT id, ${COLUMN_LIST} FROM places WHERE id = ANY($1)`, [ids]);
 }
 
 export async function insertPlaces(

@@ -1,47 +1,48 @@
 import { COLUMN_KEYS } from './columns.js';
 import { isPlannedWrite, type PlannedRow } from './importPlanner.js';
 import type { PlaceImportReport } from './schemas.js';
-import type { PlaceTable } from './spreadsheet/types.js';
+import type { BatchedPlaceTable } from './spreadsheet/rowBatches.js';
 
-export function createReport(
-  table: PlaceTable,
-  plannedRows: PlannedRow[],
-  dryRun: boolean,
-): PlaceImportReport {
-  const counts = { created: 0, updated: 0, unchanged: 0, skipped: 0, refused: 0 };
-  for (const { action } of plannedRows) counts[action] += 1;
-  const writes = plannedRows.filter(isPlannedWrite);
-  const geocodedWrites = writes.filter(({ isGeocoded }) => isGeocoded);
-  const problems = plannedRows.flatMap(({ row }) =>
-    row.problems.filter(({ outcome }) => outcome !== 'accepted' || !row.isRefused),
-  );
-
+export function createEmptyReport(table: BatchedPlaceTable, dryRun: boolean): PlaceImportReport {
   return {
     dryRun,
-    counts,
+    counts: { created: 0, updated: 0, unchanged: 0, skipped: 0, refused: 0 },
     columns: COLUMN_KEYS.flatMap((key) => {
       const header = table.headers[key];
       return header === undefined ? [] : { header, key };
     }),
     ignoredColumns: table.ignoredColumns,
     ignoredSheets: table.ignoredSheets,
-    problemCount: problems.length,
-    problems,
-    geocodedCount: geocodedWrites.length,
-    changes: writes.map(({ row, action, place, changedKeys }) => ({
-      row: row.rowNumber,
-      action,
-      title: place.title_de ?? place.title_en ?? '',
-      changedColumns:
-        action === 'created' ? [] : changedKeys.map((key) => (key === 'topic_id' ? 'topic' : key)),
-    })),
-    geocodedRows: geocodedWrites.map(({ row, place: { address, lat, lon } }) => ({
-      row: row.rowNumber,
-      address: address ?? '',
-      lat,
-      lon,
-    })),
+    problemCount: 0,
+    problems: [],
+    changes: [],
+    geocodedCount: 0,
+    geocodedRows: [],
   };
+}
+
+export function addRowToReport(report: PlaceImportReport, plannedRow: PlannedRow): void {
+  const { row } = plannedRow;
+  report.counts[plannedRow.action] += 1;
+  report.problems.push(
+    ...row.problems.filter(({ outcome }) => outcome !== 'accepted' || !row.isRefused),
+  );
+  report.problemCount = report.problems.length;
+  if (!isPlannedWrite(plannedRow)) return;
+
+  const { action, place, changedKeys, isGeocoded } = plannedRow;
+  report.changes.push({
+    row: row.rowNumber,
+    action,
+    title: place.title_de ?? place.title_en ?? '',
+    changedColumns:
+      action === 'created' ? [] : changedKeys.map((key) => (key === 'topic_id' ? 'topic' : key)),
+  });
+  if (isGeocoded) {
+    const { address, lat, lon } = place;
+    report.geocodedRows.push({ row: row.rowNumber, address: address ?? '', lat, lon });
+    report.geocodedCount += 1;
+  }
 }
 
 /** Shortens the report's lists to `maxLength` entries each. The counts stay complete. */

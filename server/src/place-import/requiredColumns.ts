@@ -1,10 +1,13 @@
 import { listAcceptedHeaders, type ColumnKey } from './columns.js';
 import { FileRefusalError } from './refusals.js';
 import type { ImportDefaults } from './schemas.js';
-import type { PlaceTable } from './spreadsheet/types.js';
+import type { BatchedPlaceTable } from './spreadsheet/rowBatches.js';
 
 /** Lists the columns without which the file cannot create a place. */
-export function listMissingColumns({ headers }: PlaceTable, defaults: ImportDefaults): ColumnKey[] {
+export function listMissingColumns(
+  { headers }: BatchedPlaceTable,
+  defaults: ImportDefaults,
+): ColumnKey[] {
   const hasAny = (...keys: ColumnKey[]) => keys.some((key) => key in headers);
   const hasOtherPosition = hasAny('coordinates', 'address');
   const requirements: [ColumnKey, boolean][] = [
@@ -24,7 +27,10 @@ const ALTERNATIVE_COLUMNS: Partial<Record<ColumnKey, string[]>> = {
   lon: ['coordinates', 'Koordinaten', 'address', 'Adresse'],
 };
 
-export function createMissingColumnsError(table: PlaceTable, keys: ColumnKey[]): FileRefusalError {
+export function createMissingColumnsError(
+  table: BatchedPlaceTable,
+  keys: ColumnKey[],
+): FileRefusalError {
   const missingColumns = keys.map((key) => ({
     key,
     acceptedHeaders: [...listAcceptedHeaders(key), ...(ALTERNATIVE_COLUMNS[key] ?? [])],

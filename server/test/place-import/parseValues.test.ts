@@ -53,6 +53,7 @@ describe('parseYear', () => {
   it.each([
     ['1848', 1848],
     ['1848,00', 1848],
+    ['1.848', 1848],
     ['0083', 83],
   ])('reads %s', (text, expectedYear) => {
     expect(parseYear(text)).toBe(expectedYear);

@@ -19,6 +19,7 @@ describe('CSV', () => {
     ['Windows-1252', iconv.encode(GERMAN_CSV, 'win1252')],
     ['UTF-16 with tabs', iconv.encode(GERMAN_CSV.replaceAll(';', '\t'), 'utf16')],
     ['decomposed umlauts', Buffer.from(GERMAN_CSV.normalize('NFD'))],
+    ['mixed line endings', Buffer.from(`\r\n\r\n${GERMAN_CSV.replace('\r', '')}`)],
     ['a title above the header', Buffer.from(`Orte, Stand Mai\r\n${GERMAN_CSV}`)],
     [
       'English headers in capitals',

@@ -8,6 +8,7 @@ const PAIR_PATTERN = new RegExp(
 const WKT_POINT_PATTERN = new RegExp(String.raw`^POINT ?\((${DEGREES}) (${DEGREES})\)$`, 'i');
 // Two digits are ambiguous (33 or 1933), so an early year needs leading zeros.
 const YEAR_PATTERN = /^(-?\d{3,4})(?:[.,]0{1,2})?$/;
+const GROUPED_YEAR_PATTERN = /^([12])[.,\s](\d{3})$/;
 const YEAR_RANGE_PATTERN = /^(\d{3,4}) ?(?:[-–—/]|bis|to) ?(\d{2,4})$/i;
 
 function parseDecimal(text: string): number {
@@ -33,7 +34,7 @@ export function parseCoordinatePair(
 }
 
 export function parseYear(text: string): number | undefined {
-  const year = YEAR_PATTERN.exec(text)?.[1];
+  const year = YEAR_PATTERN.exec(text.replace(GROUPED_YEAR_PATTERN, '$1$2'))?.[1];
   return year === undefined ? undefined : Number(year);
 }
 

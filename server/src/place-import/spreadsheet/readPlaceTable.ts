@@ -1,5 +1,5 @@
-import { findColumnKey, type ColumnKey } from '../columns.js';
 import { LIMITS } from '../../limits.js';
+import { findColumnKey, type ColumnKey } from '../columns.js';
 import { FileRefusalError, createEmptyFileError, createTooLargeError } from '../refusals.js';
 import { normalizeText, truncateText } from '../text.js';
 import { isZipArchive } from './fileFormat.js';

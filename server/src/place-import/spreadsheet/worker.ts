@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 
 import { FileRefusalError, createTooLargeError } from '../refusals.js';
 import { isZipArchive } from './fileFormat.js';
-import type { PlaceTable } from './types.js';
+import { encodeRowBatches, type BatchedPlaceTable } from './rowBatches.js';
 import type { WorkerRequest, WorkerResponse } from './workerMain.js';
 import type { XlsxValue } from './writeXlsx.js';
 
@@ -18,7 +18,10 @@ const WRITE_HEAP_LIMIT_MB = 1024;
  * Spreadsheet libraries block the event loop and allocate whatever a file declares. A child
  * process, unlike a worker thread, can run out of memory without aborting the server.
  */
-function runWorker(request: WorkerRequest, heapLimitMb: number): Promise<PlaceTable | Buffer> {
+function runWorker(
+  request: WorkerRequest,
+  heapLimitMb: number,
+): Promise<BatchedPlaceTable | Buffer> {
   const worker = fork(WORKER_URL, {
     execArgv: [...process.execArgv, `--max-old-space-size=${heapLimitMb}`],
     serialization: 'advanced',
@@ -51,12 +54,12 @@ function runWorker(request: WorkerRequest, heapLimitMb: number): Promise<PlaceTa
 }
 
 /** Reads a small CSV file in this process, which takes less time than starting a worker. */
-export async function loadPlaceTable(file: Buffer): Promise<PlaceTable> {
+export async function loadPlaceTable(file: Buffer): Promise<BatchedPlaceTable> {
   if (file.length <= MAX_IN_PROCESS_CSV_BYTES && !isZipArchive(file)) {
     const { readPlaceTable } = await import('./readPlaceTable.js');
-    return readPlaceTable(file);
+    return encodeRowBatches(await readPlaceTable(file));
   }
-  return (await runWorker({ kind: 'read', file }, READ_HEAP_LIMIT_MB)) as PlaceTable;
+  return (await runWorker({ kind: 'read', file }, READ_HEAP_LIMIT_MB)) as BatchedPlaceTable;
 }
 
 export async function writeXlsxInWorker(

@@ -2,14 +2,14 @@
 import { FileRefusalError, createTooLargeError } from '../refusals.js';
 import type { FileRefusal } from '../schemas.js';
 import { readPlaceTable } from './readPlaceTable.js';
-import type { PlaceTable } from './types.js';
+import { encodeRowBatches, type BatchedPlaceTable } from './rowBatches.js';
 import { writeXlsx, type XlsxValue } from './writeXlsx.js';
 
 export type WorkerRequest =
   | { kind: 'read'; file: Buffer }
   | { kind: 'write'; headers: readonly string[]; rows: XlsxValue[][] };
 
-export type WorkerResponse = { result: PlaceTable | Buffer } | { refusal: FileRefusal };
+export type WorkerResponse = { result: BatchedPlaceTable | Buffer } | { refusal: FileRefusal };
 
 const MAX_BUFFER_BYTES = 200 * 1024 * 1024;
 const BUFFER_CHECK_INTERVAL_MS = 20;
@@ -33,7 +33,7 @@ async function handleRequest(request: WorkerRequest): Promise<WorkerResponse> {
   }
   watchBufferMemory();
   try {
-    return { result: await readPlaceTable(request.file) };
+    return { result: encodeRowBatches(await readPlaceTable(request.file)) };
   } catch (error) {
     if (error instanceof FileRefusalError) return { refusal: error.refusal };
     throw error;

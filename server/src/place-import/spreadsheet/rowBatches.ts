@@ -1,0 +1,23 @@
+import type { PlaceTable, TableRow } from './types.js';
+
+// One batch occupies the event loop for a few milliseconds, so the API answers during an import.
+const BATCH_ROW_COUNT = 500;
+
+/** A table whose rows stay JSON until their turn, which keeps a large file out of the heap. */
+export interface BatchedPlaceTable extends Omit<PlaceTable, 'rows'> {
+  rowBatches: Buffer[];
+}
+
+export function encodeRowBatches({ rows, ...table }: PlaceTable): BatchedPlaceTable {
+  const rowBatches = [];
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
+    rowBatches.push(
+      Buffer.from(JSON.stringify(rows.slice(startIndex, startIndex + BATCH_ROW_COUNT))),
+    );
+  }
+  return { ...table, rowBatches };
+}
+
+export function decodeRowBatch(rowBatch: Buffer): TableRow[] {
+  return JSON.parse(rowBatch.toString());
+}
