@@ -88,13 +88,12 @@ CREATE TABLE place_text_search (
   text_vector tsvector NOT NULL
 );
 
--- With fastupdate, every search after an import would scan a list of pending entries.
-CREATE INDEX place_search_name_index ON place_search USING gin (name_vector)
-WITH (fastupdate = off);
+CREATE INDEX place_search_name_index ON place_search USING gin (name_vector);
 CREATE INDEX place_search_title_key_index ON place_search
-USING gin (title_key_de gin_trgm_ops, title_key_en gin_trgm_ops) WITH (fastupdate = off);
-CREATE INDEX place_text_search_index ON place_text_search USING gin (text_vector)
-WITH (fastupdate = off);
+USING gin (title_key_de gin_trgm_ops, title_key_en gin_trgm_ops);
+CREATE INDEX place_text_search_index ON place_text_search USING gin (text_vector);
+
+-- With fastupdate, every search after an import would scan a list of pending entries.
 CREATE INDEX streets_name_vector_index ON streets USING gin (name_vector) WITH (fastupdate = off);
 CREATE INDEX streets_name_key_trigram_index ON streets USING gin (name_key gin_trgm_ops)
 WITH (fastupdate = off);
@@ -124,3 +123,17 @@ $$;
 CREATE TRIGGER places_search_index
 AFTER INSERT OR UPDATE OF title_de, title_en, summary_de, summary_en, body_de, body_en, address
 ON places FOR EACH ROW EXECUTE FUNCTION index_place();
+
+-- Inserting through the pending lists halves the time of an import. Merging them after each
+-- statement spares searches from scanning them.
+CREATE FUNCTION merge_place_search_indexes() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM gin_clean_pending_list('place_search_name_index'),
+    gin_clean_pending_list('place_search_title_key_index'),
+    gin_clean_pending_list('place_text_search_index');
+  RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER places_search_merge AFTER INSERT OR UPDATE ON places
+FOR EACH STATEMENT EXECUTE FUNCTION merge_place_search_indexes();
