@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { FilterField } from '@/components/ui/FilterField';
 import { SPACING } from '@/config/theme';
-import { RemembranceScope } from '@/context/ThemeContext';
 import type { Category } from '@/types/api';
 import type { PlaceFilter } from '@/utils/filterPlaces';
 
@@ -34,14 +33,13 @@ export function TopicPlaceFilter({ categories, filter, onChange, onFocus }: Topi
         onFocus={onFocus}
       />
       <View style={styles.chips}>
-        {categories.map(({ key, name, isSensitive }) => (
-          <RemembranceScope key={key} isActive={isSensitive}>
-            <Chip
-              label={name}
-              isSelected={filter.categoryKeys.includes(key)}
-              onPress={() => toggleCategory(key)}
-            />
-          </RemembranceScope>
+        {categories.map(({ key, name }) => (
+          <Chip
+            key={key}
+            label={name}
+            isSelected={filter.categoryKeys.includes(key)}
+            onPress={() => toggleCategory(key)}
+          />
         ))}
       </View>
     </View>

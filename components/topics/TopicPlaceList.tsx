@@ -80,7 +80,9 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
           <QueryView query={query}>
             {() =>
               places.length === 0 && (
-                <NoPlaces topic={topic} onResetFilter={() => setFilter(EMPTY_FILTER)} />
+                <View>
+                  <NoPlaces topic={topic} onResetFilter={() => setFilter(EMPTY_FILTER)} />
+                </View>
               )
             }
           </QueryView>

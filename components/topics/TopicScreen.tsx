@@ -5,6 +5,7 @@ import { HeroScreen } from '@/components/ui/HeroScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
+import { RemembranceScope } from '@/context/ThemeContext';
 import { useTopics } from '@/hooks/content/useTopics';
 import type { Topic } from '@/types/api';
 
@@ -36,9 +37,11 @@ function TopicDetail({ topic }: { topic: Topic }) {
     </>
   );
   return (
-    <HeroScreen title={topic.title} fallbackHref="/topics">
-      {(scrollProps) => <TopicPlaceList topic={topic} header={header} {...scrollProps} />}
-    </HeroScreen>
+    <RemembranceScope isActive={topic.categories.some(({ isSensitive }) => isSensitive)}>
+      <HeroScreen title={topic.title} fallbackHref="/topics">
+        {(scrollProps) => <TopicPlaceList topic={topic} header={header} {...scrollProps} />}
+      </HeroScreen>
+    </RemembranceScope>
   );
 }
 

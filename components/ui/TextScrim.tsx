@@ -10,10 +10,11 @@ const FADE_HEIGHT = 88;
 const FADE_COLORS = [
   toScrimColor(0),
   toScrimColor(0.1),
-  toScrimColor(0.36),
-  toScrimColor(0.68),
+  toScrimColor(0.42),
+  toScrimColor(0.78),
 ] as const;
-const BASE_COLORS = [toScrimColor(0.68), toScrimColor(0.88), toScrimColor(0.94)] as const;
+// From an opacity of 0.78, gold text keeps a contrast of 4.5 even over a white picture.
+const BASE_COLORS = [toScrimColor(0.78), toScrimColor(0.88), toScrimColor(0.94)] as const;
 const TOP_COLORS = [
   toScrimColor(0.66),
   toScrimColor(0.46),
