@@ -36,7 +36,7 @@ export function RouteSketch({ insets, control, ...drawingProps }: RouteSketchPro
         <RouteDrawing
           {...drawingProps}
           size={size}
-          insets={{ top, bottom: bottom + MIN_TOUCH_SIZE }}
+          insets={{ top: top - SPACING.lg, bottom: bottom + MIN_TOUCH_SIZE - SPACING.md }}
         />
       )}
       <View

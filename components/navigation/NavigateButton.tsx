@@ -7,13 +7,21 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { PlaceListItem } from '@/types/api';
 
-interface NavigateButtonProps extends Partial<Pick<ButtonProps, 'label' | 'variant' | 'style'>> {
+interface NavigateButtonProps extends Partial<
+  Pick<ButtonProps, 'aria-label' | 'label' | 'variant' | 'style'>
+> {
   place: Pick<PlaceListItem, 'id' | 'title'>;
   /** Shows the icon alone. */
   isCompact?: boolean;
 }
 
-export function NavigateButton({ place, isCompact, label, variant, style }: NavigateButtonProps) {
+export function NavigateButton({
+  place,
+  isCompact,
+  label,
+  variant,
+  ...props
+}: NavigateButtonProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const icon = isOffline ? 'cloud-offline-outline' : 'navigate';
@@ -28,7 +36,7 @@ export function NavigateButton({ place, isCompact, label, variant, style }: Navi
       icon={icon}
       color="accentText"
       label={t('navigation.navigateTo', { title: place.title })}
-      style={style}
+      {...props}
       onPress={openNavigation}
     />
   ) : (
@@ -36,7 +44,7 @@ export function NavigateButton({ place, isCompact, label, variant, style }: Navi
       icon={icon}
       label={label ?? t('navigation.navigate')}
       variant={isOffline ? 'secondary' : variant}
-      style={style}
+      {...props}
       onPress={openNavigation}
     />
   );

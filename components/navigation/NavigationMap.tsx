@@ -10,17 +10,19 @@ import { SCREEN_PADDING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useTopic } from '@/hooks/content/useTopic';
-import { usePreference, useSetPreferences } from '@/hooks/usePreferences';
 import type { Place } from '@/types/api';
+import type { Coordinate } from '@/types/geo';
 import { calculateDistanceM } from '@/utils/geometry';
 import type { MapInsets } from '@/utils/mapViewport';
 import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
 
+import { MuteButton } from './MuteButton';
 import { StepList } from './StepList';
 
 const FOLLOW_ZOOM = 17.5;
 /** The map shows the whole route until the user is this far from its origin. */
 const OVERVIEW_DISTANCE_M = 20;
+const CONTROL_CLEARANCE_RATIO = 0.22;
 
 type CameraMode = 'overview' | 'following' | 'free';
 
@@ -30,18 +32,12 @@ interface NavigationMapProps {
   insets: MapInsets;
 }
 
-function MuteButton() {
-  const { t } = useTranslation();
-  const isMuted = usePreference('isGuidanceMuted');
-  const setPreferences = useSetPreferences();
-  return (
-    <IconButton
-      variant="floating"
-      icon={isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
-      label={isMuted ? t('navigation.unmute') : t('navigation.mute')}
-      onPress={() => setPreferences({ isGuidanceMuted: !isMuted })}
-    />
-  );
+/** Extends `points` to the east, where the round buttons would cover an end of the route. */
+function addControlClearance(points: Coordinate[]): Coordinate[] {
+  const lons = points.map(({ lon }) => lon);
+  const east = Math.max(...lons);
+  const lon = east + (east - Math.min(...lons)) * CONTROL_CLEARANCE_RATIO;
+  return [...points, ...points.slice(0, 1).map(({ lat }) => ({ lat, lon }))];
 }
 
 export function NavigationMap({ place, route, insets }: NavigationMapProps) {
@@ -55,7 +51,7 @@ export function NavigationMap({ place, route, insets }: NavigationMapProps) {
   const [cameraMode, setCameraMode] = useState<CameraMode>('overview');
   const [{ origin, overviewPoints }] = useState({
     origin: route.origin,
-    overviewPoints: [route.origin, ...route.polyline, place],
+    overviewPoints: addControlClearance([route.origin, ...route.polyline, place]),
   });
 
   // Subscribes directly, so that a fix moves the camera without a render.

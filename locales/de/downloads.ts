@@ -1,6 +1,5 @@
 export const downloads = {
   title: 'Downloads',
-  accountSection: 'Offline',
   summary_one: '{{count}} Tour · {{size}}',
   summary_other: '{{count}} Touren · {{size}}',
   none: 'Noch keine Tour heruntergeladen',

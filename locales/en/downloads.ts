@@ -1,6 +1,5 @@
 export const downloads = {
   title: 'Downloads',
-  accountSection: 'Offline',
   summary_one: '{{count}} tour · {{size}}',
   summary_other: '{{count}} tours · {{size}}',
   none: 'No tours downloaded yet',

@@ -1,0 +1,85 @@
+import type { APIRequestContext } from '@playwright/test';
+
+import type { Tour, TourPage } from '@/types/api';
+
+import { fetchJson } from './support/api';
+import type { Device } from './support/Device';
+import { expect, test } from './support/fixtures';
+
+async function fetchCuratedTour(api: APIRequestContext): Promise<Tour> {
+  const { items } = await fetchJson<TourPage>(api, '/tours?language=en');
+  const summary = items.find(({ title }) => title.startsWith('Theatres'));
+  return fetchJson<Tour>(api, `/tours/${summary?.id}`);
+}
+
+async function downloadAndGoOffline(device: Device) {
+  await device.page.getByRole('button', { name: /Download for offline/ }).click();
+  await expect(device.page.getByRole('button', { name: 'Downloaded' })).toBeVisible();
+  await device.goOffline();
+}
+
+const countLocalPictures = ({ page }: Device) =>
+  page
+    .locator('img[src^="blob:"]:visible')
+    .evaluateAll(
+      (images: HTMLImageElement[]) => images.filter((image) => image.naturalWidth > 0).length,
+    );
+
+test('check 5: a downloaded tour opens and plays in airplane mode', async ({ api, openApp }) => {
+  const tour = await fetchCuratedTour(api);
+  const [, secondStop] = tour.stops;
+  if (!secondStop) throw new Error(`Tour ${tour.id} has fewer than 2 stops`);
+  const device = await openApp(`/tours/${tour.id}`, { location: secondStop.place });
+  const { page } = device;
+  await downloadAndGoOffline(device);
+
+  await device.launch('/tours');
+  await page.getByRole('button', { name: tour.title }).click();
+  await expect(page.getByText(tour.description)).toBeVisible();
+  await expect(page.getByRole('img', { name: /Sketch of the route/ })).toBeVisible();
+  await expect.poll(() => countLocalPictures(device)).toBeGreaterThan(0);
+  await device.expectAccessible();
+
+  await page.getByRole('button', { name: /^Navigate/ }).click();
+  await expect(page.getByText('Needs a connection')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Start tour' }).click();
+  await expect
+    .poll(async () => (await device.readSimulator()).audio)
+    .toMatchObject({
+      title: secondStop.place.title,
+      state: 'playing',
+      uri: expect.stringMatching(/^blob:/),
+    });
+  await expect
+    .poll(async () => (await device.readSimulator()).audio?.positionSec)
+    .toBeGreaterThan(0);
+});
+
+test("a downloaded tour's places open offline without an earlier visit", async ({
+  api,
+  openApp,
+}) => {
+  const tour = await fetchCuratedTour(api);
+  const place = tour.stops.find((stop) => stop.place.thumbnailUrl)?.place;
+  if (!place) throw new Error(`Tour ${tour.id} has no place with a picture`);
+  const device = await openApp(`/tours/${tour.id}`);
+  await downloadAndGoOffline(device);
+
+  await device.launch(`/places/${place.id}`);
+
+  await expect(device.page.getByText(place.body.slice(0, 60)).first()).toBeVisible();
+  await expect.poll(() => countLocalPictures(device)).toBeGreaterThan(0);
+});
+
+test('the downloads screen lists a download offline', async ({ api, openApp }) => {
+  const tour = await fetchCuratedTour(api);
+  const device = await openApp(`/tours/${tour.id}`);
+  await downloadAndGoOffline(device);
+
+  await device.launch('/account');
+  await device.page.getByRole('button', { name: /Downloads/ }).click();
+
+  await expect(device.page.getByRole('button', { name: `Remove ${tour.title}` })).toBeVisible();
+  await device.expectAccessible();
+});
