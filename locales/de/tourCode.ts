@@ -1,0 +1,14 @@
+import type { tourCode as english } from '../en/tourCode';
+
+export const tourCode: typeof english = {
+  label: 'Tour-Code',
+  prompt: 'Haben Sie einen Tour-Code von Ihrer Lehrkraft?',
+  checkCode:
+    'Prüfen Sie den Code mit Ihrer Lehrkraft. Vielleicht ist die Tour auch nicht mehr veröffentlicht.',
+  instructions:
+    'Ihre Klasse scannt diesen Code oder tippt ihn unter „Touren“ ein. Ein Konto ist nicht nötig.',
+  qrLabel: 'QR-Code, der die Tour öffnet',
+  shareMessage:
+    'Rundgang „{{title}}“ mit Stadtspur: Code {{code}} unter „Touren“ eingeben oder {{url}} öffnen',
+  shareFailed: 'Die Tour konnte nicht geteilt werden.',
+};

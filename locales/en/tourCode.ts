@@ -1,0 +1,10 @@
+export const tourCode = {
+  label: 'Tour code',
+  prompt: 'Have a tour code from your teacher?',
+  checkCode: 'Check the code with your teacher. The tour may also no longer be published.',
+  instructions: 'Your class scans this, or types the code under Tours. They need no account.',
+  qrLabel: 'QR code that opens the tour',
+  shareMessage:
+    'Walk “{{title}}” with Stadtspur. Enter the code {{code}} under Tours, or open {{url}}',
+  shareFailed: 'The tour could not be shared.',
+};
