@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/services/api/ApiError';
 
+import { useSession } from './account/useSession';
+
 const MESSAGE_KEYS_BY_STATUS = {
   401: 'errors.signedOut',
   403: 'errors.forbidden',
@@ -15,11 +17,13 @@ const MESSAGE_KEYS_BY_STATUS = {
 const hasMessageKey = (status: number): status is keyof typeof MESSAGE_KEYS_BY_STATUS =>
   status in MESSAGE_KEYS_BY_STATUS;
 
-function selectMessageKey(error: unknown) {
+function selectMessageKey(error: unknown, isSignedIn: boolean) {
   if (!(error instanceof ApiError)) return 'errors.unknown';
   if (error.status === null) {
     return error.code === 'offline' ? 'errors.offline' : 'errors.unreachable';
   }
+  // The error is still on screen when the user returns from signing in.
+  if (error.status === 401 && isSignedIn) return 'errors.signedInAgain';
   if (hasMessageKey(error.status)) return MESSAGE_KEYS_BY_STATUS[error.status];
   return error.status < 500 ? 'errors.invalidInput' : 'errors.server';
 }
@@ -27,5 +31,6 @@ function selectMessageKey(error: unknown) {
 /** The general message for a failure. Features word their own error codes before they use it. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
-  return (error) => t(selectMessageKey(error));
+  const { isSignedIn } = useSession();
+  return (error) => t(selectMessageKey(error, isSignedIn));
 }

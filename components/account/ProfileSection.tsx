@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,15 +5,15 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useSession } from '@/hooks/account/useSession';
+import { useSignInAction } from '@/hooks/account/useSignInAction';
 import { useUserRefresh } from '@/hooks/account/useUserRefresh';
 
 import { ProfileCard } from './ProfileCard';
 
 export function ProfileSection() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { user, isExpired } = useSession();
-  const signInAction = { label: t('auth.signIn'), onPress: () => router.push('/sign-in') };
+  const signInAction = useSignInAction();
   useUserRefresh();
 
   if (!user) {

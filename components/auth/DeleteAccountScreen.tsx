@@ -12,7 +12,6 @@ import { useSession } from '@/hooks/account/useSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
-import { hasErrorCode } from '@/services/api/ApiError';
 
 import { RoleGate } from './RoleGate';
 import { StepIntroduction } from './StepIntroduction';
@@ -70,9 +69,7 @@ export function DeleteAccountScreen() {
           )}
         </ListSection>
         {hasRole('editor') && <Notice tone="warning" message={t('auth.deletion.editorWarning')} />}
-        {deletion.error && !hasErrorCode(deletion.error, 'unauthenticated') && (
-          <Notice tone="error" message={getErrorMessage(deletion.error)} />
-        )}
+        {deletion.error && <Notice tone="error" message={getErrorMessage(deletion.error)} />}
         <Button
           variant="danger"
           label={t('auth.deletion.confirm')}

@@ -1,6 +1,5 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
@@ -8,6 +7,7 @@ import { useSession } from '@/hooks/account/useSession';
 import { useUserRefresh } from '@/hooks/account/useUserRefresh';
 import type { Role } from '@/types/account';
 
+import { ExpiredSessionGuard } from './ExpiredSessionGuard';
 import { SignInPrompt } from './SignInPrompt';
 
 interface RoleGateProps extends PropsWithChildren {
@@ -17,41 +17,27 @@ interface RoleGateProps extends PropsWithChildren {
   promptMessage?: string;
 }
 
-/** Wraps a whole screen, or a layout. The server enforces the role; this explains it. */
+/** Wraps a whole screen. The server enforces the role; this explains it. */
 export function RoleGate({ requiredRole = 'educator', promptMessage, children }: RoleGateProps) {
   const { t } = useTranslation();
-  const { user, isExpired, isSignedIn, hasRole } = useSession();
-  const isAllowed = hasRole(requiredRole);
+  const { user, hasRole } = useSession();
   useUserRefresh();
 
-  useEffect(() => {
-    if (isExpired) Keyboard.dismiss();
-  }, [isExpired]);
-
+  if (!user) return <SignInPrompt message={promptMessage} />;
   return (
-    <>
-      {isAllowed && (
-        // An expired session only hides the screen, so that typed text survives the new sign-in.
-        <View key={user?.id} style={isExpired ? styles.hidden : styles.visible}>
-          {children}
-        </View>
-      )}
-      {!isSignedIn && (
-        <StackScreen fallbackHref="/account">
-          <SignInPrompt message={promptMessage} />
-        </StackScreen>
-      )}
-      {isSignedIn && !isAllowed && (
+    // The key discards the screen's state when someone else signs in.
+    <ExpiredSessionGuard key={user.id}>
+      {hasRole(requiredRole) ? (
+        children
+      ) : (
         <StackScreen fallbackHref="/account">
           <StatusView
             icon="lock-closed-outline"
-            title={t(`auth.denied.${requiredRole === 'editor' ? 'editor' : 'contributor'}`)}
-            message={t('auth.denied.message', { email: user?.email })}
+            title={t(requiredRole === 'editor' ? 'auth.denied.editor' : 'auth.denied.contributor')}
+            message={t('auth.denied.message', { email: user.email })}
           />
         </StackScreen>
       )}
-    </>
+    </ExpiredSessionGuard>
   );
 }
-
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,22 +1,20 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
-import { useSession } from '@/hooks/account/useSession';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSignInAction } from '@/hooks/account/useSignInAction';
 
-/** Opens the sign-in screen on top of the current one, to which the user then returns. */
 export function SignInPrompt({ message }: { message?: string }) {
   const { t } = useTranslation();
-  const router = useRouter();
-  const { isExpired } = useSession();
-  useAnnouncement(isExpired ? t('auth.expired.title') : null);
+  const signInAction = useSignInAction();
   return (
-    <StatusView
-      icon={isExpired ? 'time-outline' : 'person-outline'}
-      title={t(isExpired ? 'auth.expired.title' : 'auth.prompt.title')}
-      message={isExpired ? t('auth.expired.message') : (message ?? t('auth.prompt.message'))}
-      action={{ label: t('auth.signIn'), onPress: () => router.push('/sign-in') }}
-    />
+    <StackScreen fallbackHref="/account">
+      <StatusView
+        icon="person-outline"
+        title={t('auth.prompt.title')}
+        message={message ?? t('auth.prompt.message')}
+        action={signInAction}
+      />
+    </StackScreen>
   );
 }

@@ -3,6 +3,7 @@ export const errors = {
   unreachable: 'The museum’s server is not answering. Please try again.',
   server: 'Something went wrong on the museum’s server. Please try again.',
   signedOut: 'Please sign in again.',
+  signedInAgain: 'This did not go through. Please try again.',
   forbidden: 'Your account is not allowed to do this.',
   notFound: 'This is no longer available.',
   conflict: 'This was changed in the meantime. Reload it and try again.',

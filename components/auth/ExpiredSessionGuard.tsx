@@ -1,0 +1,69 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
+import { ScreenHiddenContext } from '@/context/ScreenHiddenContext';
+import { useSession } from '@/hooks/account/useSession';
+import { useSignInAction } from '@/hooks/account/useSignInAction';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useGoBack } from '@/hooks/useGoBack';
+
+function ExpiredSessionPrompt({ onDismiss }: { onDismiss: () => void }) {
+  const { t } = useTranslation();
+  const signInAction = useSignInAction();
+  const goBack = useGoBack('/account');
+  useAnnouncement(t('auth.expired.title'));
+  useEffect(() => Keyboard.dismiss(), []);
+
+  function leaveScreen() {
+    // The hidden screen may ask about unsaved text before it lets the user leave.
+    onDismiss();
+    goBack();
+  }
+
+  return (
+    <StackScreen onBack={leaveScreen}>
+      <StatusView
+        icon="time-outline"
+        title={t('auth.expired.title')}
+        message={t('auth.expired.message')}
+        action={signInAction}
+        secondaryAction={{ label: t('auth.expired.dismiss'), onPress: onDismiss }}
+      />
+    </StackScreen>
+  );
+}
+
+/** Hides the screen instead of unmounting it, so that typed text survives the new sign-in. */
+export function ExpiredSessionGuard({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const { isExpired } = useSession();
+  const signInAction = useSignInAction();
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (isDismissed && !isExpired) setIsDismissed(false);
+  const isPromptVisible = isExpired && !isDismissed;
+
+  return (
+    <>
+      <View style={isPromptVisible ? styles.hidden : styles.expanded}>
+        <ScreenHiddenContext value={isPromptVisible}>{children}</ScreenHiddenContext>
+      </View>
+      {isPromptVisible && <ExpiredSessionPrompt onDismiss={() => setIsDismissed(true)} />}
+      {isExpired && isDismissed && (
+        <ActionBar>
+          <AppText variant="secondary" style={styles.expanded}>
+            {t('auth.expired.title')}
+          </AppText>
+          <Button variant="secondary" {...signInAction} />
+        </ActionBar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ expanded: { flex: 1 }, hidden: { display: 'none' } });
