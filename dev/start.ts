@@ -12,7 +12,7 @@ const METRO_PORT = process.env.METRO_PORT ?? '8081';
 const POLL_INTERVAL_MS = 300;
 
 // With these, the Expo CLI needs neither the internet nor an account.
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 const children: ChildProcess[] = [];
 
@@ -28,10 +28,19 @@ function startNode(args: string[], options: SpawnOptions): void {
   children.push(child);
 }
 
-function startExpo(args: string[], apiUrl: string, stdio: SpawnOptions['stdio']): void {
+function startExpo(
+  args: string[],
+  { apiUrl, hasTerminal }: { apiUrl: string; hasTerminal: boolean },
+): void {
   startNode([require.resolve('expo/bin/cli'), 'start', ...args], {
-    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
-    stdio,
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      EXPO_PUBLIC_API_URL: apiUrl,
+      // Headless skips the download of DevTools, but also hides the QR code and the key commands.
+      EXPO_UNSTABLE_HEADLESS: hasTerminal && process.stdout.isTTY ? '0' : '1',
+    },
+    stdio: hasTerminal ? 'inherit' : ['ignore', 'ignore', 'inherit'],
   });
 }
 
@@ -59,11 +68,10 @@ async function startAll(): Promise<void> {
     env: { ...process.env, PORT: API_PORT },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
-  startExpo(['dev', '--localhost', '--port', PREVIEW_PORT], localApiUrl, [
-    'ignore',
-    'ignore',
-    'inherit',
-  ]);
+  startExpo(['dev', '--localhost', '--port', PREVIEW_PORT], {
+    apiUrl: localApiUrl,
+    hasTerminal: false,
+  });
   await Promise.all([waitForResponse(`${localApiUrl}/health`), waitForResponse(previewUrl)]);
 
   console.log(`
@@ -71,7 +79,7 @@ async function startAll(): Promise<void> {
   API       ${localApiUrl} (from the phone: ${phoneApiUrl})
   Metro     http://${lanAddress}:${METRO_PORT} (for a development build on the phone)
 `);
-  startExpo(['--dev-client', '--port', METRO_PORT], phoneApiUrl, 'inherit');
+  startExpo(['--dev-client', '--port', METRO_PORT], { apiUrl: phoneApiUrl, hasTerminal: true });
 }
 
 process.on('SIGINT', () => stopAll(0));

@@ -65,7 +65,9 @@ export function PreviewMapView({ ref, simulator, baseMapUrl, ...props }: Preview
       if (originalEvent.target === map.getCanvas()) reportPress(lngLat.lat, lngLat.lng);
     });
     // The end-to-end tests wait for aria-busy to clear before they read pixels.
-    map.on('render', () => map.getContainer().setAttribute('aria-busy', 'true'));
+    for (const eventName of ['movestart', 'render']) {
+      map.on(eventName, () => map.getContainer().setAttribute('aria-busy', 'true'));
+    }
     map.on('idle', () => map.getContainer().setAttribute('aria-busy', 'false'));
 
     const controls = {

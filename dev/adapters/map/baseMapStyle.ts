@@ -1,10 +1,10 @@
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
 const LIGHT_COLORS = {
-  land: '#F0EBDF',
+  land: '#EDE6D7',
   water: '#B9D0DE',
   park: '#D3DEC0',
-  building: '#E3DAC8',
+  building: '#E1D7C3',
   square: '#F8F5ED',
   road: '#FFFFFF',
   label: '#7A7162',
