@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OVERLAY_COLORS, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
+import { useIsScreenHidden } from '@/context/ScreenHiddenContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -36,10 +37,11 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isScreenHidden = useIsScreenHidden();
   return (
     <Modal
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && !isScreenHidden}
       onRequestClose={onClose}
       animationType={isMotionReduced ? 'none' : 'fade'}
       transparent
