@@ -3,6 +3,7 @@ import { createDownloadService } from './downloads/createDownloadService';
 import { createNarrationService } from './narration/createNarrationService';
 import { createNavigationService } from './navigation/createNavigationService';
 import { createAccountService } from './session/createAccountService';
+import { createTourAuthoringService } from './tourAuthoring/createTourAuthoringService';
 import { createTourRunService } from './tourRun/createTourRunService';
 
 /** Each entry point calls this once, at module scope: background tasks run without React. */
@@ -13,6 +14,7 @@ export function createServices(options: ServiceOptions) {
   const tourRun = createTourRunService(core, narration);
   const navigation = createNavigationService(core, narration);
   const downloads = createDownloadService(core);
+  const tourAuthoring = createTourAuthoringService(core, account);
 
   const hydration = Promise.all([
     core.preferencesStore.hydration,
@@ -21,7 +23,7 @@ export function createServices(options: ServiceOptions) {
     tourRun.progressStore.hydration,
   ]);
 
-  return { ...core, account, downloads, hydration, narration, navigation, tourRun };
+  return { ...core, account, downloads, hydration, narration, navigation, tourAuthoring, tourRun };
 }
 
 export type Services = ReturnType<typeof createServices>;

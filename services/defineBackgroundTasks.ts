@@ -6,4 +6,5 @@ export function defineBackgroundTasks(services: Services): void {
     await services.hydration;
     await services.location.handleTrackedFixes(fixes);
   });
+  services.adapters.backgroundTasks.defineSyncTask(services.tourAuthoring.uploadDrafts);
 }

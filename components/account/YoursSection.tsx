@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useDownloadSummary } from '@/components/downloads/useDownloadSummary';
+import { MyToursRow } from '@/components/tourEditor/MyToursRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 
@@ -11,6 +12,7 @@ export function YoursSection() {
   const downloadSummary = useDownloadSummary();
   return (
     <ListSection title={t('auth.sections.yours')}>
+      <MyToursRow />
       <ListRow
         icon="download-outline"
         title={t('downloads.title')}

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DownloadButton } from '@/components/downloads/DownloadButton';
 import { NavigateButton } from '@/components/navigation/NavigateButton';
+import { TourHeaderActions } from '@/components/tourSharing/TourHeaderActions';
+import { TourMoreActions } from '@/components/tourSharing/TourMoreActions';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
@@ -77,10 +79,14 @@ function TourDetail({ tour }: { tour: Tour }) {
               label={t('navigation.navigateToStop', { number: 1 })}
             />
           )}
+          <TourMoreActions tour={tour} />
         </View>
       </ScrollView>
       <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
         <BackButton fallbackHref="/tours" />
+      </View>
+      <View style={[styles.headerActions, { top: insets.top + SPACING.sm }]}>
+        <TourHeaderActions tour={tour} />
       </View>
       <ActionBar>
         <Button
@@ -127,5 +133,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   backButton: { position: 'absolute', left: SPACING.lg },
+  headerActions: { position: 'absolute', right: SPACING.lg, flexDirection: 'row', gap: SPACING.sm },
   startButton: { flexGrow: 1 },
 }));

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { CreateTourCard } from '@/components/tourEditor/CreateTourCard';
+import { TourCodeCard } from '@/components/tourSharing/TourCodeCard';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { StatusView } from '@/components/ui/StatusView';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -38,7 +41,19 @@ export function ToursScreen() {
   const otherLanguageTours = otherLanguageQuery.data ?? [];
 
   return (
-    <TabScreen overline={t('tours.overline')} title={t('tours.title')}>
+    <TabScreen
+      overline={t('tours.overline')}
+      title={t('tours.title')}
+      right={
+        <IconButton
+          variant="floating"
+          icon="add"
+          label={t('myTours.create')}
+          onPress={() => router.push('/my-tours/new')}
+        />
+      }
+    >
+      <TourCodeCard />
       <QueryView query={query} shape="cards">
         {(tours) => (
           <>
@@ -65,6 +80,7 @@ export function ToursScreen() {
           </>
         )}
       </QueryView>
+      <CreateTourCard />
       <TourSection title={t(`tours.inLanguage.${otherLanguage}`)} tours={otherLanguageTours} />
       <ShowMoreButton query={otherLanguageQuery} />
     </TabScreen>

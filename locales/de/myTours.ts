@@ -24,10 +24,7 @@ export const myTours: typeof english = {
   },
   refreshFailed:
     'Das sind die Touren auf diesem Gerät. Die Liste konnte nicht aktualisiert werden.',
-  invitation: {
-    title: 'Planen Sie Ihren eigenen Rundgang',
-    message: 'Für eine Klasse oder für Freunde: Stationen wählen und einen Code teilen.',
-  },
+  invitation: 'Für eine Klasse oder Freunde, geteilt per Code',
   useAsStartingPoint: 'Als Vorlage verwenden',
   useAsStartingPointHint: 'Kopiert die Stationen in eine eigene Tour',
 };

@@ -28,8 +28,9 @@ export const tourEditor: typeof english = {
     addAudio: 'Audio und Transkript hinzufügen',
     unknownPlace: 'Ort nicht mehr verfügbar',
     hidden: 'Ausgeblendet: Dieser Ort ist nicht mehr veröffentlicht',
+    textTooLong: 'Der Text ist zu lang',
     straightLeg: 'Hierher führt kein Fußweg, daher zählt die Luftlinie',
-    estimate: 'Geschätzt',
+    estimate: 'ca. {{figure}}',
     estimateHint: 'Strecke und Dauer sind geschätzt, bis die Route online berechnet werden kann.',
   },
   stop: {
@@ -63,9 +64,8 @@ export const tourEditor: typeof english = {
   },
   actions: {
     saveDraft: 'Entwurf speichern',
-    saveChanges: 'Änderungen speichern',
     publish: 'Veröffentlichen',
-    showCode: 'Code',
+    showCode: 'Code zeigen',
     view: 'Tour ansehen',
     listing: 'Wer sie findet',
   },
@@ -76,8 +76,6 @@ export const tourEditor: typeof english = {
   notices: {
     storage:
       'Dieses Gerät konnte Ihre Änderungen nicht sichern. Schaffen Sie Speicherplatz und speichern Sie, solange Sie online sind.',
-    waiting:
-      'Ihre Änderungen sind auf diesem Gerät gesichert und werden gespeichert, sobald der Server erreichbar ist.',
     takenDownTitle: 'Vom Museum gesperrt',
     hiddenStops_one:
       'Eine Station ist ausgeblendet, weil ihr Ort nicht mehr veröffentlicht ist. Die Route lässt sie aus.',
@@ -89,7 +87,7 @@ export const tourEditor: typeof english = {
     saveAsNew: 'Als neue Tour speichern',
   },
   errors: {
-    tooFewStops: 'Fügen Sie mindestens {{min}} Stationen hinzu',
+    tooFewStops: 'Fügen Sie mindestens {{limit}} Stationen hinzu',
     hiddenStops: 'Entfernen Sie zuerst die ausgeblendeten Stationen',
     invalidFields: 'Prüfen Sie die markierten Felder',
     tooShort_one: 'Eine Minute zu kurz: Eine Museumstour dauert mindestens {{limit}} Minuten.',
@@ -112,6 +110,7 @@ export const tourEditor: typeof english = {
     unlistedHint: 'Für Ihre Klasse oder Gruppe. Sie erscheint in keiner Liste.',
     listed: 'Für alle gelistet',
     listedHint: 'Alle finden sie unter „Touren“, mitsamt den Notizen.',
+    confirm: 'Jetzt veröffentlichen',
     choose: 'Wählen Sie, wer die Tour finden kann.',
     curatedMessage: 'Alle finden sie unter „Touren“ sowie bei ihrem Thema und ihren Orten.',
   },

@@ -26,6 +26,7 @@ export const tourReports: typeof english = {
   dismiss: 'Verwerfen',
   dismissed: 'Meldungen verworfen',
   takeDown: 'Sperren',
+  confirmTakeDown: 'Tour sperren',
   takeDownTitle: 'Diese Tour sperren?',
   takeDownMessage:
     'Niemand kann „{{title}}“ mehr öffnen, und die Tour lässt sich nicht erneut veröffentlichen.',

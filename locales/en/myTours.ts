@@ -18,10 +18,7 @@ export const myTours = {
     hiddenStops_other: '{{count}} stops are hidden: their places are no longer published',
   },
   refreshFailed: 'These are the tours on this phone. The list could not be updated.',
-  invitation: {
-    title: 'Plan your own walk',
-    message: 'For a class or for friends: pick the stops and share a code.',
-  },
+  invitation: 'For a class or friends, shared with a code',
   useAsStartingPoint: 'Use as a starting point',
   useAsStartingPointHint: 'Copies the stops into a tour of your own',
 };

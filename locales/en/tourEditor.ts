@@ -26,8 +26,9 @@ export const tourEditor = {
     addAudio: 'Add audio and a transcript',
     unknownPlace: 'Place no longer available',
     hidden: 'Hidden: this place is no longer published',
+    textTooLong: 'Its text is too long',
     straightLeg: 'No walking route leads here, so it counts as a straight line',
-    estimate: 'Estimate',
+    estimate: 'about {{figure}}',
     estimateHint: 'Distance and duration are an estimate until the route can be worked out online.',
   },
   stop: {
@@ -61,7 +62,6 @@ export const tourEditor = {
   },
   actions: {
     saveDraft: 'Save draft',
-    saveChanges: 'Save changes',
     publish: 'Publish',
     showCode: 'Show code',
     view: 'View tour',
@@ -73,8 +73,6 @@ export const tourEditor = {
   notices: {
     storage:
       'This phone could not store your changes. Free up some space, and save while you are online.',
-    waiting:
-      'Your changes are kept on this phone, and are saved as soon as the server can be reached.',
     takenDownTitle: 'Taken down by the museum',
     hiddenStops_one:
       'One stop is hidden, because its place is no longer published. The route leaves it out.',
@@ -85,7 +83,7 @@ export const tourEditor = {
     saveAsNew: 'Save as a new tour',
   },
   errors: {
-    tooFewStops: 'Add at least {{min}} stops',
+    tooFewStops: 'Add at least {{limit}} stops',
     hiddenStops: 'Remove the hidden stops first',
     invalidFields: 'Check the marked fields',
     tooShort_one: 'One minute too short: a museum tour lasts at least {{limit}} minutes.',
@@ -105,6 +103,7 @@ export const tourEditor = {
     unlistedHint: 'For your class or group. It appears in no list.',
     listed: 'Listed for everyone',
     listedHint: 'Anyone can find it under Tours, with its notes.',
+    confirm: 'Publish now',
     choose: 'Choose who can find the tour.',
     curatedMessage: 'Everyone will find it under Tours, and on the pages of its topic and places.',
   },

@@ -24,6 +24,7 @@ export const tourReports = {
   dismiss: 'Dismiss',
   dismissed: 'Reports dismissed',
   takeDown: 'Take down',
+  confirmTakeDown: 'Take the tour down',
   takeDownTitle: 'Take this tour down?',
   takeDownMessage: 'Nobody can open “{{title}}” any more, and its owner cannot publish it again.',
   reason: 'Reason',

@@ -2,7 +2,7 @@ import type pg from 'pg';
 
 import type { ServiceContext } from '../context.js';
 import { execute, queryOptionalRow, runInTransaction } from '../database/queries.js';
-import { ApiError } from '../http/errors.js';
+import { assertCurrentRevision } from '../http/revisions.js';
 import { assertPublishable } from '../tours/rules.js';
 import { createTourNotFoundError } from '../tours/service.js';
 import { planTourStops, replaceTourStops } from '../tours/stops.js';
@@ -45,15 +45,6 @@ async function assertCreatable(
   ]);
   if (revision !== 0 || deletedCount > 0) throw createTourNotFoundError();
   if (author.ownerId) await assertBelowTourLimit(transaction, author.ownerId);
-}
-
-function assertCurrentRevision(stored: StoredTour, revision: number): void {
-  if (revision === stored.revision) return;
-  throw new ApiError(
-    'revision_conflict',
-    `revision ${revision} does not match stored revision ${stored.revision}`,
-    { currentRevision: stored.revision },
-  );
 }
 
 function upsertTour(transaction: pg.PoolClient, { author, tourId }: TourRequest, input: TourInput) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { languageSchema } from '../http/language.js';
+import { revisionFieldSchemas } from '../http/revisions.js';
 import { coordinateSchema, createOptionalTextSchema, titleSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { nullableMediaSchema } from '../media/schemas.js';
@@ -32,8 +33,7 @@ export const ownTourInputSchema = z
     description: z.string().trim().max(LIMITS.bodyMaxLength).default(''),
     language: languageSchema,
     stops: createStopListSchema(stopInputSchema),
-    revision: z.int32().min(0).describe('The revision that the edit started from; 0 creates.'),
-    mutationId: inputIdSchema.describe('The same for every retry of one save.'),
+    ...revisionFieldSchemas,
   })
   .meta({ id: 'OwnTourInput' });
 

@@ -1,0 +1,5 @@
+import { StopPickerScreen } from '@/components/tourEditor/StopPickerScreen';
+
+export default function CuratedStopPickerRoute() {
+  return <StopPickerScreen scope="curated" />;
+}

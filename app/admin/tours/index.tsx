@@ -1,0 +1,5 @@
+import { TourListScreen } from '@/components/tourEditor/TourListScreen';
+
+export default function CuratedTourListRoute() {
+  return <TourListScreen scope="curated" />;
+}

@@ -1,0 +1,1 @@
+export { TourCodeScreen as default } from '@/components/tourSharing/TourCodeScreen';

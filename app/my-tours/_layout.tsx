@@ -1,0 +1,1 @@
+export { MyToursLayout as default } from '@/components/tourEditor/MyToursLayout';

@@ -1,0 +1,1 @@
+export { TourCodeLinkScreen as default } from '@/components/tourSharing/TourCodeLinkScreen';

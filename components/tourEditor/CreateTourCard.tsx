@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { useSession } from '@/hooks/account/useSession';
+
+import { MyToursRow } from './MyToursRow';
+
+/** The way into tour authoring from the Tours tab. A visitor signs in on the way. */
+export function CreateTourCard() {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  return (
+    <ListSection>
+      <ListRow
+        icon="add-circle-outline"
+        title={t('myTours.create')}
+        subtitle={t('myTours.invitation')}
+        onPress={() => router.push('/my-tours/new')}
+      />
+      {user && <MyToursRow />}
+    </ListSection>
+  );
+}

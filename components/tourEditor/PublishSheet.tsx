@@ -1,0 +1,81 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { OptionList } from '@/components/ui/OptionList';
+import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
+import { useTourErrorMessage } from '@/hooks/tourAuthoring/useTourErrorMessage';
+import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
+import { hasErrorCode } from '@/services/api/ApiError';
+
+/** Publishes a draft, or changes who can find a published tour. */
+export function PublishSheet({ editedTour, onClose }: { editedTour: EditedTour; onClose(): void }) {
+  const { t } = useTranslation();
+  const { getErrorMessage } = useTourErrorMessage();
+  const workspace = useTourWorkspace();
+  const { id, scope, tour } = editedTour;
+  const isCurated = scope === 'curated';
+  // Fixed on opening: the tour's status changes while the sheet is still visible.
+  const [wasPublished] = useState(tour?.status === 'published');
+  const [isListed, setIsListed] = useState(wasPublished ? tour?.isListed : undefined);
+  const [isChoiceMissing, setIsChoiceMissing] = useState(false);
+
+  const publish = useMutation({
+    mutationFn: () =>
+      workspace.publish(editedTour, isListed === undefined ? undefined : { isListed }),
+    // The sign-in prompt lies under this modal.
+    onError: (error) => hasErrorCode(error, 'unauthenticated') && onClose(),
+  });
+
+  function showResult(): void {
+    onClose();
+    if (wasPublished) toast.success(t('tourEditor.saved'));
+    else if (isCurated) toast.success(t('tourEditor.publishedToast'));
+    else router.replace(`/my-tours/${id}/code`);
+  }
+
+  function confirm(): void {
+    if (!isCurated && isListed === undefined) setIsChoiceMissing(true);
+    else publish.mutate(undefined, { onSuccess: showResult });
+  }
+
+  const choiceError =
+    isChoiceMissing && isListed === undefined ? t('tourEditor.publish.choose') : null;
+  return (
+    <ConfirmSheet
+      isVisible
+      title={t(wasPublished ? 'tourEditor.actions.listing' : 'tourEditor.publish.title')}
+      message={t(isCurated ? 'tourEditor.publish.curatedMessage' : 'tourEditor.publish.question')}
+      confirmLabel={t(wasPublished ? 'common.save' : 'tourEditor.publish.confirm')}
+      isLoading={publish.isPending}
+      error={publish.error ? getErrorMessage(publish.error) : choiceError}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {!isCurated && (
+        <OptionList
+          label={t('tourEditor.publish.question')}
+          options={[
+            {
+              value: false,
+              icon: 'key-outline',
+              label: t('tourEditor.publish.unlisted'),
+              description: t('tourEditor.publish.unlistedHint'),
+            },
+            {
+              value: true,
+              icon: 'earth-outline',
+              label: t('tourEditor.publish.listed'),
+              description: t('tourEditor.publish.listedHint'),
+            },
+          ]}
+          value={isListed}
+          onChange={setIsListed}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SPACING } from '@/config/theme';
+import { useServices } from '@/context/ServicesContext';
+import { useAudioUpload } from '@/hooks/tourAuthoring/useAudioUpload';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useScreenNarration } from '@/hooks/useScreenNarration';
+import { hasErrorCode } from '@/services/api/ApiError';
+import type { Media } from '@/types/api';
+import type { Language } from '@/types/language';
+
+const BYTES_PER_MB = 1024 * 1024;
+
+interface StopAudioFieldProps {
+  audio: Media | null;
+  title: string;
+  language: Language;
+  maxBytes: number;
+  onChange(audio: Media | null): void;
+}
+
+function AudioPreview({
+  audio,
+  title,
+  language,
+  onChange,
+}: StopAudioFieldProps & { audio: Media }) {
+  const { t } = useTranslation();
+  const { resolveUrl } = useServices();
+  const { formatClock } = useFormatters();
+  const { status, isPlaying, togglePlayback } = useScreenNarration({
+    id: `media-${audio.id}`,
+    title,
+    albumTitle: title,
+    language,
+    text: '',
+    audioUri: resolveUrl(audio.url),
+    artworkUri: null,
+  });
+
+  return (
+    <Card style={styles.preview}>
+      <IconButton
+        variant="accent"
+        icon={isPlaying ? 'pause' : 'play'}
+        label={t(isPlaying ? 'tourEditor.audio.pause' : 'tourEditor.audio.play')}
+        onPress={togglePlayback}
+      />
+      <AppText
+        variant="label"
+        color={status === 'failed' ? 'danger' : 'text'}
+        style={styles.length}
+      >
+        {status === 'failed' ? t('places.audioFailed') : formatClock(audio.durationSec ?? 0)}
+      </AppText>
+      <IconButton
+        icon="trash-outline"
+        color="danger"
+        label={t('tourEditor.audio.remove')}
+        onPress={() => onChange(null)}
+      />
+    </Card>
+  );
+}
+
+export function StopAudioField(props: StopAudioFieldProps) {
+  const { t } = useTranslation();
+  const { audio, maxBytes, onChange } = props;
+  const getErrorMessage = useErrorMessage();
+  const upload = useAudioUpload(maxBytes, onChange);
+  const megabytes = maxBytes / BYTES_PER_MB;
+  const error = hasErrorCode(upload.error, 'payload_too_large', 'unsupported_media_type')
+    ? t('tourEditor.audio.refused', { megabytes })
+    : upload.error && getErrorMessage(upload.error);
+
+  return (
+    <Field
+      label={t('tourEditor.audio.label')}
+      hint={t('tourEditor.audio.hint', { megabytes })}
+      error={error}
+    >
+      {audio && <AudioPreview {...props} audio={audio} />}
+      <Button
+        variant="secondary"
+        icon="cloud-upload-outline"
+        label={t(audio ? 'tourEditor.audio.replace' : 'tourEditor.audio.add')}
+        isLoading={upload.isPending}
+        onPress={() => upload.mutate()}
+      />
+      {upload.isPending && (
+        <ProgressBar label={t('tourEditor.audio.uploading')} progress={upload.progress} />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
+  length: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
+import { TextField } from '@/components/ui/TextField';
+import { useTopics } from '@/hooks/content/useTopics';
+import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
+import type { TourContent } from '@/types/tourAuthoring';
+import { isTitleValid } from '@/utils/tourAuthoring/validateTour';
+
+import { LongTextField } from './LongTextField';
+
+const LANGUAGES = ['de', 'en'] as const;
+
+interface TourFieldsProps {
+  editedTour: EditedTour;
+  /** False until the first attempt to save, so that an untouched title shows no error. */
+  showsAllErrors: boolean;
+  onChange(fields: Partial<TourContent>): void;
+}
+
+export function TourFields({ editedTour, showsAllErrors, onChange }: TourFieldsProps) {
+  const { t } = useTranslation();
+  const { content, scope } = editedTour;
+  const { limits } = editedTour.city;
+  const topics = useTopics().data ?? [];
+  const [hasLeftTitle, setHasLeftTitle] = useState(false);
+  const hasTitleError = (showsAllErrors || hasLeftTitle) && !isTitleValid(content.title, limits);
+  const titleLimits = { min: limits.titleMinLength, max: limits.titleMaxLength };
+
+  return (
+    <>
+      <TextField
+        label={t('tourEditor.fields.title')}
+        value={content.title}
+        characterLimit={limits.titleMaxLength}
+        error={hasTitleError ? t('tourEditor.fields.titleError', titleLimits) : null}
+        enterKeyHint="done"
+        onChangeText={(title) => onChange({ title })}
+        onBlur={() => setHasLeftTitle(true)}
+      />
+      <LongTextField
+        label={t('tourEditor.fields.description')}
+        value={content.description}
+        characterLimit={limits.bodyMaxLength}
+        style={styles.description}
+        onChangeText={(description) => onChange({ description })}
+      />
+      <Field label={t('tourEditor.fields.language')}>
+        <SegmentedControl
+          label={t('tourEditor.fields.language')}
+          options={LANGUAGES.map((value) => ({ value, label: t(`common.languageNames.${value}`) }))}
+          value={content.language}
+          onChange={(language) => onChange({ language })}
+        />
+      </Field>
+      {scope === 'curated' && (
+        <SelectField
+          label={t('tourEditor.fields.topic')}
+          options={[
+            ...topics.map((topic) => ({ value: topic.id, label: topic.title })),
+            { value: '', label: t('tourEditor.fields.noTopic') },
+          ]}
+          value={content.topicId ?? ''}
+          onChange={(topicId) => onChange({ topicId: topicId || null })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ description: { minHeight: 76 } });

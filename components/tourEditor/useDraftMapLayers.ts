@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MapMarker, MapPolyline } from '@/adapters/mapTypes';
+import { getStopImage } from '@/components/map/markerImages';
+import { useRouteColors } from '@/components/map/useRouteColors';
+import type { Coordinate } from '@/types/geo';
+import type { DraftStop } from '@/types/tourAuthoring';
+
+/** Above pins and clusters. */
+const STOP_Z_INDEX = 4;
+
+/** Numbered stops, joined by `route` or, without it, by dashed straight lines. */
+export function useDraftMapLayers(stops: DraftStop[], route: Coordinate[] | undefined) {
+  const { t } = useTranslation();
+  const routeColors = useRouteColors();
+
+  return useMemo(() => {
+    const markers = stops.flatMap(({ id, position, title }, index): MapMarker[] => {
+      if (!position) return [];
+      const accessibilityLabel = t('tours.stopLabel', { number: index + 1, title });
+      return [
+        {
+          id,
+          ...position,
+          image: getStopImage(index + 1),
+          accessibilityLabel,
+          zIndex: STOP_Z_INDEX,
+        },
+      ];
+    });
+    const points = route ?? stops.flatMap((stop) => stop.position ?? []);
+    const polylines: MapPolyline[] =
+      points.length > 1 ? [{ id: 'route', points, isDashed: !route, ...routeColors }] : [];
+    return { markers, polylines };
+  }, [stops, route, routeColors, t]);
+}

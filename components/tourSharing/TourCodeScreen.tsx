@@ -1,0 +1,95 @@
+import { Redirect } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { EditedTourView } from '@/components/tourEditor/EditedTourView';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Overline } from '@/components/ui/Overline';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { RADIUS, SPACING } from '@/config/theme';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { AuthoredTour } from '@/types/tourAuthoring';
+import { joinLabels } from '@/utils/joinLabels';
+
+import { useTourSharing } from './useTourSharing';
+
+const QR_CODE_SIZE = 184;
+
+function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack('/my-tours');
+  const { url, shareTour } = useTourSharing(tour.title, code);
+  const listing = t(tour.isListed ? 'tourEditor.publish.listed' : 'tourEditor.publish.unlisted');
+
+  return (
+    <StackScreen
+      backKind="close"
+      fallbackHref="/my-tours"
+      footer={
+        <ActionBar>
+          <Button
+            icon="share-outline"
+            label={t('common.share')}
+            style={styles.shareButton}
+            onPress={shareTour}
+          />
+          <Button variant="secondary" label={t('common.done')} onPress={goBack} />
+        </ActionBar>
+      }
+    >
+      <View style={styles.heading}>
+        <Overline isCentered>{joinLabels(t('myTours.status.published'), listing)}</Overline>
+        <AppText role="heading" variant="heading" isCentered>
+          {tour.title}
+        </AppText>
+      </View>
+      <Card style={styles.card}>
+        <AppText variant="secondary">{t('tourCode.label')}</AppText>
+        <AppText
+          selectable
+          testID="tour-code"
+          accessibilityLabel={[...code].join(' ')}
+          color="accentText"
+          maxFontSizeMultiplier={1}
+          style={styles.code}
+        >
+          {code}
+        </AppText>
+        <View accessible role="img" aria-label={t('tourCode.qrLabel')} style={styles.qrCode}>
+          <QRCode value={url} size={QR_CODE_SIZE} />
+        </View>
+        <AppText variant="secondary" isCentered>
+          {t('tourCode.instructions')}
+        </AppText>
+      </Card>
+    </StackScreen>
+  );
+}
+
+/** The code of an own published tour, for a class to scan or type. */
+export function TourCodeScreen() {
+  return (
+    <EditedTourView scope="own">
+      {({ id, tour }) =>
+        tour?.status === 'published' && tour.code ? (
+          <PublishedTour tour={tour} code={tour.code} />
+        ) : (
+          <Redirect href={`/my-tours/${id}`} />
+        )
+      }
+    </EditedTourView>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: SPACING.xs },
+  card: { alignItems: 'center', paddingVertical: SPACING.xxl, borderRadius: RADIUS.sheet },
+  code: { fontSize: 42, lineHeight: 50, fontWeight: '700', letterSpacing: 6 },
+  // Scanners need a light margin in both themes.
+  qrCode: { padding: SPACING.xl, borderRadius: RADIUS.button, backgroundColor: 'white' },
+  shareButton: { flexGrow: 1 },
+});

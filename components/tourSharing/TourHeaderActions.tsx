@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { getEditorPath } from '@/components/tourEditor/tourPaths';
+import { IconButton } from '@/components/ui/IconButton';
+import { useSession } from '@/hooks/account/useSession';
+import { useAuthoredTour, useTourSync } from '@/hooks/tourAuthoring/useTourWorkspace';
+import type { Tour } from '@/types/api';
+import { getTourScope } from '@/utils/tourAuthoring/tourDraft';
+
+import { useTourSharing } from './useTourSharing';
+
+function EditButton({ tour }: { tour: Tour }) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      variant="floating"
+      icon="create-outline"
+      label={t('common.edit')}
+      onPress={() => router.push(getEditorPath(getTourScope(tour), tour.id))}
+    />
+  );
+}
+
+/** A public tour names no owner, so the user's own list decides. */
+function OwnerEditButton({ tour }: { tour: Tour }) {
+  useTourSync('own');
+  return useAuthoredTour(tour.id).tour ? <EditButton tour={tour} /> : null;
+}
+
+function ShareButton({ title, code }: { title: string; code: string }) {
+  const { t } = useTranslation();
+  const { shareTour } = useTourSharing(title, code);
+  return (
+    <IconButton
+      variant="floating"
+      icon="share-outline"
+      label={t('common.share')}
+      onPress={shareTour}
+    />
+  );
+}
+
+export function TourHeaderActions({ tour }: { tour: Tour }) {
+  const { user, hasRole } = useSession();
+  return (
+    <>
+      {tour.curated && hasRole('editor') && <EditButton tour={tour} />}
+      {!tour.curated && user && <OwnerEditButton tour={tour} />}
+      {tour.code ? <ShareButton title={tour.title} code={tour.code} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Tour } from '@/types/api';
+import type { Coordinate } from '@/types/geo';
+import type { Language } from '@/types/language';
+import type { AuthoredTour, DraftStop, TourContent, TourScope } from '@/types/tourAuthoring';
+
+export type StopPlace = Coordinate & { id: string; title: string };
+
+export function createEmptyContent(language: Language): TourContent {
+  return { title: '', description: '', language, topicId: null, stops: [] };
+}
+
+export function createStop(id: string, { id: placeId, title, lat, lon }: StopPlace): DraftStop {
+  return { id, placeId, title, position: { lat, lon }, note: '', audio: null, transcript: '' };
+}
+
+export function toTourContent(tour: AuthoredTour): TourContent {
+  const { title, description, language, topicId } = tour;
+  const stops = tour.stops.map((stop) => ({
+    id: stop.id,
+    placeId: stop.placeId,
+    title: stop.title,
+    position: stop.position,
+    note: stop.note ?? '',
+    audio: stop.audio,
+    transcript: stop.transcript ?? '',
+  }));
+  return { title, description, language, topicId, stops };
+}
+
+/** An educator's copy of a published tour. The server finds its tracks again by place. */
+export function copyPublishedTour(tour: Tour, createId: () => string): TourContent {
+  return {
+    ...createEmptyContent(tour.language),
+    title: tour.title,
+    description: tour.description,
+    stops: tour.stops.map((stop) => ({
+      ...createStop(createId(), stop.place),
+      note: stop.note ?? '',
+    })),
+  };
+}
+
+/** The fields that the server stores, trimmed as it trims them. */
+export function toTourFields(content: TourContent, scope: TourScope) {
+  const isCurated = scope === 'curated';
+  return {
+    title: content.title.trim(),
+    description: content.description.trim(),
+    language: content.language,
+    ...(isCurated && { topicId: content.topicId }),
+    stops: content.stops.map(({ id, placeId, note, audio, transcript }) => ({
+      id,
+      placeId,
+      note: note.trim(),
+      ...(isCurated && { audioMediaId: audio?.id ?? null, transcript: transcript.trim() }),
+    })),
+  };
+}
+
+export function isSameContent(first: TourContent, second: TourContent): boolean {
+  const serialize = (content: TourContent) => JSON.stringify(toTourFields(content, 'curated'));
+  return first === second || serialize(first) === serialize(second);
+}
+
+export function moveStop(stops: DraftStop[], fromIndex: number, toIndex: number): DraftStop[] {
+  const movedStops = [...stops];
+  movedStops.splice(Math.max(0, toIndex), 0, ...movedStops.splice(fromIndex, 1));
+  return movedStops;
+}

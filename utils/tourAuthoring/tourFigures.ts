@@ -1,0 +1,52 @@
+import type { City } from '@/types/api';
+import type { AuthoredTour, DraftStop } from '@/types/tourAuthoring';
+import { calculateDistanceM } from '@/utils/geometry';
+
+/** How much longer a walk along city streets typically is than the straight line. */
+const DETOUR_FACTOR = 1.3;
+
+export interface TourFigures {
+  distanceM: number;
+  durationMin: number;
+  isEstimate: boolean;
+  /** In the order of the tour's stops. */
+  stops: { isHidden: boolean; isStraightLeg: boolean }[];
+}
+
+export function estimateTourFigures(
+  stops: DraftStop[],
+  tour: AuthoredTour | undefined,
+  { walkingSpeedKmh, minutesPerStop }: City,
+): TourFigures {
+  const isHidden = ({ placeId }: DraftStop) =>
+    tour?.stops.some((stop) => stop.isHidden && stop.placeId === placeId) ?? false;
+  const positions = stops.flatMap((stop) => (isHidden(stop) ? [] : (stop.position ?? [])));
+  const straightDistanceM = positions.reduce(
+    (sum, position, index) => sum + calculateDistanceM(positions[index - 1] ?? position, position),
+    0,
+  );
+  const distanceM = Math.round(straightDistanceM * DETOUR_FACTOR);
+  const walkingMin = Math.round((distanceM / 1000 / walkingSpeedKmh) * 60);
+  return {
+    distanceM,
+    durationMin: walkingMin + positions.length * minutesPerStop,
+    isEstimate: positions.length > 1,
+    stops: stops.map((stop) => ({ isHidden: isHidden(stop), isStraightLeg: false })),
+  };
+}
+
+/** The server's figures while the stops are at the same places, and otherwise an estimate. */
+export function selectOfflineFigures(
+  stops: DraftStop[],
+  tour: AuthoredTour | undefined,
+  city: City,
+): TourFigures {
+  const hasSamePlaces =
+    tour?.stops.length === stops.length &&
+    tour.stops.every((stop, index) => stop.placeId === stops[index]?.placeId);
+  return hasSamePlaces ? { ...tour, isEstimate: false } : estimateTourFigures(stops, tour, city);
+}
+
+export function countHiddenStops({ stops }: Pick<TourFigures, 'stops'>): number {
+  return stops.filter((stop) => stop.isHidden).length;
+}
