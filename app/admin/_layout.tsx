@@ -1,1 +1,5 @@
-export { AdminLayout as default } from '@/components/auth/AdminLayout';
+import { GatedStack } from '@/components/auth/GatedStack';
+
+export default function AdminLayout() {
+  return <GatedStack requiredRole="editor" />;
+}

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Overline } from '@/components/ui/Overline';
-import { RADIUS, SPACING } from '@/config/theme';
+import { RADIUS } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { User } from '@/types/account';
 import { applyOpacity } from '@/utils/color';
@@ -22,35 +21,36 @@ export function ProfileCard({ user }: { user: User }) {
   const roleNames = sortRoles(user.roles).map((role) => t(`auth.roles.${role}`));
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <Card style={styles.card}>
-      <View style={styles.avatar}>
-        <Icon name="person" size={24} color="accentText" />
-      </View>
-      <View style={styles.texts}>
-        <AppText variant="cardTitle" color={user.displayName ? 'text' : 'textSecondary'}>
-          {user.displayName ?? t('auth.profile.addName')}
-        </AppText>
-        <AppText variant="secondary">{user.email}</AppText>
-        <Overline>{joinLabels(...roleNames)}</Overline>
-      </View>
-      <IconButton
-        icon="pencil-outline"
-        color="textSecondary"
-        label={t('auth.profile.editName')}
+    <>
+      <Card
+        accessibilityHint={t('auth.profile.editName')}
+        style={styles.card}
         onPress={() => setIsEditing(true)}
-      />
+      >
+        <View style={styles.avatar}>
+          <Icon name="person" size={24} color="accentText" />
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="cardTitle" color={user.displayName ? 'text' : 'textSecondary'}>
+            {user.displayName ?? t('auth.profile.addName')}
+          </AppText>
+          <AppText variant="secondary">{user.email}</AppText>
+          <Overline>{joinLabels(...roleNames)}</Overline>
+        </View>
+        <Icon name="create-outline" color="textSecondary" />
+      </Card>
       {isEditing && (
         <DisplayNameSheet
           initialName={user.displayName ?? ''}
           onClose={() => setIsEditing(false)}
         />
       )}
-    </Card>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  card: { flexDirection: 'row', alignItems: 'center' },
   avatar: {
     width: 52,
     height: 52,

@@ -8,7 +8,7 @@ import { createUser } from '@/test/signedIn';
 const EDUCATOR = createUser();
 
 async function saveName(name: string) {
-  await pressButton('Change display name');
+  await pressButton(/Add your name/);
   fireEvent.changeText(screen.getByLabelText('Display name'), name);
   await pressButton('Save');
 }

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type APIRequestContext, type Page } from '@playwright/test';
+
+import { readMailedCode } from './api';
+
+export const createEmail = () => `${randomUUID().slice(0, 13)}@example.org`;
+
+/** Starts at any "Sign in" button, and returns the mailed code once the screen asks for it. */
+export async function requestCode(
+  page: Page,
+  api: APIRequestContext,
+  email: string,
+): Promise<string> {
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your inbox' })).toBeVisible();
+  return readMailedCode(api, email);
+}
+
+/** Signs in through the screens, starting at any "Sign in" button. */
+export async function signIn(page: Page, api: APIRequestContext, email: string): Promise<void> {
+  const code = await requestCode(page, api, email);
+  await page.getByLabel('Sign-in code').fill(code);
+  await expect(page.getByRole('heading', { name: 'Check your inbox' })).toBeHidden();
+}
+
+export const createAuthorization = (token: string) => ({
+  headers: { Authorization: `Bearer ${token}` },
+});
