@@ -4,16 +4,18 @@ import type { Place, PlaceContent, PlaceListItem } from './schemas.js';
 import { deriveSummary } from './summary.js';
 
 // These select lists expect a row called `place`, and the language as $1.
-const LIST_ITEM_COLUMNS = `
+export const LIST_ITEM_COLUMNS = `
   place.id, place.topic_id AS "topicId", place.category,
   localize(place.title_de, place.title_en, $1) AS title,
   place.address, place.lat, place.lon,
   place.period_start AS "periodStart", place.period_end AS "periodEnd"`;
 
-const CONTENT_COLUMNS = `
-  ${LIST_ITEM_COLUMNS},
+export const THUMBNAIL_COLUMN = `
   (SELECT format_media_url(thumbnail_file_name) FROM place_covers WHERE place_id = place.id)
-    AS "thumbnailUrl",
+    AS "thumbnailUrl"`;
+
+const CONTENT_COLUMNS = `
+  ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN},
   -- The start of a body in the requested language beats a summary in the other one.
   nullif(localize(
     coalesce(place.summary_de, left(place.body_de, 0)),

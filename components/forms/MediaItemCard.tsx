@@ -1,0 +1,136 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { SPACING } from '@/config/theme';
+import { useServices } from '@/context/ServicesContext';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { resolveItemFile } from '@/services/uploadMediaItem';
+import type { City } from '@/types/api';
+import type { MediaItem } from '@/types/forms';
+import type { Language } from '@/types/language';
+
+import { TranslatedTextField } from './TranslatedTextField';
+import { useFieldRules } from './useFieldRules';
+
+export const MEDIA_ICONS = {
+  image: 'image-outline',
+  video: 'videocam-outline',
+  audio: 'musical-notes-outline',
+} as const;
+
+interface MediaItemCardProps {
+  /** The item's path in the enclosing FormProvider. */
+  name: string;
+  item: MediaItem;
+  index: number;
+  itemCount: number;
+  limits: City['limits'];
+  language?: Language;
+  onMove(toIndex: number): void;
+  onRemove(): void;
+}
+
+export function MediaItemCard({
+  name,
+  item,
+  index,
+  itemCount,
+  limits,
+  ...props
+}: MediaItemCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { files } = useServices().adapters;
+  const { validateLength, validateYear } = useFieldRules();
+  const title = t(`forms.media.numbered.${item.kind}`, { number: index + 1 });
+  const imageUrl = resolveItemFile(files, item)?.uri ?? item.thumbnailUrl;
+  const isImage = item.kind === 'image';
+
+  return (
+    <Card isPadded={false} role="group" aria-label={title}>
+      {isImage && imageUrl ? (
+        <RemoteImage url={imageUrl} contentFit="contain" style={styles.picture} />
+      ) : null}
+      <View style={styles.header}>
+        <Icon name={MEDIA_ICONS[item.kind]} color="accentText" />
+        <View style={styles.title}>
+          <AppText variant="label">{title}</AppText>
+          {!isImage && item.file && (
+            <AppText variant="secondary" numberOfLines={1}>
+              {item.file.name}
+            </AppText>
+          )}
+        </View>
+        {itemCount > 1 && (
+          <>
+            <IconButton
+              icon="arrow-up"
+              label={t('forms.media.moveUp', { title })}
+              disabled={index === 0}
+              onPress={() => props.onMove(index - 1)}
+            />
+            <IconButton
+              icon="arrow-down"
+              label={t('forms.media.moveDown', { title })}
+              disabled={index === itemCount - 1}
+              onPress={() => props.onMove(index + 1)}
+            />
+          </>
+        )}
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={t('forms.media.remove', { title })}
+          onPress={props.onRemove}
+        />
+      </View>
+      <View style={styles.fields}>
+        <TranslatedTextField
+          name={`${name}.caption`}
+          label={t('forms.media.caption')}
+          language={props.language}
+          maxLength={limits.captionMaxLength}
+        />
+        <View style={styles.row}>
+          <View style={styles.credit}>
+            <FormTextField<Record<string, string>>
+              name={`${name}.credit`}
+              label={t('forms.media.credit')}
+              rules={{ validate: (text) => validateLength(text, limits.creditMaxLength) }}
+            />
+          </View>
+          <View style={styles.year}>
+            <FormTextField<Record<string, string>>
+              name={`${name}.year`}
+              label={t('forms.media.year')}
+              inputMode="numeric"
+              rules={{ validate: (text) => validateYear(text, limits) }}
+            />
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  picture: { height: 170, backgroundColor: colors.surfaceMuted },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  title: { flex: 1, marginLeft: SPACING.sm },
+  fields: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  credit: { flexGrow: 4, flexBasis: 160 },
+  year: { flexGrow: 1, flexBasis: 84 },
+}));

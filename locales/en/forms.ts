@@ -1,0 +1,26 @@
+export const forms = {
+  inLanguage: { de: '{{label}} (German)', en: '{{label}} (English)' },
+  tooShort: 'Use at least {{min}} characters.',
+  tooLong: 'Use at most {{max}} characters.',
+  periodStart: 'From year',
+  periodEnd: 'To year (optional)',
+  invalidYear: 'Enter a year, such as 1848.',
+  endBeforeStart: 'This is before the first year.',
+  media: {
+    add: { image: 'Add a picture', video: 'Add a video (MP4)', audio: 'Add audio (MP3, M4A)' },
+    numbered: {
+      image: '{{number}}. Picture',
+      video: '{{number}}. Video',
+      audio: '{{number}}. Audio',
+    },
+    caption: 'Caption',
+    credit: 'Credit',
+    year: 'Year',
+    moveUp: 'Move up: {{title}}',
+    moveDown: 'Move down: {{title}}',
+    remove: 'Remove: {{title}}',
+    full: 'You have added the maximum of {{max}}. Remove one to add another.',
+    tooLarge: '“{{name}}” is larger than {{max}} MB and was not added.',
+    pickFailed: 'The file could not be added. Check that the phone has free space, and try again.',
+  },
+};
