@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,7 +42,8 @@ export function MapScreen() {
   const bottomInset = useBottomInset();
   const { status } = useMapStatus();
   const hasMap = status === 'ready' || status === 'loading';
-  const hiddenTopicIds = usePreference('hiddenTopicIds');
+  // Deferred, so that a chip responds before its filter is clustered.
+  const hiddenTopicIds = useDeferredValue(usePreference('hiddenTopicIds'));
   const placesById = usePlacesById();
   const nearMe = useNearMe(mapRef);
   const [selection, setSelection] = useState<Selection | null>(null);

@@ -3,8 +3,6 @@ import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlaceRow } from '@/components/places/PlaceRow';
-import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { Slider } from '@/components/ui/Slider';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -22,19 +20,10 @@ import {
   type NearbyPlace,
 } from '@/utils/nearbyPlaces';
 
+import { NearbyRow, OriginContext } from './NearbyRow';
 import { NothingInRange } from './NothingInRange';
 
-function NearbyRow({ place, distanceM }: NearbyPlace) {
-  const { formatDistance } = useFormatters();
-  return (
-    <PlaceRow
-      place={place}
-      trailing={<AppText variant="label">{formatDistance(distanceM)}</AppText>}
-    />
-  );
-}
-
-const renderRow = ({ item }: { item: NearbyPlace }) => <NearbyRow {...item} />;
+const renderRow = ({ item }: { item: NearbyPlace }) => <NearbyRow place={item.place} />;
 const getRowKey = ({ place }: NearbyPlace) => place.id;
 
 export function NearbyList({ places, origin }: { places: PlaceListItem[]; origin: Coordinate }) {
@@ -74,22 +63,24 @@ export function NearbyList({ places, origin }: { places: PlaceListItem[]; origin
         />
         <Divider />
       </View>
-      <FlashList
-        data={nearbyPlaces}
-        renderItem={renderRow}
-        keyExtractor={getRowKey}
-        // A re-sorted list must show the nearest place first, not follow the row that was on top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={contentStyle}
-        ListEmptyComponent={
-          <NothingInRange
-            places={places}
-            origin={origin}
-            radiusM={listRadiusM}
-            formatRadius={formatRadius}
-          />
-        }
-      />
+      <OriginContext value={origin}>
+        <FlashList
+          data={nearbyPlaces}
+          renderItem={renderRow}
+          keyExtractor={getRowKey}
+          // A re-sorted list must show the nearest place first, not follow the row that was on top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={contentStyle}
+          ListEmptyComponent={
+            <NothingInRange
+              places={places}
+              origin={origin}
+              radiusM={listRadiusM}
+              formatRadius={formatRadius}
+            />
+          }
+        />
+      </OriginContext>
     </TabScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/ui/QueryView';
@@ -14,7 +15,7 @@ const UPDATE_DISTANCE_M = 25;
 export function NearbyScreen() {
   const { t } = useTranslation();
   const placesQuery = usePlaces();
-  const fix = useLocationFix(UPDATE_DISTANCE_M);
+  const fix = useDeferredValue(useLocationFix(UPDATE_DISTANCE_M));
   useLocationWatch();
 
   const titleProps = { overline: t('nearby.overline'), title: t('nearby.title') };

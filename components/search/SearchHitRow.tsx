@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +18,12 @@ const ICONS = {
   street: 'trail-sign-outline',
 } as const;
 
-export function SearchHitRow({ hit, onPress }: { hit: SearchHit; onPress(hit: SearchHit): void }) {
+interface SearchHitRowProps {
+  hit: SearchHit;
+  onPress(hit: SearchHit): void;
+}
+
+export const SearchHitRow = memo(function SearchHitRow({ hit, onPress }: SearchHitRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const place = usePlacesById().get(hit.placeId ?? '');
@@ -35,7 +41,7 @@ export function SearchHitRow({ hit, onPress }: { hit: SearchHit; onPress(hit: Se
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,8 +23,11 @@ interface SearchResultsProps {
 export function SearchResults({ text, scope, onSelect }: SearchResultsProps) {
   const { t } = useTranslation();
   const { query, isSettled } = useSearch(text);
-  const hits = query.data?.filter(({ kind }) => scope === 'all' || kind === 'place');
-  useAnnouncement(hits && isSettled ? t('search.hitCount', { count: hits.length }) : null);
+  // Deferred, so that rendering new rows never delays a keystroke.
+  const allHits = useDeferredValue(query.data);
+  const hits = allHits?.filter(({ kind }) => scope === 'all' || kind === 'place');
+  const isCurrent = isSettled && allHits === query.data;
+  useAnnouncement(hits && isCurrent ? t('search.hitCount', { count: hits.length }) : null);
 
   if (!hits && query.error)
     return <QueryError error={query.error} onRetry={() => void query.refetch()} />;
@@ -36,7 +40,7 @@ export function SearchResults({ text, scope, onSelect }: SearchResultsProps) {
       />
     ));
   }
-  if (hits && isSettled) {
+  if (hits && isCurrent) {
     return (
       <StatusView
         icon="search"

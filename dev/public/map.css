@@ -17,8 +17,7 @@
   touch-action: none;
 }
 
-.preview-map .maplibregl-marker img {
-  display: block;
+.preview-map .maplibregl-marker {
   cursor: pointer;
 }
 

@@ -1,4 +1,4 @@
-export const PREVIEW_PORT = 4190;
+export const PREVIEW_PORT = 4193;
 export const API_PORT = 4191;
 export const MAIL_PORT = 4192;
 

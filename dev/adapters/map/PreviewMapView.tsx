@@ -59,7 +59,7 @@ export function PreviewMapView({ ref, simulator, baseMapUrl, ...props }: Preview
     const map = createMap(containerRef.current);
     mapRef.current = map;
     map.touchZoomRotate.disableRotation();
-    map.once('style.load', () => setStyledMap(map));
+    void map.once('style.load', () => setStyledMap(map));
     map.on('moveend', (event) => reportCamera(map, event.originalEvent !== undefined));
     map.on('click', ({ lngLat, originalEvent }) => {
       if (originalEvent.target === map.getCanvas()) reportPress(lngLat.lat, lngLat.lng);

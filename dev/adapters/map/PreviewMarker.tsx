@@ -1,10 +1,27 @@
 import { Asset } from 'expo-asset';
 import { Marker } from 'maplibre-gl';
 import type { Map as MapLibreMap } from 'maplibre-gl';
-import { useEffect, useState } from 'react';
-import { createPortal } from 'react-dom';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { MapMarker } from '@/adapters/mapTypes';
+
+const objectUrlsByDataUri = new Map<string, string>();
+
+/** A browser parses a data URI again for every element, so markers share an object URL instead. */
+function toObjectUrl(dataUri: string): string {
+  const cachedUrl = objectUrlsByDataUri.get(dataUri);
+  if (cachedUrl) return cachedUrl;
+  const binary = atob(dataUri.slice(dataUri.indexOf(',') + 1));
+  const bytes = Uint8Array.from(binary, (character) => character.charCodeAt(0));
+  const objectUrl = URL.createObjectURL(new Blob([bytes], { type: 'image/png' }));
+  objectUrlsByDataUri.set(dataUri, objectUrl);
+  return objectUrl;
+}
+
+function resolveImageUrl(image: MapMarker['image']): string {
+  if (typeof image === 'number') return Asset.fromModule(image).uri;
+  return image.uri.startsWith('data:') ? toObjectUrl(image.uri) : image.uri;
+}
 
 interface PreviewMarkerProps {
   map: MapLibreMap;
@@ -13,21 +30,24 @@ interface PreviewMarkerProps {
 }
 
 export function PreviewMarker({ map, marker, onPress }: PreviewMarkerProps) {
-  const { id, lat, lon, image, accessibilityLabel, zIndex = 0 } = marker;
-  const [element] = useState(() => document.createElement('div'));
-  const uri = Asset.fromModule(image as Parameters<typeof Asset.fromModule>[0]).uri;
+  const { id, lat, lon, accessibilityLabel, zIndex = 0 } = marker;
+  const imageUrl = resolveImageUrl(marker.image);
+  const reportPress = useEffectEvent(() => onPress?.(id));
 
   useEffect(() => {
-    element.setAttribute('role', 'button');
-    element.setAttribute('aria-label', accessibilityLabel);
-    element.setAttribute('data-marker-id', id);
-    element.style.setProperty('z-index', String(zIndex));
+    const element = Object.assign(new Image(), {
+      srcset: `${imageUrl} 3x`,
+      alt: accessibilityLabel,
+      ariaLabel: accessibilityLabel,
+      role: 'button',
+      draggable: false,
+      onclick: () => reportPress(),
+    });
+    element.dataset.markerId = id;
+    element.style.zIndex = String(zIndex);
     const mapMarker = new Marker({ element }).setLngLat([lon, lat]).addTo(map);
     return () => void mapMarker.remove();
-  }, [map, element, id, lat, lon, accessibilityLabel, zIndex]);
+  }, [map, id, lat, lon, imageUrl, accessibilityLabel, zIndex]);
 
-  return createPortal(
-    <img srcSet={`${uri} 3x`} alt="" draggable={false} onClick={() => onPress?.(id)} />,
-    element,
-  );
+  return null;
 }
