@@ -33,7 +33,7 @@ export function TranslatedTextField({
   ...inputProps
 }: TranslatedTextFieldProps) {
   const { t } = useTranslation();
-  const { getValues, getFieldState, trigger } = useFormContext<Record<string, string>>();
+  const { getValues, getFieldState, trigger } = useFormContext();
   const { validateLength } = useFieldRules();
   const languages = onlyLanguage ? [onlyLanguage] : LANGUAGES;
   const firstName = `${name}.${languages[0]}`;

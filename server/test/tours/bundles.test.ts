@@ -1,10 +1,7 @@
 import { readdir, rename, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { buffer } from 'node:stream/consumers';
-import { promisify } from 'node:util';
 
 import { describe, expect, it } from 'vitest';
-import yauzl, { type Entry, type ZipFile } from 'yauzl';
 
 import { tourBundleManifestSchema } from '../../src/bundles/schemas.js';
 import { deleteStaleBundles } from '../../src/bundles/storage.js';
@@ -13,6 +10,7 @@ import { listDirectory } from '../../src/storage/files.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
 import { attachMedia, createMp3, storeMedia } from '../support/mediaFixtures.js';
 import { startInstance, useTestServer } from '../support/testServer.js';
+import { readZipFiles } from '../support/zip.js';
 
 const server = useTestServer({ logger: createLogger('silent') });
 
@@ -33,14 +31,7 @@ const editPlace = (id: string) =>
 
 async function downloadBundle(tourId: string) {
   const bytes = await download(`/tours/${tourId}/bundle`);
-  const zip = await promisify<Buffer, ZipFile>(yauzl.fromBuffer)(bytes);
-  const entries: Entry[] = [];
-  zip.on('entry', (entry: Entry) => entries.push(entry));
-  await new Promise((resolve) => zip.on('end', resolve));
-  const files = new Map<string, Buffer>();
-  for (const entry of entries) {
-    files.set(entry.fileName, await buffer(await promisify(zip.openReadStream.bind(zip))(entry)));
-  }
+  const files = await readZipFiles(bytes);
   const manifest = tourBundleManifestSchema.parse(JSON.parse(String(files.get('tour.json'))));
   return { bytes, files, manifest };
 }
