@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -15,9 +15,13 @@ import { sortRoles } from '@/utils/roles';
 
 import { DisplayNameSheet } from './DisplayNameSheet';
 
+// Larger text needs the avatar's width.
+const MAX_FONT_SCALE_WITH_AVATAR = 1.3;
+
 export function ProfileCard({ user }: { user: User }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const roleNames = sortRoles(user.roles).map((role) => t(`auth.roles.${role}`));
   const [isEditing, setIsEditing] = useState(false);
   return (
@@ -27,9 +31,11 @@ export function ProfileCard({ user }: { user: User }) {
         style={styles.card}
         onPress={() => setIsEditing(true)}
       >
-        <View style={styles.avatar}>
-          <Icon name="person" size={24} color="accentText" />
-        </View>
+        {fontScale <= MAX_FONT_SCALE_WITH_AVATAR && (
+          <View style={styles.avatar}>
+            <Icon name="person" size={24} color="accentText" />
+          </View>
+        )}
         <View style={styles.texts}>
           <AppText variant="cardTitle" color={user.displayName ? 'text' : 'textSecondary'}>
             {user.displayName ?? t('auth.profile.addName')}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
@@ -56,10 +55,13 @@ export function ExpiredSessionGuard({ children }: PropsWithChildren) {
       {isPromptVisible && <ExpiredSessionPrompt onDismiss={() => setIsDismissed(true)} />}
       {isExpired && isDismissed && (
         <ActionBar>
-          <AppText variant="secondary" style={styles.expanded}>
-            {t('auth.expired.title')}
-          </AppText>
-          <Button variant="secondary" {...signInAction} />
+          <Button
+            {...signInAction}
+            variant="secondary"
+            icon="time-outline"
+            label={t('auth.expired.action')}
+            style={styles.expanded}
+          />
         </ActionBar>
       )}
     </>

@@ -110,7 +110,7 @@ describe('the role gate', () => {
     await pressButton('Not now');
 
     expect(await screen.findByRole('button', { name: 'Add a person' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
   });
 });
 

@@ -18,7 +18,7 @@ export function ChangeHistoryScreen() {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const query = useChanges();
-  const people = usePeople().data ?? [];
+  const people = usePeople({ includeFormer: true }).data ?? [];
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

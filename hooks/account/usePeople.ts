@@ -12,11 +12,11 @@ import type { User } from '@/types/account';
 
 const PEOPLE_QUERY_KEY = ['private', 'people'];
 
-export function usePeople() {
+export function usePeople({ includeFormer = false } = {}) {
   const { apiClient } = useServices();
   return useQuery({
-    queryKey: PEOPLE_QUERY_KEY,
-    queryFn: () => fetchPeople(apiClient),
+    queryKey: [...PEOPLE_QUERY_KEY, { includeFormer }],
+    queryFn: () => fetchPeople(apiClient, includeFormer),
     staleTime: 0,
   });
 }
@@ -26,8 +26,8 @@ function usePersonCacheUpdate() {
   const { queryClient, session } = useServices();
   return (person: User) => {
     session.updateUser(person);
-    queryClient.setQueryData<User[]>(
-      PEOPLE_QUERY_KEY,
+    queryClient.setQueriesData<User[]>(
+      { queryKey: PEOPLE_QUERY_KEY },
       (people) =>
         people &&
         [...people.filter(({ id }) => id !== person.id), person].sort((left, right) =>

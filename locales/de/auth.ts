@@ -13,6 +13,7 @@ export const auth: typeof english = {
   expired: {
     title: 'Bitte melden Sie sich erneut an',
     message: 'Ihre Anmeldung ist abgelaufen. Woran Sie gearbeitet haben, bleibt erhalten.',
+    action: 'Erneut anmelden',
     dismiss: 'Später',
   },
   denied: {

@@ -11,6 +11,7 @@ export const auth = {
   expired: {
     title: 'Please sign in again',
     message: 'Your sign-in has expired. What you were working on is still here.',
+    action: 'Sign in again',
     dismiss: 'Not now',
   },
   denied: {

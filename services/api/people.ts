@@ -5,8 +5,8 @@ import type { ApiClient } from './client';
 
 export type RoleAssignment = Schemas['RoleAssignment'];
 
-export async function fetchPeople(client: ApiClient): Promise<User[]> {
-  return (await client.get<User[]>('/admin/people')).data;
+export async function fetchPeople(client: ApiClient, includeFormer: boolean): Promise<User[]> {
+  return (await client.get<User[]>('/admin/people', { params: { includeFormer } })).data;
 }
 
 export async function grantRole(client: ApiClient, assignment: RoleAssignment): Promise<User> {

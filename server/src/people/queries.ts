@@ -9,12 +9,14 @@ import { USER_COLUMNS } from '../users/queries.js';
 import type { Role, User } from '../users/schemas.js';
 
 /** Other educators are left out: editors have no need for their addresses. */
-export function listManagedUsers(database: Queryable): Promise<User[]> {
+export function listManagedUsers(database: Queryable, includeFormer: boolean): Promise<User[]> {
   return queryRows<User>(
     database,
     `SELECT ${USER_COLUMNS} FROM users
      WHERE roles && '{contributor,editor}' OR is_publishing_barred
+       OR ($1 AND id IN (SELECT subject_id FROM changes WHERE subject_type = 'user'))
      ORDER BY email`,
+    [includeFormer],
   );
 }
 

@@ -4,7 +4,7 @@ import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { userSchema } from '../users/schemas.js';
 import { listManagedUsers } from './queries.js';
-import { roleAssignmentSchema } from './schemas.js';
+import { peopleQuerySchema, roleAssignmentSchema } from './schemas.js';
 import { assignRole, liftPublishingBar, revokeRole } from './service.js';
 
 const listPeople = defineOperation({
@@ -13,8 +13,9 @@ const listPeople = defineOperation({
   method: 'get',
   path: '/admin/people',
   access: 'editor',
+  query: peopleQuerySchema,
   response: z.array(userSchema),
-  handle: (_input, { pool }) => listManagedUsers(pool),
+  handle: ({ query }, { pool }) => listManagedUsers(pool, query.includeFormer === 'true'),
 });
 
 const createRoleAssignment = defineOperation({

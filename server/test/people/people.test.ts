@@ -43,6 +43,14 @@ describe('people', () => {
     ]);
   });
 
+  test('a former contributor is listed only on request', async () => {
+    await grant('former@example.org', 'contributor');
+    await revoke('former@example.org', 'contributor');
+
+    expect((await editor.api.get('/admin/people')).body).toHaveLength(1);
+    expect((await editor.api.get('/admin/people?includeFormer=true')).body).toHaveLength(2);
+  });
+
   test('a role granted before the first sign-in is there afterwards', async () => {
     const email = createEmail();
     await grant(` ${email.toUpperCase()} `, 'contributor').expect(200);
