@@ -13,10 +13,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { usePreference } from '@/hooks/usePreferences';
 import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
 
+import { MAX_CARD_FONT_SCALE } from './cardFontScale';
 import { ManeuverIcon } from './ManeuverIcon';
-
-/** The card floats over the map and cannot scroll. The step list shows the text at full size. */
-const MAX_FONT_SCALE = 1.5;
 
 export function ManeuverCard({ route, onPress }: { route: MeasuredRoute; onPress(): void }) {
   const { t } = useTranslation();
@@ -36,10 +34,10 @@ export function ManeuverCard({ route, onPress }: { route: MeasuredRoute; onPress
         <View style={styles.row}>
           <ManeuverIcon maneuver={step.maneuver} size={44} color="accentText" />
           <View style={styles.text}>
-            <AppText variant="screenTitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="screenTitle" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
               {formatDistance(maneuverDistanceM)}
             </AppText>
-            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.instruction}>
+            <AppText maxFontSizeMultiplier={MAX_CARD_FONT_SCALE} style={styles.instruction}>
               {step.instruction}
             </AppText>
           </View>
@@ -54,7 +52,7 @@ export function ManeuverCard({ route, onPress }: { route: MeasuredRoute; onPress
               <AppText
                 variant="secondary"
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
                 style={styles.text}
               >
                 {footnote}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useGuidance } from '@/hooks/navigation/useGuidance';
 import { useNavigationValue } from '@/hooks/navigation/useNavigationSession';
@@ -12,12 +13,15 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { hasErrorCode } from '@/services/api/ApiError';
 import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
 
+import { MAX_CARD_FONT_SCALE } from './cardFontScale';
+
 export function RemainingWalkCard({ route, title }: { route: MeasuredRoute; title: string }) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
   const { remainingDistanceM, remainingDurationMin } = useGuidance(route);
   const rerouteError = useNavigationValue(({ error }) => error);
   const goBack = useGoBack();
+  const hasLargeText = useWindowDimensions().fontScale > 1.15;
   const errorKey = hasErrorCode(rerouteError, 'offline') ? 'rerouteOffline' : 'rerouteFailed';
 
   return (
@@ -25,14 +29,22 @@ export function RemainingWalkCard({ route, title }: { route: MeasuredRoute; titl
       {rerouteError && <Notice tone="error" message={t(`navigation.${errorKey}`)} />}
       <Card isFloating style={styles.card}>
         <View style={styles.text}>
-          <AppText variant="cardTitle" maxFontSizeMultiplier={1.5}>
+          <AppText variant="cardTitle" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}>
             {`${formatDuration(remainingDurationMin)} · ${formatDistance(remainingDistanceM)}`}
           </AppText>
-          <AppText variant="secondary" numberOfLines={2}>
+          <AppText
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+          >
             {t('navigation.destination', { title })}
           </AppText>
         </View>
-        <Button variant="secondary" label={t('navigation.end')} onPress={goBack} />
+        {hasLargeText ? (
+          <IconButton icon="close" label={t('navigation.end')} onPress={goBack} />
+        ) : (
+          <Button variant="secondary" label={t('navigation.end')} onPress={goBack} />
+        )}
       </Card>
     </>
   );

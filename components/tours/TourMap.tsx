@@ -1,5 +1,6 @@
 import { useMemo, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { MapMarker, MapPolyline } from '@/adapters/mapTypes';
 import { RouteSketch } from '@/components/downloads/RouteSketch';
@@ -7,6 +8,7 @@ import { CityMap } from '@/components/map/CityMap';
 import { getStopImage } from '@/components/map/markerImages';
 import { useRouteColors } from '@/components/map/useRouteColors';
 import { Chip } from '@/components/ui/Chip';
+import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePreference } from '@/hooks/usePreferences';
 import type { Tour, TourStop } from '@/types/api';
@@ -100,5 +102,15 @@ export function TourMap(props: TourMapProps) {
     />
   );
   if (isOffline && !showsCachedMap) return sketch;
-  return <TourRouteMap fallback={sketch} controls={mapSwitch} {...props} />;
+  if (!mapSwitch) return <TourRouteMap fallback={sketch} {...props} />;
+
+  const bottomInset = insets?.bottom ?? 0;
+  return (
+    <>
+      <TourRouteMap {...props} insets={{ ...insets, bottom: bottomInset + MIN_TOUCH_SIZE }} />
+      <View style={{ position: 'absolute', right: SPACING.lg, bottom: bottomInset + SPACING.sm }}>
+        {mapSwitch}
+      </View>
+    </>
+  );
 }

@@ -8,7 +8,7 @@ export const downloads = {
   cancel: 'Download abbrechen, {{percent}}\u00a0% geladen',
   progress: 'Fortschritt des Downloads',
   downloaded: 'Geladen',
-  details: '{{size}} · geladen am {{date}}',
+  details: '{{size}} · {{date}}',
   update: 'Aktualisieren',
   updateLabel: 'Download aktualisieren, {{size}}',
   updateAvailable: 'Neue Fassung verfügbar',

@@ -8,7 +8,7 @@ export const downloads = {
   cancel: 'Cancel download, {{percent}}% done',
   progress: 'Download progress',
   downloaded: 'Downloaded',
-  details: '{{size}} · downloaded {{date}}',
+  details: '{{size}} · {{date}}',
   update: 'Update',
   updateLabel: 'Update download, {{size}}',
   updateAvailable: 'Update available',
