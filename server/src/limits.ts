@@ -18,6 +18,7 @@ export const LIMITS = {
   yearMax: 2100,
   searchMinLength: 2,
   searchMaxLength: 100,
+  topicMaxCategories: 30,
   tourMinStops: 2,
   tourMaxStops: 30,
   curatedTourMinDurationMin: 30,
@@ -30,6 +31,7 @@ export const LIMITS = {
   importMaxBytes: 20 * BYTES_PER_MB,
   importMaxRows: 50_000,
   proposalMaxImages: 10,
+  placeMaxMedia: 50,
   accountMaxTours: 200,
   accountMaxPendingProposals: 100,
 } as const;

@@ -18,8 +18,8 @@ export const HISTORICAL_MAP_COLUMNS = `id, year, credit, bounds,
   ${TILE_SET_URL} || '/thumbnail.jpg' AS "thumbnailUrl",
   ${TILE_SET_URL} || '/{z}/{x}/{y}.png' AS "tileUrlTemplate"`;
 
-const SELECT_TILE_SET = `SELECT id, tile_version AS version, bounds,
-  min_zoom AS "minZoom", max_zoom AS "maxZoom" FROM historical_maps`;
+const TILE_SET_COLUMNS = `id, tile_version AS version, bounds,
+  min_zoom AS "minZoom", max_zoom AS "maxZoom"`;
 
 export function listHistoricalMaps(
   database: Queryable,
@@ -33,8 +33,12 @@ export function listHistoricalMaps(
   );
 }
 
-export function findTileSet(database: Queryable, key: TileSetKey): Promise<TileSet | null> {
-  const text = `${SELECT_TILE_SET} WHERE id = $1 AND tile_version = $2`;
+export function findPublishedTileSet(
+  database: Queryable,
+  key: TileSetKey,
+): Promise<TileSet | null> {
+  const text = `SELECT ${TILE_SET_COLUMNS} FROM published_historical_maps
+    WHERE id = $1 AND tile_version = $2`;
   return queryOptionalRow(database, { name: 'find_tile_set', text }, [key.id, key.version]);
 }
 
@@ -42,7 +46,11 @@ export function findTileSetByExternalId(
   database: Queryable,
   externalId: string,
 ): Promise<TileSet | null> {
-  return queryOptionalRow(database, `${SELECT_TILE_SET} WHERE external_id = $1`, [externalId]);
+  return queryOptionalRow(
+    database,
+    `SELECT ${TILE_SET_COLUMNS} FROM historical_maps WHERE external_id = $1`,
+    [externalId],
+  );
 }
 
 const DESCRIPTION_ASSIGNMENTS = ['title_de', 'title_en', 'year', 'credit'].map(

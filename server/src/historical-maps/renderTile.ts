@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type { ServiceContext } from '../context.js';
 import { ApiError } from '../http/errors.js';
 import { isExistingPath } from '../storage/files.js';
-import { findTileSet } from './queries.js';
+import { findPublishedTileSet, type TileSet } from './queries.js';
 import type { TileSetKey } from './schemas.js';
 import { getTilePath, getTileSetDirectory } from './storage.js';
 import { isTileInBounds, TILE_MARGIN, TILE_SIZE, type TileIndex } from './tileGrid.js';
@@ -31,18 +31,31 @@ const tileCache = new LRUCache<string, Buffer, () => Promise<Buffer>>({
   ignoreFetchAbort: true,
 });
 
-export function getTilePng(context: ServiceContext, request: TileRequest): Promise<Buffer> {
-  const { id, version, z, x, y, opacityPercent } = request;
-  const key = [id, version, z, x, y, opacityPercent].join('/');
-  return tileCache.forceFetch(key, { context: () => renderTile(context, request) });
+function createNotFoundError({ id, version }: TileSetKey): ApiError {
+  return new ApiError('not_found', `No tiles for id ${id} and version ${version}`);
 }
 
-async function renderTile({ pool, config }: ServiceContext, request: TileRequest): Promise<Buffer> {
-  const tileSet = await findTileSet(pool, request);
-  const directory = getTileSetDirectory(config.storageDirectory, request);
-  if (!tileSet || !(await isExistingPath(directory))) {
-    throw new ApiError('not_found', `No tiles for id ${request.id} and version ${request.version}`);
-  }
+export async function getTilePng(
+  { pool, config }: ServiceContext,
+  request: TileRequest,
+): Promise<Buffer> {
+  // Read before the cache, so that every instance stops serving a map as soon as it is hidden.
+  const tileSet = await findPublishedTileSet(pool, request);
+  if (!tileSet) throw createNotFoundError(request);
+  const { id, version, z, x, y, opacityPercent } = request;
+  const key = [id, version, z, x, y, opacityPercent].join('/');
+  return tileCache.forceFetch(key, {
+    context: () => renderTile(config.storageDirectory, tileSet, request),
+  });
+}
+
+async function renderTile(
+  storageDirectory: string,
+  tileSet: TileSet,
+  request: TileRequest,
+): Promise<Buffer> {
+  const directory = getTileSetDirectory(storageDirectory, request);
+  if (!(await isExistingPath(directory))) throw createNotFoundError(request);
   if (request.opacityPercent === 0 || !isTileInBounds(request, tileSet.bounds)) {
     return transparentTile;
   }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { IMMUTABLE_CACHE_CONTROL, sendStoredFile } from '../http/files.js';
 import { defineOperation } from '../http/operation.js';
+import { adminHistoricalMapOperations } from './adminRoutes.js';
 import { listHistoricalMaps } from './queries.js';
 import { getTilePng } from './renderTile.js';
 import {
@@ -61,4 +62,6 @@ export const historicalMapOperations = [
       response.end(png);
     },
   }),
+
+  ...adminHistoricalMapOperations,
 ];

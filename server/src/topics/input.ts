@@ -10,9 +10,7 @@ import {
 import { LIMITS } from '../limits.js';
 import { pinIconSchema } from '../markers/schemas.js';
 
-const MAX_CATEGORY_COUNT = 30;
-
-const categoryInputSchema = z.object({
+export const categoryInputSchema = z.object({
   key: keySchema,
   name: createTranslationsSchema(LIMITS.titleMaxLength).refine(hasTranslation, {
     error: 'expected de or en',
@@ -20,22 +18,27 @@ const categoryInputSchema = z.object({
   isSensitive: z.boolean().default(false),
 });
 
-/** A topic's own fields, as editors and topics.json write them. Add to it with `safeExtend`. */
+/** The fields that editors and topics.json write alike. */
+export const topicFieldSchemas = {
+  title: titleTranslationsSchema,
+  shortTitle: createTranslationsSchema(LIMITS.shortTitleMaxLength).prefault({}),
+  intro: createTranslationsSchema(LIMITS.bodyMaxLength).prefault({}),
+  color: z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'expected #RRGGBB'),
+  icon: pinIconSchema,
+  periodStart: yearSchema.nullable().default(null),
+  periodEnd: yearSchema.nullable().default(null),
+  status: z.enum(['draft', 'published']),
+};
+
+/** A topic with its keys and categories, as it is stored. Add to it with `safeExtend`. */
 export const topicInputSchema = z
   .object({
     key: keySchema,
-    title: titleTranslationsSchema,
-    shortTitle: createTranslationsSchema(LIMITS.shortTitleMaxLength).prefault({}),
-    intro: createTranslationsSchema(LIMITS.bodyMaxLength).prefault({}),
-    color: z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'expected #RRGGBB'),
-    icon: pinIconSchema,
-    periodStart: yearSchema.nullable().default(null),
-    periodEnd: yearSchema.nullable().default(null),
-    status: z.enum(['draft', 'published']),
+    ...topicFieldSchemas,
     categories: z
       .array(categoryInputSchema)
       .min(1)
-      .max(MAX_CATEGORY_COUNT)
+      .max(LIMITS.topicMaxCategories)
       .refine(
         (categories) => new Set(categories.map(({ key }) => key)).size === categories.length,
         {

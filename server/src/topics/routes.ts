@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineOperation } from '../http/operation.js';
+import { adminTopicOperations } from './adminRoutes.js';
 import { listPublishedTopics } from './queries.js';
 import { topicSchema } from './schemas.js';
 
@@ -15,4 +16,4 @@ const listTopics = defineOperation({
   handle: ({ language }, { pool }) => listPublishedTopics(pool, language),
 });
 
-export const topicOperations = [listTopics];
+export const topicOperations = [listTopics, ...adminTopicOperations];

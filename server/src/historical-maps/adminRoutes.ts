@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { runInTransaction } from '../database/queries.js';
+import { defineOperation } from '../http/operation.js';
+import { idParamsSchema } from '../http/schemas.js';
+import { listAdminHistoricalMaps, updateHistoricalMap } from './adminQueries.js';
+import { adminHistoricalMapSchema, historicalMapInputSchema } from './adminSchemas.js';
+
+export const adminHistoricalMapOperations = [
+  defineOperation({
+    operationId: 'listAdminHistoricalMaps',
+    summary: 'List all historical maps in both languages, hidden ones included',
+    method: 'get',
+    path: '/admin/historical-maps',
+    access: 'editor',
+    response: z.array(adminHistoricalMapSchema),
+    handle: (_request, { pool }) => listAdminHistoricalMaps(pool),
+  }),
+
+  defineOperation({
+    operationId: 'saveHistoricalMap',
+    summary: 'Correct the title and credit of a historical map, and hide or show it',
+    method: 'put',
+    path: '/admin/historical-maps/{id}',
+    access: 'editor',
+    params: idParamsSchema,
+    body: historicalMapInputSchema,
+    response: adminHistoricalMapSchema,
+    handle: ({ params, body, user }, { pool }) =>
+      runInTransaction(pool, (transaction) =>
+        updateHistoricalMap(transaction, { id: params.id, input: body, actorId: user.id }),
+      ),
+  }),
+];

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { revisionFieldSchemas } from '../http/revisions.js';
+import { titleTranslationsSchema } from '../http/schemas.js';
+import { LIMITS } from '../limits.js';
+import { historicalMapSchema } from './schemas.js';
+
+export const adminHistoricalMapSchema = z
+  .object({
+    ...historicalMapSchema.shape,
+    title: z.object({ de: z.string().nullable(), en: z.string().nullable() }),
+    isHidden: z.boolean(),
+    revision: z.int(),
+  })
+  .meta({ id: 'AdminHistoricalMap' });
+
+export const historicalMapInputSchema = z
+  .object({
+    title: titleTranslationsSchema,
+    credit: z.string().trim().min(1).max(LIMITS.creditMaxLength),
+    isHidden: z.boolean(),
+    ...revisionFieldSchemas,
+  })
+  .meta({ id: 'HistoricalMapInput' });
+
+export type AdminHistoricalMap = z.infer<typeof adminHistoricalMapSchema>;
+export type HistoricalMapInput = z.infer<typeof historicalMapInputSchema>;

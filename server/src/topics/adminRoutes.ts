@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { defineOperation } from '../http/operation.js';
+import { listAdminTopics } from './adminQueries.js';
+import { adminTopicInputSchema, adminTopicSchema, topicOrderSchema } from './adminSchemas.js';
+import { reorderTopics, saveTopic } from './service.js';
+
+export const adminTopicOperations = [
+  defineOperation({
+    operationId: 'listAdminTopics',
+    summary: 'List all topics in both languages, drafts included, in their display order',
+    method: 'get',
+    path: '/admin/topics',
+    access: 'editor',
+    response: z.array(adminTopicSchema),
+    handle: (_request, { pool }) => listAdminTopics(pool),
+  }),
+
+  defineOperation({
+    operationId: 'saveTopic',
+    summary: 'Create or change a topic with its categories, cover and status',
+    method: 'put',
+    path: '/admin/topics/{id}',
+    access: 'editor',
+    params: z.object({ id: z.uuid().toLowerCase() }),
+    body: adminTopicInputSchema,
+    response: adminTopicSchema,
+    handle: ({ params, body, user }, context) =>
+      saveTopic(context, { id: params.id, input: body, actorId: user.id }),
+  }),
+
+  defineOperation({
+    operationId: 'reorderTopics',
+    summary: 'Set the display order of the topics',
+    method: 'put',
+    path: '/admin/topic-order',
+    access: 'editor',
+    body: topicOrderSchema,
+    response: z.array(adminTopicSchema),
+    handle: ({ body, user }, { pool }) => reorderTopics(pool, body.topicIds, user.id),
+  }),
+];

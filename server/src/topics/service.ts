@@ -1,0 +1,138 @@
+import type pg from 'pg';
+
+import { recordChange, type NewChange } from '../changes/queries.js';
+import type { ServiceContext } from '../context.js';
+import { acquireAdvisoryLock, execute, runInTransaction } from '../database/queries.js';
+import { ApiError } from '../http/errors.js';
+import { assertCurrentRevision } from '../http/revisions.js';
+import { parseInput } from '../http/validation.js';
+import {
+  createMediaNotFoundError,
+  lockMedia,
+  updateMediaDescriptions,
+} from '../media/attachments.js';
+import { refreshStaleTourRoutes } from '../tours/tourRoutes.js';
+import {
+  getAdminTopic,
+  listAdminTopics,
+  listTopicStatesForUpdate,
+  type TopicState,
+} from './adminQueries.js';
+import type { AdminTopic, AdminTopicInput } from './adminSchemas.js';
+import { topicInputSchema, type TopicInput } from './input.js';
+import { reserveKey } from './keys.js';
+import { upsertTopic } from './save.js';
+
+interface TopicEdit {
+  id: string;
+  input: AdminTopicInput;
+  actorId: string;
+}
+
+/** Keys and sort indexes span all topics, including one that another request is creating. */
+async function lockTopics(transaction: pg.PoolClient): Promise<TopicState[]> {
+  await acquireAdvisoryLock(transaction, 'topics');
+  return listTopicStatesForUpdate(transaction);
+}
+
+/** A key never changes, because spreadsheets and places refer to it. */
+function assignKeys({ id, input }: TopicEdit, topics: TopicState[]): TopicInput {
+  const stored = topics.find((topic) => topic.id === id);
+  const categoryKeys = new Set([
+    ...(stored?.categoryKeys ?? []),
+    ...input.categories.flatMap(({ key }) => key ?? []),
+  ]);
+  const topic = {
+    ...input,
+    key: stored?.key ?? reserveKey(input.title, new Set(topics.map(({ key }) => key))),
+    categories: input.categories.map((category) => ({
+      ...category,
+      key: category.key ?? reserveKey(category.name, categoryKeys),
+    })),
+  };
+  return parseInput(topicInputSchema, topic, 'body');
+}
+
+async function describeCover(
+  transaction: pg.PoolClient,
+  cover: NonNullable<AdminTopicInput['cover']>,
+): Promise<void> {
+  const [media] = await lockMedia(transaction, [cover.id]);
+  if (media?.kind !== 'image') throw createMediaNotFoundError(cover.id);
+  await updateMediaDescriptions(transaction, [cover]);
+}
+
+function listActions(stored: TopicState | undefined, { status }: AdminTopicInput) {
+  const actions: NewChange['action'][] = [stored ? 'updated' : 'created'];
+  if (status !== (stored?.status ?? 'draft')) {
+    actions.push(status === 'published' ? 'published' : 'unpublished');
+  }
+  return actions;
+}
+
+async function writeTopic(transaction: pg.PoolClient, edit: TopicEdit): Promise<void> {
+  const { id, input, actorId } = edit;
+  const topics = await lockTopics(transaction);
+  const stored = topics.find((topic) => topic.id === id);
+  if (stored?.lastMutationId === input.mutationId) return;
+  if (stored) assertCurrentRevision(stored, input.revision);
+  else if (input.revision !== 0) throw new ApiError('topic_not_found', `No topic has the id ${id}`);
+
+  if (input.cover) await describeCover(transaction, input.cover);
+  await upsertTopic(transaction, {
+    ...assignKeys(edit, topics),
+    id,
+    coverMediaId: input.cover?.id ?? null,
+    sortIndex: stored?.sortIndex ?? Math.max(-1, ...topics.map((topic) => topic.sortIndex)) + 1,
+  });
+  await execute(transaction, 'UPDATE topics SET last_mutation_id = $2 WHERE id = $1', [
+    id,
+    input.mutationId,
+  ]);
+  for (const action of listActions(stored, input)) {
+    await recordChange(transaction, { actorId, action, subjectType: 'topic', subjectId: id });
+  }
+}
+
+export async function saveTopic(context: ServiceContext, edit: TopicEdit): Promise<AdminTopic> {
+  const topic = await runInTransaction(context.pool, async (transaction) => {
+    await writeTopic(transaction, edit);
+    return getAdminTopic(transaction, edit.id);
+  });
+  // The topic's status decides whether tours show their stops at its places.
+  await refreshStaleTourRoutes(context);
+  return topic;
+}
+
+export function reorderTopics(
+  pool: pg.Pool,
+  topicIds: string[],
+  actorId: string,
+): Promise<AdminTopic[]> {
+  return runInTransaction(pool, async (transaction) => {
+    const topics = await lockTopics(transaction);
+    if (topicIds.length !== topics.length || topics.some(({ id }) => !topicIds.includes(id))) {
+      throw new ApiError(
+        'revision_conflict',
+        `topicIds must name each of the ${topics.length} stored topics once`,
+      );
+    }
+    const movedCount = await execute(
+      transaction,
+      `UPDATE topics
+       SET sort_index = array_position($1::uuid[], id) - 1, revision = revision + 1,
+         updated_at = now()
+       WHERE sort_index <> array_position($1::uuid[], id) - 1`,
+      [topicIds],
+    );
+    if (movedCount > 0) {
+      await recordChange(transaction, {
+        actorId,
+        action: 'reordered',
+        subjectType: 'topic',
+        subjectId: null,
+      });
+    }
+    return listAdminTopics(transaction);
+  });
+}
