@@ -13,14 +13,10 @@ export function MuseumSection() {
   return (
     <ListSection title={t('auth.sections.museum')}>
       <ListRow
-        icon="people-outline"
-        title={t('people.title')}
-        onPress={() => router.push('/admin/people')}
-      />
-      <ListRow
-        icon="time-outline"
-        title={t('people.history.title')}
-        onPress={() => router.push('/admin/changes')}
+        icon="albums-outline"
+        title={t('admin.title')}
+        subtitle={t('admin.subtitle')}
+        onPress={() => router.push('/admin')}
       />
     </ListSection>
   );

@@ -1,3 +1,110 @@
 import type { admin as english } from '../en/admin';
 
-export const admin: typeof english = {};
+export const admin: typeof english = {
+  title: 'Inhalte verwalten',
+  subtitle: 'Themen, Orte, Touren und Personen',
+  sections: { inbox: 'Zu prüfen', content: 'Sammlung', team: 'Team' },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Sie wurden noch nicht gespeichert.',
+    confirm: 'Änderungen verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  form: {
+    saved: 'Gespeichert',
+    invalid: 'Bitte prüfen Sie die markierten Felder.',
+    titleMissing: 'Geben Sie einen Titel in mindestens einer Sprache ein.',
+    conflictTitle: 'Inzwischen geändert',
+    conflictMessage:
+      'Seit dem Öffnen wurde eine andere Fassung gespeichert. Wenn Sie sie laden, gehen Ihre Änderungen verloren; wenn Sie Ihre speichern, wird die andere ersetzt.',
+    loadStored: 'Andere Fassung laden',
+    overwrite: 'Meine Fassung speichern',
+  },
+  topics: {
+    title: 'Themen',
+    add: 'Neues Thema',
+    edit: 'Thema bearbeiten',
+    orderHint:
+      'In dieser Reihenfolge erscheinen die Themen. Ziehen Sie am Griff oder nutzen Sie die Pfeile.',
+    emptyTitle: 'Noch keine Themen',
+    emptyMessage: 'Jeder Ort gehört zu einem Thema. Legen Sie das erste an.',
+    published: 'Veröffentlicht',
+    draft: 'Entwurf',
+    moveUp: 'Nach oben: {{name}}',
+    moveDown: 'Nach unten: {{name}}',
+    placeCount_one: '1 Ort',
+    placeCount_other: '{{number}} Orte',
+    texts: {
+      section: 'Name und Einführung',
+      title: 'Titel',
+      shortTitle: 'Kurztitel',
+      shortTitleHint: 'Optional. Erscheint im Kartenfilter und über den Namen der Orte.',
+      intro: 'Einführung',
+    },
+    pin: {
+      section: 'Auf der Karte',
+      preview: 'Vorschau der Markierung: {{icon}}, {{color}}',
+      color: 'Farbe',
+      icon: 'Symbol',
+      colorTaken:
+        'Auch „{{name}}“ hat diese Farbe. Wählen Sie zur Unterscheidung ein anderes Symbol.',
+    },
+    colors: {
+      red: 'Rot',
+      rust: 'Rostrot',
+      ochre: 'Ocker',
+      olive: 'Oliv',
+      green: 'Grün',
+      teal: 'Petrol',
+      blue: 'Blau',
+      indigo: 'Indigo',
+      violet: 'Violett',
+      berry: 'Beere',
+      custom: 'Bisherige Farbe',
+    },
+    icons: {
+      flag: 'Fahne',
+      square: 'Quadrat',
+      star: 'Stern',
+      book: 'Buch',
+      business: 'Gebäude',
+      'musical-notes': 'Musik',
+      boat: 'Schiff',
+      hammer: 'Hammer',
+    },
+    categories: {
+      section: 'Kategorien',
+      numbered: 'Kategorie {{number}}',
+      name: 'Name',
+      nameMissing: 'Geben Sie einen Namen in mindestens einer Sprache ein.',
+      sensitive: 'Sensibel',
+      sensitiveHint: 'Für Orte der Verfolgung. Sie werden zurückhaltend und würdig dargestellt.',
+      inUse: '{{places}}, daher nicht entfernbar',
+      inUseError:
+        'Eine entfernte Kategorie enthält inzwischen Orte. Öffnen Sie das Thema erneut und ordnen Sie diese Orte zuerst anders zu.',
+      add: 'Kategorie hinzufügen',
+      remove: 'Entfernen: {{name}}',
+    },
+    cover: 'Titelbild',
+    status: {
+      publishedHint: 'Alle sehen das Thema und seine Orte.',
+      draftHint: 'Nur die Redaktion sieht das Thema und seine Orte.',
+      unpublishWarning:
+        'Nach dem Speichern ist dieses Thema nicht mehr öffentlich ({{places}}). Touren verlieren ihre Stationen an diesen Orten, bis Sie es wieder veröffentlichen.',
+    },
+  },
+  maps: {
+    title: 'Historische Karten',
+    edit: 'Karte bearbeiten',
+    visible: 'Sichtbar',
+    hidden: 'Ausgeblendet',
+    visibleHint: 'Alle können diese Karte über die heutige legen.',
+    hiddenHint: 'Diese Karte ist nicht öffentlich.',
+    mapTitle: 'Titel',
+    credit: 'Nachweis',
+    creditMissing: 'Geben Sie an, woher die Karte stammt.',
+    addHint:
+      'Eine neue Karte muss an den heutigen Straßen ausgerichtet werden. Wer Ihren Server betreibt, fügt sie hinzu.',
+    emptyTitle: 'Noch keine historischen Karten',
+  },
+};

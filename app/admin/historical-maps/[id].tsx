@@ -1,0 +1,1 @@
+export { HistoricalMapFormScreen as default } from '@/components/admin/historicalMaps/HistoricalMapFormScreen';

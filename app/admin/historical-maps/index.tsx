@@ -1,0 +1,1 @@
+export { HistoricalMapListScreen as default } from '@/components/admin/historicalMaps/HistoricalMapListScreen';

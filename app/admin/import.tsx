@@ -1,0 +1,1 @@
+export { PlaceImportScreen as default } from '@/components/placeImport/PlaceImportScreen';

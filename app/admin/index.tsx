@@ -1,0 +1,1 @@
+export { AdminHubScreen as default } from '@/components/admin/AdminHubScreen';

@@ -1,0 +1,1 @@
+export { TopicFormScreen as default } from '@/components/admin/topics/TopicFormScreen';

@@ -1,0 +1,18 @@
+import type { Href } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
+
+export function MissingRecordScreen({ fallbackHref }: { fallbackHref: Href }) {
+  const { t } = useTranslation();
+  return (
+    <StackScreen fallbackHref={fallbackHref}>
+      <StatusView
+        icon="help-outline"
+        title={t('common.notFoundTitle')}
+        message={t('errors.notFound')}
+      />
+    </StackScreen>
+  );
+}

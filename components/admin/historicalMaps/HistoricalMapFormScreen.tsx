@@ -1,0 +1,106 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
+import { useFieldRules } from '@/components/forms/useFieldRules';
+import { Card } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { useServices } from '@/context/ServicesContext';
+import { useAdminHistoricalMaps } from '@/hooks/admin/useAdminHistoricalMaps';
+import { saveHistoricalMap } from '@/services/api/admin';
+import type { AdminHistoricalMap } from '@/types/admin';
+import type { City } from '@/types/api';
+import type { TranslatedText } from '@/types/forms';
+import { toTranslatedText, toTranslations } from '@/utils/forms/formValues';
+
+import { EditorDataView } from '../EditorDataView';
+import { EditorForm } from '../EditorForm';
+import { FormSwitchRow } from '../FormSwitchRow';
+import { MissingRecordScreen } from '../MissingRecordScreen';
+
+const LIST_PATH = '/admin/historical-maps';
+
+interface MapValues {
+  title: TranslatedText;
+  credit: string;
+  isVisible: boolean;
+  revision: number;
+}
+
+export function HistoricalMapFormScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <EditorDataView
+      title={t('admin.maps.edit')}
+      fallbackHref={LIST_PATH}
+      query={useAdminHistoricalMaps()}
+    >
+      {(maps, limits) => {
+        const map = maps.find((candidate) => candidate.id === id);
+        if (!map) return <MissingRecordScreen fallbackHref={LIST_PATH} />;
+        return <HistoricalMapForm map={map} limits={limits} />;
+      }}
+    </EditorDataView>
+  );
+}
+
+function HistoricalMapForm({ map, limits }: { map: AdminHistoricalMap; limits: City['limits'] }) {
+  const { t } = useTranslation();
+  const { apiClient } = useServices();
+  const { validateLength } = useFieldRules();
+
+  function saveValues({ title, credit, isVisible, revision }: MapValues, mutationId: string) {
+    return saveHistoricalMap(apiClient, map.id, {
+      title: toTranslations(title),
+      credit,
+      isHidden: !isVisible,
+      revision,
+      mutationId,
+    });
+  }
+
+  return (
+    <EditorForm<MapValues>
+      title={t('admin.maps.edit')}
+      fallbackHref={LIST_PATH}
+      storedValues={{
+        title: toTranslatedText(map.title),
+        credit: map.credit,
+        isVisible: !map.isHidden,
+        revision: map.revision,
+      }}
+      saveValues={saveValues}
+    >
+      <Card isPadded={false}>
+        <RemoteImage url={map.thumbnailUrl} style={{ height: 150 }} />
+        <FormSwitchRow
+          name="isVisible"
+          title={t('admin.maps.visible')}
+          subtitle={t('admin.maps.visibleHint')}
+          offSubtitle={t('admin.maps.hiddenHint')}
+        />
+      </Card>
+      <TranslatedTextField
+        name="title"
+        label={t('admin.maps.mapTitle')}
+        minLength={limits.titleMinLength}
+        maxLength={limits.titleMaxLength}
+        requiredMessage={t('admin.form.titleMissing')}
+      />
+      <FormTextField<Pick<MapValues, 'credit'>>
+        multiline
+        name="credit"
+        label={t('admin.maps.credit')}
+        characterLimit={limits.creditMaxLength}
+        rules={{
+          validate: (text) =>
+            text.trim() === ''
+              ? t('admin.maps.creditMissing')
+              : validateLength(text, limits.creditMaxLength),
+        }}
+      />
+    </EditorForm>
+  );
+}

@@ -1,0 +1,77 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { Overline } from '@/components/ui/Overline';
+import { QueryView } from '@/components/ui/QueryView';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
+import { SPACING } from '@/config/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useAdminHistoricalMaps } from '@/hooks/admin/useAdminHistoricalMaps';
+import { useTranslationSelector } from '@/hooks/admin/useTranslationSelector';
+import type { AdminHistoricalMap } from '@/types/admin';
+
+export function HistoricalMapListScreen() {
+  const { t } = useTranslation();
+  return (
+    <StackScreen title={t('admin.maps.title')} fallbackHref="/admin">
+      <QueryView query={useAdminHistoricalMaps()} shape="cards">
+        {(maps) =>
+          maps.length === 0 ? (
+            <StatusView
+              icon="layers-outline"
+              title={t('admin.maps.emptyTitle')}
+              message={t('admin.maps.addHint')}
+            />
+          ) : (
+            <>
+              {maps.map((map) => (
+                <HistoricalMapCard key={map.id} map={map} />
+              ))}
+              <AppText variant="secondary">{t('admin.maps.addHint')}</AppText>
+            </>
+          )
+        }
+      </QueryView>
+    </StackScreen>
+  );
+}
+
+function HistoricalMapCard({ map }: { map: AdminHistoricalMap }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const styles = useStyles();
+  const selectTranslation = useTranslationSelector();
+  return (
+    <Card
+      isPadded={false}
+      style={styles.card}
+      onPress={() => router.push(`/admin/historical-maps/${map.id}`)}
+    >
+      <RemoteImage url={map.thumbnailUrl} fallback={null} style={styles.picture} />
+      <View style={styles.texts}>
+        <Overline>{String(map.year)}</Overline>
+        <AppText variant="rowTitle">{selectTranslation(map.title)}</AppText>
+        <AppText variant="secondary" numberOfLines={2}>
+          {map.credit}
+        </AppText>
+        <IconLabel
+          icon={map.isHidden ? 'eye-off-outline' : 'eye-outline'}
+          color={map.isHidden ? 'textSecondary' : 'success'}
+          label={t(map.isHidden ? 'admin.maps.hidden' : 'admin.maps.visible')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexDirection: 'row' },
+  picture: { width: 112, backgroundColor: colors.surfaceMuted },
+  texts: { flex: 1, gap: SPACING.xs, padding: SPACING.lg },
+}));

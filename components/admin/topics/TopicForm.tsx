@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+
+import { MediaListField } from '@/components/forms/MediaListField';
+import { PeriodFields } from '@/components/forms/PeriodFields';
+import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
+import { Section } from '@/components/ui/Section';
+import { TOPIC_COLORS } from '@/config/topicStyles';
+import { useTopicSave } from '@/hooks/admin/useTopicSave';
+import { hasErrorCode } from '@/services/api/ApiError';
+import type { AdminTopic } from '@/types/admin';
+import type { City } from '@/types/api';
+import { createBlankTopic, toTopicValues, type TopicValues } from '@/utils/admin/topicForm';
+
+import { EditorForm } from '../EditorForm';
+import { CategoryFields } from './CategoryFields';
+import { PinFields } from './PinFields';
+import { StatusFields } from './StatusFields';
+
+interface TopicFormProps {
+  title: string;
+  /** An ID that is not among `topics` creates a topic. */
+  topicId: string;
+  topics: AdminTopic[];
+  limits: City['limits'];
+}
+
+function selectUnusedColor(topics: AdminTopic[]): string {
+  const usedColors = topics.map(({ color }) => color.toUpperCase());
+  return (TOPIC_COLORS.findLast(({ value }) => !usedColors.includes(value)) ?? TOPIC_COLORS[0])
+    .value;
+}
+
+export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
+  const { t } = useTranslation();
+  const saveValues = useTopicSave(topicId);
+  const storedTopic = topics.find(({ id }) => id === topicId);
+  const storedValues = storedTopic
+    ? toTopicValues(storedTopic)
+    : createBlankTopic(selectUnusedColor(topics));
+
+  return (
+    <EditorForm<TopicValues>
+      title={title}
+      fallbackHref="/admin/topics"
+      storedValues={storedValues}
+      saveValues={saveValues}
+      describeError={(error) =>
+        hasErrorCode(error, 'category_in_use') ? t('admin.topics.categories.inUseError') : undefined
+      }
+    >
+      <StatusFields storedTopic={storedTopic} />
+      <Section title={t('admin.topics.texts.section')}>
+        <TranslatedTextField
+          name="title"
+          label={t('admin.topics.texts.title')}
+          minLength={limits.titleMinLength}
+          maxLength={limits.titleMaxLength}
+          requiredMessage={t('admin.form.titleMissing')}
+        />
+        <TranslatedTextField
+          name="shortTitle"
+          label={t('admin.topics.texts.shortTitle')}
+          hint={t('admin.topics.texts.shortTitleHint')}
+          maxLength={limits.shortTitleMaxLength}
+        />
+        <PeriodFields limits={limits} />
+        <TranslatedTextField
+          multiline
+          name="intro"
+          label={t('admin.topics.texts.intro')}
+          maxLength={limits.bodyMaxLength}
+        />
+      </Section>
+      <Section title={t('admin.topics.pin.section')}>
+        <PinFields
+          storedColor={storedValues.color}
+          otherTopics={topics.filter(({ id }) => id !== topicId)}
+        />
+      </Section>
+      <Section title={t('admin.topics.categories.section')}>
+        <CategoryFields limits={limits} />
+      </Section>
+      <Section title={t('admin.topics.cover')}>
+        <MediaListField name="cover" limits={limits} maxCount={1} />
+      </Section>
+    </EditorForm>
+  );
+}

@@ -1,0 +1,100 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { toast } from 'sonner-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { QueryView } from '@/components/ui/QueryView';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
+import { useContentStyle } from '@/components/ui/useContentStyle';
+import { SPACING } from '@/config/theme';
+import { useAdminTopics, useTopicReorder } from '@/hooks/admin/useAdminTopics';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { AdminTopic } from '@/types/admin';
+
+import { FormFooter } from '../FormFooter';
+import { TopicOrderCard } from './TopicOrderCard';
+
+export function TopicListScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const getErrorMessage = useErrorMessage();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const contentStyle = useContentStyle({ hasFooter: true });
+  const reorder = useTopicReorder();
+
+  function renderTopics(topics: AdminTopic[]) {
+    if (topics.length === 0) {
+      return (
+        <StatusView
+          icon="library-outline"
+          title={t('admin.topics.emptyTitle')}
+          message={t('admin.topics.emptyMessage')}
+        />
+      );
+    }
+
+    function moveTopic(fromIndex: number, toIndex: number): void {
+      if (fromIndex === toIndex) return;
+      const orderedTopics = [...topics];
+      orderedTopics.splice(toIndex, 0, ...orderedTopics.splice(fromIndex, 1));
+      reorder.mutate(orderedTopics, { onError: (error) => toast.error(getErrorMessage(error)) });
+    }
+
+    return (
+      <>
+        {topics.length > 1 && <AppText variant="secondary">{t('admin.topics.orderHint')}</AppText>}
+        <Sortable.Grid
+          customHandle
+          columns={1}
+          data={topics}
+          rowGap={SPACING.md}
+          overDrag="vertical"
+          activeItemScale={1.02}
+          dragActivationDelay={0}
+          scrollableRef={scrollRef}
+          onDragEnd={({ fromIndex, toIndex }) => moveTopic(fromIndex, toIndex)}
+          renderItem={({ item, index }) => (
+            <TopicOrderCard
+              topic={item}
+              index={index}
+              itemCount={topics.length}
+              onMove={moveTopic}
+            />
+          )}
+        />
+      </>
+    );
+  }
+
+  const footer = (
+    <FormFooter>
+      <Button
+        icon="add"
+        label={t('admin.topics.add')}
+        onPress={() => router.push('/admin/topics/new')}
+      />
+    </FormFooter>
+  );
+
+  return (
+    <StackScreen
+      title={t('admin.topics.title')}
+      fallbackHref="/admin"
+      isScrollable={false}
+      footer={footer}
+    >
+      <Animated.ScrollView
+        ref={scrollRef}
+        contentContainerStyle={[{ flexGrow: 1, gap: SPACING.lg }, contentStyle]}
+      >
+        <QueryView query={useAdminTopics()} shape="cards">
+          {renderTopics}
+        </QueryView>
+      </Animated.ScrollView>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
+import { useTranslationSelector } from '@/hooks/admin/useTranslationSelector';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { AdminTopic } from '@/types/admin';
+import { joinLabels } from '@/utils/joinLabels';
+
+import { MoveButtons, type MoveButtonsProps } from './MoveButtons';
+import { TopicPin } from './TopicPin';
+import { usePlaceCountLabel } from './usePlaceCountLabel';
+
+export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { topic: AdminTopic }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatPeriod } = useFormatters();
+  const title = useTranslationSelector()(topic.title);
+  const placeCountLabel = usePlaceCountLabel(topic.placeCount);
+  const period =
+    topic.periodStart === null ? null : formatPeriod(topic.periodStart, topic.periodEnd);
+  const isPublished = topic.status === 'published';
+
+  return (
+    <Card isPadded={false}>
+      <Touchable style={styles.content} onPress={() => router.push(`/admin/topics/${topic.id}`)}>
+        <TopicPin color={topic.color} icon={topic.icon} size={48} />
+        <View style={styles.texts}>
+          <AppText variant="rowTitle">{title}</AppText>
+          <AppText variant="secondary">{joinLabels(period, placeCountLabel)}</AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </Touchable>
+      <Divider inset={SPACING.lg} />
+      <View style={styles.footer}>
+        <View style={styles.texts}>
+          <IconLabel
+            icon={isPublished ? 'eye-outline' : 'eye-off-outline'}
+            color={isPublished ? 'success' : 'textSecondary'}
+            label={t(`admin.topics.${topic.status}`)}
+          />
+        </View>
+        <MoveButtons name={title} {...moveProps} />
+        {moveProps.itemCount > 1 && (
+          <Sortable.Handle>
+            <View aria-hidden testID={`drag-handle-${topic.id}`} style={styles.handle}>
+              <Icon name="reorder-three" size={24} color="textSecondary" />
+            </View>
+          </Sortable.Handle>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
+  texts: { flex: 1, gap: 2 },
+  footer: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  handle: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

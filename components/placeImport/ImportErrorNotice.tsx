@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { findImportRefusal } from '@/services/api/placeImport';
+
+const DEFAULTABLE_COLUMN_KEYS = ['topic', 'category', 'period_start'];
+
+export function ImportErrorNotice({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const refusal = findImportRefusal(error);
+  if (!refusal) return <Notice tone="error" message={getErrorMessage(error)} />;
+
+  const { code, max = 0, row, sheets = [], headers = [], missingColumns = [] } = refusal;
+  const lines: string[] = [
+    t(`placeImport.refusal.causes.${code}`, {
+      max: formatNumber(max),
+      row,
+      sheets: sheets.join(', '),
+      headers: headers.join(', '),
+    }),
+    ...missingColumns.map(({ key, acceptedHeaders }) =>
+      t('placeImport.refusal.missingColumn', {
+        name: t(`placeImport.columns.${key}`),
+        headers: acceptedHeaders.join(' / '),
+      }),
+    ),
+  ];
+  if (missingColumns.some(({ key }) => DEFAULTABLE_COLUMN_KEYS.includes(key))) {
+    lines.push(t('placeImport.refusal.defaultsHint'));
+  }
+  if (code === 'columns_missing' && headers.length > 0) {
+    lines.push(t('placeImport.refusal.unknownHeaders', { names: headers.join(', ') }));
+  }
+  return <Notice tone="error" title={t('placeImport.refusal.title')} message={lines.join('\n')} />;
+}
