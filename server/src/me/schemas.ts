@@ -11,7 +11,7 @@ export const profileUpdateSchema = z
       .string()
       .trim()
       .max(LIMITS.displayNameMaxLength)
-      .regex(/^\P{Cc}*$/u, 'expected one line without control characters')
+      .refine((name) => !/\p{Cc}/u.test(name), 'expected one line without control characters')
       .nullable()
       .describe('Null or blank text removes the name.'),
   })

@@ -22,12 +22,12 @@ async function startWithSmtp(handlers: SMTPServerOptions = {}, timeoutMs?: numbe
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    async onData(stream, { envelope }, callback) {
-      messages.push({
-        recipients: envelope.rcptTo.map(({ address }) => address),
-        source: await text(stream),
-      });
-      callback();
+    onData(stream, { envelope }, callback) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      text(stream).then((source) => {
+        messages.push({ recipients, source });
+        callback();
+      }, callback);
     },
     ...handlers,
   });
