@@ -4,9 +4,9 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 
-/** Rereads what the user can change in the phone's settings, each time the app becomes visible. */
+/** When the app becomes visible, rereads the phone's settings and sends unsaved tour edits. */
 export function useAppLifecycle(): void {
-  const { location, syncLanguage } = useServices();
+  const { location, syncLanguage, tourAuthoring } = useServices();
 
   useEffect(() => {
     void location.refreshAvailability();
@@ -14,8 +14,9 @@ export function useAppLifecycle(): void {
       focusManager.setFocused(appState === 'active');
       if (appState !== 'active') return;
       syncLanguage();
+      tourAuthoring.startUpload();
       void location.refreshAvailability().then(location.syncTracking);
     });
     return () => subscription.remove();
-  }, [location, syncLanguage]);
+  }, [location, syncLanguage, tourAuthoring]);
 }
