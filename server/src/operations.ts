@@ -10,6 +10,7 @@ import { meOperations } from './me/routes.js';
 import { mediaOperations } from './media/routes.js';
 import { ownTourOperations } from './own-tours/routes.js';
 import { peopleOperations } from './people/routes.js';
+import { placeEditingOperations } from './place-editing/routes.js';
 import { placeImportOperations } from './place-import/routes.js';
 import { placeOperations } from './places/routes.js';
 import { proposalOperations } from './proposals/routes.js';
@@ -38,6 +39,7 @@ export const operations: Operation[] = [
   ...meOperations,
   ...proposalOperations,
   ...placeImportOperations,
+  ...placeEditingOperations,
   ...adminOperations,
   ...peopleOperations,
   ...changeOperations,

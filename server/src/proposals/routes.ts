@@ -1,3 +1,105 @@
-import type { Operation } from '../http/operation.js';
+import { z } from 'zod';
 
-export const proposalOperations: Operation[] = [];
+import { defineOperation } from '../http/operation.js';
+import { placeParamsSchema } from '../place-editing/schemas.js';
+import { getProposal, listOwnProposals, listPendingProposals } from './queries.js';
+import { reviewProposal } from './reviewProposal.js';
+import {
+  approvalSchema,
+  proposalInputSchema,
+  proposalListQuerySchema,
+  proposalPageSchema,
+  proposalSchema,
+  proposalSummarySchema,
+  rejectionSchema,
+} from './schemas.js';
+import { submitProposal, withdrawProposal } from './submitProposal.js';
+
+// Reading and withdrawing stay possible after the contributor role is revoked.
+export const proposalOperations = [
+  defineOperation({
+    operationId: 'listOwnProposals',
+    summary: "List the caller's proposals of every status, newest first",
+    method: 'get',
+    path: '/me/proposals',
+    access: 'signed-in',
+    response: z.array(proposalSummarySchema),
+    handle: ({ user, language }, { pool }) => listOwnProposals(pool, user.id, language),
+  }),
+  defineOperation({
+    operationId: 'getProposal',
+    summary: 'Get a proposal as its creator or as an editor',
+    method: 'get',
+    path: '/proposals/{id}',
+    access: 'signed-in',
+    params: placeParamsSchema,
+    response: proposalSchema,
+    handle: ({ params, user, language }, { pool }) =>
+      getProposal(pool, params.id, { user, language }),
+  }),
+  defineOperation({
+    operationId: 'submitProposal',
+    summary: 'Submit a proposal, edit a pending one or resubmit a rejected one',
+    method: 'put',
+    path: '/proposals/{id}',
+    access: 'contributor',
+    params: placeParamsSchema,
+    body: proposalInputSchema,
+    response: proposalSchema,
+    async handle({ params, body, user, language }, context) {
+      const request = { user, placeId: params.id, language: body.language ?? language };
+      await submitProposal(context, request, body);
+      return getProposal(context.pool, params.id, request);
+    },
+  }),
+  defineOperation({
+    operationId: 'withdrawProposal',
+    summary: "Delete the caller's pending or rejected proposal",
+    method: 'delete',
+    path: '/proposals/{id}',
+    access: 'signed-in',
+    params: placeParamsSchema,
+    handle: ({ params, user }, { pool }) =>
+      withdrawProposal(pool, { userId: user.id, placeId: params.id }),
+  }),
+  defineOperation({
+    operationId: 'listPendingProposals',
+    summary: 'List the review queue, oldest first',
+    method: 'get',
+    path: '/proposals',
+    access: 'editor',
+    query: proposalListQuerySchema,
+    response: proposalPageSchema,
+    handle: ({ query, language }, { pool }) => listPendingProposals(pool, query.cursor, language),
+  }),
+  defineOperation({
+    operationId: 'approveProposal',
+    summary: 'Publish a pending proposal',
+    method: 'post',
+    path: '/proposals/{id}/approve',
+    access: 'editor',
+    params: placeParamsSchema,
+    body: approvalSchema,
+    response: proposalSchema,
+    async handle({ params, body, user, language }, { pool }) {
+      const request = { userId: user.id, placeId: params.id };
+      await reviewProposal(pool, request, { ...body, status: 'published' });
+      return getProposal(pool, params.id, { user, language });
+    },
+  }),
+  defineOperation({
+    operationId: 'rejectProposal',
+    summary: 'Reject a pending proposal, with a reason that its creator sees',
+    method: 'post',
+    path: '/proposals/{id}/reject',
+    access: 'editor',
+    params: placeParamsSchema,
+    body: rejectionSchema,
+    response: proposalSchema,
+    async handle({ params, body, user, language }, { pool }) {
+      const request = { userId: user.id, placeId: params.id };
+      await reviewProposal(pool, request, { ...body, status: 'rejected' });
+      return getProposal(pool, params.id, { user, language });
+    },
+  }),
+];

@@ -1,0 +1,93 @@
+import type pg from 'pg';
+
+import { recordChange, type NewChange } from '../changes/queries.js';
+import { assertWithinCity } from '../city/bounds.js';
+import type { ServiceContext } from '../context.js';
+import { runInTransaction } from '../database/queries.js';
+import { ApiError } from '../http/errors.js';
+import { lockMedia, updateMediaDescriptions } from '../media/attachments.js';
+import { refreshStaleTourRoutes } from '../tours/tourRoutes.js';
+import { getEditablePlace } from './queries.js';
+import type { EditablePlace, PlaceInput } from './schemas.js';
+import {
+  assertBaseRevision,
+  createPlaceNotFoundError,
+  lockPlace,
+  updatePlaceStatus,
+  type PlaceRequest,
+} from './storedPlace.js';
+import { writePlace } from './writePlace.js';
+
+export function recordPlaceChange(
+  transaction: pg.PoolClient,
+  { userId, placeId }: PlaceRequest,
+  action: NewChange['action'],
+): Promise<void> {
+  return recordChange(transaction, {
+    actorId: userId,
+    action,
+    subjectType: 'place',
+    subjectId: placeId,
+  });
+}
+
+/** Commits `write`, and then recomputes the tours that it affects. */
+async function editPlace(
+  context: ServiceContext,
+  placeId: string,
+  write: (transaction: pg.PoolClient) => Promise<void>,
+): Promise<EditablePlace> {
+  const place = await runInTransaction(context.pool, async (transaction) => {
+    await write(transaction);
+    return getEditablePlace(transaction, placeId);
+  });
+  if (place.tourCount === 0) return place;
+  // The edit is committed, so a failure here is left to the maintenance task.
+  await refreshStaleTourRoutes(context).catch((error: unknown) => {
+    context.logger.error({ err: error }, 'Recomputing tour routes after a place edit failed');
+  });
+  return place;
+}
+
+/** A new place is published and belongs to the museum. An existing one keeps its status. */
+export function savePlace(context: ServiceContext, request: PlaceRequest, input: PlaceInput) {
+  const { placeId } = request;
+  assertWithinCity(input, context.config.city.bounds);
+  return editPlace(context, placeId, async (transaction) => {
+    const stored = await lockPlace(transaction, request);
+    if (stored?.lastMutationId === input.mutationId) return;
+    assertBaseRevision(placeId, stored, input.revision);
+
+    const mediaIds = input.media.map(({ id }) => id);
+    await lockMedia(transaction, mediaIds);
+    await updateMediaDescriptions(transaction, input.media);
+    await writePlace(transaction, {
+      ...input,
+      id: placeId,
+      mediaIds,
+      initialStatus: 'published',
+      createdBy: null,
+    });
+    await recordPlaceChange(transaction, request, stored ? 'updated' : 'created');
+  });
+}
+
+/** Repeating the call changes nothing. A proposal is refused, since that would skip its review. */
+export function setPlaceArchived(
+  context: ServiceContext,
+  request: PlaceRequest,
+  isArchived: boolean,
+) {
+  const { placeId } = request;
+  const status = isArchived ? 'archived' : 'published';
+  return editPlace(context, placeId, async (transaction) => {
+    const stored = await lockPlace(transaction, request);
+    if (!stored) throw createPlaceNotFoundError(placeId);
+    if (stored.status === status) return;
+    if (stored.status === 'pending' || stored.status === 'rejected') {
+      throw new ApiError('place_not_published', `The place has the status ${stored.status}`);
+    }
+    await updatePlaceStatus(transaction, placeId, status);
+    await recordPlaceChange(transaction, request, isArchived ? 'archived' : 'restored');
+  });
+}

@@ -1,0 +1,74 @@
+import type pg from 'pg';
+
+import { acquireAdvisoryLock, execute, queryOptionalRow } from '../database/queries.js';
+import { ApiError } from '../http/errors.js';
+import { assertCurrentRevision } from '../http/revisions.js';
+import type { PlaceStatus } from './schemas.js';
+
+export interface PlaceRequest {
+  userId: string;
+  placeId: string;
+}
+
+export interface StoredPlace {
+  topicId: string;
+  status: PlaceStatus;
+  createdBy: string | null;
+  credit: string | null;
+  sourceUrl: string | null;
+  revision: number;
+  lastMutationId: string | null;
+}
+
+export const createPlaceNotFoundError = (placeId: string) =>
+  new ApiError('place_not_found', `No place has the id ${placeId}`);
+
+/**
+ * Serialises the writes of one account, and the writes to one place even before its row exists.
+ * It locks the user first, as account deletion does.
+ */
+export async function lockPlace(
+  transaction: pg.PoolClient,
+  { userId, placeId }: PlaceRequest,
+): Promise<StoredPlace | null> {
+  const userCount = await execute(
+    transaction,
+    'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE',
+    [userId],
+  );
+  if (userCount === 0) {
+    throw new ApiError('unauthenticated', 'The account was deleted during the request');
+  }
+  await acquireAdvisoryLock(transaction, `place ${placeId}`);
+  return queryOptionalRow<StoredPlace>(
+    transaction,
+    `SELECT topic_id AS "topicId", status, created_by AS "createdBy", credit,
+       source_url AS "sourceUrl", revision, last_mutation_id AS "lastMutationId"
+     FROM places WHERE id = $1 FOR NO KEY UPDATE`,
+    [placeId],
+  );
+}
+
+/** `revision` 0 stands for a place that does not exist yet. */
+export function assertBaseRevision(
+  placeId: string,
+  stored: StoredPlace | null,
+  revision: number,
+): void {
+  if (stored) assertCurrentRevision(stored, revision);
+  else if (revision !== 0) throw createPlaceNotFoundError(placeId);
+}
+
+export async function updatePlaceStatus(
+  transaction: pg.PoolClient,
+  placeId: string,
+  status: PlaceStatus,
+  rejectReason: string | null = null,
+): Promise<void> {
+  await execute(
+    transaction,
+    `UPDATE places SET status = $2, reject_reason = $3, revision = revision + 1, updated_at = now()
+     WHERE id = $1`,
+    [placeId, status, rejectReason],
+  );
+}

@@ -1,0 +1,118 @@
+import { execute, queryRow, queryRows, type Queryable } from '../database/queries.js';
+import type { Language } from '../http/language.js';
+import { createPlaceNotFoundError } from '../place-editing/storedPlace.js';
+import { findPlaceContents, LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/queries.js';
+import type { PlaceContent } from '../places/schemas.js';
+import type { User } from '../users/schemas.js';
+import {
+  NEARBY_RADIUS_M,
+  type Proposal,
+  type ProposalPage,
+  type ProposalSummary,
+} from './schemas.js';
+
+const PAGE_SIZE = 20;
+const METERS_PER_DEGREE = 111_195;
+const NEARBY_RADIUS_DEG = NEARBY_RADIUS_M / METERS_PER_DEGREE;
+
+const REVIEW_STATE_COLUMNS = `
+  status, reject_reason AS "rejectReason", revision, submitted_at AS "submittedAt"`;
+
+// Expects the language as $1. At this range a flat projection equals the haversine distance.
+const SELECT_REVIEWS = `
+  SELECT id, ${REVIEW_STATE_COLUMNS}, last_mutation_id AS "lastMutationId",
+    (SELECT display_name FROM users WHERE id = proposal.created_by) AS "proposerName",
+    array(
+      SELECT to_json(nearby) FROM (
+        SELECT ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN},
+          round(${METERS_PER_DEGREE} * sqrt(
+            (place.lat - proposal.lat) ^ 2 + ((place.lon - proposal.lon) * cosd(proposal.lat)) ^ 2
+          )) AS "distanceM"
+        FROM published_places AS place
+        WHERE place.id <> proposal.id AND place.lat
+          BETWEEN proposal.lat - ${NEARBY_RADIUS_DEG} AND proposal.lat + ${NEARBY_RADIUS_DEG}
+      ) AS nearby
+      WHERE "distanceM" <= ${NEARBY_RADIUS_M} ORDER BY "distanceM", nearby.id
+    ) AS "nearbyPlaces"
+  FROM places AS proposal`;
+
+type Review = Omit<Proposal, keyof PlaceContent> & { id: string };
+
+/**
+ * Call it after reading `reviews`. If an edit lands in between, the revision is then older than
+ * the content and the review gets a conflict, instead of approving text that nobody has seen.
+ */
+async function addContents(database: Queryable, reviews: Review[], language: Language) {
+  const placeIds = reviews.map(({ id }) => id);
+  const contents = await findPlaceContents(database, placeIds, language);
+  return reviews.flatMap((review): Proposal[] => {
+    const content = contents.get(review.id);
+    return content ? [{ ...content, ...review }] : [];
+  });
+}
+
+/** Only the proposal's creator and editors find it. */
+export async function getProposal(
+  database: Queryable,
+  placeId: string,
+  { user, language }: { user: User; language: Language },
+): Promise<Proposal> {
+  const reviews = await queryRows<Review>(
+    database,
+    `${SELECT_REVIEWS} WHERE id = $2 AND (created_by = $3 OR $4)`,
+    [language, placeId, user.id, user.roles.includes('editor')],
+  );
+  const [proposal] = await addContents(database, reviews, language);
+  if (!proposal) throw createPlaceNotFoundError(placeId);
+  return proposal;
+}
+
+/** Oldest first. The cursor is the last item's submission time in milliseconds, and its ID. */
+export async function listPendingProposals(
+  database: Queryable,
+  cursor: string | undefined,
+  language: Language,
+): Promise<ProposalPage> {
+  const [afterMs, afterId] = cursor?.split('_') ?? [];
+  const rows = await queryRows<Review>(
+    database,
+    `${SELECT_REVIEWS}
+     WHERE status = 'pending' AND ($3::uuid IS NULL OR (submitted_at, id) > ($2, $3))
+     ORDER BY submitted_at, id LIMIT $4`,
+    [language, new Date(Number(afterMs ?? 0)), afterId, PAGE_SIZE + 1],
+  );
+  const { totalCount } = await queryRow<{ totalCount: number }>(
+    database,
+    `SELECT count(*) AS "totalCount" FROM places WHERE status = 'pending'`,
+  );
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: await addContents(database, rows.slice(0, PAGE_SIZE), language),
+    nextCursor: lastRow ? `${Date.parse(lastRow.submittedAt)}_${lastRow.id}` : null,
+    totalCount,
+  };
+}
+
+export function listOwnProposals(database: Queryable, userId: string, language: Language) {
+  return queryRows<ProposalSummary>(
+    database,
+    `SELECT ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN}, ${REVIEW_STATE_COLUMNS}
+     FROM places AS place WHERE created_by = $2 ORDER BY submitted_at DESC, id`,
+    [language, userId],
+  );
+}
+
+export function countPendingProposals(database: Queryable, userId: string): Promise<number> {
+  return execute(database, `SELECT FROM places WHERE created_by = $1 AND status = 'pending'`, [
+    userId,
+  ]);
+}
+
+/** Puts a rejected proposal at the end of the queue. */
+export async function requeueProposal(database: Queryable, placeId: string): Promise<void> {
+  await execute(
+    database,
+    `UPDATE places SET status = 'pending', reject_reason = NULL, submitted_at = now() WHERE id = $1`,
+    [placeId],
+  );
+}

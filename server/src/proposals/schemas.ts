@@ -1,0 +1,95 @@
+import { z } from 'zod';
+
+import { languageSchema } from '../http/language.js';
+import { createOptionalTextSchema } from '../http/schemas.js';
+import { LIMITS } from '../limits.js';
+import { mediaDescriptionSchema } from '../media/schemas.js';
+import {
+  hasUniqueIds,
+  normalizedIdSchema,
+  orderedPeriodCheck,
+  placeStatusSchema,
+  sharedInputShape,
+} from '../place-editing/schemas.js';
+import { placeFieldSchemas } from '../places/fields.js';
+import { placeContentSchema, placeListItemSchema } from '../places/schemas.js';
+
+export const NEARBY_RADIUS_M = 30;
+
+const descriptionSchema = z.object({
+  id: normalizedIdSchema,
+  ...mediaDescriptionSchema.shape,
+  caption: createOptionalTextSchema(LIMITS.captionMaxLength),
+});
+
+export const proposalInputSchema = z
+  .object({
+    ...sharedInputShape,
+    title: placeFieldSchemas.title,
+    body: placeFieldSchemas.body,
+    language: languageSchema
+      .optional()
+      .describe('The language of title, body and captions. Defaults to Accept-Language.'),
+    mediaIds: z
+      .array(normalizedIdSchema)
+      .max(LIMITS.placeMaxMedia)
+      .refine(hasUniqueIds, 'expected each id once')
+      .default([])
+      .describe(`In display order, with at most ${LIMITS.proposalMaxImages} pictures.`),
+    mediaDescriptions: z
+      .array(descriptionSchema)
+      .max(LIMITS.placeMaxMedia)
+      .default([])
+      .describe('Replaces the descriptions of entries in mediaIds.'),
+  })
+  .check(orderedPeriodCheck)
+  .meta({ id: 'ProposalInput' });
+
+export const approvalSchema = z.object({ revision: z.int32().min(1) }).meta({ id: 'Approval' });
+
+export const rejectionSchema = z
+  .object({ ...approvalSchema.shape, reason: z.string().trim().min(1).max(LIMITS.reasonMaxLength) })
+  .meta({ id: 'Rejection' });
+
+const reviewStateShape = {
+  status: placeStatusSchema,
+  rejectReason: z.string().nullable(),
+  revision: z.int(),
+  submittedAt: z.iso.datetime(),
+};
+
+export const proposalSummarySchema = z
+  .object({ ...placeListItemSchema.shape, ...reviewStateShape })
+  .meta({ id: 'ProposalSummary' });
+
+export const proposalSchema = z
+  .object({
+    ...placeContentSchema.shape,
+    ...reviewStateShape,
+    lastMutationId: z.uuid().nullable(),
+    proposerName: z.string().nullable().describe('Null without a display name or an account.'),
+    nearbyPlaces: z
+      .array(z.object({ ...placeListItemSchema.shape, distanceM: z.int() }))
+      .describe(`Published places within ${NEARBY_RADIUS_M} m, nearest first.`),
+  })
+  .meta({ id: 'Proposal' });
+
+export const proposalPageSchema = z
+  .object({
+    items: z.array(proposalSchema),
+    nextCursor: z.string().nullable(),
+    totalCount: z.int(),
+  })
+  .meta({ id: 'ProposalPage' });
+
+export const proposalListQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'expected a nextCursor')
+    .optional(),
+});
+
+export type ProposalInput = z.infer<typeof proposalInputSchema>;
+export type Proposal = z.infer<typeof proposalSchema>;
+export type ProposalSummary = z.infer<typeof proposalSummarySchema>;
+export type ProposalPage = z.infer<typeof proposalPageSchema>;
