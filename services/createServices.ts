@@ -2,6 +2,7 @@ import { createCoreServices, type ServiceOptions } from './createCoreServices';
 import { createDownloadService } from './downloads/createDownloadService';
 import { createNarrationService } from './narration/createNarrationService';
 import { createNavigationService } from './navigation/createNavigationService';
+import { createPlaceDraftService } from './placeDrafts/createPlaceDraftService';
 import { createAccountService } from './session/createAccountService';
 import { createTourAuthoringService } from './tourAuthoring/createTourAuthoringService';
 import { createTourRunService } from './tourRun/createTourRunService';
@@ -15,15 +16,27 @@ export function createServices(options: ServiceOptions) {
   const navigation = createNavigationService(core, narration);
   const downloads = createDownloadService(core);
   const tourAuthoring = createTourAuthoringService(core, account);
+  const placeDrafts = createPlaceDraftService(core, account);
 
   const hydration = Promise.all([
     core.preferencesStore.hydration,
     core.session.store.hydration,
     core.downloadLibrary.hydration,
     tourRun.progressStore.hydration,
+    placeDrafts.store.hydration,
   ]);
 
-  return { ...core, account, downloads, hydration, narration, navigation, tourAuthoring, tourRun };
+  return {
+    ...core,
+    account,
+    downloads,
+    hydration,
+    narration,
+    navigation,
+    placeDrafts,
+    tourAuthoring,
+    tourRun,
+  };
 }
 
 export type Services = ReturnType<typeof createServices>;

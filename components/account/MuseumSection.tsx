@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewQueueRow } from '@/components/review/ReviewQueueRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useSession } from '@/hooks/account/useSession';
@@ -12,6 +13,7 @@ export function MuseumSection() {
   if (!hasRole('editor')) return null;
   return (
     <ListSection title={t('auth.sections.museum')}>
+      <ReviewQueueRow />
       <ListRow
         icon="albums-outline"
         title={t('admin.title')}

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewQueueRow } from '@/components/review/ReviewQueueRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -8,6 +9,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { ReportsRow } from './ReportsRow';
 
 const CONTENT_LINKS = [
+  { href: '/admin/places', icon: 'location-outline', titleKey: 'placeList.title' },
   { href: '/admin/topics', icon: 'library-outline', titleKey: 'admin.topics.title' },
   { href: '/admin/tours', icon: 'headset-outline', titleKey: 'myTours.title.curated' },
   { href: '/admin/historical-maps', icon: 'layers-outline', titleKey: 'admin.maps.title' },
@@ -31,6 +33,7 @@ export function AdminHubScreen() {
     <StackScreen title={t('admin.title')} fallbackHref="/account">
       <ListSection title={t('admin.sections.content')}>{CONTENT_LINKS.map(renderLink)}</ListSection>
       <ListSection title={t('admin.sections.inbox')}>
+        <ReviewQueueRow />
         <ReportsRow />
       </ListSection>
       <ListSection title={t('admin.sections.team')}>{TEAM_LINKS.map(renderLink)}</ListSection>

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { HistoricalMapLinks } from '@/components/historicalMaps/HistoricalMapLinks';
 import { NavigateButton } from '@/components/navigation/NavigateButton';
+import { EditPlaceButton } from '@/components/placeList/EditPlaceButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
@@ -60,6 +61,7 @@ function PlaceDetail({ place }: { place: Place }) {
                   onPress={() => router.dismissTo({ pathname: '/', params: { placeId: place.id } })}
                 />
                 <HistoricalMapLinks place={place} />
+                <EditPlaceButton placeId={place.id} />
               </View>
             </PlaceArticle>
           </ScrollView>

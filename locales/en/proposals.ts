@@ -1,1 +1,30 @@
-export const proposals = {};
+export const proposals = {
+  title: 'My proposals',
+  signInPrompt: 'Partners of the museum sign in to propose places.',
+  create: 'Propose a place',
+  continueDraft: 'Continue your draft',
+  edit: 'Edit proposal',
+  editAndResubmit: 'Edit and resubmit',
+  emptyTitle: 'No proposals yet',
+  emptyMessage:
+    'Do you know a place that is missing? The museum reviews each proposal before visitors see it.',
+  pendingCount: '{{pendingCount}} pending',
+  reasonTitle: 'Reason for the rejection',
+  unsent: 'Changes not sent yet',
+  proposedToday: 'Proposed today',
+  proposedYesterday: 'Proposed yesterday',
+  proposedDaysAgo: 'Proposed {{dayCount}} days ago',
+  proposedOn: 'Proposed on {{date}}',
+  status: {
+    pending: 'Waiting for review',
+    published: 'Published',
+    rejected: 'Rejected',
+    archived: 'Archived',
+  },
+  withdraw: {
+    button: 'Withdraw proposal',
+    title: 'Withdraw this proposal?',
+    message: 'It is deleted, and the museum no longer sees it. This cannot be undone.',
+    confirm: 'Withdraw',
+  },
+};

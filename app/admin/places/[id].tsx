@@ -1,0 +1,1 @@
+export { PlaceEditorScreen as default } from '@/components/placeList/PlaceEditorScreen';

@@ -1,0 +1,1 @@
+export { PlaceListScreen as default } from '@/components/placeList/PlaceListScreen';

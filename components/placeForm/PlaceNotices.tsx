@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { useHasDraftStorageError } from '@/hooks/placeEditing/usePlaceDraft';
+import type { PlaceFormMode, PlaceVersion } from '@/types/placeEditing';
+
+interface PlaceNoticesProps {
+  mode: PlaceFormMode;
+  version: PlaceVersion;
+  isRestored: boolean;
+}
+
+export function PlaceNotices({ mode, version, isRestored }: PlaceNoticesProps) {
+  const { t } = useTranslation();
+  const hasStorageError = useHasDraftStorageError();
+  const { status, rejectReason } = version;
+  return (
+    <>
+      {hasStorageError && <Notice tone="error" message={t('placeForm.draft.storageFailed')} />}
+      {isRestored && (
+        <Notice icon="document-text-outline" message={t('placeForm.draft.restored')} />
+      )}
+      {status === 'rejected' && rejectReason !== null && (
+        <Notice tone="warning" title={t('proposals.reasonTitle')} message={rejectReason} />
+      )}
+      {status === 'pending' && (
+        <Notice icon="hourglass-outline" message={t(`placeForm.pending.${mode}`)} />
+      )}
+      {status === 'archived' && (
+        <Notice tone="warning" icon="archive-outline" message={t('placeForm.archive.notice')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SPACING } from '@/config/theme';
+import type { UploadProgress } from '@/services/placeDrafts/sendDraft';
+import type { PlaceFormValues } from '@/types/placeEditing';
+
+const FIELD_NAMES = [
+  'title',
+  'topicId',
+  'category',
+  'periodStart',
+  'periodEnd',
+  'position',
+  'address',
+  'summary',
+  'body',
+  'media',
+  'credit',
+  'sourceUrl',
+] as const;
+
+interface SubmitBarProps {
+  label: string;
+  isSending: boolean;
+  /** The file that is being sent, or whose upload failed. */
+  upload: UploadProgress | null;
+  errorMessage: string | null;
+  onPress(): void;
+}
+
+export function SubmitBar({ label, isSending, upload, errorMessage, onPress }: SubmitBarProps) {
+  const { t } = useTranslation();
+  const { errors, isSubmitted } = useFormState<PlaceFormValues>();
+  const invalidLabels = FIELD_NAMES.filter((name) => errors[name]).map((name) =>
+    t(`placeForm.labels.${name}`),
+  );
+  const fileNumbers = upload && { number: upload.index + 1, total: upload.itemCount };
+
+  // The invalid fields may be scrolled out of view, so the bar names them.
+  function selectMessage(): string | null {
+    if (isSubmitted && invalidLabels.length > 0) {
+      return t('placeForm.checkFields', { fields: invalidLabels.join(', ') });
+    }
+    if (!errorMessage || !fileNumbers) return errorMessage;
+    return t('placeForm.uploadFailed', { ...fileNumbers, reason: errorMessage });
+  }
+
+  return (
+    <ActionBar>
+      <View style={styles.content}>
+        {isSending && upload && (
+          <>
+            <AppText variant="secondary">{t('placeForm.uploading', { ...fileNumbers })}</AppText>
+            <ProgressBar label={t('placeForm.uploadProgress')} progress={upload.progress} />
+          </>
+        )}
+        <FieldError message={selectMessage()} />
+        <Button label={label} isLoading={isSending} onPress={onPress} />
+      </View>
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, gap: SPACING.sm } });

@@ -1,0 +1,117 @@
+import { FlashList } from '@shopify/flash-list';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FilterField } from '@/components/ui/FilterField';
+import { getPagingProps } from '@/components/ui/getPagingProps';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
+import { useContentStyle } from '@/components/ui/useContentStyle';
+import { SCREEN_PADDING, SPACING } from '@/config/theme';
+import { useCity } from '@/hooks/content/useCity';
+import { useEditablePlaces } from '@/hooks/placeEditing/useEditablePlaces';
+import { useTopicOptions } from '@/hooks/placeEditing/useTopicOptions';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import type { PlaceStatus } from '@/types/placeEditing';
+
+import { EditablePlaceRow } from './EditablePlaceRow';
+import { FilterChip } from './FilterChip';
+
+const DEBOUNCE_MS = 200;
+const STATUSES = ['published', 'archived', 'pending', 'rejected'] as const;
+
+export function PlaceListScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const contentStyle = useContentStyle();
+  const topics = useTopicOptions() ?? [];
+  const [text, setText] = useState('');
+  const [topicId, setTopicId] = useState(useLocalSearchParams<{ topicId?: string }>().topicId);
+  const [status, setStatus] = useState<PlaceStatus>();
+  const q = useDebouncedValue(text.trim(), DEBOUNCE_MS) || undefined;
+  const query = useEditablePlaces({ q, status, topicId });
+  const emptyKey = q || status || topicId ? 'noMatch' : 'empty';
+
+  const createButton = (
+    <IconButton
+      variant="accent"
+      icon="add"
+      label={t('placeList.create')}
+      onPress={() => router.push('/admin/places/new')}
+    />
+  );
+  return (
+    <StackScreen
+      title={t('placeList.title')}
+      fallbackHref="/account"
+      right={createButton}
+      isScrollable={false}
+    >
+      <View style={styles.filters}>
+        <FilterField
+          label={t('placeList.search')}
+          maxLength={useCity().data?.limits.searchMaxLength}
+          value={text}
+          onChangeText={setText}
+        />
+        <View style={styles.chips}>
+          <FilterChip
+            label={t('placeForm.labels.topicId')}
+            options={[
+              { value: undefined, label: t('placeList.allTopics') },
+              ...topics.map(({ id, title }) => ({ value: id, label: title })),
+            ]}
+            value={topicId}
+            onChange={setTopicId}
+          />
+          <FilterChip
+            label={t('placeList.status')}
+            options={[
+              { value: undefined, label: t('placeList.anyStatus') },
+              ...STATUSES.map((value) => ({ value, label: t(`proposals.status.${value}`) })),
+            ]}
+            value={status}
+            onChange={setStatus}
+          />
+        </View>
+      </View>
+      <QueryView
+        query={query}
+        shape="rows"
+        renderFrame={(state) => <ScrollContent>{state}</ScrollContent>}
+      >
+        {(places) => (
+          <FlashList
+            // A new filter starts at the top.
+            key={`${q}/${status}/${topicId}`}
+            data={places}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <EditablePlaceRow place={item} />}
+            ListEmptyComponent={
+              <StatusView
+                icon="location-outline"
+                title={t(`placeList.${emptyKey}.title`)}
+                message={t(`placeList.${emptyKey}.message`)}
+              />
+            }
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={contentStyle}
+            {...getPagingProps(query)}
+          />
+        )}
+      </QueryView>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACING.xs, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

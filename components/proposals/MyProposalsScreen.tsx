@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
+import { useContentStyle } from '@/components/ui/useContentStyle';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
+import { useOwnProposals } from '@/hooks/placeEditing/useProposals';
+
+import { ProposalCard } from './ProposalCard';
+
+export function MyProposalsScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const contentStyle = useContentStyle({ hasFooter: true });
+  const query = useOwnProposals();
+  const refreshProps = usePullToRefresh(query.refetch);
+  const hasDraft = useHasPlaceDraft('proposal', null);
+
+  const footer = (
+    <ActionBar>
+      <Button
+        icon={hasDraft ? 'create-outline' : 'add'}
+        label={t(hasDraft ? 'proposals.continueDraft' : 'proposals.create')}
+        onPress={() => router.push('/proposals/new')}
+        style={{ flexGrow: 1 }}
+      />
+    </ActionBar>
+  );
+  return (
+    <StackScreen
+      title={t('proposals.title')}
+      fallbackHref="/account"
+      footer={footer}
+      isScrollable={false}
+    >
+      <QueryView
+        query={query}
+        shape="rows"
+        renderFrame={(state) => <ScrollContent hasFooter>{state}</ScrollContent>}
+      >
+        {(proposals) => (
+          <FlashList
+            data={proposals}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <ProposalCard proposal={item} />}
+            ListEmptyComponent={
+              <StatusView
+                icon="create-outline"
+                title={t('proposals.emptyTitle')}
+                message={t('proposals.emptyMessage')}
+              />
+            }
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={contentStyle}
+            {...refreshProps}
+          />
+        )}
+      </QueryView>
+    </StackScreen>
+  );
+}

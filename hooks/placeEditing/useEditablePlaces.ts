@@ -1,0 +1,73 @@
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
+import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
+import { useLanguage } from '@/hooks/useLanguage';
+import {
+  fetchEditablePlacePage,
+  setPlaceArchived,
+  type PlaceFilter,
+} from '@/services/api/editablePlaces';
+import { PLACE_ENDPOINTS } from '@/services/placeDrafts/placeEndpoints';
+import type { PlaceFormMode } from '@/types/placeEditing';
+import { toPlaceVersion } from '@/utils/placeForm/placeVersions';
+
+const toVersionKey = (mode: PlaceFormMode, placeId: string | null) => [
+  'private',
+  'place-version',
+  mode,
+  placeId,
+];
+
+export function useEditablePlaces(filter: PlaceFilter) {
+  const { apiClient } = useServices();
+  const language = useLanguage();
+  return useInfiniteQuery({
+    queryKey: ['private', 'editable-places', language, filter],
+    queryFn: ({ pageParam, signal }) =>
+      fetchEditablePlacePage(apiClient, { ...filter, cursor: pageParam }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  });
+}
+
+/** It is not cached between visits, so that a form never starts from an old revision. */
+export function usePlaceVersion(mode: PlaceFormMode, placeId: string | null) {
+  const { apiClient } = useServices();
+  return useQuery({
+    queryKey: toVersionKey(mode, placeId),
+    queryFn: placeId ? () => PLACE_ENDPOINTS[mode].fetchVersion(apiClient, placeId) : skipToken,
+    gcTime: 0,
+  });
+}
+
+/** Returns a function that reads the current version, and updates `usePlaceVersion` with it. */
+export function usePlaceVersionFetch(mode: PlaceFormMode) {
+  const { apiClient, queryClient } = useServices();
+  return async (placeId: string) => {
+    const version = await PLACE_ENDPOINTS[mode].fetchVersion(apiClient, placeId);
+    queryClient.setQueryData(toVersionKey(mode, placeId), version);
+    return version;
+  };
+}
+
+export function usePlaceArchiving(placeId: string) {
+  const { apiClient, queryClient } = useServices();
+  const invalidateContent = useContentInvalidation();
+  return useMutation({
+    mutationFn: (isArchived: boolean) => setPlaceArchived(apiClient, placeId, isArchived),
+    onSuccess(place) {
+      queryClient.setQueryData(toVersionKey('editor', placeId), toPlaceVersion(place));
+      invalidateContent();
+    },
+  });
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/hooks/account/useSession';
+import { toDraftKey } from '@/services/placeDrafts/createPlaceDraftService';
+import type { PlaceFormMode } from '@/types/placeEditing';
+
+// These hooks run behind a RoleGate, which guarantees a user. A null placeId is a new place.
+
+export function usePlaceDraftHandle(mode: PlaceFormMode, placeId: string | null) {
+  const { placeDrafts } = useServices();
+  const userId = useSession().user?.id ?? '';
+  return useMemo(
+    () => placeDrafts.openDraft({ userId, mode, placeId }),
+    [placeDrafts, userId, mode, placeId],
+  );
+}
+
+export function useHasPlaceDraft(mode: PlaceFormMode, placeId: string | null): boolean {
+  const key = toDraftKey({ userId: useSession().user?.id ?? '', mode, placeId });
+  return useStore(useServices().placeDrafts.store, ({ drafts }) => key in drafts);
+}
+
+export function useHasDraftStorageError(): boolean {
+  return useStore(useServices().placeDrafts.storageStatus, ({ hasError }) => hasError);
+}

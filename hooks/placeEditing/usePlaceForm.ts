@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
+import type { PlaceDraftHandle } from '@/services/placeDrafts/createPlaceDraftService';
+import type { UploadProgress } from '@/services/placeDrafts/sendDraft';
+import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
+import { isEqualValue } from '@/utils/placeForm/placeValues';
+
+/** Starts from the stored draft or else from `latest`, and stores every change as the draft. */
+export function usePlaceForm(mode: PlaceFormMode, draft: PlaceDraftHandle, latest: PlaceVersion) {
+  const { t } = useTranslation();
+  const invalidateContent = useContentInvalidation();
+  const [restoredDraft] = useState(draft.read);
+  const [initialBase] = useState(restoredDraft?.base ?? latest);
+  const [upload, setUpload] = useState<UploadProgress | null>(null);
+  const form = useForm<PlaceFormValues>({
+    defaultValues: restoredDraft?.values ?? initialBase.values,
+    mode: 'onTouched',
+  });
+  // A revision that changed only the status, such as by archiving, is no conflict.
+  const hasSameContent = isEqualValue(latest.values, initialBase.values);
+  const base = latest.revision > initialBase.revision && hasSameContent ? latest : initialBase;
+
+  const submission = useMutation({
+    mutationFn: (values: PlaceFormValues) => draft.submit(base, values, setUpload),
+    onSuccess() {
+      toast.success(t(`placeForm.done.${mode}`));
+      invalidateContent();
+    },
+  });
+  const isLocked = submission.isPending || submission.isSuccess;
+
+  useEffect(() => {
+    if (isLocked) return;
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => draft.save(base, values),
+    });
+  }, [form, draft, base, isLocked]);
+
+  return { form, base, submission, upload, isLocked, isRestored: restoredDraft !== undefined };
+}

@@ -1,0 +1,44 @@
+import type { Schemas } from '@/types/api';
+import type { EditablePlace, PlaceStatus } from '@/types/placeEditing';
+
+import type { ApiClient } from './client';
+
+export interface PlaceFilter {
+  q?: string;
+  status?: PlaceStatus;
+  topicId?: string;
+}
+
+const toPlaceUrl = (placeId: string) => `/admin/places/${encodeURIComponent(placeId)}`;
+
+export async function fetchEditablePlacePage(
+  client: ApiClient,
+  params: PlaceFilter & { cursor?: string },
+  signal?: AbortSignal,
+): Promise<Schemas['EditablePlacePage']> {
+  return (await client.get<Schemas['EditablePlacePage']>('/admin/places', { params, signal })).data;
+}
+
+export async function fetchEditablePlace(
+  client: ApiClient,
+  placeId: string,
+): Promise<EditablePlace> {
+  return (await client.get<EditablePlace>(toPlaceUrl(placeId))).data;
+}
+
+export async function savePlace(
+  client: ApiClient,
+  placeId: string,
+  input: Schemas['PlaceInput'],
+): Promise<void> {
+  await client.put(toPlaceUrl(placeId), input);
+}
+
+export async function setPlaceArchived(
+  client: ApiClient,
+  placeId: string,
+  isArchived: boolean,
+): Promise<EditablePlace> {
+  const url = `${toPlaceUrl(placeId)}/${isArchived ? 'archive' : 'restore'}`;
+  return (await client.post<EditablePlace>(url)).data;
+}

@@ -1,0 +1,109 @@
+import { createStore } from 'zustand';
+
+import type { CoreServices } from '@/services/createCoreServices';
+import type { AccountService } from '@/services/session/createAccountService';
+import { createPlaceDraftStore } from '@/store/placeDraftStore';
+import type {
+  PlaceDraft,
+  PlaceFormMode,
+  PlaceFormValues,
+  PlaceVersion,
+} from '@/types/placeEditing';
+import { ignoreError } from '@/utils/ignoreError';
+import { isEqualValue } from '@/utils/placeForm/placeValues';
+
+import { PLACE_ENDPOINTS } from './placeEndpoints';
+import { sendDraft, type UploadProgress } from './sendDraft';
+
+const DIRECTORY = 'place-drafts';
+
+export interface DraftAddress {
+  userId: string;
+  mode: PlaceFormMode;
+  /** Null for a new place, of which each account has one draft per mode. */
+  placeId: string | null;
+}
+
+export const toDraftKey = ({ userId, mode, placeId }: DraftAddress) =>
+  `${userId}/${mode}/${placeId ?? 'new'}`;
+
+/** Keeps each account's unsent edits of places and proposals, with copies of their files. */
+export function createPlaceDraftService(core: CoreServices, account: AccountService) {
+  const { files, keyValue } = core.adapters;
+  const storageStatus = createStore(() => ({ hasError: false }));
+  const store = createPlaceDraftStore({
+    ...keyValue,
+    setItem: (key, value) =>
+      keyValue.setItem(key, value).then(
+        () => storageStatus.setState({ hasError: false }),
+        () => storageStatus.setState({ hasError: true }),
+      ),
+  });
+
+  function removeDrafts(isRemoved: (key: string) => boolean): void {
+    const entries = Object.entries(store.getState().drafts);
+    store.setState({ drafts: Object.fromEntries(entries.filter(([key]) => !isRemoved(key))) });
+  }
+
+  account.onAccountDeleted(async (userId) => {
+    await store.hydration;
+    removeDrafts((key) => key.startsWith(`${userId}/`));
+    await files.remove(`${DIRECTORY}/${userId}`);
+  });
+
+  function openDraft(address: DraftAddress) {
+    const key = toDraftKey(address);
+    const directoryPath = `${DIRECTORY}/${key}`;
+    const read = (): PlaceDraft | undefined => store.getState().drafts[key];
+    const write = (draft: PlaceDraft) =>
+      store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
+
+    function buildDraft(base: PlaceVersion, values: PlaceFormValues): PlaceDraft {
+      // react-hook-form goes on changing the object that it hands out.
+      return {
+        uploadedIds: {},
+        lastAttempt: null,
+        ...read(),
+        base,
+        values: structuredClone(values),
+      };
+    }
+
+    function save(base: PlaceVersion, values: PlaceFormValues): void {
+      if (!isEqualValue(values, base.values)) write(buildDraft(base, values));
+      else if (read()) removeDrafts((candidate) => candidate === key);
+    }
+
+    async function discard(): Promise<void> {
+      removeDrafts((candidate) => candidate === key);
+      await files.remove(directoryPath).catch(ignoreError);
+    }
+
+    async function submit(
+      base: PlaceVersion,
+      values: PlaceFormValues,
+      onProgress: (progress: UploadProgress | null) => void,
+    ): Promise<void> {
+      const draft = buildDraft(base, values);
+      write(draft);
+      await sendDraft(core, {
+        userId: address.userId,
+        endpoint: PLACE_ENDPOINTS[address.mode],
+        draft,
+        onProgress,
+        onDraftChange(changes) {
+          const storedDraft = read();
+          if (storedDraft?.base.placeId === base.placeId) write({ ...storedDraft, ...changes });
+        },
+      });
+      // The form may have been reopened and edited during a long upload.
+      if (isEqualValue(read()?.values, draft.values)) await discard();
+    }
+
+    return { directoryPath, read, save, discard, submit };
+  }
+
+  return { store, storageStatus, openDraft };
+}
+
+export type PlaceDraftHandle = ReturnType<ReturnType<typeof createPlaceDraftService>['openDraft']>;

@@ -1,0 +1,57 @@
+import type { Schemas } from './api';
+import type { MediaItem, TranslatedText } from './forms';
+import type { Coordinate } from './geo';
+import type { Language } from './language';
+
+export type EditablePlace = Schemas['EditablePlace'];
+export type PlaceStatus = Schemas['PlaceStatus'];
+export type Proposal = Schemas['Proposal'];
+export type ProposalSummary = Schemas['ProposalSummary'];
+
+/** A proposal has one language and goes to review. An editor writes both and saves directly. */
+export type PlaceFormMode = 'proposal' | 'editor';
+
+export interface PlaceFormValues {
+  /** The language whose texts a proposal uses. */
+  language: Language;
+  title: TranslatedText;
+  summary: TranslatedText;
+  body: TranslatedText;
+  topicId: string;
+  category: string;
+  periodStart: string;
+  periodEnd: string;
+  position: Coordinate | null;
+  address: string;
+  credit: string;
+  sourceUrl: string;
+  media: MediaItem[];
+}
+
+/** A place as the server holds it. A new one has revision 0 and no status. */
+export interface PlaceVersion {
+  placeId: string;
+  revision: number;
+  lastMutationId: string | null;
+  status: PlaceStatus | null;
+  rejectReason: string | null;
+  isGeocoded: boolean;
+  tourCount: number;
+  values: PlaceFormValues;
+}
+
+export interface PlaceDraft {
+  /** The version that the edit started from. */
+  base: PlaceVersion;
+  values: PlaceFormValues;
+  /** The media IDs of the files uploaded so far, by `MediaItem.key`. */
+  uploadedIds: Record<string, string>;
+  /** The latest save that was sent. The server may have applied it even if no answer arrived. */
+  lastAttempt: { mutationId: string; revision: number; contentJson: string } | null;
+}
+
+export interface TopicOption {
+  id: string;
+  title: string;
+  categories: { key: string; name: string }[];
+}
