@@ -1,0 +1,84 @@
+import { flushPromises } from '@/test/createTestServices';
+import { PUBLISHED_FIELDS } from '@/test/fakeTourServer';
+import { createUser } from '@/test/signedIn';
+import { createWorkspaceEnvironment, OWN_TOUR } from '@/test/tourWorkspace';
+import { createEmptyContent } from '@/utils/tourAuthoring/tourContent';
+
+const listDraftKeys = (values: Map<string, string>) =>
+  [...values.keys()].filter((key) => key.startsWith('tour-drafts'));
+
+test('an unsaved edit and its tour survive a restart', async () => {
+  const { editTitle, restart } = await createWorkspaceEnvironment(PUBLISHED_FIELDS);
+  editTitle('Edited');
+
+  const app = await restart();
+
+  expect(app.getLocalTitle()).toBe('Edited');
+  expect(app.workspace.store.findTour(OWN_TOUR.id)?.code).toBe(PUBLISHED_FIELDS.code);
+});
+
+test('a saved draft leaves the key-value storage', async () => {
+  const { adapters, editTitle, workspace } = await createWorkspaceEnvironment();
+  editTitle('Edited');
+
+  await workspace.uploadDrafts();
+
+  expect(listDraftKeys(adapters.keyValue.values)).toEqual([]);
+});
+
+test("another account on the device neither sees nor uploads the first one's draft", async () => {
+  const { editTitle, getServerTour, restart } = await createWorkspaceEnvironment();
+  editTitle('Edited');
+
+  const app = await restart(createUser('contributor'));
+
+  expect(app.workspace.store.getState()).toMatchObject({ drafts: [], tours: [] });
+  expect(getServerTour()?.title).toBe('Year 9');
+});
+
+test('deleting the account removes its drafts and tours from the device', async () => {
+  const { adapters, api, editTitle, services } = await createWorkspaceEnvironment(PUBLISHED_FIELDS);
+  api.onDelete('/me').reply(202);
+  editTitle('Edited');
+
+  await services.account.deleteAccount();
+
+  expect(listDraftKeys(adapters.keyValue.values)).toEqual([]);
+  expect([...adapters.files.contents.keys()]).toEqual([]);
+});
+
+test('a full storage is reported, and the edit still reaches the server', async () => {
+  const { adapters, editTitle, getServerTour, workspace } = await createWorkspaceEnvironment();
+  jest.spyOn(adapters.keyValue, 'setItem').mockRejectedValue(new Error('database or disk is full'));
+
+  editTitle('Edited');
+  await flushPromises();
+
+  expect(workspace.store.getState().hasStorageError).toBe(true);
+  await workspace.uploadDrafts();
+  expect(getServerTour()?.title).toBe('Edited');
+});
+
+test('drafts in an unknown format are not overwritten', async () => {
+  const { adapters, restart } = await createWorkspaceEnvironment();
+  const indexKey = `tour-drafts/${createUser().id}`;
+  const futureIndex = JSON.stringify({ version: 2, data: {} });
+  adapters.keyValue.values.set(indexKey, futureIndex);
+
+  const app = await restart();
+  app.editTitle('Edited');
+  await flushPromises();
+
+  expect(adapters.keyValue.values.get(indexKey)).toBe(futureIndex);
+});
+
+test('a tour that never reached the server can be deleted offline', async () => {
+  const { setConnected, workspace } = await createWorkspaceEnvironment();
+  await setConnected(false);
+  const content = { ...createEmptyContent('en'), title: 'Idea' };
+  const id = workspace.createDraft({ scope: 'own', content, isValid: true });
+
+  await workspace.remove({ id, scope: 'own' });
+
+  expect(workspace.store.findDraft(id)).toBeUndefined();
+});
