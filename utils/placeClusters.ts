@@ -97,6 +97,18 @@ export function expandCluster(
   return { places: index.getLeaves(clusterId, Infinity).map(({ properties }) => properties) };
 }
 
+/** The places of the cluster in `items` that never splits and holds `placeId`, if there is one. */
+export function findPlaceList(
+  index: ClusterIndex,
+  items: MapItem[],
+  placeId: string,
+): PlaceListItem[] | undefined {
+  return items
+    .flatMap((item) => (item.kind === 'cluster' ? [expandCluster(index, item.clusterId)] : []))
+    .map((expansion) => ('places' in expansion ? expansion.places : []))
+    .find((places) => places.some(({ id }) => id === placeId));
+}
+
 /** One of the labels that the marker images exist for: 2 to 9, 10+, 25+ and so on. */
 export function getClusterLabel(placeCount: number): string {
   const threshold = LABEL_THRESHOLDS.find((minCount) => placeCount >= minCount);

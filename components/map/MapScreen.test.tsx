@@ -93,6 +93,13 @@ describe('pins', () => {
     expect(screen.getAllByText(/^Resident \d$/)).toHaveLength(5);
   });
 
+  it('reopens that list from the selected pin that covers the cluster', async () => {
+    const places = [1, 2].map((id) => createPlace({ id: `${id}`, title: `Resident ${id}` }));
+    await renderMap({ places, path: '/?placeId=1' });
+    await pressButton('Resident 1, 1848/49');
+    expect(screen.getByText('2 places here')).toBeOnTheScreen();
+  });
+
   it('selects the place of a link', async () => {
     await renderMap({ path: '/?placeId=memorial' });
     expect(await screen.findByRole('heading', { name: 'Memorial' })).toBeOnTheScreen();

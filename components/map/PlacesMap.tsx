@@ -3,7 +3,12 @@ import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import type { PlaceListItem } from '@/types/api';
 import type { Viewport } from '@/utils/mapViewport';
-import { createClusterIndexCache, expandCluster, selectMapItems } from '@/utils/placeClusters';
+import {
+  createClusterIndexCache,
+  expandCluster,
+  findPlaceList,
+  selectMapItems,
+} from '@/utils/placeClusters';
 
 import { CityMap, type CityMapHandle, type CityMapProps } from './CityMap';
 import { PlaceListSheet } from './PlaceListSheet';
@@ -63,8 +68,11 @@ export function PlacesMap({
       return;
     }
     const place = item?.place ?? selectedPlaces.find(({ id }) => id === markerId);
-    if (place) onPlacePress(place);
-    else onMarkerPress?.(markerId);
+    if (!place) return onMarkerPress?.(markerId);
+    // A selected pin covers the cluster that it belongs to, whose list must stay reachable.
+    const siblingPlaces = item ? undefined : findPlaceList(index, items, place.id);
+    if (siblingPlaces) setListedPlaces(siblingPlaces);
+    else onPlacePress(place);
   }
 
   return (
