@@ -8,6 +8,7 @@ import { API_PORT, API_URL, MAIL_PORT, PREVIEW_PORT, PREVIEW_URL } from './suppo
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const CHROMIUM_PATHS = [
+  '/usr/bin/chromium-headless-shell',
   '/usr/bin/chromium',
   '/usr/bin/chromium-browser',
   '/usr/bin/google-chrome',
