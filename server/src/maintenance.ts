@@ -5,17 +5,17 @@ import { deleteStaleBundles } from './bundles/storage.js';
 import type { ServiceContext } from './context.js';
 import { deleteExpiredRateLimits } from './http/rateLimit.js';
 import { deleteUnattachedMedia } from './media/cleanup.js';
-import { getTemporaryDirectory, listDirectory, removePathIfOlder } from './storage/files.js';
+import { deleteOrphanedMediaFiles } from './media/orphans.js';
+import { getTemporaryDirectory, listDirectory, removePathIfAbandoned } from './storage/files.js';
 import { refreshStaleTourRoutes } from './tours/tourRoutes.js';
 import { deleteExpiredSessions } from './users/sessions.js';
 
 const MAINTENANCE_INTERVAL_MS = 15 * 60 * 1000;
-const TEMPORARY_FILE_MIN_AGE_MS = 6 * 60 * 60 * 1000;
 
 async function deleteAbandonedTemporaryFiles({ config }: ServiceContext): Promise<void> {
   const directory = getTemporaryDirectory(config.storageDirectory);
   for (const name of await listDirectory(directory)) {
-    await removePathIfOlder(path.join(directory, name), TEMPORARY_FILE_MIN_AGE_MS);
+    await removePathIfAbandoned(path.join(directory, name));
   }
 }
 
@@ -26,6 +26,7 @@ const TASKS: Record<string, (context: ServiceContext) => Promise<unknown>> = {
   deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
   deleteAbandonedTemporaryFiles,
   deleteUnattachedMedia,
+  deleteOrphanedMediaFiles,
   // Catches up when a process ended between a change of places and the new routes.
   refreshStaleTourRoutes,
   deleteStaleBundles,

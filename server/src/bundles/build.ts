@@ -1,4 +1,4 @@
-import { createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream, type ReadStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -19,14 +19,20 @@ const buildsByPath = new Map<string, Promise<void>>();
 async function writeZip(outputPath: string, manifest: TourBundleManifest, mediaDirectory: string) {
   const zip = new ZipFile();
   const output = createWriteStream(outputPath);
-  zip.on('error', (error: Error) => output.destroy(error));
+  const failOutput = (error: Error) => output.destroy(error);
+  let input: ReadStream | undefined;
+  zip.on('error', failOutput);
   zip.addBuffer(Buffer.from(JSON.stringify(manifest)), MANIFEST_FILE_NAME);
   for (const fileName of Object.values(manifest.files)) {
     // JPEG and audio are compressed already.
-    zip.addFile(path.join(mediaDirectory, fileName), fileName, { compress: false });
+    zip.addReadStreamLazy(fileName, { compress: false }, (provideStream) => {
+      input = createReadStream(path.join(mediaDirectory, fileName)).on('error', failOutput);
+      provideStream(null, input);
+    });
   }
   zip.end();
-  await pipeline(zip.outputStream, output);
+  // yazl leaves its current input open when the output fails, as on a full disk.
+  await pipeline(zip.outputStream, output).finally(() => input?.destroy());
 }
 
 function buildBundle(

@@ -1,9 +1,11 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { z } from 'zod';
+
 import type { ServiceContext } from '../context.js';
 import { ApiError } from '../http/errors.js';
-import { listDirectory, removePathIfOlder } from '../storage/files.js';
+import { listDirectory, removePathIfAbandoned } from '../storage/files.js';
 import { loadPublishedManifest } from '../tours/service.js';
 import type { TourBundleManifest } from './schemas.js';
 
@@ -35,6 +37,8 @@ function ignoreMissingTour(error: unknown): null {
 export async function deleteStaleBundles({ config, pool }: ServiceContext): Promise<void> {
   const bundlesDirectory = getBundlesDirectory(config.storageDirectory);
   for (const tourId of await listDirectory(bundlesDirectory)) {
+    // File managers and NFS leave entries of their own.
+    if (!z.guid().safeParse(tourId).success) continue;
     const manifest = await loadPublishedManifest(pool, tourId).catch(ignoreMissingTour);
     if (!manifest) {
       await deleteTourBundles(config.storageDirectory, [tourId]);
@@ -43,7 +47,7 @@ export async function deleteStaleBundles({ config, pool }: ServiceContext): Prom
     const currentPath = getBundlePath(config.storageDirectory, manifest);
     for (const fileName of await listDirectory(path.dirname(currentPath))) {
       const filePath = path.join(bundlesDirectory, tourId, fileName);
-      if (filePath !== currentPath) await removePathIfOlder(filePath, STALE_BUNDLE_MIN_AGE_MS);
+      if (filePath !== currentPath) await removePathIfAbandoned(filePath, STALE_BUNDLE_MIN_AGE_MS);
     }
   }
 }

@@ -1,8 +1,9 @@
 import type { ServiceContext } from '../context.js';
 import { queryRow } from '../database/queries.js';
 import type { Language } from '../http/language.js';
+import { createMarkers, deleteMarkers } from './orphans.js';
 import type { Media, MediaDescription, MediaKind } from './schemas.js';
-import { storeMediaFiles } from './storage.js';
+import { prepareMedia, storeMediaFiles } from './storage.js';
 
 interface MediaSource extends MediaDescription {
   sourcePath: string;
@@ -17,7 +18,10 @@ export async function ingestMedia(
   { sourcePath, allowedKinds, caption, credit, year, uploadedBy, importHash }: MediaSource,
   language: Language = 'de',
 ): Promise<Media> {
-  const files = await storeMediaFiles(config.storageDirectory, sourcePath, allowedKinds);
+  const { files, ...format } = await prepareMedia(sourcePath, allowedKinds);
+  const fileNames = files.map(({ name }) => name);
+  await createMarkers(config.storageDirectory, fileNames);
+  await storeMediaFiles(config.storageDirectory, files);
   const { media } = await queryRow<{ media: Media }>(
     pool,
     `INSERT INTO media (
@@ -26,13 +30,13 @@ export async function ingestMedia(
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      RETURNING build_media_json(media, $14) AS media`,
     [
-      files.kind,
-      files.fileName,
-      files.thumbnailFileName,
-      files.byteCount,
-      files.width,
-      files.height,
-      files.durationSec,
+      format.kind,
+      fileNames[0],
+      fileNames[1],
+      format.byteCount,
+      format.width,
+      format.height,
+      format.durationSec,
       caption.de,
       caption.en,
       credit,
@@ -42,5 +46,6 @@ export async function ingestMedia(
       language,
     ],
   );
+  await deleteMarkers(config.storageDirectory, fileNames);
   return media;
 }

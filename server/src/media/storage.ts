@@ -7,58 +7,53 @@ import { renderImageVariants } from './images.js';
 import { inspectMediaFile } from './inspect.js';
 import type { MediaKind } from './schemas.js';
 
-export interface StoredMediaFiles {
+interface MediaFile {
+  /** Random, so that the URL cannot be guessed. */
+  name: string;
+  write: (temporaryPath: string) => Promise<void>;
+}
+
+interface PreparedMedia {
   kind: MediaKind;
-  fileName: string;
-  thumbnailFileName: string | null;
+  /** The file, followed by its thumbnail if it has one. */
+  files: MediaFile[];
   byteCount: number;
-  width: number | null;
-  height: number | null;
   durationSec: number | null;
+  width?: number;
+  height?: number;
 }
 
 export function getMediaDirectory(storageDirectory: string): string {
   return path.join(storageDirectory, 'media');
 }
 
-/** Validates the file at `sourcePath`, and stores it under names that cannot be guessed. */
-export async function storeMediaFiles(
-  storageDirectory: string,
+/** Validates the file at `sourcePath`, and describes the files to store for it. */
+export async function prepareMedia(
   sourcePath: string,
   allowedKinds: MediaKind[],
-): Promise<StoredMediaFiles> {
-  const { kind, extension, durationSec, byteCount } = await inspectMediaFile(
-    sourcePath,
-    allowedKinds,
-  );
+): Promise<PreparedMedia> {
+  const { extension, ...format } = await inspectMediaFile(sourcePath, allowedKinds);
+  const createFile = (write: MediaFile['write']) => ({
+    name: `${randomUUID()}.${extension}`,
+    write,
+  });
 
-  async function storeFile(write: (temporaryPath: string) => Promise<void>) {
-    const fileName = `${randomUUID()}.${extension}`;
-    const destinationPath = path.join(getMediaDirectory(storageDirectory), fileName);
-    await writeFileAtomically(storageDirectory, destinationPath, write);
-    return fileName;
-  }
-
-  if (kind !== 'image') {
-    const fileName = await storeFile((temporaryPath) => copyFile(sourcePath, temporaryPath));
+  if (format.kind !== 'image') {
     return {
-      kind,
-      fileName,
-      thumbnailFileName: null,
-      byteCount,
-      width: null,
-      height: null,
-      durationSec,
+      ...format,
+      files: [createFile((temporaryPath) => copyFile(sourcePath, temporaryPath))],
     };
   }
   const { image, thumbnail, width, height } = await renderImageVariants(sourcePath);
-  return {
-    kind,
-    fileName: await storeFile((temporaryPath) => writeFile(temporaryPath, image)),
-    thumbnailFileName: await storeFile((temporaryPath) => writeFile(temporaryPath, thumbnail)),
-    byteCount: image.length + thumbnail.length,
-    width,
-    height,
-    durationSec,
-  };
+  const files = [image, thumbnail].map((bytes) =>
+    createFile((temporaryPath) => writeFile(temporaryPath, bytes)),
+  );
+  return { ...format, files, byteCount: image.length + thumbnail.length, width, height };
+}
+
+export async function storeMediaFiles(storageDirectory: string, files: MediaFile[]): Promise<void> {
+  for (const { name, write } of files) {
+    const destinationPath = path.join(getMediaDirectory(storageDirectory), name);
+    await writeFileAtomically(storageDirectory, destinationPath, write);
+  }
 }

@@ -1,7 +1,7 @@
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createTemporaryPath } from './files.js';
+import { createTemporaryPath, flushToDisk } from './files.js';
 
 const removeDirectory = (directory: string) => rm(directory, { recursive: true, force: true });
 
@@ -15,8 +15,13 @@ export async function writeDirectoryAtomically(
   try {
     await mkdir(temporaryDirectory);
     await write(temporaryDirectory);
+    // After a power cut, the renamed directory could otherwise hold empty files.
+    for (const name of ['.', ...(await readdir(temporaryDirectory, { recursive: true }))]) {
+      await flushToDisk(path.join(temporaryDirectory, name));
+    }
     await mkdir(path.dirname(destinationDirectory), { recursive: true });
     await rename(temporaryDirectory, destinationDirectory);
+    await flushToDisk(path.dirname(destinationDirectory));
   } finally {
     await removeDirectory(temporaryDirectory);
   }

@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { access, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
+// Longer than any upload or import, on this instance or another.
+const ABANDONED_PATH_MIN_AGE_MS = 6 * 60 * 60 * 1000;
+
 /** Returns a new path in `<storageDirectory>/temporary`, whose leftovers a maintenance task removes. */
 export async function createTemporaryPath(storageDirectory: string): Promise<string> {
   const directory = getTemporaryDirectory(storageDirectory);
@@ -13,7 +16,7 @@ export function getTemporaryDirectory(storageDirectory: string): string {
   return path.join(storageDirectory, 'temporary');
 }
 
-async function flushToDisk(filePath: string): Promise<void> {
+export async function flushToDisk(filePath: string): Promise<void> {
   const handle = await open(filePath, 'r');
   try {
     await handle.sync();
@@ -57,10 +60,17 @@ export async function listDirectory(directory: string): Promise<string[]> {
   return (await readdir(directory).catch(ignoreMissingPath)) ?? [];
 }
 
-/** Removes a file or directory, unless it was modified within `minAgeMs` and may be in use. */
-export async function removePathIfOlder(entryPath: string, minAgeMs: number): Promise<void> {
+/** Tells whether an entry has gone unmodified for `minAgeMs`, and so is no longer in use. */
+export async function isAbandonedPath(
+  entryPath: string,
+  minAgeMs = ABANDONED_PATH_MIN_AGE_MS,
+): Promise<boolean> {
   const stats = await stat(entryPath).catch(ignoreMissingPath);
-  if (stats && Date.now() - stats.mtimeMs >= minAgeMs) {
+  return stats !== undefined && Date.now() - stats.mtimeMs >= minAgeMs;
+}
+
+export async function removePathIfAbandoned(entryPath: string, minAgeMs?: number): Promise<void> {
+  if (await isAbandonedPath(entryPath, minAgeMs)) {
     await rm(entryPath, { recursive: true, force: true });
   }
 }
