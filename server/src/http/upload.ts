@@ -1,4 +1,5 @@
 import { mkdir, rm } from 'node:fs/promises';
+import { finished } from 'node:stream';
 import { promisify } from 'node:util';
 
 import type { Request, Response } from 'express';
@@ -8,10 +9,15 @@ import { getTemporaryDirectory } from '../storage/files.js';
 import { ApiError, createFieldError } from './errors.js';
 
 const FIELD_LIMITS = { files: 1, fields: 10, fieldSize: 16 * 1024 };
+// The text fields, and room for the boundaries and part headers.
+const FORM_OVERHEAD_BYTES = (FIELD_LIMITS.fields + 1) * FIELD_LIMITS.fieldSize;
+
+const createFileTooLargeError = (limit: number) =>
+  new ApiError('payload_too_large', `The file exceeds ${limit} bytes`, { limit });
 
 function convertUploadError(error: NodeJS.ErrnoException, limit: number): Error {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    return new ApiError('payload_too_large', `The file exceeds ${limit} bytes`, { limit });
+    return createFileTooLargeError(limit);
   }
   // A failed system call is the server's fault. Anything else is a malformed form.
   return error.syscall ? error : createFieldError('file', error.message);
@@ -26,6 +32,9 @@ export async function receiveUpload(
   response: Response,
   { storageDirectory, maxBytes }: { storageDirectory: string; maxBytes: number },
 ): Promise<void> {
+  if (Number(request.headers['content-length']) > maxBytes + FORM_OVERHEAD_BYTES) {
+    throw createFileTooLargeError(maxBytes);
+  }
   const directory = getTemporaryDirectory(storageDirectory);
   await mkdir(directory, { recursive: true });
   const upload = multer({ dest: directory, limits: { ...FIELD_LIMITS, fileSize: maxBytes } });
@@ -38,6 +47,6 @@ export async function receiveUpload(
   request.body = { ...request.body, file: filePath };
   if (filePath) {
     // The maintenance task removes a file that is left behind.
-    response.once('close', () => void rm(filePath, { force: true }).catch(() => undefined));
+    finished(response, () => void rm(filePath, { force: true }).catch(() => undefined));
   }
 }

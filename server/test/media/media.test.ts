@@ -101,6 +101,13 @@ describe('POST /media', () => {
     });
   });
 
+  it('refuses a strip of more than 30,000 pixels a side', async () => {
+    const { api } = await server.signIn('contributor');
+    const strip = await createImage(30_001, 1).png().toBuffer();
+    const { body } = await api.post('/media').attach('file', strip, 'a.png').expect(413);
+    expect(body.details.limit).toBe(30_000);
+  });
+
   it('refuses audio from a contributor', async () => {
     expect((await upload(createMp3(5))).status).toBe(415);
   });

@@ -1,11 +1,8 @@
-import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-
 import { describe, expect, it } from 'vitest';
-import { ZipFile } from 'yazl';
 
 import { LIMITS } from '../../src/limits.js';
 import { placeImportReportSchema } from '../../src/place-import/schemas.js';
+import { createXlsxBomb } from '../support/archiveFixtures.js';
 import { HEADER, ROW, createCsv, useImportServer } from './support.js';
 
 const { server, listPlaces } = useImportServer();
@@ -13,14 +10,6 @@ const { server, listPlaces } = useImportServer();
 async function postImport(file: Buffer, fields: Record<string, string> = {}) {
   const { api } = await server.signIn('editor');
   return api.post('/admin/place-imports').field(fields).attach('file', file, 'places');
-}
-
-function createXlsxBomb(megabyteCount: number): Promise<Buffer> {
-  const archive = new ZipFile();
-  const chunks = Array<Buffer>(megabyteCount).fill(Buffer.alloc(1024 * 1024, ' '));
-  archive.addReadStream(Readable.from(chunks), 'xl/sharedStrings.xml');
-  archive.end();
-  return buffer(archive.outputStream);
 }
 
 describe('POST /admin/place-imports', () => {
@@ -72,16 +61,22 @@ describe('POST /admin/place-imports', () => {
     ]);
   });
 
+  it.each([
+    ['only line breaks', '\r\n', 'too_many_rows'],
+    ['one endless line', ',', 'content_too_large'],
+    ['more columns than a spreadsheet has', `${'a,'.repeat(20_000)}\n`, 'content_too_large'],
+  ])('answers 422 for a CSV file of %s', async (_name, pattern, expectedCode) => {
+    const { status, body } = await postImport(Buffer.alloc(3 * 1024 * 1024, pattern));
+    expect([status, body.details.importRefusal.code]).toEqual([422, expectedCode]);
+  });
+
   it('answers 422 for an XLSX bomb', async () => {
     const { status, body } = await postImport(await createXlsxBomb(130));
     expect([status, body.details.importRefusal.code]).toEqual([422, 'content_too_large']);
   });
 
   it('answers 422 for an XLSX bomb that understates its size', async () => {
-    const file = await createXlsxBomb(260);
-    const uncompressedSizeOffset = file.lastIndexOf('PK\x01\x02', undefined, 'latin1') + 24;
-    file.writeUInt32LE(1000, uncompressedSizeOffset);
-    const { status, body } = await postImport(file);
+    const { status, body } = await postImport(await createXlsxBomb(260, 1000));
     expect([status, body.details.importRefusal.code]).toEqual([422, 'content_too_large']);
   });
 });

@@ -15,18 +15,40 @@ const HEADER_SEARCH_LENGTH = 64 * 1024;
 // Excel can pad a CSV file with empty rows up to its own row limit.
 const MAX_ROW_COUNT_WITH_EMPTY_ROWS = 1_048_576;
 const MAX_FILLED_ROW_COUNT = LIMITS.importMaxRows + HEADER_SEARCH_ROW_COUNT;
+// Excel's own limit.
+const MAX_COLUMN_COUNT = 16_384;
+// 60 columns at the row limit.
+const MAX_CELL_COUNT = 3_000_000;
+// Several times the longest texts of a place in both languages.
+const MAX_LINE_BYTES = 1024 * 1024;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
 const EMPTY_ROW: string[] = [];
+
+/** Decoding and parsing allocate per line and per cell before they can apply any limit. */
+function assertLinesWithinLimits(file: Buffer): void {
+  let lineCount = 0;
+  let lineStartIndex = 0;
+  for (let index = 0; index < file.length; index++) {
+    if (file[index] === LINE_FEED || file[index] === CARRIAGE_RETURN) {
+      lineCount += 1;
+      lineStartIndex = index;
+    }
+    // CRLF counts twice.
+    if (lineCount > 2 * MAX_ROW_COUNT_WITH_EMPTY_ROWS) throw createTooLargeError('too_many_rows');
+    if (index - lineStartIndex > MAX_LINE_BYTES) throw createTooLargeError('content_too_large');
+  }
+}
 
 /** Papa's guess alone takes decimal commas for delimiters when a title precedes the header. */
 function selectDelimiter(text: string): string {
-  const knownColumnCounts = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
-      delimiter,
-      preview: HEADER_SEARCH_ROW_COUNT,
-    });
-    return findHeaderRow(data)?.knownColumnCount ?? 0;
-  });
-  return DELIMITERS[knownColumnCounts.indexOf(Math.max(...knownColumnCounts))] ?? '';
+  const sample = text.slice(0, HEADER_SEARCH_LENGTH);
+  const results = DELIMITERS.map((delimiter) =>
+    Papa.parse<string[]>(sample, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }),
+  );
+  const knownColumnCounts = results.map(({ data }) => findHeaderRow(data)?.knownColumnCount ?? 0);
+  // Returning '' would make Papa guess again, by parsing the whole text once per candidate.
+  return results[knownColumnCounts.indexOf(Math.max(...knownColumnCounts))]?.meta.delimiter ?? ',';
 }
 
 function decodeText(file: Buffer): string {
@@ -54,9 +76,11 @@ function createQuoteError(row: number): FileRefusalError {
 
 /** Stops at the row limit, before an oversized file can fill the memory. */
 export function readCsv(file: Buffer): string[][] {
+  assertLinesWithinLimits(file);
   const text = decodeText(file);
   const rows: string[][] = [];
   let filledRowCount = 0;
+  let cellCount = 0;
   Papa.parse<string[]>(text, {
     delimiter: selectDelimiter(text),
     // Fast mode splits the whole text into lines before the first step.
@@ -64,7 +88,13 @@ export function readCsv(file: Buffer): string[][] {
     step({ data: cells, errors }) {
       if (errors.some(({ type }) => type === 'Quotes')) throw createQuoteError(rows.length + 1);
       const isFilled = cells.some((cell) => cell.trim() !== '');
-      if (isFilled) filledRowCount += 1;
+      if (isFilled) {
+        filledRowCount += 1;
+        cellCount += cells.length;
+      }
+      if (cells.length > MAX_COLUMN_COUNT || cellCount > MAX_CELL_COUNT) {
+        throw createTooLargeError('content_too_large');
+      }
       if (filledRowCount > MAX_FILLED_ROW_COUNT || rows.length > MAX_ROW_COUNT_WITH_EMPTY_ROWS) {
         throw createTooLargeError('too_many_rows');
       }

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { extname } from 'node:path';
 
+import { createSerialQueue } from '../../serialQueue.js';
 import { FileRefusalError, createTooLargeError } from '../refusals.js';
 import { isZipArchive } from './fileFormat.js';
 import { encodeRowBatches, type BatchedPlaceTable } from './rowBatches.js';
@@ -18,7 +19,7 @@ const WRITE_HEAP_LIMIT_MB = 1024;
  * Spreadsheet libraries block the event loop and allocate whatever a file declares. A child
  * process, unlike a worker thread, can run out of memory without aborting the server.
  */
-function runWorker(
+function forkWorker(
   request: WorkerRequest,
   heapLimitMb: number,
 ): Promise<BatchedPlaceTable | Buffer> {
@@ -52,6 +53,12 @@ function runWorker(
     worker.send(request);
   });
 }
+
+// One worker at a time, so that simultaneous requests do not add up their memory.
+const enqueueWorker = createSerialQueue();
+
+const runWorker = (request: WorkerRequest, heapLimitMb: number) =>
+  enqueueWorker(() => forkWorker(request, heapLimitMb));
 
 /** Reads a small CSV file in this process, which takes less time than starting a worker. */
 export async function loadPlaceTable(file: Buffer): Promise<BatchedPlaceTable> {
