@@ -1,12 +1,20 @@
+import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 import type { Config } from './config.js';
 
+// PostgreSQL quotes the offending value in data exceptions (22) and in syntax errors of a tsquery.
+const VALUE_QUOTING_CODE_PATTERN = /^(22...|42601)$/;
+
 /** Keeps an allow-list of fields, since pg and nodemailer attach row values and addresses. */
 function serializeError(error: unknown) {
   if (!(error instanceof Error)) return { type: typeof error };
+  const { name: type, message, stack } = error;
   const code = 'code' in error ? error.code : undefined;
-  return { type: error.name, code, message: error.message, stack: error.stack };
+  if (error instanceof pg.DatabaseError && VALUE_QUOTING_CODE_PATTERN.test(error.code ?? '')) {
+    return { type, code, message: error.routine, stack: stack?.replace(message, '') };
+  }
+  return { type, code, message, stack };
 }
 
 export function createLogger(level: Config['logLevel'], destination?: DestinationStream): Logger {

@@ -1,4 +1,4 @@
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 
 import { z } from 'zod';
@@ -25,19 +25,27 @@ const productionSettingsSchema = z.object({
   MAIL_FROM: z.string('expected a sender, such as Stadtspur <app@museum.example>'),
 });
 
+async function assertStorageWritable(storageDirectory: string): Promise<void> {
+  try {
+    await mkdir(storageDirectory, { recursive: true });
+    await access(storageDirectory, constants.W_OK);
+  } catch (error) {
+    const { message } = error as Error;
+    throw new OperatorError(`Set STORAGE_DIRECTORY to a writable directory: ${message}`);
+  }
+}
+
 async function startServer(): Promise<void> {
   const environment = loadEnvironment();
   const config = loadConfig(environment);
   const settings = parseSettings(productionSettingsSchema, environment);
-  await mkdir(config.storageDirectory, { recursive: true }).catch((error: Error) => {
-    throw new OperatorError(`Set STORAGE_DIRECTORY to a writable directory: ${error.message}`);
-  });
+  await assertStorageWritable(config.storageDirectory);
   await assertDatabaseReachable(config.databaseUrl);
   const migrationNames = await migrateDatabase(config.databaseUrl);
 
   const context = createServiceContext(config);
   const mailer = createSmtpMailer({ smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM });
-  const server = await listen(createApp({ ...context, mailer }), config.port);
+  const server = await listen(createApp({ ...context, mailer }), config.port, config.listenAddress);
   const { port } = server.address() as AddressInfo;
   context.logger.info({ port, migrationNames }, 'Listening');
   await serveUntilSignal(context, [server]);

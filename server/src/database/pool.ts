@@ -4,6 +4,8 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Frees a connection whose server has stopped answering. No single import statement takes as long.
+const QUERY_TIMEOUT_MS = 120_000;
 
 /** Fills in the operating system's user name as psql does; pg reads only $USER, which may be unset. */
 export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
@@ -20,7 +22,12 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   types.setTypeParser(INT8, Number);
   types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
-  const pool = new pg.Pool({ ...createConnectionOptions(databaseUrl), types });
+  const pool = new pg.Pool({
+    ...createConnectionOptions(databaseUrl),
+    query_timeout: QUERY_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
   // Without these listeners a database restart would end the process. The first covers idle
   // connections; on a checked-out one, the running or next query rejects with the cause.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection failed'));

@@ -4,10 +4,10 @@ import type { Logger } from 'pino';
 import { LIMITS } from '../limits.js';
 import { ApiError } from './errors.js';
 
-// Socket errors; PostgreSQL's connection (08), resource (53) and shutdown (57P) classes; and a
-// database that accepts no connections (55000).
+// Socket and DNS errors; PostgreSQL's connection (08), resource (53) and shutdown (57P) classes; a
+// deadlock (40P01); and a database that accepts no connections (55000) or no writes (25006).
 const UNAVAILABLE_CODE_PATTERN =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|55000|57P..)$/;
+  /^(ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08...|25006|40P01|53...|55000|57P..)$/;
 // pg gives these failures no code.
 const UNAVAILABLE_MESSAGE_PATTERN =
   /Connection terminated|trying to connect|not queryable|read timeout/;
@@ -32,13 +32,18 @@ function convertClientError(status: number): ApiError {
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  const { status = 500, code = '', message = '' } = Object(error);
+  const { status = 500, code = '', message = '', syscall } = Object(error);
   if (status >= 400 && status < 500) return convertClientError(status);
   // sharp reports a full disk in its message alone.
   if (code === 'ENOSPC' || code === 'EDQUOT' || message.includes('No space left on device')) {
     return new ApiError('storage_full', 'The storage directory is full');
   }
-  if (UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message)) {
+  // A stopped PostgreSQL removes its Unix socket, so connecting fails with ENOENT.
+  if (
+    syscall === 'connect' ||
+    UNAVAILABLE_CODE_PATTERN.test(code) ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(message)
+  ) {
     return new ApiError('service_unavailable', 'The database is unavailable');
   }
   return new ApiError('internal_error', 'The server failed to handle the request');
@@ -46,7 +51,12 @@ function convertToApiError(error: unknown): ApiError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error);
+    if (response.headersSent) {
+      // Passing the error on would print it to stderr, unstructured and unfiltered.
+      logger.error({ err: error }, 'Response failed');
+      response.destroy();
+      return next();
+    }
     const { status, code, message, details } = convertToApiError(error);
     if (status >= 500) logger.error({ err: error }, 'Request failed');
     if (details?.retryAfterSec) response.set('Retry-After', String(details.retryAfterSec));

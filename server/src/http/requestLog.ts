@@ -5,12 +5,13 @@ import type { Logger } from 'pino';
 export function createRequestLog(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startedAtMs = performance.now();
-    response.on('finish', () => {
+    response.on('close', () => {
       logger.info(
         {
           method: request.method,
           route: request.route?.path ?? null,
-          status: response.statusCode,
+          // Null when the connection closed before the response was complete.
+          status: response.writableFinished ? response.statusCode : null,
           durationMs: Math.round(performance.now() - startedAtMs),
         },
         'Request completed',

@@ -1,0 +1,36 @@
+import { beforeEach, expect, test } from 'vitest';
+
+import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/service.js';
+import { startSecondInstance } from '../support/instances.js';
+import { useTestServer, type TestServer } from '../support/testServer.js';
+
+const server = useTestServer();
+
+const lookUpCode = ({ api }: TestServer, forwardedFor: string) =>
+  api.get('/tours/code/AAAAAA').set('X-Forwarded-For', forwardedFor);
+
+async function exhaustLookupLimit(instance: TestServer, forwardedFor: string) {
+  await lookUpCode(instance, forwardedFor).expect(404);
+  await server.pool.query('UPDATE rate_limits SET points = $1', [
+    FAILED_CODE_LOOKUP_LIMIT.maxCount,
+  ]);
+}
+
+beforeEach(() => server.pool.query('DELETE FROM rate_limits'));
+
+test('without a trusted proxy, X-Forwarded-For does not evade a rate limit', async () => {
+  await exhaustLookupLimit(server, '192.0.2.1');
+  expect((await lookUpCode(server, '192.0.2.2')).status).toBe(429);
+});
+
+test('behind a trusted proxy, each client has its own limit', async () => {
+  const instance = await startSecondInstance(server, { config: { trustedProxyCount: 1 } });
+  await exhaustLookupLimit(instance, '192.0.2.1');
+  expect((await lookUpCode(instance, '192.0.2.2')).status).toBe(404);
+});
+
+test('behind a trusted proxy, an address that the client prepends is ignored', async () => {
+  const instance = await startSecondInstance(server, { config: { trustedProxyCount: 1 } });
+  await exhaustLookupLimit(instance, '192.0.2.1');
+  expect((await lookUpCode(instance, '192.0.2.2, 192.0.2.1')).status).toBe(429);
+});
