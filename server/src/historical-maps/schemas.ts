@@ -24,10 +24,16 @@ export const tileSetParamsSchema = z.object({
   version: z.string().regex(/^[0-9a-f]{16}$/),
 });
 
+// z.coerce also accepts null, so openapi.json would call these path parameters optional.
+const tileNumberSchema = z
+  .string()
+  .regex(/^\d{1,9}$/, 'expected a non-negative integer')
+  .transform(Number);
+
 export const tileParamsSchema = tileSetParamsSchema.extend({
-  z: z.coerce.number().int().min(0).max(MAX_REQUEST_ZOOM),
-  x: z.coerce.number().int().min(0),
-  y: z.coerce.number().int().min(0),
+  z: tileNumberSchema.pipe(z.number().max(MAX_REQUEST_ZOOM)),
+  x: tileNumberSchema,
+  y: tileNumberSchema,
 });
 
 export const tileQuerySchema = z.object({

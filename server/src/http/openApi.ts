@@ -13,6 +13,14 @@ function describeSuccessContent({ response, responseContentType }: OperationDesc
   return responseContentType ? { [responseContentType]: { schema: binarySchema } } : undefined;
 }
 
+/** A web page reports the errors that its reader can correct as a page too. */
+function describeErrorContent({ responseContentType }: OperationDescription) {
+  return {
+    [JSON_CONTENT_TYPE]: { schema: errorSchema },
+    ...(responseContentType === 'text/html' && { 'text/html': { schema: binarySchema } }),
+  };
+}
+
 function describeRoute(operation: OperationDescription): RouteConfig {
   const { operationId, summary, method, path, access, params, query, body } = operation;
   const bodyContentType = operation.bodyContentType ?? JSON_CONTENT_TYPE;
@@ -33,7 +41,7 @@ function describeRoute(operation: OperationDescription): RouteConfig {
         description: 'Success',
         content: describeSuccessContent(operation),
       },
-      default: { description: 'Error', content: { [JSON_CONTENT_TYPE]: { schema: errorSchema } } },
+      default: { description: 'Error', content: describeErrorContent(operation) },
     },
   };
 }
