@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CityMapHandle } from '@/components/map/CityMap';
+import { PlaceListSheet } from '@/components/map/PlaceListSheet';
 import { PlacePreviewCard } from '@/components/map/PlacePreviewCard';
 import { PlacesMap } from '@/components/map/PlacesMap';
 import { SearchBar } from '@/components/search/SearchBar';
@@ -19,8 +20,9 @@ import { useMapStatus } from '@/hooks/map/useMapStatus';
 import { useTourEdits, type EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourFigures } from '@/hooks/tourAuthoring/useTourFigures';
 import { useGoBack } from '@/hooks/useGoBack';
-import type { SearchHit } from '@/types/api';
+import type { PlaceListItem, SearchHit } from '@/types/api';
 import type { TourScope } from '@/types/tourAuthoring';
+import { calculateDistanceM } from '@/utils/geometry';
 
 import { EditedTourView } from './EditedTourView';
 import { StopPickerActions } from './StopPickerActions';
@@ -29,6 +31,7 @@ import { getEditorPath } from './tourPaths';
 import { useDraftMapLayers } from './useDraftMapLayers';
 
 const SEARCH_HIT_ZOOM = 17.5;
+const COVERED_RADIUS_M = 10;
 const HEADER_HEIGHT = 68;
 
 function StopPicker({ editedTour }: { editedTour: EditedTour }) {
@@ -45,9 +48,28 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
   // Fitted once: the camera must stay put while stops are added.
   const [initialPoints] = useState(() => stops.flatMap((stop) => stop.position ?? []));
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
-  const place = usePlacesById().get(selectedPlaceId ?? '');
+  const [listedPlaces, setListedPlaces] = useState<PlaceListItem[] | null>(null);
+  const placesById = usePlacesById();
+  const place = placesById.get(selectedPlaceId ?? '');
   const selectedPlaces = useMemo(() => (place ? [place] : []), [place]);
   const clearSelection = () => setSelectedPlaceId(null);
+
+  function selectPlace(pressedPlace: PlaceListItem): void {
+    setListedPlaces(null);
+    setSelectedPlaceId(pressedPlace.id);
+    mapRef.current?.centerOn(pressedPlace);
+  }
+
+  /** A stop's number covers the pins of the other places at its position. */
+  function handleStopPress(stopId: string): void {
+    const stopPlace = placesById.get(stops.find(({ id }) => id === stopId)?.placeId ?? '');
+    if (!stopPlace) return;
+    const coveredPlaces = [...placesById.values()].filter(
+      (other) => calculateDistanceM(other, stopPlace) <= COVERED_RADIUS_M,
+    );
+    if (coveredPlaces.length > 1) setListedPlaces(coveredPlaces);
+    else selectPlace(stopPlace);
+  }
 
   function handleSearchHit(hit: SearchHit): void {
     if (!hasMap && hit.placeId) return edits.addStop({ ...hit, id: hit.placeId });
@@ -80,13 +102,8 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
             />
           )
         }
-        onPlacePress={(pressedPlace) => {
-          setSelectedPlaceId(pressedPlace.id);
-          mapRef.current?.centerOn(pressedPlace);
-        }}
-        onMarkerPress={(stopId) =>
-          setSelectedPlaceId(stops.find(({ id }) => id === stopId)?.placeId ?? null)
-        }
+        onPlacePress={selectPlace}
+        onMarkerPress={handleStopPress}
         onMapPress={clearSelection}
       />
       <View style={[styles.header, { top: topInset + SPACING.sm }]}>
@@ -111,6 +128,13 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
           onPress={goBack}
         />
       </ActionBar>
+      {listedPlaces && (
+        <PlaceListSheet
+          places={listedPlaces}
+          onPlacePress={selectPlace}
+          onClose={() => setListedPlaces(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import {
   createAuthoredStop,
@@ -15,6 +16,9 @@ import type { AuthoredTour } from '@/types/tourAuthoring';
 const TOUR_ID = createAuthoredTour().id;
 const EDITOR_PATH = `/my-tours/${TOUR_ID}`;
 const HIDDEN_STOP = createAuthoredStop({ id: 'hidden-stop', placeId: 'rejected-place' });
+
+// The mocked ScrollView has no native tag, which dragging needs for its automatic scrolling.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 async function renderWithTour(path: string, tourFields: Partial<AuthoredTour> = {}) {
   const server = createFakeTourServer([createAuthoredTour(tourFields)]);

@@ -48,6 +48,9 @@ function TourDetail({ tour }: { tour: Tour }) {
             isInteractive={false}
             insets={{ top: insets.top, bottom: RADIUS.sheet }}
           />
+          <View style={[styles.headerActions, { top: insets.top + SPACING.sm }]}>
+            <TourHeaderActions tour={tour} />
+          </View>
         </View>
         <View style={styles.sheet}>
           <TourOverview tour={tour} />
@@ -84,9 +87,6 @@ function TourDetail({ tour }: { tour: Tour }) {
       </ScrollView>
       <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
         <BackButton fallbackHref="/tours" />
-      </View>
-      <View style={[styles.headerActions, { top: insets.top + SPACING.sm }]}>
-        <TourHeaderActions tour={tour} />
       </View>
       <ActionBar>
         <Button

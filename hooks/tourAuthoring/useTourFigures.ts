@@ -10,13 +10,14 @@ import { selectOfflineFigures, type TourFigures } from '@/utils/tourAuthoring/to
 import type { EditedTour } from './useTourEdits';
 
 /** The walk through the stops as they are now. It is an estimate until the server has routed it. */
-export function useTourFigures({ content: { stops }, tour, city }: EditedTour) {
+export function useTourFigures({ content: { stops }, tour, draft, city }: EditedTour) {
   const { apiClient } = useServices();
   const { isSignedIn } = useSession();
   const isOffline = useIsOffline();
   const placeIds = stops.map((stop) => stop.placeId);
   const { data: preview, isFetching } = useQuery({
-    queryKey: ['private', 'tour-route', placeIds],
+    // A refusal may mean that a place was archived since the last preview.
+    queryKey: ['private', 'tour-route', placeIds, draft?.refusal?.code],
     queryFn: ({ signal }) => fetchRoutePreview(apiClient, placeIds, signal),
     enabled: isSignedIn && !isOffline && placeIds.length > 0,
     staleTime: 0,

@@ -63,7 +63,7 @@ export const tourEditor: typeof english = {
     remove: 'Station {{number}} entfernen',
   },
   actions: {
-    saveDraft: 'Entwurf speichern',
+    saveDraft: 'Speichern',
     publish: 'Veröffentlichen',
     showCode: 'Code zeigen',
     view: 'Tour ansehen',

@@ -99,7 +99,8 @@ export function acknowledgeSave(
     draft.submittedContent && isSameContent(draft.submittedContent, savedContent);
   return {
     ...draft,
-    base: toDraftBase(tour),
+    // Not the response's content: any normalisation by the server would count as a new edit.
+    base: { ...toDraftBase(tour), content: savedContent },
     pendingSave: null,
     submittedContent: isSubmissionSaved ? null : draft.submittedContent,
   };
