@@ -16,3 +16,10 @@ export function createLocationStore() {
 }
 
 export type LocationStore = ReturnType<typeof createLocationStore>;
+
+/** The "approximate location" permission blurs every fix by at least this radius. */
+const APPROXIMATE_ACCURACY_M = 1000;
+
+export function canDetectArrival({ availability, fix }: LocationState): boolean {
+  return availability === 'available' && (fix === null || fix.accuracyM < APPROXIMATE_ACCURACY_M);
+}

@@ -113,6 +113,14 @@ it('pauses at 0:42 for a call and continues from 0:42', async () => {
   expect(getStatus()).toEqual({ state: 'playing', positionSec: 42, durationSec: 90 });
 });
 
+it('does not report a stream that rebuffers on iOS as paused', async () => {
+  const { getStatus } = await startTrack();
+  emitPlayerStatus({ playing: true });
+  emitPlayerStatus({ playing: false, timeControlStatus: 'waitingToPlayAtSpecifiedRate' });
+
+  expect(getStatus()?.state).toBe('playing');
+});
+
 it.each([
   ['ended', { didJustFinish: true }],
   ['failed', { error: 'Source error' }],

@@ -10,6 +10,7 @@ jest.mock('expo-location', () => ({
   Accuracy: { High: 4, Highest: 5 },
   ActivityType: { Fitness: 3 },
   getForegroundPermissionsAsync: () => mockGetPermission(),
+  hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -65,18 +66,21 @@ it.each([
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(expectedCallCount);
 });
 
-it("opens the app's settings when permission is missing", async () => {
-  mockGetPermission.mockResolvedValue({ granted: false });
+async function openAndroidSettings(hasServicesEnabled: boolean) {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(hasServicesEnabled);
   await locationAdapter.openSettings();
+  platform.restore();
+}
+
+it("opens the app's settings while location services are on", async () => {
+  await openAndroidSettings(true);
 
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-it("opens Android's location switch when permission is granted", async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  mockGetPermission.mockResolvedValue({ granted: true });
-  await locationAdapter.openSettings();
-  platform.restore();
+it("opens Android's location switch while location services are off", async () => {
+  await openAndroidSettings(false);
 
   expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
 });

@@ -37,8 +37,7 @@ export const locationAdapter: LocationAdapter = {
 
   async openSettings() {
     // Android keeps the location switch apart from the app's settings page.
-    const { granted } = await Location.getForegroundPermissionsAsync();
-    if (granted && Platform.OS === 'android') {
+    if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
       await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
     } else {
       await Linking.openSettings();

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { RunningTourRefresh } from '@/components/tourRun/RunningTourRefresh';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useTheme } from '@/context/ThemeContext';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
@@ -17,6 +18,7 @@ export function RootLayout() {
           <WelcomeGate routeName={route.name}>{children}</WelcomeGate>
         )}
       />
+      <RunningTourRefresh />
       <ToastHost />
     </>
   );

@@ -24,7 +24,7 @@ export function MiniPlayer() {
         <Touchable
           aria-label={t('tourRun.open', { title: place.title })}
           style={styles.link}
-          onPress={() => router.push(`/tours/${run.tour.id}/run`)}
+          onPress={() => router.navigate(`/tours/${run.tour.id}/run`)}
         >
           <PlaceThumbnail place={place} size={48} />
           <View style={styles.text}>

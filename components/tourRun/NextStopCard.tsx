@@ -11,7 +11,7 @@ import { Overline } from '@/components/ui/Overline';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
-import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
+import { useCanDetectArrival } from '@/hooks/location/useCanDetectArrival';
 import { useDistanceToStop } from '@/hooks/tourRun/useDistanceToStop';
 import type { TourRun } from '@/hooks/tourRun/useTourRun';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -28,7 +28,7 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
   const { formatDistance } = useFormatters();
   const { tourRun } = useServices();
   const { distanceM } = useDistanceToStop(stop);
-  const isManual = useLocationAvailability() !== 'available';
+  const isManual = !useCanDetectArrival();
   const isQueued = run.progress.queuedStopIds.includes(stop.id);
   const isCurrent = stop.id === run.stop.id;
   const walkM = distanceM ?? stop.legDistanceM;

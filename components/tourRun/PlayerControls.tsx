@@ -19,10 +19,12 @@ function SkipButton({ stop, direction }: { stop: TourStop; direction: 'rewind' |
   const status = useNarrationStatus(stop.id);
   if (!stop.audio) return null;
   const offsetSec = direction === 'rewind' ? -SKIP_SEC : SKIP_SEC;
+  const canSkip =
+    status === 'playing' || status === 'paused' || (status === 'ended' && offsetSec < 0);
   return (
     <Touchable
       aria-label={t(`tourRun.${direction}`, { seconds: SKIP_SEC })}
-      disabled={status !== 'playing' && status !== 'paused'}
+      disabled={!canSkip}
       style={styles.skipButton}
       onPress={() => narration.seekTo(narration.store.getState().position + offsetSec)}
     >

@@ -12,7 +12,6 @@ import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
 import { useLocationWatch } from '@/hooks/location/useLocationWatch';
 import { useArrivalAnnouncement } from '@/hooks/tourRun/useArrivalAnnouncement';
-import { useRunningTourRefresh } from '@/hooks/tourRun/useRunningTourRefresh';
 import { useTourRun, type TourRun } from '@/hooks/tourRun/useTourRun';
 import { useGoBack } from '@/hooks/useGoBack';
 
@@ -56,7 +55,6 @@ function RunningTour({ run }: { run: TourRun }) {
   const insets = useSafeAreaInsets();
   const goBack = useGoBack('/tours');
   useLocationWatch();
-  useRunningTourRefresh(run.tour.id);
   useArrivalAnnouncement(run);
 
   return (

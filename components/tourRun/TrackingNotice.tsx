@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/context/ServicesContext';
+import { useCanDetectArrival } from '@/hooks/location/useCanDetectArrival';
 import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
 
 /** Says why arrivals are not being detected, if they are not. */
@@ -10,6 +11,7 @@ export function TrackingNotice() {
   const { t } = useTranslation();
   const { location, tourRun } = useServices();
   const availability = useLocationAvailability();
+  const canDetectArrival = useCanDetectArrival();
   const isIdle = useStore(tourRun.store, (state) => state.isIdle);
 
   async function enableLocation() {
@@ -22,6 +24,18 @@ export function TrackingNotice() {
         icon="hand-left-outline"
         message={t('tourRun.manualMessage')}
         action={{ label: t('tourRun.useLocation'), onPress: () => void enableLocation() }}
+      />
+    );
+  }
+  if (!canDetectArrival && !isIdle) {
+    return (
+      <Notice
+        icon="hand-left-outline"
+        message={t('tourRun.approximateMessage')}
+        action={{
+          label: t('navigation.openSettings'),
+          onPress: () => void location.openSettings(),
+        }}
       />
     );
   }

@@ -27,6 +27,34 @@ test('without permission, Next visits and plays the next stop', async () => {
   expect(adapters.audio.playedTracks).toMatchObject([{ title: 'Paulskirche' }]);
 });
 
+test('with an approximate location, the notice asks for the precise one', async () => {
+  const { adapters } = await startTour();
+  await act(() => adapters.location.emitFix({ ...KAISERSAAL, accuracyM: 2000 }));
+  expect(screen.getByText(/Your location is only approximate/)).toBeOnTheScreen();
+});
+
+test('with an approximate location, Next visits the next stop', async () => {
+  const { adapters } = await startTour();
+  await act(() => adapters.location.emitFix({ ...KAISERSAAL, accuracyM: 2000 }));
+  await pressButton('Next stop');
+  expect(screen.getByText('Stop 2 of 3 · Visited')).toBeOnTheScreen();
+});
+
+test('a running tour that was deleted ends with "Tour not found"', async () => {
+  const { api, services } = await startTour();
+  api.onGet(`/tours/${TOUR.id}`).reply(404, { code: 'not_found' });
+  await act(() => services.queryClient.invalidateQueries());
+  expect(await screen.findByText('Tour not found')).toBeOnTheScreen();
+  expect(services.tourRun.store.getState().tour).toBeNull();
+});
+
+test("the mini player follows the owner's edit of the running tour", async () => {
+  const { api, services } = await renderApp('/topics');
+  api.onGet(`/tours/${TOUR.id}`).reply(200, { ...TOUR, stops: TOUR.stops.slice(1) });
+  await act(() => services.tourRun.start(TOUR));
+  expect(await screen.findByLabelText('Open the running tour: Paulskirche')).toBeOnTheScreen();
+});
+
 test('the forward button seeks 15 seconds', async () => {
   const { adapters } = await startTour();
   await act(() => adapters.location.emitFix(KAISERSAAL));

@@ -25,6 +25,8 @@ export const tourRun: typeof english = {
   finish: 'Tour abschließen',
   end: 'Tour beenden',
   manualMessage: 'Ohne Standort tippen Sie jede Station an, sobald Sie dort sind.',
+  approximateMessage:
+    'Ihr Standort ist nur ungefähr bekannt. Erlauben Sie den genauen Standort, oder tippen Sie jede Station an, sobald Sie dort sind.',
   useLocation: 'Standort nutzen',
   idleMessage: 'Nach 30 Minuten ohne Bewegung ist GPS ausgeschaltet.',
   resumeTracking: 'Weitergehen',

@@ -23,6 +23,8 @@ export const tourRun = {
   finish: 'Finish the tour',
   end: 'End the tour',
   manualMessage: 'Without your location, tap each stop when you reach it.',
+  approximateMessage:
+    'Your location is only approximate. Allow precise location, or tap each stop when you reach it.',
   useLocation: 'Use location',
   idleMessage: 'GPS is off after 30 minutes without movement.',
   resumeTracking: 'Continue walking',

@@ -5,6 +5,7 @@ import { createLocationStore, type LocationAvailability } from '@/store/location
 
 import { createLocationTracker } from './createLocationTracker';
 import { createLocationWatch } from './createLocationWatch';
+import { discardStaleFix } from './staleFix';
 
 export function createLocationService(adapter: LocationAdapter, i18n: I18n) {
   const store = createLocationStore();
@@ -20,6 +21,7 @@ export function createLocationService(adapter: LocationAdapter, i18n: I18n) {
   }
 
   async function refreshAvailability(): Promise<LocationAvailability> {
+    discardStaleFix(store);
     const availability = await readAvailability();
     store.setState(availability === 'available' ? { availability } : { availability, fix: null });
     return availability;

@@ -5,6 +5,8 @@ import type { LocationStore } from '@/store/locationStore';
 import type { LocationFix } from '@/types/geo';
 import { calculateDistanceM, isAccurateFix } from '@/utils/geometry';
 
+import { isStaleFix } from './staleFix';
+
 export const IDLE_TIMEOUT_MS = 30 * 60_000;
 
 /** Larger than the drift of a phone that lies still. */
@@ -20,6 +22,7 @@ export interface TrackingClient {
 export function createLocationTracker(adapter: LocationAdapter, store: LocationStore, i18n: I18n) {
   const clients = new Map<string, TrackingClient>();
   let lastMovementFix: LocationFix | null = null;
+  let startTimeMs = 0;
   let isUpdating = false;
   let pendingSync = Promise.resolve();
 
@@ -44,10 +47,6 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
     return pendingSync;
   }
 
-  store.subscribe((state, previousState) => {
-    if (state.availability !== previousState.availability) void syncTracking();
-  });
-
   /** Uses the fixes' timestamps, because Android pauses timers while the screen is locked. */
   function detectIdle(fix: LocationFix): boolean {
     const hasMoved =
@@ -58,17 +57,26 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
     return fix.timestampMs - lastMovementFix.timestampMs >= IDLE_TIMEOUT_MS;
   }
 
-  async function handleTrackedFixes(fixes: LocationFix[]) {
-    for (const fix of fixes) {
-      store.setState({ fix });
-      const activeClients = [...clients.values()];
-      if (detectIdle(fix)) {
-        clients.clear();
-        activeClients.forEach((client) => client.onIdle());
-      } else {
-        activeClients.forEach((client) => client.onFix(fix));
-      }
+  function notifyClients(fix: LocationFix) {
+    // Updates can begin with the system's cached position, which may be hours old.
+    if (clients.size === 0 || isStaleFix(fix, startTimeMs)) return;
+    const activeClients = [...clients.values()];
+    if (detectIdle(fix)) {
+      clients.clear();
+      activeClients.forEach((client) => client.onIdle());
+    } else {
+      activeClients.forEach((client) => client.onFix(fix));
     }
+  }
+
+  // Fixes of the foreground watch count too: the system can refuse or delay the background task.
+  store.subscribe(({ availability, fix }, previousState) => {
+    if (availability !== previousState.availability) void syncTracking();
+    if (fix && fix !== previousState.fix) notifyClients(fix);
+  });
+
+  async function handleTrackedFixes(fixes: LocationFix[]) {
+    fixes.forEach((fix) => store.setState({ fix }));
     // Also ends updates that outlived the process which started them.
     if (clients.size === 0) await syncTracking();
   }
@@ -77,6 +85,7 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
   function startTracking(clientId: string, client: TrackingClient): Promise<void> {
     clients.set(clientId, client);
     lastMovementFix = null;
+    startTimeMs = Date.now();
     return syncTracking();
   }
 

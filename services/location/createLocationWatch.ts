@@ -1,6 +1,8 @@
 import type { LocationAdapter, Unsubscribe } from '@/adapters/types';
 import type { LocationStore } from '@/store/locationStore';
 
+import { discardStaleFix } from './staleFix';
+
 /** One foreground position watch, shared by the visible screens that show the user's position. */
 export function createLocationWatch(adapter: LocationAdapter, store: LocationStore) {
   let watcherCount = 0;
@@ -19,6 +21,7 @@ export function createLocationWatch(adapter: LocationAdapter, store: LocationSto
   store.subscribe(syncSubscription);
 
   function addWatcher(): Unsubscribe {
+    discardStaleFix(store);
     watcherCount += 1;
     syncSubscription();
     return () => {

@@ -85,3 +85,28 @@ test('a retained audio session stays active after the item ends', async () => {
   audio.emitStatus({ state: 'ended' });
   expect(audio.deactivateSession).not.toHaveBeenCalled();
 });
+
+test('the end of a call does not resume an item that the user had paused', async () => {
+  const { audio, narration } = await playItem(RECORDED_ITEM);
+  narration.pause();
+  for (const isCallActive of [true, false]) {
+    audio.isCallActive.mockReturnValue(isCallActive);
+    narration.syncCallState();
+  }
+  expect(narration.store.getState().status).toBe('paused');
+});
+
+test('a stopped recording stays silent when the system restarts the player', async () => {
+  const { audio, narration } = await playItem(RECORDED_ITEM);
+  narration.stop();
+  audio.emitStatus({ state: 'playing' });
+  expect(audio.getStatus().state).toBe('paused');
+});
+
+test('a seek in an ended recording plays from that position', async () => {
+  const { audio, narration } = await playItem(RECORDED_ITEM);
+  audio.emitStatus({ state: 'ended', positionSec: 60 });
+  narration.seekTo(45);
+  await flushPromises();
+  expect(audio.getStatus()).toMatchObject({ state: 'playing', positionSec: 45 });
+});

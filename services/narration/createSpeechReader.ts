@@ -1,9 +1,13 @@
-import type { Adapters } from '@/adapters/types';
+import type { SpeechAdapter } from '@/adapters/types';
 import type { NarrationItem, NarrationStore } from '@/store/narrationStore';
 import { splitSentences } from '@/utils/splitSentences';
 
-/** Speaks sentence by sentence, because Android's engine cannot pause and neither detects calls. */
-export function createSpeechReader({ audio, speech }: Adapters, store: NarrationStore) {
+/** Speaks sentence by sentence, because Android's engine cannot pause. */
+export function createSpeechReader(
+  speech: SpeechAdapter,
+  store: NarrationStore,
+  onSentenceStart: () => void,
+) {
   // Incremented on each interruption; a loop whose number is outdated exits without a change.
   let readingNumber = 0;
 
@@ -23,9 +27,9 @@ export function createSpeechReader({ audio, speech }: Adapters, store: Narration
       if (index < startIndex) continue;
       if (ownNumber !== readingNumber) return;
       store.setState({ position: index });
-      const result = audio.isCallActive()
-        ? 'stopped'
-        : await speech.speak(sentence, item.language).catch(() => 'failed' as const);
+      onSentenceStart();
+      if (ownNumber !== readingNumber) return;
+      const result = await speech.speak(sentence, item.language).catch(() => 'failed' as const);
       if (ownNumber !== readingNumber) return;
       if (result !== 'done') {
         store.setState({ status: result === 'failed' ? 'failed' : 'paused' });

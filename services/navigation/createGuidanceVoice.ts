@@ -14,6 +14,7 @@ export function createGuidanceVoice(core: CoreServices, narration: NarrationServ
 
   const isMuted = () => core.preferencesStore.getState().isGuidanceMuted;
   const isNarrating = () => isAudible(narration.store.getState().status);
+  const isBlocked = () => isNarrating() || audio.isCallActive();
 
   /** iOS speaks with the screen locked only through a session that was activated while visible. */
   function syncSession() {
@@ -26,7 +27,7 @@ export function createGuidanceVoice(core: CoreServices, narration: NarrationServ
   }
 
   async function speak(text: string): Promise<void> {
-    if (isMuted() || isNarrating() || audio.isCallActive()) return;
+    if (isMuted() || isBlocked()) return;
     if (isSpeaking) {
       queuedText = text;
       return;
@@ -60,5 +61,5 @@ export function createGuidanceVoice(core: CoreServices, narration: NarrationServ
     syncSession();
   }
 
-  return { interrupt, setEnabled, speak };
+  return { interrupt, isBlocked, setEnabled, speak };
 }

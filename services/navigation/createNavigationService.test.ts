@@ -25,7 +25,9 @@ async function startNavigation(options: TestServiceOptions = {}, place = HAUPTWA
   const { adapters, api, services } = await createTestServices(options);
   api.onPost('/route').reply(200, ROUTE);
 
-  async function moveTo(eastM: number, northM: number, timestampMs = 0) {
+  const startTimeMs = Date.now();
+  async function moveTo(eastM: number, northM: number, elapsedMs = 0) {
+    const timestampMs = startTimeMs + elapsedMs;
     await adapters.location.emitFix({ ...getPosition(eastM, northM), timestampMs });
     await flushPromises();
   }
@@ -80,8 +82,9 @@ describe('route requests', () => {
 
   it('discards a route that was requested for an earlier navigation', async () => {
     const { adapters, services, getNavigation } = await startNavigation();
-    void adapters.location.emitFix({ ...getPosition(150, 200), timestampMs: 0 });
+    void adapters.location.emitFix(getPosition(150, 200));
     await services.hydration;
+    services.location.store.setState({ fix: null });
     void services.navigation.start(HAUPTWACHE);
     await flushPromises();
 
@@ -142,6 +145,28 @@ describe('spoken directions', () => {
     await moveTo(80, 0);
 
     expect(getSpokenTexts()).toHaveLength(1);
+  });
+
+  it.each([
+    ['speaks a direction that a recording suppressed while its maneuver is ahead', 85, 0, 1],
+    ['drops a direction that a recording suppressed once its maneuver is passed', 100, 50, 0],
+  ])('%s', async (_name, eastM, northM, expectedCount) => {
+    const { adapters, services, moveTo, finishUtterance, getSpokenTexts } = await startNavigation();
+    await finishUtterance();
+    services.narration.play(RECORDING);
+    await moveTo(80, 0);
+    adapters.audio.emitStatus({ state: 'ended' });
+    await moveTo(eastM, northM);
+
+    expect(getSpokenTexts().slice(1)).toHaveLength(expectedCount);
+  });
+
+  it('stops speaking when a call begins', async () => {
+    const { adapters, moveTo } = await startNavigation();
+    adapters.audio.isCallActive.mockReturnValue(true);
+    await moveTo(5, 0);
+
+    expect(adapters.speech.isSpeaking()).toBe(false);
   });
 
   it('stops speaking when a paused recording resumes', async () => {

@@ -1,6 +1,7 @@
 import { createNavigationStore } from '@/store/navigationStore';
 import type { PlaceListItem } from '@/types/api';
-import type { Coordinate } from '@/types/geo';
+import type { Coordinate, LocationFix } from '@/types/geo';
+import { calculateGuidance } from '@/utils/navigation/guidance';
 import {
   createNavigation,
   reduceNavigation,
@@ -22,10 +23,11 @@ type Destination = Pick<PlaceListItem, 'lat' | 'lon' | 'title'> & { isSensitive:
 
 /** Guides to one place at a time, outside React, so that it continues with the screen locked. */
 export function createNavigationService(core: CoreServices, narration: NarrationService) {
-  const { system } = core.adapters;
+  const { audio, system } = core.adapters;
   const store = createNavigationStore();
   const voice = createGuidanceVoice(core, narration);
   let destination: Destination | null = null;
+  let isDirectionDeferred = false;
 
   function stopTracking(): Promise<void> {
     voice.setEnabled(false);
@@ -51,7 +53,22 @@ export function createNavigationService(core: CoreServices, narration: Narration
     const step = route?.steps[announcedStepIndex];
     if (!step) return;
     system.triggerHaptic('notification');
+    isDirectionDeferred = voice.isBlocked();
     void voice.speak(step.spokenInstruction);
+  }
+
+  /** Speaks a direction that a narration or a call suppressed, unless its maneuver has been passed. */
+  function speakDeferredDirection({ route, progressM, announcedStepIndex }: Navigation) {
+    if (!route || !isDirectionDeferred || voice.isBlocked()) return;
+    isDirectionDeferred = false;
+    const { step, stepIndex } = calculateGuidance(route, progressM);
+    if (step && stepIndex === announcedStepIndex) void voice.speak(step.spokenInstruction);
+  }
+
+  function handleFix(fix: LocationFix) {
+    // An utterance that a call interrupts may never report its end on iOS.
+    if (audio.isCallActive()) voice.interrupt();
+    applyEvent({ type: 'fixReceived', fix });
   }
 
   function applyEvent(event: NavigationEvent) {
@@ -74,6 +91,8 @@ export function createNavigationService(core: CoreServices, narration: Narration
       navigation.announcedStepIndex !== previous.announcedStepIndex
     ) {
       announceStep(navigation);
+    } else {
+      speakDeferredDirection(navigation);
     }
   }
 
@@ -83,16 +102,14 @@ export function createNavigationService(core: CoreServices, narration: Narration
     store.setState({ navigation: createNavigation(place), isIdle: false });
     voice.setEnabled(true);
     const tracking = core.location.startTracking(TRACKING_CLIENT_ID, {
-      onFix: (fix) => applyEvent({ type: 'fixReceived', fix }),
+      onFix: handleFix,
       onIdle: () => {
         store.setState({ isIdle: true });
         void stopTracking();
       },
     });
     const { fix } = core.location.store.getState();
-    if (fix && Date.now() - fix.timestampMs <= MAX_ORIGIN_AGE_MS) {
-      applyEvent({ type: 'fixReceived', fix });
-    }
+    if (fix && Date.now() - fix.timestampMs <= MAX_ORIGIN_AGE_MS) handleFix(fix);
     return tracking;
   }
 

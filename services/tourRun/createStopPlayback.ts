@@ -1,7 +1,8 @@
-import { isAudible } from '@/store/narrationStore';
+import { canDetectArrival } from '@/store/locationStore';
+import { isAudible, type NarrationState } from '@/store/narrationStore';
 import type { Tour, TourStop } from '@/types/api';
 import type { LocationFix } from '@/types/geo';
-import { getCurrentStopIndex } from '@/utils/tourRun/tourProgress';
+import { getCurrentStopIndex, hasStop } from '@/utils/tourRun/tourProgress';
 
 import type { CoreServices } from '../createCoreServices';
 import type { NarrationService } from '../narration/createNarrationService';
@@ -17,11 +18,12 @@ export function createStopPlayback(
   const { audio, system } = core.adapters;
 
   const isLoaded = (stop: TourStop) => narration.store.getState().item?.id === stop.id;
+  const isManual = () => !canDetectArrival(core.location.store.getState());
 
   function showStop(tour: Tour, stop: TourStop, shouldPlay: boolean): void {
     tourProgress.applyEvent(tour, { type: 'stopSelected', stopId: stop.id });
     // A visitor who started this stop on the way to it does not hear it twice.
-    if (isLoaded(stop)) return;
+    if (isLoaded(stop) && narration.store.getState().status !== 'failed') return;
     if (shouldPlay) narration.play(createStopNarration(tour, stop, core.resolveUrl));
     else narration.stop();
   }
@@ -43,19 +45,32 @@ export function createStopPlayback(
     if (isLoaded(arrivedStop) || !isNarrationUnfinished) showStop(tour, arrivedStop, canAutoplay());
   }
 
-  function showQueuedStop(tour: Tour): void {
+  function showQueuedStop(tour: Tour, mayPlay: boolean): void {
     const { queuedStopIds } = tourProgress.getProgress(tour);
     const queuedStop = queuedStopIds
       .map((stopId) => tour.stops.find((stop) => stop.id === stopId))
       .find((stop) => stop !== undefined);
-    if (queuedStop) showStop(tour, queuedStop, canAutoplay());
+    if (queuedStop) showStop(tour, queuedStop, mayPlay && canAutoplay());
+  }
+
+  /** Moves on to a queued stop when the narration that it waited for is over. */
+  function handleNarrationChange(
+    tour: Tour,
+    { status }: NarrationState,
+    previous: NarrationState,
+  ): void {
+    if (status === previous.status) return;
+    if (status === 'ended') showQueuedStop(tour, true);
+    // A place's read-aloud is stopped, and never ends, when the visitor leaves its screen.
+    else if (status === 'idle' && !hasStop(tour, previous.item?.id)) {
+      showQueuedStop(tour, isAudible(previous.status));
+    }
   }
 
   /** The visitor's own choice. Without location, it stands for an arrival. */
   function selectStop(tour: Tour, stop: TourStop): void {
-    const isManual = core.location.store.getState().availability !== 'available';
-    if (isManual) tourProgress.applyEvent(tour, { type: 'stopVisited', stopId: stop.id });
-    const hasArrived = isManual || tourProgress.getProgress(tour).queuedStopIds.includes(stop.id);
+    if (isManual()) tourProgress.applyEvent(tour, { type: 'stopVisited', stopId: stop.id });
+    const hasArrived = isManual() || tourProgress.getProgress(tour).queuedStopIds.includes(stop.id);
     const wasAudible = isAudible(narration.store.getState().status);
     showStop(tour, stop, wasAudible || (hasArrived && canAutoplay()));
   }
@@ -63,14 +78,12 @@ export function createStopPlayback(
   function togglePlayback(tour: Tour): void {
     const stop = tour.stops[getCurrentStopIndex(tour, tourProgress.getProgress(tour))];
     if (!stop) return;
-    if (core.location.store.getState().availability !== 'available') {
-      tourProgress.applyEvent(tour, { type: 'stopVisited', stopId: stop.id });
-    }
+    if (isManual()) tourProgress.applyEvent(tour, { type: 'stopVisited', stopId: stop.id });
     const { status } = narration.store.getState();
     if (isLoaded(stop) && isAudible(status)) narration.pause();
     else if (isLoaded(stop) && status === 'paused') narration.resume();
     else narration.play(createStopNarration(tour, stop, core.resolveUrl));
   }
 
-  return { handleFix, selectStop, showQueuedStop, togglePlayback };
+  return { handleFix, handleNarrationChange, selectStop, togglePlayback };
 }

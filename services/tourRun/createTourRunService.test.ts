@@ -17,6 +17,20 @@ import {
 import type { Tour } from '@/types/api';
 import { offsetCoordinate } from '@/utils/geometry';
 
+const SPOKEN_TOUR = {
+  ...TOUR,
+  stops: TOUR.stops.map((stop) => ({ ...stop, audio: null, transcript: null })),
+};
+const PLACE_READING = {
+  id: SYNAGOGUE.id,
+  title: SYNAGOGUE.title,
+  albumTitle: '',
+  language: 'en' as const,
+  text: SYNAGOGUE.body,
+  audioUri: null,
+  artworkUri: null,
+};
+
 // No screen is mounted here: every fix arrives through the background location task.
 async function startTour(tour: Tour = TOUR, options?: TestServiceOptions) {
   const { adapters, services } = await createTestServices(options);
@@ -24,6 +38,7 @@ async function startTour(tour: Tour = TOUR, options?: TestServiceOptions) {
   return {
     ...adapters,
     adapters,
+    narration: services.narration,
     tourRun: services.tourRun,
     getPlayedTitles: () => adapters.audio.playedTracks.map((track) => track.title),
     getProgress: () => services.tourRun.progressStore.getState().progressByTourId[tour.id],
@@ -71,8 +86,7 @@ describe('arrival', () => {
   });
 
   test('a stop without a recording is read aloud', async () => {
-    const stops = TOUR.stops.map((stop) => ({ ...stop, audio: null, transcript: null }));
-    const { location, speech } = await startTour({ ...TOUR, stops });
+    const { location, speech } = await startTour(SPOKEN_TOUR);
     await location.emitFix(KAISERSAAL);
     await flushPromises();
     expect(speech.utterances).toEqual([
@@ -84,6 +98,22 @@ describe('arrival', () => {
     const { location, tourRun, getPlayedTitles } = await startTour();
     tourRun.togglePlayback();
     await location.emitFix(KAISERSAAL);
+    expect(getPlayedTitles()).toEqual(['Kaisersaal']);
+  });
+
+  test('a stop whose audio failed on the way plays on arrival', async () => {
+    const { audio, location, tourRun } = await startTour();
+    tourRun.togglePlayback();
+    audio.emitStatus({ state: 'failed' });
+    await location.emitFix(KAISERSAAL);
+    expect(audio.getStatus().state).toBe('playing');
+  });
+
+  test("a stop reached during a place's read-aloud plays when that is stopped", async () => {
+    const { location, narration, getPlayedTitles } = await startTour();
+    narration.play(PLACE_READING);
+    await location.emitFix(KAISERSAAL);
+    narration.stop();
     expect(getPlayedTitles()).toEqual(['Kaisersaal']);
   });
 
@@ -109,6 +139,32 @@ describe('interruptions', () => {
     audio.emitStatus({ state: 'paused', positionSec: 42 });
     tourRun.togglePlayback();
     expect(audio.getStatus()).toMatchObject({ state: 'playing', positionSec: 42 });
+  });
+
+  test('a call stops read-aloud in the middle of a sentence', async () => {
+    const { audio, location, speech } = await startTour(SPOKEN_TOUR);
+    await location.emitFix(KAISERSAAL);
+    await flushPromises();
+    audio.isCallActive.mockReturnValue(true);
+    await location.emitFix(KAISERSAAL);
+    expect(speech.isSpeaking()).toBe(false);
+  });
+
+  test('read-aloud continues after a call', async () => {
+    const { audio, location, speech } = await startTour(SPOKEN_TOUR);
+    for (const isCallActive of [false, true, false]) {
+      audio.isCallActive.mockReturnValue(isCallActive);
+      await location.emitFix(KAISERSAAL);
+      await flushPromises();
+    }
+    expect(speech.isSpeaking()).toBe(true);
+  });
+
+  test('the audio of a stop that the owner removed stops', async () => {
+    const { audio, location, tourRun } = await startTour();
+    await location.emitFix(KAISERSAAL);
+    tourRun.updateTour({ ...TOUR, stops: TOUR.stops.slice(1) });
+    expect(audio.getStatus().state).toBe('paused');
   });
 
   test('an arrival during a call starts no sound', async () => {
@@ -146,15 +202,18 @@ describe('location updates', () => {
   test('stop after 30 minutes without movement', async () => {
     const { location } = await startTour();
     const position = offsetCoordinate(KAISERSAAL, 0, 100);
-    await location.emitFix({ ...position, timestampMs: 0 });
-    await location.emitFix({ ...offsetCoordinate(position, 12, 0), timestampMs: IDLE_TIMEOUT_MS });
+    await location.emitFix({ ...position, timestampMs: Date.now() });
+    await location.emitFix({
+      ...offsetCoordinate(position, 12, 0),
+      timestampMs: Date.now() + IDLE_TIMEOUT_MS,
+    });
     expect(location.state.isUpdatingInBackground).toBe(false);
   });
 
   test('continue past 30 minutes while the visitor moves', async () => {
     const { location } = await startTour();
-    await location.emitFix({ ...offsetCoordinate(KAISERSAAL, 0, 100), timestampMs: 0 });
-    await location.emitFix({ ...HAUPTWACHE, timestampMs: IDLE_TIMEOUT_MS });
+    await location.emitFix({ ...offsetCoordinate(KAISERSAAL, 0, 100), timestampMs: Date.now() });
+    await location.emitFix({ ...HAUPTWACHE, timestampMs: Date.now() + IDLE_TIMEOUT_MS });
     expect(location.state.isUpdatingInBackground).toBe(true);
   });
 

@@ -1,7 +1,7 @@
 import { isAudible } from '@/store/narrationStore';
 import { createTourRunStore } from '@/store/tourRunStore';
 import type { Tour, TourStop } from '@/types/api';
-import { countVisitedStops } from '@/utils/tourRun/tourProgress';
+import { countVisitedStops, hasStop } from '@/utils/tourRun/tourProgress';
 
 import type { CoreServices } from '../createCoreServices';
 import type { NarrationService } from '../narration/createNarrationService';
@@ -42,6 +42,7 @@ export function createTourRunService(core: CoreServices, narration: NarrationSer
     return core.location.startTracking(TRACKING_CLIENT_ID, {
       onFix: (fix) =>
         withRunningTour((tour) => {
+          narration.syncCallState();
           playback.handleFix(tour, fix);
           stopTrackingIfComplete(tour);
         }),
@@ -52,19 +53,19 @@ export function createTourRunService(core: CoreServices, narration: NarrationSer
     });
   }
 
-  narration.store.subscribe(({ status }, previousState) => {
-    if (status !== 'ended' || previousState.status === 'ended') return;
+  narration.store.subscribe((state, previousState) =>
     withRunningTour((tour) => {
-      playback.showQueuedStop(tour);
-      stopTrackingIfComplete(tour);
-    });
-  });
+      playback.handleNarrationChange(tour, state, previousState);
+      if (state.status === 'ended' && previousState.status !== 'ended')
+        stopTrackingIfComplete(tour);
+    }),
+  );
 
   /** Continues from the stored progress, and replaces any other running tour. */
   async function start(tour: Tour): Promise<void> {
-    narration.stop();
     tourProgress.saveProgress(tour, { ...tourProgress.getProgress(tour), queuedStopIds: [] });
     store.setState({ tour });
+    narration.stop();
     await startTracking();
   }
 
@@ -89,7 +90,12 @@ export function createTourRunService(core: CoreServices, narration: NarrationSer
 
   /** Applies a newer revision of the running tour. */
   function updateTour(updatedTour: Tour): void {
-    if (store.getState().tour?.id === updatedTour.id) store.setState({ tour: updatedTour });
+    const { tour } = store.getState();
+    if (tour?.id !== updatedTour.id) return;
+    store.setState({ tour: updatedTour });
+    // The narration of a removed stop would have no control left on the screen.
+    const itemId = narration.store.getState().item?.id;
+    if (hasStop(tour, itemId) && !hasStop(updatedTour, itemId)) narration.stop();
   }
 
   return {

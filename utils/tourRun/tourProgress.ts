@@ -19,6 +19,10 @@ export function createTourProgress(tour: Tour, startedAt: string): TourProgress 
   };
 }
 
+export function hasStop(tour: Tour, stopId: string | undefined): boolean {
+  return tour.stops.some((stop) => stop.id === stopId);
+}
+
 export function isStopVisited(progress: TourProgress, stop: TourStop): boolean {
   return progress.visitedStopIds.includes(stop.id);
 }

@@ -1,0 +1,15 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/context/ServicesContext';
+import { useRunningTourRefresh } from '@/hooks/tourRun/useRunningTourRefresh';
+
+function TourRefresh({ tourId }: { tourId: string }) {
+  useRunningTourRefresh(tourId);
+  return null;
+}
+
+/** Mounted at the root, because a tour also runs while its screen is closed. */
+export function RunningTourRefresh() {
+  const tourId = useStore(useServices().tourRun.store, ({ tour }) => tour?.id);
+  return tourId ? <TourRefresh tourId={tourId} /> : null;
+}
