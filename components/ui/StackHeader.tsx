@@ -46,7 +46,7 @@ export function StackHeader({
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, right ? styles.right : styles.spacer]}>{right}</View>
     </View>
   );
 }
@@ -69,5 +69,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   right: { justifyContent: 'flex-end' },
+  // Starts as wide as the back button, which keeps the title centred.
+  spacer: { flexBasis: MIN_TOUCH_SIZE },
   title: { flexShrink: 1 },
 });
