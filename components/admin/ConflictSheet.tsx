@@ -6,16 +6,28 @@ import { Sheet } from '@/components/ui/Sheet';
 
 interface ConflictSheetProps {
   isVisible: boolean;
+  /** True until the other version has arrived. */
+  isFetchingStored: boolean;
   onLoadStored(): void;
   onOverwrite(): void;
   onClose(): void;
 }
 
-export function ConflictSheet({ onLoadStored, onOverwrite, ...sheetProps }: ConflictSheetProps) {
+export function ConflictSheet({
+  isFetchingStored,
+  onLoadStored,
+  onOverwrite,
+  ...sheetProps
+}: ConflictSheetProps) {
   const { t } = useTranslation();
   const footer = (
     <>
-      <Button variant="secondary" label={t('admin.form.loadStored')} onPress={onLoadStored} />
+      <Button
+        variant="secondary"
+        label={t('admin.form.loadStored')}
+        isLoading={isFetchingStored}
+        onPress={onLoadStored}
+      />
       <Button variant="danger" label={t('admin.form.overwrite')} onPress={onOverwrite} />
     </>
   );

@@ -79,6 +79,7 @@ export function EditorForm<Values extends { revision: number }>({
       <DiscardChangesGuard isDirty={isDirty && !isSuccess} />
       <ConflictSheet
         isVisible={conflictingRevision !== undefined}
+        isFetchingStored={storedValues.revision < (conflictingRevision ?? 0)}
         onLoadStored={loadStoredValues}
         onOverwrite={() => save({ ...form.getValues(), revision: conflictingRevision })}
         onClose={reset}

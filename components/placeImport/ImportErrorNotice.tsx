@@ -15,7 +15,7 @@ export function ImportErrorNotice({ error }: { error: unknown }) {
   if (!refusal) return <Notice tone="error" message={getErrorMessage(error)} />;
 
   const { code, max = 0, row, sheets = [], headers = [], missingColumns = [] } = refusal;
-  const lines: string[] = [
+  const paragraphs: string[] = [
     t(`placeImport.refusal.causes.${code}`, {
       max: formatNumber(max),
       row,
@@ -25,15 +25,19 @@ export function ImportErrorNotice({ error }: { error: unknown }) {
     ...missingColumns.map(({ key, acceptedHeaders }) =>
       t('placeImport.refusal.missingColumn', {
         name: t(`placeImport.columns.${key}`),
-        headers: acceptedHeaders.join(' / '),
+        headers: acceptedHeaders
+          .map((value) => t('placeImport.report.value', { value }))
+          .join(', '),
       }),
     ),
   ];
   if (missingColumns.some(({ key }) => DEFAULTABLE_COLUMN_KEYS.includes(key))) {
-    lines.push(t('placeImport.refusal.defaultsHint'));
+    paragraphs.push(t('placeImport.refusal.defaultsHint'));
   }
   if (code === 'columns_missing' && headers.length > 0) {
-    lines.push(t('placeImport.refusal.unknownHeaders', { names: headers.join(', ') }));
+    paragraphs.push(t('placeImport.refusal.unknownHeaders', { names: headers.join(', ') }));
   }
-  return <Notice tone="error" title={t('placeImport.refusal.title')} message={lines.join('\n')} />;
+  return (
+    <Notice tone="error" title={t('placeImport.refusal.title')} message={paragraphs.join('\n\n')} />
+  );
 }

@@ -67,5 +67,5 @@ export function ReportSummary({ report, fileName }: { report: ImportReport; file
 const styles = StyleSheet.create({
   titles: { gap: SPACING.xs },
   counts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  count: { minWidth: '33%', paddingRight: SPACING.xs },
+  count: { minWidth: '33%', paddingRight: SPACING.lg },
 });

@@ -46,8 +46,7 @@ export const admin: typeof english = {
       preview: 'Vorschau der Markierung: {{icon}}, {{color}}',
       color: 'Farbe',
       icon: 'Symbol',
-      colorTaken:
-        'Auch „{{name}}“ hat diese Farbe. Wählen Sie zur Unterscheidung ein anderes Symbol.',
+      colorTaken: 'Auch „{{name}}“ hat diese Farbe. Die Symbole sollten sich unterscheiden.',
     },
     colors: {
       red: 'Rot',

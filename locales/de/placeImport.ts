@@ -5,7 +5,7 @@ export const placeImport: typeof english = {
   file: {
     choose: 'Tabelle auswählen',
     formats: 'CSV oder XLSX, ein Ort pro Zeile',
-    replace: '{{size}} · Tippen, um eine andere Datei zu wählen',
+    replace: '{{size}} · Andere Datei wählen',
     missing: 'Wählen Sie zuerst eine Tabelle aus.',
     tooLarge: 'Diese Datei ist größer als {{max}} MB. Teilen Sie sie in kleinere Dateien auf.',
     hint: 'Jede Zeile braucht einen Titel und Koordinaten oder eine Adresse. Bevor etwas gespeichert wird, sehen Sie, was sich ändern würde.',
@@ -92,7 +92,7 @@ export const placeImport: typeof english = {
   },
   refusal: {
     title: 'Diese Datei lässt sich nicht importieren',
-    missingColumn: '• {{name}}: Nennen Sie eine Spalte {{headers}}',
+    missingColumn: '{{name}}: Die Spalte kann {{headers}} heißen.',
     defaultsHint:
       'Thema, Kategorie und Zeitraum können Sie auch unten für die ganze Datei angeben.',
     unknownHeaders: 'Nicht erkannt: {{names}}',

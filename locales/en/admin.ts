@@ -43,7 +43,7 @@ export const admin = {
       preview: 'Preview of the pin: {{icon}}, {{color}}',
       color: 'Colour',
       icon: 'Symbol',
-      colorTaken: 'Also used by “{{name}}”. Choose another symbol to tell them apart.',
+      colorTaken: 'Also used by “{{name}}”. Their symbols should differ.',
     },
     colors: {
       red: 'Red',

@@ -3,7 +3,7 @@ export const placeImport = {
   file: {
     choose: 'Choose a spreadsheet',
     formats: 'CSV or XLSX, one place per row',
-    replace: '{{size}} · Tap to choose another file',
+    replace: '{{size}} · Choose another file',
     missing: 'Choose a spreadsheet first.',
     tooLarge: 'This file is larger than {{max}} MB. Split it into smaller files.',
     hint: 'Each row needs a title, and coordinates or an address. You see what would change before anything is saved.',
@@ -88,7 +88,7 @@ export const placeImport = {
   },
   refusal: {
     title: 'This file cannot be imported',
-    missingColumn: '• {{name}}: name a column {{headers}}',
+    missingColumn: '{{name}}: its column can be named {{headers}}.',
     defaultsHint: 'You can also set topic, category and period below, for the whole file.',
     unknownHeaders: 'Not recognised: {{names}}',
     causes: {

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.sm,
+    paddingVertical: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },

@@ -41,21 +41,23 @@ export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { top
       </Touchable>
       <Divider inset={SPACING.lg} />
       <View style={styles.footer}>
-        <View style={styles.texts}>
+        <View style={styles.status}>
           <IconLabel
             icon={isPublished ? 'eye-outline' : 'eye-off-outline'}
             color={isPublished ? 'success' : 'textSecondary'}
             label={t(`admin.topics.${topic.status}`)}
           />
         </View>
-        <MoveButtons name={title} {...moveProps} />
-        {moveProps.itemCount > 1 && (
-          <Sortable.Handle>
-            <View aria-hidden testID={`drag-handle-${topic.id}`} style={styles.handle}>
-              <Icon name="reorder-three" size={24} color="textSecondary" />
-            </View>
-          </Sortable.Handle>
-        )}
+        <View style={styles.controls}>
+          <MoveButtons name={title} {...moveProps} />
+          {moveProps.itemCount > 1 && (
+            <Sortable.Handle>
+              <View aria-hidden testID={`drag-handle-${topic.id}`} style={styles.handle}>
+                <Icon name="reorder-three" size={24} color="textSecondary" />
+              </View>
+            </Sortable.Handle>
+          )}
+        </View>
       </View>
     </Card>
   );
@@ -65,12 +67,15 @@ const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
   texts: { flex: 1, gap: 2 },
   footer: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
+  status: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  controls: { flexDirection: 'row' },
   handle: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

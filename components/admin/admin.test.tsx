@@ -1,0 +1,171 @@
+import type MockAdapter from 'axios-mock-adapter';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { createAdminTopic } from '@/test/adminFixtures';
+import { createErrorBody } from '@/test/mockPublicContent';
+import { pressButton } from '@/test/renderApp';
+import { renderSignedIn } from '@/test/renderSignedIn';
+import { createUser } from '@/test/signedIn';
+import type { AdminHistoricalMap } from '@/types/admin';
+
+const REVOLUTION = createAdminTopic('revolution', 'Revolution');
+const FAIRS = createAdminTopic('fairs', 'Trade fairs', { status: 'draft' });
+const MAP: AdminHistoricalMap = {
+  id: 'plan',
+  title: { de: null, en: 'City plan' },
+  year: 1770,
+  credit: 'City archive',
+  thumbnailUrl: '/thumbnail.jpg',
+  tileUrlTemplate: '/{z}/{x}/{y}.png',
+  bounds: [8.6, 50.1, 8.7, 50.2],
+  minZoom: 12,
+  maxZoom: 18,
+  isHidden: false,
+  revision: 1,
+};
+
+function renderAdmin(path: string) {
+  return renderSignedIn(path, createUser('editor'), {
+    mockApi(api) {
+      api.onGet('/admin/topics').reply(200, [REVOLUTION, FAIRS]);
+      api.onGet('/admin/historical-maps').reply(200, [MAP]);
+    },
+  });
+}
+
+const listSentBodies = (api: MockAdapter) => api.history.put.map(({ data }) => JSON.parse(data));
+
+async function typeText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+describe('the topic list', () => {
+  it('restores the order when the server refuses a move', async () => {
+    const { api } = await renderAdmin('/admin/topics');
+    api.onPut('/admin/topic-order').reply(409, createErrorBody('revision_conflict'));
+
+    await pressButton('Move up: Trade fairs');
+
+    expect(listSentBodies(api)).toEqual([{ topicIds: ['fairs', 'revolution'] }]);
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Move up: Revolution' })).toBeDisabled(),
+    );
+  });
+});
+
+describe('the topic form', () => {
+  it('marks a missing title and category name, and sends nothing', async () => {
+    const { api } = await renderAdmin('/admin/topics/new');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Enter a title in at least one language.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a name in at least one language.')).toBeOnTheScreen();
+    expect(api.history.put).toEqual([]);
+  });
+
+  it('retries a failed save with the same mutation and without a second upload', async () => {
+    const { api, adapters, getPathname } = await renderAdmin('/admin/topics');
+    await pressButton(/^Revolution/);
+    adapters.pickers.pickImages.mockResolvedValue([
+      { uri: 'file:///a.jpg', name: 'a.jpg', mimeType: 'image/jpeg', sizeBytes: 100 },
+    ]);
+    api.onPost('/media').reply(201, { id: 'cover-1' });
+    api.onPut().networkErrorOnce().onPut().reply(200, REVOLUTION);
+
+    await pressButton('Add a picture');
+    await pressButton('Save');
+    await screen.findByText(/server is not answering/);
+    await pressButton('Save');
+
+    await waitFor(() => expect(getPathname()).toBe('/admin/topics'));
+    const [firstBody, secondBody] = listSentBodies(api);
+    expect(firstBody).toMatchObject({ cover: { id: 'cover-1' }, revision: 3 });
+    expect(secondBody).toEqual(firstBody);
+    expect(api.history.post).toHaveLength(1);
+  });
+
+  it('offers to remove only a category without places', async () => {
+    await renderAdmin('/admin/topics/revolution');
+
+    expect(await screen.findByText('12 places, so it cannot be removed')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Remove: Category 1' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Remove: Category 2' })).toBeOnTheScreen();
+  });
+
+  it('says what unpublishing hides', async () => {
+    await renderAdmin('/admin/topics/revolution');
+
+    fireEvent.press(await screen.findByRole('switch', { name: /^Published/ }));
+
+    expect(
+      await screen.findByText(/hides this topic from visitors \(12 places\)/),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks before it drops typed text', async () => {
+    const { getPathname } = await renderAdmin('/admin/topics');
+    await pressButton('New topic');
+    await typeText('Title (English)', 'Bridges');
+
+    await pressButton('Close');
+    expect(getPathname()).toBe('/admin/topics/new');
+    await pressButton('Discard changes');
+
+    expect(getPathname()).toBe('/admin/topics');
+  });
+
+  describe('after a conflict', () => {
+    async function causeConflict() {
+      const { api } = await renderAdmin('/admin/topics/revolution');
+      await typeText('Title (English)', 'My title');
+      api
+        .onGet('/admin/topics')
+        .reply(200, [createAdminTopic('revolution', 'Other title', { revision: 4 })]);
+      api.onPut().reply(409, createErrorBody('revision_conflict', { currentRevision: 4 }));
+      await pressButton('Save');
+      return api;
+    }
+
+    it('loads the other version on request', async () => {
+      await causeConflict();
+
+      await screen.findByRole('button', { name: 'Load the other version', busy: false });
+      await pressButton('Load the other version');
+
+      expect(await screen.findByDisplayValue('Other title')).toBeOnTheScreen();
+    });
+
+    it('overwrites it on request', async () => {
+      const api = await causeConflict();
+
+      await pressButton('Save my version');
+
+      expect(listSentBodies(api)[1]).toMatchObject({ title: { en: 'My title' }, revision: 4 });
+    });
+  });
+});
+
+describe('historical maps', () => {
+  it('shows a map as hidden after the save', async () => {
+    const { api } = await renderAdmin('/admin/historical-maps');
+    await pressButton(/City plan/);
+    fireEvent.press(await screen.findByRole('switch', { name: /^Visible/ }));
+    api.onPut('/admin/historical-maps/plan').reply(200, {});
+    api.onGet('/admin/historical-maps').reply(200, [{ ...MAP, isHidden: true }]);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Hidden')).toBeOnTheScreen();
+    expect(listSentBodies(api)).toMatchObject([{ isHidden: true, credit: 'City archive' }]);
+  });
+
+  it('requires a credit', async () => {
+    await renderAdmin('/admin/historical-maps/plan');
+    await typeText('Credit', ' ');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Say where the map comes from.')).toBeOnTheScreen();
+  });
+});

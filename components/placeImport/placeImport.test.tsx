@@ -1,0 +1,127 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { createAdminTopic } from '@/test/adminFixtures';
+import { createErrorBody } from '@/test/mockPublicContent';
+import { pressButton } from '@/test/renderApp';
+import { renderSignedIn } from '@/test/renderSignedIn';
+import { createUser } from '@/test/signedIn';
+import type { ImportRefusal, ImportReport } from '@/types/admin';
+
+const IMPORT_URL = '/admin/place-imports';
+const REPORT: ImportReport = {
+  dryRun: true,
+  counts: { created: 1, updated: 0, unchanged: 0, skipped: 0, refused: 2500 },
+  columns: [],
+  ignoredColumns: ['Notes'],
+  ignoredSheets: [],
+  problemCount: 2500,
+  problems: Array.from({ length: 2000 }, (_value, index) => ({
+    row: index + 3,
+    column: 'Titel',
+    code: 'text_length',
+    outcome: 'refused',
+    value: 'Ab',
+    message: '',
+    min: 3,
+    max: 120,
+  })),
+  geocodedCount: 0,
+  changes: [{ row: 2, action: 'created', title: 'Alte Brücke', changedColumns: [] }],
+  geocodedRows: [],
+};
+
+async function renderWithFile(sizeBytes = 1000) {
+  const environment = await renderSignedIn('/admin/import', createUser('editor'), {
+    mockApi(api) {
+      api.onGet('/admin/topics').reply(200, [createAdminTopic('revolution', 'Revolution')]);
+      api.onPost(IMPORT_URL).reply(200, REPORT);
+    },
+  });
+  environment.adapters.pickers.pickDocument.mockResolvedValue({
+    uri: 'file:///sites.csv',
+    name: 'sites.csv',
+    mimeType: 'text/csv',
+    sizeBytes,
+  });
+  await pressButton(/Choose a spreadsheet/);
+  await screen.findByText('sites.csv');
+  return environment;
+}
+
+it('words a problem by row, column and cause, and renders only part of a long list', async () => {
+  await renderWithFile();
+
+  await pressButton('Check file');
+
+  expect(await screen.findByText('Row 3 · Titel')).toBeOnTheScreen();
+  expect(screen.getByText('The first 2,000 of 2,500 are listed.')).toBeOnTheScreen();
+  expect(screen.getAllByText('The text must have 3 to 120 characters.').length).toBeLessThan(100);
+});
+
+it('applies the options that the dry run checked', async () => {
+  const { api } = await renderWithFile();
+  fireEvent.changeText(screen.getByLabelText('From year'), '1848');
+  fireEvent.press(screen.getByRole('switch', { name: /^Overwrite/ }));
+  await pressButton('Check file');
+  api.onPost(IMPORT_URL).reply(200, { ...REPORT, dryRun: false });
+
+  await pressButton('Import 1 place');
+
+  expect(await screen.findByText('Import finished')).toBeOnTheScreen();
+  const fields = { file: 'file:///sites.csv', periodStart: '1848', overwrite: 'true' };
+  expect(api.history.post.map(({ data }) => Object.fromEntries(data))).toEqual([
+    { ...fields, dryRun: 'true' },
+    { ...fields, dryRun: 'false' },
+  ]);
+});
+
+it('keeps the file and options after going back from the report', async () => {
+  await renderWithFile();
+  fireEvent.changeText(screen.getByLabelText('From year'), '1848');
+  await pressButton('Check file');
+  await screen.findByText('Nothing has been saved yet');
+
+  await pressButton('Back');
+
+  expect(await screen.findByDisplayValue('1848')).toBeOnTheScreen();
+  expect(screen.getByText('sites.csv')).toBeOnTheScreen();
+});
+
+it('names a missing column with its accepted headers', async () => {
+  const { api } = await renderWithFile();
+  const importRefusal: ImportRefusal = {
+    code: 'columns_missing',
+    message: '',
+    missingColumns: [{ key: 'topic', acceptedHeaders: ['topic', 'Thema'] }],
+  };
+  api.onPost(IMPORT_URL).reply(422, createErrorBody('import_file_invalid', { importRefusal }));
+
+  await pressButton('Check file');
+
+  expect(
+    await screen.findByText(/Topic: its column can be named “topic”, “Thema”/),
+  ).toBeOnTheScreen();
+});
+
+it('refuses a file over the limit without uploading it', async () => {
+  const { api } = await renderWithFile(21 * 1024 * 1024);
+
+  await pressButton('Check file');
+
+  expect(await screen.findByText(/larger than 20 MB/)).toBeOnTheScreen();
+  expect(api.history.post).toEqual([]);
+});
+
+it('hands the export to the share sheet', async () => {
+  const { api, adapters } = await renderWithFile();
+  const bytes = Uint8Array.of(80, 75);
+  api.onGet('/admin/place-export').reply(200, bytes.buffer);
+
+  await pressButton(/Export all places/);
+
+  await waitFor(() =>
+    expect(adapters.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'stadtspur-places.xlsx', bytes }),
+    ),
+  );
+});
