@@ -1,11 +1,12 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
 import { finished } from 'node:stream';
 import { promisify } from 'node:util';
 
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 
-import { getTemporaryDirectory } from '../storage/files.js';
+import { createTemporaryPath } from '../storage/files.js';
 import { ApiError, createFieldError } from './errors.js';
 
 const FIELD_LIMITS = { files: 1, fields: 10, fieldSize: 16 * 1024 };
@@ -35,18 +36,21 @@ export async function receiveUpload(
   if (Number(request.headers['content-length']) > maxBytes + FORM_OVERHEAD_BYTES) {
     throw createFileTooLargeError(maxBytes);
   }
-  const directory = getTemporaryDirectory(storageDirectory);
-  await mkdir(directory, { recursive: true });
-  const upload = multer({ dest: directory, limits: { ...FIELD_LIMITS, fileSize: maxBytes } });
-  await promisify(upload.single('file'))(request, response).catch((error: Error) => {
-    throw convertUploadError(error, maxBytes);
+  const filePath = await createTemporaryPath(storageDirectory);
+  const storage = multer.diskStorage({
+    destination: path.dirname(filePath),
+    filename: (_request, _file, setName) => setName(null, path.basename(filePath)),
   });
-
-  const filePath = request.file?.path;
-  // This also overwrites a text field called `file`, which must never pass for a path.
-  request.body = { ...request.body, file: filePath };
-  if (filePath) {
-    // The maintenance task removes a file that is left behind.
+  const upload = multer({ storage, limits: { ...FIELD_LIMITS, fileSize: maxBytes } });
+  try {
+    await promisify(upload.single('file'))(request, response);
+  } catch (error) {
+    throw convertUploadError(error as Error, maxBytes);
+  } finally {
+    // multer leaves a file whose write failed, which would keep a full disk full. If this fails
+    // as well, a maintenance task removes it.
     finished(response, () => void rm(filePath, { force: true }).catch(() => undefined));
   }
+  // This also overwrites a text field called `file`, which must never pass for a path.
+  request.body = { ...request.body, file: request.file?.path };
 }
