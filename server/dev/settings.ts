@@ -12,6 +12,12 @@ const devSettingsSchema = z.object({
 });
 
 /** The production settings, with a default for each required one. */
+const SAMPLE_OPERATOR = {
+  OPERATOR_NAME: 'Beispielmuseum Frankfurt',
+  OPERATOR_ADDRESS: 'Musterstraße 1, 60311 Frankfurt am Main',
+  OPERATOR_EMAIL: 'museum@example.org',
+};
+
 export function loadDevSettings(environment: NodeJS.ProcessEnv) {
   const settings = parseSettings(devSettingsSchema, environment);
   // Rows name files in the storage directory, so each database gets its own.
@@ -20,6 +26,7 @@ export function loadDevSettings(environment: NodeJS.ProcessEnv) {
     import.meta.url,
   );
   const config = loadConfig({
+    ...SAMPLE_OPERATOR,
     ...environment,
     DATABASE_URL: settings.DATABASE_URL,
     STORAGE_DIRECTORY: environment.STORAGE_DIRECTORY || fileURLToPath(storageUrl),
