@@ -10,7 +10,7 @@ export const account: typeof english = {
   switches: {
     isAutoplayEnabled: {
       title: 'Automatisch abspielen',
-      description: 'Der Ton startet, sobald Sie eine Station erreichen.',
+      description: 'Die Aufnahme startet, sobald Sie eine Station erreichen.',
     },
     avoidStairs: {
       title: 'Treppen vermeiden',

@@ -21,9 +21,9 @@ export const common: typeof english = {
   notFoundTitle: 'Nicht gefunden',
   unknownLinkTitle: 'Dieser Link führt ins Leere',
   unknownLinkMessage: 'Vielleicht ist er unvollständig oder veraltet.',
-  crashTitle: 'Etwas ist schiefgelaufen',
+  crashTitle: 'Etwas ist schiefgegangen',
   crashMessage:
-    'Bitte versuchen Sie es noch einmal. Falls es wieder passiert, schließen Sie die App und öffnen Sie sie neu.',
+    'Bitte versuchen Sie es erneut. Falls es wieder passiert, schließen Sie die App und öffnen Sie sie neu.',
   crashDetail: 'Technisches Detail: {{detail}}',
   linkFailed: 'Der Link konnte nicht geöffnet werden.',
   onlyIn: { de: 'Volltext nur auf Deutsch', en: 'Volltext nur auf Englisch' },

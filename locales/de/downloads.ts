@@ -1,4 +1,6 @@
-export const downloads = {
+import type { downloads as english } from '../en/downloads';
+
+export const downloads: typeof english = {
   title: 'Downloads',
   summary_one: '{{count}} Tour · {{size}}',
   summary_other: '{{count}} Touren · {{size}}',
@@ -15,7 +17,7 @@ export const downloads = {
   completed: 'Diese Tour funktioniert jetzt ohne Verbindung.',
   failed: 'Der Download wurde nicht abgeschlossen. Bitte versuchen Sie es erneut.',
   storageFull:
-    'Auf Ihrem Telefon ist nicht genug Speicher frei. Schaffen Sie Platz und versuchen Sie es erneut.',
+    'Auf Ihrem Gerät ist nicht genug Speicher frei. Schaffen Sie Platz und versuchen Sie es erneut.',
   unsupportedFormat: 'Bitte aktualisieren Sie die App, um diese Tour herunterzuladen.',
   removeLabel: '{{title}} entfernen',
   removeTitle: 'Download entfernen?',
@@ -24,7 +26,7 @@ export const downloads = {
   emptyTitle: 'Eine Tour mitnehmen',
   emptyMessage: 'Eine heruntergeladene Tour läuft ohne Verbindung, mit Texten, Bildern und Audio.',
   browseTours: 'Touren ansehen',
-  showMap: 'Karte zeigen',
+  showMap: 'Karte anzeigen',
   sketchLabel_one: 'Skizze der Route mit {{count}} Station, Norden ist oben',
   sketchLabel_other: 'Skizze der Route mit {{count}} Stationen, Norden ist oben',
   northMark: 'N',

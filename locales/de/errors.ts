@@ -5,7 +5,7 @@ export const errors: typeof english = {
   unreachable: 'Der Server des Museums antwortet nicht. Bitte versuchen Sie es erneut.',
   server: 'Auf dem Server des Museums ist ein Fehler aufgetreten. Bitte versuchen Sie es erneut.',
   signedOut: 'Bitte melden Sie sich erneut an.',
-  signedInAgain: 'Das hat nicht geklappt. Bitte versuchen Sie es noch einmal.',
+  signedInAgain: 'Das hat nicht geklappt. Bitte versuchen Sie es erneut.',
   forbidden: 'Dafür fehlt Ihrem Konto die Berechtigung.',
   notFound: 'Dieser Inhalt ist nicht mehr verfügbar.',
   conflict: 'Das wurde inzwischen geändert. Laden Sie es neu und versuchen Sie es erneut.',

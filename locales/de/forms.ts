@@ -11,10 +11,10 @@ export const forms: typeof english = {
   media: {
     add: {
       image: 'Bild hinzufügen',
-      video: 'Video hinzufügen (MP4)',
+      video: 'Film hinzufügen (MP4)',
       audio: 'Audio hinzufügen (MP3, M4A)',
     },
-    numbered: { image: '{{number}}. Bild', video: '{{number}}. Video', audio: '{{number}}. Audio' },
+    numbered: { image: '{{number}}. Bild', video: '{{number}}. Film', audio: '{{number}}. Audio' },
     caption: 'Beschreibung',
     credit: 'Nachweis',
     year: 'Jahr',

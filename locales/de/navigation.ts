@@ -1,4 +1,6 @@
-export const navigation = {
+import type { navigation as english } from '../en/navigation';
+
+export const navigation: typeof english = {
   navigate: 'Route',
   navigateTo: 'Route zu {{title}}',
   navigateToStop: 'Route zu Station {{number}}',
@@ -15,7 +17,7 @@ export const navigation = {
   rerouteFailed: 'Noch konnte keine neue Route geladen werden. Die bisherige bleibt auf der Karte.',
   arrived: 'Sie sind angekommen',
   spokenArrival: 'Sie sind angekommen: {{title}}.',
-  openPlace: 'Mehr über diesen Ort',
+  openPlace: 'Mehr zu diesem Ort',
   openSettings: 'Einstellungen öffnen',
   allowLocation: 'Standortzugriff erlauben',
   resume: 'Fortsetzen',
@@ -26,7 +28,7 @@ export const navigation = {
     },
     servicesOff: {
       title: 'Die Ortung ist ausgeschaltet',
-      message: 'Schalten Sie die Ortungsdienste in den Einstellungen Ihres Telefons ein.',
+      message: 'Schalten Sie die Ortungsdienste in den Einstellungen Ihres Geräts ein.',
     },
     locating: {
       title: 'Ihr Standort wird gesucht',

@@ -9,9 +9,9 @@ export const nearby: typeof english = {
   kilometres: '{{value}}\u00a0km',
   permissionTitle: 'Sehen, was hier geschah',
   permissionMessage:
-    'Erlauben Sie den Standortzugriff, um die Orte in Ihrer Nähe zu sehen. Entfernungen werden auf Ihrem Telefon berechnet.',
+    'Erlauben Sie den Standortzugriff, um die Orte in Ihrer Nähe zu sehen. Entfernungen werden auf Ihrem Gerät berechnet.',
   allowLocation: 'Standortzugriff erlauben',
-  browseTopics: 'Stattdessen nach Thema stöbern',
+  browseTopics: 'Stattdessen nach Themen stöbern',
   servicesOffTitle: 'Die Ortung ist ausgeschaltet',
   servicesOffMessage:
     'Schalten Sie die Ortungsdienste in den Einstellungen ein, um die Orte in Ihrer Nähe zu sehen.',

@@ -23,7 +23,7 @@ export const places: typeof english = {
   linkedTours_one: 'Auf dieser Tour',
   linkedTours_other: 'Auf diesen Touren',
   stopPosition: 'Station {{number}} von {{total}}',
-  showOnMap: 'Auf der Karte zeigen',
+  showOnMap: 'Auf der Karte anzeigen',
   source: 'Quelle',
   openSource: 'Quelle öffnen',
 };

@@ -6,10 +6,10 @@ export const tours: typeof english = {
   fromMuseum: 'Vom Museum',
   fromEducators: 'Von Lehrkräften und Gruppen',
   inLanguage: { de: 'Auf Deutsch', en: 'Auf Englisch' },
-  showMore: 'Weitere Touren zeigen',
+  showMore: 'Weitere Touren anzeigen',
   emptyTitle: 'Noch keine Touren',
   emptyMessage:
-    'Das Museum bereitet die ersten Rundgänge vor. Bis dahin können Sie die Orte nach Themen erkunden.',
+    'Das Museum bereitet die ersten Touren vor. Bis dahin können Sie die Orte nach Themen erkunden.',
   browseTopics: 'Nach Themen stöbern',
   audioTour: 'Audiotour',
   curatedTour: 'Museumstour',

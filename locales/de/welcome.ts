@@ -9,7 +9,7 @@ export const welcome: typeof english = {
     },
     location: {
       title: 'Wozu wir nach Ihrem Standort fragen',
-      text: 'Für Orte in der Nähe, den Weg dorthin und den Ton an jeder Station. Sie entscheiden.',
+      text: 'Für Orte in der Nähe, den Weg dorthin und die Aufnahme an jeder Station. Sie entscheiden.',
     },
     map: {
       title: 'Die Karte kommt von Yandex',
