@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 
 import { AppRoot } from '@/AppRoot';
 import { createServices } from '@/services/createServices';
@@ -22,6 +23,7 @@ export async function startApp(): Promise<void> {
     throw new AxiosError('The simulator is offline', AxiosError.ERR_NETWORK, request);
   });
 
+  window.router = router;
   window.simulator = simulator;
   window.frameElement?.dispatchEvent(new Event('simulatorready'));
   registerRootComponent(() => <AppRoot services={services} />);

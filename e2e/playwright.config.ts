@@ -1,19 +1,12 @@
-import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+import { LAUNCH_OPTIONS } from './support/chromium';
 import { API_PORT, API_URL, MAIL_PORT, PREVIEW_PORT, PREVIEW_URL } from './support/settings';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
-const CHROMIUM_PATHS = [
-  '/usr/bin/chromium-headless-shell',
-  '/usr/bin/chromium',
-  '/usr/bin/chromium-browser',
-  '/usr/bin/google-chrome',
-  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
-];
 
 // The run drops this database, so it has a name of its own on the server of TEST_DATABASE_URL.
 const databaseUrl = new URL(process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432');
@@ -55,15 +48,7 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     baseURL: PREVIEW_URL,
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? CHROMIUM_PATHS.find(existsSync),
-      args: [
-        // MapLibre needs WebGL, which SwiftShader provides without a GPU.
-        '--use-angle=swiftshader',
-        '--enable-unsafe-swiftshader',
-        '--autoplay-policy=no-user-gesture-required',
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
     screenshot: 'only-on-failure',
   },
   webServer: [

@@ -1,3 +1,4 @@
+import type { router } from 'expo-router';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AudioStatus, AudioTrack, LocationPermission } from '@/adapters/types';
@@ -39,6 +40,8 @@ export interface Simulator extends StoreApi<SimulatorState> {
 
 declare global {
   interface Window {
+    /** Lets the benchmark open a screen without a page load. */
+    router: typeof router;
     simulator: Simulator;
   }
 }

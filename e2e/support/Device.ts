@@ -23,6 +23,13 @@ export interface DeviceOptions {
   viewport?: { width: number; height: number };
 }
 
+export interface DeviceAddresses {
+  apiUrl: string;
+  previewUrl: string;
+}
+
+const DEFAULT_ADDRESSES: DeviceAddresses = { apiUrl: API_URL, previewUrl: PREVIEW_URL };
+
 function toSimulatorSettings(location: DeviceOptions['location']): Partial<SimulatorSettings> {
   if (location === 'services-off') return { permission: 'granted', hasLocationServices: false };
   if (typeof location === 'string') return { permission: location };
@@ -36,8 +43,8 @@ function toSessionEntries({ token, user }: Schemas['Session']) {
   ];
 }
 
-function createLocalStorage({ location, preferences, session }: DeviceOptions) {
-  const simulatorState = { apiBaseUrl: API_URL, ...toSimulatorSettings(location) };
+function createLocalStorage({ location, preferences, session }: DeviceOptions, apiUrl: string) {
+  const simulatorState = { apiBaseUrl: apiUrl, ...toSimulatorSettings(location) };
   const preferenceState = { hasSeenWelcome: true, hasMapConsent: true, ...preferences };
   return [
     { name: SIMULATOR_STORAGE_KEY, value: JSON.stringify({ state: simulatorState, version: 0 }) },
@@ -50,23 +57,30 @@ function createLocalStorage({ location, preferences, session }: DeviceOptions) {
 export class Device {
   readonly pageErrors: Error[] = [];
 
-  private constructor(readonly page: Page) {
+  private constructor(
+    readonly page: Page,
+    private readonly apiUrl: string,
+  ) {
     page.on('pageerror', (error) => this.pageErrors.push(error));
   }
 
-  static async create(browser: Browser, options: DeviceOptions): Promise<Device> {
+  static async create(
+    browser: Browser,
+    options: DeviceOptions,
+    { apiUrl, previewUrl } = DEFAULT_ADDRESSES,
+  ): Promise<Device> {
     const context = await browser.newContext({
-      baseURL: PREVIEW_URL,
+      baseURL: previewUrl,
       colorScheme: options.theme ?? 'light',
       locale: options.language ?? 'en',
       reducedMotion: 'reduce',
       viewport: options.viewport ?? { width: 390, height: 844 },
       storageState: {
         cookies: [],
-        origins: [{ origin: PREVIEW_URL, localStorage: createLocalStorage(options) }],
+        origins: [{ origin: previewUrl, localStorage: createLocalStorage(options, apiUrl) }],
       },
     });
-    return new Device(await context.newPage());
+    return new Device(await context.newPage(), apiUrl);
   }
 
   /** A cold start at `path`. Storage and simulator settings survive it. */
@@ -97,12 +111,12 @@ export class Device {
 
   /** Airplane mode: every request to the API is aborted. */
   async goOffline(): Promise<void> {
-    await this.page.context().route(`${API_URL}/**`, (route) => route.abort());
+    await this.page.context().route(`${this.apiUrl}/**`, (route) => route.abort());
     await this.simulate({ isOnline: false });
   }
 
   async goOnline(): Promise<void> {
-    await this.page.context().unroute(`${API_URL}/**`);
+    await this.page.context().unroute(`${this.apiUrl}/**`);
     await this.simulate({ isOnline: true });
   }
 

@@ -22,10 +22,14 @@ export async function fetchPlaceByTitle(
 }
 
 /** The code in the newest mail to `email`. Call it after the server has accepted the request. */
-export async function readMailedCode(api: APIRequestContext, email: string): Promise<string> {
+export async function readMailedCode(
+  api: APIRequestContext,
+  email: string,
+  mailUrl = MAIL_URL,
+): Promise<string> {
   let code = '';
   await expect(async () => {
-    const url = `${MAIL_URL}/messages?to=${encodeURIComponent(email)}`;
+    const url = `${mailUrl}/messages?to=${encodeURIComponent(email)}`;
     const [message] = await fetchJson<{ text: string }[]>(api, url);
     code = message?.text.match(/\b\d{8}\b/)?.[0] ?? '';
     expect(code).not.toBe('');
@@ -37,9 +41,10 @@ export async function readMailedCode(api: APIRequestContext, email: string): Pro
 export async function fetchSession(
   api: APIRequestContext,
   email: string,
+  mailUrl = MAIL_URL,
 ): Promise<Schemas['Session']> {
   await expect(await api.post('/auth/request', { data: { email } })).toBeOK();
-  const code = await readMailedCode(api, email);
+  const code = await readMailedCode(api, email, mailUrl);
   const response = await api.post('/auth/verify', { data: { email, code } });
   await expect(response).toBeOK();
   return response.json();

@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const CHROMIUM_PATHS = [
+  '/usr/bin/chromium-headless-shell',
+  '/usr/bin/chromium',
+  '/usr/bin/chromium-browser',
+  '/usr/bin/google-chrome',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+export const LAUNCH_OPTIONS: LaunchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? CHROMIUM_PATHS.find(existsSync),
+  args: [
+    // MapLibre needs WebGL, which SwiftShader provides without a GPU.
+    '--use-angle=swiftshader',
+    '--enable-unsafe-swiftshader',
+    '--autoplay-policy=no-user-gesture-required',
+  ],
+};
