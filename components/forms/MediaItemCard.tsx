@@ -92,6 +92,8 @@ export function MediaItemCard({
       </View>
       <View style={styles.fields}>
         <TranslatedTextField
+          multiline
+          style={styles.caption}
           name={`${name}.caption`}
           label={t('forms.media.caption')}
           language={props.language}
@@ -131,6 +133,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   title: { flex: 1, marginLeft: SPACING.sm },
   fields: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  caption: { minHeight: 68 },
   credit: { flexGrow: 4, flexBasis: 160 },
   year: { flexGrow: 1, flexBasis: 84 },
 }));

@@ -2,8 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/components/ui/Divider';
-import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
-import { QueryError } from '@/components/ui/QueryError';
+import { getPagingProps } from '@/components/ui/getPagingProps';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -20,15 +19,6 @@ export function ChangeHistoryScreen() {
   const query = useChanges();
   const people = usePeople({ includeFormer: true }).data ?? [];
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
-  const footer = query.isFetchNextPageError ? (
-    <QueryError error={query.error} onRetry={loadNextPage} />
-  ) : (
-    query.hasNextPage && <LoadingPlaceholder shape="rows" itemCount={1} />
-  );
   return (
     <StackScreen title={t('people.history.title')} fallbackHref="/account" isScrollable={false}>
       <QueryView
@@ -49,8 +39,7 @@ export function ChangeHistoryScreen() {
                 message={t('people.history.emptyMessage')}
               />
             }
-            ListFooterComponent={footer || null}
-            onEndReached={loadNextPage}
+            {...getPagingProps(query)}
             contentContainerStyle={contentStyle}
           />
         )}

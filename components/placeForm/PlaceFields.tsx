@@ -74,7 +74,6 @@ export const PlaceFields = memo(function PlaceFields({
             label={t('placeForm.labels.summary')}
             hint={t('placeForm.summaryHint')}
             maxLength={limits.summaryMaxLength}
-            style={styles.summary}
           />
         )}
         <TranslatedTextField
@@ -103,4 +102,4 @@ export const PlaceFields = memo(function PlaceFields({
   );
 });
 
-const styles = StyleSheet.create({ summary: { minHeight: 76 }, body: { minHeight: 180 } });
+const styles = StyleSheet.create({ body: { minHeight: 180 } });

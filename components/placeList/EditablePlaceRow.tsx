@@ -18,9 +18,10 @@ export function EditablePlaceRow({ place }: { place: Schemas['EditablePlaceListI
   const router = useRouter();
   const { formatPeriod } = useFormatters();
   const hasDraft = useHasPlaceDraft('editor', place.id);
+  const section = place.status === 'pending' ? 'review' : 'places';
   return (
     <Card isPadded={false} style={styles.card}>
-      <PlaceCardRow place={place} onPress={() => router.push(`/admin/places/${place.id}`)}>
+      <PlaceCardRow place={place} onPress={() => router.push(`/admin/${section}/${place.id}`)}>
         <AppText variant="secondary" numberOfLines={2}>
           {joinLabels(formatPeriod(place.periodStart, place.periodEnd), place.address)}
         </AppText>

@@ -14,17 +14,18 @@ export function useCurrentPosition(onPosition: (position: Coordinate) => void) {
   const { location } = useServices();
   const [status, setStatus] = useState<Status>('idle');
 
-  const acceptFix = useEffectEvent(() => {
+  function acceptFix(): boolean {
     const { fix } = location.store.getState();
     if (!fix || !isAccurateFix(fix) || Date.now() - fix.timestampMs > MAX_FIX_AGE_MS) return false;
     onPosition({ lat: fix.lat, lon: fix.lon });
     setStatus('idle');
     return true;
-  });
+  }
+  const handleLocationChange = useEffectEvent(acceptFix);
 
   useEffect(() => {
-    if (status !== 'locating' || acceptFix()) return;
-    const unsubscribe = location.store.subscribe(() => acceptFix());
+    if (status !== 'locating') return;
+    const unsubscribe = location.store.subscribe(() => handleLocationChange());
     const removeWatcher = location.addWatcher();
     return () => {
       unsubscribe();
@@ -34,8 +35,11 @@ export function useCurrentPosition(onPosition: (position: Coordinate) => void) {
 
   async function locate(): Promise<void> {
     const availability = await location.requestPermission();
-    if (availability === 'available') setStatus('locating');
-    else setStatus(availability === 'services-off' ? availability : 'denied');
+    if (availability !== 'available') {
+      setStatus(availability === 'services-off' ? availability : 'denied');
+    } else if (!acceptFix()) {
+      setStatus('locating');
+    }
   }
 
   return { status, locate, cancel: () => setStatus('idle') };

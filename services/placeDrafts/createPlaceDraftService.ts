@@ -16,6 +16,7 @@ import { PLACE_ENDPOINTS } from './placeEndpoints';
 import { sendDraft, type UploadProgress } from './sendDraft';
 
 const DIRECTORY = 'place-drafts';
+const toStatePath = (storeName: string) => `${storeName}.json`;
 
 export interface DraftAddress {
   userId: string;
@@ -29,12 +30,14 @@ export const toDraftKey = ({ userId, mode, placeId }: DraftAddress) =>
 
 /** Keeps each account's unsent edits of places and proposals, with copies of their files. */
 export function createPlaceDraftService(core: CoreServices, account: AccountService) {
-  const { files, keyValue } = core.adapters;
+  const { files } = core.adapters;
   const storageStatus = createStore(() => ({ hasError: false }));
+  // A file, because Android's key-value storage cannot read back a value of more than 2 MB.
   const store = createPlaceDraftStore({
-    ...keyValue,
-    setItem: (key, value) =>
-      keyValue.setItem(key, value).then(
+    getItem: (name) => files.readText(toStatePath(name)),
+    removeItem: (name) => files.remove(toStatePath(name)),
+    setItem: (name, text) =>
+      files.writeText(toStatePath(name), text).then(
         () => storageStatus.setState({ hasError: false }),
         () => storageStatus.setState({ hasError: true }),
       ),

@@ -1,0 +1,125 @@
+import type MockAdapter from 'axios-mock-adapter';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { KAISERSAAL } from '@/test/fixtures';
+import { createProposal } from '@/test/placeEditingFixtures';
+import { pressButton, renderApp } from '@/test/renderApp';
+import { createSignedInOptions, createUser } from '@/test/signedIn';
+import type { Role } from '@/types/account';
+import type { Proposal } from '@/types/placeEditing';
+
+const OLDEST = createProposal({ revision: 3, nearbyPlaces: [{ ...KAISERSAAL, distanceM: 20 }] });
+const NEWEST = createProposal({ id: 'proposal-2', title: 'Alte Brücke' });
+
+function mockQueue(api: MockAdapter, items: Proposal[]): void {
+  api.onGet('/proposals').reply(200, { items, nextCursor: null, totalCount: items.length });
+}
+
+async function renderAs(role: Role, path: string, mockApi?: (api: MockAdapter) => void) {
+  return renderApp(path, await createSignedInOptions(createUser(role), { mockApi }));
+}
+
+async function renderQueue() {
+  const environment = await renderAs('editor', '/admin/review', (api) =>
+    mockQueue(api, [OLDEST, NEWEST]),
+  );
+  await screen.findByText('2 proposals · oldest first');
+  return environment;
+}
+
+describe('the review queue', () => {
+  test('approves the revision that is shown, and moves on to the next proposal', async () => {
+    const { api } = await renderQueue();
+    expect(screen.getByText('1 published place within 30 m')).toBeOnTheScreen();
+    api.onPost('/proposals/proposal-1/approve', { revision: 3 }).reply(200, {});
+    mockQueue(api, [NEWEST]);
+
+    await pressButton('Approve');
+
+    expect(await screen.findByText('1 proposal')).toBeOnTheScreen();
+    expect(api.history.post.map(({ data }) => JSON.parse(data))).toEqual([{ revision: 3 }]);
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  });
+
+  test('blocks a rejection until it has a reason', async () => {
+    const { api } = await renderQueue();
+    api.onPost('/proposals/proposal-1/reject').reply(200, {});
+    await pressButton('Reject');
+    fireEvent.changeText(screen.getByLabelText('Reason'), '  ');
+    await pressButton('Reject proposal');
+    expect(screen.getByText('Enter a reason for the rejection.')).toBeOnTheScreen();
+
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Duplicate');
+    await pressButton('Reject proposal');
+
+    expect(api.history.post.map(({ data }) => JSON.parse(data))).toEqual([
+      { revision: 3, reason: 'Duplicate' },
+    ]);
+  });
+
+  test('shows the new text of a proposal that changed before the approval', async () => {
+    const { api } = await renderQueue();
+    api.onPost().reply(409, { code: 'revision_conflict' });
+    mockQueue(api, [{ ...OLDEST, summary: 'A new text.', revision: 4 }]);
+
+    await pressButton('Approve');
+
+    expect(await screen.findByText('A new text.')).toBeOnTheScreen();
+    expect(screen.getByText(/changed in the meantime/)).toBeOnTheScreen();
+  });
+
+  test('says when it is empty', async () => {
+    await renderAs('editor', '/admin/review', (api) => mockQueue(api, []));
+
+    expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  });
+
+  test('shows a proposal in full with its neighbours, and leads to its correction', async () => {
+    const { getPathname } = await renderAs('editor', '/admin/review/proposal-1', (api) =>
+      api.onGet('/proposals/proposal-1').reply(200, OLDEST),
+    );
+    expect(await screen.findByText(OLDEST.body)).toBeOnTheScreen();
+    expect(screen.getByText('Kaisersaal')).toBeOnTheScreen();
+
+    await pressButton('Correct first');
+
+    expect(getPathname()).toBe('/admin/places/proposal-1');
+  });
+});
+
+test('My proposals shows each status, and leads from a rejection to the form', async () => {
+  const rejected = { ...OLDEST, status: 'rejected', rejectReason: 'Name a source.' };
+  const { getPathname } = await renderAs('contributor', '/proposals', (api) =>
+    api.onGet('/me/proposals').reply(200, [NEWEST, rejected]),
+  );
+  expect(await screen.findByText('Waiting for review')).toBeOnTheScreen();
+  expect(screen.getByText('Name a source.')).toBeOnTheScreen();
+
+  await pressButton('Edit and resubmit');
+
+  expect(getPathname()).toBe('/proposals/proposal-1');
+});
+
+test("the editor's list searches on the server, and says when nothing matches", async () => {
+  await renderAs('editor', '/admin/places', (api) =>
+    api.onGet('/admin/places').reply(({ params }) => {
+      const items = params.q === 'none' ? [] : [{ ...KAISERSAAL, status: 'archived' }];
+      return [200, { items, nextCursor: null }];
+    }),
+  );
+  expect(await screen.findByText('Archived')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Title, address or ID'), 'none');
+
+  expect(await screen.findByText('No place matches')).toBeOnTheScreen();
+});
+
+test.each<[Role, number]>([
+  ['editor', 1],
+  ['contributor', 0],
+])('on a place, a signed-in %s sees %i Edit buttons', async (role, expectedCount) => {
+  await renderAs(role, `/places/${KAISERSAAL.id}`);
+  await screen.findByText(KAISERSAAL.body);
+
+  expect(screen.queryAllByRole('button', { name: 'Edit place' })).toHaveLength(expectedCount);
+});
