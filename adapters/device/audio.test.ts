@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { AppState } from 'react-native';
 
 import type { AudioStatus } from '../types';
 import { createAudioAdapter } from './audio';
@@ -156,6 +157,16 @@ it('reports failure when the system refuses playback', async () => {
 
   await expect(adapter.playTrack(TRACK)).rejects.toThrow('Session activation failed');
   expect(getStatus()?.state).toBe('failed');
+});
+
+it('restores the exclusive mode before the screen locks', async () => {
+  const { adapter } = await startTrack();
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('inactive');
+  await adapter.resume();
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ interruptionMode: 'doNotMix' }),
+  );
 });
 
 it('removes the lock-screen controls with the session', async () => {

@@ -5,6 +5,7 @@ import {
   type AudioPlayer,
   type AudioStatus as PlayerStatus,
 } from 'expo-audio';
+import { AppState } from 'react-native';
 
 import { callState } from '@/modules/call-state';
 import { ignoreError } from '@/utils/ignoreError';
@@ -93,6 +94,13 @@ export function createAudioAdapter(): AudioAdapter {
       throw error;
     }
   }
+
+  // After a clip, expo-video leaves the iOS session mixable, which hides the lock-screen controls.
+  // `inactive` precedes the lock screen, and is the last state in which the mode can change.
+  AppState.addEventListener('change', (appState) => {
+    if (appState !== 'inactive' || !hasLockScreenControls) return;
+    changeSession(() => setAudioModeAsync(AUDIO_MODE)).catch(ignoreError);
+  });
 
   return {
     activateSession: () =>

@@ -73,8 +73,14 @@ export function createNarrationService(adapters: Adapters) {
     store.setState(nextState);
   }
 
-  const pause = () => interruptOutput({ status: 'paused' });
-  const stop = () => interruptOutput(IDLE_NARRATION);
+  /** An ended item stays ended: a paused one would keep the next stop of a tour from playing. */
+  function pause(): void {
+    if (isAudible(store.getState().status)) interruptOutput({ status: 'paused' });
+  }
+
+  function stop(): void {
+    interruptOutput(IDLE_NARRATION);
+  }
 
   /** Continues a paused item, and restarts one that has ended or failed. */
   function resume(): void {
@@ -109,7 +115,7 @@ export function createNarrationService(adapters: Adapters) {
     wasCallActive = isCallActive;
     const { status } = store.getState();
     if (isCallActive) {
-      if (isAudible(status)) pause();
+      pause();
       isPausedByCall = isAudible(status);
     } else if (isPausedByCall && status === 'paused') {
       resume();

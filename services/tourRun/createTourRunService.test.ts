@@ -167,6 +167,15 @@ describe('interruptions', () => {
     expect(audio.getStatus().state).toBe('paused');
   });
 
+  test('a pause after the end of a stop, as for a clip, does not silence the next stop', async () => {
+    const { audio, location, narration, getPlayedTitles } = await startTour();
+    await location.emitFix(KAISERSAAL);
+    audio.emitStatus({ state: 'ended' });
+    narration.pause();
+    await location.emitFix(PAULSKIRCHE);
+    expect(getPlayedTitles()).toEqual(['Kaisersaal', 'Paulskirche']);
+  });
+
   test('an arrival during a call starts no sound', async () => {
     const { audio, location, getPlayedTitles } = await startTour();
     audio.isCallActive.mockReturnValue(true);
