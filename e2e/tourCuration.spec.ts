@@ -62,7 +62,7 @@ test('an editor adds audio and publishes a curated tour, which a visitor then he
 
 test('a reported tour is taken down, and its owner sees the reason', async ({ openApp, api }) => {
   const session = await fetchSession(api, createEmail());
-  const tour = await createPublishedTour(api, session.token, 'A reported walk');
+  const tour = await createPublishedTour(api, session.token, `A reported walk ${Date.now()}`);
   const visitor = await openApp(`/tours/${tour.id}`);
   await pressButton(visitor.page, 'Report this tour');
   await visitor.page.getByRole('radio', { name: 'Shows personal data' }).click();
@@ -73,9 +73,10 @@ test('a reported tour is taken down, and its owner sees the reason', async ({ op
   const editor = await openApp('/admin/reports', {
     session: await fetchSession(api, 'editor@example.org'),
   });
-  await expect(editor.page.getByText('It names pupils.')).toBeVisible();
+  const reportCard = editor.page.getByRole('group', { name: tour.title });
+  await expect(reportCard.getByText('It names pupils.')).toBeVisible();
   await editor.expectAccessible();
-  await pressButton(editor.page, 'Take down');
+  await reportCard.getByRole('button', { name: 'Take down' }).click();
   await editor.page.getByRole('textbox', { name: 'Reason' }).fill('Please remove the names.');
   await pressButton(editor.page, 'Take the tour down');
   await expect(editor.page.getByText('Tour taken down')).toBeVisible();

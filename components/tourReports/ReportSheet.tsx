@@ -16,7 +16,14 @@ type Category = Schemas['TourReportCategory'];
 
 const CATEGORIES: Category[] = ['offensive', 'inaccurate', 'personal_data', 'other'];
 
-export function ReportSheet({ tourId, onClose }: { tourId: string; onClose(): void }) {
+interface ReportSheetProps {
+  tourId: string;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+/** Stays mounted while closed, so that a stray tap on the backdrop loses no text. */
+export function ReportSheet({ tourId, isVisible, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const maxLength = useCity().data?.limits.reasonMaxLength ?? Infinity;
@@ -27,6 +34,7 @@ export function ReportSheet({ tourId, onClose }: { tourId: string; onClose(): vo
     (client, input) => reportTour(client, tourId, input),
     () => {
       onClose();
+      setComment('');
       toast.success(t('tourReports.sent'));
     },
   );
@@ -38,7 +46,7 @@ export function ReportSheet({ tourId, onClose }: { tourId: string; onClose(): vo
 
   return (
     <ConfirmSheet
-      isVisible
+      isVisible={isVisible}
       title={t('tourReports.report')}
       message={t('tourReports.reportMessage')}
       confirmLabel={t('tourReports.send')}

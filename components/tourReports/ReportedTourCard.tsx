@@ -52,7 +52,7 @@ export function ReportedTourCard({ tour }: ReportedTourProps) {
   const listing = t(tour.isListed ? 'tourEditor.publish.listed' : 'tourEditor.publish.unlisted');
 
   return (
-    <Card>
+    <Card role="group" aria-label={tour.title}>
       <View style={styles.texts}>
         <Overline color="textSecondary">
           {joinLabels(t('tourReports.reportCount', { count: tour.reportCount }), listing)}
@@ -88,7 +88,7 @@ export function ReportedTourCard({ tour }: ReportedTourProps) {
           onPress={() => setIsTakingDown(true)}
         />
       </View>
-      {isTakingDown && <TakedownSheet tour={tour} onClose={() => setIsTakingDown(false)} />}
+      <TakedownSheet tour={tour} isVisible={isTakingDown} onClose={() => setIsTakingDown(false)} />
     </Card>
   );
 }

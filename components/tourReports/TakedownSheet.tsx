@@ -13,10 +13,12 @@ import { takeDownTour } from '@/services/api/tourReports';
 
 interface TakedownSheetProps {
   tour: { id: string; title: string };
+  isVisible: boolean;
   onClose(): void;
 }
 
-export function TakedownSheet({ tour, onClose }: TakedownSheetProps) {
+/** Stays mounted while closed, so that the reason survives a closed sheet or a new sign-in. */
+export function TakedownSheet({ tour, isVisible, onClose }: TakedownSheetProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const maxLength = useCity().data?.limits.reasonMaxLength ?? Infinity;
@@ -39,7 +41,7 @@ export function TakedownSheet({ tour, onClose }: TakedownSheetProps) {
 
   return (
     <ConfirmSheet
-      isVisible
+      isVisible={isVisible}
       isDestructive
       title={t('tourReports.takeDownTitle')}
       message={t('tourReports.takeDownMessage', { title: tour.title })}

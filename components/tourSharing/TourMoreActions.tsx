@@ -42,8 +42,8 @@ export function TourMoreActions({ tour }: { tour: Tour }) {
           />
         )}
       </ListSection>
-      {openSheet === 'report' && <ReportSheet tourId={tour.id} onClose={closeSheet} />}
-      {openSheet === 'takedown' && <TakedownSheet tour={tour} onClose={closeSheet} />}
+      <ReportSheet tourId={tour.id} isVisible={openSheet === 'report'} onClose={closeSheet} />
+      <TakedownSheet tour={tour} isVisible={openSheet === 'takedown'} onClose={closeSheet} />
     </>
   );
 }

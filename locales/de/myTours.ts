@@ -9,7 +9,7 @@ export const myTours: typeof english = {
   empty: {
     own: 'Wählen Sie einige Orte, ergänzen Sie Ihre Fragen und teilen Sie die Tour mit einem Code.',
     curated:
-      'Wählen Sie die Stationen, ergänzen Sie die Aufnahmen und veröffentlichen Sie einen Rundgang von 30 bis 60 Minuten.',
+      'Wählen Sie die Stationen, ergänzen Sie die Aufnahmen und veröffentlichen Sie eine Tour von 30 bis 60 Minuten.',
   },
   untitled: 'Tour ohne Titel',
   status: { draft: 'Entwurf', published: 'Veröffentlicht', takenDown: 'Gesperrt' },
@@ -18,9 +18,9 @@ export const myTours: typeof english = {
     queued: 'Auf diesem Gerät, wartet auf das Speichern',
     unsaved: 'Enthält noch nicht gespeicherte Änderungen',
     refused: 'Konnte nicht gespeichert werden',
-    hiddenStops_one: 'Eine Station ist ausgeblendet: Ihr Ort ist nicht mehr veröffentlicht',
+    hiddenStops_one: 'Eine Station ist ausgeblendet: Der Ort ist nicht mehr veröffentlicht',
     hiddenStops_other:
-      '{{count}} Stationen sind ausgeblendet: Ihre Orte sind nicht mehr veröffentlicht',
+      '{{count}} Stationen sind ausgeblendet: Die Orte sind nicht mehr veröffentlicht',
   },
   refreshFailed:
     'Das sind die Touren auf diesem Gerät. Die Liste konnte nicht aktualisiert werden.',

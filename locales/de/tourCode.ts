@@ -10,6 +10,6 @@ export const tourCode: typeof english = {
     'Ihre Klasse scannt diesen Code oder tippt ihn unter „Touren“ ein. Ein Konto ist nicht nötig.',
   qrLabel: 'QR-Code, der die Tour öffnet',
   shareMessage:
-    'Rundgang „{{title}}“ mit Stadtspur: Code {{code}} unter „Touren“ eingeben oder {{url}} öffnen',
+    'Tour „{{title}}“ mit Stadtspur: Code {{code}} unter „Touren“ eingeben oder {{url}} öffnen',
   shareFailed: 'Die Tour konnte nicht geteilt werden.',
 };

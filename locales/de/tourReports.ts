@@ -11,7 +11,7 @@ export const tourReports: typeof english = {
     other: 'Etwas anderes',
   },
   chooseCategory: 'Wählen Sie, was nicht stimmt.',
-  comment: 'Einzelheiten (freiwillig)',
+  comment: 'Einzelheiten (optional)',
   send: 'Meldung senden',
   sent: 'Danke. Das Museum sieht sich diese Tour an.',
   title: 'Gemeldete Touren',
