@@ -4,7 +4,7 @@ export const placeForm: typeof english = {
   sections: {
     basics: 'Der Ort',
     story: 'Seine Geschichte',
-    media: { proposal: 'Bilder', editor: 'Bilder, Video und Audio' },
+    media: { proposal: 'Bilder', editor: 'Bilder, Filme und Audio' },
     source: 'Quelle',
   },
   labels: {
@@ -82,14 +82,14 @@ export const placeForm: typeof english = {
   draft: {
     restored: 'Ihre nicht gesendeten Änderungen wurden wiederhergestellt.',
     storageFailed:
-      'Der Entwurf lässt sich auf diesem Telefon nicht speichern. Lassen Sie die App bis zum Senden geöffnet.',
+      'Der Entwurf lässt sich auf diesem Gerät nicht speichern. Lassen Sie die App bis zum Senden geöffnet.',
     footnote: {
-      proposal: 'Ihr Entwurf bleibt auf diesem Telefon, bis Sie ihn einreichen.',
-      editor: 'Ihre Änderungen bleiben auf diesem Telefon, bis Sie sie speichern.',
+      proposal: 'Ihr Entwurf bleibt auf diesem Gerät, bis Sie ihn einreichen.',
+      editor: 'Ihre Änderungen bleiben auf diesem Gerät, bis Sie sie speichern.',
     },
     discard: 'Änderungen verwerfen',
     discardTitle: 'Änderungen verwerfen?',
-    discardMessage: 'Alles, was Sie noch nicht gesendet haben, wird von diesem Telefon entfernt.',
+    discardMessage: 'Alles, was Sie noch nicht gesendet haben, wird von diesem Gerät entfernt.',
     discardConfirm: 'Verwerfen',
   },
   conflict: {
@@ -103,8 +103,8 @@ export const placeForm: typeof english = {
     button: 'Ort archivieren',
     title: 'Ort archivieren?',
     message: 'Er ist dann nicht mehr öffentlich. Sie können ihn jederzeit wiederherstellen.',
-    tours_one: 'Er ist Station in {{count}} Tour. Ihre Route wird ohne ihn neu berechnet.',
-    tours_other: 'Er ist Station in {{count}} Touren. Ihre Routen werden ohne ihn neu berechnet.',
+    tours_one: 'Er ist Station in {{count}} Tour. Deren Route wird ohne ihn neu berechnet.',
+    tours_other: 'Er ist Station in {{count}} Touren. Deren Routen werden ohne ihn neu berechnet.',
     confirm: 'Archivieren',
     done: 'Ort archiviert',
     notice: 'Dieser Ort ist archiviert und nicht öffentlich.',
