@@ -27,7 +27,7 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { tourRun } = useServices();
-  const { distanceM } = useDistanceToStop(stop);
+  const { distanceM, isHere } = useDistanceToStop(stop);
   const isManual = !useCanDetectArrival();
   const isQueued = run.progress.queuedStopIds.includes(stop.id);
   const isCurrent = stop.id === run.stop.id;
@@ -37,7 +37,8 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
     ? t('tourRun.walkTo', { number: run.stopIndex + 1 })
     : t('tourRun.nextOverline');
   const distanceLabel = walkM > 0 ? formatDistance(walkM) : null;
-  const proximity = isQueued ? t('tourRun.youAreHere') : distanceLabel;
+  const arrivalLabel = isHere ? t('tourRun.youAreHere') : t('tours.visited');
+  const proximity = isQueued ? arrivalLabel : distanceLabel;
   // With location, the stop on the card needs no tap: arriving there plays it.
   const isSelectable = !isCurrent || isManual;
 

@@ -1,9 +1,12 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { getStopImage } from '@/components/map/markerImages';
 import type { TestServiceOptions } from '@/test/createTestServices';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { HAUPTWACHE, KAISERSAAL, PAULSKIRCHE, TOUR } from '@/test/fixtures';
+import { getMapProps } from '@/test/mapView';
 import { pressButton, renderApp } from '@/test/renderApp';
+import { offsetCoordinate } from '@/utils/geometry';
 
 async function startTour(options?: TestServiceOptions) {
   const app = await renderApp(`/tours/${TOUR.id}`, options);
@@ -16,6 +19,21 @@ test('an arrival shows the stop and the distance to the next one', async () => {
   await act(() => adapters.location.emitFix(PAULSKIRCHE));
   expect(screen.getByText('Stop 2 of 3 · You are here')).toBeOnTheScreen();
   expect(screen.getByText('Next · 200 m')).toBeOnTheScreen();
+});
+
+test('a queued stop that the visitor has passed is labelled as visited', async () => {
+  const { adapters } = await startTour();
+  for (const position of [KAISERSAAL, PAULSKIRCHE, offsetCoordinate(PAULSKIRCHE, 100, 0)]) {
+    await act(() => adapters.location.emitFix(position));
+  }
+  expect(screen.getByText('Next · Visited')).toBeOnTheScreen();
+});
+
+test('the current marker of a remembrance tour is muted at an ordinary stop too', async () => {
+  const tour = { ...TOUR, isSensitive: true };
+  await startTour({ mockApi: (api) => api.onGet(`/tours/${TOUR.id}`).reply(200, tour) });
+  const [marker] = getMapProps().markers;
+  expect(marker?.image).toEqual(getStopImage(1, 'remembrance'));
 });
 
 test('without permission, Next visits and plays the next stop', async () => {

@@ -19,8 +19,14 @@ interface TourMapProps extends Omit<ComponentProps<typeof CityMap>, 'markers' | 
   visitedStopIds?: string[];
 }
 
-function getStopVariant(stop: TourStop, currentStopId?: string, visitedStopIds?: string[]) {
-  if (stop.id === currentStopId) return stop.place.isSensitive ? 'remembrance' : 'current';
+function getStopVariant(
+  tour: Tour,
+  stop: TourStop,
+  currentStopId?: string,
+  visitedStopIds?: string[],
+) {
+  if (stop.id === currentStopId)
+    return tour.isSensitive || stop.place.isSensitive ? 'remembrance' : 'current';
   return visitedStopIds?.includes(stop.id) ? 'visited' : 'default';
 }
 
@@ -34,11 +40,11 @@ function TourRouteMap({ tour, currentStopId, visitedStopIds, ...mapProps }: Tour
         id: stop.id,
         lat: stop.place.lat,
         lon: stop.place.lon,
-        image: getStopImage(index + 1, getStopVariant(stop, currentStopId, visitedStopIds)),
+        image: getStopImage(index + 1, getStopVariant(tour, stop, currentStopId, visitedStopIds)),
         accessibilityLabel: t('tours.stopLabel', { number: index + 1, title: stop.place.title }),
         zIndex: stop.id === currentStopId ? 2 : 1,
       })),
-    [tour.stops, currentStopId, visitedStopIds, t],
+    [tour, currentStopId, visitedStopIds, t],
   );
 
   const polylines = useMemo(
