@@ -12,6 +12,10 @@ const MAX_SIDE_PX = 30_000;
 // A progressive JPEG or an interlaced PNG is decoded whole, at up to 8 bytes a pixel.
 const MAX_CONCURRENT_PIXEL_COUNT = 10_000_000;
 
+// libvips would keep recent decoders, whose buffers its cache limit does not count: 600 MB for each
+// large progressive JPEG. The setting applies to the whole process.
+sharp.cache(false);
+
 const enqueueLargeImage = createSerialQueue();
 
 function assertWithinLimit(value: number, limit: number, unit: string): void {

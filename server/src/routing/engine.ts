@@ -5,6 +5,7 @@ import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
 import { WALKING_SPEED_KMH } from '../limits.js';
+import { createSerialQueue } from '../serialQueue.js';
 import { isExistingPath } from '../storage/files.js';
 import { findStreetVersion } from '../streets/queries.js';
 import { getGraphDirectory, getVersionDirectory } from '../streets/storage.js';
@@ -38,6 +39,7 @@ export function createRoutingEngine({
   config,
 }: Pick<ServiceContext, 'pool' | 'config'>): RoutingEngine {
   let loaded: { version: string; actor: Actor } | null = null;
+  const enqueueLongRoute = createSerialQueue();
 
   const getGraphPath = (version: string) =>
     getGraphDirectory(getVersionDirectory(config.storageDirectory, version));
@@ -60,7 +62,10 @@ export function createRoutingEngine({
 
   async function findRoute(points: Coordinate[], options: RouteOptions = {}): Promise<Route> {
     const actor = await getActor();
-    const response = await actor.route(createRouteQuery(points, options)).catch(throwRouteError);
+    const runQuery = () => actor.route(createRouteQuery(points, options)).catch(throwRouteError);
+    // Valhalla shares libuv's four threads with file access and compression, and 30 points can
+    // occupy one for a second.
+    const response = await (points.length > 2 ? enqueueLongRoute(runQuery) : runQuery());
     const legs: ValhallaLeg[] = response.trip.legs;
     const route = joinValhallaLegs(legs);
     return {
