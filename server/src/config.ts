@@ -43,7 +43,7 @@ const centerSchema = z
   .pipe(z.tuple([latitudeSchema, longitudeSchema]))
   .transform(([lat, lon]) => ({ lat, lon }));
 
-const settingsSchema = z
+export const settingsSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' }),
     STORAGE_DIRECTORY: z.string('expected a directory path').transform(resolveUserPath),
@@ -76,7 +76,7 @@ export function parseSettings<Schema extends z.ZodType>(
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
   throw new OperatorError(
-    `Set these variables in the environment or in server/.env (see .env.example):\n  ${problems.join('\n  ')}`,
+    `Set these variables in the environment or in server/.env (see .env.example):\n  ${[...new Set(problems)].join('\n  ')}`,
   );
 }
 

@@ -11,6 +11,7 @@ import {
   OperatorError,
   parseSettings,
   publicUrlSchema,
+  settingsSchema,
 } from './config.js';
 import { createServiceContext } from './context.js';
 import { assertDatabaseReachable } from './database/connection.js';
@@ -37,8 +38,9 @@ async function assertStorageWritable(storageDirectory: string): Promise<void> {
 
 async function startServer(): Promise<void> {
   const environment = loadEnvironment();
+  // Both schemas at once, so that one message names every missing setting.
+  const settings = parseSettings(settingsSchema.and(productionSettingsSchema), environment);
   const config = loadConfig(environment);
-  const settings = parseSettings(productionSettingsSchema, environment);
   await assertStorageWritable(config.storageDirectory);
   await assertDatabaseReachable(config.databaseUrl);
   const migrationNames = await migrateDatabase(config.databaseUrl);

@@ -16,6 +16,8 @@ describe('loadConfig', () => {
 
   it.each([
     ['PORT', 'eighty'],
+    ['LISTEN_ADDRESS', 'local'],
+    ['TRUSTED_PROXY_COUNT', 'true'],
     ['CITY_BOUNDS', '8.81,50.01,8.47,50.23'],
     ['CITY_BOUNDS', '8.47,,8.81,50.23'],
     ['CITY_CENTER', '50.11'],
