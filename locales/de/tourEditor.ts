@@ -65,7 +65,7 @@ export const tourEditor: typeof english = {
   actions: {
     saveDraft: 'Speichern',
     publish: 'Veröffentlichen',
-    showCode: 'Code zeigen',
+    showCode: 'Code anzeigen',
     view: 'Tour ansehen',
     listing: 'Wer sie findet',
   },
