@@ -8,11 +8,13 @@ import { defineBackgroundTasks } from '@/services/defineBackgroundTasks';
 
 import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { createSimulator } from './simulator/createSimulator';
+import { emulateFontScale } from './simulator/emulateFontScale';
 
 const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000';
 
 export async function startApp(): Promise<void> {
   const simulator = createSimulator();
+  emulateFontScale(simulator.getState().fontScale);
   const apiBaseUrl = simulator.getState().apiBaseUrl ?? DEFAULT_API_URL;
   const adapters = await createPreviewAdapters(simulator, apiBaseUrl);
   const services = createServices({ adapters, apiBaseUrl });

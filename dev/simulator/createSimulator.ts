@@ -16,6 +16,7 @@ const INITIAL_STATE: SimulatorState = {
   position: { lat: 50.11045, lon: 8.68225 },
   accuracyM: 8,
   isOnline: true,
+  fontScale: 1,
   isCallActive: false,
   isWalking: false,
   route: [],
@@ -28,8 +29,9 @@ const INITIAL_STATE: SimulatorState = {
 };
 
 function selectSettings(state: SimulatorState): SimulatorSettings {
-  const { apiBaseUrl, permission, hasLocationServices, position, accuracyM, isOnline } = state;
-  return { apiBaseUrl, permission, hasLocationServices, position, accuracyM, isOnline };
+  const { apiBaseUrl, permission, hasLocationServices, position, accuracyM, isOnline, fontScale } =
+    state;
+  return { apiBaseUrl, permission, hasLocationServices, position, accuracyM, isOnline, fontScale };
 }
 
 /** Returns the part of `points` that remains after `distanceM`. */

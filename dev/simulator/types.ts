@@ -16,6 +16,8 @@ export interface SimulatorSettings {
   position: Coordinate | null;
   accuracyM: number;
   isOnline: boolean;
+  /** The text size setting, which applies at the next page load. */
+  fontScale: number;
 }
 
 export interface SimulatorState extends SimulatorSettings {

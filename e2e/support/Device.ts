@@ -21,6 +21,11 @@ export interface DeviceOptions {
   /** An earlier sign-in on this phone. */
   session?: Schemas['Session'];
   viewport?: { width: number; height: number };
+  pixelRatio?: number;
+  /** The phone's text size setting: 2 is 200%. */
+  fontScale?: number;
+  /** Starts without a connection. */
+  isOffline?: boolean;
 }
 
 export interface DeviceAddresses {
@@ -43,8 +48,14 @@ function toSessionEntries({ token, user }: Schemas['Session']) {
   ];
 }
 
-function createLocalStorage({ location, preferences, session }: DeviceOptions, apiUrl: string) {
-  const simulatorState = { apiBaseUrl: apiUrl, ...toSimulatorSettings(location) };
+function createLocalStorage(options: DeviceOptions, apiUrl: string) {
+  const { fontScale, isOffline, location, preferences, session } = options;
+  const simulatorState = {
+    apiBaseUrl: apiUrl,
+    fontScale,
+    isOnline: !isOffline,
+    ...toSimulatorSettings(location),
+  };
   const preferenceState = { hasSeenWelcome: true, hasMapConsent: true, ...preferences };
   return [
     { name: SIMULATOR_STORAGE_KEY, value: JSON.stringify({ state: simulatorState, version: 0 }) },
@@ -72,6 +83,7 @@ export class Device {
     const context = await browser.newContext({
       baseURL: previewUrl,
       colorScheme: options.theme ?? 'light',
+      deviceScaleFactor: options.pixelRatio,
       locale: options.language ?? 'en',
       reducedMotion: 'reduce',
       viewport: options.viewport ?? { width: 390, height: 844 },
@@ -141,7 +153,7 @@ export class Device {
 
   async expectAccessible(): Promise<void> {
     const { violations } = await new AxeBuilder({ page: this.page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
       .analyze();
     const problems = violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html}`),

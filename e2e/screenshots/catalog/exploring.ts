@@ -1,0 +1,71 @@
+import type { SampleContent } from '../sampleContent';
+import { createListStates, createRecordStates } from './states';
+import type { ActionContext, Screen } from './types';
+
+const OUTSIDE_CITY = { lat: 50.0, lon: 8.27 };
+
+const getPreviewPath = ({ place }: SampleContent) => `/?placeId=${place.id}`;
+
+const createSearchAction =
+  (text: string) =>
+  async ({ page, press, t }: ActionContext) => {
+    await press(t('search.label'));
+    await page.getByRole('textbox').fill(text);
+  };
+
+export const EXPLORING_SCREENS: Screen[] = [
+  { name: 'welcome', route: 'welcome', preferences: { hasSeenWelcome: false } },
+  {
+    name: 'map',
+    route: '(main)/index',
+    states: {
+      ...createListStates('/places'),
+      longest: { getPath: getPreviewPath, hasLongestContent: true },
+      preview: { getPath: getPreviewPath },
+      remembrance: { getPath: ({ sensitivePlace }) => `/?placeId=${sensitivePlace.id}` },
+      historical: { getPath: ({ historicalMap }) => `/?historicalMapId=${historicalMap.id}` },
+      layers: { act: ({ press, t }) => press(t('historicalMaps.title')) },
+      denied: { location: 'denied', act: ({ press, t }) => press(t('map.nearMe')) },
+      'no-consent': { preferences: { hasMapConsent: false } },
+      'search-prompt': { act: createSearchAction('') },
+      'search-results': { act: createSearchAction('Paul') },
+      'search-empty': { act: createSearchAction('Xylophon') },
+      'search-error': { stubs: { '/search': 500 }, act: createSearchAction('Paul') },
+      'search-offline': { isOffline: true, act: createSearchAction('Paul') },
+    },
+  },
+  {
+    name: 'nearby',
+    route: '(main)/nearby',
+    states: {
+      ...createListStates('/places'),
+      denied: { location: 'denied' },
+      'services-off': { location: 'services-off' },
+      'no-fix': { location: null },
+      'out-of-range': { location: OUTSIDE_CITY },
+    },
+  },
+  { name: 'topics', route: '(main)/topics', states: createListStates('/topics') },
+  {
+    name: 'topic',
+    route: 'topics/[id]',
+    getPath: ({ place }) => `/topics/${place.topicId}`,
+    states: {
+      ...createListStates('/topics'),
+      remembrance: { getPath: ({ sensitivePlace }) => `/topics/${sensitivePlace.topicId}` },
+    },
+  },
+  {
+    name: 'place',
+    route: 'places/[id]',
+    getPath: ({ place }) => `/places/${place.id}`,
+    states: {
+      ...createRecordStates('/places/*'),
+      remembrance: { getPath: ({ sensitivePlace }) => `/places/${sensitivePlace.id}` },
+      'no-picture': { getPath: ({ placeWithoutPicture }) => `/places/${placeWithoutPicture.id}` },
+      'media-error': { stubs: { '/media/*': 500 } },
+      gallery: { act: ({ press, t }) => press(t('places.enlargePicture', { number: 1 })) },
+    },
+  },
+  { name: 'not-found', route: '+not-found', getPath: () => '/unknown' },
+];

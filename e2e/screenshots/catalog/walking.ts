@@ -1,0 +1,131 @@
+import type { SampleContent } from '../sampleContent';
+import { createListStates, createRecordStates, EMPTY_PAGE } from './states';
+import type { ActionContext, Screen } from './types';
+
+const getTourPath = ({ tour }: SampleContent) => `/tours/${tour.id}`;
+
+async function startTour({ page, press, t }: ActionContext) {
+  await press(t('tours.start'));
+  await page.getByRole('button', { name: t('tourRun.allStops') }).waitFor();
+}
+
+async function downloadTour({ page, press, t }: ActionContext) {
+  await press(t('downloads.download', { size: '' }));
+  await page.getByRole('button', { name: t('downloads.downloaded') }).waitFor();
+}
+
+async function openDownloadedTourOffline(context: ActionContext) {
+  await downloadTour(context);
+  await context.device.goOffline();
+  await context.device.launch(getTourPath(context.content));
+}
+
+const startTourAndPress = (getName: (t: ActionContext['t']) => string) => ({
+  async act(context: ActionContext) {
+    await startTour(context);
+    await context.press(getName(context.t));
+  },
+});
+
+export const WALKING_SCREENS: Screen[] = [
+  {
+    name: 'tours',
+    route: '(main)/tours',
+    states: {
+      ...createListStates('/tours', EMPTY_PAGE),
+      'unknown-code': { act: ({ page }) => page.getByRole('textbox').fill('ZZZZZZ') },
+      'mini-player': {
+        getPath: getTourPath,
+        async act(context) {
+          await startTour(context);
+          await context.page.evaluate(() => window.router.dismissTo('/tours'));
+        },
+      },
+    },
+  },
+  {
+    name: 'tour',
+    route: 'tours/[id]/index',
+    getPath: getTourPath,
+    states: {
+      ...createRecordStates('/tours/*'),
+      remembrance: { getPath: ({ sensitiveTour }) => `/tours/${sensitiveTour.id}` },
+      'downloaded-offline': { act: openDownloadedTourOffline },
+      'no-consent': { preferences: { hasMapConsent: false } },
+      own: { account: 'contributor', getPath: ({ ownTour }) => `/tours/${ownTour.id}` },
+      report: {
+        getPath: ({ ownTour }) => `/tours/${ownTour.id}`,
+        act: ({ press, t }) => press(t('tourReports.report')),
+      },
+    },
+  },
+  {
+    name: 'tour-code-link',
+    route: 'tours/code/[code]',
+    getPath: () => '/tours/code/ZZZZZZ',
+    states: { loading: { stubs: { '/tours/code/*': 'pending' } }, offline: { isOffline: true } },
+  },
+  {
+    name: 'tour-run',
+    route: 'tours/[id]/run',
+    getPath: getTourPath,
+    act: startTour,
+    states: {
+      arrived: {
+        async act(context) {
+          await startTour(context);
+          for (const { place } of context.content.tour.stops.slice(0, 2)) {
+            await context.device.moveTo(place);
+          }
+        },
+      },
+      remembrance: { getPath: ({ sensitiveTour }) => `/tours/${sensitiveTour.id}` },
+      denied: { location: 'denied' },
+      longest: { hasLongestContent: true },
+      offline: {
+        async act(context) {
+          await openDownloadedTourOffline(context);
+          await startTour(context);
+        },
+      },
+      stops: startTourAndPress((t) => t('tourRun.allStops')),
+      transcript: startTourAndPress((t) => t('tourRun.readTranscript')),
+    },
+  },
+  {
+    name: 'tour-end',
+    route: 'tours/[id]/end',
+    getPath: ({ tour }) => `/tours/${tour.id}/end?visitedCount=${tour.stopCount}`,
+    states: {
+      remembrance: { getPath: ({ sensitiveTour }) => `/tours/${sensitiveTour.id}/end` },
+    },
+  },
+  {
+    name: 'navigation',
+    route: 'navigation',
+    getPath: ({ place }) => `/navigation?placeId=${place.id}`,
+    location: { lat: 50.1135, lon: 8.6787 },
+    states: {
+      ...createRecordStates('/route'),
+      denied: { location: 'denied' },
+      remembrance: { getPath: ({ sensitivePlace }) => `/navigation?placeId=${sensitivePlace.id}` },
+      steps: {
+        act: ({ press, t }) => press(t('navigation.followingStep', { instruction: '' })),
+      },
+      arrived: { act: ({ content, device }) => device.moveTo(content.place) },
+    },
+  },
+  {
+    name: 'downloads',
+    route: 'downloads',
+    states: {
+      filled: {
+        getPath: getTourPath,
+        async act(context) {
+          await downloadTour(context);
+          await context.device.launch('/downloads');
+        },
+      },
+    },
+  },
+];

@@ -1,0 +1,61 @@
+import type { Page, Route } from '@playwright/test';
+
+import { LIMITS } from '@/server/src/limits';
+
+import { API_URL } from '../support/settings';
+import type { ResponseStub, Scene } from './catalog/types';
+
+const ERROR_CODES: Record<number, string> = { 401: 'unauthenticated', 404: 'not_found' };
+
+const createText = (length: number) =>
+  'Versammlungsort der Arbeiterbildungsvereine und Nationalversammlungsabgeordneten in Sachsenhausen '
+    .repeat(length)
+    .slice(0, length);
+
+const LONGEST_TEXTS = new Map(
+  Object.entries({
+    title: LIMITS.titleMaxLength,
+    subjectTitle: LIMITS.titleMaxLength,
+    shortTitle: LIMITS.shortTitleMaxLength,
+    address: LIMITS.addressMaxLength,
+    summary: LIMITS.summaryMaxLength,
+    description: LIMITS.noteMaxLength,
+    caption: LIMITS.captionMaxLength,
+    credit: LIMITS.creditMaxLength,
+    note: LIMITS.noteMaxLength,
+    rejectReason: LIMITS.reasonMaxLength,
+    comment: LIMITS.reasonMaxLength,
+    displayName: LIMITS.displayNameMaxLength,
+    actorName: LIMITS.displayNameMaxLength,
+    ownerName: LIMITS.displayNameMaxLength,
+    proposerName: LIMITS.displayNameMaxLength,
+  }).map(([key, length]) => [key, createText(length)]),
+);
+
+function lengthenText(key: string, value: unknown): unknown {
+  const text = LONGEST_TEXTS.get(key);
+  if (text === undefined || value === null) return value;
+  return typeof value === 'string' ? text : { de: text, en: text };
+}
+
+async function fulfillWithLongestTexts(route: Route): Promise<void> {
+  const isApiCall = route.request().resourceType() === 'xhr';
+  if (!isApiCall) return route.fallback();
+  const response = await route.fetch();
+  await route.fulfill({ response, json: JSON.parse(await response.text(), lengthenText) });
+}
+
+async function fulfillWithStub(route: Route, stub: ResponseStub): Promise<void> {
+  if (stub === 'pending') return;
+  if (typeof stub !== 'number') return route.fulfill({ json: stub });
+  const code = ERROR_CODES[stub] ?? 'internal_error';
+  await route.fulfill({ status: stub, json: { code, message: `Stubbed status ${stub}` } });
+}
+
+export async function stubResponses(page: Page, { hasLongestContent, stubs = {} }: Scene) {
+  if (hasLongestContent) await page.route(`${API_URL}/**`, fulfillWithLongestTexts);
+  for (const [apiPath, stub] of Object.entries(stubs)) {
+    const pattern = new RegExp(`^${API_URL}${apiPath.replaceAll('*', '[^/]+')}(\\?|$)`);
+    await page.route(pattern, (route) => fulfillWithStub(route, stub));
+  }
+}
