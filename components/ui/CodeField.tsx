@@ -50,7 +50,11 @@ export function CodeField({
 
   // The input has no maxLength, which would cut a pasted code with spaces before this runs.
   function handleChangeText(text: string) {
-    const code = text.replace(REJECTED_CHARACTERS[kind], '').toUpperCase().slice(0, length);
+    const characters = text.replace(REJECTED_CHARACTERS[kind], '').toUpperCase();
+    // A paste is appended to the hidden text, but a whole code should replace it.
+    const isWholeCodeAppended =
+      characters.length === value.length + length && characters.startsWith(value);
+    const code = isWholeCodeAppended ? characters.slice(-length) : characters.slice(0, length);
     if (code === value) return;
     onChangeText(code);
     if (code.length === length) onComplete?.(code);
