@@ -21,16 +21,12 @@ export interface PlaceImportOptions {
   actorId?: string | null;
 }
 
-async function applyWrites(
-  transaction: Queryable,
-  writes: PlannedWrite[],
-  actorId: string | null,
-): Promise<void> {
+async function applyWrites(transaction: Queryable, writes: PlannedWrite[]): Promise<void> {
   const newPlaces = writes.filter(({ action }) => action === 'created').map(({ place }) => place);
   const changedPlaces = writes
     .filter(({ action }) => action === 'updated')
     .map(({ place }) => place);
-  await insertPlaces(transaction, newPlaces, actorId);
+  await insertPlaces(transaction, newPlaces);
   if ((await updatePlaces(transaction, changedPlaces)) !== changedPlaces.length) {
     throw new ApiError(
       'revision_conflict',
@@ -55,7 +51,7 @@ export async function importPlaces(
     if (!dryRun) await acquireAdvisoryLock(transaction, 'place-import');
     for await (const plannedRows of planImport(transaction, table, planOptions)) {
       for (const plannedRow of plannedRows) addRowToReport(report, plannedRow);
-      if (!dryRun) await applyWrites(transaction, plannedRows.filter(isPlannedWrite), actorId);
+      if (!dryRun) await applyWrites(transaction, plannedRows.filter(isPlannedWrite));
     }
     if (!dryRun && report.changes.length > 0) {
       await recordChange(transaction, {

@@ -12,6 +12,9 @@ const WRITTEN_COLUMNS = [
 ];
 const COLUMN_LIST = WRITTEN_COLUMNS.join(', ');
 
+// A proposal belongs to its contributor until an editor approves it.
+const IS_MUSEUM_PLACE = `places.status IN ('published', 'archived')`;
+
 export function listCatalogTopics(database: Queryable): Promise<CatalogTopic[]> {
   return queryRows(
     database,
@@ -31,7 +34,7 @@ export function listPlaceIdentities(
   return queryRows(
     database,
     `SELECT id, topic_id, external_id, import_key, title_de, title_en, lat, lon FROM places
-     WHERE $1::uuid IS NULL OR id > $1 ORDER BY id LIMIT $2`,
+     WHERE ${IS_MUSEUM_PLACE} AND ($1::uuid IS NULL OR id > $1) ORDER BY id LIMIT $2`,
     [afterId, pageSize],
   );
 }
@@ -40,16 +43,13 @@ export function listStoredPlaces(database: Queryable, ids: string[]): Promise<St
   return queryRows(database, `SELECT id, ${COLUMN_LIST} FROM places WHERE id = ANY($1)`, [ids]);
 }
 
-export async function insertPlaces(
-  database: Queryable,
-  places: StoredPlace[],
-  createdBy: string | null,
-): Promise<void> {
+/** The places belong to the museum: with `created_by`, they would count as proposals. */
+export async function insertPlaces(database: Queryable, places: StoredPlace[]): Promise<void> {
   await execute(
     database,
-    `INSERT INTO places (id, ${COLUMN_LIST}, status, created_by)
-     SELECT id, ${COLUMN_LIST}, 'published', $2 FROM json_populate_recordset(NULL::places, $1)`,
-    [JSON.stringify(places), createdBy],
+    `INSERT INTO places (id, ${COLUMN_LIST}, status)
+     SELECT id, ${COLUMN_LIST}, 'published' FROM json_populate_recordset(NULL::places, $1)`,
+    [JSON.stringify(places)],
   );
 }
 
@@ -68,14 +68,13 @@ export function updatePlaces(database: Queryable, places: StoredPlace[]): Promis
 
 export type ExportedPlace = StoredPlace & { topic: string; status: string };
 
-/** Proposals belong to their contributors until an editor approves them, and so are left out. */
 export function listExportedPlaces(database: Queryable): Promise<ExportedPlace[]> {
   return queryRows(
     database,
     `SELECT places.id, ${WRITTEN_COLUMNS.map((column) => `places.${column}`).join(', ')},
        places.status, topics.key AS topic
      FROM places JOIN topics ON topics.id = places.topic_id
-     WHERE places.status IN ('published', 'archived')
+     WHERE ${IS_MUSEUM_PLACE}
      ORDER BY topics.sort_index, topics.key, coalesce(places.title_de, places.title_en), places.id`,
   );
 }
