@@ -1,4 +1,3 @@
-import { adminOperations } from './admin/routes.js';
 import { authOperations } from './auth/routes.js';
 import { bundleOperations } from './bundles/routes.js';
 import { changeOperations } from './changes/routes.js';
@@ -40,7 +39,6 @@ export const operations: Operation[] = [
   ...proposalOperations,
   ...placeImportOperations,
   ...placeEditingOperations,
-  ...adminOperations,
   ...peopleOperations,
   ...changeOperations,
   ...webPageOperations,

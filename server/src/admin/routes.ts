@@ -1,3 +1,0 @@
-import type { Operation } from '../http/operation.js';
-
-export const adminOperations: Operation[] = [];
