@@ -11,6 +11,8 @@ export function createProposal(overrides: Partial<Proposal> = {}): Proposal {
     revision: 1,
     lastMutationId: null,
     submittedAt: '2020-03-01T12:00:00.000Z',
+    submittedLanguage: 'en',
+    hasUncheckedTexts: false,
     proposerName: null,
     nearbyPlaces: [],
     ...overrides,

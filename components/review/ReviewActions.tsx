@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/config/theme';
 import { useReview, type Decision } from '@/hooks/placeEditing/useReview';
 import type { Proposal } from '@/types/placeEditing';
@@ -33,6 +34,7 @@ export function ReviewActions({ proposal, onDecided }: ReviewActionsProps) {
 
   return (
     <View style={styles.actions}>
+      {proposal.hasUncheckedTexts && <Notice tone="warning" message={t('review.uncheckedTexts')} />}
       {!isRejecting && <FieldError message={errorMessage} />}
       <View style={styles.buttons}>
         <Button

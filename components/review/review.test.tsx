@@ -68,6 +68,14 @@ describe('the review queue', () => {
     expect(screen.getByText(/changed in the meantime/)).toBeOnTheScreen();
   });
 
+  test('warns that a translation is older than the submitted text', async () => {
+    const proposal = createProposal({ hasUncheckedTexts: true });
+
+    await renderAs('editor', '/admin/review', (api) => mockQueue(api, [proposal]));
+
+    expect(await screen.findByText(/Changed since it was translated/)).toBeOnTheScreen();
+  });
+
   test('says when it is empty', async () => {
     await renderAs('editor', '/admin/review', (api) => mockQueue(api, []));
 

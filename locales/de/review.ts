@@ -13,6 +13,8 @@ export const review: typeof english = {
   noNearbyPlaces: 'Kein veröffentlichter Ort im Umkreis von 30 m',
   nearbyPlaces_one: '{{count}} veröffentlichter Ort im Umkreis von 30 m',
   nearbyPlaces_other: '{{count}} veröffentlichte Orte im Umkreis von 30 m',
+  uncheckedTexts:
+    'Seit der Übersetzung oder dem Kurztext geändert. Prüfen Sie zuerst beide Sprachen.',
   approve: 'Freigeben',
   reject: 'Ablehnen',
   correctFirst: 'Zuerst korrigieren',

@@ -11,6 +11,7 @@ export const review = {
   noNearbyPlaces: 'No published place within 30 m',
   nearbyPlaces_one: '{{count}} published place within 30 m',
   nearbyPlaces_other: '{{count}} published places within 30 m',
+  uncheckedTexts: 'Changed since it was translated or summarised. Check both languages first.',
   approve: 'Approve',
   reject: 'Reject',
   correctFirst: 'Correct first',

@@ -51,7 +51,7 @@ export function toPlaceVersion(place: EditablePlace, language: Language = 'de'):
 }
 
 export function toProposalVersion(proposal: Proposal): PlaceVersion {
-  const language = proposal.contentLanguage;
+  const language = proposal.submittedLanguage;
   const toSingleLanguage = (text: string | null) => ({ de: null, en: null, [language]: text });
   const place = {
     ...proposal,

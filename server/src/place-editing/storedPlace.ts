@@ -2,6 +2,7 @@ import type pg from 'pg';
 
 import { acquireAdvisoryLock, execute, queryOptionalRow } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
+import type { Language } from '../http/language.js';
 import { assertCurrentRevision } from '../http/revisions.js';
 import type { PlaceStatus } from './schemas.js';
 
@@ -14,8 +15,7 @@ export interface StoredPlace {
   topicId: string;
   status: PlaceStatus;
   createdBy: string | null;
-  credit: string | null;
-  sourceUrl: string | null;
+  submittedLanguage: Language;
   revision: number;
   lastMutationId: string | null;
 }
@@ -42,8 +42,8 @@ export async function lockPlace(
   await acquireAdvisoryLock(transaction, `place ${placeId}`);
   return queryOptionalRow<StoredPlace>(
     transaction,
-    `SELECT topic_id AS "topicId", status, created_by AS "createdBy", credit,
-       source_url AS "sourceUrl", revision, last_mutation_id AS "lastMutationId"
+    `SELECT topic_id AS "topicId", status, created_by AS "createdBy",
+       submitted_language AS "submittedLanguage", revision, last_mutation_id AS "lastMutationId"
      FROM places WHERE id = $1 FOR NO KEY UPDATE`,
     [placeId],
   );

@@ -11,13 +11,16 @@ import {
 } from '../media/attachments.js';
 import type { User } from '../users/schemas.js';
 import type { ProposalInput } from './schemas.js';
+import { replaceTranslation } from './translations.js';
 
 type Description = ProposalInput['mediaDescriptions'][number];
 
-export const toTranslations = (text: string | null, language: Language) => ({
-  de: language === 'de' ? text : null,
-  en: language === 'en' ? text : null,
-});
+interface MediaContext {
+  user: User;
+  placeId: string;
+  language: Language;
+  keepsTranslations: boolean;
+}
 
 function isUnchanged(
   media: LockedMedia,
@@ -36,7 +39,7 @@ function assertWithinImageLimit(mediaList: LockedMedia[]): void {
 /** Checks that `user` may attach the proposal's files, and stores their descriptions. */
 export async function prepareProposalMedia(
   transaction: pg.PoolClient,
-  { user, placeId, language }: { user: User; placeId: string; language: Language },
+  { user, placeId, language, keepsTranslations }: MediaContext,
   { mediaIds, mediaDescriptions }: ProposalInput,
 ): Promise<void> {
   const mediaList = await lockMedia(transaction, mediaIds);
@@ -54,8 +57,8 @@ export async function prepareProposalMedia(
       if (isUnchanged(media, description, language)) continue;
       throw new ApiError('forbidden', `Media ${media.id} is in use, so its description is fixed`);
     }
-    await updateMediaDescriptions(transaction, [
-      { ...description, caption: toTranslations(description.caption, language) },
-    ]);
+    const keptCaption = keepsTranslations ? media.caption : undefined;
+    const caption = replaceTranslation(keptCaption, language, description.caption);
+    await updateMediaDescriptions(transaction, [{ ...description, caption }]);
   }
 }

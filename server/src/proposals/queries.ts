@@ -18,9 +18,22 @@ const NEARBY_RADIUS_DEG = NEARBY_RADIUS_M / METERS_PER_DEGREE;
 const REVIEW_STATE_COLUMNS = `
   status, reject_reason AS "rejectReason", revision, submitted_at AS "submittedAt"`;
 
+// A review shows one language, so it has to point out the texts that it leaves out.
+const UNCHECKED_TEXTS_COLUMN = `
+  revision IS NOT DISTINCT FROM submitted_revision AND (
+    num_nonnulls(summary_de, summary_en) > 0
+    OR CASE submitted_language WHEN 'de' THEN coalesce(title_en, body_en)
+      ELSE coalesce(title_de, body_de) END IS NOT NULL
+    OR EXISTS (
+      SELECT FROM place_media JOIN media ON media.id = media_id
+      WHERE place_id = proposal.id
+        AND CASE submitted_language WHEN 'de' THEN caption_en ELSE caption_de END IS NOT NULL)
+  ) AS "hasUncheckedTexts"`;
+
 // Expects the language as $1. At this range a flat projection equals the haversine distance.
 const SELECT_REVIEWS = `
   SELECT id, ${REVIEW_STATE_COLUMNS}, last_mutation_id AS "lastMutationId",
+    submitted_language AS "submittedLanguage", ${UNCHECKED_TEXTS_COLUMN},
     (SELECT display_name FROM users WHERE id = proposal.created_by) AS "proposerName",
     array(
       SELECT to_json(nearby) FROM (
@@ -51,7 +64,7 @@ async function addContents(database: Queryable, reviews: Review[], language: Lan
   });
 }
 
-/** Only the proposal's creator and editors find it. */
+/** Only editors and the creator find it. The creator gets the text that they can edit. */
 export async function getProposal(
   database: Queryable,
   placeId: string,
@@ -62,7 +75,12 @@ export async function getProposal(
     `${SELECT_REVIEWS} WHERE id = $2 AND (created_by = $3 OR $4)`,
     [language, placeId, user.id, user.roles.includes('editor')],
   );
-  const [proposal] = await addContents(database, reviews, language);
+  const ownCount = await execute(database, 'SELECT FROM places WHERE id = $1 AND created_by = $2', [
+    placeId,
+    user.id,
+  ]);
+  const contentLanguage = ownCount > 0 ? reviews[0]?.submittedLanguage : undefined;
+  const [proposal] = await addContents(database, reviews, contentLanguage ?? language);
   if (!proposal) throw createPlaceNotFoundError(placeId);
   return proposal;
 }
@@ -108,11 +126,15 @@ export function countPendingProposals(database: Queryable, userId: string): Prom
   ]);
 }
 
-/** Puts a rejected proposal at the end of the queue. */
-export async function requeueProposal(database: Queryable, placeId: string): Promise<void> {
+/** A rejected proposal joins the end of the queue, and a pending one keeps its position. */
+export async function recordSubmission(database: Queryable, placeId: string, language: Language) {
   await execute(
     database,
-    `UPDATE places SET status = 'pending', reject_reason = NULL, submitted_at = now() WHERE id = $1`,
-    [placeId],
+    `UPDATE places
+     SET status = 'pending', reject_reason = NULL, submitted_language = $2,
+       submitted_revision = revision,
+       submitted_at = CASE status WHEN 'rejected' THEN now() ELSE submitted_at END
+     WHERE id = $1`,
+    [placeId, language],
   );
 }

@@ -67,6 +67,10 @@ export const proposalSchema = z
     ...placeContentSchema.shape,
     ...reviewStateShape,
     lastMutationId: z.uuid().nullable(),
+    submittedLanguage: languageSchema.describe('The creator receives the texts in this language.'),
+    hasUncheckedTexts: z
+      .boolean()
+      .describe('True when a summary or translation is older than the latest submission.'),
     proposerName: z.string().nullable().describe('Null without a display name or an account.'),
     nearbyPlaces: z
       .array(z.object({ ...placeListItemSchema.shape, distanceM: z.int() }))

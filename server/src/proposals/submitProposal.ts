@@ -6,6 +6,7 @@ import { execute, runInTransaction } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import { LIMITS } from '../limits.js';
+import { getEditablePlace } from '../place-editing/queries.js';
 import { recordPlaceChange } from '../place-editing/service.js';
 import {
   assertBaseRevision,
@@ -16,9 +17,16 @@ import {
 } from '../place-editing/storedPlace.js';
 import { writePlace } from '../place-editing/writePlace.js';
 import type { User } from '../users/schemas.js';
-import { prepareProposalMedia, toTranslations } from './proposalMedia.js';
-import { countPendingProposals, requeueProposal } from './queries.js';
+import { prepareProposalMedia } from './proposalMedia.js';
+import { countPendingProposals, recordSubmission } from './queries.js';
 import type { ProposalInput } from './schemas.js';
+import { replaceTranslation } from './translations.js';
+
+interface Submitter {
+  user: User;
+  placeId: string;
+  language: Language;
+}
 
 async function lockOwnProposal(transaction: pg.PoolClient, request: PlaceRequest) {
   const stored = await lockPlace(transaction, request);
@@ -48,12 +56,39 @@ async function assertTopicIsPublished(transaction: pg.PoolClient, topicId: strin
   throw createFieldError('topicId', `no published topic has the id ${topicId}`);
 }
 
+/** Keeps what only editors write: summaries, translations, the credit and the source. */
+async function writeProposal(
+  transaction: pg.PoolClient,
+  submitter: Submitter,
+  stored: StoredPlace | null,
+  input: ProposalInput,
+): Promise<void> {
+  const { user, placeId, language } = submitter;
+  const place = stored && (await getEditablePlace(transaction, placeId));
+  // After a change of language, the other language holds the contributor's own previous text.
+  const keepsTranslations = stored?.submittedLanguage === language;
+  const translatedPlace = keepsTranslations ? place : null;
+  await prepareProposalMedia(transaction, { ...submitter, keepsTranslations }, input);
+  await writePlace(transaction, {
+    ...input,
+    id: placeId,
+    title: replaceTranslation(translatedPlace?.title, language, input.title),
+    summary: place?.summary ?? { de: null, en: null },
+    body: replaceTranslation(translatedPlace?.body, language, input.body),
+    credit: place?.credit ?? null,
+    sourceUrl: place?.sourceUrl ?? null,
+    initialStatus: 'pending',
+    createdBy: user.id,
+  });
+}
+
 /** Creates, edits or resubmits a proposal. A retry of the latest save changes nothing. */
 export function submitProposal(
   { config, pool }: ServiceContext,
-  { user, placeId, language }: { user: User; placeId: string; language: Language },
+  submitter: Submitter,
   input: ProposalInput,
 ): Promise<void> {
+  const { user, placeId } = submitter;
   const request = { userId: user.id, placeId };
   assertWithinCity(input, config.city.bounds);
   return runInTransaction(pool, async (transaction) => {
@@ -64,20 +99,8 @@ export function submitProposal(
     if (stored?.status !== 'pending') await assertBelowPendingLimit(transaction, user.id);
     if (stored?.topicId !== input.topicId) await assertTopicIsPublished(transaction, input.topicId);
 
-    await prepareProposalMedia(transaction, { user, placeId, language }, input);
-    // A summary or translation of the previous text is dropped: it would be published unreviewed.
-    await writePlace(transaction, {
-      ...input,
-      id: placeId,
-      title: toTranslations(input.title, language),
-      summary: { de: null, en: null },
-      body: toTranslations(input.body, language),
-      credit: stored?.credit ?? null,
-      sourceUrl: stored?.sourceUrl ?? null,
-      initialStatus: 'pending',
-      createdBy: user.id,
-    });
-    if (stored?.status === 'rejected') await requeueProposal(transaction, placeId);
+    await writeProposal(transaction, submitter, stored, input);
+    await recordSubmission(transaction, placeId, submitter.language);
     await recordPlaceChange(transaction, request, 'submitted');
   });
 }
