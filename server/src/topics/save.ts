@@ -8,6 +8,12 @@ type TopicWrite = TopicInput & { id: string; coverMediaId: string | null; sortIn
 
 async function replaceCategories(transaction: pg.PoolClient, { id, categories }: TopicWrite) {
   const keys = categories.map((category) => category.key);
+  // Waits for a request that is filing a place under one of the removed categories.
+  await execute(
+    transaction,
+    'SELECT FROM categories WHERE topic_id = $1 AND key <> ALL($2) FOR UPDATE',
+    [id, keys],
+  );
   const usedCategory = await queryOptionalRow<{ key: string }>(
     transaction,
     'SELECT category AS key FROM places WHERE topic_id = $1 AND category <> ALL($2) LIMIT 1',

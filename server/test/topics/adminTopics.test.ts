@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { execute } from '../../src/database/queries.js';
 import { adminTopicSchema, type AdminTopic } from '../../src/topics/adminSchemas.js';
 import type { Topic } from '../../src/topics/schemas.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
@@ -39,6 +40,12 @@ async function fetchTopicIds(): Promise<string[]> {
 
 const insertTopicPlace = (topic: AdminTopic, columns: object = {}) =>
   insertPlace(server.pool, { topic_id: topic.id, category: topic.categories[0]?.key, ...columns });
+
+const countBlockedSessions = () =>
+  execute(
+    server.pool,
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
 
 describe('creating a topic', () => {
   it('shows it to visitors last, with markers and a sensitive category', async () => {
@@ -152,6 +159,20 @@ describe('editing a topic', () => {
     const response = await editTopic(topic, { categories: [{ name: { en: 'Halls' } }] });
 
     expect(response.body.code).toBe('category_in_use');
+  });
+
+  it('refuses to remove a category that is getting its first place', async () => {
+    const topic = await createTopic();
+    const transaction = await server.pool.connect();
+    await transaction.query('BEGIN');
+    await insertPlace(transaction, { topic_id: topic.id, category: topic.categories[0]?.key });
+
+    const removal = Promise.resolve(editTopic(topic, { categories: [{ name: { de: 'Neu' } }] }));
+    await expect.poll(countBlockedSessions, { timeout: 10_000 }).toBe(1);
+    await transaction.query('COMMIT');
+    transaction.release();
+
+    expect((await removal).body.code).toBe('category_in_use');
   });
 
   it('takes the stops of an unpublished topic out of a tour and its duration', async () => {
