@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import type { Services } from '@/services/createServices';
 
+import { LanguageProvider } from './LanguageContext';
 import { ServicesContext } from './ServicesContext';
 import { ThemeProvider } from './ThemeContext';
 
@@ -19,7 +20,9 @@ export function AppProviders({ services, children }: { services: Services; child
         <I18nextProvider i18n={services.i18n}>
           <ThemeProvider preference={themePreference}>
             <GestureHandlerRootView style={styles.root}>
-              <KeyboardProvider>{children}</KeyboardProvider>
+              <KeyboardProvider>
+                <LanguageProvider>{children}</LanguageProvider>
+              </KeyboardProvider>
             </GestureHandlerRootView>
           </ThemeProvider>
         </I18nextProvider>

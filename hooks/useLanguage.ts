@@ -1,7 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
 
+import { LanguageContext } from '@/context/LanguageContext';
 import type { Language } from '@/types/language';
 
 export function useLanguage(): Language {
-  return useTranslation().i18n.language === 'de' ? 'de' : 'en';
+  return use(LanguageContext);
 }

@@ -9,8 +9,7 @@ import { Overline } from '@/components/ui/Overline';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { usePlacesById } from '@/hooks/content/usePlacesById';
-import type { SearchHit } from '@/types/api';
+import type { PlaceListItem, SearchHit } from '@/types/api';
 
 const ICONS = {
   place: 'book-outline',
@@ -20,13 +19,14 @@ const ICONS = {
 
 interface SearchHitRowProps {
   hit: SearchHit;
+  /** The hit's entry in the place list, if it has one. */
+  place: PlaceListItem | undefined;
   onPress(hit: SearchHit): void;
 }
 
-export const SearchHitRow = memo(function SearchHitRow({ hit, onPress }: SearchHitRowProps) {
+export const SearchHitRow = memo(function SearchHitRow({ hit, place, onPress }: SearchHitRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const place = usePlacesById().get(hit.placeId ?? '');
   if (place) return <PlaceRow place={place} onPress={() => onPress(hit)} />;
 
   return (

@@ -6,6 +6,7 @@ import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { QueryError } from '@/components/ui/QueryError';
 import { StatusView } from '@/components/ui/StatusView';
 import { SPACING } from '@/config/theme';
+import { usePlacesById } from '@/hooks/content/usePlacesById';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSearch } from '@/hooks/useSearch';
 import type { SearchHit } from '@/types/api';
@@ -23,6 +24,7 @@ interface SearchResultsProps {
 export function SearchResults({ text, scope, onSelect }: SearchResultsProps) {
   const { t } = useTranslation();
   const { query, isSettled } = useSearch(text);
+  const placesById = usePlacesById();
   // Deferred, so that rendering new rows never delays a keystroke.
   const allHits = useDeferredValue(query.data);
   const hits = allHits?.filter(({ kind }) => scope === 'all' || kind === 'place');
@@ -36,6 +38,7 @@ export function SearchResults({ text, scope, onSelect }: SearchResultsProps) {
       <SearchHitRow
         key={hit.placeId ?? `${hit.title} ${hit.lat} ${hit.lon}`}
         hit={hit}
+        place={placesById.get(hit.placeId ?? '')}
         onPress={onSelect}
       />
     ));

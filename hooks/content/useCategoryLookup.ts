@@ -1,8 +1,7 @@
-import { useCallback } from 'react';
+import { use, useCallback, useEffect } from 'react';
 
+import { TopicsContext } from '@/context/TopicsContext';
 import type { PlaceListItem, Topic } from '@/types/api';
-
-import { useTopics } from './useTopics';
 
 export interface PlaceCategory {
   topic: Topic | undefined;
@@ -13,7 +12,12 @@ export interface PlaceCategory {
 type CategoryReference = Pick<PlaceListItem, 'topicId' | 'category'>;
 
 export function useCategoryLookup(): (place: CategoryReference) => PlaceCategory {
-  const topics = useTopics().data;
+  const { topics, loadTopics } = use(TopicsContext);
+  // The places can load on a retry after the topics have failed.
+  useEffect(() => {
+    if (!topics) loadTopics();
+  }, [topics, loadTopics]);
+
   return useCallback(
     (place) => {
       const topic = topics?.find(({ id }) => id === place.topicId);

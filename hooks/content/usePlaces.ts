@@ -2,6 +2,6 @@ import { fetchPlaces } from '@/services/api/content';
 
 import { usePublicQuery } from './usePublicQuery';
 
-export function usePlaces() {
-  return usePublicQuery(['places'], fetchPlaces);
+export function usePlaces(options?: { refetchOnMount: boolean }) {
+  return usePublicQuery(['places'], fetchPlaces, options);
 }

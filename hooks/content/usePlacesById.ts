@@ -13,5 +13,6 @@ function getLookup(places: PlaceListItem[]): Map<string, PlaceListItem> {
 
 /** The published places by ID, empty until they load. All callers share one map. */
 export function usePlacesById(): ReadonlyMap<string, PlaceListItem> {
-  return getLookup(usePlaces().data ?? NO_PLACES);
+  // Search results mount during typing, which a revalidation of the whole list would interrupt.
+  return getLookup(usePlaces({ refetchOnMount: false }).data ?? NO_PLACES);
 }

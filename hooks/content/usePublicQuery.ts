@@ -10,7 +10,10 @@ export const PUBLIC_QUERY_KEY = ['public'] as const;
 export function usePublicQuery<Data>(
   key: string[],
   fetchData: (client: ApiClient) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'initialData' | 'select' | 'staleTime'>,
+  options?: Pick<
+    UseQueryOptions<Data>,
+    'enabled' | 'initialData' | 'refetchOnMount' | 'select' | 'staleTime'
+  >,
 ) {
   const { apiClient, publicQueryPersister } = useServices();
   const language = useLanguage();
