@@ -37,7 +37,10 @@ export function ProfileCard({ user }: { user: User }) {
           </View>
         )}
         <View style={styles.texts}>
-          <AppText variant="cardTitle" color={user.displayName ? 'text' : 'textSecondary'}>
+          <AppText
+            variant={user.displayName ? 'cardTitle' : 'rowTitle'}
+            color={user.displayName ? 'text' : 'textSecondary'}
+          >
             {user.displayName ?? t('auth.profile.addName')}
           </AppText>
           <AppText variant="secondary">{user.email}</AppText>

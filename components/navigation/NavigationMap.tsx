@@ -8,7 +8,6 @@ import { useRouteColors } from '@/components/map/useRouteColors';
 import { IconButton } from '@/components/ui/IconButton';
 import { SCREEN_PADDING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
-import { useTheme } from '@/context/ThemeContext';
 import { useTopic } from '@/hooks/content/useTopic';
 import type { Place } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
@@ -43,9 +42,7 @@ function addControlClearance(points: Coordinate[]): Coordinate[] {
 export function NavigationMap({ place, route, insets }: NavigationMapProps) {
   const { t } = useTranslation();
   const locationStore = useServices().location.store;
-  const { colors, isRemembrance } = useTheme();
-  const { color: defaultColor, outlineColor } = useRouteColors();
-  const color = isRemembrance ? colors.remembrance : defaultColor;
+  const { color, outlineColor } = useRouteColors();
   const topic = useTopic(place.topicId);
   const mapRef = useRef<CityMapHandle>(null);
   const [cameraMode, setCameraMode] = useState<CameraMode>('overview');

@@ -28,6 +28,8 @@ export function ChangeHistoryScreen() {
       >
         {(changes) => (
           <FlashList
+            // No row is focusable, so a keyboard needs the list itself to scroll.
+            tabIndex={0}
             data={changes}
             keyExtractor={({ id }) => String(id)}
             renderItem={({ item }) => <ChangeRow change={item} people={people} />}

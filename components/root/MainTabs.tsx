@@ -19,7 +19,7 @@ export function MainTabs() {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
-        <FloatingTabs {...props}>
+        <FloatingTabs {...props} hasScrim={props.state.routes[props.state.index]?.name !== 'index'}>
           <MiniPlayer />
         </FloatingTabs>
       )}

@@ -60,11 +60,11 @@ export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { s
         </Overline>
         <AppText variant="cardTitle">{title.trim() || t('myTours.untitled')}</AppText>
         <View style={styles.figures}>
+          {city && <TourFiguresRow figures={selectOfflineFigures(stops, tour, city)} />}
           <IconLabel
             icon="location-outline"
             label={t('tours.stopCount', { count: stops.length })}
           />
-          {city && <TourFiguresRow figures={selectOfflineFigures(stops, tour, city)} />}
         </View>
         {tour?.takedownReason ? (
           <IconLabel icon="ban-outline" color="danger" label={tour.takedownReason} />

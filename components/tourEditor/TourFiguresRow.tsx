@@ -16,8 +16,8 @@ export function TourFiguresRow({ figures }: { figures: TourFigures }) {
   if (figures.stops.length === 0) return null;
   return (
     <View style={styles.row}>
-      <IconLabel icon="walk-outline" label={mark(formatDistance(figures.distanceM))} />
       <IconLabel icon="time-outline" label={mark(formatDuration(figures.durationMin))} />
+      <IconLabel icon="walk-outline" label={mark(formatDistance(figures.distanceM))} />
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function MiniPlayer() {
         >
           <PlaceThumbnail place={place} size={48} />
           <View style={styles.text}>
-            <StopPositionLabel run={run} />
+            <StopPositionLabel run={run} numberOfLines={1} />
             <AppText variant="rowTitle" numberOfLines={1}>
               {place.title}
             </AppText>

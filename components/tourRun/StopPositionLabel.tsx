@@ -8,7 +8,13 @@ import { joinLabels } from '@/utils/joinLabels';
 import { isStopVisited } from '@/utils/tourRun/tourProgress';
 
 /** "Stop 2 of 6 · You are here". A separate component, so that a fix re-renders only this line. */
-export function StopPositionLabel({ run }: { run: TourRun }) {
+export function StopPositionLabel({
+  run,
+  numberOfLines,
+}: {
+  run: TourRun;
+  numberOfLines?: number;
+}) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { distanceM, isHere } = useDistanceToStop(run.stop);
@@ -24,5 +30,7 @@ export function StopPositionLabel({ run }: { run: TourRun }) {
     number: run.stopIndex + 1,
     count: run.tour.stops.length,
   });
-  return <Overline>{joinLabels(position, describeProximity())}</Overline>;
+  return (
+    <Overline numberOfLines={numberOfLines}>{joinLabels(position, describeProximity())}</Overline>
+  );
 }

@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.md },
   boxes: { flexDirection: 'row', gap: SPACING.sm },
   narrowBoxes: { gap: SPACING.xs },
-  box: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center' },
+  box: { flex: 1, minHeight: 52, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
   character: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },

@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,14 +12,20 @@ import { applyOpacity } from '@/utils/color';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+interface FloatingTabsProps extends PropsWithChildren<BottomTabBarProps> {
+  /** Fades out content that scrolls behind the bar. */
+  hasScrim: boolean;
+}
+
 /** The tab bar. `children` are drawn above it and count towards `useBottomInset`. */
 export function FloatingTabs({
   state,
   descriptors,
   navigation,
   insets,
+  hasScrim,
   children,
-}: PropsWithChildren<BottomTabBarProps>) {
+}: FloatingTabsProps) {
   const { adapters } = useServices();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
@@ -36,6 +43,13 @@ export function FloatingTabs({
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
     >
+      {hasScrim && (
+        <LinearGradient
+          colors={[applyOpacity(colors.background, 0), colors.background]}
+          locations={[0, 0.7]}
+          style={styles.scrim}
+        />
+      )}
       {children}
       <View style={styles.bar}>
         <BlurView tint={scheme} intensity={40} style={[StyleSheet.absoluteFill, styles.blur]} />
@@ -76,12 +90,14 @@ export function FloatingTabs({
 const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
     bottom: 0,
     gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bar: { borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
   blur: { borderRadius: RADIUS.pill, overflow: 'hidden' },
   tabs: {

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { TYPOGRAPHY } from '@/config/theme';
+
 import { AppText, type AppTextProps } from './AppText';
 import { ColorDot } from './ColorDot';
 
@@ -15,7 +17,9 @@ export function Overline({ dotColor, color, style, ...textProps }: OverlineProps
   }
   return (
     <View style={styles.row}>
-      <ColorDot color={dotColor} />
+      <View style={styles.dot}>
+        <ColorDot color={dotColor} />
+      </View>
       <AppText
         variant="overline"
         color={color ?? 'textSecondary'}
@@ -27,6 +31,8 @@ export function Overline({ dotColor, color, style, ...textProps }: OverlineProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', gap: 6 },
+  // As high as one line, so that the dot stays beside the first line of a wrapped label.
+  dot: { height: TYPOGRAPHY.overline.lineHeight, justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ export function Sheet({
           style={[
             styles.sheet,
             !isScrollable && styles.expanded,
-            { marginTop: insets.top + SPACING.xxxl, paddingBottom: insets.bottom },
+            { marginTop: insets.top + SPACING.sm, paddingBottom: insets.bottom },
           ]}
         >
           <View style={styles.header}>
@@ -65,7 +65,10 @@ export function Sheet({
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
+            >
               {children}
             </ScrollView>
           ) : (
@@ -97,5 +100,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: SPACING.sm,
   },
   content: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.lg },
+  contentAboveFooter: { paddingBottom: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: SPACING.lg,
+  },
 }));

@@ -8,7 +8,7 @@ import { Device } from '../support/Device';
 import type { Scene } from './catalog/types';
 import type { SampleContent } from './sampleContent';
 import { stubResponses } from './stubResponses';
-import { waitUntilSettled } from './waitUntilSettled';
+import { trackApiCalls, waitUntilSettled } from './waitUntilSettled';
 
 /** A phone with a notch and a home indicator. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 28 };
@@ -82,6 +82,7 @@ export class SceneLoader {
 
     const devTools = await device.page.context().newCDPSession(device.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    trackApiCalls(device.page);
     await stubResponses(device.page, scene);
     await device.launch(path);
     return device;

@@ -4,9 +4,9 @@ export const account: typeof english = {
   overline: 'Ihre Stadtspur',
   settings: 'Einstellungen',
   language: 'Sprache',
-  systemLanguage: 'Wie das Gerät',
+  systemLanguage: 'Automatisch',
   appearance: 'Darstellung',
-  themes: { system: 'Wie das Gerät', light: 'Hell', dark: 'Dunkel' },
+  themes: { system: 'Automatisch', light: 'Hell', dark: 'Dunkel' },
   switches: {
     isAutoplayEnabled: {
       title: 'Automatisch abspielen',

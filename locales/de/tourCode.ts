@@ -2,7 +2,7 @@ import type { tourCode as english } from '../en/tourCode';
 
 export const tourCode: typeof english = {
   label: 'Tour-Code',
-  prompt: 'Haben Sie einen Tour-Code von Ihrer Lehrkraft?',
+  prompt: 'Haben Sie einen Tour-Code erhalten?',
   searching: 'Die Tour wird gesucht …',
   checkCode:
     'Prüfen Sie den Code mit Ihrer Lehrkraft. Vielleicht ist die Tour auch nicht mehr veröffentlicht.',

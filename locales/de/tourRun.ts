@@ -5,7 +5,7 @@ export const tourRun: typeof english = {
   open: 'Laufende Tour öffnen: {{title}}',
   allStops: 'Alle Stationen',
   stopPosition: 'Station {{number}} von {{count}}',
-  youAreHere: 'Sie sind da',
+  youAreHere: 'Am Ort',
   arrived: 'Sie haben Station {{number}} erreicht: {{title}}',
   readTranscript: 'Transkript lesen',
   readText: 'Text lesen',

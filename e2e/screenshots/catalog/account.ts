@@ -18,7 +18,7 @@ export const ACCOUNT_SCREENS: Screen[] = [
       language: { act: ({ press, t }) => press(t('account.language')) },
       'display-name': {
         account: 'contributor',
-        act: ({ press, t }) => press(t('auth.profile.editName')),
+        act: ({ content, press }) => press(content.sessions.contributor.user.email),
       },
     },
   },

@@ -11,7 +11,7 @@ async function startTour({ page, press, t }: ActionContext) {
 
 async function downloadTour({ page, press, t }: ActionContext) {
   await press(t('downloads.download', { size: '' }));
-  await page.getByRole('button', { name: t('downloads.downloaded') }).waitFor();
+  await page.getByRole('button', { name: t('downloads.downloaded'), exact: true }).waitFor();
 }
 
 async function openDownloadedTourOffline(context: ActionContext) {
