@@ -1,24 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- The words by which a name is found. Street names are spelled both joined and apart, so this adds
--- each pair of neighbours as one word, and the parts of a compound such as Fischerfeldstraße.
-CREATE FUNCTION list_search_words(name text) RETURNS text[]
-LANGUAGE plpgsql STABLE STRICT PARALLEL SAFE AS $$
-DECLARE
-  words text[] := string_to_array(
-    regexp_replace(normalize_search_text(name), 'str\M', 'strasse', 'g'), ' '
-  );
-  result text[] := words;
-BEGIN
-  FOR word_index IN 1..cardinality(words) LOOP
-    result := result
-      || regexp_match(words[word_index], '^(.{3,}?)((?:land)?strasse|gasse|platz|allee|anlage|weg)$')
-      || (words[word_index] || words[word_index + 1]);
-  END LOOP;
-  RETURN array_remove(result, NULL);
-END;
-$$;
-
 -- The word, and the word without each of its letters. Two words that differ by one missing, extra,
 -- wrong or swapped letter share a variant. The `~` keeps variants out of prefix matches.
 CREATE FUNCTION list_typo_variants(word text) RETURNS text[]
@@ -35,17 +16,27 @@ BEGIN
 END;
 $$;
 
+-- The words by which a name is found, with their typo variants. Street names are spelled both
+-- joined and apart, so this adds the parts of a compound such as Fischerfeldstraße, and each pair
+-- of neighbours as one word. A mistyped pair is left to the trigram indexes.
 CREATE FUNCTION to_name_vector(name text) RETURNS tsvector
 LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$
 DECLARE
-  words text[] := coalesce(list_search_words(name), '{}');
-  lexemes text[] := words;
+  words text[] := string_to_array(
+    regexp_replace(normalize_search_text(coalesce(name, '')), 'str\M', 'strasse', 'g'), ' '
+  );
+  lexemes text[] := '{}';
   word text;
 BEGIN
-  FOREACH word IN ARRAY words LOOP
-    lexemes := lexemes || list_typo_variants(word);
+  FOR word_index IN 1..cardinality(words) LOOP
+    lexemes := lexemes || (words[word_index] || words[word_index + 1]);
+    FOREACH word IN ARRAY words[word_index]
+      || regexp_match(words[word_index], '^(.{3,}?)((?:land)?strasse|gasse|platz|allee|anlage|weg)$')
+    LOOP
+      lexemes := lexemes || word || list_typo_variants(word);
+    END LOOP;
   END LOOP;
-  RETURN array_to_tsvector(lexemes);
+  RETURN array_to_tsvector(array_remove(lexemes, NULL));
 END;
 $$;
 
@@ -61,10 +52,12 @@ BEGIN
   FOREACH word IN ARRAY string_to_array(normalize_search_text(input), ' ') LOOP
     -- A long word may be both mistyped and unfinished. A short one would then match too much.
     suffix := CASE WHEN length(word) >= 7 THEN ':*' ELSE '' END;
-    terms := terms || CASE match_mode
-      WHEN 'word' THEN word
-      WHEN 'prefix' THEN word || ':*'
-      WHEN 'typo' THEN
+    terms := terms || CASE
+      WHEN match_mode = 'word' THEN word
+      WHEN match_mode = 'prefix' THEN word || ':*'
+      -- Most addresses hold this word, so each of its variants would read most of the index.
+      WHEN word = 'strasse' THEN word
+      ELSE
         format('(%s:* | %s%s)', word, array_to_string(list_typo_variants(word), suffix || ' | '), suffix)
     END;
   END LOOP;
@@ -77,7 +70,7 @@ CREATE TABLE place_search (
   place_id uuid PRIMARY KEY REFERENCES places ON DELETE CASCADE,
   title_key_de text,
   title_key_en text,
-  -- The titles' words, and those of titles and address with their typo variants.
+  -- The titles alone, and the titles together with the address.
   title_vector tsvector NOT NULL,
   name_vector tsvector NOT NULL
 );
@@ -100,15 +93,16 @@ WITH (fastupdate = off);
 
 CREATE FUNCTION index_place() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-  titles text := concat_ws(' ', NEW.title_de, nullif(NEW.title_en, NEW.title_de));
+  title_vector tsvector :=
+    to_name_vector(concat_ws(' ', NEW.title_de, nullif(NEW.title_en, NEW.title_de)));
 BEGIN
   DELETE FROM place_search WHERE place_id = NEW.id;
   INSERT INTO place_search VALUES (
     NEW.id,
     to_search_key(NEW.title_de),
     to_search_key(NEW.title_en),
-    array_to_tsvector(list_search_words(titles)),
-    to_name_vector(titles) || to_name_vector(NEW.address)
+    title_vector,
+    title_vector || to_name_vector(NEW.address)
   );
   DELETE FROM place_text_search WHERE place_id = NEW.id;
   INSERT INTO place_text_search VALUES (

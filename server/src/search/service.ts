@@ -1,11 +1,8 @@
 import type { Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import { parseAddress } from '../streets/houseNumbers.js';
-import { searchAddresses, searchNames, searchTexts, type MatchMode } from './queries.js';
+import { findHits, SUFFICIENT_HIT_COUNT, type MatchMode } from './queries.js';
 import type { SearchHit } from './schemas.js';
-
-// With this many matching names, a search of the body texts would only add hits below them.
-const SUFFICIENT_HIT_COUNT = 5;
 
 /** Runs the tolerant, slower stages only when the stricter ones find too little. */
 export async function searchCity(
@@ -13,31 +10,24 @@ export async function searchCity(
   text: string,
   language: Language,
 ): Promise<SearchHit[]> {
-  const address = parseAddress(text);
-
-  async function searchNamesAndAddresses(mode: MatchMode): Promise<SearchHit[]> {
-    const addressHits = address ? await searchAddresses(database, address, mode) : [];
-    return [...addressHits, ...(await searchNames(database, text, language, mode))];
-  }
-
-  const prefixHits = await searchNamesAndAddresses('prefix');
-  if (prefixHits.length >= SUFFICIENT_HIT_COUNT || prefixHits[0]?.kind === 'address') {
-    return prefixHits;
-  }
-
-  const hits = mergeHits(prefixHits, await searchTexts(database, text, language));
+  const { nameHits, textHits } = await findHits(database, text, language, 'prefix');
+  const hits = mergeHits(nameHits, textHits);
   // One mistyped word often starts another name by chance, which several words hardly ever do.
-  const isMatchedPhrase = prefixHits.length > 0 && text.includes(' ');
-  if (isMatchedPhrase || hits.length >= SUFFICIENT_HIT_COUNT) return hits;
+  const isMatchedPhrase = nameHits.length > 0 && text.includes(' ');
+  if (isMatchedPhrase || hits.length >= SUFFICIENT_HIT_COUNT || hits[0]?.kind === 'address') {
+    return hits;
+  }
+
+  const findNameHits = async (name: string, mode: MatchMode) =>
+    (await findHits(database, name, language, mode)).nameHits;
 
   // The street data may lack the house number, and the street is then the best answer.
-  const streetHits = address
-    ? await searchNames(database, address.streetName, language, 'prefix')
-    : [];
+  const address = parseAddress(text);
+  const streetHits = address ? await findNameHits(address.streetName, 'prefix') : [];
   if (streetHits.length > 0) return mergeHits(hits, streetHits);
 
-  const typoHits = mergeHits(hits, await searchNamesAndAddresses('typo'));
-  return typoHits.length > 0 ? typoHits : searchNamesAndAddresses('trigram');
+  const typoHits = mergeHits(hits, await findNameHits(text, 'typo'));
+  return typoHits.length > 0 ? typoHits : findNameHits(text, 'trigram');
 }
 
 function mergeHits(hits: SearchHit[], laterHits: SearchHit[]): SearchHit[] {

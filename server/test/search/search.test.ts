@@ -56,6 +56,9 @@ test.each([
   ['Musterkann', 'Erika Mustermann'],
   ['Mainkei', 'Mainkai'],
   ['Berlimer Straße 27', 'Berliner Straße 27'],
+  ['Berliner Strßae 27', 'Berliner Straße 27'],
+  ['Berlimerstraße 27', 'Berliner Straße 27'],
+  ['Fischerfedlstraße 16', 'Erika Mustermann'],
 ])('the typo "%s" finds %s first', async (q, expectedTitle) => {
   expect((await searchTitles(q))[0]).toBe(expectedTitle);
 });
@@ -66,6 +69,12 @@ test.each([
   ['Mainkai 3-5', ['Mainkai 3', 'Mainkai 5']],
 ])('"%s" matches a range of house numbers', async (q, expectedTitles) => {
   expect(await searchTitles(q)).toEqual(expectedTitles);
+});
+
+test('a title that starts with the text precedes a shorter one that repeats its start', async () => {
+  await insertPlace(server.pool, { title_de: 'Selma Bär' });
+  await insertPlace(server.pool, { title_de: 'Selma Seligmann' });
+  expect(await searchTitles('Selma Sel')).toEqual(['Selma Seligmann', 'Selma Bär']);
 });
 
 test('an unknown house number finds its street', async () => {
