@@ -6,6 +6,9 @@ import type { Logger } from 'pino';
 const CONNECTION_TIMEOUT_MS = 10_000;
 // Frees a connection whose server has stopped answering. No single import statement takes as long.
 const QUERY_TIMEOUT_MS = 120_000;
+// A new connection loads dictionaries and plans its statements, which takes longer than a search.
+// With the default of 10 s, most requests to a quiet server would pay for that.
+const IDLE_TIMEOUT_MS = 180_000;
 
 /** Fills in the operating system's user name as psql does; pg reads only $USER, which may be unset. */
 export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
@@ -25,6 +28,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     ...createConnectionOptions(databaseUrl),
     query_timeout: QUERY_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     types,
   });

@@ -6,7 +6,7 @@ import type { Request, Response } from 'express';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 
-import { createContentVersionReader } from '../database/contentVersion.js';
+import { createSharedReader } from '../database/sharedReader.js';
 
 const MAX_CACHE_BYTES = 128 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
@@ -14,6 +14,11 @@ const ENTRY_OVERHEAD_BYTES = 1024;
 const MIN_COMPRESSED_BYTES = 4096;
 // Quality 5 takes 2% of the time of quality 11, for a result that is about 15% larger.
 const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } };
+
+const VERSION_STATEMENT = {
+  name: 'read_content_version',
+  text: 'SELECT version FROM content_version',
+};
 
 const compressBrotli = promisify(zlib.brotliCompress);
 const compressGzip = promisify(zlib.gzip);
@@ -56,8 +61,8 @@ function sendCachedResponse(request: Request, response: Response, cached: Cached
 
 /** Holds serialised and compressed JSON responses for as long as the content version lasts. */
 export function createContentCache(database: pg.Pool) {
-  const readContentVersion = createContentVersionReader(database);
-  let latestVersion: string | null = null;
+  const readContentVersion = createSharedReader<{ version: string }>(database, VERSION_STATEMENT);
+  let latestVersion: string | undefined;
   const cache = new LRUCache<string, CachedResponse, LoadContent>({
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: ({ identity, compressed }) =>
@@ -71,7 +76,7 @@ export function createContentCache(database: pg.Pool) {
 
   return {
     async sendContent(request: Request, response: Response, key: string, loadContent: LoadContent) {
-      const version = await readContentVersion();
+      const version = (await readContentVersion())[0]?.version;
       if (version !== latestVersion) cache.clear();
       latestVersion = version;
       const cached = await cache.forceFetch(`${version} ${key}`, { context: loadContent });

@@ -1,13 +1,14 @@
 import type { Actor } from '@valhallajs/valhallajs';
 
 import type { ServiceContext } from '../context.js';
+import { createSharedReader } from '../database/sharedReader.js';
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
 import { WALKING_SPEED_KMH } from '../limits.js';
 import { createSerialQueue } from '../serialQueue.js';
 import { isExistingPath } from '../storage/files.js';
-import { findStreetVersion } from '../streets/queries.js';
+import { findStreetVersion, STREET_VERSION_STATEMENT } from '../streets/queries.js';
 import { getGraphDirectory, getVersionDirectory } from '../streets/storage.js';
 import { openGraph } from './graph.js';
 import type { Route } from './schemas.js';
@@ -40,6 +41,7 @@ export function createRoutingEngine({
 }: Pick<ServiceContext, 'pool' | 'config'>): RoutingEngine {
   let loaded: { version: string; actor: Actor } | null = null;
   const enqueueLongRoute = createSerialQueue();
+  const readStreetVersion = createSharedReader<{ version: string }>(pool, STREET_VERSION_STATEMENT);
 
   const getGraphPath = (version: string) =>
     getGraphDirectory(getVersionDirectory(config.storageDirectory, version));
@@ -51,7 +53,7 @@ export function createRoutingEngine({
 
   // The version is read per request, so that an import by another process takes effect at once.
   async function getActor(): Promise<Actor> {
-    const version = await findStreetVersion(pool);
+    const version = (await readStreetVersion())[0]?.version ?? null;
     if (version === loaded?.version) return loaded.actor;
     if (version === null || !(await isExistingPath(getGraphPath(version)))) {
       throw new ApiError('routing_unavailable', 'No routing graph; import streets.osm.pbf');

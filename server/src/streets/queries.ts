@@ -4,11 +4,13 @@ import { execute, queryOptionalRow, type Queryable } from '../database/queries.j
 import type { Street } from './collectStreets.js';
 import { expandHouseNumber } from './houseNumbers.js';
 
+export const STREET_VERSION_STATEMENT = {
+  name: 'find_street_version',
+  text: 'SELECT version FROM street_import',
+};
+
 export async function findStreetVersion(database: Queryable): Promise<string | null> {
-  const row = await queryOptionalRow<{ version: string }>(database, {
-    name: 'find_street_version',
-    text: 'SELECT version FROM street_import',
-  });
+  const row = await queryOptionalRow<{ version: string }>(database, STREET_VERSION_STATEMENT);
   return row?.version ?? null;
 }
 
