@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 
-/** When the app becomes visible, rereads the phone's settings and sends unsaved tour edits. */
+/** Sends unsaved tour edits, and rereads the phone's settings when the app becomes visible. */
 export function useAppLifecycle(): void {
   const { location, syncLanguage, tourAuthoring } = useServices();
 
@@ -12,9 +12,10 @@ export function useAppLifecycle(): void {
     void location.refreshAvailability();
     const subscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
+      // Also on leaving, since the system suspends the timer of a pending autosave.
+      tourAuthoring.startUpload();
       if (appState !== 'active') return;
       syncLanguage();
-      tourAuthoring.startUpload();
       void location.refreshAvailability().then(location.syncTracking);
     });
     return () => subscription.remove();

@@ -47,7 +47,7 @@ export function createTourWorkspaceStore() {
     setTours(tours: AuthoredTour[]): void {
       const drafts = store.getState().drafts.flatMap((draft) => {
         const tour = tours.find(({ id }) => id === draft.id);
-        return (tour ? reconcileDraft(draft, tour) : draft) ?? [];
+        return reconcileDraft(draft, tour) ?? [];
       });
       store.setState({ tours, drafts });
     },

@@ -44,6 +44,7 @@ export async function createWorkspaceEnvironment(tourFields: Partial<AuthoredTou
 
   const app = await startApp();
   await app.workspace.refreshTours('own');
+  await flushPromises();
   const getServerTour = () => server.tours.get(OWN_TOUR.id);
   return { ...app, adapters, getServerTour, restart: startApp, server, setConnected };
 }

@@ -34,8 +34,7 @@ export function useTourSync(scope: TourScope) {
   return useQuery({
     queryKey: ['private', 'authored-tours', user?.id, scope, useLanguage()],
     async queryFn() {
-      await workspace.uploadDrafts();
-      await workspace.refreshTours(scope);
+      await workspace.uploadDrafts().finally(() => workspace.refreshTours(scope));
       // The workspace holds the data. The query only reports the request's state.
       return true;
     },

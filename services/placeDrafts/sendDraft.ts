@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode, isNotFoundError } from '@/services/api/ApiError';
+import { hasErrorCode, isNotFoundError } from '@/services/api/ApiError';
 import type { CoreServices } from '@/services/createCoreServices';
 import { uploadMediaItem } from '@/services/uploadMediaItem';
 import type { MediaItem } from '@/types/forms';
@@ -25,19 +25,13 @@ interface SendOptions {
 
 /** Uploads the draft's remaining files and saves it. It can be repeated after any failure. */
 export async function sendDraft(core: CoreServices, options: SendOptions): Promise<void> {
-  const { endpoint, onProgress } = options;
+  const { endpoint, onProgress, userId } = options;
   const { base, values } = options.draft;
   let draft = options.draft;
 
   function updateDraft(changes: Partial<PlaceDraft>): void {
     draft = { ...draft, ...changes };
     options.onDraftChange(changes);
-  }
-
-  /** Uploads are slow enough for another account to sign in between two requests. */
-  function assertSameUser(): void {
-    if (core.session.getActiveUserId() === options.userId) return;
-    throw new ApiError('unauthenticated', 'The owner of the draft is not signed in', 401);
   }
 
   async function uploadFiles(): Promise<MediaItem[]> {
@@ -47,7 +41,7 @@ export async function sendDraft(core: CoreServices, options: SendOptions): Promi
       if (!mediaId) {
         const reportProgress = (progress: number) =>
           onProgress({ index, itemCount: values.media.length, progress });
-        assertSameUser();
+        core.session.assertActiveUser(userId);
         reportProgress(0);
         mediaId = await uploadMediaItem(core, item, reportProgress);
         updateDraft({ uploadedIds: { ...draft.uploadedIds, [item.key]: mediaId } });
@@ -81,7 +75,7 @@ export async function sendDraft(core: CoreServices, options: SendOptions): Promi
       ? lastAttempt
       : { mutationId: core.adapters.system.createUuid(), revision: await findBaseRevision() };
     updateDraft({ lastAttempt: { mutationId, revision, contentJson } });
-    assertSameUser();
+    core.session.assertActiveUser(userId);
     await endpoint.save(core.apiClient, base.placeId, content, { mutationId, revision });
   }
 

@@ -3,6 +3,8 @@ import { createSessionStore, SIGNED_OUT_STATE } from '@/store/sessionStore';
 import type { User } from '@/types/account';
 import { ignoreError } from '@/utils/ignoreError';
 
+import { ApiError } from '../api/ApiError';
+
 /** Who is signed in on this device, and their token. It makes no requests. */
 export function createSessionService({ keyValue, token: keychain }: Adapters) {
   const store = createSessionStore(keyValue);
@@ -47,6 +49,12 @@ export function createSessionService({ keyValue, token: keychain }: Adapters) {
     store,
     getActiveUserId,
     getToken,
+
+    /** Call it before sending `userId`'s draft: another account may have signed in since. */
+    assertActiveUser(userId: string): void {
+      if (getActiveUserId() === userId) return;
+      throw new ApiError('unauthenticated', `The user ${userId} has no active session`, 401);
+    },
 
     /** A late 401 for an earlier token must not end the current session. */
     async handleUnauthorized(refusedToken: string): Promise<void> {

@@ -28,9 +28,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
   void enqueue(() => storage.hydration);
 
   function getClient() {
-    if (core.session.getActiveUserId() !== userId) {
-      throw new ApiError('unauthenticated', `The user ${userId} has no active session`, 401);
-    }
+    core.session.assertActiveUser(userId);
     if (core.connectivityStore.getState().isOffline) {
       throw new ApiError('offline', 'The device is offline');
     }
@@ -66,16 +64,23 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
     }
   }
 
+  /** Attempts every draft, so that one that keeps failing does not block the others. */
+  async function uploadDrafts(): Promise<void> {
+    await storage.hydration;
+    const results = await Promise.allSettled(
+      store.getState().drafts.map(({ id }) => enqueue(() => uploadDraft(id))),
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    store.setState({ hasUploadError: failure !== undefined });
+    await storage.flush();
+    if (failure) throw failure.reason;
+  }
+
   return {
     ...createDraftEditor(store, createUuid),
     store,
     saveDraft,
-
-    async uploadDrafts(): Promise<void> {
-      await enqueue(async () => {
-        for (const { id } of store.getState().drafts) await uploadDraft(id);
-      }).finally(storage.flush);
-    },
+    uploadDrafts,
 
     refreshTours: (scope: TourScope) =>
       enqueue(async () => {

@@ -32,6 +32,7 @@ export function createWorkspaceStorage(
   const toursPath = `authored-tours/${userId}.json`;
   const enqueue = createTaskQueue();
   let storedDrafts: TourDraft[] = [];
+  let storedTours: AuthoredTour[] = [];
 
   async function readDrafts(): Promise<TourDraft[]> {
     const tourIds = parseList<string>(await keyValue.getItem(indexKey));
@@ -41,23 +42,25 @@ export function createWorkspaceStorage(
 
   async function hydrate(): Promise<void> {
     // The file is only a cache: the next refresh replaces an unreadable one.
-    const tours = await files
+    storedTours = await files
       .readText(toursPath)
       .then(parseList<AuthoredTour>)
       .catch(() => []);
     try {
       storedDrafts = await readDrafts();
     } finally {
-      store.setState({ tours, drafts: storedDrafts, isHydrated: true });
+      // `setTours` reconciles the drafts, in case the app ended between writing the two.
+      store.setState({ drafts: storedDrafts });
+      store.setTours(storedTours);
+      store.setState({ isHydrated: true });
     }
   }
 
   const draftsRead = hydrate();
 
-  async function writeChangedDrafts(): Promise<void> {
+  async function writeChangedDrafts(drafts: TourDraft[]): Promise<void> {
     // Rejects after a failed read, since a new index would orphan the drafts that were not read.
     await draftsRead;
-    const drafts = store.getState().drafts.filter(hasLocalChanges);
     const tourIds = drafts.map((draft) => draft.id);
     // The index goes first: an ID without a draft is ignored, but a draft without an ID is lost.
     if (tourIds.length > 0) await keyValue.setItem(indexKey, serialize(tourIds));
@@ -72,11 +75,18 @@ export function createWorkspaceStorage(
     storedDrafts = drafts;
   }
 
-  function writeTours(): Promise<void> {
-    const { tours } = store.getState();
-    return tours.length > 0
-      ? files.writeText(toursPath, serialize(tours))
-      : files.remove(toursPath);
+  async function writeChangedTours(tours: AuthoredTour[]): Promise<void> {
+    if (tours === storedTours) return;
+    storedTours = tours;
+    if (tours.length > 0) await files.writeText(toursPath, serialize(tours));
+    else await files.remove(toursPath);
+  }
+
+  async function writeChanges(): Promise<void> {
+    const { drafts, tours } = store.getState();
+    // The tours go first, so that a saved draft is removed only once its tour has replaced it.
+    await writeChangedTours(tours).catch(ignoreError);
+    await writeChangedDrafts(drafts.filter(hasLocalChanges));
   }
 
   function setStorageError(hasStorageError: boolean): void {
@@ -84,14 +94,11 @@ export function createWorkspaceStorage(
   }
 
   store.subscribe(({ drafts, tours }, previous) => {
-    if (!previous.isHydrated) return;
-    if (drafts !== previous.drafts) {
-      enqueue(writeChangedDrafts).then(
-        () => setStorageError(false),
-        () => setStorageError(true),
-      );
-    }
-    if (tours !== previous.tours) enqueue(writeTours).catch(ignoreError);
+    if (!previous.isHydrated || (drafts === previous.drafts && tours === previous.tours)) return;
+    enqueue(writeChanges).then(
+      () => setStorageError(false),
+      () => setStorageError(true),
+    );
   });
 
   return {

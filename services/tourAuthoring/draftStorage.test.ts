@@ -82,3 +82,42 @@ test('a tour that never reached the server can be deleted offline', async () => 
 
   expect(workspace.store.findDraft(id)).toBeUndefined();
 });
+
+test('a saved edit survives an exit before the copy of its tour is written', async () => {
+  const { adapters, editTitle, restart, server, workspace } = await createWorkspaceEnvironment();
+  editTitle('Edited');
+  await flushPromises();
+  jest.spyOn(adapters.files, 'writeText').mockReturnValue(new Promise(() => {}));
+  void workspace.uploadDrafts();
+  await flushPromises();
+  server.state.losesResponses = true;
+
+  const app = await restart();
+
+  expect(app.getLocalTitle()).toBe('Edited');
+});
+
+test('a stored draft that is older than its own save is no conflict after a restart', async () => {
+  const { adapters, editTitle, restart, workspace } = await createWorkspaceEnvironment();
+  editTitle('Edited');
+  await flushPromises();
+  jest.spyOn(adapters.keyValue, 'removeItem').mockRejectedValue(new Error('process ended'));
+  await workspace.uploadDrafts();
+
+  const app = await restart();
+
+  expect(app.getSaveState()).toBe('saved');
+});
+
+test('an outdated copy of a published tour does not cause an autosave', async () => {
+  const { adapters, editTitle, getServerTour, restart, workspace } =
+    await createWorkspaceEnvironment();
+  jest.spyOn(adapters.files, 'writeText').mockRejectedValue(new Error('disk is full'));
+  await workspace.publish(OWN_TOUR, { isListed: false });
+  editTitle('Half a thought');
+
+  const app = await restart();
+  await app.workspace.uploadDrafts();
+
+  expect(getServerTour()?.title).toBe('Year 9');
+});

@@ -3,6 +3,7 @@ import { PUBLISHED_FIELDS } from '@/test/fakeTourServer';
 import { createErrorBody } from '@/test/mockPublicContent';
 import { createUser } from '@/test/signedIn';
 import { createWorkspaceEnvironment, OWN_TOUR } from '@/test/tourWorkspace';
+import { createEmptyContent } from '@/utils/tourAuthoring/tourContent';
 
 describe('a draft', () => {
   test('edited offline is saved in one request on reconnect', async () => {
@@ -91,6 +92,47 @@ describe('a draft', () => {
     expect([getSaveState(), api.history.put.length]).toEqual(['refused', 1]);
     editTitle('Edited again');
     expect(getSaveState()).toBe('queued');
+  });
+
+  test('keeps an edit that is typed while its save is in flight', async () => {
+    const { api, editTitle, getServerTour, server, workspace } = await createWorkspaceEnvironment();
+    api.resetHandlers();
+    api.onPut(/^\/tours\//).replyOnce(() => {
+      editTitle('Second');
+      server.mockApi(api);
+      return [200, server.updateTour(OWN_TOUR.id, { title: 'First' })];
+    });
+    editTitle('First');
+
+    await workspace.uploadDrafts();
+
+    expect(getServerTour()).toMatchObject({ title: 'Second', revision: 3 });
+  });
+
+  test('is saved although the save of another draft keeps failing', async () => {
+    const { api, editTitle, getServerTour, server, workspace } = await createWorkspaceEnvironment();
+    editTitle('Edited');
+    const content = { ...createEmptyContent('en'), title: 'Failing' };
+    const failingId = workspace.createDraft({ scope: 'own', content, isValid: true });
+    api.resetHandlers();
+    api.onPut(`/tours/${failingId}`).reply(500, createErrorBody('internal_error'));
+    server.mockApi(api);
+
+    await expect(workspace.uploadDrafts()).rejects.toMatchObject({ status: 500 });
+
+    expect(getServerTour()?.title).toBe('Edited');
+    expect(workspace.store.getState().hasUploadError).toBe(true);
+  });
+
+  test('without changes disappears when its tour is deleted elsewhere', async () => {
+    const { editTitle, server, workspace } = await createWorkspaceEnvironment();
+    editTitle('Edited');
+    await workspace.uploadDrafts();
+    server.tours.clear();
+
+    await workspace.refreshTours('own');
+
+    expect(workspace.store.findDraft(OWN_TOUR.id)).toBeUndefined();
   });
 });
 

@@ -72,9 +72,13 @@ export function getSaveState(
  * Moves the draft onto `tour` when that overwrites nobody's edit, and returns null when the draft
  * adds nothing to it. A draft that keeps its older base revision is in conflict.
  */
-export function reconcileDraft(draft: TourDraft, tour: AuthoredTour): TourDraft | null {
+export function reconcileDraft(draft: TourDraft, tour: AuthoredTour | undefined): TourDraft | null {
+  // A missing tour is either new or deleted.
+  if (!tour) return draft.base.revision === 0 || hasLocalChanges(draft) ? draft : null;
+  if (tour.revision < draft.base.revision) return draft;
+
   const base = toDraftBase(tour);
-  if (tour.revision <= draft.base.revision) {
+  if (tour.revision === draft.base.revision) {
     // A takedown changes the status and not the revision.
     const { isPublished } = base;
     if (isPublished === draft.base.isPublished) return draft;
