@@ -12,7 +12,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'Der Server des Museums',
     paragraphs: [
       'Um Texte, Bilder, Ton und Suchergebnisse zu liefern, erhält der Server Ihre IP-Adresse, Ihre Sprache und Ihre Anfrage. Seine Protokolle enthalten keine Suchtexte, Positionen, E-Mail-Adressen oder Anmeldecodes.',
-      'Gegen Missbrauch zählt er manche Anfragen, etwa Anmeldeversuche und falsche Tourcodes, unter einem Hashwert der IP- oder E-Mail-Adresse. Ein Zähler wird kurz nach seinem Ablauf gelöscht. Rechtsgrundlage ist unser berechtigtes Interesse an einem funktionierenden und sicheren Dienst (Art. 6 Abs. 1 lit. f DSGVO).',
+      'Gegen Missbrauch zählt er manche Anfragen, etwa Anmeldeversuche und falsche Tour-Codes, unter einem Hashwert der IP- oder E-Mail-Adresse. Ein Zähler wird kurz nach seinem Ablauf gelöscht. Rechtsgrundlage ist unser berechtigtes Interesse an einem funktionierenden und sicheren Dienst (Art. 6 Abs. 1 lit. f DSGVO).',
     ],
   },
   {
@@ -35,7 +35,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Auf Ihrem Gerät',
     paragraphs: [
-      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher.',
+      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie das Konto auf diesem Gerät löschen oder die App entfernen.',
       'Texte liest der Sprachdienst Ihres Geräts vor. Je nach Einstellung kann dessen Hersteller sie online verarbeiten. Die App sieht nur die Fotos und Dateien, die Sie auswählen. Sie erkennt, ob gerade ein Anruf läuft, damit währenddessen kein Ton startet, aber nicht, wer anruft.',
     ],
   },
@@ -43,19 +43,19 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'Wenn Sie ein Konto haben',
     paragraphs: [
       'Wir speichern Ihre E-Mail-Adresse, Ihren Anzeigenamen, falls Sie einen angeben, Ihre Rollen und das Datum der Kontoeröffnung. An die Adresse senden wir Ihre Anmeldecodes. Ein Code gilt 10 Minuten, eine Anmeldung 30 Tage; beide speichern wir nur als Hashwert. Außer Ihnen sieht nur die Redaktion des Museums Ihre Adresse.',
-      'Außerdem speichern wir Ihre Touren und Vorschläge samt Bildern. Standort- und Kameradaten werden aus Bildern entfernt, ungenutzte Uploads nach einer Woche gelöscht. Eine veröffentlichte Tour ist nach Ihrer Wahl für alle oder nur mit ihrem Code zugänglich. Ein Vorschlag wird öffentlich, sobald die Redaktion ihn annimmt. Die Redaktion sieht, wer welche Inhalte geändert hat. Rechtsgrundlage ist Art. 6 Abs. 1 lit. b DSGVO.',
+      'Außerdem speichern wir Ihre Touren und Vorschläge samt Bildern. Standort- und Kameradaten werden aus Bildern entfernt, ungenutzte Uploads nach einer Woche gelöscht. Eine veröffentlichte Tour ist nach Ihrer Wahl für alle oder nur mit ihrem Code zugänglich. Ein Vorschlag wird öffentlich, sobald die Redaktion ihn annimmt. Die Redaktion sieht, wer Inhalte des Museums geändert hat. Rechtsgrundlage ist Art. 6 Abs. 1 lit. b DSGVO.',
     ],
   },
   {
     heading: 'Eine Tour melden',
     paragraphs: [
-      'Wenn Sie eine Tour melden, erhält die Redaktion des Museums Ihre Begründung, um die Tour zu prüfen (Art. 6 Abs. 1 lit. f DSGVO).',
+      'Wenn Sie eine Tour melden, erhält die Redaktion des Museums den Grund und Ihre Angaben, erfährt aber nicht, wer Sie sind. Sie sieht auch den Anzeigenamen der Person, die die Tour erstellt hat. Nimmt sie die Tour offline oder sperrt sie das Veröffentlichen, speichern wir diese Entscheidung bei deren Konto (Art. 6 Abs. 1 lit. f DSGVO).',
     ],
   },
   {
     heading: 'Ihre Rechte',
     paragraphs: [
-      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen und Touren sofort; Ihre Vorschläge und Uploads bleiben ohne Bezug zu Ihnen erhalten.',
+      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen und Touren sofort; Ihre Vorschläge und Uploads bleiben ohne Bezug zu Ihnen erhalten. Sie können das Konto auch ohne die App löschen, auf einer Seite des Museumsservers.',
       'Sie haben das Recht auf Auskunft, Berichtigung, Löschung, Übertragung und Einschränkung der Verarbeitung, auf Widerspruch und auf den Widerruf einer Einwilligung für die Zukunft. Schreiben Sie an die oben genannte Adresse. Sie können sich auch bei einer Aufsichtsbehörde beschweren, etwa beim Hessischen Beauftragten für Datenschutz und Informationsfreiheit.',
     ],
   },

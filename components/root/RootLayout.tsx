@@ -2,24 +2,19 @@ import { Stack } from 'expo-router';
 
 import { RunningTourRefresh } from '@/components/tourRun/RunningTourRefresh';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useTheme } from '@/context/ThemeContext';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useStackOptions } from '@/hooks/useStackOptions';
 
 import { TopicsProvider } from './TopicsProvider';
 import { WelcomeGate } from './WelcomeGate';
 
 export function RootLayout() {
-  const { colors } = useTheme();
+  const screenOptions = useStackOptions();
   useAppLifecycle();
   return (
     <TopicsProvider>
       <Stack
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: colors.background },
-          // iOS 26 goes back on a swipe from anywhere, which competes with maps and sliders.
-          fullScreenGestureEnabled: false,
-        }}
+        screenOptions={screenOptions}
         screenLayout={({ route, children }) => (
           <WelcomeGate routeName={route.name}>{children}</WelcomeGate>
         )}

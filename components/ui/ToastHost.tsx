@@ -1,15 +1,26 @@
-import { Toaster } from 'sonner-native';
+import { isValidElement, type PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
+import { Toaster, type ToastProps } from 'sonner-native';
 
 import { FLOATING_SHADOW, RADIUS, TYPOGRAPHY } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
+
+/** sonner-native marks a toast as a live region, which only Android announces. */
+function AnnouncedToast({ children }: PropsWithChildren) {
+  const title = isValidElement<ToastProps>(children) ? children.props.title : null;
+  useAnnouncement(Platform.OS === 'ios' ? title : null);
+  return children;
+}
 
 export function ToastHost() {
   const { colors, scheme } = useTheme();
   return (
     <Toaster
       theme={scheme}
+      ToastWrapper={AnnouncedToast}
       position="top-center"
       icons={{
         success: <Icon name="checkmark-circle-outline" color="success" />,
