@@ -1,13 +1,33 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Overline } from '@/components/ui/Overline';
-import { SPACING } from '@/config/theme';
+import { RADIUS, SPACING, type ColorName } from '@/config/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { User } from '@/types/account';
 import type { Schemas } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
+
+const SUBJECT_ICONS: Record<Schemas['ChangeSubjectType'], IconName> = {
+  place: 'location-outline',
+  topic: 'library-outline',
+  tour: 'headset-outline',
+  historical_map: 'layers-outline',
+  media: 'image-outline',
+  user: 'person-outline',
+};
+
+const ACTION_COLORS: Partial<Record<Schemas['ChangeAction'], ColorName>> = {
+  approved: 'success',
+  published: 'success',
+  deleted: 'danger',
+  rejected: 'danger',
+  taken_down: 'danger',
+  publishing_barred: 'danger',
+};
 
 interface ChangeRowProps {
   change: Schemas['Change'];
@@ -17,6 +37,7 @@ interface ChangeRowProps {
 
 export function ChangeRow({ change, people }: ChangeRowProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDate } = useFormatters();
   const findEmail = (userId: string | null) => people.find(({ id }) => id === userId)?.email;
 
@@ -36,11 +57,22 @@ export function ChangeRow({ change, people }: ChangeRowProps) {
 
   return (
     <View accessible style={styles.row}>
-      <Overline>{t(`people.history.actions.${change.action}`)}</Overline>
-      <AppText variant="rowTitle">{formatSubject()}</AppText>
-      <AppText variant="secondary">{joinLabels(actor, formatDate(change.createdAt))}</AppText>
+      <View style={styles.icon}>
+        <Icon name={SUBJECT_ICONS[change.subjectType]} color="textSecondary" />
+      </View>
+      <View style={styles.texts}>
+        <Overline color={ACTION_COLORS[change.action]}>
+          {t(`people.history.actions.${change.action}`)}
+        </Overline>
+        <AppText variant="rowTitle">{formatSubject()}</AppText>
+        <AppText variant="secondary">{joinLabels(formatDate(change.createdAt), actor)}</AppText>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 2, paddingVertical: SPACING.md } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  icon: { padding: SPACING.md, borderRadius: RADIUS.input, backgroundColor: colors.surfaceMuted },
+  texts: { flex: 1, gap: 2 },
+}));
