@@ -2,18 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PickedFile } from '@/adapters/types';
+import { BYTES_PER_MB, DOCUMENT_MIME_TYPES } from '@/config/media';
 import { useServices } from '@/context/ServicesContext';
 import type { City } from '@/types/api';
 import type { MediaItem } from '@/types/forms';
 import { toTranslatedText } from '@/utils/forms/formValues';
 
 type MediaKind = MediaItem['kind'];
-
-const BYTES_PER_MB = 1024 * 1024;
-const DOCUMENT_MIME_TYPES = {
-  video: ['video/mp4'],
-  audio: ['audio/mpeg', 'audio/mp4', 'audio/x-m4a'],
-};
 
 /** Picks files, refuses those over the size limit, and copies the rest to `directoryPath`. */
 export function useMediaPicker(limits: City['limits'], directoryPath?: string) {

@@ -10,6 +10,7 @@ import { FormSwitchRow } from '@/components/admin/FormSwitchRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { BYTES_PER_MB } from '@/config/media';
 import { useAdminTopics } from '@/hooks/admin/useAdminTopics';
 import { usePlaceImport } from '@/hooks/admin/usePlaceImport';
 import type { ImportRequest } from '@/services/api/placeImport';
@@ -24,7 +25,6 @@ import { SpreadsheetField } from './SpreadsheetField';
 
 type ImportValues = Omit<ImportRequest, 'file' | 'dryRun'> & { file: PickedFile | null };
 
-const BYTES_PER_MB = 1024 * 1024;
 const DEFAULT_VALUES: ImportValues = {
   file: null,
   topic: '',

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { BYTES_PER_MB } from '@/config/media';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useAudioUpload } from '@/hooks/tourAuthoring/useAudioUpload';
@@ -17,9 +18,8 @@ import { hasErrorCode } from '@/services/api/ApiError';
 import type { Media } from '@/types/api';
 import type { Language } from '@/types/language';
 
-const BYTES_PER_MB = 1024 * 1024;
-
 interface StopAudioFieldProps {
+  stopId: string;
   audio: Media | null;
   title: string;
   language: Language;
@@ -73,9 +73,9 @@ function AudioPreview({
 
 export function StopAudioField(props: StopAudioFieldProps) {
   const { t } = useTranslation();
-  const { audio, maxBytes, onChange } = props;
+  const { stopId, audio, maxBytes, onChange } = props;
   const getErrorMessage = useErrorMessage();
-  const upload = useAudioUpload(maxBytes, onChange);
+  const upload = useAudioUpload(stopId, maxBytes, onChange);
   const megabytes = maxBytes / BYTES_PER_MB;
   const error = hasErrorCode(upload.error, 'payload_too_large', 'unsupported_media_type')
     ? t('tourEditor.audio.refused', { megabytes })
@@ -92,10 +92,10 @@ export function StopAudioField(props: StopAudioFieldProps) {
         variant="secondary"
         icon="cloud-upload-outline"
         label={t(audio ? 'tourEditor.audio.replace' : 'tourEditor.audio.add')}
-        isLoading={upload.isPending}
-        onPress={() => upload.mutate()}
+        isLoading={upload.isUploading}
+        onPress={upload.startUpload}
       />
-      {upload.isPending && (
+      {upload.progress !== null && (
         <ProgressBar label={t('tourEditor.audio.uploading')} progress={upload.progress} />
       )}
     </Field>

@@ -9,6 +9,7 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useAudioUploadState } from '@/hooks/tourAuthoring/useAudioUpload';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { DraftStop, TourScope } from '@/types/tourAuthoring';
 
@@ -36,6 +37,7 @@ export function StopCard({
   const { t } = useTranslation();
   const { formatClock } = useFormatters();
   const styles = useStyles();
+  const upload = useAudioUploadState(stop.id);
   const prompt =
     scope === 'curated' ? t('tourEditor.stops.addAudio') : t('tourEditor.stops.addNote');
   const subtitle = stop.note.trim() || (stop.audio ? null : prompt);
@@ -65,6 +67,16 @@ export function StopCard({
             <IconLabel
               icon="headset-outline"
               label={t('tours.audioLength', { length: formatClock(stop.audio.durationSec ?? 0) })}
+            />
+          )}
+          {upload.isUploading && (
+            <IconLabel icon="cloud-upload-outline" label={t('tourEditor.audio.uploading')} />
+          )}
+          {upload.error && (
+            <IconLabel
+              icon="alert-circle-outline"
+              color="danger"
+              label={t('tourEditor.audio.failed')}
             />
           )}
           {isHidden && (

@@ -42,6 +42,7 @@ export function StopSheet({ editedTour, stop, edits, onClose }: StopSheetProps) 
       {editedTour.scope === 'curated' && (
         <>
           <StopAudioField
+            stopId={stop.id}
             audio={stop.audio}
             title={title}
             language={editedTour.content.language}

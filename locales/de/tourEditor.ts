@@ -54,6 +54,7 @@ export const tourEditor: typeof english = {
     play: 'Aufnahme abspielen',
     pause: 'Aufnahme anhalten',
     uploading: 'Audio wird hochgeladen',
+    failed: 'Das Audio konnte nicht hochgeladen werden',
     refused: 'Wählen Sie eine MP3- oder M4A-Datei mit höchstens {{megabytes}} MB.',
   },
   picker: {

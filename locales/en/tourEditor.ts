@@ -52,6 +52,7 @@ export const tourEditor = {
     play: 'Play the recording',
     pause: 'Pause the recording',
     uploading: 'Uploading audio',
+    failed: 'The audio could not be uploaded',
     refused: 'Choose an MP3 or M4A file of up to {{megabytes}} MB.',
   },
   picker: {
