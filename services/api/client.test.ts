@@ -39,6 +39,16 @@ test('reports which token a 401 refused', async () => {
   expect(onUnauthorized).toHaveBeenCalledWith('token-1');
 });
 
+test('reads the error body of a request for binary data', async () => {
+  const { api, client, onUnauthorized } = createMockedClient();
+  const { buffer } = new TextEncoder().encode(JSON.stringify(createErrorBody('unauthenticated')));
+  api.onGet('/admin/place-export').reply(401, buffer);
+  await expect(
+    client.get('/admin/place-export', { responseType: 'arraybuffer' }),
+  ).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(onUnauthorized).toHaveBeenCalledWith('token-1');
+});
+
 test.each([
   [true, 'offline'],
   [false, 'unreachable'],

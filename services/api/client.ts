@@ -24,8 +24,18 @@ interface ErrorBody {
 
 const BEARER_PREFIX = 'Bearer ';
 
-function toApiError(error: AxiosError<ErrorBody | undefined>, isOffline: boolean): ApiError {
-  const body = error.response?.data;
+/** A request for binary data receives its error body as bytes too. */
+function readErrorBody({ config, response }: AxiosError): ErrorBody | undefined {
+  if (config?.responseType !== 'arraybuffer') return response?.data as ErrorBody | undefined;
+  try {
+    return JSON.parse(new TextDecoder().decode(response?.data as ArrayBuffer));
+  } catch {
+    return undefined;
+  }
+}
+
+function toApiError(error: AxiosError, isOffline: boolean): ApiError {
+  const body = readErrorBody(error);
   if (error.response && body?.code) {
     return new ApiError(body.code, body.message ?? body.code, error.response.status, body.details);
   }
@@ -51,7 +61,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     return request;
   });
 
-  client.interceptors.response.use(undefined, (error: AxiosError<ErrorBody | undefined>) => {
+  client.interceptors.response.use(undefined, (error: AxiosError) => {
     const authorization = error.config?.headers.Authorization;
     const apiError = toApiError(error, options.isOffline());
     if (apiError.status === 401 && typeof authorization === 'string') {
