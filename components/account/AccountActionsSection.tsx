@@ -10,12 +10,13 @@ import { useTheme } from '@/context/ThemeContext';
 import { useAccountExport } from '@/hooks/account/useAccountMutations';
 import { useSession } from '@/hooks/account/useSession';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { hasLocalChanges } from '@/utils/tourAuthoring/tourDraft';
 
 export function AccountActionsSection() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
-  const { account } = useServices();
+  const { account, tourAuthoring } = useServices();
   const { user } = useSession();
   const getErrorMessage = useErrorMessage();
   const accountExport = useAccountExport();
@@ -25,9 +26,10 @@ export function AccountActionsSection() {
     accountExport.mutate(undefined, { onError: (error) => toast.error(getErrorMessage(error)) });
   }
 
-  function signOut() {
+  function signOut(userId: string) {
+    const { drafts } = tourAuthoring.getWorkspace(userId).store.getState();
     void account.signOut();
-    toast(t('auth.signedOut'));
+    toast(t(drafts.some(hasLocalChanges) ? 'auth.signedOutWithDrafts' : 'auth.signedOut'));
   }
 
   return (
@@ -41,7 +43,12 @@ export function AccountActionsSection() {
         }
         onPress={exportData}
       />
-      <ListRow icon="log-out-outline" title={t('auth.signOut')} trailing={null} onPress={signOut} />
+      <ListRow
+        icon="log-out-outline"
+        title={t('auth.signOut')}
+        trailing={null}
+        onPress={() => signOut(user.id)}
+      />
       <ListRow
         icon="trash-outline"
         title={t('auth.deletion.action')}

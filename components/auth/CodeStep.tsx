@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { CodeField } from '@/components/ui/CodeField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
 import { useCodeRequest, useSignIn } from '@/hooks/account/useAccountMutations';
+import { useSession } from '@/hooks/account/useSession';
 import { useSignInErrorMessage } from '@/hooks/account/useSignInErrorMessage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hasErrorCode } from '@/services/api/ApiError';
@@ -29,6 +31,8 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
   const codeRequest = useCodeRequest();
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
+  // Android's back key leads to the email step, as the header's back button does.
+  usePreventRemove(!useSession().isSignedIn, onBack);
   useAnnouncement(codeRequest.isSuccess ? t('auth.code.resent') : null);
 
   const isRefused = hasErrorCode(signIn.error, 'invalid_sign_in_code', 'sign_in_code_expired');

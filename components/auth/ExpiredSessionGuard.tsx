@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -10,23 +11,18 @@ import { ScreenHiddenContext } from '@/context/ScreenHiddenContext';
 import { useSession } from '@/hooks/account/useSession';
 import { useSignInAction } from '@/hooks/account/useSignInAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useGoBack } from '@/hooks/useGoBack';
 
 function ExpiredSessionPrompt({ onDismiss }: { onDismiss: () => void }) {
   const { t } = useTranslation();
   const signInAction = useSignInAction();
-  const goBack = useGoBack('/account');
+  const navigation = useNavigation();
   useAnnouncement(t('auth.expired.title'));
   useEffect(() => Keyboard.dismiss(), []);
-
-  function leaveScreen() {
-    // The hidden screen may ask about unsaved text before it lets the user leave.
-    onDismiss();
-    goBack();
-  }
+  // The hidden screen may ask about unsaved text before it lets the user leave.
+  useEffect(() => navigation.addListener('beforeRemove', onDismiss), [navigation, onDismiss]);
 
   return (
-    <StackScreen onBack={leaveScreen}>
+    <StackScreen fallbackHref="/account">
       <StatusView
         icon="time-outline"
         title={t('auth.expired.title')}

@@ -1,4 +1,5 @@
 import type MockAdapter from 'axios-mock-adapter';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { flushPromises } from '@/test/createTestServices';
@@ -38,6 +39,29 @@ describe('sign-in', () => {
       email: EDITOR.email,
       code: '12345678',
     });
+  });
+
+  it('replaces a refused code with one that is pasted after it', async () => {
+    const { api } = await renderApp('/sign-in', { mockApi: mockSignIn });
+    api.onPost('/auth/verify').reply(400, createErrorBody('invalid_sign_in_code'));
+    await submitEmail();
+    await enterCode('00000000');
+    await screen.findByText(/That code is not right/);
+
+    await enterCode('0000000012345678');
+
+    expect(JSON.parse(api.history.post.at(-1)?.data).code).toBe('12345678');
+  });
+
+  it("leads from the code to the address on the system's back action", async () => {
+    await renderApp('/account', { mockApi: mockSignIn });
+    await pressButton('Sign in');
+    await submitEmail();
+    await screen.findByText('Check your inbox');
+
+    act(() => router.back());
+
+    expect(screen.getByDisplayValue(EDITOR.email)).toBeOnTheScreen();
   });
 
   it('refuses a malformed address without a request', async () => {
@@ -102,6 +126,19 @@ describe('the role gate', () => {
     await enterCode();
 
     expect(await screen.findByDisplayValue('archive@example.org')).toBeOnTheScreen();
+  });
+
+  it("asks about a hidden form's unsaved text on the system's back action", async () => {
+    const { services } = await renderSignedIn('/admin/topics', EDITOR, {
+      mockApi: (api) => api.onGet('/admin/topics').reply(200, []),
+    });
+    await pressButton('New topic');
+    fireEvent.changeText(await screen.findByLabelText('Title (English)'), 'Bridges');
+    await act(() => services.session.handleUnauthorized(TEST_TOKEN));
+
+    act(() => router.back());
+
+    expect(screen.getByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
   });
 
   it('lets the user put off the new sign-in, and keeps offering it', async () => {

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { ScrollView } from 'react-native';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState, ScrollView } from 'react-native';
 
+import { flushPromises } from '@/test/createTestServices';
 import {
   createAuthoredStop,
   createAuthoredTour,
@@ -47,6 +49,30 @@ describe('Tour editor', () => {
 
     expect(screen.getByText('Use 3 to 120 characters.')).toBeOnTheScreen();
     expect(api.history.put).toHaveLength(0);
+  });
+
+  test('leaving the app sends an edit without waiting for the autosave', async () => {
+    const { mock } = jest.mocked(AppState.addEventListener);
+    const earlierCallCount = mock.calls.length;
+    const { server } = await renderWithTour(EDITOR_PATH);
+    await typeTitle('Year 10');
+
+    await act(async () => {
+      mock.calls.slice(earlierCallCount).forEach(([, listener]) => listener('background'));
+      await flushPromises();
+    });
+
+    expect(server.tours.get(TOUR_ID)?.title).toBe('Year 10');
+  });
+
+  test('signing out says that unsaved edits stay on the phone', async () => {
+    await renderWithTour(EDITOR_PATH, PUBLISHED_FIELDS);
+    await typeTitle('Year 10');
+    act(() => router.replace('/account'));
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/unsaved tour changes stay on this phone/)).toBeOnTheScreen();
   });
 
   test('a hidden stop is shown with a warning, and a save keeps it', async () => {

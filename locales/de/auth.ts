@@ -5,6 +5,8 @@ export const auth: typeof english = {
   signedIn: 'Angemeldet',
   signOut: 'Abmelden',
   signedOut: 'Sie sind abgemeldet.',
+  signedOutWithDrafts:
+    'Sie sind abgemeldet. Ungespeicherte Änderungen an Touren bleiben bis zu Ihrer nächsten Anmeldung auf diesem Gerät.',
   roles: { educator: 'Lehrkraft', contributor: 'Partner', editor: 'Redaktion' },
   prompt: {
     title: 'Bitte melden Sie sich an',

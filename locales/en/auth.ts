@@ -3,6 +3,8 @@ export const auth = {
   signedIn: 'Signed in',
   signOut: 'Sign out',
   signedOut: 'You are signed out.',
+  signedOutWithDrafts:
+    'You are signed out. Your unsaved tour changes stay on this phone until you sign in again.',
   roles: { educator: 'Educator', contributor: 'Contributor', editor: 'Editor' },
   prompt: {
     title: 'Sign in to continue',
