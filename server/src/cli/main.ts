@@ -4,9 +4,10 @@ import { importCity } from '../city-import/importCity.js';
 import { OperatorError, resolveUserPath } from '../config.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { parseInput } from '../http/validation.js';
+import { roleAssignmentSchema, type RoleAssignment } from '../people/schemas.js';
+import { assignRole } from '../people/service.js';
 import { importPlacesCommand } from '../place-import/command.js';
-import { grantRole } from '../users/queries.js';
-import { emailSchema, roleSchema, type Role } from '../users/schemas.js';
+import { emailSchema } from '../users/schemas.js';
 import { exitWithError, runWithContext } from './runCommand.js';
 
 const program = new Command('stadtspur').description('Administers a Stadtspur server');
@@ -44,10 +45,11 @@ program
   .command('grant-role')
   .description('give an account a role, and create the account if there is none')
   .argument('<email>')
-  .addArgument(new Argument('<role>').choices(roleSchema.options))
-  .action((email: string, role: Role) =>
+  .addArgument(new Argument('<role>').choices(roleAssignmentSchema.shape.role.options))
+  .action((rawEmail: string, role: RoleAssignment['role']) =>
     runWithContext(async ({ pool }) => {
-      const user = await grantRole(pool, parseInput(emailSchema, email, 'email'), role);
+      const email = parseInput(emailSchema, rawEmail, 'email');
+      const user = await assignRole(pool, null, { email, role });
       console.log(`${user.email} has the roles ${user.roles.join(', ')}`);
     }),
   );

@@ -10,16 +10,17 @@ import type { RoleAssignment } from './schemas.js';
 
 function recordUserChange(
   transaction: pg.PoolClient,
-  actorId: string,
+  actorId: string | null,
   action: NewChange['action'],
   userId: string,
 ) {
   return recordChange(transaction, { actorId, action, subjectType: 'user', subjectId: userId });
 }
 
+/** `actorId` is null for the command line. */
 export function assignRole(
   pool: pg.Pool,
-  actorId: string,
+  actorId: string | null,
   { email, role }: RoleAssignment,
 ): Promise<User> {
   return runInTransaction(pool, async (transaction) => {

@@ -43,6 +43,14 @@ describe('the commands', () => {
     expect(rows).toEqual([{ email: 'chief@example.org', roles: ['educator', 'editor'] }]);
   });
 
+  it('grant-role records its change without an actor', async () => {
+    await runProcess(['src/cli/main.ts', 'grant-role', 'archive@example.org', 'contributor']);
+    const { rows } = await server.pool.query(
+      `SELECT actor_id FROM changes WHERE action = 'contributor_granted'`,
+    );
+    expect(rows).toEqual([{ actor_id: null }]);
+  });
+
   it('migrate leaves a current database alone', async () => {
     expect(await runProcess(['src/cli/main.ts', 'migrate'])).toMatchObject({
       exitCode: 0,
