@@ -2,8 +2,8 @@ import type { City } from '@/types/api';
 import type { AuthoredTour, DraftStop } from '@/types/tourAuthoring';
 import { calculateDistanceM } from '@/utils/geometry';
 
-/** How much longer a walk along city streets typically is than the straight line. */
-const DETOUR_FACTOR = 1.3;
+/** Routed distance per straight distance, as measured in docs/tour-authoring.md. */
+const DETOUR_FACTOR = 1.35;
 
 export interface TourFigures {
   distanceM: number;

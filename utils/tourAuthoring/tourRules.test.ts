@@ -55,8 +55,8 @@ test('offline, changed stops get an estimate that allows for detours', () => {
 
   const figures = selectOfflineFigures(stops, tour, CITY);
 
-  expect(figures.distanceM).toBeCloseTo(1300, -1);
-  expect(figures).toMatchObject({ durationMin: 17 + 2 * 5, isEstimate: true });
+  expect(figures.distanceM).toBeCloseTo(1350, -1);
+  expect(figures).toMatchObject({ durationMin: 18 + 2 * 5, isEstimate: true });
 });
 
 test("offline, unchanged stops keep the server's figures", () => {
