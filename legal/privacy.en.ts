@@ -35,7 +35,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'On your phone',
     paragraphs: [
-      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage.',
+      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you delete the account on this phone or remove the app.',
       'Texts are read aloud by your phone’s speech service. Depending on its settings, its maker may process them online. The app sees only the photos and files that you pick. It notices whether a call is in progress, so that no audio starts during one, but not who is calling.',
     ],
   },
@@ -43,19 +43,19 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'If you have an account',
     paragraphs: [
       'We store your email address, your display name if you give one, your roles and the date on which the account was created. We use the address to send you sign-in codes. A code lasts 10 minutes and a sign-in 30 days; both are stored only as hashes. Of other users, only the museum’s editors can see your address.',
-      'We also store your tours and proposals with their pictures. Location and camera data are removed from pictures, and unused uploads are deleted after a week. A published tour is open to everyone, or to everyone with its code, as you choose. A proposal becomes public when an editor approves it. Editors can see who changed which content. The legal basis is Art. 6(1)(b) GDPR.',
+      'We also store your tours and proposals with their pictures. Location and camera data are removed from pictures, and unused uploads are deleted after a week. A published tour is open to everyone, or to everyone with its code, as you choose. A proposal becomes public when an editor approves it. Editors can see who changed the museum’s content. The legal basis is Art. 6(1)(b) GDPR.',
     ],
   },
   {
     heading: 'Reporting a tour',
     paragraphs: [
-      'If you report a tour, the museum’s editors receive the reason that you give, so that they can review it (Art. 6(1)(f) GDPR).',
+      'If you report a tour, the museum’s editors receive the reason and the details that you give, but not who you are. They also see the display name of the tour’s author. If they take the tour down or bar its author from publishing, we store that decision with the account (Art. 6(1)(f) GDPR).',
     ],
   },
   {
     heading: 'Your rights',
     paragraphs: [
-      'Under Account, “Export my data” gives you a copy. “Delete my account and data” removes your account, sign-ins and tours at once; your proposals and uploads stay, with no link to you.',
+      'Under Account, “Export my data” gives you a copy. “Delete my account and data” removes your account, sign-ins and tours at once; your proposals and uploads stay, with no link to you. You can also delete the account without the app, on a page of the museum’s server.',
       'You have the right to access, correct, erase and transfer your data, to restrict or object to its processing, and to withdraw a consent for the future. Write to the address above. You can also complain to a data protection authority, for example the Hessian Commissioner for Data Protection and Freedom of Information.',
     ],
   },
