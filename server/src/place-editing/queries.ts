@@ -1,10 +1,22 @@
 import { queryOptionalRow, queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
+import { EDITABLE_MEDIA_JSON } from '../media/editableMedia.js';
 import { LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/queries.js';
 import type { EditablePlace, EditablePlacePage, PlaceListQuery } from './schemas.js';
 import { createPlaceNotFoundError } from './storedPlace.js';
 
 const PAGE_SIZE = 50;
+
+// Both expect the search text as $2. A key has no wildcard of LIKE, and the trigram index needs
+// three of its characters.
+const KEY_PATTERN = `(SELECT '%' || key || '%' FROM to_search_key($2) AS key WHERE length(key) >= 3)`;
+// As a condition of the main query, PostgreSQL would test it on every place in title order.
+const SELECT_MATCHING_IDS = `
+  SELECT place_id FROM place_search
+  WHERE name_vector @@ (SELECT to_name_query($2, 'prefix'))
+    OR title_key_de LIKE ${KEY_PATTERN} OR title_key_en LIKE ${KEY_PATTERN}
+  UNION ALL
+  SELECT id FROM places WHERE external_id = $2`;
 
 export async function getEditablePlace(
   database: Queryable,
@@ -18,8 +30,7 @@ export async function getEditablePlace(
        json_build_object('de', body_de, 'en', body_en) AS body,
        period_start AS "periodStart", period_end AS "periodEnd", credit, source_url AS "sourceUrl",
        array(
-         SELECT build_media_json(media, 'de')::jsonb
-           || jsonb_build_object('caption', jsonb_build_object('de', caption_de, 'en', caption_en))
+         SELECT ${EDITABLE_MEDIA_JSON}
          FROM place_media JOIN media ON media.id = media_id
          WHERE place_id = places.id ORDER BY sort_index
        ) AS media,
@@ -44,17 +55,15 @@ export async function listEditablePlaces(
     `WITH sorted_places AS NOT MATERIALIZED (
        SELECT *, localize(title_key_de, title_key_en, $1) COLLATE "C" AS sort_key
        FROM places JOIN place_search ON place_id = id
-     ), search AS MATERIALIZED (
-       SELECT to_name_query($2, 'prefix') AS name_query, nullif(to_search_key($2), '') AS key
      )
      SELECT ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN}, status
-     FROM sorted_places AS place, search
-     WHERE ($2 = '' OR external_id = $2 OR name_vector @@ name_query
-         OR strpos(title_key_de, search.key) > 0 OR strpos(title_key_en, search.key) > 0)
+     FROM sorted_places AS place
+     WHERE ($2 = '' OR place_id = ANY(array(${SELECT_MATCHING_IDS})))
        AND ($3::text IS NULL OR status = $3)
        AND ($4::uuid IS NULL OR topic_id = $4)
-       AND ($5::uuid IS NULL OR (sort_key, id) > (SELECT sort_key, id FROM sorted_places WHERE id = $5))
-     ORDER BY sort_key, id
+       AND ($5::uuid IS NULL
+         OR (sort_key, place_id) > (SELECT sort_key, id FROM sorted_places WHERE id = $5))
+     ORDER BY sort_key, place_id
      LIMIT $6`,
     [language, q ?? '', status, topicId, cursor, PAGE_SIZE + 1],
   );

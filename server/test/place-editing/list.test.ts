@@ -55,6 +55,7 @@ test('the status filters the list', async () => {
 test.each([
   ['roemer', ['Römer']],
   ['CITY', ['Römer']],
+  ['ci', ['Römer']],
   ['kirche', ['Paulskirche']],
   ['Berliner Str. 27', ['Paulskirche']],
   ['F-17', ['Paulskirche']],
