@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { storedTranslationsSchema } from '../http/editingSchemas.js';
 import { revisionFieldSchemas } from '../http/revisions.js';
 import { titleTranslationsSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
@@ -8,7 +9,7 @@ import { historicalMapSchema } from './schemas.js';
 export const adminHistoricalMapSchema = z
   .object({
     ...historicalMapSchema.shape,
-    title: z.object({ de: z.string().nullable(), en: z.string().nullable() }),
+    title: storedTranslationsSchema,
     isHidden: z.boolean(),
     revision: z.int(),
   })

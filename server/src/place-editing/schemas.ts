@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { orderedPeriodCheck, storedTranslationsSchema } from '../http/editingSchemas.js';
 import { revisionFieldSchemas } from '../http/revisions.js';
 import {
   coordinateSchema,
@@ -9,7 +10,8 @@ import {
   titleTranslationsSchema,
 } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
-import { mediaDescriptionSchema, mediaSchema } from '../media/schemas.js';
+import { editableMediaSchema } from '../media/editableMedia.js';
+import { mediaDescriptionSchema } from '../media/schemas.js';
 import { placeFieldSchemas } from '../places/fields.js';
 import { placeListItemSchema } from '../places/schemas.js';
 
@@ -33,11 +35,6 @@ export const sharedInputShape = {
   ...revisionFieldSchemas,
 };
 
-export const orderedPeriodCheck = z.refine<{ periodStart: number; periodEnd: number | null }>(
-  ({ periodStart, periodEnd }) => periodEnd === null || periodEnd >= periodStart,
-  { path: ['periodEnd'], error: 'expected a year that is not before periodStart' },
-);
-
 export const hasUniqueIds = (ids: string[]) => new Set(ids).size === ids.length;
 
 export const placeInputSchema = z
@@ -57,18 +54,12 @@ export const placeInputSchema = z
   .check(orderedPeriodCheck)
   .meta({ id: 'PlaceInput' });
 
-const translationsSchema = z.object({ de: z.string().nullable(), en: z.string().nullable() });
-
-export const editableMediaSchema = z
-  .object({ ...mediaSchema.shape, caption: translationsSchema })
-  .meta({ id: 'EditableMedia' });
-
 export const editablePlaceSchema = z
   .object({
     ...placeListItemSchema.omit({ thumbnailUrl: true }).shape,
-    title: translationsSchema,
-    summary: translationsSchema,
-    body: translationsSchema,
+    title: storedTranslationsSchema,
+    summary: storedTranslationsSchema,
+    body: storedTranslationsSchema,
     credit: z.string().nullable(),
     sourceUrl: z.string().nullable(),
     media: z.array(editableMediaSchema),

@@ -15,7 +15,7 @@ import {
 } from './schemas.js';
 import { submitProposal, withdrawProposal } from './submitProposal.js';
 
-// Reading and withdrawing stay possible after the contributor role is revoked.
+// A creator's reading and withdrawing depend on ownership, not on the contributor role.
 export const proposalOperations = [
   defineOperation({
     operationId: 'listOwnProposals',

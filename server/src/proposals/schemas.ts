@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import { languageSchema } from '../http/language.js';
 import { createOptionalTextSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
@@ -7,7 +8,6 @@ import { mediaDescriptionSchema } from '../media/schemas.js';
 import {
   hasUniqueIds,
   normalizedIdSchema,
-  orderedPeriodCheck,
   placeStatusSchema,
   sharedInputShape,
 } from '../place-editing/schemas.js';

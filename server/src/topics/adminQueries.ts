@@ -1,4 +1,5 @@
 import { queryRow, queryRows, type Queryable } from '../database/queries.js';
+import { EDITABLE_MEDIA_JSON } from '../media/editableMedia.js';
 import type { AdminTopic } from './adminSchemas.js';
 
 const SELECT_ADMIN_TOPICS = `SELECT
@@ -7,8 +8,7 @@ const SELECT_ADMIN_TOPICS = `SELECT
     json_build_object('de', short_title_de, 'en', short_title_en) AS "shortTitle",
     json_build_object('de', intro_de, 'en', intro_en) AS intro,
     period_start AS "periodStart", period_end AS "periodEnd",
-    (SELECT build_media_json(media, 'de')::jsonb
-       || jsonb_build_object('caption', jsonb_build_object('de', caption_de, 'en', caption_en))
+    (SELECT ${EDITABLE_MEDIA_JSON}
      FROM media WHERE id = topics.cover_media_id) AS cover,
     array(
       SELECT json_build_object(

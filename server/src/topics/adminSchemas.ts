@@ -1,22 +1,21 @@
 import { z } from 'zod';
 
+import { storedTranslationsSchema } from '../http/editingSchemas.js';
 import { revisionFieldSchemas } from '../http/revisions.js';
 import { keySchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { pinIconSchema } from '../markers/schemas.js';
+import { editableMediaSchema } from '../media/editableMedia.js';
 import { mediaDescriptionSchema } from '../media/schemas.js';
-import { editableMediaSchema } from '../place-editing/schemas.js';
 import { categoryInputSchema, topicFieldSchemas } from './input.js';
-
-const translationsSchema = editableMediaSchema.shape.caption;
 
 export const adminTopicSchema = z
   .object({
     id: z.uuid(),
     key: z.string(),
-    title: translationsSchema,
-    shortTitle: translationsSchema,
-    intro: translationsSchema,
+    title: storedTranslationsSchema,
+    shortTitle: storedTranslationsSchema,
+    intro: storedTranslationsSchema,
     color: z.string(),
     icon: pinIconSchema,
     periodStart: z.int().nullable(),
@@ -26,7 +25,7 @@ export const adminTopicSchema = z
     categories: z.array(
       z.object({
         key: z.string(),
-        name: translationsSchema,
+        name: storedTranslationsSchema,
         isSensitive: z.boolean(),
         placeCount: z.int().describe('Places of any status. Each prevents the removal.'),
       }),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import {
   createTranslationsSchema,
   hasTranslation,
@@ -46,10 +47,6 @@ export const topicInputSchema = z
         },
       ),
   })
-  .refine(
-    ({ periodStart, periodEnd }) =>
-      periodStart === null || periodEnd === null || periodEnd >= periodStart,
-    { path: ['periodEnd'], error: 'expected a year that is not before periodStart' },
-  );
+  .check(orderedPeriodCheck);
 
 export type TopicInput = z.infer<typeof topicInputSchema>;

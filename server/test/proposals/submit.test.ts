@@ -104,10 +104,15 @@ test('a resubmitted proposal is pending again, without the reason', async () => 
   expect(response.body).toMatchObject({ status: 'pending', rejectReason: null, revision: 3 });
 });
 
-test('the creator can neither edit nor withdraw an approved place', async () => {
+test('the creator cannot edit an approved place', async () => {
   const { id, revision } = (await approve(editor, await createProposal(server, contributor))).body;
 
   expect((await putProposal(server, contributor, { revision }, id)).status).toBe(409);
+});
+
+test('the creator cannot withdraw an approved place', async () => {
+  const { id } = (await approve(editor, await createProposal(server, contributor))).body;
+
   expect((await contributor.api.delete(`/proposals/${id}`)).status).toBe(409);
 });
 
