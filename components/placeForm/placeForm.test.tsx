@@ -24,9 +24,11 @@ async function chooseOption(name: string): Promise<void> {
 
 async function renderProposalForm(path = '/proposals/new', adapters?: FakeAdapters) {
   const rejectedProposal = createProposal({ status: 'rejected', rejectReason: 'Name a source.' });
+  const translatedProposal = createProposal({ submittedLanguage: 'de', contentLanguage: 'en' });
   const mockApi = (api: MockAdapter) => {
     api.onGet('/me/proposals').reply(200, []).onPut().reply(200, {});
     api.onGet('/proposals/proposal-1').reply(200, rejectedProposal);
+    api.onGet('/proposals/proposal-2').reply(200, translatedProposal);
     api.onPost('/media').reply(() => [201, { id: `media-${api.history.post.length}` }]);
   };
   return renderApp(
@@ -135,6 +137,15 @@ describe('a proposal', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   });
 
+  test('keeps its submitted language when only the other one has a text', async () => {
+    const { api } = await renderProposalForm('/proposals/proposal-2');
+    await typeText('Title', 'Steinernes Haus am Markt');
+
+    await pressButton('Save');
+
+    expect(getLastInput(api).language).toBe('de');
+  });
+
   test('shows the reason for its rejection, and is resubmitted from its revision', async () => {
     const { api } = await renderProposalForm('/proposals/proposal-1');
     expect(await screen.findByText('Name a source.')).toBeOnTheScreen();
@@ -158,6 +169,19 @@ describe("an editor's form", () => {
     await pressButton('Save');
 
     expect(getLastInput(api).title).toEqual({ de: null, en: 'St Paul’s' });
+  });
+
+  test('uploads a chosen video, and attaches it with its caption', async () => {
+    const { adapters, api } = await renderEditorForm();
+    const video = createPickedFile('walk.mp4', { mimeType: 'video/mp4' });
+    adapters.pickers.pickDocument.mockResolvedValue(video);
+    api.onPost('/media').reply(201, { id: 'video-1' });
+    await pressButton(/^Add a video/);
+    await typeText('Caption (English)', 'A walk');
+
+    await pressButton('Save');
+
+    expect(getLastInput(api).media).toMatchObject([{ id: 'video-1', caption: { en: 'A walk' } }]);
   });
 
   test("after a conflict, combines the changes with the other editor's", async () => {

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { SEED_DATA_DIRECTORY } from '../../dev/seed.js';
 import type { EditablePlace } from '../../src/place-editing/schemas.js';
 import {
   createPublishedTour,
@@ -11,6 +13,8 @@ import {
 import { createProposal, createProposalInput, type Account } from '../proposals/support.js';
 import { insertPlace } from '../support/fixtures.js';
 import { attachMedia, createMp3, storeMedia } from '../support/mediaFixtures.js';
+
+const VIDEO_PATH = path.join(SEED_DATA_DIRECTORY, 'media/vom-roemer-zur-paulskirche.mp4');
 
 const server = useServerWithStreets();
 let editor: Account;
@@ -105,6 +109,17 @@ describe('saving', () => {
       { id: audio.id, kind: 'audio', caption: 'Bells' },
       { id: kept.id, caption: 'Turm', credit: 'Archiv' },
     ]);
+  });
+
+  test('an uploaded video is attached, and visitors can stream it', async () => {
+    const { id } = await insertPlace(server.pool);
+    const upload = await editor.api.post('/media').attach('file', VIDEO_PATH).expect(201);
+
+    await editPlace(id, { media: [{ id: upload.body.id, caption: { de: 'Rundgang' } }] });
+
+    const { media } = await fetchPublicPlace(id);
+    expect(media).toMatchObject([{ kind: 'video', caption: 'Rundgang' }]);
+    await server.api.get(media[0].url).set('Range', 'bytes=0-1').expect(206);
   });
 
   test('only a new position clears the mark of a geocoded one', async () => {
