@@ -1,13 +1,16 @@
 import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { StatusView } from '@/components/ui/StatusView';
 import { useServices } from '@/context/ServicesContext';
 import { useCity } from '@/hooks/content/useCity';
 import { useTopics } from '@/hooks/content/useTopics';
 import { usePlaceVersion } from '@/hooks/placeEditing/useEditablePlaces';
 import { usePlaceDraftHandle } from '@/hooks/placeEditing/usePlaceDraft';
+import { useHasEarlierSubmission } from '@/hooks/placeEditing/usePlaceSubmission';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { PlaceFormMode, PlaceVersion, TopicOption } from '@/types/placeEditing';
 import { createNewVersion } from '@/utils/placeForm/placeVersions';
@@ -26,14 +29,25 @@ interface PlaceFormScreenProps {
   renderActions(version: PlaceVersion): ReactNode;
 }
 
+/** A draft that is still being sent cannot be edited: its success removes it and its files. */
+export function PlaceFormScreen(props: PlaceFormScreenProps) {
+  const { t } = useTranslation();
+  const { mode, placeId, title, fallbackHref } = props;
+  const hasEarlierSubmission = useHasEarlierSubmission(usePlaceDraftHandle(mode, placeId));
+  if (!hasEarlierSubmission) return <PlaceFormLoader {...props} />;
+  return (
+    <StackScreen title={title} fallbackHref={fallbackHref}>
+      <StatusView
+        icon="cloud-upload-outline"
+        title={t('placeForm.stillSending.title')}
+        message={t('placeForm.stillSending.message')}
+      />
+    </StackScreen>
+  );
+}
+
 /** Loads what the form needs. With a stored draft it also opens offline. */
-export function PlaceFormScreen({
-  mode,
-  placeId,
-  title,
-  fallbackHref,
-  ...props
-}: PlaceFormScreenProps) {
+function PlaceFormLoader({ mode, placeId, title, fallbackHref, ...props }: PlaceFormScreenProps) {
   const { adapters } = useServices();
   const language = useLanguage();
   const draft = usePlaceDraftHandle(mode, placeId);

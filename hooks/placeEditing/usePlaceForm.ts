@@ -1,22 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
-import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
 import type { PlaceDraftHandle } from '@/services/placeDrafts/createPlaceDraftService';
-import type { UploadProgress } from '@/services/placeDrafts/sendDraft';
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
 import { isEqualValue } from '@/utils/placeForm/placeValues';
 
+import { usePlaceSubmission } from './usePlaceSubmission';
+
 /** Starts from the stored draft or else from `latest`, and stores every change as the draft. */
 export function usePlaceForm(mode: PlaceFormMode, draft: PlaceDraftHandle, latest: PlaceVersion) {
-  const { t } = useTranslation();
-  const invalidateContent = useContentInvalidation();
   const [restoredDraft] = useState(draft.read);
   const [initialBase] = useState(restoredDraft?.base ?? latest);
-  const [upload, setUpload] = useState<UploadProgress | null>(null);
   const form = useForm<PlaceFormValues>({
     defaultValues: restoredDraft?.values ?? initialBase.values,
     mode: 'onTouched',
@@ -25,13 +19,7 @@ export function usePlaceForm(mode: PlaceFormMode, draft: PlaceDraftHandle, lates
   const hasSameContent = isEqualValue(latest.values, initialBase.values);
   const base = latest.revision > initialBase.revision && hasSameContent ? latest : initialBase;
 
-  const submission = useMutation({
-    mutationFn: (values: PlaceFormValues) => draft.submit(base, values, setUpload),
-    onSuccess() {
-      toast.success(t(`placeForm.done.${mode}`));
-      invalidateContent();
-    },
-  });
+  const { submission, upload } = usePlaceSubmission(mode, draft, base);
   const isLocked = submission.isPending || submission.isSuccess;
 
   useEffect(() => {

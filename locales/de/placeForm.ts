@@ -69,6 +69,12 @@ export const placeForm: typeof english = {
   uploadProgress: 'Übertragung',
   uploadFailed:
     'Datei {{number}} von {{total}} wurde nicht gesendet, Ihr Entwurf bleibt erhalten. {{reason}}',
+  sendFailed:
+    'Der Ort wurde nicht gesendet. Ihr Entwurf bleibt erhalten: Öffnen Sie ihn und versuchen Sie es erneut.',
+  stillSending: {
+    title: 'Wird noch gesendet',
+    message: 'Das Formular öffnet sich, sobald Ihre letzten Änderungen gesendet sind.',
+  },
   pending: {
     proposal: 'Dieser Vorschlag wartet auf die Prüfung. Sie können ihn noch ändern.',
     editor: 'Dies ist ein Vorschlag. Er wird erst öffentlich, wenn Sie ihn freigeben.',

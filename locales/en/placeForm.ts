@@ -59,6 +59,11 @@ export const placeForm = {
   uploading: 'Sending file {{number}} of {{total}}',
   uploadProgress: 'Upload',
   uploadFailed: 'File {{number}} of {{total}} was not sent, and your draft is kept. {{reason}}',
+  sendFailed: 'The place was not sent. Your draft is kept, so you can open it and try again.',
+  stillSending: {
+    title: 'Still sending',
+    message: 'The form opens as soon as your last changes have been sent.',
+  },
   pending: {
     proposal: 'This proposal is waiting for review. You can still change it.',
     editor: 'This is a proposal. Visitors see it only after you approve it.',

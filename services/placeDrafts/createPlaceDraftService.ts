@@ -103,7 +103,7 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
       if (isEqualValue(read()?.values, draft.values)) await discard();
     }
 
-    return { directoryPath, read, save, discard, submit };
+    return { key, directoryPath, read, save, discard, submit };
   }
 
   return { store, storageStatus, openDraft };

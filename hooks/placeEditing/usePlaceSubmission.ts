@@ -1,0 +1,51 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
+import type { PlaceDraftHandle } from '@/services/placeDrafts/createPlaceDraftService';
+import type { UploadProgress } from '@/services/placeDrafts/sendDraft';
+import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
+
+const toMutationKey = (draft: PlaceDraftHandle) => ['place-submission', draft.key];
+
+/** A submission continues after its form is closed, and then reports its result in a toast. */
+export function usePlaceSubmission(
+  mode: PlaceFormMode,
+  draft: PlaceDraftHandle,
+  base: PlaceVersion,
+) {
+  const { t } = useTranslation();
+  const invalidateContent = useContentInvalidation();
+  const [upload, setUpload] = useState<UploadProgress | null>(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  const submission = useMutation({
+    mutationKey: toMutationKey(draft),
+    mutationFn: (values: PlaceFormValues) => draft.submit(base, values, setUpload),
+    onSuccess() {
+      toast.success(t(`placeForm.done.${mode}`));
+      invalidateContent();
+    },
+    onError() {
+      if (!isMounted.current) toast.error(t('placeForm.sendFailed'));
+    },
+  });
+  return { submission, upload };
+}
+
+/** True until a submission of `draft` that began before this component mounted has ended. */
+export function useHasEarlierSubmission(draft: PlaceDraftHandle): boolean {
+  const isSending = useIsMutating({ mutationKey: toMutationKey(draft) }) > 0;
+  const [hasEarlierSubmission, setHasEarlierSubmission] = useState(isSending);
+  if (hasEarlierSubmission && !isSending) setHasEarlierSubmission(false);
+  return hasEarlierSubmission;
+}
