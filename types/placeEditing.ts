@@ -53,5 +53,6 @@ export interface PlaceDraft {
 export interface TopicOption {
   id: string;
   title: string;
+  isDraft?: boolean;
   categories: { key: string; name: string }[];
 }

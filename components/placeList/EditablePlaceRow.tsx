@@ -13,7 +13,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 
-export function EditablePlaceRow({ place }: { place: Schemas['EditablePlaceListItem'] }) {
+interface EditablePlaceRowProps {
+  place: Schemas['EditablePlaceListItem'];
+  isInDraftTopic: boolean;
+}
+
+export function EditablePlaceRow({ place, isInDraftTopic }: EditablePlaceRowProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatPeriod } = useFormatters();
@@ -26,6 +31,7 @@ export function EditablePlaceRow({ place }: { place: Schemas['EditablePlaceListI
           {joinLabels(formatPeriod(place.periodStart, place.periodEnd), place.address)}
         </AppText>
         {place.status !== 'published' && <PlaceStatusLabel status={place.status} />}
+        {isInDraftTopic && <IconLabel icon="eye-off-outline" label={t('placeList.inDraftTopic')} />}
         {hasDraft && (
           <IconLabel icon="create-outline" color="accentText" label={t('placeList.unsaved')} />
         )}

@@ -48,7 +48,7 @@ export function PlaceListScreen() {
   return (
     <StackScreen
       title={t('placeList.title')}
-      fallbackHref="/account"
+      fallbackHref="/admin"
       right={createButton}
       isScrollable={false}
     >
@@ -91,7 +91,12 @@ export function PlaceListScreen() {
             key={`${q}/${status}/${topicId}`}
             data={places}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <EditablePlaceRow place={item} />}
+            renderItem={({ item }) => (
+              <EditablePlaceRow
+                place={item}
+                isInDraftTopic={topics.some(({ id, isDraft }) => isDraft && id === item.topicId)}
+              />
+            )}
             ListEmptyComponent={
               <StatusView
                 icon="location-outline"

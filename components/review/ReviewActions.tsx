@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/config/theme';
+import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
 import { useReview, type Decision } from '@/hooks/placeEditing/useReview';
 import type { Proposal } from '@/types/placeEditing';
 
@@ -19,6 +20,7 @@ interface ReviewActionsProps {
 export function ReviewActions({ proposal, onDecided }: ReviewActionsProps) {
   const { t } = useTranslation();
   const { mutation, errorMessage } = useReview(proposal);
+  const hasUnsavedCorrections = useHasPlaceDraft('editor', proposal.id);
   const [isRejecting, setIsRejecting] = useState(false);
   // A decided proposal stays on screen until the queue has been refreshed.
   const isBusy = mutation.isPending || mutation.isSuccess;
@@ -34,6 +36,7 @@ export function ReviewActions({ proposal, onDecided }: ReviewActionsProps) {
 
   return (
     <View style={styles.actions}>
+      {hasUnsavedCorrections && <Notice tone="warning" message={t('review.unsavedCorrections')} />}
       {proposal.hasUncheckedTexts && <Notice tone="warning" message={t('review.uncheckedTexts')} />}
       {!isRejecting && <FieldError message={errorMessage} />}
       <View style={styles.buttons}>

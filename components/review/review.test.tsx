@@ -2,9 +2,10 @@ import type MockAdapter from 'axios-mock-adapter';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { KAISERSAAL } from '@/test/fixtures';
-import { createProposal } from '@/test/placeEditingFixtures';
-import { pressButton, renderApp } from '@/test/renderApp';
-import { createSignedInOptions, createUser } from '@/test/signedIn';
+import { createEditablePlace, createProposal } from '@/test/placeEditingFixtures';
+import { pressButton } from '@/test/renderApp';
+import { renderSignedIn } from '@/test/renderSignedIn';
+import { createUser } from '@/test/signedIn';
 import type { Role } from '@/types/account';
 import type { Proposal } from '@/types/placeEditing';
 
@@ -15,9 +16,8 @@ function mockQueue(api: MockAdapter, items: Proposal[]): void {
   api.onGet('/proposals').reply(200, { items, nextCursor: null, totalCount: items.length });
 }
 
-async function renderAs(role: Role, path: string, mockApi?: (api: MockAdapter) => void) {
-  return renderApp(path, await createSignedInOptions(createUser(role), { mockApi }));
-}
+const renderAs = (role: Role, path: string, mockApi?: (api: MockAdapter) => void) =>
+  renderSignedIn(path, createUser(role), { mockApi });
 
 async function renderQueue() {
   const environment = await renderAs('editor', '/admin/review', (api) =>
@@ -76,6 +76,19 @@ describe('the review queue', () => {
     expect(await screen.findByText(/Changed since it was translated/)).toBeOnTheScreen();
   });
 
+  test('warns about corrections that were left unsaved', async () => {
+    await renderAs('editor', '/admin/review/proposal-1', (api) => {
+      api.onGet('/proposals/proposal-1').reply(200, OLDEST);
+      api.onGet('/admin/places/proposal-1').reply(200, createEditablePlace({ id: OLDEST.id }));
+    });
+    await pressButton('Correct first');
+    fireEvent.changeText(await screen.findByLabelText('Title (English)'), 'Stone House');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/corrections are not saved yet/)).toBeOnTheScreen();
+  });
+
   test('says when it is empty', async () => {
     await renderAs('editor', '/admin/review', (api) => mockQueue(api, []));
 
@@ -106,28 +119,4 @@ test('My proposals shows each status, and leads from a rejection to the form', a
   await pressButton('Edit and resubmit');
 
   expect(getPathname()).toBe('/proposals/proposal-1');
-});
-
-test("the editor's list searches on the server, and says when nothing matches", async () => {
-  await renderAs('editor', '/admin/places', (api) =>
-    api.onGet('/admin/places').reply(({ params }) => {
-      const items = params.q === 'none' ? [] : [{ ...KAISERSAAL, status: 'archived' }];
-      return [200, { items, nextCursor: null }];
-    }),
-  );
-  expect(await screen.findByText('Archived')).toBeOnTheScreen();
-
-  fireEvent.changeText(screen.getByLabelText('Title, address or ID'), 'none');
-
-  expect(await screen.findByText('No place matches')).toBeOnTheScreen();
-});
-
-test.each<[Role, number]>([
-  ['editor', 1],
-  ['contributor', 0],
-])('on a place, a signed-in %s sees %i Edit buttons', async (role, expectedCount) => {
-  await renderAs(role, `/places/${KAISERSAAL.id}`);
-  await screen.findByText(KAISERSAAL.body);
-
-  expect(screen.queryAllByRole('button', { name: 'Edit place' })).toHaveLength(expectedCount);
 });

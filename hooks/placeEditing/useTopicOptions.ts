@@ -11,9 +11,11 @@ export function useTopicOptions(): TopicOption[] | undefined {
   const topics = useAdminTopics().data;
   return topics?.map(({ id, status, categories, ...topic }) => {
     const title = selectTranslation(topic.title);
+    const isDraft = status === 'draft';
     return {
       id,
-      title: status === 'draft' ? t('placeList.draftTopic', { title }) : title,
+      isDraft,
+      title: isDraft ? t('placeList.draftTopic', { title }) : title,
       categories: categories.map(({ key, name }) => ({ key, name: selectTranslation(name) })),
     };
   });

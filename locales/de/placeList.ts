@@ -6,6 +6,7 @@ export const placeList: typeof english = {
   edit: 'Ort bearbeiten',
   search: 'Titel, Adresse oder ID',
   allTopics: 'Alle Themen',
+  inDraftTopic: 'Thema nicht veröffentlicht',
   draftTopic: '{{title}} (Entwurf)',
   status: 'Status',
   anyStatus: 'Jeder Status',

@@ -15,6 +15,7 @@ export const review: typeof english = {
   nearbyPlaces_other: '{{count}} veröffentlichte Orte im Umkreis von 30 m',
   uncheckedTexts:
     'Seit der Übersetzung oder dem Kurztext geändert. Prüfen Sie zuerst beide Sprachen.',
+  unsavedCorrections: 'Ihre Korrekturen sind noch nicht gespeichert und würden nicht erscheinen.',
   approve: 'Freigeben',
   reject: 'Ablehnen',
   correctFirst: 'Zuerst korrigieren',

@@ -4,6 +4,7 @@ export const placeList = {
   edit: 'Edit place',
   search: 'Title, address or ID',
   allTopics: 'All topics',
+  inDraftTopic: 'Topic not published',
   draftTopic: '{{title}} (draft)',
   status: 'Status',
   anyStatus: 'Any status',

@@ -12,6 +12,7 @@ export const review = {
   nearbyPlaces_one: '{{count}} published place within 30 m',
   nearbyPlaces_other: '{{count}} published places within 30 m',
   uncheckedTexts: 'Changed since it was translated or summarised. Check both languages first.',
+  unsavedCorrections: 'Your corrections are not saved yet, so they would not be published.',
   approve: 'Approve',
   reject: 'Reject',
   correctFirst: 'Correct first',
