@@ -5,7 +5,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { findImportRefusal } from '@/services/api/placeImport';
 
-const DEFAULTABLE_COLUMN_KEYS = ['topic', 'category', 'period_start'];
+import { describeMissingColumns } from './describeMissingColumns';
 
 export function ImportErrorNotice({ error }: { error: unknown }) {
   const { t } = useTranslation();
@@ -15,25 +15,13 @@ export function ImportErrorNotice({ error }: { error: unknown }) {
   if (!refusal) return <Notice tone="error" message={getErrorMessage(error)} />;
 
   const { code, max = 0, row, sheets = [], headers = [], missingColumns = [] } = refusal;
-  const paragraphs: string[] = [
-    t(`placeImport.refusal.causes.${code}`, {
-      max: formatNumber(max),
-      row,
-      sheets: sheets.join(', '),
-      headers: headers.join(', '),
-    }),
-    ...missingColumns.map(({ key, acceptedHeaders }) =>
-      t('placeImport.refusal.missingColumn', {
-        name: t(`placeImport.columns.${key}`),
-        headers: acceptedHeaders
-          .map((value) => t('placeImport.report.value', { value }))
-          .join(', '),
-      }),
-    ),
-  ];
-  if (missingColumns.some(({ key }) => DEFAULTABLE_COLUMN_KEYS.includes(key))) {
-    paragraphs.push(t('placeImport.refusal.defaultsHint'));
-  }
+  const cause = t(`placeImport.refusal.causes.${code}`, {
+    max: formatNumber(max),
+    row,
+    sheets: sheets.join(', '),
+    headers: headers.join(', '),
+  });
+  const paragraphs = [cause, ...describeMissingColumns(t, missingColumns)];
   if (code === 'columns_missing' && headers.length > 0) {
     paragraphs.push(t('placeImport.refusal.unknownHeaders', { names: headers.join(', ') }));
   }

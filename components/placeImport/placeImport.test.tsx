@@ -103,6 +103,17 @@ it('names a missing column with its accepted headers', async () => {
   ).toBeOnTheScreen();
 });
 
+it('explains a missing position once, not as latitude and as longitude', async () => {
+  const { api } = await renderWithFile();
+  const missingColumns = ['lat', 'lon'].map((key) => ({ key, acceptedHeaders: [key] }));
+  const importRefusal = { code: 'columns_missing', message: '', missingColumns };
+  api.onPost(IMPORT_URL).reply(422, createErrorBody('import_file_invalid', { importRefusal }));
+
+  await pressButton('Check file');
+
+  expect(await screen.findByText(/Position: one column/)).not.toHaveTextContent(/Latitude:/);
+});
+
 it('refuses a file over the limit without uploading it', async () => {
   const { api } = await renderWithFile(21 * 1024 * 1024);
 

@@ -93,6 +93,8 @@ export const placeImport: typeof english = {
   refusal: {
     title: 'Diese Datei lässt sich nicht importieren',
     missingColumn: '{{name}}: Die Spalte kann {{headers}} heißen.',
+    missingPosition:
+      'Position: eine Spalte namens „Koordinaten“ oder „Adresse“, oder zwei namens „Breitengrad“ und „Längengrad“.',
     defaultsHint:
       'Thema, Kategorie und Zeitraum können Sie auch unten für die ganze Datei angeben.',
     unknownHeaders: 'Nicht erkannt: {{names}}',
@@ -113,7 +115,8 @@ export const placeImport: typeof english = {
         'Mehrere Blätter enthalten Orte: {{sheets}}. Importieren Sie ein Blatt pro Datei.',
       columns_duplicate:
         'Diese Spalten bedeuten dasselbe: {{headers}}. Behalten Sie eine und benennen Sie die anderen um.',
-      columns_missing: 'Es fehlen Pflichtspalten.',
+      columns_missing:
+        'Es fehlen Pflichtspalten. Benennen Sie Spalten in der Kopfzeile um oder ergänzen Sie sie, und wählen Sie die Datei erneut.',
     },
   },
   columns: {

@@ -89,6 +89,8 @@ export const placeImport = {
   refusal: {
     title: 'This file cannot be imported',
     missingColumn: '{{name}}: its column can be named {{headers}}.',
+    missingPosition:
+      'Position: one column named “Coordinates” or “Address”, or two named “Latitude” and “Longitude”.',
     defaultsHint: 'You can also set topic, category and period below, for the whole file.',
     unknownHeaders: 'Not recognised: {{names}}',
     causes: {
@@ -105,7 +107,8 @@ export const placeImport = {
       multiple_sheets: 'Several sheets hold places: {{sheets}}. Import one sheet per file.',
       columns_duplicate:
         'These columns mean the same: {{headers}}. Keep one and rename the others.',
-      columns_missing: 'Required columns are missing.',
+      columns_missing:
+        'Required columns are missing. Rename or add them in the header row, and choose the file again.',
     },
   },
   columns: {
