@@ -66,6 +66,11 @@ describe('selectMapItems', () => {
     expect(countPlaces(items)).toBe(gridPlaces.length);
   });
 
+  it('keeps two pins apart while they do not touch', () => {
+    const { items } = selectItems([createPlaceAt(1, 0), createPlaceAt(2, 50)], 16);
+    expect(items).toMatchObject([{ kind: 'place' }, { kind: 'place' }]);
+  });
+
   it('leaves out places far from the viewport', () => {
     const places = [createPlaceAt(1, 0), createPlaceAt(2, 3000)];
     expect(selectItems(places, 16).items).toEqual([{ kind: 'place', place: places[0] }]);
@@ -92,7 +97,7 @@ describe('expandCluster', () => {
   });
 
   it('gives the zoom at which separate places split', () => {
-    expect(expandOnlyCluster([createPlaceAt(1, 0), createPlaceAt(2, 50)], 14)).toEqual({
+    expect(expandOnlyCluster([createPlaceAt(1, 0), createPlaceAt(2, 30)], 14)).toEqual({
       zoom: 17,
     });
   });

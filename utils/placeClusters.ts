@@ -6,11 +6,12 @@ import type { Bounds, Coordinate } from '@/types/geo';
 import { padBounds, type Viewport } from './mapViewport';
 
 const MIN_CLUSTER_ZOOM = 8;
-/** Places that still overlap at this zoom, about 18 m apart, open as a list. */
+/** Places that still overlap at this zoom, about 11 m apart, open as a list. */
 const MAX_CLUSTER_ZOOM = 18;
 /** A move to zoom 17 can end at 16.9999, and must still split the clusters of 16. */
 const ZOOM_TOLERANCE = 0.05;
-const CLUSTER_RADIUS = 48;
+/** A pin is 28 points wide, so places merge only where their pins would touch. */
+const CLUSTER_RADIUS = 30;
 /** Markers just outside the viewport are mounted, so that a short pan shows no gap. */
 const OVERSCAN_RATIO = 0.2;
 const LABEL_THRESHOLDS = [500, 250, 100, 50, 25, 10];

@@ -12,11 +12,7 @@ interface PlaceOverlineProps {
 export function PlaceOverline({ place, prefix }: PlaceOverlineProps) {
   const { topic, categoryName, isSensitive } = useCategoryLookup()(place);
   return (
-    <Overline
-      dotColor={topic?.color}
-      color={isSensitive ? 'remembrance' : 'textSecondary'}
-      numberOfLines={1}
-    >
+    <Overline dotColor={topic?.color} color={isSensitive ? 'remembrance' : 'textSecondary'}>
       {joinLabels(prefix ?? topic?.shortTitle, categoryName)}
     </Overline>
   );

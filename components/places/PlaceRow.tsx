@@ -14,6 +14,7 @@ import { PlaceThumbnail } from './PlaceThumbnail';
 
 interface PlaceRowProps {
   place: PlaceListItem;
+  /** Follows the address, so that the overline and the title keep the row's full width. */
   trailing?: ReactNode;
   /** Replaces the default action, which opens the place. */
   onPress?: (place: PlaceListItem) => void;
@@ -35,13 +36,13 @@ export const PlaceRow = memo(function PlaceRow({ place, trailing, onPress }: Pla
           <AppText variant="rowTitle" numberOfLines={3}>
             {place.title}
           </AppText>
-          {place.address ? (
-            <AppText variant="secondary" numberOfLines={2}>
+          <View style={styles.details}>
+            <AppText variant="secondary" numberOfLines={2} style={styles.address}>
               {place.address}
             </AppText>
-          ) : null}
+            {trailing}
+          </View>
         </View>
-        {trailing}
       </Touchable>
     </RemembranceScope>
   );
@@ -57,4 +58,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.divider,
   },
   texts: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  address: { flex: 1 },
 }));
