@@ -137,6 +137,8 @@ export interface SystemAdapter {
   getLanguageCodes(): string[];
   triggerHaptic(kind: 'selection' | 'notification'): void;
   setKeepAwake(isEnabled: boolean): void;
+  /** Replaces the action of Android's back button. */
+  interceptBackButton(listener: () => void): Unsubscribe;
 }
 
 export interface VideoViewProps {

@@ -22,7 +22,9 @@ export function createI18n(preferencesStore: PreferencesStore, system: SystemAda
   function syncLanguage() {
     if (i18n.language !== getLanguage()) void i18n.changeLanguage(getLanguage());
   }
-  preferencesStore.subscribe(syncLanguage);
+  preferencesStore.subscribe(({ language }, previous) => {
+    if (language !== previous.language) syncLanguage();
+  });
 
   return { i18n, getLanguage, syncLanguage };
 }

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { BackHandler } from 'react-native';
 
 import { systemAdapter } from './system';
 
@@ -28,6 +29,17 @@ it.each([
   systemAdapter.triggerHaptic(kind);
 
   expect(expectedFunction).toHaveBeenCalledTimes(1);
+});
+
+it('keeps an intercepted back press from the navigator', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const listener = jest.fn();
+  systemAdapter.interceptBackButton(listener);
+
+  const handleBackPress = addEventListener.mock.lastCall?.[1];
+
+  expect(handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(true);
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 it('releases the wake lock under the tag that acquired it', () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
+import { BackHandler } from 'react-native';
 
 import { ignoreError } from '@/utils/ignoreError';
 
@@ -27,5 +28,13 @@ export const systemAdapter: SystemAdapter = {
     const update = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
     // Rejects on Android after the activity is destroyed, which also releases the wake lock.
     update(KEEP_AWAKE_TAG).catch(ignoreError);
+  },
+
+  interceptBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
   },
 };

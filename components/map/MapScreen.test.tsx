@@ -71,6 +71,13 @@ describe('pins', () => {
     expect(getPathname()).toBe('/places/church');
   });
 
+  it('closes the preview card on Android’s back button', async () => {
+    const { adapters } = await renderMap();
+    await pressButton('Church, 1848/49');
+    act(() => adapters.system.pressBackButton());
+    expect(screen.queryByRole('heading', { name: 'Church' })).toBeNull();
+  });
+
   it('draws a selected persecution site without the gold ring', async () => {
     await renderMap();
     await pressButton('Memorial, NS era');

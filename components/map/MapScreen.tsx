@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,17 +12,17 @@ import { usePlacesById } from '@/hooks/content/usePlacesById';
 import { useMapLink } from '@/hooks/map/useMapLink';
 import { useMapStatus } from '@/hooks/map/useMapStatus';
 import { useNearMe } from '@/hooks/map/useNearMe';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { usePreference } from '@/hooks/usePreferences';
 import type { SearchHit } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 
 import { AddressPreviewCard } from './AddressPreviewCard';
 import type { CityMapHandle } from './CityMap';
+import { FilteredPlacesMap } from './FilteredPlacesMap';
 import { MapNotice } from './MapNotice';
 import { SEARCH_PIN_IMAGE } from './markerImages';
 import { PlacePreviewCard } from './PlacePreviewCard';
-import { PlacesMap } from './PlacesMap';
 import { TopicFilter } from './TopicFilter';
 
 const SELECTION_ZOOM = 18;
@@ -42,8 +42,6 @@ export function MapScreen() {
   const bottomInset = useBottomInset();
   const { status } = useMapStatus();
   const hasMap = status === 'ready' || status === 'loading';
-  // Deferred, so that a chip responds before its filter is clustered.
-  const hiddenTopicIds = useDeferredValue(usePreference('hiddenTopicIds'));
   const placesById = usePlacesById();
   const nearMe = useNearMe(mapRef);
   const [selection, setSelection] = useState<Selection | null>(null);
@@ -84,16 +82,16 @@ export function MapScreen() {
     else selectAndCenter({ placeId, hit: selectedHit }, selectedHit, SELECTION_ZOOM);
   }
 
+  useBackButton(Boolean(place ?? hit), () => select(null));
   useMapLink((linked) => selectAndCenter({ placeId: linked.id }, linked, SELECTION_ZOOM));
 
   return (
     <Screen isFullBleed>
-      <PlacesMap
+      <FilteredPlacesMap
         ref={mapRef}
         showsUser
         hasHistoricalLayer
         insets={{ top: topInset + HEADER_HEIGHT, bottom: bottomInset }}
-        hiddenTopicIds={hiddenTopicIds}
         selectedPlaces={selectedPlaces}
         markers={hitMarkers}
         controls={

@@ -18,7 +18,7 @@ import { getMarkerId, usePlaceMarkers } from './usePlaceMarkers';
 const MAX_MARKER_COUNT = 150;
 const NO_ITEMS: never[] = [];
 
-interface PlacesMapProps extends CityMapProps {
+export interface PlacesMapProps extends CityMapProps {
   hiddenTopicIds?: string[];
   /** Drawn with large pins. Memoise it. */
   selectedPlaces?: PlaceListItem[];

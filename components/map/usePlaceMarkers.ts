@@ -34,15 +34,24 @@ export function usePlaceMarkers(items: MapItem[], selectedPlaces: PlaceListItem[
       };
     }
 
+    // Translating is the slowest step, and most clusters share a few counts.
+    const textsByCount = new Map<number, string>();
+    function formatCount(count: number): string {
+      const text = textsByCount.get(count) ?? t('map.cluster', { count });
+      textsByCount.set(count, text);
+      return text;
+    }
+
     function createClusterMarker(cluster: PlaceCluster): MapMarker {
       const topic = topics?.find(({ id }) => id === cluster.topicId);
-      const countText = t('map.cluster', { count: cluster.placeCount });
       return {
         id: getMarkerId(cluster),
         lat: cluster.lat,
         lon: cluster.lon,
         image: getClusterImage(topic, cluster.placeCount),
-        accessibilityLabel: [countText, topic?.shortTitle].filter(Boolean).join(', '),
+        accessibilityLabel: [formatCount(cluster.placeCount), topic?.shortTitle]
+          .filter(Boolean)
+          .join(', '),
         zIndex: 2,
       };
     }

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { createFakeAdapters, type FakeAdapters } from '@/test/fakeAdapters';
-import { CITY_CENTER, createPlace } from '@/test/fixtures';
+import { CITY_CENTER, createPlace, REVOLUTION_TOPIC } from '@/test/fixtures';
 import { pressButton, renderApp } from '@/test/renderApp';
 import { offsetCoordinate } from '@/utils/geometry';
 
@@ -39,6 +40,31 @@ it('updates only after more than 25 m of movement', async () => {
   expect(await screen.findByText('80 m')).toBeOnTheScreen();
   await moveNorth(30);
   expect(screen.getByText('50 m')).toBeOnTheScreen();
+});
+
+it('does not update behind another tab, and catches up on return', async () => {
+  const { moveNorth } = await renderNearby();
+  await moveNorth(0);
+  await screen.findByText('80 m');
+  await act(async () => router.navigate('/'));
+  await screen.findByRole('button', { name: 'Your position' });
+  await moveNorth(30);
+  expect(screen.getByText('80 m', { includeHiddenElements: true })).toBeTruthy();
+  await act(async () => router.navigate('/nearby'));
+  expect(await screen.findByText('50 m')).toBeOnTheScreen();
+});
+
+it('loads the topics of its rows after they have failed once', async () => {
+  const { api, adapters } = await renderApp('/nearby', {
+    mockApi(mock) {
+      mock.onGet('/places').reply(200, PLACES);
+      mock.onGet('/topics').networkError();
+    },
+  });
+  await screen.findByText('Finding your position');
+  api.onGet('/topics').reply(200, [REVOLUTION_TOPIC]);
+  await act(() => adapters.location.emitFix(CITY_CENTER));
+  expect(await screen.findAllByText(/^1848\/49 · /)).toHaveLength(2);
 });
 
 it('offers the radius that reaches the nearest place', async () => {

@@ -8,16 +8,18 @@ import type { PlaceListItem } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 import { findNearestDistanceM, selectCoveringRadiusM } from '@/utils/nearbyPlaces';
 
+import { useRadiusFormatter } from './useRadiusFormatter';
+
 interface NothingInRangeProps {
   places: PlaceListItem[];
   origin: Coordinate;
   radiusM: number;
-  formatRadius(radiusM: number): string;
 }
 
-export function NothingInRange({ places, origin, radiusM, formatRadius }: NothingInRangeProps) {
+export function NothingInRange({ places, origin, radiusM }: NothingInRangeProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const formatRadius = useRadiusFormatter();
   const setPreferences = useSetPreferences();
   const nearestDistanceM = findNearestDistanceM(places, origin);
   const coveringRadiusM = selectCoveringRadiusM(nearestDistanceM);

@@ -46,7 +46,8 @@ export async function createPreviewAdapters(
       },
     },
     speech: createSpeechAdapter(simulator),
-    system: systemAdapter,
+    // A browser has no back button that a page can intercept.
+    system: { ...systemAdapter, interceptBackButton: () => () => {} },
     token: {
       read: () => keyValueAdapter.getItem(TOKEN_KEY),
       write: (token) => keyValueAdapter.setItem(TOKEN_KEY, token),

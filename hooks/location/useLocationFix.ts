@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -16,9 +17,14 @@ function createFixSelector(store: LocationStore, minMovementM: number) {
   };
 }
 
-/** The latest fix. The caller re-renders only after a movement of more than `minMovementM`. */
+const skipSubscription = () => () => {};
+
+/**
+ * The latest fix. The caller re-renders only after a movement of more than `minMovementM`, and
+ * only while its screen is focused: other tabs and covered screens stay mounted.
+ */
 export function useLocationFix(minMovementM = 0): LocationFix | null {
   const { store } = useServices().location;
   const selectFix = useMemo(() => createFixSelector(store, minMovementM), [store, minMovementM]);
-  return useSyncExternalStore(store.subscribe, selectFix);
+  return useSyncExternalStore(useIsFocused() ? store.subscribe : skipSubscription, selectFix);
 }

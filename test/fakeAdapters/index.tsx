@@ -18,6 +18,7 @@ function FakeVideoView(props: VideoViewProps) {
 }
 
 export function createFakeAdapters() {
+  const backButton = createListenerSet<void>();
   const adapters = {
     ...createFakeLocationAdapters(),
     audio: createFakeAudioAdapter(),
@@ -34,6 +35,8 @@ export function createFakeAdapters() {
     system: {
       createUuid: () => randomUUID(),
       getLanguageCodes: jest.fn(() => ['en']),
+      interceptBackButton: backButton.subscribe,
+      pressBackButton: () => backButton.emit(),
       setKeepAwake: jest.fn(),
       triggerHaptic: jest.fn(),
     },
