@@ -21,6 +21,7 @@ const createProject = (platform, extensions) => ({
 
 // Screens (.tsx) run under both presets. Logic (.ts) is the same on both platforms and runs once.
 module.exports = {
-  testTimeout: 120_000,
+  // With an empty cache, the first screen test waits for Babel to transform the whole app.
+  testTimeout: 300_000,
   projects: [createProject('ios', ['ts', 'tsx']), createProject('android', ['tsx'])],
 };
