@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Overline } from '@/components/ui/Overline';
 import { RADIUS } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { User } from '@/types/account';
 import { applyOpacity } from '@/utils/color';
 import { joinLabels } from '@/utils/joinLabels';
@@ -15,13 +16,10 @@ import { sortRoles } from '@/utils/roles';
 
 import { DisplayNameSheet } from './DisplayNameSheet';
 
-// Larger text needs the avatar's width.
-const MAX_FONT_SCALE_WITH_AVATAR = 1.3;
-
 export function ProfileCard({ user }: { user: User }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const roleNames = sortRoles(user.roles).map((role) => t(`auth.roles.${role}`));
   const [isEditing, setIsEditing] = useState(false);
   return (
@@ -31,13 +29,14 @@ export function ProfileCard({ user }: { user: User }) {
         style={styles.card}
         onPress={() => setIsEditing(true)}
       >
-        {fontScale <= MAX_FONT_SCALE_WITH_AVATAR && (
+        {!hasLargeText && (
           <View style={styles.avatar}>
             <Icon name="person" size={24} color="accentText" />
           </View>
         )}
         <View style={styles.texts}>
           <AppText
+            numberOfLines={3}
             variant={user.displayName ? 'cardTitle' : 'rowTitle'}
             color={user.displayName ? 'text' : 'textSecondary'}
           >

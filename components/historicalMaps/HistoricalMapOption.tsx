@@ -7,6 +7,7 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface HistoricalMapOptionProps {
   overline: string;
@@ -26,6 +27,7 @@ export function HistoricalMapOption({
   onPress,
 }: HistoricalMapOptionProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role="radio"
@@ -33,12 +35,14 @@ export function HistoricalMapOption({
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <View style={styles.thumbnail}>
-        <Icon name="map-outline" size={26} color="textSecondary" />
-        {thumbnailUrl ? (
-          <RemoteImage url={thumbnailUrl} fallback={null} style={StyleSheet.absoluteFill} />
-        ) : null}
-      </View>
+      {!hasLargeText && (
+        <View style={styles.thumbnail}>
+          <Icon name="map-outline" size={26} color="textSecondary" />
+          {thumbnailUrl ? (
+            <RemoteImage url={thumbnailUrl} fallback={null} style={StyleSheet.absoluteFill} />
+          ) : null}
+        </View>
+      )}
       <View style={styles.texts}>
         <Overline>{overline}</Overline>
         <AppText variant="rowTitle">{title}</AppText>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlaceOverline } from '@/components/places/PlaceOverline';
 import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
@@ -19,9 +19,6 @@ import type { PlaceListItem } from '@/types/api';
 
 import { DistanceButton } from './DistanceButton';
 
-/** Above this, the text needs the thumbnail's width. */
-const MAX_THUMBNAIL_FONT_SCALE = 1.3;
-
 interface PlacePreviewCardProps {
   place: PlaceListItem;
   /** Replaces the buttons that open the place and start a navigation. */
@@ -30,7 +27,6 @@ interface PlacePreviewCardProps {
 }
 
 export function PlacePreviewCard({ place, actions, onClose }: PlacePreviewCardProps) {
-  const { fontScale } = useWindowDimensions();
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
   const { isSensitive } = useCategoryLookup()(place);
@@ -42,7 +38,7 @@ export function PlacePreviewCard({ place, actions, onClose }: PlacePreviewCardPr
     <RemembranceScope isActive={isSensitive}>
       <Card isFloating>
         <View style={styles.header}>
-          {fontScale <= MAX_THUMBNAIL_FONT_SCALE && <PlaceThumbnail place={place} size={88} />}
+          <PlaceThumbnail place={place} size={88} />
           <View style={styles.texts}>
             <View style={styles.titles}>
               <PlaceOverline

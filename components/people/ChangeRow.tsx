@@ -64,7 +64,9 @@ export function ChangeRow({ change, people }: ChangeRowProps) {
         <Overline color={ACTION_COLORS[change.action]}>
           {t(`people.history.actions.${change.action}`)}
         </Overline>
-        <AppText variant="rowTitle">{formatSubject()}</AppText>
+        <AppText variant="rowTitle" numberOfLines={3}>
+          {formatSubject()}
+        </AppText>
         <AppText variant="secondary">{joinLabels(formatDate(change.createdAt), actor)}</AppText>
       </View>
     </View>

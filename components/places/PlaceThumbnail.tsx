@@ -5,6 +5,7 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { RADIUS } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { PlaceListItem } from '@/types/api';
 import { applyOpacity } from '@/utils/color';
 
@@ -13,9 +14,13 @@ interface PlaceThumbnailProps {
   size?: number;
 }
 
+/** Decorative, and left out beside large text. */
 export function PlaceThumbnail({ place, size = 64 }: PlaceThumbnailProps) {
   const { colors, scheme } = useTheme();
   const { topic, isSensitive } = useCategoryLookup()(place);
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) return null;
+
   const topicColor = topic?.color ?? colors.textSecondary;
   const isDark = scheme === 'dark';
   const frameStyle = {

@@ -33,8 +33,14 @@ export function NextProposalCard({ proposal }: { proposal: Proposal }) {
               place={proposal}
               prefix={formatPeriod(proposal.periodStart, proposal.periodEnd)}
             />
-            <AppText variant="cardTitle">{proposal.title}</AppText>
-            {proposal.summary ? <AppText color="textSecondary">{proposal.summary}</AppText> : null}
+            <AppText variant="cardTitle" numberOfLines={3}>
+              {proposal.title}
+            </AppText>
+            {proposal.summary ? (
+              <AppText color="textSecondary" numberOfLines={4}>
+                {proposal.summary}
+              </AppText>
+            ) : null}
             <IconLabel icon="reader-outline" color="accentText" label={t('review.readInFull')} />
           </View>
         </Touchable>

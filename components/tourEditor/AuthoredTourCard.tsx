@@ -58,7 +58,9 @@ export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { s
             language && t(`common.languageNames.${language}`),
           )}
         </Overline>
-        <AppText variant="cardTitle">{title.trim() || t('myTours.untitled')}</AppText>
+        <AppText variant="cardTitle" numberOfLines={3}>
+          {title.trim() || t('myTours.untitled')}
+        </AppText>
         <View style={styles.figures}>
           {city && <TourFiguresRow figures={selectOfflineFigures(stops, tour, city)} />}
           <IconLabel

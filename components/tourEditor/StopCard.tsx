@@ -57,7 +57,9 @@ export function StopCard({
       >
         <StopNumber number={number} />
         <View style={styles.texts}>
-          <AppText variant="rowTitle">{stop.title ?? t('tourEditor.stops.unknownPlace')}</AppText>
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {stop.title ?? t('tourEditor.stops.unknownPlace')}
+          </AppText>
           {subtitle && (
             <AppText variant="secondary" numberOfLines={2}>
               {subtitle}

@@ -12,6 +12,7 @@ import { useTopic } from '@/hooks/content/useTopic';
 import { useDownload } from '@/hooks/downloads/useDownloads';
 import { useTourProgress } from '@/hooks/tourRun/useTourProgress';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { TourSummary } from '@/types/api';
 
 import { TourCover } from './TourCover';
@@ -35,10 +36,11 @@ function TourOverline({ tour }: { tour: TourSummary }) {
 export function TourCard({ tour }: { tour: TourSummary }) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
+  const hasLargeText = useHasLargeText();
   return (
     <RemembranceScope isActive={tour.isSensitive}>
       <Card isPadded={false} style={styles.card} onPress={() => router.push(`/tours/${tour.id}`)}>
-        <TourCover tour={tour} />
+        {!hasLargeText && <TourCover tour={tour} />}
         <View style={styles.details}>
           <View style={styles.heading}>
             <TourOverline tour={tour} />

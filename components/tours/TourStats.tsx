@@ -5,12 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { TourSummary } from '@/types/api';
 
 function Stat({ value, unit }: { value: string | number; unit: string }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View accessible style={styles.stat}>
+    <View accessible style={[styles.stat, hasLargeText && styles.halfRow]}>
       <AppText variant="cardTitle">{value}</AppText>
       <AppText variant="secondary">{unit}</AppText>
     </View>
@@ -47,4 +49,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
   },
   stat: { flexGrow: 1, alignItems: 'center' },
+  halfRow: { flexBasis: '40%' },
 }));

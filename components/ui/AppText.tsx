@@ -14,6 +14,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   screenTitle: 1.3,
   heading: 1.4,
+  cardTitle: 1.55,
+  rowTitle: 1.8,
 };
 
 export function AppText({

@@ -21,4 +21,6 @@ export function ExternalLink({ label, url }: { label: string; url: string }) {
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', paddingHorizontal: 0 } });
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
+});

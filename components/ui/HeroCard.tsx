@@ -40,11 +40,11 @@ export function HeroCard(props: HeroCardProps) {
         <View style={styles.texts}>
           {imageUrl ? <TextScrim /> : null}
           {period ? (
-            <AppText variant="display" style={styles.lightText}>
+            <AppText variant="display" maxFontSizeMultiplier={1.1} style={styles.lightText}>
               {period}
             </AppText>
           ) : null}
-          <AppText variant="heading" style={styles.lightText}>
+          <AppText variant="heading" numberOfLines={4} style={styles.lightText}>
             {title}
           </AppText>
           {description ? <AppText numberOfLines={2}>{description}</AppText> : null}

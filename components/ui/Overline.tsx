@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { TYPOGRAPHY } from '@/config/theme';
 
@@ -15,9 +15,11 @@ export function Overline({ dotColor, color, style, ...textProps }: OverlineProps
       <AppText variant="overline" color={color ?? 'accentText'} style={style} {...textProps} />
     );
   }
+  // The dot stays beside the first line of a wrapped label.
+  const lineHeight = TYPOGRAPHY.overline.lineHeight * PixelRatio.getFontScale();
   return (
     <View style={styles.row}>
-      <View style={styles.dot}>
+      <View style={{ height: lineHeight, justifyContent: 'center' }}>
         <ColorDot color={dotColor} />
       </View>
       <AppText
@@ -32,7 +34,5 @@ export function Overline({ dotColor, color, style, ...textProps }: OverlineProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  // As high as one line, so that the dot stays beside the first line of a wrapped label.
-  dot: { height: TYPOGRAPHY.overline.lineHeight, justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -12,6 +12,8 @@ export function ScrollContent({ hasFooter, contentContainerStyle, ...props }: Sc
   const contentStyle = useContentStyle({ hasFooter });
   return (
     <ScrollView
+      // Lets a keyboard scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentStyle, contentContainerStyle]}
       {...props}

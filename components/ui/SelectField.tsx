@@ -34,7 +34,11 @@ export function SelectField<Value>({ hint, error, disabled, ...props }: SelectFi
           Boolean(error) && inputStyles.invalid,
         ]}
       >
-        <AppText color={selectedOption ? 'text' : 'textSecondary'} style={styles.text}>
+        <AppText
+          numberOfLines={2}
+          color={selectedOption ? 'text' : 'textSecondary'}
+          style={styles.text}
+        >
           {text}
         </AppText>
         <Icon name="chevron-down" size={18} color="textSecondary" />

@@ -59,7 +59,7 @@ export function Sheet({
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="cardTitle" style={styles.expanded}>
+            <AppText role="heading" variant="cardTitle" numberOfLines={3} style={styles.expanded}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -41,6 +41,7 @@ export function StackHeader({
           variant="rowTitle"
           isCentered
           numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_PADDING, SPACING } from '@/config/theme';
+import { SPACING } from '@/config/theme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SCREEN_PADDING,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xxxl,
   },
   title: { marginTop: SPACING.xs },

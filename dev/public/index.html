@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a long word breaks instead of widening its text. */
+      body [dir='auto'] {
+        overflow-wrap: anywhere;
+      }
     </style>
   </head>
   <body>

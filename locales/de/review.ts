@@ -10,9 +10,9 @@ export const review: typeof english = {
   pictures_other: '{{count}} Bilder',
   readInFull: 'Ganz lesen oder korrigieren',
   detailsTitle: 'Für Ihre Prüfung',
-  noNearbyPlaces: 'Kein veröffentlichter Ort im Umkreis von 30 m',
-  nearbyPlaces_one: '{{count}} veröffentlichter Ort im Umkreis von 30 m',
-  nearbyPlaces_other: '{{count}} veröffentlichte Orte im Umkreis von 30 m',
+  noNearbyPlaces: 'Kein veröffentlichter Ort im Umkreis von 30\u00a0m',
+  nearbyPlaces_one: '{{count}} veröffentlichter Ort im Umkreis von 30\u00a0m',
+  nearbyPlaces_other: '{{count}} veröffentlichte Orte im Umkreis von 30\u00a0m',
   uncheckedTexts:
     'Seit der Übersetzung oder dem Kurztext geändert. Prüfen Sie zuerst beide Sprachen.',
   unsavedCorrections: 'Ihre Korrekturen sind noch nicht gespeichert und würden nicht erscheinen.',

@@ -66,7 +66,7 @@ export const tourEditor: typeof english = {
   actions: {
     saveDraft: 'Speichern',
     publish: 'Veröffentlichen',
-    showCode: 'Code anzeigen',
+    showCode: 'Tour-Code',
     view: 'Tour ansehen',
     listing: 'Wer sie findet',
   },

@@ -14,6 +14,7 @@ import { SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useAdminHistoricalMaps } from '@/hooks/admin/useAdminHistoricalMaps';
 import { useTranslationSelector } from '@/hooks/admin/useTranslationSelector';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { AdminHistoricalMap } from '@/types/admin';
 
 export function HistoricalMapListScreen() {
@@ -46,6 +47,7 @@ function HistoricalMapCard({ map }: { map: AdminHistoricalMap }) {
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const selectTranslation = useTranslationSelector();
   return (
     <Card
@@ -53,10 +55,14 @@ function HistoricalMapCard({ map }: { map: AdminHistoricalMap }) {
       style={styles.card}
       onPress={() => router.push(`/admin/historical-maps/${map.id}`)}
     >
-      <RemoteImage url={map.thumbnailUrl} fallback={null} style={styles.picture} />
+      {!hasLargeText && (
+        <RemoteImage url={map.thumbnailUrl} fallback={null} style={styles.picture} />
+      )}
       <View style={styles.texts}>
         <Overline>{String(map.year)}</Overline>
-        <AppText variant="rowTitle">{selectTranslation(map.title)}</AppText>
+        <AppText variant="rowTitle" numberOfLines={3}>
+          {selectTranslation(map.title)}
+        </AppText>
         <AppText variant="secondary" numberOfLines={2}>
           {map.credit}
         </AppText>

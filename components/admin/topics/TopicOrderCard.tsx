@@ -34,7 +34,9 @@ export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { top
       <Touchable style={styles.content} onPress={() => router.push(`/admin/topics/${topic.id}`)}>
         <TopicPin color={topic.color} icon={topic.icon} size={48} />
         <View style={styles.texts}>
-          <AppText variant="rowTitle">{title}</AppText>
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {title}
+          </AppText>
           <AppText variant="secondary">{joinLabels(period, placeCountLabel)}</AppText>
         </View>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
