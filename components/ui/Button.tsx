@@ -54,6 +54,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 50,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -22,5 +22,5 @@ export function ExternalLink({ label, url }: { label: string; url: string }) {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
+  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

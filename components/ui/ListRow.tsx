@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/config/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -28,20 +29,25 @@ export function ListRow({
   trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
   ...touchableProps
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
+  const valueText = value ? (
+    <AppText variant="secondaryStrong" color="textSecondary" style={!hasLargeText && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accentText'} />}
+      {icon && !hasLargeText && (
+        <Icon name={icon} color={isDestructive ? 'danger' : 'accentText'} />
+      )}
       <View style={styles.texts}>
         <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {hasLargeText && valueText}
       </View>
-      {value ? (
-        <AppText variant="secondaryStrong" color="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!hasLargeText && valueText}
       {trailing}
     </>
   );

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
 import { useTranslationSelector } from '@/hooks/admin/useTranslationSelector';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { AdminTopic } from '@/types/admin';
 import { joinLabels } from '@/utils/joinLabels';
 
@@ -23,6 +24,7 @@ export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { top
   const { t } = useTranslation();
   const router = useRouter();
   const { formatPeriod } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const title = useTranslationSelector()(topic.title);
   const placeCountLabel = usePlaceCountLabel(topic.placeCount);
   const period =
@@ -32,7 +34,7 @@ export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { top
   return (
     <Card isPadded={false}>
       <Touchable style={styles.content} onPress={() => router.push(`/admin/topics/${topic.id}`)}>
-        <TopicPin color={topic.color} icon={topic.icon} size={48} />
+        {!hasLargeText && <TopicPin color={topic.color} icon={topic.icon} size={48} />}
         <View style={styles.texts}>
           <AppText variant="rowTitle" numberOfLines={3}>
             {title}
