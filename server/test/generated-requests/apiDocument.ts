@@ -67,8 +67,9 @@ export function resolveSchema(schema: JsonSchema): JsonSchema {
 
 const validatorsBySchema = new Map<JsonSchema, z.ZodType>();
 
-export function getValidator(schema: JsonSchema): z.ZodType {
-  const rootSchema: object = { ...resolveSchema(schema), $defs: document.components.schemas };
+export function getValidator(reference: JsonSchema): z.ZodType {
+  const schema = resolveSchema(reference);
+  const rootSchema: object = { ...schema, $defs: document.components.schemas };
   const validator = validatorsBySchema.get(schema) ?? z.fromJSONSchema({ ...rootSchema });
   validatorsBySchema.set(schema, validator);
   return validator;
