@@ -1,15 +1,18 @@
-import { queryRow, type Queryable } from '../database/queries.js';
+import { queryOptionalRow, type Queryable } from '../database/queries.js';
+import { createDeletedAccountError } from '../users/errors.js';
 import { USER_COLUMNS } from '../users/queries.js';
 import type { User } from '../users/schemas.js';
 
-export function updateDisplayName(
+export async function updateDisplayName(
   database: Queryable,
   userId: string,
   displayName: string | null,
 ): Promise<User> {
-  return queryRow<User>(
+  const user = await queryOptionalRow<User>(
     database,
     `UPDATE users SET display_name = nullif($2, '') WHERE id = $1 RETURNING ${USER_COLUMNS}`,
     [userId, displayName],
   );
+  if (!user) throw createDeletedAccountError();
+  return user;
 }

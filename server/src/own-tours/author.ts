@@ -1,8 +1,8 @@
 import type pg from 'pg';
 
 import { acquireAdvisoryLock, execute, queryOptionalRow } from '../database/queries.js';
-import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
+import { createDeletedAccountError } from '../users/errors.js';
 import type { User } from '../users/schemas.js';
 
 /** An educator who edits their own tours, or an editor who edits the museum's. */
@@ -36,7 +36,7 @@ export async function lockAuthorAndTour(
     'SELECT is_publishing_barred AS "isBarred" FROM users WHERE id = $1 FOR NO KEY UPDATE',
     [author.userId],
   );
-  if (!user) throw new ApiError('unauthenticated', 'The account was deleted during the request');
+  if (!user) throw createDeletedAccountError();
   await acquireAdvisoryLock(transaction, `tour ${tourId.toLowerCase()}`);
   await execute(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tourId]);
   return { isPublishingBarred: user.isBarred && author.ownerId !== null };

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { updateDisplayName } from '../../src/me/queries.js';
 import { queryRows } from '../../src/database/queries.js';
 import { accountExportSchema } from '../../src/me/schemas.js';
 import { useTestServer } from '../support/testServer.js';
@@ -29,6 +30,15 @@ describe('PATCH /me', () => {
       await api.patch('/me').send(body).expect(400);
     },
   );
+
+  test('is refused with a 401 when the account is deleted during the request', async () => {
+    const { api, user } = await server.signIn('educator');
+    await api.delete('/me').expect(202);
+
+    await expect(updateDisplayName(server.pool, user.id, 'Ms Roth')).rejects.toMatchObject({
+      status: 401,
+    });
+  });
 
   test('changes neither the roles nor the address', async () => {
     const { api, user } = await server.signIn();
