@@ -44,6 +44,8 @@ test('check 6: a new educator publishes three stops, and the code opens the tour
   expect((await educator.readSimulator()).sharedTexts).toEqual([
     expect.stringContaining(`/t/${code}`),
   ]);
+  await pressButton(page, 'Done');
+  await expect(page.getByRole('button', { name: `Tour code ${code}` })).toBeVisible();
 
   const pupil = await openApp('/tours');
   await enterTourCode(pupil.page, ` ${code.slice(0, 3)} ${code.slice(3)} `.toLowerCase());

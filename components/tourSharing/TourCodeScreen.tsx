@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -11,7 +11,6 @@ import { Card } from '@/components/ui/Card';
 import { Overline } from '@/components/ui/Overline';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { RADIUS, SPACING } from '@/config/theme';
-import { useGoBack } from '@/hooks/useGoBack';
 import type { AuthoredTour } from '@/types/tourAuthoring';
 import { joinLabels } from '@/utils/joinLabels';
 
@@ -21,7 +20,6 @@ const QR_CODE_SIZE = 184;
 
 function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
   const { t } = useTranslation();
-  const goBack = useGoBack('/my-tours');
   const { url, shareTour } = useTourSharing(tour.title, code);
   const listing = t(tour.isListed ? 'tourEditor.publish.listed' : 'tourEditor.publish.unlisted');
 
@@ -37,7 +35,11 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
             style={styles.shareButton}
             onPress={shareTour}
           />
-          <Button variant="secondary" label={t('common.done')} onPress={goBack} />
+          <Button
+            variant="secondary"
+            label={t('common.done')}
+            onPress={() => router.dismissTo('/my-tours')}
+          />
         </ActionBar>
       }
     >
