@@ -25,7 +25,7 @@ export function PublishSheet({ editedTour, onClose }: { editedTour: EditedTour; 
 
   const publish = useMutation({
     mutationFn: () =>
-      workspace.publish(editedTour, isListed === undefined ? undefined : { isListed }),
+      workspace.publishTour(editedTour, isListed === undefined ? undefined : { isListed }),
     // The sign-in prompt lies under this modal.
     onError: (error) => hasErrorCode(error, 'unauthenticated') && onClose(),
   });
@@ -37,7 +37,7 @@ export function PublishSheet({ editedTour, onClose }: { editedTour: EditedTour; 
     else router.replace(`/my-tours/${id}/code`);
   }
 
-  function confirm(): void {
+  function confirmPublishing(): void {
     if (!isCurated && isListed === undefined) setIsChoiceMissing(true);
     else publish.mutate(undefined, { onSuccess: showResult });
   }
@@ -52,7 +52,7 @@ export function PublishSheet({ editedTour, onClose }: { editedTour: EditedTour; 
       confirmLabel={t(wasPublished ? 'common.save' : 'tourEditor.publish.confirm')}
       isLoading={publish.isPending}
       error={publish.error ? getErrorMessage(publish.error) : choiceError}
-      onConfirm={confirm}
+      onConfirm={confirmPublishing}
       onClose={onClose}
     >
       {!isCurated && (

@@ -29,9 +29,9 @@ function ActionSheet({ action, editedTour, onClose }: ActionSheetProps) {
   const mutation = useMutation({
     async mutationFn() {
       if (action === 'discard') workspace.discardDraft(editedTour.id);
-      if (action === 'unpublish') await workspace.unpublish(editedTour);
+      if (action === 'unpublish') await workspace.unpublishTour(editedTour);
       if (action === 'delete') {
-        await workspace.remove(editedTour);
+        await workspace.deleteTour(editedTour);
         router.dismissTo(LIST_PATHS[editedTour.scope]);
       }
     },

@@ -32,10 +32,10 @@ export function useTourEdits({ id, city: { limits } }: EditedTour) {
   const { system } = useServices().adapters;
 
   return useMemo(() => {
-    const edit = (update: (content: TourContent) => TourContent) =>
+    const editContent = (update: (content: TourContent) => TourContent) =>
       workspace.editContent(id, update, (content) => isContentValid(content, limits));
     const editStops = (update: (stops: DraftStop[]) => DraftStop[]) =>
-      edit((content) => ({ ...content, stops: update(content.stops) }));
+      editContent((content) => ({ ...content, stops: update(content.stops) }));
     const insertStop = (stop: DraftStop, index = Infinity) =>
       editStops((stops) =>
         stops.length < limits.tourMaxStops && !stops.includes(stop)
@@ -45,7 +45,8 @@ export function useTourEdits({ id, city: { limits } }: EditedTour) {
 
     return {
       insertStop,
-      setFields: (fields: Partial<TourContent>) => edit((content) => ({ ...content, ...fields })),
+      setFields: (fields: Partial<TourContent>) =>
+        editContent((content) => ({ ...content, ...fields })),
       addStop(place: StopPlace): void {
         system.triggerHaptic('selection');
         insertStop(createStop(system.createUuid(), place));

@@ -23,7 +23,7 @@ export function createSessionService({ keyValue, token: keychain }: Adapters) {
     await keychain.remove().catch(ignoreError);
   }
 
-  async function expire(): Promise<void> {
+  async function expireSession(): Promise<void> {
     store.setState({ isExpired: true });
     await discardToken();
   }
@@ -36,7 +36,7 @@ export function createSessionService({ keyValue, token: keychain }: Adapters) {
       tokenRead ??= keychain.read();
       const token = await tokenRead;
       // A backup restored on another phone has the store but not the token.
-      if (!token) await expire();
+      if (!token) await expireSession();
       return token;
     } catch {
       // The keychain is locked. This request goes out without a token, and the next reads again.
@@ -58,7 +58,7 @@ export function createSessionService({ keyValue, token: keychain }: Adapters) {
 
     /** A late 401 for an earlier token must not end the current session. */
     async handleUnauthorized(refusedToken: string): Promise<void> {
-      if (refusedToken === (await getToken())) await expire();
+      if (refusedToken === (await getToken())) await expireSession();
     },
 
     async start(token: string, user: User): Promise<void> {

@@ -52,7 +52,7 @@ export function createTourAuthoringService(core: CoreServices, account: AccountS
 
   core.session.store.subscribe(startUpload);
   core.connectivityStore.subscribe(({ isOffline }) => isOffline || startUpload());
-  account.onAccountDeleted((userId) => getWorkspace(userId).clear());
+  account.onAccountDeleted((userId) => getWorkspace(userId).clearStore());
 
   return { getWorkspace, startUpload, uploadDrafts };
 }

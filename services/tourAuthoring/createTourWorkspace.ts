@@ -89,17 +89,17 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
         store.setTours([...tours, ...otherTours]);
       }),
 
-    async publish(tour: TourReference, input?: Schemas['PublishInput']): Promise<void> {
+    async publishTour(tour: TourReference, input?: Schemas['PublishInput']): Promise<void> {
       // A change of listing must not release the unsaved edits of a published tour.
       if (store.findTour(tour.id)?.status !== 'published') await saveDraft(tour.id);
       await enqueue(async () => replaceTour(tour.id, await publishTour(getClient(), tour, input)));
     },
 
-    unpublish: (tour: TourReference) =>
+    unpublishTour: (tour: TourReference) =>
       enqueue(async () => replaceTour(tour.id, await unpublishTour(getClient(), tour))),
 
     /** Needs a connection unless the server cannot have the tour. */
-    remove: (tour: TourReference) =>
+    deleteTour: (tour: TourReference) =>
       enqueue(async () => {
         const draft = store.findDraft(tour.id);
         const isLocalOnly =
@@ -113,7 +113,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
         replaceTour(tour.id, null);
       }),
 
-    clear: () =>
+    clearStore: () =>
       enqueue(async () => {
         store.setState({ tours: [], drafts: [] });
         await storage.flush();

@@ -7,7 +7,7 @@ import { hasLocalChanges } from '@/utils/tourAuthoring/tourDraft';
 
 const FORMAT_VERSION = 1;
 
-const serialize = (data: unknown) => JSON.stringify({ version: FORMAT_VERSION, data });
+const serializeData = (data: unknown) => JSON.stringify({ version: FORMAT_VERSION, data });
 
 function parseList<Item>(text: string | null): Item[] {
   if (text === null) return [];
@@ -40,7 +40,7 @@ export function createWorkspaceStorage(
     return texts.flatMap(parseList<TourDraft>);
   }
 
-  async function hydrate(): Promise<void> {
+  async function hydrateStore(): Promise<void> {
     // The file is only a cache: the next refresh replaces an unreadable one.
     storedTours = await files
       .readText(toursPath)
@@ -56,21 +56,21 @@ export function createWorkspaceStorage(
     }
   }
 
-  const draftsRead = hydrate();
+  const draftsRead = hydrateStore();
 
   async function writeChangedDrafts(drafts: TourDraft[]): Promise<void> {
     // Rejects after a failed read, since a new index would orphan the drafts that were not read.
     await draftsRead;
     const tourIds = drafts.map((draft) => draft.id);
     // The index goes first: an ID without a draft is ignored, but a draft without an ID is lost.
-    if (tourIds.length > 0) await keyValue.setItem(indexKey, serialize(tourIds));
+    if (tourIds.length > 0) await keyValue.setItem(indexKey, serializeData(tourIds));
     else await keyValue.removeItem(indexKey);
     for (const { id } of storedDrafts) {
       if (!tourIds.includes(id)) await keyValue.removeItem(getDraftKey(id));
     }
     for (const draft of drafts) {
       if (!storedDrafts.includes(draft))
-        await keyValue.setItem(getDraftKey(draft.id), serialize(draft));
+        await keyValue.setItem(getDraftKey(draft.id), serializeData(draft));
     }
     storedDrafts = drafts;
   }
@@ -78,7 +78,7 @@ export function createWorkspaceStorage(
   async function writeChangedTours(tours: AuthoredTour[]): Promise<void> {
     if (tours === storedTours) return;
     storedTours = tours;
-    if (tours.length > 0) await files.writeText(toursPath, serialize(tours));
+    if (tours.length > 0) await files.writeText(toursPath, serializeData(tours));
     else await files.remove(toursPath);
   }
 

@@ -78,7 +78,7 @@ test('a tour that never reached the server can be deleted offline', async () => 
   const content = { ...createEmptyContent('en'), title: 'Idea' };
   const id = workspace.createDraft({ scope: 'own', content, isValid: true });
 
-  await workspace.remove({ id, scope: 'own' });
+  await workspace.deleteTour({ id, scope: 'own' });
 
   expect(workspace.store.findDraft(id)).toBeUndefined();
 });
@@ -113,7 +113,7 @@ test('an outdated copy of a published tour does not cause an autosave', async ()
   const { adapters, editTitle, getServerTour, restart, workspace } =
     await createWorkspaceEnvironment();
   jest.spyOn(adapters.files, 'writeText').mockRejectedValue(new Error('disk is full'));
-  await workspace.publish(OWN_TOUR, { isListed: false });
+  await workspace.publishTour(OWN_TOUR, { isListed: false });
   editTitle('Half a thought');
 
   const app = await restart();

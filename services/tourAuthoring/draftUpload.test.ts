@@ -165,7 +165,7 @@ describe('a published tour', () => {
       await createWorkspaceEnvironment(PUBLISHED_FIELDS);
     editTitle('Edited');
 
-    await workspace.publish(OWN_TOUR, { isListed: true });
+    await workspace.publishTour(OWN_TOUR, { isListed: true });
 
     expect(getServerTour()).toMatchObject({ title: 'Year 9', isListed: true });
     expect(getSaveState()).toBe('unsaved');
@@ -195,7 +195,7 @@ describe('a conflict', () => {
   test('keeps both versions and blocks publishing', async () => {
     const { getLocalTitle, getServerTour, workspace } = await createConflict();
 
-    await expect(workspace.publish(OWN_TOUR, { isListed: true })).rejects.toMatchObject({
+    await expect(workspace.publishTour(OWN_TOUR, { isListed: true })).rejects.toMatchObject({
       code: 'revision_conflict',
     });
 

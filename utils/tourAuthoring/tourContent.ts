@@ -58,8 +58,9 @@ export function toTourFields(content: TourContent, scope: TourScope) {
 }
 
 export function isSameContent(first: TourContent, second: TourContent): boolean {
-  const serialize = (content: TourContent) => JSON.stringify(toTourFields(content, 'curated'));
-  return first === second || serialize(first) === serialize(second);
+  const serializeContent = (content: TourContent) =>
+    JSON.stringify(toTourFields(content, 'curated'));
+  return first === second || serializeContent(first) === serializeContent(second);
 }
 
 export function moveStop(stops: DraftStop[], fromIndex: number, toIndex: number): DraftStop[] {
