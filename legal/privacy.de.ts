@@ -19,7 +19,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'Ihr Standort',
     paragraphs: [
       'Die App nutzt Ihren Standort nur, wenn Sie es in den Einstellungen Ihres Geräts erlauben. Orte in der Nähe, Entfernungen und Ihre Ankunft an einer Station werden auf Ihrem Gerät berechnet.',
-      'Wenn Sie sich führen lassen, gehen Ihre Position und Ihr Ziel an den Server des Museums. Er berechnet den Weg und speichert beides nicht. Dasselbe geschieht, wenn Sie die Route verlassen.',
+      'Wenn Sie sich führen lassen, gehen Ihre Position und Ihr Ziel an den Server des Museums. Er berechnet den Weg und speichert beides nicht. Dasselbe geschieht, wenn Sie die Route verlassen. Übernehmen Sie Ihren Standort als Position eines Ortes, wird er mit diesem Ort gespeichert und veröffentlicht.',
       'Während einer Tour oder Navigation nutzt die App den Standort auch bei gesperrtem Bildschirm. Das endet, wenn Sie sie beenden, oder nach 30 Minuten ohne Bewegung. Sie können die Erlaubnis jederzeit entziehen (Art. 6 Abs. 1 lit. a DSGVO).',
     ],
   },
@@ -35,14 +35,14 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Auf Ihrem Gerät',
     paragraphs: [
-      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie das Konto auf diesem Gerät löschen oder die App entfernen.',
+      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie das Konto auf diesem Gerät löschen oder die App entfernen. Die Datensicherung Ihres Geräts kann diese Daten enthalten, nicht aber Ihre Anmeldung.',
       'Texte liest der Sprachdienst Ihres Geräts vor. Je nach Einstellung kann dessen Hersteller sie online verarbeiten. Die App sieht nur die Fotos und Dateien, die Sie auswählen. Sie erkennt, ob gerade ein Anruf läuft, damit währenddessen kein Ton startet, aber nicht, wer anruft.',
     ],
   },
   {
     heading: 'Wenn Sie ein Konto haben',
     paragraphs: [
-      'Wir speichern Ihre E-Mail-Adresse, Ihren Anzeigenamen, falls Sie einen angeben, Ihre Rollen und das Datum der Kontoeröffnung. An die Adresse senden wir Ihre Anmeldecodes. Ein Code gilt 10 Minuten, eine Anmeldung 30 Tage; beide speichern wir nur als Hashwert. Außer Ihnen sieht nur die Redaktion des Museums Ihre Adresse.',
+      'Wir speichern Ihre E-Mail-Adresse, Ihren Anzeigenamen, falls Sie einen angeben, Ihre Rollen und das Datum der Kontoeröffnung. An die Adresse senden wir Ihre Anmeldecodes. Ein Code gilt 10 Minuten, eine Anmeldung 30 Tage; beide speichern wir nur als Hashwert. Außer Ihnen sieht nur die Redaktion des Museums Ihre Adresse und, bei Ihren Vorschlägen, Ihren Anzeigenamen. Gibt die Redaktion Ihrer Adresse vor der ersten Anmeldung eine Rolle, entsteht dadurch Ihr Konto.',
       'Außerdem speichern wir Ihre Touren und Vorschläge samt Bildern. Standort- und Kameradaten werden aus Bildern entfernt, ungenutzte Uploads nach einer Woche gelöscht. Eine veröffentlichte Tour ist nach Ihrer Wahl für alle oder nur mit ihrem Code zugänglich. Ein Vorschlag wird öffentlich, sobald die Redaktion ihn annimmt. Die Redaktion sieht, wer Inhalte des Museums geändert hat. Rechtsgrundlage ist Art. 6 Abs. 1 lit. b DSGVO.',
     ],
   },

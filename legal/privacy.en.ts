@@ -19,7 +19,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'Your location',
     paragraphs: [
       'The app uses your location only if you allow it in your phone’s settings. Nearby places, distances and your arrival at a stop are worked out on your phone.',
-      'When you ask for directions, your position and your destination go to the museum’s server, which calculates the route and stores neither. The same happens when you leave the route.',
+      'When you ask for directions, your position and your destination go to the museum’s server, which calculates the route and stores neither. The same happens when you leave the route. If you use your location to position a place, it is saved and published as that place’s position.',
       'During a tour or a navigation, the app keeps using your location while the screen is locked. This stops when you end it, or after 30 minutes without movement. You can withdraw the permission at any time (Art. 6(1)(a) GDPR).',
     ],
   },
@@ -35,14 +35,14 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'On your phone',
     paragraphs: [
-      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you delete the account on this phone or remove the app.',
+      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you delete the account on this phone or remove the app. Your phone’s own backup may include this data, but not your sign-in.',
       'Texts are read aloud by your phone’s speech service. Depending on its settings, its maker may process them online. The app sees only the photos and files that you pick. It notices whether a call is in progress, so that no audio starts during one, but not who is calling.',
     ],
   },
   {
     heading: 'If you have an account',
     paragraphs: [
-      'We store your email address, your display name if you give one, your roles and the date on which the account was created. We use the address to send you sign-in codes. A code lasts 10 minutes and a sign-in 30 days; both are stored only as hashes. Of other users, only the museum’s editors can see your address.',
+      'We store your email address, your display name if you give one, your roles and the date on which the account was created. We use the address to send you sign-in codes. A code lasts 10 minutes and a sign-in 30 days; both are stored only as hashes. Of other users, only the museum’s editors can see your address, and your display name beside your proposals. If an editor grants your address a role before you have signed in, that creates your account.',
       'We also store your tours and proposals with their pictures. Location and camera data are removed from pictures, and unused uploads are deleted after a week. A published tour is open to everyone, or to everyone with its code, as you choose. A proposal becomes public when an editor approves it. Editors can see who changed the museum’s content. The legal basis is Art. 6(1)(b) GDPR.',
     ],
   },
