@@ -2,7 +2,10 @@ import type { UploadAdapter } from '../types';
 
 declare global {
   interface FormData {
-    /** React Native's XMLHttpRequest streams this part from disk. The DOM types omit the overload. */
+    /**
+     * React Native's XMLHttpRequest reads the file natively: Android streams it, and iOS buffers
+     * the whole body. The DOM types omit the overload.
+     */
     append(name: string, file: { uri: string; name: string; type: string }): void;
   }
 }
