@@ -55,7 +55,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Ihre Rechte',
     paragraphs: [
-      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen und Touren sofort; Ihre Vorschläge und Uploads bleiben ohne Bezug zu Ihnen erhalten. Sie können das Konto auch ohne die App löschen, auf einer Seite des Museumsservers.',
+      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen und Touren sofort; Ihre Vorschläge und Uploads bleiben ohne Bezug zu Ihnen erhalten. In den Sicherungen des Servers bleiben gelöschte Daten höchstens 30 Tage. Sie können das Konto auch ohne die App löschen, auf einer Seite des Museumsservers.',
       'Sie haben das Recht auf Auskunft, Berichtigung, Löschung, Übertragung und Einschränkung der Verarbeitung, auf Widerspruch und auf den Widerruf einer Einwilligung für die Zukunft. Schreiben Sie an die oben genannte Adresse. Sie können sich auch bei einer Aufsichtsbehörde beschweren, etwa beim Hessischen Beauftragten für Datenschutz und Informationsfreiheit.',
     ],
   },

@@ -55,7 +55,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Your rights',
     paragraphs: [
-      'Under Account, “Export my data” gives you a copy. “Delete my account and data” removes your account, sign-ins and tours at once; your proposals and uploads stay, with no link to you. You can also delete the account without the app, on a page of the museum’s server.',
+      'Under Account, “Export my data” gives you a copy. “Delete my account and data” removes your account, sign-ins and tours at once; your proposals and uploads stay, with no link to you. Deleted data stays in the server’s backups for at most 30 days. You can also delete the account without the app, on a page of the museum’s server.',
       'You have the right to access, correct, erase and transfer your data, to restrict or object to its processing, and to withdraw a consent for the future. Write to the address above. You can also complain to a data protection authority, for example the Hessian Commissioner for Data Protection and Freedom of Information.',
     ],
   },
