@@ -1,9 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { promisify } from 'node:util';
+
+import type { Express } from 'express';
 
 import { OperatorError } from './config.js';
 import type { ServiceContext } from './context.js';
+import { createExpressServer } from './http/expressServer.js';
 import { scheduleMaintenance } from './maintenance.js';
 
 const SERVER_TIMEOUTS = {
@@ -13,21 +16,21 @@ const SERVER_TIMEOUTS = {
   // Above the 60 s after which proxies commonly drop an idle connection.
   keepAliveTimeout: 65_000,
 };
+// 300 phones that open the app together make 1,500 connections, and Node's default is 511.
+const CONNECTION_BACKLOG = 4096;
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 100;
 
-export async function listen(
-  listener: RequestListener,
-  port: number,
-  host?: string,
-): Promise<Server> {
-  const server = createServer(SERVER_TIMEOUTS, listener).setTimeout(SOCKET_IDLE_TIMEOUT_MS);
-  await once(server.listen(port, host), 'listening').catch((error: Error) => {
-    throw new OperatorError(
-      `Cannot listen on port ${port}: ${error.message}. Set PORT to a free port.`,
-    );
-  });
+export async function listen(app: Express, port: number, host?: string): Promise<Server> {
+  const server = createExpressServer(app, SERVER_TIMEOUTS).setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  await once(server.listen({ port, host, backlog: CONNECTION_BACKLOG }), 'listening').catch(
+    (error: Error) => {
+      throw new OperatorError(
+        `Cannot listen on port ${port}: ${error.message}. Set PORT to a free port.`,
+      );
+    },
+  );
   return server;
 }
 

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { createInterface } from 'node:readline';
 
+import express from 'express';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
@@ -102,7 +103,8 @@ describe('the production server', () => {
 
 describe('closeGracefully', () => {
   it('lets a running request finish', async () => {
-    const httpServer = await listen(() => undefined, 0, '127.0.0.1');
+    const stalledApp = express().use(() => undefined);
+    const httpServer = await listen(stalledApp, 0, '127.0.0.1');
     const pendingResponse = supertest(httpServer)
       .get('/')
       .then((response) => response.text);

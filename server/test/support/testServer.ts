@@ -1,5 +1,4 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -17,6 +16,7 @@ import { createFakeMailer } from '../../dev/fakeMailer.js';
 import { createApp } from '../../src/app.js';
 import { loadConfig, type Config } from '../../src/config.js';
 import { createServiceContext, type AppDependencies } from '../../src/context.js';
+import { listen } from '../../src/server.js';
 import { grantRole } from '../../src/users/queries.js';
 import type { Role } from '../../src/users/schemas.js';
 import { createSession } from '../../src/users/sessions.js';
@@ -25,8 +25,7 @@ import { createSession } from '../../src/users/sessions.js';
 export async function startInstance(config: Config, overrides: Partial<AppDependencies> = {}) {
   const mailer = createFakeMailer();
   const context = { ...createServiceContext(config), mailer, ...overrides };
-  const httpServer = createApp(context).listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
+  const httpServer = await listen(createApp(context), 0, '127.0.0.1');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 
   return {
