@@ -37,6 +37,8 @@ CREATE TABLE places (
   CHECK (status <> 'rejected' OR reject_reason IS NOT NULL)
 );
 
+-- Counts the places of a topic or category without reading their rows.
+CREATE INDEX places_category_index ON places (topic_id, category, status);
 CREATE INDEX places_created_by_index ON places (created_by) WHERE created_by IS NOT NULL;
 CREATE INDEX places_pending_index ON places (updated_at, id) WHERE status = 'pending';
 
