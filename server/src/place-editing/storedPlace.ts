@@ -4,6 +4,7 @@ import { acquireAdvisoryLock, execute, queryOptionalRow } from '../database/quer
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import { assertCurrentRevision } from '../http/revisions.js';
+import { createDeletedAccountError } from '../users/errors.js';
 import type { PlaceStatus } from './schemas.js';
 
 export interface PlaceRequest {
@@ -36,9 +37,7 @@ export async function lockPlace(
     'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE',
     [userId],
   );
-  if (userCount === 0) {
-    throw new ApiError('unauthenticated', 'The account was deleted during the request');
-  }
+  if (userCount === 0) throw createDeletedAccountError();
   await acquireAdvisoryLock(transaction, `place ${placeId}`);
   return queryOptionalRow<StoredPlace>(
     transaction,
