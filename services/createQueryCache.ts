@@ -3,6 +3,7 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 
 import type { FileAdapter } from '@/adapters/types';
 import type { ConnectivityStore } from '@/store/connectivityStore';
+import { ignoreError } from '@/utils/ignoreError';
 
 import { isNotFoundError } from './api/ApiError';
 
@@ -25,7 +26,7 @@ export function createQueryCache(files: FileAdapter, connectivityStore: Connecti
     storage: {
       getItem: (key) => files.readText(toFilePath(key)),
       // A full disk costs the cache entry only; the response is still shown.
-      setItem: (key, value: string) => files.writeText(toFilePath(key), value).catch(() => {}),
+      setItem: (key, value: string) => files.writeText(toFilePath(key), value).catch(ignoreError),
       removeItem: (key) => files.remove(toFilePath(key)),
     },
   });

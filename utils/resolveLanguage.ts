@@ -6,3 +6,7 @@ const isLanguage = (code: string): code is Language => LANGUAGES.some((known) =>
 export function resolveLanguage(preference: Language | 'system', phoneCodes: string[]): Language {
   return preference === 'system' ? (phoneCodes.find(isLanguage) ?? 'en') : preference;
 }
+
+export function getOtherLanguage(language: Language): Language {
+  return language === 'de' ? 'en' : 'de';
+}

@@ -15,6 +15,7 @@ import {
   type Size,
 } from '@/utils/mapViewport';
 import { calculateDistanceToPolylineM } from '@/utils/polyline';
+import { getStopState } from '@/utils/tourRun/tourProgress';
 
 const MIN_MOVEMENT_M = 5;
 /** Farther away, including the user's position would shrink the route to a dot. */
@@ -58,11 +59,6 @@ export function RouteDrawing({
   });
   const user = isUserNear ? projectPoint(fix) : null;
 
-  function getStopState(stopId: string) {
-    if (stopId === currentStopId) return 'current';
-    return visitedStopIds?.includes(stopId) ? 'visited' : 'default';
-  }
-
   return (
     <View
       accessible
@@ -98,7 +94,10 @@ export function RouteDrawing({
         const { x, y } = projectPoint(stop.place);
         return (
           <View key={stop.id} style={[styles.stop, { left: x, top: y }]}>
-            <StopNumber number={index + 1} state={getStopState(stop.id)} />
+            <StopNumber
+              number={index + 1}
+              state={getStopState(stop.id, currentStopId, visitedStopIds)}
+            />
           </View>
         );
       })}

@@ -4,8 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS, type ColorName } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
-
-export type StopState = 'default' | 'current' | 'visited';
+import type { StopState } from '@/utils/tourRun/tourProgress';
 
 const FILL_COLORS: Record<StopState, ColorName> = {
   default: 'text',

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import type { MapMarker, MapPolyline } from '@/adapters/mapTypes';
 import { RouteSketch } from '@/components/downloads/RouteSketch';
 import { CityMap } from '@/components/map/CityMap';
-import { getStopImage } from '@/components/map/markerImages';
+import { getStopImage, type StopAppearance } from '@/components/map/markerImages';
 import { useRouteColors } from '@/components/map/useRouteColors';
 import { Chip } from '@/components/ui/Chip';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePreference } from '@/hooks/usePreferences';
 import type { Tour, TourStop } from '@/types/api';
+import { getStopState, type StopState } from '@/utils/tourRun/tourProgress';
 
 interface TourMapProps extends Omit<ComponentProps<typeof CityMap>, 'markers' | 'polylines'> {
   tour: Tour;
@@ -19,15 +20,9 @@ interface TourMapProps extends Omit<ComponentProps<typeof CityMap>, 'markers' | 
   visitedStopIds?: string[];
 }
 
-function getStopVariant(
-  tour: Tour,
-  stop: TourStop,
-  currentStopId?: string,
-  visitedStopIds?: string[],
-) {
-  if (stop.id === currentStopId)
-    return tour.isSensitive || stop.place.isSensitive ? 'remembrance' : 'current';
-  return visitedStopIds?.includes(stop.id) ? 'visited' : 'default';
+function getStopAppearance(tour: Tour, stop: TourStop, state: StopState): StopAppearance {
+  const isSensitive = tour.isSensitive || stop.place.isSensitive;
+  return state === 'current' && isSensitive ? 'remembrance' : state;
 }
 
 function TourRouteMap({ tour, currentStopId, visitedStopIds, ...mapProps }: TourMapProps) {
@@ -40,7 +35,10 @@ function TourRouteMap({ tour, currentStopId, visitedStopIds, ...mapProps }: Tour
         id: stop.id,
         lat: stop.place.lat,
         lon: stop.place.lon,
-        image: getStopImage(index + 1, getStopVariant(tour, stop, currentStopId, visitedStopIds)),
+        image: getStopImage(
+          index + 1,
+          getStopAppearance(tour, stop, getStopState(stop.id, currentStopId, visitedStopIds)),
+        ),
         accessibilityLabel: t('tours.stopLabel', { number: index + 1, title: stop.place.title }),
         zIndex: stop.id === currentStopId ? 2 : 1,
       })),

@@ -8,8 +8,9 @@ import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TourStop } from '@/types/api';
+import { getStopState } from '@/utils/tourRun/tourProgress';
 
-import { StopNumber, type StopState } from './StopNumber';
+import { StopNumber } from './StopNumber';
 
 interface TourStopListProps {
   stops: TourStop[];
@@ -39,17 +40,15 @@ export function TourStopList({
     return t('tours.audioLength', { length: formatClock(audio.durationSec ?? 0) });
   }
 
-  function getStopState(stop: TourStop): StopState {
-    if (stop.id === currentStopId) return 'current';
-    return visitedStopIds.includes(stop.id) ? 'visited' : 'default';
-  }
-
   return (
     <View>
       {stops.map((stop, index) => (
         <RemembranceScope key={stop.id} isActive={stop.place.isSensitive}>
           <Touchable style={styles.row} onPress={() => onStopPress(stop)}>
-            <StopNumber number={index + 1} state={getStopState(stop)} />
+            <StopNumber
+              number={index + 1}
+              state={getStopState(stop.id, currentStopId, visitedStopIds)}
+            />
             <View style={styles.text}>
               <AppText variant="rowTitle">{stop.place.title}</AppText>
               {stop.place.address ? (

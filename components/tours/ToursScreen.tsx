@@ -12,6 +12,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useTours } from '@/hooks/content/useTours';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLanguage } from '@/hooks/useLanguage';
+import { getOtherLanguage } from '@/utils/resolveLanguage';
 
 import { TourSection } from './TourSection';
 
@@ -35,7 +36,7 @@ function ShowMoreButton({ query }: { query: ReturnType<typeof useTours> }) {
 export function ToursScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const otherLanguage = language === 'de' ? 'en' : 'de';
+  const otherLanguage = getOtherLanguage(language);
   const query = useTours({ language });
   const otherLanguageQuery = useTours({ language: otherLanguage });
   const otherLanguageTours = otherLanguageQuery.data ?? [];

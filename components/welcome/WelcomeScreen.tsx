@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSetPreferences } from '@/hooks/usePreferences';
+import { getOtherLanguage } from '@/utils/resolveLanguage';
 
 const POINTS = [
   { key: 'explore', icon: 'headset-outline' },
@@ -27,7 +28,7 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const setPreferences = useSetPreferences();
-  const otherLanguage = useLanguage() === 'de' ? 'en' : 'de';
+  const otherLanguage = getOtherLanguage(useLanguage());
 
   return (
     <Screen isFullBleed>

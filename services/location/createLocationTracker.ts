@@ -3,6 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import type { LocationAdapter } from '@/adapters/types';
 import type { LocationStore } from '@/store/locationStore';
 import type { LocationFix } from '@/types/geo';
+import { createTaskQueue } from '@/utils/createTaskQueue';
 import { calculateDistanceM, isAccurateFix } from '@/utils/geometry';
 
 import { isStaleFix } from './staleFix';
@@ -21,10 +22,10 @@ export interface TrackingClient {
 /** The location feed that continues with the screen locked, shared by a tour and a navigation. */
 export function createLocationTracker(adapter: LocationAdapter, store: LocationStore, i18n: I18n) {
   const clients = new Map<string, TrackingClient>();
+  const enqueue = createTaskQueue();
   let lastMovementFix: LocationFix | null = null;
   let startTimeMs = 0;
   let isUpdating = false;
-  let pendingSync = Promise.resolve();
 
   async function applyUpdateState() {
     const shouldUpdate = clients.size > 0 && store.getState().availability === 'available';
@@ -41,10 +42,9 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
 
   /** Serialised, so that a stop never overtakes a start. A refused start is retried on the next call. */
   function syncTracking(): Promise<void> {
-    pendingSync = pendingSync.then(applyUpdateState).catch((error: unknown) => {
+    return enqueue(applyUpdateState).catch((error: unknown) => {
       console.warn('Background location updates could not be changed.', error);
     });
-    return pendingSync;
   }
 
   /** Uses the fixes' timestamps, because Android pauses timers while the screen is locked. */

@@ -27,6 +27,17 @@ export function isStopVisited(progress: TourProgress, stop: TourStop): boolean {
   return progress.visitedStopIds.includes(stop.id);
 }
 
+export type StopState = 'default' | 'current' | 'visited';
+
+export function getStopState(
+  stopId: string,
+  currentStopId?: string,
+  visitedStopIds: string[] = [],
+): StopState {
+  if (stopId === currentStopId) return 'current';
+  return visitedStopIds.includes(stopId) ? 'visited' : 'default';
+}
+
 export function countVisitedStops(tour: Tour, progress: TourProgress): number {
   return tour.stops.filter((stop) => isStopVisited(progress, stop)).length;
 }
