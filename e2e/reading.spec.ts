@@ -77,3 +77,14 @@ test('the privacy notice is reachable before consent and names Yandex', async ({
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Continue with the map' })).toBeVisible();
 });
+
+test('a clip plays after one tap', async ({ openApp, api }) => {
+  const { id } = await fetchPlaceByTitle(api, /^Paulskirche$/);
+  const { page } = await openApp(`/places/${id}`);
+
+  await page.getByRole('button', { name: 'Play the clip' }).click();
+
+  const readPositionSec = () =>
+    page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+  await expect.poll(readPositionSec).toBeGreaterThan(0);
+});

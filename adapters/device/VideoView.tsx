@@ -1,10 +1,14 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView as ExpoVideoView } from 'expo-video';
+import { useEffect } from 'react';
 
 import type { VideoViewProps } from '../types';
 
 export function VideoView({ uri, style, onError }: VideoViewProps) {
-  const player = useVideoPlayer(uri, (createdPlayer) => createdPlayer.play());
+  const player = useVideoPlayer(uri);
+
+  // Starts after the view has mounted, so that the first frames are shown.
+  useEffect(() => player.play(), [player]);
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
