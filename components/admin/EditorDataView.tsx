@@ -24,10 +24,11 @@ export function EditorDataView<Data>({
   const { data, error, refetch, isFetchedAfterMount } = query;
   const renderFrame = (state: ReactNode) => <StackScreen {...headerProps}>{state}</StackScreen>;
   return (
-    <QueryView query={cityQuery} renderFrame={renderFrame}>
+    <QueryView query={cityQuery} shape="fields" renderFrame={renderFrame}>
       {({ limits }) => (
         <QueryView
           query={{ data: isFetchedAfterMount ? data : undefined, error, refetch }}
+          shape="fields"
           renderFrame={renderFrame}
         >
           {(loadedData) => children(loadedData, limits)}

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/components/ui/Divider';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { getPagingProps } from '@/components/ui/getPagingProps';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { StatusView } from '@/components/ui/StatusView';
 import { useContentStyle } from '@/components/ui/useContentStyle';
 import { useChanges } from '@/hooks/account/useChanges';
 import { usePeople } from '@/hooks/account/usePeople';
@@ -35,7 +35,7 @@ export function ChangeHistoryScreen() {
             renderItem={({ item }) => <ChangeRow change={item} people={people} />}
             ItemSeparatorComponent={Divider}
             ListEmptyComponent={
-              <StatusView
+              <EmptyList
                 icon="time-outline"
                 title={t('people.history.emptyTitle')}
                 message={t('people.history.emptyMessage')}

@@ -78,7 +78,7 @@ function PlaceFormLoader({ mode, placeId, title, fallbackHref, ...props }: Place
   return (
     <QueryView
       query={query}
-      shape="article"
+      shape="fields"
       renderFrame={(state) => <StackScreen {...header}>{state}</StackScreen>}
     >
       {(loaded) => (

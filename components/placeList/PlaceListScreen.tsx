@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyList } from '@/components/ui/EmptyList';
 import { FilterField } from '@/components/ui/FilterField';
 import { getPagingProps } from '@/components/ui/getPagingProps';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { StatusView } from '@/components/ui/StatusView';
 import { useContentStyle } from '@/components/ui/useContentStyle';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useCity } from '@/hooks/content/useCity';
@@ -98,7 +98,7 @@ export function PlaceListScreen() {
               />
             )}
             ListEmptyComponent={
-              <StatusView
+              <EmptyList
                 icon="location-outline"
                 title={t(`placeList.${emptyKey}.title`)}
                 message={t(`placeList.${emptyKey}.message`)}

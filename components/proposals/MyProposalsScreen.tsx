@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
+import { EmptyList } from '@/components/ui/EmptyList';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { StatusView } from '@/components/ui/StatusView';
 import { useContentStyle } from '@/components/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
@@ -51,7 +51,7 @@ export function MyProposalsScreen() {
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <ProposalCard proposal={item} />}
             ListEmptyComponent={
-              <StatusView
+              <EmptyList
                 icon="create-outline"
                 title={t('proposals.emptyTitle')}
                 message={t('proposals.emptyMessage')}

@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyList } from '@/components/ui/EmptyList';
 import { getPagingProps } from '@/components/ui/getPagingProps';
 import { Overline } from '@/components/ui/Overline';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { StatusView } from '@/components/ui/StatusView';
 import { useContentStyle } from '@/components/ui/useContentStyle';
 import { SPACING } from '@/config/theme';
 import { useReviewQueue } from '@/hooks/placeEditing/useProposals';
@@ -21,7 +21,7 @@ function QueueHeader({ proposal, totalCount }: { proposal?: Proposal; totalCount
   const { t } = useTranslation();
   if (!proposal) {
     return (
-      <StatusView
+      <EmptyList
         icon="checkmark-done-outline"
         title={t('review.emptyTitle')}
         message={t('review.emptyMessage')}

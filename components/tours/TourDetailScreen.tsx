@@ -40,6 +40,9 @@ function TourDetail({ tour }: { tour: Tour }) {
 
   return (
     <Screen isFullBleed>
+      <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
+        <BackButton fallbackHref="/tours" />
+      </View>
       <ScrollView>
         <View style={{ height: mapHeight }}>
           <TourMap
@@ -85,9 +88,6 @@ function TourDetail({ tour }: { tour: Tour }) {
           <TourMoreActions tour={tour} />
         </View>
       </ScrollView>
-      <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
-        <BackButton fallbackHref="/tours" />
-      </View>
       <ActionBar>
         <Button
           icon="play"
@@ -132,7 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
-  backButton: { position: 'absolute', left: SPACING.lg },
+  backButton: { position: 'absolute', left: SPACING.lg, zIndex: 1 },
   headerActions: { position: 'absolute', right: SPACING.lg, flexDirection: 'row', gap: SPACING.sm },
   startButton: { flexGrow: 1 },
 }));

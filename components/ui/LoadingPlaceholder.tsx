@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
-export type PlaceholderShape = 'rows' | 'cards' | 'heroes' | 'article';
+export type PlaceholderShape = 'rows' | 'cards' | 'heroes' | 'article' | 'fields';
 
 const DEFAULT_ITEM_COUNTS: Record<PlaceholderShape, number> = {
   rows: 6,
   cards: 3,
   heroes: 2,
   article: 1,
+  fields: 5,
 };
 
 interface LoadingPlaceholderProps {
@@ -46,6 +47,13 @@ function PlaceholderItem({ shape }: { shape: PlaceholderShape }) {
           <PlaceholderLines widthPercents={[100, 96, 100, 92, 60]} />
         </>
       );
+    case 'fields':
+      return (
+        <View style={styles.lines}>
+          <PlaceholderLines widthPercents={[28]} />
+          <View style={styles.input} />
+        </View>
+      );
     default:
       return (
         <View style={styles.row}>
@@ -77,5 +85,6 @@ const useStyles = createThemedStyles(({ colors: { surfaceMuted: backgroundColor 
   line: { height: 12, borderRadius: RADIUS.pill, backgroundColor },
   thumbnail: { width: 64, height: 64, borderRadius: RADIUS.input, backgroundColor },
   cover: { width: 120, height: 120, borderRadius: RADIUS.card, backgroundColor },
+  input: { height: 50, borderRadius: RADIUS.input, backgroundColor },
   hero: { height: 300, borderRadius: RADIUS.sheet, backgroundColor },
 }));
