@@ -5,7 +5,9 @@ const VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
-const { FONT_SCALE = '1', PIXEL_RATIO = '1', VARIANT = '', VIEWPORT_HEIGHT } = process.env;
+const FONT_SCALE = process.env.FONT_SCALE ?? '1';
+const PIXEL_RATIO = process.env.PIXEL_RATIO ?? '1';
+const VARIANT = process.env.VARIANT ?? '';
 
 export const DISPLAY_SETTINGS = { fontScale: Number(FONT_SCALE), pixelRatio: Number(PIXEL_RATIO) };
 
@@ -16,7 +18,7 @@ export const VARIANTS = LANGUAGES.flatMap((language) =>
       name: `${language}-${width}-${colorScheme}${FONT_SCALE === '1' ? '' : `-text${FONT_SCALE}x`}`,
       language,
       colorScheme,
-      viewport: { width, height: Number(VIEWPORT_HEIGHT ?? height) },
+      viewport: { width, height: Number(process.env.VIEWPORT_HEIGHT ?? height) },
     })),
   ),
 ).filter(({ name }) => new RegExp(VARIANT).test(name));

@@ -52,7 +52,15 @@ const screens: Screen[] = [
   {
     name: 'admin-new-topic',
     route: 'admin/topics/new',
-    states: { invalid: { act: ({ press, t }) => press(t('common.save')) } },
+    states: {
+      invalid: { act: ({ press, t }) => press(t('common.save')) },
+      discard: {
+        async act({ page, press, t }) {
+          await page.getByRole('textbox').first().fill('Messen');
+          await press(t('common.close'));
+        },
+      },
+    },
   },
   {
     name: 'admin-topic',

@@ -1,5 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+import { API_URL } from '../../support/settings';
+import { createAuthorization } from '../../support/signIn';
 import { createListStates, createRecordStates } from './states';
-import type { Screen } from './types';
+import type { ActionContext, Screen } from './types';
+
+async function editOnTwoDevices({ content, device, page, t }: ActionContext) {
+  const { id, language, revision, stops } = content.draftTour;
+  await device.goOffline();
+  await page.getByRole('textbox', { name: t('tourEditor.fields.title') }).fill('Year 9: the vote');
+  const data = {
+    title: 'Year 9: the constitution',
+    language,
+    revision,
+    mutationId: randomUUID(),
+    stops: stops.slice(0, 2).map((stop) => ({ id: stop.id, placeId: stop.placeId })),
+  };
+  const authorization = createAuthorization(content.sessions.contributor.token);
+  await page.request.put(`${API_URL}/tours/${id}`, { data, ...authorization });
+  await device.goOnline();
+  await page.getByText(t('tourEditor.conflict.title')).waitFor();
+}
 
 const screens: Screen[] = [
   {
@@ -21,12 +42,13 @@ const screens: Screen[] = [
     route: 'my-tours/[id]/index',
     getPath: ({ draftTour }) => `/my-tours/${draftTour.id}`,
     states: {
-      ...createRecordStates('/me/tours/*'),
+      ...createListStates('/me/tours'),
       published: { getPath: ({ ownTour }) => `/my-tours/${ownTour.id}` },
       stop: { act: ({ press }) => press('Paulskirche') },
       search: { act: ({ press, t }) => press(t('tourEditor.stops.search')) },
       publish: { act: ({ press, t }) => press(t('tourEditor.actions.publish')) },
       delete: { act: ({ press, t }) => press(t('tourEditor.delete.label')) },
+      conflict: { act: editOnTwoDevices },
     },
   },
   {
