@@ -24,6 +24,15 @@
       body [dir='auto'] {
         overflow-wrap: anywhere;
       }
+      /*
+       * A covered screen keeps its size, as on a phone. With display: none, FlashList measures
+       * every row as 0 pixels high and mounts hundreds of them.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>
