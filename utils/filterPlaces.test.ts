@@ -1,6 +1,6 @@
 import { createPlace } from '@/test/fixtures';
 
-import { filterPlaces, type PlaceFilter } from './filterPlaces';
+import { createPlaceFilter, type PlaceFilter } from './filterPlaces';
 
 const PLACES = [
   createPlace({ id: 'roemer', title: 'Kaisersaal im Römer', address: 'Markt 1' }),
@@ -10,7 +10,7 @@ const PLACES = [
 ];
 
 const findPlaceIds = (filter: Partial<PlaceFilter>) =>
-  filterPlaces(PLACES, { categoryKeys: [], text: '', ...filter }).map(({ id }) => id);
+  createPlaceFilter(PLACES)({ categoryKeys: [], text: '', ...filter }).map(({ id }) => id);
 
 test.each([
   ['roemer', 'roemer'],

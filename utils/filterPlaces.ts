@@ -16,27 +16,22 @@ function normalizeText(text: string): string {
     .replace(/([aou])e/g, '$1');
 }
 
-// Each place is normalised once, not on every keystroke.
-const searchTextByPlace = new WeakMap<PlaceListItem, string>();
-
-function getSearchText(place: PlaceListItem): string {
-  let searchText = searchTextByPlace.get(place);
-  if (searchText === undefined) {
-    searchText = normalizeText(`${place.title} ${place.address ?? ''}`);
-    searchTextByPlace.set(place, searchText);
-  }
-  return searchText;
-}
-
-/** The places in one of the categories whose title or address contains every word of `text`. */
-export function filterPlaces(
-  places: PlaceListItem[],
-  { categoryKeys, text }: PlaceFilter,
-): PlaceListItem[] {
-  const terms = normalizeText(text).split(/\s+/).filter(Boolean);
-  return places.filter(
-    (place) =>
-      (categoryKeys.length === 0 || categoryKeys.includes(place.category)) &&
-      terms.every((term) => getSearchText(place).includes(term)),
+/**
+ * Returns a function that selects the places in one of the categories whose title or address
+ * contains every word of `text`.
+ */
+export function createPlaceFilter(places: PlaceListItem[]) {
+  // Normalised in advance, so that no keystroke pays for it.
+  const searchTexts = places.map(({ title, address }) =>
+    normalizeText(`${title} ${address ?? ''}`),
   );
+
+  return function filterPlaces({ categoryKeys, text }: PlaceFilter): PlaceListItem[] {
+    const terms = normalizeText(text).split(/\s+/).filter(Boolean);
+    return places.filter(
+      (place, index) =>
+        (categoryKeys.length === 0 || categoryKeys.includes(place.category)) &&
+        terms.every((term) => searchTexts[index]?.includes(term)),
+    );
+  };
 }

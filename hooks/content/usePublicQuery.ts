@@ -12,7 +12,7 @@ export function usePublicQuery<Data>(
   fetchData: (client: ApiClient) => Promise<Data>,
   options?: Pick<
     UseQueryOptions<Data>,
-    'enabled' | 'initialData' | 'refetchOnMount' | 'select' | 'staleTime'
+    'enabled' | 'initialData' | 'refetchOnMount' | 'select' | 'staleTime' | 'structuralSharing'
   >,
 ) {
   const { apiClient, publicQueryPersister } = useServices();

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { filterPlaces, type PlaceFilter } from '@/utils/filterPlaces';
+import { createPlaceFilter, type PlaceFilter } from '@/utils/filterPlaces';
 
 import { usePlaces } from './usePlaces';
 
@@ -15,9 +15,7 @@ export function useTopicPlaces(topicId: string, filter: PlaceFilter) {
         .sort((first, second) => Number(!first.thumbnailUrl) - Number(!second.thumbnailUrl)),
     [query.data, topicId],
   );
-  const places = useMemo(
-    () => filterPlaces(topicPlaces, deferredFilter),
-    [topicPlaces, deferredFilter],
-  );
+  const filterPlaces = useMemo(() => createPlaceFilter(topicPlaces), [topicPlaces]);
+  const places = useMemo(() => filterPlaces(deferredFilter), [filterPlaces, deferredFilter]);
   return { query, places };
 }
