@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { hasErrorCode } from '@/services/api/ApiError';
-import type { Schemas } from '@/types/api';
 
 export function useSignInErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return (error) => {
     if (hasErrorCode(error, 'rate_limited')) {
-      const { retryAfterSec = 1 } = (error.details ?? {}) as Schemas['ErrorDetails'];
+      const { retryAfterSec = 1 } = error.details ?? {};
       return t('auth.errors.rateLimited', { count: Math.ceil(retryAfterSec / 60) });
     }
     if (hasErrorCode(error, 'mail_unavailable')) return t('auth.errors.mailUnavailable');

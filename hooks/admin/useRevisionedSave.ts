@@ -3,7 +3,6 @@ import { useRef } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { hasErrorCode } from '@/services/api/ApiError';
-import type { Schemas } from '@/types/api';
 
 import { useContentInvalidation } from './useContentInvalidation';
 
@@ -28,7 +27,7 @@ export function useRevisionedSave<Values>(saveValues: SaveValues<Values>) {
   });
 
   const conflictingRevision = hasErrorCode(mutation.error, 'revision_conflict')
-    ? (mutation.error.details as Schemas['ErrorDetails'] | undefined)?.currentRevision
+    ? mutation.error.details?.currentRevision
     : undefined;
   return { ...mutation, conflictingRevision };
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { ApiError } from '@/services/api/ApiError';
-import type { Schemas } from '@/types/api';
 
 const MESSAGE_KEYS = {
   too_few_stops: 'tourEditor.errors.tooFewStops',
@@ -28,7 +27,7 @@ export function useTourErrorMessage() {
 
   function getErrorMessage(error: unknown): string {
     if (!(error instanceof ApiError)) return getGeneralMessage(error);
-    const { durationMin = 0, limit = 0 } = (error.details ?? {}) as Schemas['ErrorDetails'];
+    const { durationMin = 0, limit = 0 } = error.details ?? {};
     if (error.code === 'duration_out_of_range') return getDurationMessage(durationMin, limit);
     return hasMessageKey(error.code)
       ? t(MESSAGE_KEYS[error.code], { limit })

@@ -8,7 +8,7 @@ export class ApiError extends Error {
     message: string,
     /** Null when no response arrived. */
     readonly status: number | null = null,
-    readonly details?: unknown,
+    readonly details?: Schemas['ErrorDetails'],
   ) {
     super(message);
     this.name = 'ApiError';

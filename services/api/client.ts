@@ -19,7 +19,7 @@ interface ApiClientOptions {
 interface ErrorBody {
   code?: ApiErrorCode;
   message?: string;
-  details?: unknown;
+  details?: ApiError['details'];
 }
 
 const BEARER_PREFIX = 'Bearer ';

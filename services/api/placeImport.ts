@@ -1,6 +1,5 @@
 import type { PickedFile, UploadAdapter } from '@/adapters/types';
 import type { ImportRefusal, ImportReport } from '@/types/admin';
-import type { Schemas } from '@/types/api';
 
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
@@ -47,6 +46,5 @@ export async function fetchPlaceExport(client: ApiClient): Promise<Uint8Array> {
 
 /** Why the server refused the file as a whole, if that is what `error` reports. */
 export function findImportRefusal(error: unknown): ImportRefusal | undefined {
-  if (!(error instanceof ApiError)) return undefined;
-  return (error.details as Schemas['ErrorDetails'] | undefined)?.importRefusal;
+  return error instanceof ApiError ? error.details?.importRefusal : undefined;
 }
