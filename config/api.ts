@@ -6,3 +6,6 @@ export function readApiBaseUrl(): string {
 }
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Covers a clip on a slow connection, and an import of 50,000 rows on a busy server. */
+export const FILE_TRANSFER_TIMEOUT_MS = 10 * 60_000;

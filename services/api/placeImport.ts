@@ -1,11 +1,10 @@
 import type { PickedFile, UploadAdapter } from '@/adapters/types';
+import { FILE_TRANSFER_TIMEOUT_MS } from '@/config/api';
 import type { ImportRefusal, ImportReport } from '@/types/admin';
 
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
-
-// Covers 20 MB on a slow connection and 50,000 rows on a busy server.
-const SPREADSHEET_TIMEOUT_MS = 10 * 60 * 1000;
+import { postFile } from './postFile';
 
 /** The options are form fields. An empty one is not sent. */
 export interface ImportRequest {
@@ -18,28 +17,18 @@ export interface ImportRequest {
   dryRun: boolean;
 }
 
-export async function importPlaces(
+export function importPlaces(
   client: ApiClient,
   uploadAdapter: UploadAdapter,
-  { file, ...options }: ImportRequest,
+  { file, ...fields }: ImportRequest,
 ): Promise<ImportReport> {
-  const formData = new FormData();
-  for (const [name, value] of Object.entries(options)) {
-    const text = String(value).trim();
-    if (text !== '') formData.append(name, text);
-  }
-  await uploadAdapter.appendFile(formData, 'file', file);
-  const response = await client.post<ImportReport>('/admin/place-imports', formData, {
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: SPREADSHEET_TIMEOUT_MS,
-  });
-  return response.data;
+  return postFile(client, uploadAdapter, '/admin/place-imports', { file, fields });
 }
 
 export async function fetchPlaceExport(client: ApiClient): Promise<Uint8Array> {
   const response = await client.get<ArrayBuffer>('/admin/place-export', {
     responseType: 'arraybuffer',
-    timeout: SPREADSHEET_TIMEOUT_MS,
+    timeout: FILE_TRANSFER_TIMEOUT_MS,
   });
   return new Uint8Array(response.data);
 }
