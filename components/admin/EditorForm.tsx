@@ -4,6 +4,7 @@ import { FormProvider, useForm, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { FormFooter } from '@/components/forms/FormFooter';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesGuard } from '@/components/ui/DiscardChangesGuard';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -12,7 +13,6 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
 
 import { ConflictSheet } from './ConflictSheet';
-import { FormFooter } from './FormFooter';
 
 interface EditorFormProps<Values> extends PropsWithChildren {
   title: string;

@@ -15,6 +15,7 @@ import type { City } from '@/types/api';
 import type { MediaItem } from '@/types/forms';
 import type { Language } from '@/types/language';
 
+import { MoveButtons, type MoveButtonsProps } from './MoveButtons';
 import { TranslatedTextField } from './TranslatedTextField';
 import { useFieldRules } from './useFieldRules';
 
@@ -24,15 +25,12 @@ export const MEDIA_ICONS = {
   audio: 'musical-notes-outline',
 } as const;
 
-interface MediaItemCardProps {
+interface MediaItemCardProps extends MoveButtonsProps {
   /** The item's path in the enclosing FormProvider. */
   name: string;
   item: MediaItem;
-  index: number;
-  itemCount: number;
   limits: City['limits'];
   language?: Language;
-  onMove(toIndex: number): void;
   onRemove(): void;
 }
 
@@ -67,22 +65,7 @@ export function MediaItemCard({
             </AppText>
           )}
         </View>
-        {itemCount > 1 && (
-          <>
-            <IconButton
-              icon="arrow-up"
-              label={t('forms.media.moveUp', { title })}
-              disabled={index === 0}
-              onPress={() => props.onMove(index - 1)}
-            />
-            <IconButton
-              icon="arrow-down"
-              label={t('forms.media.moveDown', { title })}
-              disabled={index === itemCount - 1}
-              onPress={() => props.onMove(index + 1)}
-            />
-          </>
-        )}
+        <MoveButtons name={title} index={index} itemCount={itemCount} onMove={props.onMove} />
         <IconButton
           icon="trash-outline"
           color="danger"

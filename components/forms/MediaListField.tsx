@@ -66,7 +66,7 @@ export function MediaListField({
           itemCount={fields.length}
           limits={limits}
           language={language}
-          onMove={(toIndex) => move(index, toIndex)}
+          onMove={move}
           onRemove={() => removeItem(item, index)}
         />
       ))}

@@ -14,8 +14,8 @@ import type { City } from '@/types/api';
 import type { PlaceFormMode, PlaceFormValues, TopicOption } from '@/types/placeEditing';
 
 import { CategoryFields } from './CategoryFields';
-import { LanguageField } from './LanguageField';
 import { PositionField } from './PositionField';
+import { ProposalLanguageField } from './ProposalLanguageField';
 import { SourceFields } from './SourceFields';
 
 interface PlaceFieldsProps {
@@ -43,7 +43,7 @@ export const PlaceFields = memo(function PlaceFields({
   return (
     <>
       <Section title={t('placeForm.sections.basics')}>
-        {language && <LanguageField language={language} />}
+        {language && <ProposalLanguageField language={language} />}
         <TranslatedTextField
           name="title"
           label={t('placeForm.labels.title')}

@@ -1,13 +1,10 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '@/components/ui/ActionBar';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { SPACING } from '@/config/theme';
 import type { UploadProgress } from '@/services/placeDrafts/sendDraft';
 import type { PlaceFormValues } from '@/types/placeEditing';
 
@@ -53,19 +50,14 @@ export function SubmitBar({ label, isSending, upload, errorMessage, onPress }: S
   }
 
   return (
-    <ActionBar>
-      <View style={styles.content}>
-        {isSending && upload && (
-          <>
-            <AppText variant="secondary">{t('placeForm.uploading', { ...fileNumbers })}</AppText>
-            <ProgressBar label={t('placeForm.uploadProgress')} progress={upload.progress} />
-          </>
-        )}
-        <FieldError message={selectMessage()} />
-        <Button label={label} isLoading={isSending} onPress={onPress} />
-      </View>
-    </ActionBar>
+    <FormFooter error={selectMessage()}>
+      {isSending && upload && (
+        <>
+          <AppText variant="secondary">{t('placeForm.uploading', { ...fileNumbers })}</AppText>
+          <ProgressBar label={t('placeForm.uploadProgress')} progress={upload.progress} />
+        </>
+      )}
+      <Button label={label} isLoading={isSending} onPress={onPress} />
+    </FormFooter>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1, gap: SPACING.sm } });

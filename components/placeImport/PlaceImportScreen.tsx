@@ -5,8 +5,8 @@ import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { PickedFile } from '@/adapters/types';
 import { EditorDataView } from '@/components/admin/EditorDataView';
-import { FormFooter } from '@/components/admin/FormFooter';
-import { FormSwitchRow } from '@/components/admin/FormSwitchRow';
+import { FormFooter } from '@/components/forms/FormFooter';
+import { FormSwitchRow } from '@/components/forms/FormSwitchRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LongTextField } from '@/components/forms/LongTextField';
 import { Button } from '@/components/ui/Button';
 import { Overline } from '@/components/ui/Overline';
 import { Sheet } from '@/components/ui/Sheet';
@@ -9,7 +10,6 @@ import type { EditedTour, TourEdits } from '@/hooks/tourAuthoring/useTourEdits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { DraftStop } from '@/types/tourAuthoring';
 
-import { LongTextField } from './LongTextField';
 import { StopAudioField } from './StopAudioField';
 import { useStopRemoval } from './useStopRemoval';
 

@@ -2,18 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Field } from '@/components/ui/Field';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { LanguageField } from '@/components/forms/LanguageField';
+import { LongTextField } from '@/components/forms/LongTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import { useTopics } from '@/hooks/content/useTopics';
 import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import type { TourContent } from '@/types/tourAuthoring';
 import { isTitleValid } from '@/utils/tourAuthoring/validateTour';
-
-import { LongTextField } from './LongTextField';
-
-const LANGUAGES = ['de', 'en'] as const;
 
 interface TourFieldsProps {
   editedTour: EditedTour;
@@ -27,8 +23,8 @@ export function TourFields({ editedTour, showsAllErrors, onChange }: TourFieldsP
   const { content, scope } = editedTour;
   const { limits } = editedTour.city;
   const topics = useTopics().data ?? [];
-  const [hasLeftTitle, setHasLeftTitle] = useState(false);
-  const hasTitleError = (showsAllErrors || hasLeftTitle) && !isTitleValid(content.title, limits);
+  const [isTitleTouched, setIsTitleTouched] = useState(false);
+  const hasTitleError = (showsAllErrors || isTitleTouched) && !isTitleValid(content.title, limits);
   const titleLimits = { min: limits.titleMinLength, max: limits.titleMaxLength };
 
   return (
@@ -40,7 +36,7 @@ export function TourFields({ editedTour, showsAllErrors, onChange }: TourFieldsP
         error={hasTitleError ? t('tourEditor.fields.titleError', titleLimits) : null}
         enterKeyHint="done"
         onChangeText={(title) => onChange({ title })}
-        onBlur={() => setHasLeftTitle(true)}
+        onBlur={() => setIsTitleTouched(true)}
       />
       <LongTextField
         label={t('tourEditor.fields.description')}
@@ -49,14 +45,11 @@ export function TourFields({ editedTour, showsAllErrors, onChange }: TourFieldsP
         style={styles.description}
         onChangeText={(description) => onChange({ description })}
       />
-      <Field label={t('tourEditor.fields.language')}>
-        <SegmentedControl
-          label={t('tourEditor.fields.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`common.languageNames.${value}`) }))}
-          value={content.language}
-          onChange={(language) => onChange({ language })}
-        />
-      </Field>
+      <LanguageField
+        label={t('tourEditor.fields.language')}
+        value={content.language}
+        onChange={(language) => onChange({ language })}
+      />
       {scope === 'curated' && (
         <SelectField
           label={t('tourEditor.fields.topic')}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { LongTextField } from '@/components/tourEditor/LongTextField';
+import { LongTextField } from '@/components/forms/LongTextField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
 import { OptionList } from '@/components/ui/OptionList';

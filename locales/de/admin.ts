@@ -30,8 +30,6 @@ export const admin: typeof english = {
     emptyMessage: 'Jeder Ort gehört zu einem Thema. Legen Sie das erste an.',
     published: 'Veröffentlicht',
     draft: 'Entwurf',
-    moveUp: 'Nach oben: {{name}}',
-    moveDown: 'Nach unten: {{name}}',
     placeCount_one: '1 Ort',
     placeCount_other: '{{number}} Orte',
     texts: {

@@ -8,6 +8,8 @@ export const forms: typeof english = {
   periodEnd: 'Bis (optional)',
   invalidYear: 'Geben Sie ein Jahr ein, etwa 1848.',
   endBeforeStart: 'Das liegt vor dem ersten Jahr.',
+  moveUp: 'Nach oben: {{name}}',
+  moveDown: 'Nach unten: {{name}}',
   media: {
     add: {
       image: 'Bild hinzufügen',
@@ -18,8 +20,6 @@ export const forms: typeof english = {
     caption: 'Beschreibung',
     credit: 'Nachweis',
     year: 'Jahr',
-    moveUp: 'Nach oben: {{title}}',
-    moveDown: 'Nach unten: {{title}}',
     remove: 'Entfernen: {{title}}',
     full: 'Mehr als {{max}} sind nicht möglich. Entfernen Sie eine Datei, um eine andere hinzuzufügen.',
     tooLarge: '„{{name}}“ ist größer als {{max}} MB und wurde nicht hinzugefügt.',

@@ -27,8 +27,6 @@ export const admin = {
     emptyMessage: 'Every place belongs to a topic. Create the first one.',
     published: 'Published',
     draft: 'Draft',
-    moveUp: 'Move up: {{name}}',
-    moveDown: 'Move down: {{name}}',
     placeCount_one: '1 place',
     placeCount_other: '{{number}} places',
     texts: {

@@ -6,6 +6,8 @@ export const forms = {
   periodEnd: 'To year (optional)',
   invalidYear: 'Enter a year, such as 1848.',
   endBeforeStart: 'This is before the first year.',
+  moveUp: 'Move up: {{name}}',
+  moveDown: 'Move down: {{name}}',
   media: {
     add: { image: 'Add a picture', video: 'Add a video (MP4)', audio: 'Add audio (MP3, M4A)' },
     numbered: {
@@ -16,8 +18,6 @@ export const forms = {
     caption: 'Caption',
     credit: 'Credit',
     year: 'Year',
-    moveUp: 'Move up: {{title}}',
-    moveDown: 'Move down: {{title}}',
     remove: 'Remove: {{title}}',
     full: 'You have added the maximum of {{max}}. Remove one to add another.',
     tooLarge: '“{{name}}” is larger than {{max}} MB and was not added.',

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { FormSwitchRow } from '@/components/forms/FormSwitchRow';
 import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
 import { useFieldRules } from '@/components/forms/useFieldRules';
 import { Card } from '@/components/ui/Card';
@@ -16,7 +17,6 @@ import { toTranslatedText, toTranslations } from '@/utils/forms/formValues';
 
 import { EditorDataView } from '../EditorDataView';
 import { EditorForm } from '../EditorForm';
-import { FormSwitchRow } from '../FormSwitchRow';
 import { MissingRecordScreen } from '../MissingRecordScreen';
 
 const LIST_PATH = '/admin/historical-maps';

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormSwitchRow } from '@/components/forms/FormSwitchRow';
+import { MoveButtons, type MoveButtonsProps } from '@/components/forms/MoveButtons';
 import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
 
-import { FormSwitchRow } from '../FormSwitchRow';
-import { MoveButtons, type MoveButtonsProps } from './MoveButtons';
 import { usePlaceCountLabel } from './usePlaceCountLabel';
 
 interface CategoryCardProps extends MoveButtonsProps {

@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSwitchRow } from '@/components/forms/FormSwitchRow';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import type { AdminTopic } from '@/types/admin';
 import type { TopicValues } from '@/utils/admin/topicForm';
 
-import { FormSwitchRow } from '../FormSwitchRow';
 import { usePlaceCountLabel } from './usePlaceCountLabel';
 
 export function StatusFields({ storedTopic }: { storedTopic?: AdminTopic }) {

@@ -4,6 +4,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { toast } from 'sonner-native';
 
+import { FormFooter } from '@/components/forms/FormFooter';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
@@ -15,7 +16,6 @@ import { useAdminTopics, useTopicReorder } from '@/hooks/admin/useAdminTopics';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { AdminTopic } from '@/types/admin';
 
-import { FormFooter } from '../FormFooter';
 import { TopicOrderCard } from './TopicOrderCard';
 
 export function TopicListScreen() {

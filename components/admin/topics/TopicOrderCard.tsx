@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { MoveButtons, type MoveButtonsProps } from '@/components/forms/MoveButtons';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -16,7 +17,6 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { AdminTopic } from '@/types/admin';
 import { joinLabels } from '@/utils/joinLabels';
 
-import { MoveButtons, type MoveButtonsProps } from './MoveButtons';
 import { TopicPin } from './TopicPin';
 import { usePlaceCountLabel } from './usePlaceCountLabel';
 

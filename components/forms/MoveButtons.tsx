@@ -20,13 +20,13 @@ export function MoveButtons({
     <>
       <IconButton
         icon="arrow-up"
-        label={t('admin.topics.moveUp', { name })}
+        label={t('forms.moveUp', { name })}
         disabled={index === 0}
         onPress={() => onMove(index, index - 1)}
       />
       <IconButton
         icon="arrow-down"
-        label={t('admin.topics.moveDown', { name })}
+        label={t('forms.moveDown', { name })}
         disabled={index === itemCount - 1}
         onPress={() => onMove(index, index + 1)}
       />
