@@ -1,3 +1,4 @@
+import type { Coordinate } from '@/types/geo';
 import type { Language } from '@/types/language';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -11,6 +12,11 @@ function formatClock(totalSec: number): string {
 
 function formatPeriod(startYear: number, endYear: number | null): string {
   return endYear === null || endYear === startYear ? String(startYear) : `${startYear}–${endYear}`;
+}
+
+/** Five decimals resolve about one metre. */
+export function formatCoordinate({ lat, lon }: Coordinate): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
 export function createFormatters(language: Language) {

@@ -15,6 +15,7 @@ import { useCurrentPosition } from '@/hooks/location/useCurrentPosition';
 import type { SearchHit } from '@/types/api';
 import type { Bounds, Coordinate } from '@/types/geo';
 import type { PlaceFormValues } from '@/types/placeEditing';
+import { formatCoordinate } from '@/utils/formatters';
 import { isInsideBounds } from '@/utils/geometry';
 
 import { LocationStatusNotice } from './LocationStatusNotice';
@@ -63,7 +64,7 @@ export function PositionField({ bounds }: { bounds: Bounds }) {
         <ListRow
           icon="pin-outline"
           title={t(position ? 'placeForm.position.movePin' : 'placeForm.position.setPin')}
-          subtitle={position ? `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}` : undefined}
+          subtitle={position ? formatCoordinate(position) : undefined}
           onPress={() => showSheet('map')}
         />
         <Divider />

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SPACING, type ColorName } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { ImportProblem, ImportReport } from '@/types/admin';
+import { formatCoordinate } from '@/utils/formatters';
 import { joinLabels } from '@/utils/joinLabels';
 
 export type ReportEntry =
@@ -53,7 +54,7 @@ function useEntryTexts(entry: ReportEntry): EntryTexts {
     status: t('placeImport.report.located'),
     statusColor: 'accentText',
     message: entry.address,
-    detail: `${entry.lat.toFixed(5)}, ${entry.lon.toFixed(5)}`,
+    detail: formatCoordinate(entry),
   };
 }
 

@@ -9,7 +9,8 @@ import type {
   TourDraft,
   TourScope,
 } from '@/types/tourAuthoring';
-import { createStop, moveStop, type StopPlace } from '@/utils/tourAuthoring/tourContent';
+import { moveItem } from '@/utils/moveItem';
+import { createStop, type StopPlace } from '@/utils/tourAuthoring/tourContent';
 import { isContentValid } from '@/utils/tourAuthoring/validateTour';
 
 import { useTourWorkspace } from './useTourWorkspace';
@@ -58,7 +59,7 @@ export function useTourEdits({ id, city: { limits } }: EditedTour) {
       removeStop: (stopId: string) =>
         editStops((stops) => stops.filter((stop) => stop.id !== stopId)),
       moveStop: (fromIndex: number, toIndex: number) =>
-        editStops((stops) => moveStop(stops, fromIndex, toIndex)),
+        editStops((stops) => moveItem(stops, fromIndex, toIndex)),
     };
   }, [workspace, system, id, limits]);
 }

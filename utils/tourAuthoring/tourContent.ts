@@ -62,9 +62,3 @@ export function isSameContent(first: TourContent, second: TourContent): boolean 
     JSON.stringify(toTourFields(content, 'curated'));
   return first === second || serializeContent(first) === serializeContent(second);
 }
-
-export function moveStop(stops: DraftStop[], fromIndex: number, toIndex: number): DraftStop[] {
-  const movedStops = [...stops];
-  movedStops.splice(Math.max(0, toIndex), 0, ...movedStops.splice(fromIndex, 1));
-  return movedStops;
-}

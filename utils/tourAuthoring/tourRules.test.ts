@@ -1,8 +1,9 @@
 import { createAuthoredTour } from '@/test/fakeTourServer';
 import { CITY, CITY_CENTER, TOUR } from '@/test/fixtures';
 import { offsetCoordinate } from '@/utils/geometry';
+import { moveItem } from '@/utils/moveItem';
 
-import { copyPublishedTour, createStop, moveStop, toTourContent } from './tourContent';
+import { copyPublishedTour, createStop, toTourContent } from './tourContent';
 import { selectOfflineFigures } from './tourFigures';
 import { findMissedDurationLimit, findTourProblem } from './validateTour';
 
@@ -39,7 +40,7 @@ test.each([
   [0, -1, [0, 1, 2]],
   [2, 3, [0, 1, 2]],
 ])('moving the stop at %i to %i gives the order %j', (fromIndex, toIndex, expectedIndexes) => {
-  expect(moveStop(content.stops, fromIndex, toIndex)).toEqual(
+  expect(moveItem(content.stops, fromIndex, toIndex)).toEqual(
     expectedIndexes.map((index) => content.stops[index]),
   );
 });

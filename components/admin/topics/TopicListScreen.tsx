@@ -15,6 +15,7 @@ import { SPACING } from '@/config/theme';
 import { useAdminTopics, useTopicReorder } from '@/hooks/admin/useAdminTopics';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { AdminTopic } from '@/types/admin';
+import { moveItem } from '@/utils/moveItem';
 
 import { TopicOrderCard } from './TopicOrderCard';
 
@@ -39,8 +40,7 @@ export function TopicListScreen() {
 
     function moveTopic(fromIndex: number, toIndex: number): void {
       if (fromIndex === toIndex) return;
-      const orderedTopics = [...topics];
-      orderedTopics.splice(toIndex, 0, ...orderedTopics.splice(fromIndex, 1));
+      const orderedTopics = moveItem(topics, fromIndex, toIndex);
       reorder.mutate(orderedTopics, { onError: (error) => toast.error(getErrorMessage(error)) });
     }
 
