@@ -17,8 +17,8 @@ import type { City } from '@/types/api';
 import type { PlaceFormMode, PlaceVersion, TopicOption } from '@/types/placeEditing';
 import { mergeValues } from '@/utils/placeForm/placeValues';
 
-import { ConflictSheet, type ConflictResolution } from './ConflictSheet';
 import { DiscardDraftButton } from './DiscardDraftButton';
+import { MergeConflictSheet, type ConflictResolution } from './MergeConflictSheet';
 import { PlaceFields } from './PlaceFields';
 import { PlaceNotices } from './PlaceNotices';
 import { SubmitBar } from './SubmitBar';
@@ -111,7 +111,7 @@ export function PlaceForm({
           {t(`placeForm.draft.footnote.${mode}`)}
         </AppText>
       </FormScreen>
-      <ConflictSheet
+      <MergeConflictSheet
         isVisible={hasConflict}
         onResolve={resolveConflict}
         onClose={submission.reset}

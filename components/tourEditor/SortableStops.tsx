@@ -10,7 +10,7 @@ import type { DraftStop, TourScope } from '@/types/tourAuthoring';
 import type { TourFigures } from '@/utils/tourAuthoring/tourFigures';
 import { isStopValid } from '@/utils/tourAuthoring/validateTour';
 
-import { StopCard } from './StopCard';
+import { DraftStopCard } from './DraftStopCard';
 
 export interface SortableStopsProps {
   stops: DraftStop[];
@@ -35,7 +35,7 @@ export const SortableStops = memo(function SortableStops({
 }: SortableStopsProps) {
   const renderItem = useCallback<SortableGridRenderItem<DraftStop>>(
     ({ item, index }) => (
-      <StopCard
+      <DraftStopCard
         {...routedStops[index]}
         stop={item}
         number={index + 1}

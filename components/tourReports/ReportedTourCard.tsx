@@ -9,38 +9,19 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { FieldError } from '@/components/ui/FieldError';
-import { IconLabel } from '@/components/ui/IconLabel';
 import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
 import { useReportMutation } from '@/hooks/tourAuthoring/useTourReports';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
-import { dismissTourReports, liftTourTakedown } from '@/services/api/tourReports';
+import { dismissTourReports } from '@/services/api/tourReports';
 import type { Schemas } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 
+import { ReportedTourHeading } from './ReportedTourHeading';
 import { TakedownSheet } from './TakedownSheet';
 
-type ReportedTourProps = { tour: Schemas['ReportedTour'] };
-
-function TourHeading({ tour }: ReportedTourProps) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <AppText role="heading" variant="cardTitle">
-        {tour.title}
-      </AppText>
-      {tour.ownerName ? (
-        <AppText variant="secondary">{t('tourReports.owner', { name: tour.ownerName })}</AppText>
-      ) : null}
-      {tour.isOwnerBarred && (
-        <IconLabel icon="ban-outline" color="danger" label={t('tourReports.ownerBarred')} />
-      )}
-    </>
-  );
-}
-
-export function ReportedTourCard({ tour }: ReportedTourProps) {
+export function ReportedTourCard({ tour }: { tour: Schemas['ReportedTour'] }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const getErrorMessage = useErrorMessage();
@@ -57,7 +38,7 @@ export function ReportedTourCard({ tour }: ReportedTourProps) {
         <Overline color="textSecondary">
           {joinLabels(t('tourReports.reportCount', { count: tour.reportCount }), listing)}
         </Overline>
-        <TourHeading tour={tour} />
+        <ReportedTourHeading tour={tour} />
       </View>
       <Divider />
       {tour.reports.map((report) => (
@@ -89,31 +70,6 @@ export function ReportedTourCard({ tour }: ReportedTourProps) {
         />
       </View>
       <TakedownSheet tour={tour} isVisible={isTakingDown} onClose={() => setIsTakingDown(false)} />
-    </Card>
-  );
-}
-
-export function TakenDownTourCard({ tour }: ReportedTourProps) {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const lifting = useReportMutation(
-    (client) => liftTourTakedown(client, tour.id),
-    () => toast.success(t('tourReports.lifted')),
-  );
-
-  return (
-    <Card>
-      <View style={styles.texts}>
-        <TourHeading tour={tour} />
-      </View>
-      <AppText color="textSecondary">{tour.takedownReason}</AppText>
-      <FieldError message={lifting.error && getErrorMessage(lifting.error)} />
-      <Button
-        variant="secondary"
-        label={t('tourReports.lift')}
-        isLoading={lifting.isPending}
-        onPress={() => lifting.mutate()}
-      />
     </Card>
   );
 }

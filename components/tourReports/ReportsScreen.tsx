@@ -7,7 +7,8 @@ import { StatusView } from '@/components/ui/StatusView';
 import { useReportedTours } from '@/hooks/tourAuthoring/useTourReports';
 import type { Schemas } from '@/types/api';
 
-import { ReportedTourCard, TakenDownTourCard } from './ReportedTourCard';
+import { ReportedTourCard } from './ReportedTourCard';
+import { TakenDownTourCard } from './TakenDownTourCard';
 
 function ReportSections({ tours }: { tours: Schemas['ReportedTour'][] }) {
   const { t } = useTranslation();

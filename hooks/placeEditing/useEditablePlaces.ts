@@ -12,7 +12,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import {
   fetchEditablePlacePage,
   setPlaceArchived,
-  type PlaceFilter,
+  type EditablePlaceFilter,
 } from '@/services/api/editablePlaces';
 import { PLACE_ENDPOINTS } from '@/services/placeDrafts/placeEndpoints';
 import type { PlaceFormMode } from '@/types/placeEditing';
@@ -25,7 +25,7 @@ const toVersionKey = (mode: PlaceFormMode, placeId: string | null) => [
   placeId,
 ];
 
-export function useEditablePlaces(filter: PlaceFilter) {
+export function useEditablePlaces(filter: EditablePlaceFilter) {
   const { apiClient } = useServices();
   const language = useLanguage();
   return useInfiniteQuery({

@@ -3,7 +3,7 @@ import type { EditablePlace, PlaceStatus } from '@/types/placeEditing';
 
 import type { ApiClient } from './client';
 
-export interface PlaceFilter {
+export interface EditablePlaceFilter {
   q?: string;
   status?: PlaceStatus;
   topicId?: string;
@@ -13,7 +13,7 @@ const toPlaceUrl = (placeId: string) => `/admin/places/${encodeURIComponent(plac
 
 export async function fetchEditablePlacePage(
   client: ApiClient,
-  params: PlaceFilter & { cursor?: string },
+  params: EditablePlaceFilter & { cursor?: string },
   signal?: AbortSignal,
 ): Promise<Schemas['EditablePlacePage']> {
   return (await client.get<Schemas['EditablePlacePage']>('/admin/places', { params, signal })).data;

@@ -32,7 +32,7 @@ export function HistoricalMapListScreen() {
           ) : (
             <>
               {maps.map((map) => (
-                <HistoricalMapCard key={map.id} map={map} />
+                <AdminMapCard key={map.id} map={map} />
               ))}
               <AppText variant="secondary">{t('admin.maps.addHint')}</AppText>
             </>
@@ -43,7 +43,7 @@ export function HistoricalMapListScreen() {
   );
 }
 
-function HistoricalMapCard({ map }: { map: AdminHistoricalMap }) {
+function AdminMapCard({ map }: { map: AdminHistoricalMap }) {
   const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();

@@ -12,7 +12,7 @@ import type { City } from '@/types/api';
 import { createBlankTopic, toTopicValues, type TopicValues } from '@/utils/admin/topicForm';
 
 import { EditorForm } from '../EditorForm';
-import { CategoryFields } from './CategoryFields';
+import { CategoryListField } from './CategoryListField';
 import { PinFields } from './PinFields';
 import { StatusFields } from './StatusFields';
 
@@ -78,7 +78,7 @@ export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
         />
       </Section>
       <Section title={t('admin.topics.categories.section')}>
-        <CategoryFields limits={limits} />
+        <CategoryListField limits={limits} />
       </Section>
       <Section title={t('admin.topics.cover')}>
         <MediaListField name="cover" limits={limits} maxCount={1} />

@@ -7,7 +7,7 @@ import { createBlankCategory, type TopicValues } from '@/utils/admin/topicForm';
 
 import { CategoryCard } from './CategoryCard';
 
-export function CategoryFields({ limits }: { limits: City['limits'] }) {
+export function CategoryListField({ limits }: { limits: City['limits'] }) {
   const { t } = useTranslation();
   const { fields, append, move, remove } = useFieldArray<TopicValues, 'categories'>({
     name: 'categories',

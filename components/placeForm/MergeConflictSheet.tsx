@@ -9,13 +9,13 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 export type ConflictResolution = 'merge' | 'discard';
 
-interface ConflictSheetProps {
+interface MergeConflictSheetProps {
   isVisible: boolean;
   onResolve(resolution: ConflictResolution): Promise<void>;
   onClose(): void;
 }
 
-export function ConflictSheet({ isVisible, onResolve, onClose }: ConflictSheetProps) {
+export function MergeConflictSheet({ isVisible, onResolve, onClose }: MergeConflictSheetProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { mutate, isPending, variables, error } = useMutation({ mutationFn: onResolve });

@@ -13,7 +13,7 @@ import { useAudioUploadState } from '@/hooks/tourAuthoring/useAudioUpload';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { DraftStop, TourScope } from '@/types/tourAuthoring';
 
-interface StopCardProps {
+interface DraftStopCardProps {
   stop: DraftStop;
   number: number;
   scope: TourScope;
@@ -24,7 +24,7 @@ interface StopCardProps {
   onMove(offset: number): void;
 }
 
-export function StopCard({
+export function DraftStopCard({
   stop,
   number,
   scope,
@@ -33,7 +33,7 @@ export function StopCard({
   isStraightLeg,
   onPress,
   onMove,
-}: StopCardProps) {
+}: DraftStopCardProps) {
   const { t } = useTranslation();
   const { formatClock } = useFormatters();
   const styles = useStyles();
