@@ -21,3 +21,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
   await act(flushPromises);
 }
+
+export async function typeText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await act(flushPromises);
+}

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { createAdminTopic } from '@/test/adminFixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
-import { pressButton } from '@/test/renderApp';
+import { pressButton, typeText } from '@/test/renderApp';
 import { renderSignedIn } from '@/test/renderSignedIn';
 import { createUser } from '@/test/signedIn';
 import type { AdminHistoricalMap } from '@/types/admin';
@@ -34,10 +34,6 @@ function renderAdmin(path: string) {
 }
 
 const listSentBodies = (api: MockAdapter) => api.history.put.map(({ data }) => JSON.parse(data));
-
-async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 describe('the topic list', () => {
   it('restores the order when the server refuses a move', async () => {

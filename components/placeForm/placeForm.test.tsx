@@ -6,16 +6,11 @@ import type { FakeAdapters } from '@/test/fakeAdapters';
 import { CITY, CITY_CENTER, PAULSKIRCHE, REVOLUTION_TOPIC } from '@/test/fixtures';
 import { getMapProps } from '@/test/mapView';
 import { createEditablePlace, createPickedFile, createProposal } from '@/test/placeEditingFixtures';
-import { pressButton, renderApp } from '@/test/renderApp';
+import { pressButton, renderApp, typeText } from '@/test/renderApp';
 import { createSignedInOptions, createUser } from '@/test/signedIn';
 
 const PLACE_URL = `/admin/places/${PAULSKIRCHE.id}`;
 const getLastInput = (api: MockAdapter) => JSON.parse(api.history.put.at(-1)?.data);
-
-async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await act(flushPromises);
-}
 
 async function chooseOption(name: string): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }));

@@ -1,17 +1,12 @@
-import type MockAdapter from 'axios-mock-adapter';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createAdminTopic } from '@/test/adminFixtures';
 import { KAISERSAAL } from '@/test/fixtures';
-import { renderSignedIn } from '@/test/renderSignedIn';
-import { createUser } from '@/test/signedIn';
+import { renderAsRole } from '@/test/renderSignedIn';
 import type { Role } from '@/types/account';
 
-const renderAs = (role: Role, path: string, mockApi?: (api: MockAdapter) => void) =>
-  renderSignedIn(path, createUser(role), { mockApi });
-
 test("the editor's list marks a place whose topic is a draft", async () => {
-  await renderAs('editor', '/admin/places', (api) => {
+  await renderAsRole('editor', '/admin/places', (api) => {
     const items = [{ ...KAISERSAAL, status: 'published' }];
     api.onGet('/admin/places').reply(200, { items, nextCursor: null });
     const topic = createAdminTopic(KAISERSAAL.topicId, 'Fairs', { status: 'draft' });
@@ -22,7 +17,7 @@ test("the editor's list marks a place whose topic is a draft", async () => {
 });
 
 test("the editor's list searches on the server, and says when nothing matches", async () => {
-  await renderAs('editor', '/admin/places', (api) =>
+  await renderAsRole('editor', '/admin/places', (api) =>
     api.onGet('/admin/places').reply(({ params }) => {
       const items = params.q === 'none' ? [] : [{ ...KAISERSAAL, status: 'archived' }];
       return [200, { items, nextCursor: null }];
@@ -39,7 +34,7 @@ test.each<[Role, number]>([
   ['editor', 1],
   ['contributor', 0],
 ])('on a place, a signed-in %s sees %i Edit buttons', async (role, expectedCount) => {
-  await renderAs(role, `/places/${KAISERSAAL.id}`);
+  await renderAsRole(role, `/places/${KAISERSAAL.id}`);
   await screen.findByText(KAISERSAAL.body);
 
   expect(screen.queryAllByRole('button', { name: 'Edit place' })).toHaveLength(expectedCount);

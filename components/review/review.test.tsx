@@ -4,9 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { KAISERSAAL } from '@/test/fixtures';
 import { createEditablePlace, createProposal } from '@/test/placeEditingFixtures';
 import { pressButton } from '@/test/renderApp';
-import { renderSignedIn } from '@/test/renderSignedIn';
-import { createUser } from '@/test/signedIn';
-import type { Role } from '@/types/account';
+import { renderAsRole } from '@/test/renderSignedIn';
 import type { Proposal } from '@/types/placeEditing';
 
 const OLDEST = createProposal({ revision: 3, nearbyPlaces: [{ ...KAISERSAAL, distanceM: 20 }] });
@@ -16,11 +14,8 @@ function mockQueue(api: MockAdapter, items: Proposal[]): void {
   api.onGet('/proposals').reply(200, { items, nextCursor: null, totalCount: items.length });
 }
 
-const renderAs = (role: Role, path: string, mockApi?: (api: MockAdapter) => void) =>
-  renderSignedIn(path, createUser(role), { mockApi });
-
 async function renderQueue() {
-  const environment = await renderAs('editor', '/admin/review', (api) =>
+  const environment = await renderAsRole('editor', '/admin/review', (api) =>
     mockQueue(api, [OLDEST, NEWEST]),
   );
   await screen.findByText('2 proposals · oldest first');
@@ -71,13 +66,13 @@ describe('the review queue', () => {
   test('warns that a translation is older than the submitted text', async () => {
     const proposal = createProposal({ hasUncheckedTexts: true });
 
-    await renderAs('editor', '/admin/review', (api) => mockQueue(api, [proposal]));
+    await renderAsRole('editor', '/admin/review', (api) => mockQueue(api, [proposal]));
 
     expect(await screen.findByText(/Changed since it was translated/)).toBeOnTheScreen();
   });
 
   test('warns about corrections that were left unsaved', async () => {
-    await renderAs('editor', '/admin/review/proposal-1', (api) => {
+    await renderAsRole('editor', '/admin/review/proposal-1', (api) => {
       api.onGet('/proposals/proposal-1').reply(200, OLDEST);
       api.onGet('/admin/places/proposal-1').reply(200, createEditablePlace({ id: OLDEST.id }));
     });
@@ -90,13 +85,13 @@ describe('the review queue', () => {
   });
 
   test('says when it is empty', async () => {
-    await renderAs('editor', '/admin/review', (api) => mockQueue(api, []));
+    await renderAsRole('editor', '/admin/review', (api) => mockQueue(api, []));
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   });
 
   test('shows a proposal in full with its neighbours, and leads to its correction', async () => {
-    const { getPathname } = await renderAs('editor', '/admin/review/proposal-1', (api) =>
+    const { getPathname } = await renderAsRole('editor', '/admin/review/proposal-1', (api) =>
       api.onGet('/proposals/proposal-1').reply(200, OLDEST),
     );
     expect(await screen.findByText(OLDEST.body)).toBeOnTheScreen();
@@ -110,7 +105,7 @@ describe('the review queue', () => {
 
 test('My proposals shows each status, and leads from a rejection to the form', async () => {
   const rejected = { ...OLDEST, status: 'rejected', rejectReason: 'Name a source.' };
-  const { getPathname } = await renderAs('contributor', '/proposals', (api) =>
+  const { getPathname } = await renderAsRole('contributor', '/proposals', (api) =>
     api.onGet('/me/proposals').reply(200, [NEWEST, rejected]),
   );
   expect(await screen.findByText('Waiting for review')).toBeOnTheScreen();
