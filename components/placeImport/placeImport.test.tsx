@@ -48,13 +48,21 @@ async function renderWithFile(sizeBytes = 1000) {
   return environment;
 }
 
-it('words a problem by row, column and cause, and renders only part of a long list', async () => {
+it('names the row, column and cause of a problem', async () => {
   await renderWithFile();
 
   await pressButton('Check file');
 
   expect(await screen.findByText('Row 3 · Titel')).toBeOnTheScreen();
-  expect(screen.getByText('The first 2,000 of 2,500 are listed.')).toBeOnTheScreen();
+  expect(screen.getAllByText('The text must have 3 to 120 characters.')[0]).toBeOnTheScreen();
+});
+
+it('renders only part of a long list of problems', async () => {
+  await renderWithFile();
+
+  await pressButton('Check file');
+
+  expect(await screen.findByText('The first 2,000 of 2,500 are listed.')).toBeOnTheScreen();
   expect(screen.getAllByText('The text must have 3 to 120 characters.').length).toBeLessThan(100);
 });
 

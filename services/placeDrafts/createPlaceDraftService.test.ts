@@ -25,14 +25,15 @@ async function createEnvironment(fileNames: string[] = []) {
     media.push({ key: name, kind: 'image', thumbnailUrl: null, file, storedPath, ...description });
   }
   const values = { ...toProposalVersion(createProposal()).values, media };
-  const submit = (overrides = {}) => draft.submit(BASE, { ...values, ...overrides }, jest.fn());
+  const submitDraft = (overrides = {}) =>
+    draft.submit(BASE, { ...values, ...overrides }, jest.fn());
   return { ...environment, draft, values, submit };
 }
 
 test('after a restart, only the files that failed are uploaded, from the current directory', async () => {
   const { adapters, api, submit, values } = await createEnvironment(['a.jpg', 'b.jpg']);
   api.onPost('/media').replyOnce(201, { id: 'media-a' }).onPost('/media').networkErrorOnce();
-  await expect(submit()).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(submitDraft()).rejects.toMatchObject({ code: 'unreachable' });
 
   adapters.files.state.documentUri = 'file:///moved';
   const restarted = await createTestServices({ adapters });
@@ -50,7 +51,7 @@ test('a 401 keeps the draft and its files', async () => {
   const { adapters, api, draft, submit, values } = await createEnvironment(['a.jpg']);
   api.onPost('/media').reply(401, { code: 'unauthenticated' });
 
-  await expect(submit()).rejects.toMatchObject({ status: 401 });
+  await expect(submitDraft()).rejects.toMatchObject({ status: 401 });
 
   expect(draft.read()?.values).toEqual(values);
   expect(await adapters.files.listDirectory(draft.directoryPath)).toEqual(['a.jpg']);
@@ -60,7 +61,7 @@ test('an accepted proposal leaves no draft and no file', async () => {
   const { adapters, api, draft, submit } = await createEnvironment(['a.jpg']);
   api.onPost('/media').reply(201, { id: 'media-a' }).onPut(PROPOSAL_URL).reply(200, {});
 
-  await submit();
+  await submitDraft();
 
   expect(draft.read()).toBeUndefined();
   expect(await adapters.files.listDirectory(draft.directoryPath)).toEqual([]);
@@ -69,9 +70,9 @@ test('an accepted proposal leaves no draft and no file', async () => {
 test('a retry after a lost answer repeats the same mutation', async () => {
   const { api, submit } = await createEnvironment();
   api.onPut(PROPOSAL_URL).timeoutOnce().onPut(PROPOSAL_URL).reply(200, {});
-  await expect(submit()).rejects.toThrow();
+  await expect(submitDraft()).rejects.toThrow();
 
-  await submit();
+  await submitDraft();
 
   const [firstInput, secondInput] = listSentInputs(api);
   expect(secondInput).toEqual(firstInput);
@@ -85,13 +86,13 @@ test.each([
   async (_name, wasApplied, revision) => {
     const { api, submit } = await createEnvironment();
     api.onPut(PROPOSAL_URL).timeoutOnce().onPut(PROPOSAL_URL).reply(200, {});
-    await expect(submit()).rejects.toThrow();
+    await expect(submitDraft()).rejects.toThrow();
     const [{ mutationId }] = listSentInputs(api);
     if (wasApplied)
       api.onGet(PROPOSAL_URL).reply(200, createProposal({ lastMutationId: mutationId }));
     else api.onGet(PROPOSAL_URL).reply(404, { code: 'place_not_found' });
 
-    await submit({ address: 'Markt 44' });
+    await submitDraft({ address: 'Markt 44' });
 
     const [, secondInput] = listSentInputs(api);
     expect(secondInput).toMatchObject({ address: 'Markt 44', revision });
@@ -109,7 +110,7 @@ test('an upload that the server has purged is sent again', async () => {
   api.onGet(PROPOSAL_URL).reply(404, { code: 'place_not_found' });
   api.onPut().replyOnce(404, { code: 'media_not_found' }).onPut().reply(200, {});
 
-  await submit();
+  await submitDraft();
 
   expect(listSentInputs(api).at(-1)).toMatchObject({ mediaIds: ['fresh'], revision: 0 });
 });
@@ -121,7 +122,7 @@ test('a draft is not sent as another account that signs in during the upload', a
     return [201, { id: 'media-a' }];
   });
 
-  await expect(submit()).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect(submitDraft()).rejects.toMatchObject({ code: 'unauthenticated' });
 
   expect(listSentInputs(api)).toEqual([]);
 });

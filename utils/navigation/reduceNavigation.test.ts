@@ -75,23 +75,26 @@ describe('out and back along one street, 400 m each way', () => {
     [getPosition(0, 400), 'u-turn', 'Turn around'],
     [getPosition(0, 0), 'arrive', 'Arrive'],
   ]);
-  const walk = (northingsM: number[]) =>
+  const simulateWalk = (northingsM: number[]) =>
     northingsM.reduce(
       (navigation, northM) => moveTo(navigation, getPosition(0, northM)),
       startNavigation(route, getPosition(0, 0), getPosition(0, -35)),
     );
 
   it('has 700 m left after 100 m', () => {
-    expect(getGuidance(walk([0, 50, 100])).remainingDistanceM).toBeCloseTo(700, 0);
+    expect(getGuidance(simulateWalk([0, 50, 100])).remainingDistanceM).toBeCloseTo(700, 0);
   });
 
   it('has 100 m left at the same point on the way back', () => {
-    expect(getGuidance(walk([100, 250, 400, 250, 100])).remainingDistanceM).toBeCloseTo(100, 0);
+    expect(getGuidance(simulateWalk([100, 250, 400, 250, 100])).remainingDistanceM).toBeCloseTo(
+      100,
+      0,
+    );
   });
 
   it('arrives only after the way back', () => {
-    expect(walk([0]).hasArrived).toBe(false);
-    expect(walk([0, 200, 400, 200, 10]).hasArrived).toBe(true);
+    expect(simulateWalk([0]).hasArrived).toBe(false);
+    expect(simulateWalk([0, 200, 400, 200, 10]).hasArrived).toBe(true);
   });
 });
 
