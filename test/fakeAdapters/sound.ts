@@ -27,7 +27,8 @@ export function createFakeAudioAdapter() {
     },
     resume: async () => emitStatus({ state: 'playing' }),
     pause: () => emitStatus({ state: 'paused' }),
-    seekTo: async (positionSec: number) => emitStatus({ positionSec }),
+    seekTo: async (positionSec: number) =>
+      emitStatus({ positionSec, state: status.state === 'ended' ? 'paused' : status.state }),
   } satisfies AudioAdapter & Record<string, unknown>;
 }
 
