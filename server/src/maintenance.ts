@@ -7,7 +7,7 @@ import { deleteExpiredRateLimits } from './http/rateLimit.js';
 import { deleteUnattachedMedia } from './media/cleanup.js';
 import { deleteOrphanedMediaFiles } from './media/orphans.js';
 import { getTemporaryDirectory, listDirectory, removePathIfAbandoned } from './storage/files.js';
-import { refreshStaleTourRoutes } from './tours/tourRoutes.js';
+import { refreshStaleTourRoutes } from './tours/walkingRoute.js';
 import { deleteExpiredSessions } from './users/sessions.js';
 
 const MAINTENANCE_INTERVAL_MS = 15 * 60 * 1000;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createPageSchema } from '../http/schemas.js';
 
-export const changeActionSchema = z
+const changeActionSchema = z
   .enum([
     'created',
     'updated',
@@ -27,7 +27,7 @@ export const changeActionSchema = z
   ])
   .meta({ id: 'ChangeAction' });
 
-export const changeSubjectTypeSchema = z
+const changeSubjectTypeSchema = z
   .enum(['place', 'topic', 'tour', 'historical_map', 'media', 'user'])
   .meta({ id: 'ChangeSubjectType' });
 

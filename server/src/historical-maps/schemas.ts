@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { boundsSchema } from '../http/schemas.js';
 
 /** Tiles past a map's `maxZoom` are enlarged on request, up to this zoom. */
-export const MAX_REQUEST_ZOOM = 23;
+const MAX_REQUEST_ZOOM = 23;
 
 export const historicalMapSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
-import { createTourNotFoundError } from '../tours/service.js';
+import { createTourNotFoundError } from '../tours/errors.js';
 import type { Author, TourRequest } from './author.js';
 import type { AuthoredTour } from './schemas.js';
 

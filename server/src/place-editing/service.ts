@@ -6,7 +6,7 @@ import type { ServiceContext } from '../context.js';
 import { runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { lockMedia, updateMediaDescriptions } from '../media/attachments.js';
-import { refreshStaleTourRoutes } from '../tours/tourRoutes.js';
+import { refreshStaleTourRoutes } from '../tours/walkingRoute.js';
 import { getEditablePlace } from './queries.js';
 import type { EditablePlace, PlaceInput } from './schemas.js';
 import {

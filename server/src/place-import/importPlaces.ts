@@ -3,7 +3,7 @@ import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction, type Queryable } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
-import { refreshStaleTourRoutes } from '../tours/tourRoutes.js';
+import { refreshStaleTourRoutes } from '../tours/walkingRoute.js';
 import { isPlannedWrite, type PlannedWrite } from './importPlanner.js';
 import { planImport } from './planImport.js';
 import { insertPlaces, updatePlaces } from './queries.js';

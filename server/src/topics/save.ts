@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import { execute, queryOptionalRow, queryRow } from '../database/queries.js';
+import { execute, queryOptionalRow } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { TopicInput } from './input.js';
 
@@ -38,8 +38,8 @@ async function replaceCategories(transaction: pg.PoolClient, { id, categories }:
   }
 }
 
-/** Creates or overwrites a topic and its categories, and returns its new revision. */
-export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite): Promise<number> {
+/** Creates or overwrites a topic and its categories. */
+export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite): Promise<void> {
   const { id, key, title, shortTitle, intro } = topic;
   const duplicateCount = await execute(
     transaction,
@@ -48,7 +48,7 @@ export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite)
   );
   if (duplicateCount > 0) throw new ApiError('key_taken', `Another topic has the key ${key}`);
 
-  const { revision } = await queryRow<{ revision: number }>(
+  await execute(
     transaction,
     `INSERT INTO topics (
        id, key, title_de, title_en, short_title_de, short_title_en, intro_de, intro_en,
@@ -58,8 +58,7 @@ export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite)
        key = $2, title_de = $3, title_en = $4, short_title_de = $5, short_title_en = $6,
        intro_de = $7, intro_en = $8, color = $9, icon = $10, period_start = $11, period_end = $12,
        cover_media_id = $13, status = $14, sort_index = $15,
-       revision = topics.revision + 1, updated_at = now()
-     RETURNING revision`,
+       revision = topics.revision + 1, updated_at = now()`,
     [
       id,
       key,
@@ -79,5 +78,4 @@ export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite)
     ],
   );
   await replaceCategories(transaction, topic);
-  return revision;
 }

@@ -4,7 +4,7 @@ import { languageSchema } from '../http/language.js';
 import { pinIconSchema, topicMarkersSchema } from '../markers/schemas.js';
 import { nullableMediaSchema } from '../media/schemas.js';
 
-export const categorySchema = z
+const categorySchema = z
   .object({ key: z.string(), name: z.string(), isSensitive: z.boolean() })
   .meta({ id: 'Category' });
 

@@ -11,7 +11,7 @@ import {
   lockMedia,
   updateMediaDescriptions,
 } from '../media/attachments.js';
-import { refreshStaleTourRoutes } from '../tours/tourRoutes.js';
+import { refreshStaleTourRoutes } from '../tours/walkingRoute.js';
 import {
   getAdminTopic,
   listAdminTopics,

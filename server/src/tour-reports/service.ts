@@ -5,7 +5,7 @@ import { recordChange, type NewChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
 import { execute, queryOptionalRow, runInTransaction } from '../database/queries.js';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
-import { createTourNotFoundError } from '../tours/service.js';
+import { createTourNotFoundError } from '../tours/errors.js';
 import { deleteReports, insertReport } from './queries.js';
 import type { ReportInput, TakedownInput } from './schemas.js';
 

@@ -3,7 +3,8 @@ import type pg from 'pg';
 
 import type { TourBundleManifest } from '../bundles/schemas.js';
 import { queryOptionalRow } from '../database/queries.js';
-import { createTourNotFoundError, loadPublishedManifest } from './service.js';
+import { createTourNotFoundError } from './errors.js';
+import { loadPublishedManifest } from './manifest.js';
 
 const MAX_ENTRY_COUNT = 100;
 

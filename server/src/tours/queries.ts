@@ -19,11 +19,11 @@ const TRACK_JOIN = `
   LEFT JOIN media AS audio ON audio.id = track.audio_media_id`;
 
 /** With TOUR_SUMMARY_JOIN, turns a row called `tour` into a TourSummary. */
-export const TOUR_SUMMARY_COLUMNS = `
+const TOUR_SUMMARY_COLUMNS = `
   tour.id, tour.title, tour.description, tour.language, tour.curated, tour.topic_id AS "topicId",
   tour.duration_min AS "durationMin", tour.distance_m AS "distanceM", tour.revision, totals.*`;
 
-export const TOUR_SUMMARY_JOIN = `
+const TOUR_SUMMARY_JOIN = `
   CROSS JOIN LATERAL (
     SELECT
       count(*) AS "stopCount",
@@ -71,18 +71,17 @@ export async function listPublishedTours(
   };
 }
 
-/** Reads from `tours` for an owner or editor, and from `published_tours` for everyone else. */
-export function findTourRow(
+export function findPublishedTourRow(
   database: Queryable,
-  relation: 'tours' | 'published_tours',
+
   tourId: string,
 ): Promise<TourRow | null> {
   return queryOptionalRow<TourRow>(
     database,
     {
-      name: `find_row_in_${relation}`,
+      name: 'find_published_tour_row',
       text: `SELECT ${TOUR_SUMMARY_COLUMNS}, tour.code, tour.polyline
-             FROM ${relation} AS tour ${TOUR_SUMMARY_JOIN} WHERE tour.id = $1`,
+             FROM published_tours AS tour ${TOUR_SUMMARY_JOIN} WHERE tour.id = $1`,
     },
     [tourId],
   );

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { resolveTourCode } from './codeLookup.js';
 import { listPublishedTours } from './queries.js';
 import { tourCodeSchema, tourListQuerySchema, tourPageSchema, tourSchema } from './schemas.js';
-import { resolveTourCode } from './service.js';
 
 const listTours = defineOperation({
   operationId: 'listTours',

@@ -3,7 +3,7 @@ import type pg from 'pg';
 import type { ServiceContext } from '../context.js';
 import { execute, queryRows } from '../database/queries.js';
 import type { Coordinate } from '../http/schemas.js';
-import { planWalkingRoute, storeWalkingRoute, type WalkingRoute } from './tourRoutes.js';
+import { planWalkingRoute, storeWalkingRoute, type WalkingRoute } from './walkingRoute.js';
 
 export interface StopInput {
   id: string;

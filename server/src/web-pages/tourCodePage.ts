@@ -1,8 +1,9 @@
 import type { AppContext } from '../context.js';
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
+import { resolveTourCode } from '../tours/codeLookup.js';
+import { createTourNotFoundError } from '../tours/errors.js';
 import { tourCodeSchema, type Tour } from '../tours/schemas.js';
-import { createTourNotFoundError, resolveTourCode } from '../tours/service.js';
 import { html } from './html.js';
 import { createMessagePage, formatRateLimitMessage, type Page } from './page.js';
 import { PAGE_TEXTS } from './texts.js';

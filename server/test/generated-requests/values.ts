@@ -99,7 +99,7 @@ function createSchemaArbitrary(schema: JsonSchema, name: string, options: ValueO
   return fc.oneof(...alternatives);
 }
 
-export function createValueArbitrary(
+function createValueArbitrary(
   reference: JsonSchema,
   name: string,
   options: ValueOptions,

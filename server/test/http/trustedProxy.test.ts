@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/service.js';
+import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/codeLookup.js';
 import { startSecondInstance } from '../support/instances.js';
 import { useTestServer, type TestServer } from '../support/testServer.js';
 

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/codeLookup.js';
 import { tourPageSchema, tourSchema } from '../../src/tours/schemas.js';
-import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/service.js';
 import { insertPlace, insertTopic, insertTour } from '../support/fixtures.js';
 import { createMp3, storeMedia } from '../support/mediaFixtures.js';
 import { useTestServer } from '../support/testServer.js';

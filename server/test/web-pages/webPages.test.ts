@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { EMAIL_REQUEST_LIMIT } from '../../src/auth/emailCodes.js';
 import { execute, queryRow } from '../../src/database/queries.js';
-import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/service.js';
+import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/codeLookup.js';
 import { insertOwnedTour } from '../permissions/ownedTour.js';
 import {
   createEmail,

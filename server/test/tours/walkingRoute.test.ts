@@ -7,7 +7,7 @@ import type { Coordinate } from '../../src/http/schemas.js';
 import { assertPublishable } from '../../src/tours/rules.js';
 import { tourSchema } from '../../src/tours/schemas.js';
 import { planTourStops, replaceTourStops } from '../../src/tours/stops.js';
-import { calculateTourDurationMin, refreshStaleTourRoutes } from '../../src/tours/tourRoutes.js';
+import { calculateTourDurationMin, refreshStaleTourRoutes } from '../../src/tours/walkingRoute.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
 import { importStreetFixture } from '../support/streets.js';
 import { useTestServer, type TestServer } from '../support/testServer.js';
