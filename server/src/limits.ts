@@ -1,4 +1,4 @@
-const BYTES_PER_MB = 1024 * 1024;
+export const BYTES_PER_MB = 1024 * 1024;
 
 /** Input limits. `GET /city` publishes them, so that the app can validate offline. */
 export const LIMITS = {

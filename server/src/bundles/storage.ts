@@ -23,7 +23,7 @@ export async function deleteTourBundles(
   tourIds: string[],
 ): Promise<void> {
   for (const tourId of tourIds) {
-    const directory = path.join(getBundlesDirectory(storageDirectory), tourId.toLowerCase());
+    const directory = path.join(getBundlesDirectory(storageDirectory), tourId);
     await rm(directory, { recursive: true, force: true });
   }
 }

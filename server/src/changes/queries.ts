@@ -1,5 +1,6 @@
 import { execute, queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
+import { createPage } from '../http/paging.js';
 import type { Change, ChangeListQuery, ChangePage } from './schemas.js';
 
 const PAGE_SIZE = 50;
@@ -52,6 +53,5 @@ export async function listChanges(
      LIMIT $4`,
     [language, subjectId ?? null, cursor ?? null, PAGE_SIZE + 1],
   );
-  const items = rows.slice(0, PAGE_SIZE);
-  return { items, nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1)?.id) : null };
+  return createPage(rows, PAGE_SIZE, ({ id }) => String(id));
 }

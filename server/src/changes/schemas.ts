@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPageSchema } from '../http/schemas.js';
+import { createPageSchema } from '../http/paging.js';
 
 const changeActionSchema = z
   .enum([

@@ -5,7 +5,12 @@ import { z } from 'zod';
 import { queryOptionalRow, queryRow, runInTransaction } from '../database/queries.js';
 import { createFieldError } from '../http/errors.js';
 import { languageSchema } from '../http/language.js';
-import { createOptionalTextSchema, keySchema, titleSchema } from '../http/schemas.js';
+import {
+  createOptionalTextSchema,
+  hasUniqueValues,
+  keySchema,
+  titleSchema,
+} from '../http/schemas.js';
 import { parseInput } from '../http/validation.js';
 import { LIMITS } from '../limits.js';
 import { assertPublishable } from '../tours/rules.js';
@@ -41,7 +46,7 @@ const tourEntrySchema = z.object({
     .array(stopEntrySchema)
     .min(LIMITS.tourMinStops)
     .max(LIMITS.tourMaxStops)
-    .refine((stops) => new Set(stops.map((stop) => stop.key)).size === stops.length, {
+    .refine((stops) => hasUniqueValues(stops.map(({ key }) => key)), {
       error: 'expected unique keys',
     }),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { boundsSchema } from '../http/schemas.js';
+import { boundsSchema, normalizedIdSchema } from '../http/schemas.js';
 
 /** Tiles past a map's `maxZoom` are enlarged on request, up to this zoom. */
 const MAX_REQUEST_ZOOM = 23;
@@ -20,7 +20,7 @@ export const historicalMapSchema = z
   .meta({ id: 'HistoricalMap' });
 
 export const tileSetParamsSchema = z.object({
-  id: z.uuid().toLowerCase(),
+  id: normalizedIdSchema,
   version: z.string().regex(/^[0-9a-f]{16}$/),
 });
 

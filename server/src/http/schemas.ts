@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
 
-export const idParamsSchema = z.object({ id: z.uuid() });
+/** In lower case, as PostgreSQL returns it, so that IDs compare as strings. */
+export const normalizedIdSchema = z.uuid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: normalizedIdSchema });
 
 export const coordinateSchema = z
   .object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) })
@@ -60,6 +63,4 @@ export const titleTranslationsSchema = z
   .object({ de: titleSchema.nullable().default(null), en: titleSchema.nullable().default(null) })
   .refine(hasTranslation, { error: 'expected de or en' });
 
-export function createPageSchema<Item extends z.ZodType>(id: string, itemSchema: Item) {
-  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() }).meta({ id });
-}
+export const hasUniqueValues = (values: string[]) => new Set(values).size === values.length;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { changeSchema } from '../changes/schemas.js';
+import { storedTranslationsSchema } from '../http/editingSchemas.js';
 import { languageSchema } from '../http/language.js';
 import { LIMITS } from '../limits.js';
 import { userSchema } from '../users/schemas.js';
@@ -18,7 +19,6 @@ export const profileUpdateSchema = z
   .meta({ id: 'ProfileUpdate' });
 
 const optionalTextSchema = z.string().nullable();
-const translationsSchema = z.object({ de: optionalTextSchema, en: optionalTextSchema });
 const timestampSchema = z.iso.datetime();
 
 const exportedTourSchema = z.object({
@@ -43,9 +43,9 @@ const exportedPlaceSchema = z.object({
   id: z.uuid(),
   topicId: z.uuid(),
   category: z.string(),
-  title: translationsSchema,
-  summary: translationsSchema,
-  body: translationsSchema,
+  title: storedTranslationsSchema,
+  summary: storedTranslationsSchema,
+  body: storedTranslationsSchema,
   address: optionalTextSchema,
   lat: z.number(),
   lon: z.number(),
@@ -64,7 +64,7 @@ const exportedUploadSchema = z.object({
   id: z.uuid(),
   kind: z.string(),
   url: z.string(),
-  caption: translationsSchema,
+  caption: storedTranslationsSchema,
   credit: optionalTextSchema,
   year: z.int().nullable(),
   createdAt: timestampSchema,

@@ -2,18 +2,21 @@ import { z } from 'zod';
 
 import { languageSchema } from '../http/language.js';
 import { revisionFieldSchemas } from '../http/revisions.js';
-import { coordinateSchema, createOptionalTextSchema, titleSchema } from '../http/schemas.js';
+import {
+  coordinateSchema,
+  createOptionalTextSchema,
+  hasUniqueValues,
+  normalizedIdSchema,
+  titleSchema,
+} from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { nullableMediaSchema } from '../media/schemas.js';
 import { tourStopSchema, tourSummarySchema } from '../tours/schemas.js';
 import type { StopInput } from '../tours/stops.js';
 
-// PostgreSQL returns UUIDs in lower case, and the rules compare them as strings.
-const inputIdSchema = z.uuid().toLowerCase();
-
 const stopInputSchema = z.object({
-  id: inputIdSchema,
-  placeId: inputIdSchema,
+  id: normalizedIdSchema,
+  placeId: normalizedIdSchema,
   note: createOptionalTextSchema(LIMITS.noteMaxLength),
 });
 
@@ -21,7 +24,7 @@ function createStopListSchema<Stop extends z.ZodType<{ id: string }>>(stopSchema
   return z
     .array(stopSchema)
     .max(LIMITS.tourMaxStops)
-    .refine((stops) => new Set(stops.map((stop) => stop.id)).size === stops.length, {
+    .refine((stops) => hasUniqueValues(stops.map(({ id }) => id)), {
       error: 'expected a unique id for each stop',
     })
     .describe('Every stop, including hidden ones. A stored stop that is missing here is removed.');
@@ -43,7 +46,7 @@ export const curatedTourInputSchema = z
     topicId: z.uuid().nullish(),
     stops: createStopListSchema(
       stopInputSchema.extend({
-        audioMediaId: inputIdSchema.nullish(),
+        audioMediaId: normalizedIdSchema.nullish(),
         transcript: createOptionalTextSchema(LIMITS.bodyMaxLength),
       }),
     ),
@@ -91,7 +94,7 @@ export const authoredTourSchema = z
   .meta({ id: 'AuthoredTour', description: 'A tour of any status, as its author edits it.' });
 
 export const routePreviewInputSchema = z
-  .object({ placeIds: z.array(inputIdSchema).max(LIMITS.tourMaxStops) })
+  .object({ placeIds: z.array(normalizedIdSchema).max(LIMITS.tourMaxStops) })
   .meta({ id: 'TourRoutePreviewInput' });
 
 export const routePreviewSchema = z

@@ -1,5 +1,6 @@
 import { queryOptionalRow, queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
+import { createPage } from '../http/paging.js';
 import { EDITABLE_MEDIA_JSON } from '../media/editableMedia.js';
 import { LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/queries.js';
 import type { EditablePlace, EditablePlacePage, PlaceListQuery } from './schemas.js';
@@ -67,6 +68,5 @@ export async function listEditablePlaces(
      LIMIT $6`,
     [language, q ?? '', status, topicId, cursor, PAGE_SIZE + 1],
   );
-  const items = rows.slice(0, PAGE_SIZE);
-  return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  return createPage(rows, PAGE_SIZE, ({ id }) => id);
 }

@@ -1,11 +1,11 @@
 import { defineOperation } from '../http/operation.js';
+import { idParamsSchema } from '../http/schemas.js';
 import { getEditablePlace, listEditablePlaces } from './queries.js';
 import {
   editablePlacePageSchema,
   editablePlaceSchema,
   placeInputSchema,
   placeListQuerySchema,
-  placeParamsSchema,
 } from './schemas.js';
 import { savePlace, setPlaceArchived } from './service.js';
 
@@ -26,7 +26,7 @@ export const placeEditingOperations = [
     method: 'get',
     path: '/admin/places/{id}',
     access: 'editor',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     response: editablePlaceSchema,
     handle: ({ params }, { pool }) => getEditablePlace(pool, params.id),
   }),
@@ -36,7 +36,7 @@ export const placeEditingOperations = [
     method: 'put',
     path: '/admin/places/{id}',
     access: 'editor',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     body: placeInputSchema,
     response: editablePlaceSchema,
     handle: ({ params, body, user }, context) =>
@@ -48,7 +48,7 @@ export const placeEditingOperations = [
     method: 'post',
     path: '/admin/places/{id}/archive',
     access: 'editor',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     response: editablePlaceSchema,
     handle: ({ params, user }, context) =>
       setPlaceArchived(context, { userId: user.id, placeId: params.id }, true),
@@ -59,7 +59,7 @@ export const placeEditingOperations = [
     method: 'post',
     path: '/admin/places/{id}/restore',
     access: 'editor',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     response: editablePlaceSchema,
     handle: ({ params, user }, context) =>
       setPlaceArchived(context, { userId: user.id, placeId: params.id }, false),

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { orderedPeriodCheck, storedTranslationsSchema } from '../http/editingSchemas.js';
+import { createPageSchema } from '../http/paging.js';
 import { revisionFieldSchemas } from '../http/revisions.js';
 import {
   coordinateSchema,
-  createPageSchema,
   createTranslationsSchema,
+  hasUniqueValues,
   keySchema,
+  normalizedIdSchema,
   titleTranslationsSchema,
 } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
@@ -19,11 +21,6 @@ export const placeStatusSchema = z
   .enum(['pending', 'published', 'rejected', 'archived'])
   .meta({ id: 'PlaceStatus' });
 
-/** In lower case, as PostgreSQL returns it, so that IDs compare as strings. */
-export const normalizedIdSchema = z.uuid().toLowerCase();
-
-export const placeParamsSchema = z.object({ id: normalizedIdSchema });
-
 /** The fields that a proposal and an editor's save have in common. */
 export const sharedInputShape = {
   topicId: normalizedIdSchema,
@@ -34,8 +31,6 @@ export const sharedInputShape = {
   periodEnd: placeFieldSchemas.year.nullable().default(null),
   ...revisionFieldSchemas,
 };
-
-export const hasUniqueIds = (ids: string[]) => new Set(ids).size === ids.length;
 
 export const placeInputSchema = z
   .object({
@@ -48,7 +43,7 @@ export const placeInputSchema = z
     media: z
       .array(z.object({ id: normalizedIdSchema, ...mediaDescriptionSchema.shape }))
       .max(LIMITS.placeMaxMedia)
-      .refine((media) => hasUniqueIds(media.map(({ id }) => id)), 'expected each id once')
+      .refine((media) => hasUniqueValues(media.map(({ id }) => id)), 'expected each id once')
       .describe('In display order.'),
   })
   .check(orderedPeriodCheck)

@@ -4,7 +4,7 @@ import { acquireAdvisoryLock, execute, queryOptionalRow } from '../database/quer
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import { assertCurrentRevision } from '../http/revisions.js';
-import { createDeletedAccountError } from '../users/errors.js';
+import { lockUser } from '../users/queries.js';
 import type { PlaceStatus } from './schemas.js';
 
 export interface PlaceRequest {
@@ -24,20 +24,12 @@ export interface StoredPlace {
 export const createPlaceNotFoundError = (placeId: string) =>
   new ApiError('place_not_found', `No place has the id ${placeId}`);
 
-/**
- * Serialises the writes of one account, and the writes to one place even before its row exists.
- * It locks the user first, as account deletion does.
- */
+/** Locks the caller's account, and then the place, even before its row exists. */
 export async function lockPlace(
   transaction: pg.PoolClient,
   { userId, placeId }: PlaceRequest,
 ): Promise<StoredPlace | null> {
-  const userCount = await execute(
-    transaction,
-    'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE',
-    [userId],
-  );
-  if (userCount === 0) throw createDeletedAccountError();
+  await lockUser(transaction, userId);
   await acquireAdvisoryLock(transaction, `place ${placeId}`);
   return queryOptionalRow<StoredPlace>(
     transaction,

@@ -1,25 +1,11 @@
 import type { Queryable } from '../database/queries.js';
 import { listExportedPlaces, type ExportedPlace } from './queries.js';
+import { PLACE_VALUE_KEYS, toColumnKey } from './rows/types.js';
 import { writeXlsxInWorker } from './spreadsheet/worker.js';
 import type { XlsxValue } from './spreadsheet/writeXlsx.js';
 
 const EXPORT_COLUMNS = [
-  'external_id',
-  'topic',
-  'category',
-  'title_de',
-  'title_en',
-  'summary_de',
-  'summary_en',
-  'body_de',
-  'body_en',
-  'address',
-  'lat',
-  'lon',
-  'period_start',
-  'period_end',
-  'credit',
-  'source_url',
+  ...PLACE_VALUE_KEYS.map(toColumnKey),
   'status',
   'id',
   'revision',

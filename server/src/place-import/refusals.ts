@@ -1,10 +1,8 @@
 import { ApiError } from '../http/errors.js';
-import { LIMITS } from '../limits.js';
+import { BYTES_PER_MB, LIMITS } from '../limits.js';
 import type { FileRefusal } from './schemas.js';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-export const MAX_UNCOMPRESSED_XLSX_BYTES = 120 * BYTES_PER_MEGABYTE;
+export const MAX_UNCOMPRESSED_XLSX_BYTES = 120 * BYTES_PER_MB;
 
 /** The file as a whole cannot be imported. */
 export class FileRefusalError extends ApiError {
@@ -18,9 +16,9 @@ export class FileRefusalError extends ApiError {
 }
 
 const SIZE_LIMITS = {
-  file_too_large: { max: LIMITS.importMaxBytes / BYTES_PER_MEGABYTE, unit: 'MB' },
+  file_too_large: { max: LIMITS.importMaxBytes / BYTES_PER_MB, unit: 'MB' },
   content_too_large: {
-    max: MAX_UNCOMPRESSED_XLSX_BYTES / BYTES_PER_MEGABYTE,
+    max: MAX_UNCOMPRESSED_XLSX_BYTES / BYTES_PER_MB,
     unit: 'MB of uncompressed cell data',
   },
   too_many_rows: { max: LIMITS.importMaxRows, unit: 'rows' },

@@ -1,5 +1,6 @@
 import { COLUMN_KEYS } from './columns.js';
 import { isPlannedWrite, type PlannedRow } from './importPlanner.js';
+import { toColumnKey } from './rows/types.js';
 import type { PlaceImportReport } from './schemas.js';
 import type { BatchedPlaceTable } from './spreadsheet/rowBatches.js';
 
@@ -35,8 +36,7 @@ export function addRowToReport(report: PlaceImportReport, plannedRow: PlannedRow
     row: row.rowNumber,
     action,
     title: place.title_de ?? place.title_en ?? '',
-    changedColumns:
-      action === 'created' ? [] : changedKeys.map((key) => (key === 'topic_id' ? 'topic' : key)),
+    changedColumns: action === 'created' ? [] : changedKeys.map(toColumnKey),
   });
   if (isGeocoded) {
     const { address, lat, lon } = place;

@@ -1,5 +1,6 @@
 import { execute, queryRow, queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
+import { createPage } from '../http/paging.js';
 import { createPlaceNotFoundError } from '../place-editing/storedPlace.js';
 import { findPlaceContents, LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/queries.js';
 import type { PlaceContent } from '../places/schemas.js';
@@ -103,12 +104,9 @@ export async function listPendingProposals(
     database,
     `SELECT count(*) AS "totalCount" FROM places WHERE status = 'pending'`,
   );
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {
-    items: await addContents(database, rows.slice(0, PAGE_SIZE), language),
-    nextCursor: lastRow ? `${Date.parse(lastRow.submittedAt)}_${lastRow.id}` : null,
-    totalCount,
-  };
+  const getCursor = ({ submittedAt, id }: Review) => `${Date.parse(submittedAt)}_${id}`;
+  const { items, nextCursor } = createPage(rows, PAGE_SIZE, getCursor);
+  return { items: await addContents(database, items, language), nextCursor, totalCount };
 }
 
 export function listOwnProposals(database: Queryable, userId: string, language: Language) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineOperation } from '../http/operation.js';
-import { placeParamsSchema } from '../place-editing/schemas.js';
+import { idParamsSchema } from '../http/schemas.js';
 import { getProposal, listOwnProposals, listPendingProposals } from './queries.js';
 import { reviewProposal } from './reviewProposal.js';
 import {
@@ -32,7 +32,7 @@ export const proposalOperations = [
     method: 'get',
     path: '/proposals/{id}',
     access: 'signed-in',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     response: proposalSchema,
     handle: ({ params, user, language }, { pool }) =>
       getProposal(pool, params.id, { user, language }),
@@ -43,7 +43,7 @@ export const proposalOperations = [
     method: 'put',
     path: '/proposals/{id}',
     access: 'contributor',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     body: proposalInputSchema,
     response: proposalSchema,
     async handle({ params, body, user, language }, context) {
@@ -58,7 +58,7 @@ export const proposalOperations = [
     method: 'delete',
     path: '/proposals/{id}',
     access: 'signed-in',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     handle: ({ params, user }, { pool }) =>
       withdrawProposal(pool, { userId: user.id, placeId: params.id }),
   }),
@@ -78,7 +78,7 @@ export const proposalOperations = [
     method: 'post',
     path: '/proposals/{id}/approve',
     access: 'editor',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     body: approvalSchema,
     response: proposalSchema,
     async handle({ params, body, user, language }, { pool }) {
@@ -93,7 +93,7 @@ export const proposalOperations = [
     method: 'post',
     path: '/proposals/{id}/reject',
     access: 'editor',
-    params: placeParamsSchema,
+    params: idParamsSchema,
     body: rejectionSchema,
     response: proposalSchema,
     async handle({ params, body, user, language }, { pool }) {

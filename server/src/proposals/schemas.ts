@@ -2,15 +2,10 @@ import { z } from 'zod';
 
 import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import { languageSchema } from '../http/language.js';
-import { createOptionalTextSchema } from '../http/schemas.js';
+import { createOptionalTextSchema, hasUniqueValues, normalizedIdSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { mediaDescriptionSchema } from '../media/schemas.js';
-import {
-  hasUniqueIds,
-  normalizedIdSchema,
-  placeStatusSchema,
-  sharedInputShape,
-} from '../place-editing/schemas.js';
+import { placeStatusSchema, sharedInputShape } from '../place-editing/schemas.js';
 import { placeFieldSchemas } from '../places/fields.js';
 import { placeContentSchema, placeListItemSchema } from '../places/schemas.js';
 
@@ -33,7 +28,7 @@ export const proposalInputSchema = z
     mediaIds: z
       .array(normalizedIdSchema)
       .max(LIMITS.placeMaxMedia)
-      .refine(hasUniqueIds, 'expected each id once')
+      .refine(hasUniqueValues, 'expected each id once')
       .default([])
       .describe(`In display order, with at most ${LIMITS.proposalMaxImages} pictures.`),
     mediaDescriptions: z

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineOperation } from '../http/operation.js';
+import { idParamsSchema } from '../http/schemas.js';
 import { listAdminTopics } from './adminQueries.js';
 import { adminTopicInputSchema, adminTopicSchema, topicOrderSchema } from './adminSchemas.js';
 import { reorderTopics, saveTopic } from './service.js';
@@ -22,7 +23,7 @@ export const adminTopicOperations = [
     method: 'put',
     path: '/admin/topics/{id}',
     access: 'editor',
-    params: z.object({ id: z.uuid().toLowerCase() }),
+    params: idParamsSchema,
     body: adminTopicInputSchema,
     response: adminTopicSchema,
     handle: ({ params, body, user }, context) =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { storedTranslationsSchema } from '../http/editingSchemas.js';
 import { revisionFieldSchemas } from '../http/revisions.js';
-import { keySchema } from '../http/schemas.js';
+import { keySchema, normalizedIdSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { pinIconSchema } from '../markers/schemas.js';
 import { editableMediaSchema } from '../media/editableMedia.js';
@@ -52,7 +52,7 @@ export const adminTopicInputSchema = z
   .meta({ id: 'AdminTopicInput' });
 
 export const topicOrderSchema = z
-  .object({ topicIds: z.array(z.uuid().toLowerCase()).describe('Every topic, drafts included.') })
+  .object({ topicIds: z.array(normalizedIdSchema).describe('Every topic, drafts included.') })
   .meta({ id: 'TopicOrder' });
 
 export type AdminTopic = z.infer<typeof adminTopicSchema>;

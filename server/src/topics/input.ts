@@ -4,6 +4,7 @@ import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import {
   createTranslationsSchema,
   hasTranslation,
+  hasUniqueValues,
   keySchema,
   titleTranslationsSchema,
   yearSchema,
@@ -40,12 +41,9 @@ export const topicInputSchema = z
       .array(categoryInputSchema)
       .min(1)
       .max(LIMITS.topicMaxCategories)
-      .refine(
-        (categories) => new Set(categories.map(({ key }) => key)).size === categories.length,
-        {
-          error: 'expected unique keys',
-        },
-      ),
+      .refine((categories) => hasUniqueValues(categories.map(({ key }) => key)), {
+        error: 'expected unique keys',
+      }),
   })
   .check(orderedPeriodCheck);
 

@@ -1,5 +1,6 @@
 import { queryOptionalRow, queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
+import { createPage } from '../http/paging.js';
 import type { Tour, TourListQuery, TourPage, TourStop, TourSummary } from './schemas.js';
 
 /** Joins `track` to `stop`: its own audio, or for an educator that of a curated tour. */
@@ -65,10 +66,8 @@ export async function listPublishedTours(
     },
     [language, topicId, cursor, limit + 1],
   );
-  return {
-    items: rows.slice(0, limit).map(({ sortKey, ...tour }) => tour),
-    nextCursor: (rows.length > limit && rows[limit - 1]?.sortKey) || null,
-  };
+  const { items, nextCursor } = createPage(rows, limit, ({ sortKey }) => sortKey);
+  return { items: items.map(({ sortKey, ...tour }) => tour), nextCursor };
 }
 
 export function findPublishedTourRow(

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { languageSchema } from '../http/language.js';
-import { coordinateSchema, createPageSchema } from '../http/schemas.js';
+import { createPageSchema } from '../http/paging.js';
+import { coordinateSchema } from '../http/schemas.js';
 import { nullableMediaSchema } from '../media/schemas.js';
 import { placeContentSchema } from '../places/schemas.js';
 

@@ -1,4 +1,7 @@
-import { queryRow, type Queryable } from '../database/queries.js';
+import type pg from 'pg';
+
+import { queryOptionalRow, queryRow, type Queryable } from '../database/queries.js';
+import { createDeletedAccountError } from './errors.js';
 import type { Role, User } from './schemas.js';
 
 /** The select list that turns a row of `users` into a User. */
@@ -16,4 +19,15 @@ export function grantRole(database: Queryable, email: string, role: Role): Promi
      RETURNING ${USER_COLUMNS}`,
     [email, role],
   );
+}
+
+/** Serialises the writes of one account. Call it before any other lock, as account deletion does. */
+export async function lockUser(transaction: pg.PoolClient, userId: string): Promise<User> {
+  const user = await queryOptionalRow<User>(
+    transaction,
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+    [userId],
+  );
+  if (!user) throw createDeletedAccountError();
+  return user;
 }

@@ -50,3 +50,6 @@ export const PLACE_VALUE_KEYS = [
   'credit',
   'source_url',
 ] as const satisfies (keyof PlaceValues)[];
+
+/** A file names the topic where the table holds its ID. */
+export const toColumnKey = (key: keyof PlaceValues) => (key === 'topic_id' ? 'topic' : key);
