@@ -11,13 +11,13 @@ const devSettingsSchema = z.object({
   CITY_DATA_DIRECTORY: z.string().transform(resolveUserPath).optional(),
 });
 
-/** The production settings, with a default for each required one. */
 const SAMPLE_OPERATOR = {
   OPERATOR_NAME: 'Beispielmuseum Frankfurt',
   OPERATOR_ADDRESS: 'Musterstraße 1, 60311 Frankfurt am Main',
   OPERATOR_EMAIL: 'museum@example.org',
 };
 
+/** The production settings, with a default for each required one. */
 export function loadDevSettings(environment: NodeJS.ProcessEnv) {
   const settings = parseSettings(devSettingsSchema, environment);
   // Rows name files in the storage directory, so each database gets its own.

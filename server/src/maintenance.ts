@@ -27,7 +27,7 @@ const TASKS: Record<string, (context: ServiceContext) => Promise<unknown>> = {
   deleteAbandonedTemporaryFiles,
   deleteUnattachedMedia,
   deleteOrphanedMediaFiles,
-  // Catches up when a process ended between a change of places and the new routes.
+  // Covers a process that exited between a change of places and the recomputation of routes.
   refreshStaleTourRoutes,
   deleteStaleBundles,
 };

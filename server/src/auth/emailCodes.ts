@@ -30,7 +30,7 @@ export const EMAIL_FAILURE_LIMIT: RateLimit = {
   windowSec: 60 * 60,
 };
 
-// Room for 300 pupils behind one address who each use up EMAIL_REQUEST_LIMIT.
+// Allows 300 clients behind one IP address to each reach EMAIL_REQUEST_LIMIT.
 export const CLIENT_REQUEST_LIMIT: RateLimit = {
   name: 'code_requests_per_client',
   maxCount: 300 * EMAIL_REQUEST_LIMIT.maxCount,
@@ -81,7 +81,7 @@ export async function sendEmailCode(
 const createExpiredCodeError = () =>
   new ApiError('sign_in_code_expired', 'No code is valid for this email; request a new one');
 
-/** Uses up the code and runs `work` in one transaction, so that a failed `work` keeps the code. */
+/** Consumes the code and runs `work` in one transaction, so that a failed `work` keeps the code. */
 export async function redeemEmailCode<Result>(
   pool: pg.Pool,
   { email, code }: CodeVerification,

@@ -77,7 +77,7 @@ export async function importCity(
     const tourCount = await refreshStaleTourRoutes(context);
     if (tourCount > 0) log(`Recomputed the routes of ${tourCount} tours`);
   }
-  // Until autovacuum gets to them, freshly loaded tables have no statistics and get poor plans.
+  // Until autovacuum analyses them, freshly loaded tables have no statistics and get poor plans.
   await execute(context.pool, 'ANALYZE');
   return { refusalCount: run.refusalCount };
 }

@@ -45,7 +45,7 @@ export function findSkipOutcome(
   return stored?.importHash === importHash ? 'unchanged' : null;
 }
 
-/** Imports each labelled entry on its own, so that a refused one does not hold up the others. */
+/** Imports each labelled entry on its own, so that a refused one does not abort the others. */
 export async function importEntries<Entry>(
   run: ImportRun,
   fileName: string,

@@ -7,7 +7,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 // Frees a connection whose server has stopped answering. No single import statement takes as long.
 const QUERY_TIMEOUT_MS = 120_000;
 // A new connection loads dictionaries and plans its statements, which takes longer than a search.
-// With the default of 10 s, most requests to a quiet server would pay for that.
+// With the default of 10 s, most requests to an idle server would have that latency.
 const IDLE_TIMEOUT_MS = 180_000;
 
 /** Fills in the operating system's user name as psql does; pg reads only $USER, which may be unset. */

@@ -14,7 +14,7 @@ export const adminHistoricalMapOperations = [
     path: '/admin/historical-maps',
     access: 'editor',
     response: z.array(adminHistoricalMapSchema),
-    handle: (_request, { pool }) => listAdminHistoricalMaps(pool),
+    handle: (_input, { pool }) => listAdminHistoricalMaps(pool),
   }),
 
   defineOperation({

@@ -5,7 +5,7 @@ import type { ControlPoint, MapDefinition } from './definition.js';
 import { areCollinear, MIN_CONTROL_POINT_COUNT, projectControlPoint } from './georeference.js';
 import type { ScanInfo } from './scan.js';
 
-function refusePoints(points: ControlPoint[], problem: string): void {
+function assertNoInvalidPoints(points: ControlPoint[], problem: string): void {
   if (points.length === 0) return;
   const names = points.map((point) => `"${point.name}"`).join(', ');
   throw new OperatorError(`controlPoints ${names}: ${problem}`);
@@ -24,23 +24,23 @@ export function assertUsableControlPoints(
 ): void {
   if (points.length === 0) throw new OperatorError('controlPoints: expected at least 3, got none');
   if (points.length < MIN_CONTROL_POINT_COUNT) {
-    refusePoints(points, `too few; expected at least ${MIN_CONTROL_POINT_COUNT}`);
+    assertNoInvalidPoints(points, `too few; expected at least ${MIN_CONTROL_POINT_COUNT}`);
   }
-  refusePoints(
+  assertNoInvalidPoints(
     points.filter((point) => !isWithinBounds(point, cityBounds)),
     `lat and lon lie outside the city (${cityBounds.join(', ')})`,
   );
-  refusePoints(
+  assertNoInvalidPoints(
     points.filter(({ x, y }) => x < 0 || y < 0 || x > scan.width || y > scan.height),
     `x and y lie outside the image (${scan.width} x ${scan.height})`,
   );
-  refusePoints(
+  assertNoInvalidPoints(
     points.filter((point) => points.some((other) => other !== point && isSamePoint(point, other))),
     'share a pixel or a position',
   );
   const pixels = points.map(({ x, y }): [number, number] => [x, y]);
   if (areCollinear(pixels) || areCollinear(points.map(projectControlPoint))) {
-    refusePoints(points, 'are collinear; add a point away from their line');
+    assertNoInvalidPoints(points, 'are collinear; add a point away from their line');
   }
 
   const [west, south, east, north] = bounds;

@@ -74,8 +74,8 @@ export function measureHeldOutErrors(controlPoints: ControlPoint[]): ControlPoin
       if (areCollinear(others.map(({ x, y }) => [x, y]))) return [];
       const [predictedX, predictedY] = fitGeoreference(others).toMercator([heldOut.x, heldOut.y]);
       const [expectedX, expectedY] = projectControlPoint(heldOut);
-      const metresPerUnit = Math.cos((heldOut.lat * Math.PI) / 180);
-      const errorM = Math.hypot(predictedX - expectedX, predictedY - expectedY) * metresPerUnit;
+      const metersPerUnit = Math.cos((heldOut.lat * Math.PI) / 180);
+      const errorM = Math.hypot(predictedX - expectedX, predictedY - expectedY) * metersPerUnit;
       return { name: heldOut.name, errorM };
     })
     .sort((first, second) => second.errorM - first.errorM);

@@ -18,7 +18,7 @@ const OPACITY_STEP_PERCENT = 10;
 export const historicalMapOperations = [
   defineOperation({
     operationId: 'listHistoricalMaps',
-    summary: 'Lists the historical maps, oldest first',
+    summary: 'List the historical maps, oldest first',
     method: 'get',
     path: '/historical-maps',
     access: 'public',
@@ -29,7 +29,7 @@ export const historicalMapOperations = [
 
   defineOperation({
     operationId: 'getHistoricalMapThumbnail',
-    summary: 'Returns the thumbnail of a historical map',
+    summary: 'Get the thumbnail of a historical map',
     method: 'get',
     path: '/historical-maps/{id}/{version}/thumbnail.jpg',
     access: 'public',
@@ -46,7 +46,7 @@ export const historicalMapOperations = [
 
   defineOperation({
     operationId: 'getHistoricalMapTile',
-    summary: 'Returns an XYZ tile, transparent outside the bounds of its map',
+    summary: 'Get an XYZ tile, transparent outside the bounds of its map',
     method: 'get',
     path: '/historical-maps/{id}/{version}/{z}/{x}/{y}.png',
     access: 'public',

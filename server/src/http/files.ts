@@ -13,7 +13,7 @@ export function sendStoredFile(
   const options = { root: directory, headers: { 'Cache-Control': cacheControl } };
   return new Promise((resolve, reject) => {
     response.sendFile(fileName, options, (error?: NodeJS.ErrnoException) => {
-      // Players routinely hang up in the middle of a file.
+      // Media players often close the connection before the end of a file.
       const isAborted = error?.code === 'ECONNABORTED' || error?.syscall === 'write';
       if (error && !isAborted) reject(error);
       else resolve();

@@ -45,13 +45,13 @@ export async function consumeRateLimit(database: pg.Pool, limit: RateLimit, subj
   }
 }
 
-/** Throws `rate_limited` if the limit is used up, without counting an event. */
+/** Throws `rate_limited` if the limit is reached, without counting an event. */
 export async function assertWithinRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
   const state = await createLimiter(database, limit).get(hashSubject(subject));
   if (state && state.consumedPoints >= limit.maxCount) throw createRateLimitError(limit, state);
 }
 
-/** Takes back one counted event. */
+/** Decrements the count by one event. */
 export async function refundRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
   await createLimiter(database, limit).reward(hashSubject(subject));
 }

@@ -15,7 +15,7 @@ export interface LockedMedia extends MediaDescription {
 export const createMediaNotFoundError = (mediaId: string) =>
   new ApiError('media_not_found', `No attachable media has the id ${mediaId}`);
 
-/** Keeps the purge of unattached media away from `mediaIds`, and throws if one is missing. */
+/** Locks `mediaIds` against `deleteUnattachedMedia`, and throws if one is missing. */
 export async function lockMedia(
   transaction: pg.PoolClient,
   mediaIds: string[],

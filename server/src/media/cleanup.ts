@@ -1,6 +1,6 @@
 import type { ServiceContext } from '../context.js';
 import { queryRows, runInTransaction } from '../database/queries.js';
-import { createMarkers, deleteMediaFile } from './orphans.js';
+import { createOrphanMarkers, deleteMediaFile } from './orphans.js';
 
 const UNATTACHED_LIFETIME_DAYS = 7;
 
@@ -18,7 +18,7 @@ export async function deleteUnattachedMedia({ config, pool }: ServiceContext): P
       [UNATTACHED_LIFETIME_DAYS],
     );
     const fileNames = rows.flatMap((row) => row.fileNames);
-    await createMarkers(config.storageDirectory, fileNames);
+    await createOrphanMarkers(config.storageDirectory, fileNames);
     return fileNames;
   });
   for (const fileName of deletedFileNames) await deleteMediaFile(config.storageDirectory, fileName);

@@ -1,7 +1,7 @@
 import type { ServiceContext } from '../context.js';
 import { queryRow } from '../database/queries.js';
 import type { Language } from '../http/language.js';
-import { createMarkers, deleteMarkers } from './orphans.js';
+import { createOrphanMarkers, deleteOrphanMarkers } from './orphans.js';
 import type { Media, MediaDescription, MediaKind } from './schemas.js';
 import { prepareMedia, storeMediaFiles } from './storage.js';
 
@@ -20,7 +20,7 @@ export async function ingestMedia(
 ): Promise<Media> {
   const { files, ...format } = await prepareMedia(sourcePath, allowedKinds);
   const fileNames = files.map(({ name }) => name);
-  await createMarkers(config.storageDirectory, fileNames);
+  await createOrphanMarkers(config.storageDirectory, fileNames);
   await storeMediaFiles(config.storageDirectory, files);
   const { media } = await queryRow<{ media: Media }>(
     pool,
@@ -46,6 +46,6 @@ export async function ingestMedia(
       language,
     ],
   );
-  await deleteMarkers(config.storageDirectory, fileNames);
+  await deleteOrphanMarkers(config.storageDirectory, fileNames);
   return media;
 }

@@ -40,7 +40,7 @@ async function detectFormat(filePath: string): Promise<MediaFormat | null> {
   return { kind: 'audio', extension: extension === 'mp3' ? 'mp3' : 'm4a', durationSec };
 }
 
-/** Judges a file by its content. Throws unless it is of an allowed kind, and within its limit. */
+/** Detects the format by content. Throws unless it is in `allowedKinds` and within its size limit. */
 export async function inspectMediaFile(filePath: string, allowedKinds: MediaKind[]) {
   const { size: byteCount } = await stat(filePath);
   // Both parsers throw on damaged content.

@@ -13,20 +13,26 @@ const getMarkerDirectory = (storageDirectory: string) =>
   path.join(storageDirectory, 'media-markers');
 
 /** Call it before a step that leaves `fileNames` without a row. */
-export async function createMarkers(storageDirectory: string, fileNames: string[]): Promise<void> {
+export async function createOrphanMarkers(
+  storageDirectory: string,
+  fileNames: string[],
+): Promise<void> {
   const directory = getMarkerDirectory(storageDirectory);
   await mkdir(directory, { recursive: true });
   for (const fileName of fileNames) await writeFile(path.join(directory, fileName), '');
 }
 
-export async function deleteMarkers(storageDirectory: string, fileNames: string[]): Promise<void> {
+export async function deleteOrphanMarkers(
+  storageDirectory: string,
+  fileNames: string[],
+): Promise<void> {
   const directory = getMarkerDirectory(storageDirectory);
   for (const fileName of fileNames) await rm(path.join(directory, fileName), { force: true });
 }
 
 export async function deleteMediaFile(storageDirectory: string, fileName: string): Promise<void> {
   await rm(path.join(getMediaDirectory(storageDirectory), fileName), { force: true });
-  await deleteMarkers(storageDirectory, [fileName]);
+  await deleteOrphanMarkers(storageDirectory, [fileName]);
 }
 
 /** Removes the files that a crash or a failed query left without a row. */
@@ -41,6 +47,6 @@ export async function deleteOrphanedMediaFiles({ config, pool }: ServiceContext)
       [fileName],
     );
     if (rowCount === 0) await deleteMediaFile(storageDirectory, fileName);
-    else await deleteMarkers(storageDirectory, [fileName]);
+    else await deleteOrphanMarkers(storageDirectory, [fileName]);
   }
 }

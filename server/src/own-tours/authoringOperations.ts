@@ -90,7 +90,7 @@ export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
     defineOperation({
       ...common,
       operationId: `delete${resourceName}`,
-      summary: `Delete one ${resourceLabel} for good`,
+      summary: `Delete one ${resourceLabel} permanently`,
       method: 'delete',
       path: `${writePath}/{id}`,
       handle: (input, context) => deleteTour(context, toRequest(input)),

@@ -23,7 +23,7 @@ function listTitleKeys(values: RowValues): string[] {
 }
 
 /**
- * Identifies a row by what the file says. Stored as `import_key`, it finds the place again after
+ * Identifies a row by its own values. Stored as `import_key`, it finds the place again after
  * an editor has changed its topic, title or position.
  */
 export function createImportKey(values: RowValues): string {

@@ -16,7 +16,7 @@ export const THUMBNAIL_COLUMN = `
 
 const CONTENT_COLUMNS = `
   ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN},
-  -- The start of a body in the requested language beats a summary in the other one.
+  -- The start of a body in the requested language takes precedence over a summary in the other.
   nullif(localize(
     coalesce(place.summary_de, left(place.body_de, 0)),
     coalesce(place.summary_en, left(place.body_en, 0)), $1), '') AS summary,

@@ -5,7 +5,7 @@ import { routeRequestSchema, routeSchema } from './schemas.js';
 export const routingOperations = [
   defineOperation({
     operationId: 'findRoute',
-    summary: 'Finds a walking route through the points, with turn-by-turn steps',
+    summary: 'Find a walking route through the points, with turn-by-turn steps',
     method: 'post',
     path: '/route',
     access: 'public',

@@ -7,7 +7,7 @@ import { searchCity } from './service.js';
 export const searchOperations = [
   defineOperation({
     operationId: 'search',
-    summary: 'Finds published places, streets and addresses, best match first',
+    summary: 'Find published places, streets and addresses, best match first',
     method: 'get',
     path: '/search',
     access: 'public',

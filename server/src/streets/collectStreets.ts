@@ -99,7 +99,7 @@ function areNearby(group: StreetPart, part: StreetPart): boolean {
 }
 
 function toStreet(name: string, { wayPoints, addresses }: StreetPart): Street {
-  // The centroid of a curved street lies beside it, so the street's nearest point stands in.
+  // The centroid of a curved street lies beside it, so the street's nearest point is used.
   const points = wayPoints.length > 0 ? wayPoints : addresses;
   const { lat, lon } = findNearest(points, calculateCentroid(points));
   const middleAddress = addresses.length > 0 ? findNearest(addresses, { lat, lon }) : null;

@@ -14,7 +14,7 @@ export const adminTopicOperations = [
     path: '/admin/topics',
     access: 'editor',
     response: z.array(adminTopicSchema),
-    handle: (_request, { pool }) => listAdminTopics(pool),
+    handle: (_input, { pool }) => listAdminTopics(pool),
   }),
 
   defineOperation({

@@ -53,7 +53,7 @@ function assignKeys({ id, input }: TopicEdit, topics: TopicState[]): TopicInput 
   return parseInput(topicInputSchema, topic, 'body');
 }
 
-async function describeCover(
+async function saveCoverDescription(
   transaction: pg.PoolClient,
   cover: NonNullable<AdminTopicInput['cover']>,
 ): Promise<void> {
@@ -78,7 +78,7 @@ async function writeTopic(transaction: pg.PoolClient, edit: TopicEdit): Promise<
   if (stored) assertCurrentRevision(stored, input.revision);
   else if (input.revision !== 0) throw new ApiError('topic_not_found', `No topic has the id ${id}`);
 
-  if (input.cover) await describeCover(transaction, input.cover);
+  if (input.cover) await saveCoverDescription(transaction, input.cover);
   await upsertTopic(transaction, {
     ...assignKeys(edit, topics),
     id,

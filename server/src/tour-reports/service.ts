@@ -9,7 +9,7 @@ import { createTourNotFoundError } from '../tours/errors.js';
 import { deleteReports, insertReport } from './queries.js';
 import type { ReportInput, TakedownInput } from './schemas.js';
 
-// Room for one report from each of 300 pupils behind one address.
+// Allows one report from each of 300 clients behind one IP address.
 export const REPORT_LIMIT: RateLimit = { name: 'tour_reports', maxCount: 300, windowSec: 60 * 60 };
 
 interface Decision {

@@ -4,7 +4,7 @@ import { assertWithinRateLimit, consumeRateLimit, type RateLimit } from '../http
 import { createTourNotFoundError } from './errors.js';
 import { findPublishedTourIdByCode } from './queries.js';
 
-// Room for 300 pupils behind one address who each mistype the code three times.
+// Allows three failed lookups for each of 300 clients behind one IP address.
 export const FAILED_CODE_LOOKUP_LIMIT: RateLimit = {
   name: 'failed_code_lookups',
   maxCount: 1000,

@@ -36,7 +36,7 @@ export async function planWalkingRoute(routingEngine: RoutingEngine, inputs: Rou
 
 export type WalkingRoute = Awaited<ReturnType<typeof planWalkingRoute>>;
 
-/** Leaves the tour's revision alone: a new route is no edit, and must cause no conflict. */
+/** Does not increment the tour's revision: a new route is no edit, and must cause no conflict. */
 export async function storeWalkingRoute(
   transaction: pg.PoolClient,
   tourId: string,
@@ -85,7 +85,7 @@ export async function refreshStaleTourRoutes({
     const route = await planWalkingRoute(routingEngine, tour.stops);
     await runInTransaction(pool, async (transaction) => {
       await execute(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tour.id]);
-      // A write that changed the stops in the meantime brings its own route.
+      // A concurrent write that changed the stops has stored its own route.
       const matchCount = await execute(
         transaction,
         'SELECT FROM tour_route_inputs WHERE tour_id = $1 AND input_hash = $2',

@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { deleteStaleBundles } from '../../src/bundles/storage.js';
 import { runMaintenance } from '../../src/maintenance.js';
-import { createMarkers } from '../../src/media/orphans.js';
+import { createOrphanMarkers } from '../../src/media/orphans.js';
 import { createTemporaryPath, isExistingPath, listDirectory } from '../../src/storage/files.js';
 import { createEmail, requestCode } from '../support/emailCodes.js';
 import { storeMedia } from '../support/mediaFixtures.js';
@@ -52,7 +52,7 @@ describe('media files without a row', () => {
 
   it('do not include those whose row was committed just before a crash', async () => {
     await storeMedia(server);
-    await createMarkers(resolveStoragePath(), await listMediaFiles());
+    await createOrphanMarkers(resolveStoragePath(), await listMediaFiles());
     await runMaintenanceNextDay();
     expect(await listMediaFiles()).toHaveLength(2);
   });

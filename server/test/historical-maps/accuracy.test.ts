@@ -21,8 +21,8 @@ const server = useTestServer();
 async function measureErrorM(marker: Coordinate, zoom: number): Promise<number> {
   const { tileUrlTemplate } = await fetchOnlyMap(server);
   const expected = projectToWorldPixel(marker, zoom);
-  const metresPerPixel = (156_543 * Math.cos((marker.lat * Math.PI) / 180)) / 2 ** zoom;
-  const radius = SEARCH_RADIUS_M / metresPerPixel;
+  const metersPerPixel = (156_543 * Math.cos((marker.lat * Math.PI) / 180)) / 2 ** zoom;
+  const radius = SEARCH_RADIUS_M / metersPerPixel;
   const listTileIndexes = (center: number) =>
     new Set([center - radius, center, center + radius].map((pixel) => Math.floor(pixel / 256)));
 
@@ -41,7 +41,7 @@ async function measureErrorM(marker: Coordinate, zoom: number): Promise<number> 
       }
     }
   }
-  return (Math.hypot(sum.x, sum.y) / sum.count) * metresPerPixel;
+  return (Math.hypot(sum.x, sum.y) / sum.count) * metersPerPixel;
 }
 
 async function measureLargestErrorM(zoom: number): Promise<number> {

@@ -37,7 +37,7 @@ function resolveCategory(
   return topic && resolveName(row, 'category', topic.categories, name ?? '')?.key;
 }
 
-/** Lays the row over the stored place. Returns undefined if the row is refused. */
+/** Merges `rowValues` into `storedPlace`. Returns undefined if the row is refused. */
 export function mergeRow(
   row: ImportRow,
   rowValues: RowValues,

@@ -26,7 +26,7 @@ export interface StoredPlace extends PlaceValues {
   import_key: string | null;
 }
 
-/** What one row says. A field that is undefined leaves the stored value alone. */
+/** The parsed values of one row. An undefined field keeps the stored value. */
 export interface RowValues extends Partial<PlaceValues> {
   id?: string;
   revision?: number;

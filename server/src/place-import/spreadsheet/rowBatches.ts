@@ -3,7 +3,7 @@ import type { PlaceTable, TableRow } from './types.js';
 // One batch occupies the event loop for a few milliseconds, so the API answers during an import.
 const BATCH_ROW_COUNT = 500;
 
-/** A table whose rows stay JSON until their turn, which keeps a large file out of the heap. */
+/** A table whose rows stay JSON until they are needed, which keeps a large file out of the heap. */
 export interface BatchedPlaceTable extends Omit<PlaceTable, 'rows'> {
   rowBatches: Buffer[];
 }
