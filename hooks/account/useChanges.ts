@@ -2,14 +2,14 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { fetchChangePage } from '@/services/api/people';
+import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 
 export function useChanges() {
   const { apiClient } = useServices();
   return useInfiniteQuery({
-    queryKey: ['private', 'changes'],
+    queryKey: [...PRIVATE_QUERY_KEY, 'changes'],
     queryFn: ({ pageParam }) => fetchChangePage(apiClient, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     staleTime: 0,
   });

@@ -8,9 +8,10 @@ import {
   revokeRole,
   type RoleAssignment,
 } from '@/services/api/people';
+import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import type { User } from '@/types/account';
 
-const PEOPLE_QUERY_KEY = ['private', 'people'];
+const PEOPLE_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'people'];
 
 export function usePeople({ includeFormer = false } = {}) {
   const { apiClient } = useServices();

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 
 import { useServices } from '@/context/ServicesContext';
 import { fetchCurrentUser } from '@/services/api/account';
+import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 
 import { useSession } from './useSession';
 
@@ -11,7 +12,7 @@ export function useUserRefresh(): void {
   const { apiClient, session } = useServices();
   const { user, isSignedIn } = useSession();
   useQuery({
-    queryKey: ['private', 'me', user?.id],
+    queryKey: [...PRIVATE_QUERY_KEY, 'me', user?.id],
     async queryFn() {
       const currentUser = await fetchCurrentUser(apiClient);
       session.updateUser(currentUser);

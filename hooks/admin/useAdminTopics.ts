@@ -2,11 +2,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { fetchAdminTopics, reorderTopics } from '@/services/api/admin';
+import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import type { AdminTopic } from '@/types/admin';
 
 import { useContentInvalidation } from './useContentInvalidation';
 
-const TOPICS_QUERY_KEY = ['private', 'admin-topics'];
+const TOPICS_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'admin-topics'];
 const ORDER_MUTATION_KEY = ['topic-order'];
 
 /** All topics in both languages, drafts included. */

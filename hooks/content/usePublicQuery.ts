@@ -3,8 +3,7 @@ import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useServices } from '@/context/ServicesContext';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { ApiClient } from '@/services/api/client';
-
-export const PUBLIC_QUERY_KEY = ['public'] as const;
+import { PUBLIC_QUERY_KEY } from '@/services/queryOptions';
 
 /** Published content in the app's language. It shows from the file cache first, then refreshes. */
 export function usePublicQuery<Data>(

@@ -3,9 +3,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useServices } from '@/context/ServicesContext';
 import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { fetchTourPage, type TourFilter } from '@/services/api/tours';
+import { CURSOR_PAGING, PUBLIC_QUERY_KEY } from '@/services/queryOptions';
 import type { TourSummary } from '@/types/api';
-
-import { PUBLIC_QUERY_KEY } from './usePublicQuery';
 
 function matchesFilter(tour: TourSummary, { language, topicId }: TourFilter): boolean {
   return (!language || tour.language === language) && (!topicId || tour.topicId === topicId);
@@ -21,8 +20,7 @@ export function useTours(filter: TourFilter) {
   const query = useInfiniteQuery({
     queryKey: [...PUBLIC_QUERY_KEY, 'tours', filter],
     queryFn: ({ pageParam }) => fetchTourPage(apiClient, { ...filter, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     // The persister's type omits the paging context, which an infinite query's queryFn requires.
     persister: (queryFn, context, cachedQuery) =>

@@ -15,11 +15,12 @@ import {
   type EditablePlaceFilter,
 } from '@/services/api/editablePlaces';
 import { PLACE_ENDPOINTS } from '@/services/placeDrafts/placeEndpoints';
+import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import type { PlaceFormMode } from '@/types/placeEditing';
 import { toPlaceVersion } from '@/utils/placeForm/placeVersions';
 
 const toVersionKey = (mode: PlaceFormMode, placeId: string | null) => [
-  'private',
+  ...PRIVATE_QUERY_KEY,
   'place-version',
   mode,
   placeId,
@@ -29,11 +30,10 @@ export function useEditablePlaces(filter: EditablePlaceFilter) {
   const { apiClient } = useServices();
   const language = useLanguage();
   return useInfiniteQuery({
-    queryKey: ['private', 'editable-places', language, filter],
+    queryKey: [...PRIVATE_QUERY_KEY, 'editable-places', language, filter],
     queryFn: ({ pageParam, signal }) =>
       fetchEditablePlacePage(apiClient, { ...filter, cursor: pageParam }, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,
     staleTime: 0,

@@ -9,11 +9,12 @@ import {
   fetchProposalPage,
   withdrawProposal,
 } from '@/services/api/proposals';
+import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 
 import { usePlaceDraftHandle } from './usePlaceDraft';
 
-const OWN_PROPOSALS_QUERY_KEY = ['private', 'own-proposals'];
-const REVIEW_QUEUE_QUERY_KEY = ['private', 'review-queue'];
+const OWN_PROPOSALS_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'own-proposals'];
+const REVIEW_QUEUE_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'review-queue'];
 
 export function useOwnProposals() {
   const { apiClient } = useServices();
@@ -43,8 +44,7 @@ export function useReviewQueue() {
   return useInfiniteQuery({
     queryKey: [...REVIEW_QUEUE_QUERY_KEY, useLanguage()],
     queryFn: ({ pageParam }) => fetchProposalPage(apiClient, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...CURSOR_PAGING,
     select: ({ pages }) => ({
       proposals: pages.flatMap((page) => page.items),
       totalCount: pages[0]?.totalCount ?? 0,
@@ -57,7 +57,7 @@ export function useReviewQueue() {
 export function useProposal(placeId: string) {
   const { apiClient } = useServices();
   return useQuery({
-    queryKey: ['private', 'proposal', useLanguage(), placeId],
+    queryKey: [...PRIVATE_QUERY_KEY, 'proposal', useLanguage(), placeId],
     queryFn: () => fetchProposal(apiClient, placeId),
     staleTime: 0,
   });

@@ -5,6 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/account/useSession';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { fetchRoutePreview } from '@/services/api/tourAuthoring';
+import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import { selectOfflineFigures, type TourFigures } from '@/utils/tourAuthoring/tourFigures';
 
 import type { EditedTour } from './useTourEdits';
@@ -17,7 +18,7 @@ export function useTourFigures({ content: { stops }, tour, draft, city }: Edited
   const placeIds = stops.map((stop) => stop.placeId);
   const { data: preview, isFetching } = useQuery({
     // A refusal may mean that a place was archived since the last preview.
-    queryKey: ['private', 'tour-route', placeIds, draft?.refusal?.code],
+    queryKey: [...PRIVATE_QUERY_KEY, 'tour-route', placeIds, draft?.refusal?.code],
     queryFn: ({ signal }) => fetchRoutePreview(apiClient, placeIds, signal),
     enabled: isSignedIn && !isOffline && placeIds.length > 0,
     staleTime: 0,

@@ -5,12 +5,13 @@ import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/account/useSession';
 import type { ApiClient } from '@/services/api/client';
 import { fetchReportedTours } from '@/services/api/tourReports';
+import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 
 export function useReportedTours() {
   const { apiClient } = useServices();
   const { isSignedIn } = useSession();
   return useQuery({
-    queryKey: ['private', 'reported-tours'],
+    queryKey: [...PRIVATE_QUERY_KEY, 'reported-tours'],
     queryFn: () => fetchReportedTours(apiClient),
     enabled: useIsFocused() && isSignedIn,
     staleTime: 0,

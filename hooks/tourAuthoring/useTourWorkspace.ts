@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/account/useSession';
 import { useLanguage } from '@/hooks/useLanguage';
+import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import type { TourScope } from '@/types/tourAuthoring';
 
 const UPLOAD_RETRY_INTERVAL_MS = 30_000;
@@ -32,7 +33,7 @@ export function useTourSync(scope: TourScope) {
   const { user, isSignedIn } = useSession();
   const hasUploadError = useStore(workspace.store, (state) => state.hasUploadError);
   return useQuery({
-    queryKey: ['private', 'authored-tours', user?.id, scope, useLanguage()],
+    queryKey: [...PRIVATE_QUERY_KEY, 'authored-tours', user?.id, scope, useLanguage()],
     async queryFn() {
       await workspace.uploadDrafts().finally(() => workspace.refreshTours(scope));
       // The workspace holds the data. The query only reports the request's state.

@@ -8,10 +8,11 @@ import {
   verifySignInCode,
 } from '../api/account';
 import type { CoreServices } from '../createCoreServices';
+import { PRIVATE_QUERY_KEY } from '../queryOptions';
 
 type DeletionListener = (userId: string) => void | Promise<void>;
 
-const PRIVATE_QUERIES = { queryKey: ['private'] };
+const PRIVATE_QUERIES = { queryKey: PRIVATE_QUERY_KEY };
 const EXPORT_FILE_NAME = 'stadtspur-account.json';
 
 /** Signs in, signs out and deletes the account, and keeps the device's data in step. */

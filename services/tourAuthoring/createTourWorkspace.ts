@@ -7,6 +7,7 @@ import {
   type TourReference,
 } from '@/services/api/tourAuthoring';
 import type { CoreServices } from '@/services/createCoreServices';
+import { PUBLIC_QUERY_KEY } from '@/services/queryOptions';
 import { createTourWorkspaceStore } from '@/store/tourWorkspaceStore';
 import type { Schemas } from '@/types/api';
 import type { AuthoredTour, TourScope } from '@/types/tourAuthoring';
@@ -39,7 +40,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
   function replaceTour(tourId: string, tour: AuthoredTour | null): void {
     const isPublic = [store.findTour(tourId), tour].some((item) => item?.status === 'published');
     store.setTours([...(tour ? [tour] : []), ...store.listOtherTours(tourId)]);
-    if (isPublic) void core.queryClient.invalidateQueries({ queryKey: ['public'] });
+    if (isPublic) void core.queryClient.invalidateQueries({ queryKey: PUBLIC_QUERY_KEY });
   }
 
   const uploadDraft = createDraftUploader({
