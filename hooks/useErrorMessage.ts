@@ -28,7 +28,7 @@ function selectMessageKey(error: unknown, isSignedIn: boolean) {
   return error.status < 500 ? 'errors.invalidInput' : 'errors.server';
 }
 
-/** The general message for a failure. Features word their own error codes before they use it. */
+/** The general message for a failure. Features map their own error codes first. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   const { isSignedIn } = useSession();

@@ -14,7 +14,7 @@ export interface ServiceOptions {
   apiBaseUrl: string;
 }
 
-/** What every feature service builds on. */
+/** The dependencies that all feature services share. */
 export function createCoreServices({ adapters, apiBaseUrl }: ServiceOptions) {
   const preferencesStore = createPreferencesStore(adapters.keyValue);
   const connectivityStore = createConnectivityStore(adapters.connectivity);

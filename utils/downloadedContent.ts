@@ -2,7 +2,7 @@ import type { Place, Schemas, Topic, Tour } from '@/types/api';
 
 type Manifest = Schemas['TourBundleManifest'];
 
-function linkTour(tour: Tour, stopIndex: number): Schemas['PlaceTour'] {
+function toPlaceTour(tour: Tour, stopIndex: number): Schemas['PlaceTour'] {
   const { id, title, language, durationMin, distanceM, stopCount } = tour;
   return { id, title, language, durationMin, distanceM, stopCount, stopNumber: stopIndex + 1 };
 }
@@ -21,7 +21,7 @@ export function findDownloadedPlace(
   const visit = visits.find(({ place }) => place.contentLanguage === language) ?? visits[0];
   const tours = visits
     .filter(({ tour }) => tour.curated)
-    .map(({ tour, stopIndex }) => linkTour(tour, stopIndex));
+    .map(({ tour, stopIndex }) => toPlaceTour(tour, stopIndex));
   return visit && { ...visit.place, tours };
 }
 

@@ -2,7 +2,7 @@ import type { Bounds, Coordinate, LocationFix } from '@/types/geo';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 
-/** Phones report positions a street away. Decisions ignore fixes with a larger `accuracyM`. */
+/** Arrival, off-route and idle detection ignore fixes with a larger `accuracyM`. */
 const MAX_FIX_ACCURACY_M = 50;
 
 const toRadians = (degrees: number) => (degrees * Math.PI) / 180;

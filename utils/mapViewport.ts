@@ -81,11 +81,11 @@ export function findNearestOnScreen<Candidate extends Coordinate>(
   origin: Coordinate,
   { zoom, maxDistance }: { zoom: number; maxDistance: number },
 ): Candidate | undefined {
-  const measure = ({ lat, lon }: Coordinate) =>
+  const measureDistance = ({ lat, lon }: Coordinate) =>
     Math.hypot(toX(lon) - toX(origin.lon), toY(lat) - toY(origin.lat)) * getWorldSize(zoom);
   return candidates
-    .filter((candidate) => measure(candidate) <= maxDistance)
-    .sort((first, second) => measure(first) - measure(second))[0];
+    .filter((candidate) => measureDistance(candidate) <= maxDistance)
+    .sort((first, second) => measureDistance(first) - measureDistance(second))[0];
 }
 
 /** Grows `bounds` on each side by `ratio` of its width or height. */

@@ -8,7 +8,7 @@ export function createSpeechAdapter(): SpeechAdapter {
   return {
     speak: (text, language) =>
       new Promise((resolve, reject) => {
-        const settle = (result: 'done' | 'stopped' | Error) => {
+        const settlePromise = (result: 'done' | 'stopped' | Error) => {
           pendingResolvers.delete(resolve);
           if (result instanceof Error) reject(result);
           else resolve(result);
@@ -19,9 +19,9 @@ export function createSpeechAdapter(): SpeechAdapter {
           language,
           // The app's session is the one that stays active with the screen locked on iOS.
           useApplicationAudioSession: true,
-          onDone: () => settle('done'),
-          onStopped: () => settle('stopped'),
-          onError: settle,
+          onDone: () => settlePromise('done'),
+          onStopped: () => settlePromise('stopped'),
+          onError: settlePromise,
         });
       }),
 

@@ -20,7 +20,7 @@ interface EditorFormProps<Values> extends PropsWithChildren {
   /** What the server holds now. The form starts from it, and loads it again only on request. */
   storedValues: Values & DefaultValues<Values>;
   saveValues: SaveValues<Values>;
-  /** Words the error codes that only this form can get. */
+  /** Returns the message for an error code that is specific to this form. */
   describeError?(error: unknown): string | undefined;
 }
 
@@ -46,7 +46,7 @@ export function EditorForm<Values extends { revision: number }>({
     if (isSuccess) goBack();
   }, [isSuccess, goBack]);
 
-  function save(values: Values): void {
+  function saveRecord(values: Values): void {
     mutate(values, { onSuccess: () => toast.success(t('admin.form.saved')) });
   }
 
@@ -66,7 +66,7 @@ export function EditorForm<Values extends { revision: number }>({
       <Button
         label={t('common.save')}
         isLoading={isPending || isSuccess}
-        onPress={() => void form.handleSubmit(save)()}
+        onPress={() => void form.handleSubmit(saveRecord)()}
       />
     </FormFooter>
   );
@@ -81,7 +81,7 @@ export function EditorForm<Values extends { revision: number }>({
         isVisible={conflictingRevision !== undefined}
         isFetchingStored={storedValues.revision < (conflictingRevision ?? 0)}
         onLoadStored={loadStoredValues}
-        onOverwrite={() => save({ ...form.getValues(), revision: conflictingRevision })}
+        onOverwrite={() => saveRecord({ ...form.getValues(), revision: conflictingRevision })}
         onClose={reset}
       />
     </FormProvider>

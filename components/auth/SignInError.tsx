@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useSignInErrorMessage } from '@/hooks/account/useSignInErrorMessage';
 import { hasErrorCode } from '@/services/api/ApiError';
 
-/** A failure that is not about what the user typed. */
+/** Shows an error that is not a validation error of the input. */
 export function SignInError({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   const getErrorMessage = useSignInErrorMessage();

@@ -17,7 +17,7 @@ interface RouteSketchProps extends Omit<RouteDrawingProps, 'size' | 'insets'> {
   control?: ReactNode;
 }
 
-/** Stands in for a tour's map where there are no map tiles. It fills its parent. */
+/** Replaces a tour's map where there are no map tiles. It fills its parent. */
 export function RouteSketch({ insets, control, ...drawingProps }: RouteSketchProps) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -14,11 +14,11 @@ export const POSITION_ZOOM = 17;
 
 /** A selected pin for `place`, above plain pins for `otherPlaces`. */
 export function usePositionMarkers(place: MapPlace | null, otherPlaces: MapPlace[] = NO_PLACES) {
-  const lookUpCategory = useCategoryLookup();
+  const getCategory = useCategoryLookup();
   return useMemo(
     () =>
       (place ? [place, ...otherPlaces] : []).map((item, index) => {
-        const { topic, isSensitive } = lookUpCategory(item);
+        const { topic, isSensitive } = getCategory(item);
         const isSelected = index === 0;
         return {
           id: `position-${index}`,
@@ -29,7 +29,7 @@ export function usePositionMarkers(place: MapPlace | null, otherPlaces: MapPlace
           zIndex: isSelected ? 1 : 0,
         };
       }),
-    [place, otherPlaces, lookUpCategory],
+    [place, otherPlaces, getCategory],
   );
 }
 

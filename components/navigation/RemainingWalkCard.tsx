@@ -15,13 +15,16 @@ import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
 
 import { MAX_CARD_FONT_SCALE } from './cardFontScale';
 
+/** Above this scale the End button shows an icon instead of its label. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
 export function RemainingWalkCard({ route, title }: { route: MeasuredRoute; title: string }) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
   const { remainingDistanceM, remainingDurationMin } = useGuidance(route);
   const rerouteError = useNavigationValue(({ error }) => error);
   const goBack = useGoBack();
-  const hasLargeText = useWindowDimensions().fontScale > 1.15;
+  const isCompact = useWindowDimensions().fontScale > MAX_LABEL_FONT_SCALE;
   const errorKey = hasErrorCode(rerouteError, 'offline') ? 'rerouteOffline' : 'rerouteFailed';
 
   return (
@@ -40,7 +43,7 @@ export function RemainingWalkCard({ route, title }: { route: MeasuredRoute; titl
             {t('navigation.destination', { title })}
           </AppText>
         </View>
-        {hasLargeText ? (
+        {isCompact ? (
           <IconButton icon="close" label={t('navigation.end')} onPress={goBack} />
         ) : (
           <Button variant="secondary" label={t('navigation.end')} onPress={goBack} />

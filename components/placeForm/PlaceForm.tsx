@@ -63,7 +63,7 @@ export function PlaceForm({
   );
   const hasConflict = hasErrorCode(submission.error, 'revision_conflict');
 
-  const submit = form.handleSubmit((values) => {
+  const submitForm = form.handleSubmit((values) => {
     Keyboard.dismiss();
     submission.mutate(values, { onSuccess: goBack });
   });
@@ -86,7 +86,7 @@ export function PlaceForm({
       isSending={isLocked}
       upload={upload}
       errorMessage={submission.error && !hasConflict ? getErrorMessage(submission.error) : null}
-      onPress={() => void submit()}
+      onPress={() => void submitForm()}
     />
   );
   return (

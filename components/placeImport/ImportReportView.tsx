@@ -30,14 +30,15 @@ export function ImportReportView({ request, dryRunReport, onClose }: ImportRepor
   const { data: appliedReport, error, isPending, mutate } = usePlaceImport();
   const count = dryRunReport.counts.created + dryRunReport.counts.updated;
 
-  function close() {
+  function closeReport() {
     if (!isPending) onClose();
   }
-  usePreventRemove(!appliedReport, close);
+  usePreventRemove(!appliedReport, closeReport);
 
   function renderAction() {
     if (appliedReport) return <Button label={t('common.done')} onPress={goBack} />;
-    if (count === 0) return <Button label={t('placeImport.report.changeFile')} onPress={close} />;
+    if (count === 0)
+      return <Button label={t('placeImport.report.changeFile')} onPress={closeReport} />;
     return (
       <Button
         label={t('placeImport.report.apply', { count, number: formatNumber(count) })}
@@ -58,7 +59,7 @@ export function ImportReportView({ request, dryRunReport, onClose }: ImportRepor
   return (
     <StackScreen
       title={t(`placeImport.report.${appliedReport ? 'appliedTitle' : 'dryRunTitle'}`)}
-      onBack={appliedReport ? goBack : close}
+      onBack={appliedReport ? goBack : closeReport}
       isScrollable={false}
       footer={footer}
     >

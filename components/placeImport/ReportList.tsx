@@ -21,7 +21,7 @@ interface EntryList {
   totalCount: number;
 }
 
-function listFilledLists(report: ImportReport): EntryList[] {
+function getNonEmptyLists(report: ImportReport): EntryList[] {
   const { created, updated } = report.counts;
   const lists: EntryList[] = [
     { name: 'problems', entries: report.problems, totalCount: report.problemCount },
@@ -38,7 +38,7 @@ export function ReportList({ report, fileName }: { report: ImportReport; fileNam
   const { formatNumber } = useFormatters();
   const contentStyle = useContentStyle({ hasFooter: true });
   const [selectedName, setSelectedName] = useState<EntryList['name']>('problems');
-  const lists = listFilledLists(report);
+  const lists = getNonEmptyLists(report);
   const list = lists.find(({ name }) => name === selectedName) ?? lists[0];
 
   const header = (

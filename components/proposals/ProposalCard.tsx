@@ -24,11 +24,11 @@ export function ProposalCard({ proposal }: { proposal: ProposalSummary }) {
   const isEditable = status === 'pending' || status === 'rejected';
   const hasDraft = useHasPlaceDraft('proposal', id) && isEditable;
   const href: Href = isEditable ? `/proposals/${id}` : `/places/${id}`;
-  const open = () => router.push(href);
+  const openProposal = () => router.push(href);
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <PlaceCardRow place={proposal} onPress={status === 'archived' ? undefined : open}>
+      <PlaceCardRow place={proposal} onPress={status === 'archived' ? undefined : openProposal}>
         <AppText variant="secondary">{proposedLabel}</AppText>
         <PlaceStatusLabel status={status} />
         {hasDraft && <IconLabel icon="create-outline" label={t('proposals.unsent')} />}
@@ -43,7 +43,7 @@ export function ProposalCard({ proposal }: { proposal: ProposalSummary }) {
               variant="secondary"
               icon="create-outline"
               label={t('proposals.editAndResubmit')}
-              onPress={open}
+              onPress={openProposal}
               style={styles.button}
             />
           </View>

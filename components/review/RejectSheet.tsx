@@ -20,7 +20,7 @@ export function RejectSheet({ placeTitle, onReject, ...sheetProps }: RejectSheet
   const { validateLength } = useFieldRules();
   const maxLength = useCity().data?.limits.reasonMaxLength ?? Infinity;
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
-  const submit = handleSubmit(({ reason }) => onReject(reason));
+  const submitRejection = handleSubmit(({ reason }) => onReject(reason));
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -28,7 +28,7 @@ export function RejectSheet({ placeTitle, onReject, ...sheetProps }: RejectSheet
       title={t('review.rejection.title')}
       message={t('review.rejection.message', { title: placeTitle })}
       confirmLabel={t('review.rejection.confirm')}
-      onConfirm={() => void submit()}
+      onConfirm={() => void submitRejection()}
     >
       <FormTextField
         multiline

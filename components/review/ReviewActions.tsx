@@ -25,7 +25,7 @@ export function ReviewActions({ proposal, onDecided }: ReviewActionsProps) {
   // A decided proposal stays on screen until the queue has been refreshed.
   const isBusy = mutation.isPending || mutation.isSuccess;
 
-  function decide(decision: Decision): void {
+  function submitDecision(decision: Decision): void {
     mutation.mutate(decision, {
       onSuccess() {
         setIsRejecting(false);
@@ -52,7 +52,7 @@ export function ReviewActions({ proposal, onDecided }: ReviewActionsProps) {
           label={t('review.approve')}
           isLoading={mutation.isPending && !isRejecting}
           disabled={isBusy}
-          onPress={() => decide({ kind: 'approve' })}
+          onPress={() => submitDecision({ kind: 'approve' })}
           style={styles.button}
         />
       </View>
@@ -61,7 +61,7 @@ export function ReviewActions({ proposal, onDecided }: ReviewActionsProps) {
         placeTitle={proposal.title}
         isLoading={isBusy}
         error={errorMessage}
-        onReject={(reason) => decide({ kind: 'reject', reason })}
+        onReject={(reason) => submitDecision({ kind: 'reject', reason })}
         onClose={() => setIsRejecting(false)}
       />
     </View>

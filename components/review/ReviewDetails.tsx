@@ -16,7 +16,7 @@ import { joinLabels } from '@/utils/joinLabels';
 
 import { NearbyCountLabel } from './NearbyCountLabel';
 
-/** What an editor needs beyond the visitor's view. */
+/** The proposer, the position and possible duplicates, shown below the visitor's view. */
 export function ReviewDetails({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const router = useRouter();

@@ -7,7 +7,7 @@ import { useSession } from '@/hooks/account/useSession';
 
 import { MyToursRow } from './MyToursRow';
 
-/** The way into tour authoring from the Tours tab. A visitor signs in on the way. */
+/** Links the Tours tab to tour authoring, whose layout asks a visitor to sign in. */
 export function CreateTourCard() {
   const { t } = useTranslation();
   const { user } = useSession();

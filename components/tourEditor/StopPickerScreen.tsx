@@ -45,7 +45,7 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
   const { figures, polyline } = useTourFigures(editedTour);
   const layers = useDraftMapLayers(stops, polyline);
   const hasMap = useMapStatus().status === 'ready';
-  // Fitted once: the camera must stay put while stops are added.
+  // Fitted once: the camera must not move while stops are added.
   const [initialPoints] = useState(() => stops.flatMap((stop) => stop.position ?? []));
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const [listedPlaces, setListedPlaces] = useState<PlaceListItem[] | null>(null);

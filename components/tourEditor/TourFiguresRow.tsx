@@ -10,14 +10,14 @@ import type { TourFigures } from '@/utils/tourAuthoring/tourFigures';
 export function TourFiguresRow({ figures }: { figures: TourFigures }) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
-  const mark = (figure: string) =>
+  const markEstimate = (figure: string) =>
     figures.isEstimate ? t('tourEditor.stops.estimate', { figure }) : figure;
 
   if (figures.stops.length === 0) return null;
   return (
     <View style={styles.row}>
-      <IconLabel icon="time-outline" label={mark(formatDuration(figures.durationMin))} />
-      <IconLabel icon="walk-outline" label={mark(formatDistance(figures.distanceM))} />
+      <IconLabel icon="time-outline" label={markEstimate(formatDuration(figures.durationMin))} />
+      <IconLabel icon="walk-outline" label={markEstimate(formatDistance(figures.distanceM))} />
     </View>
   );
 }

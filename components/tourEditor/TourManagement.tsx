@@ -53,7 +53,7 @@ function ActionSheet({ action, editedTour, onClose }: ActionSheetProps) {
   );
 }
 
-/** The rarer actions, below the stops. */
+/** Lists, unpublishes or deletes the tour, or discards its draft. */
 export function TourManagement({ editedTour }: { editedTour: EditedTour }) {
   const { t } = useTranslation();
   const { id, draft, tour } = editedTour;

@@ -39,7 +39,7 @@ export function ReportSheet({ tourId, isVisible, onClose }: ReportSheetProps) {
     },
   );
 
-  function submit(): void {
+  function submitReport(): void {
     setIsSubmitted(true);
     if (category) report.mutate({ category, comment });
   }
@@ -52,7 +52,7 @@ export function ReportSheet({ tourId, isVisible, onClose }: ReportSheetProps) {
       confirmLabel={t('tourReports.send')}
       isLoading={report.isPending}
       error={report.error && getErrorMessage(report.error)}
-      onConfirm={submit}
+      onConfirm={submitReport}
       onClose={onClose}
     >
       <Field

@@ -34,7 +34,7 @@ export function TakedownSheet({ tour, isVisible, onClose }: TakedownSheetProps) 
     },
   );
 
-  function submit(): void {
+  function submitTakedown(): void {
     setIsSubmitted(true);
     if (hasReason) takedown.mutate();
   }
@@ -48,7 +48,7 @@ export function TakedownSheet({ tour, isVisible, onClose }: TakedownSheetProps) 
       confirmLabel={t('tourReports.confirmTakeDown')}
       isLoading={takedown.isPending}
       error={takedown.error && getErrorMessage(takedown.error)}
-      onConfirm={submit}
+      onConfirm={submitTakedown}
       onClose={onClose}
     >
       <LongTextField

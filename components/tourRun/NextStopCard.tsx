@@ -31,12 +31,12 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
   const isManual = !useCanDetectArrival();
   const isQueued = run.progress.queuedStopIds.includes(stop.id);
   const isCurrent = stop.id === run.stop.id;
-  const walkM = distanceM ?? stop.legDistanceM;
+  const walkingDistanceM = distanceM ?? stop.legDistanceM;
 
   const heading = isCurrent
     ? t('tourRun.walkTo', { number: run.stopIndex + 1 })
     : t('tourRun.nextOverline');
-  const distanceLabel = walkM > 0 ? formatDistance(walkM) : null;
+  const distanceLabel = walkingDistanceM > 0 ? formatDistance(walkingDistanceM) : null;
   const arrivalLabel = isHere ? t('tourRun.youAreHere') : t('tours.visited');
   const proximity = isQueued ? arrivalLabel : distanceLabel;
   // With location, the stop on the card needs no tap: arriving there plays it.
@@ -70,7 +70,7 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
   );
 }
 
-/** The stop just reached or still to walk to. After the last one, the way to the closing screen. */
+/** The stop just reached or still to walk to. After the last one, a link to the end screen. */
 export function NextStopCard({ run }: { run: TourRun }) {
   const { t } = useTranslation();
   const { tour, progress } = run;

@@ -17,7 +17,7 @@ import { useTourWorkspace } from './useTourWorkspace';
 
 const AUTOSAVE_DELAY_MS = 1500;
 
-/** What the editor's screens work on. */
+/** The tour that the editor's screens share. `content` is the draft's, or else the server's. */
 export interface EditedTour {
   id: string;
   scope: TourScope;

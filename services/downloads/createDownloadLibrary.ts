@@ -23,7 +23,7 @@ export function createDownloadLibrary({ files, keyValue }: Adapters) {
     }
   }
 
-  /** Deletes what a terminated download left behind. */
+  /** Deletes entries without a record, such as those of a terminated download. */
   async function removeUnrecordedFiles(records: DownloadRecord[]) {
     for (const name of await files.listDirectory(DOWNLOADS_DIRECTORY)) {
       const path = `${DOWNLOADS_DIRECTORY}/${name}`;

@@ -40,7 +40,7 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
     isUpdating = shouldUpdate;
   }
 
-  /** Serialised, so that a stop never overtakes a start. A refused start is retried on the next call. */
+  /** Serialised, so that starts and stops apply in order. A refused start is retried on the next call. */
   function syncTracking(): Promise<void> {
     return enqueue(applyUpdateState).catch((error: unknown) => {
       console.warn('Background location updates could not be changed.', error);

@@ -8,29 +8,29 @@ export function createSpeechReader(
   store: NarrationStore,
   onSentenceStart: () => void,
 ) {
-  // Incremented on each interruption; a loop whose number is outdated exits without a change.
-  let readingNumber = 0;
+  // Incremented on each interruption; a loop of an older generation exits without a change.
+  let currentGeneration = 0;
 
   function interrupt(): Promise<void> {
-    readingNumber += 1;
+    currentGeneration += 1;
     return speech.stop();
   }
 
   async function readFrom(item: NarrationItem, startIndex: number): Promise<void> {
     const sentences = splitSentences(item.text);
     const interruption = interrupt();
-    const ownNumber = readingNumber;
+    const generation = currentGeneration;
     store.setState({ status: 'playing', position: startIndex, length: sentences.length });
     await interruption;
 
     for (const [index, sentence] of sentences.entries()) {
       if (index < startIndex) continue;
-      if (ownNumber !== readingNumber) return;
+      if (generation !== currentGeneration) return;
       store.setState({ position: index });
       onSentenceStart();
-      if (ownNumber !== readingNumber) return;
+      if (generation !== currentGeneration) return;
       const result = await speech.speak(sentence, item.language).catch(() => 'failed' as const);
-      if (ownNumber !== readingNumber) return;
+      if (generation !== currentGeneration) return;
       if (result !== 'done') {
         store.setState({ status: result === 'failed' ? 'failed' : 'paused' });
         return;

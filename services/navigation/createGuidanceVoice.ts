@@ -8,7 +8,7 @@ export function createGuidanceVoice(core: CoreServices, narration: NarrationServ
   const { audio, speech } = core.adapters;
   let isEnabled = false;
   let isSpeaking = false;
-  // One slot: a direction that is overtaken before its turn is out of date.
+  // Holds one text: a newer direction replaces a queued one, which is then stale.
   let queuedText: string | null = null;
   let releaseSession: (() => void) | null = null;
 

@@ -62,7 +62,7 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
       store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 
     function buildDraft(base: PlaceVersion, values: PlaceFormValues): PlaceDraft {
-      // react-hook-form goes on changing the object that it hands out.
+      // react-hook-form mutates `values` after passing it to a subscriber.
       return {
         uploadedIds: {},
         lastAttempt: null,

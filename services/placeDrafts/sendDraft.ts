@@ -18,7 +18,7 @@ interface SendOptions {
   userId: string;
   endpoint: PlaceEndpoint;
   draft: PlaceDraft;
-  /** Stores what a later attempt needs to know. */
+  /** Persists `uploadedIds` and `lastAttempt` for a retry. */
   onDraftChange(changes: Partial<PlaceDraft>): void;
   onProgress(progress: UploadProgress | null): void;
 }
@@ -65,7 +65,7 @@ export async function sendDraft(core: CoreServices, options: SendOptions): Promi
     return Math.max(base.revision, lastAttempt.revision + (wasApplied ? 1 : 0));
   }
 
-  async function send(): Promise<void> {
+  async function sendContent(): Promise<void> {
     const content = { ...values, media: await uploadFiles() };
     const contentJson = JSON.stringify(content);
     const { lastAttempt } = draft;
@@ -80,11 +80,11 @@ export async function sendDraft(core: CoreServices, options: SendOptions): Promi
   }
 
   try {
-    await send();
+    await sendContent();
   } catch (error) {
     if (!hasErrorCode(error, 'media_not_found')) throw error;
     // The server removes uploads that stay unattached for a week. The device still has the files.
     updateDraft({ uploadedIds: {} });
-    await send();
+    await sendContent();
   }
 }

@@ -5,7 +5,7 @@ import { ignoreError } from '@/utils/ignoreError';
 
 import { ApiError } from '../api/ApiError';
 
-/** Who is signed in on this device, and their token. It makes no requests. */
+/** Stores the signed-in user and the session token. It makes no requests. */
 export function createSessionService({ keyValue, token: keychain }: Adapters) {
   const store = createSessionStore(keyValue);
   // Shared by concurrent requests, and replaced whenever the session changes.
