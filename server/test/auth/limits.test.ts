@@ -8,7 +8,8 @@ import {
 import { MAX_ATTEMPTS_PER_CODE } from '../../src/auth/queries.js';
 import { execute } from '../../src/database/queries.js';
 import { createEmail, createWrongCode, requestCode, verifyCode } from '../support/emailCodes.js';
-import { startInstance, useTestServer } from '../support/testServer.js';
+import { startSecondInstance } from '../support/instances.js';
+import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
@@ -35,14 +36,13 @@ test('five failed attempts end a code', async () => {
 });
 
 test('of 40 parallel attempts on two instances, five are compared', async () => {
-  const secondServer = await startInstance(server.context.config);
+  const secondInstance = await startSecondInstance(server);
   const email = createEmail();
   const code = await requestCode(server, email);
 
   const responses = await runInParallel(40, (index) =>
-    verifyCode(index % 2 ? server : secondServer, email, createWrongCode(code)),
+    verifyCode(index % 2 ? server : secondInstance, email, createWrongCode(code)),
   );
-  await secondServer.stop();
 
   // The fifth comparison already reports that the code has ended.
   expect(responses.filter(({ body }) => body.code === 'invalid_sign_in_code')).toHaveLength(4);

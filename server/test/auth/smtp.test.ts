@@ -9,7 +9,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { EMAIL_REQUEST_LIMIT } from '../../src/auth/emailCodes.js';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { createEmail, extractCode, requestCode, verifyCode } from '../support/emailCodes.js';
-import { startInstance, useTestServer } from '../support/testServer.js';
+import { startSecondInstance } from '../support/instances.js';
+import { useTestServer } from '../support/testServer.js';
 
 const STALL_TIMEOUT_MS = 200;
 
@@ -36,14 +37,11 @@ async function startWithSmtp(handlers: SMTPServerOptions = {}, timeoutMs?: numbe
 
   const logLines: string[] = [];
   const smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
-  const instance = await startInstance(server.context.config, {
+  const instance = await startSecondInstance(server, {
     mailer: createSmtpMailer({ smtpUrl, from: 'Stadtspur <noreply@example.org>', timeoutMs }),
     logger: pino({}, { write: (line) => logLines.push(line) }),
   });
-  onTestFinished(async () => {
-    smtpServer.close();
-    await instance.stop();
-  });
+  onTestFinished(() => void smtpServer.close());
   const postRequest = (email: string) => instance.api.post('/auth/request').send({ email });
   return { logLines, messages, postRequest };
 }

@@ -1,55 +1,60 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { EMAIL_REQUEST_LIMIT } from '../../src/auth/emailCodes.js';
-import { createInput, createStops, useServerWithStreets } from '../own-tours/support.js';
 import { createEmail, requestCode, verifyCode } from '../support/emailCodes.js';
 import { startSecondInstance } from '../support/instances.js';
 import { createImage } from '../support/mediaFixtures.js';
-import type { TestServer } from '../support/testServer.js';
+import { useServerWithStreets, type TestServer } from '../support/testServer.js';
+import { createStops, createTourInput } from '../support/tours.js';
 
 // The tests of the content cache, the bundles and the street import cover two instances as well.
-const first = useServerWithStreets();
-let second: TestServer;
+const firstInstance = useServerWithStreets();
+let secondInstance: TestServer;
 
 beforeEach(async () => {
-  second = await startSecondInstance(first);
+  secondInstance = await startSecondInstance(firstInstance);
 });
 
 const BEARER = { type: 'bearer' } as const;
 
 async function publishTour() {
-  const { api, token } = await first.signIn();
-  const stops = await createStops(first, 2);
+  const { api, token } = await firstInstance.signIn();
+  const stops = await createStops(firstInstance, 2);
   const url = `/tours/${crypto.randomUUID()}`;
-  await api.put(url).send(createInput({ stops })).expect(200);
+  await api.put(url).send(createTourInput({ stops })).expect(200);
   const { body: tour } = await api.post(`${url}/publish`).send({ isListed: false }).expect(200);
   return { api, token, url, stops, revision: tour.revision as number };
 }
 
 test('a code from one instance signs in on the other, and only once', async () => {
   const email = createEmail();
-  const code = await requestCode(first, email);
+  const code = await requestCode(firstInstance, email);
 
-  const responses = await Promise.all([first, second].map((node) => verifyCode(node, email, code)));
+  const responses = await Promise.all(
+    [firstInstance, secondInstance].map((instance) => verifyCode(instance, email, code)),
+  );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 400]);
 });
 
 test('signing out on one instance ends the session on the other', async () => {
-  const { api, token } = await first.signIn();
-  await second.api.get('/me').auth(token, BEARER).expect(200);
+  const { api, token } = await firstInstance.signIn();
+  await secondInstance.api.get('/me').auth(token, BEARER).expect(200);
 
   await api.post('/auth/sign-out').expect(204);
 
-  expect((await second.api.get('/me').auth(token, BEARER)).status).toBe(401);
+  expect((await secondInstance.api.get('/me').auth(token, BEARER)).status).toBe(401);
 });
 
 test('a rate limit counts the simultaneous requests of both', async () => {
   const email = createEmail();
-  const nodes = Array.from({ length: EMAIL_REQUEST_LIMIT.maxCount }, () => [first, second]).flat();
+  const instances = Array.from({ length: EMAIL_REQUEST_LIMIT.maxCount }, () => [
+    firstInstance,
+    secondInstance,
+  ]).flat();
 
   const responses = await Promise.all(
-    nodes.map(({ api }) => api.post('/auth/request').send({ email })),
+    instances.map(({ api }) => api.post('/auth/request').send({ email })),
   );
 
   expect(responses.filter(({ status }) => status === 204)).toHaveLength(
@@ -58,25 +63,26 @@ test('a rate limit counts the simultaneous requests of both', async () => {
 });
 
 test('an upload to one instance is served by the other', async () => {
-  const { api } = await first.signIn('contributor');
+  const { api } = await firstInstance.signIn('contributor');
   const { body } = await api
     .post('/media')
     .attach('file', await createImage().png().toBuffer(), 'a.png');
 
-  expect((await second.api.get(body.url)).status).toBe(200);
+  expect((await secondInstance.api.get(body.url)).status).toBe(200);
 });
 
 test("an edit on one instance changes the other's cached tour and bundle", async () => {
   const { api, url, stops, revision } = await publishTour();
-  const fetchBundle = () => second.api.get(`${url}/bundle`).responseType('blob').expect(200);
+  const fetchBundle = () =>
+    secondInstance.api.get(`${url}/bundle`).responseType('blob').expect(200);
   const previousBundle = await fetchBundle();
 
   await api
     .put(url)
-    .send(createInput({ stops, revision, title: 'Klasse 10' }))
+    .send(createTourInput({ stops, revision, title: 'Klasse 10' }))
     .expect(200);
 
-  expect((await second.api.get(url)).body.title).toBe('Klasse 10');
+  expect((await secondInstance.api.get(url)).body.title).toBe('Klasse 10');
   expect((await fetchBundle()).body).not.toEqual(previousBundle.body);
 });
 
@@ -84,8 +90,8 @@ test('of two simultaneous saves, one gets a conflict', async () => {
   const { token, url, stops, revision } = await publishTour();
 
   const responses = await Promise.all(
-    [first, second].map(({ api }) =>
-      api.put(url).auth(token, BEARER).send(createInput({ stops, revision })),
+    [firstInstance, secondInstance].map(({ api }) =>
+      api.put(url).auth(token, BEARER).send(createTourInput({ stops, revision })),
     ),
   );
 

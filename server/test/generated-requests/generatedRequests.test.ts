@@ -3,10 +3,10 @@ import type { Response } from 'supertest';
 import { beforeAll, expect, test } from 'vitest';
 
 import { loadPermissionRows, type Caller, CALLERS } from '../permissions/table.js';
+import { apiOperations, getValidator, type ApiOperation } from '../support/apiDocument.js';
 import { createMp3, storeMedia } from '../support/mediaFixtures.js';
 import { importStreetFixture } from '../support/streets.js';
 import { useTestServer } from '../support/testServer.js';
-import { apiOperations, getValidator, type ApiOperation } from './apiDocument.js';
 import { createRequestArbitrary, sendRequest } from './requests.js';
 import { loadStoredValues } from './storedValues.js';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import type { RequestDescription } from '../permissions/table.js';
+import { resolveSchema, type ApiOperation } from '../support/apiDocument.js';
 import type { TestServer } from '../support/testServer.js';
-import { resolveSchema, type ApiOperation } from './apiDocument.js';
 import { createObjectArbitrary, type ValueOptions } from './values.js';
 
 type Fields = Record<string, unknown>;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { resolveSchema, type JsonSchema } from './apiDocument.js';
+import { resolveSchema, type JsonSchema } from '../support/apiDocument.js';
 
 export interface ValueOptions {
   /** Returns stored values, such as IDs, that suit the field called `name`. */

@@ -2,7 +2,6 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import type { Coordinate } from '../../src/http/schemas.js';
-import { useTestServer } from '../support/testServer.js';
 import {
   createControlPoints,
   drawScan,
@@ -10,7 +9,8 @@ import {
   importMap,
   MARKERS,
   projectToWorldPixel,
-} from './mapFixture.js';
+} from '../support/historicalMaps.js';
+import { useTestServer } from '../support/testServer.js';
 
 const MAX_ERROR_M = 2;
 const SEARCH_RADIUS_M = 20;

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
 
 import { adminHistoricalMapSchema } from '../../src/historical-maps/adminSchemas.js';
-import { useTestServer } from '../support/testServer.js';
-import { fetchOnlyMap, getTileUrl, importMap, MAP_CENTER } from './mapFixture.js';
+import { fetchOnlyMap, getTileUrl, importMap, MAP_CENTER } from '../support/historicalMaps.js';
+import { useTestServer, type Account } from '../support/testServer.js';
 
 const server = useTestServer();
-let editor: Awaited<ReturnType<typeof server.signIn>>;
+let editor: Account;
 
 beforeAll(async () => {
   editor = await server.signIn('editor');

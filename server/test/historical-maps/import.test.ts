@@ -1,6 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { useTestServer } from '../support/testServer.js';
 import {
   createControlPoints,
   drawScan,
@@ -8,7 +7,8 @@ import {
   fetchPixel,
   importMap,
   MAP_CENTER,
-} from './mapFixture.js';
+} from '../support/historicalMaps.js';
+import { useTestServer } from '../support/testServer.js';
 
 const POINTS = createControlPoints();
 const EXTRA_POINT = { name: 'Tower', x: 10, y: 10, lat: 50.112, lon: 8.676 };

@@ -3,7 +3,6 @@ import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
-import { useTestServer } from '../support/testServer.js';
 import {
   fetchOnlyMap,
   fetchPixel,
@@ -11,7 +10,8 @@ import {
   importMap,
   MAP_BOUNDS,
   MAP_CENTER,
-} from './mapFixture.js';
+} from '../support/historicalMaps.js';
+import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 beforeAll(() => importMap(server));

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { runInTransaction } from '../../src/database/queries.js';
 import { insertPlace, insertTopic, insertTour } from '../support/fixtures.js';
-import { startInstance, useTestServer } from '../support/testServer.js';
+import { startSecondInstance } from '../support/instances.js';
+import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
@@ -24,7 +25,7 @@ describe('the content cache', () => {
 
   it('shows an edit in the next request on every instance', async () => {
     const place = await insertPlace(server.pool);
-    const secondInstance = await startInstance(server.context.config);
+    const secondInstance = await startSecondInstance(server);
     const readTitles = () =>
       Promise.all(
         [server, secondInstance].map(
@@ -34,10 +35,7 @@ describe('the content cache', () => {
 
     await readTitles();
     await renamePlace(place.id, 'Neues Rathaus');
-    const titles = await readTitles();
-    await secondInstance.stop();
-
-    expect(titles).toEqual(['Neues Rathaus', 'Neues Rathaus']);
+    expect(await readTitles()).toEqual(['Neues Rathaus', 'Neues Rathaus']);
   });
 
   it('shows each edit at once while other requests are in flight', async () => {

@@ -1,9 +1,9 @@
 import { recordChange } from '../../src/changes/queries.js';
 import { execute } from '../../src/database/queries.js';
-import { insertOwnedTour } from '../permissions/ownedTour.js';
 import { requestCode } from '../support/emailCodes.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
 import { createImage } from '../support/mediaFixtures.js';
+import { insertOwnedTour } from '../support/ownedTour.js';
 import type { TestServer } from '../support/testServer.js';
 
 /** An editor who has used every feature that stores something about a user. */

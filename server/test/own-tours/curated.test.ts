@@ -3,15 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import type { AuthoredTour } from '../../src/own-tours/schemas.js';
+import { listChangeActions } from '../support/changes.js';
 import { createMp3, storeMedia } from '../support/mediaFixtures.js';
+import { useServerWithStreets } from '../support/testServer.js';
 import {
-  createDraft,
-  createEditInput,
-  createInput,
+  createDraftTour,
   createStops,
-  listChangeActions,
-  useServerWithStreets,
-} from './support.js';
+  createTourEditInput,
+  createTourInput,
+} from '../support/tours.js';
 
 const server = useServerWithStreets();
 
@@ -19,7 +19,7 @@ async function createCuratedDraft(stopCount: number, stopFields: object = {}) {
   const editor = await server.signIn('editor');
   const stops = (await createStops(server, stopCount)).map((stop) => ({ ...stop, ...stopFields }));
   const path = `/admin/tours/${randomUUID()}`;
-  const response = await editor.api.put(path).send(createInput({ stops }));
+  const response = await editor.api.put(path).send(createTourInput({ stops }));
   return { editor, path, response, tour: response.body as AuthoredTour };
 }
 
@@ -54,7 +54,7 @@ test('a save cannot shorten a published curated tour below 30 minutes', async ()
 
   const response = await editor.api
     .put(path)
-    .send(createEditInput(tour, { stops: tour.stops.slice(2) }));
+    .send(createTourEditInput(tour, { stops: tour.stops.slice(2) }));
 
   expect(response.body.code).toBe('duration_out_of_range');
 });
@@ -72,7 +72,7 @@ test('an unknown topic is refused', async () => {
 
   const response = await api
     .put(`/admin/tours/${randomUUID()}`)
-    .send(createInput({ topicId: randomUUID() }));
+    .send(createTourInput({ topicId: randomUUID() }));
 
   expect(response.body.code).toBe('topic_not_found');
 });
@@ -83,12 +83,12 @@ test("a curated tour outlives its editor's account, and another editor can edit 
 
   await editor.api.delete('/me').expect(202);
 
-  await colleague.api.put(path).send(createEditInput(tour)).expect(200);
+  await colleague.api.put(path).send(createTourEditInput(tour)).expect(200);
 });
 
 test("the curated operations do not reach an educator's tour, nor the reverse", async () => {
   const { editor, tour: curatedTour } = await createCuratedDraft(2);
-  const ownTour = await createDraft(server, editor);
+  const ownTour = await createDraftTour(server, editor);
 
   await editor.api.delete(`/admin/tours/${ownTour.id}`).expect(404);
   await editor.api.delete(`/tours/${curatedTour.id}`).expect(404);
@@ -97,7 +97,7 @@ test("the curated operations do not reach an educator's tour, nor the reverse", 
 test('each change to a curated tour is recorded', async () => {
   const { editor, path, tour } = await createCuratedDraft(6);
 
-  await editor.api.put(path).send(createEditInput(tour));
+  await editor.api.put(path).send(createTourEditInput(tour));
   await editor.api.post(`${path}/publish`);
   await editor.api.post(`${path}/unpublish`);
   await editor.api.delete(path);
@@ -112,7 +112,7 @@ test('each change to a curated tour is recorded', async () => {
 });
 
 test("changes to an educator's tour are not recorded", async () => {
-  const tour = await createDraft(server, await server.signIn());
+  const tour = await createDraftTour(server, await server.signIn());
 
   expect(await listChangeActions(server, tour.id)).toEqual([]);
 });

@@ -1,12 +1,8 @@
 import { expect, test } from 'vitest';
 
 import type { AuthoredTour } from '../../src/own-tours/schemas.js';
-import {
-  createDraft,
-  createEditInput,
-  createPublishedTour,
-  useServerWithStreets,
-} from './support.js';
+import { useServerWithStreets } from '../support/testServer.js';
+import { createDraftTour, createPublishedTour, createTourEditInput } from '../support/tours.js';
 
 const server = useServerWithStreets();
 
@@ -42,7 +38,7 @@ test('a hidden stop survives a save, and returns with its place', async () => {
   const tour = await createPublishedTour(server, owner, 3);
   await setFirstPlaceStatus(tour, 'archived');
 
-  await owner.api.put(`/tours/${tour.id}`).send(createEditInput(tour)).expect(200);
+  await owner.api.put(`/tours/${tour.id}`).send(createTourEditInput(tour)).expect(200);
   expect((await server.api.get(`/tours/${tour.id}`)).body.stopCount).toBe(2);
   await setFirstPlaceStatus(tour, 'published');
 
@@ -51,7 +47,7 @@ test('a hidden stop survives a save, and returns with its place', async () => {
 
 test('a draft with a hidden stop cannot be published', async () => {
   const owner = await server.signIn();
-  const tour = await createDraft(server, owner, 3);
+  const tour = await createDraftTour(server, owner, 3);
   await setFirstPlaceStatus(tour, 'archived');
 
   const response = await owner.api.post(`/tours/${tour.id}/publish`).send({ isListed: false });
@@ -64,7 +60,7 @@ test('a draft with a hidden stop cannot be published', async () => {
 
 test('the route preview marks a hidden stop and leaves it out of the duration', async () => {
   const owner = await server.signIn();
-  const tour = await createDraft(server, owner, 2);
+  const tour = await createDraftTour(server, owner, 2);
   await setFirstPlaceStatus(tour, 'archived');
 
   const response = await owner.api

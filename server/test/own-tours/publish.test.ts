@@ -1,18 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
 import { generateTourCode, issueTourCode } from '../../src/own-tours/codes.js';
-import {
-  createDraft,
-  createEditInput,
-  createPublishedTour,
-  useServerWithStreets,
-} from './support.js';
+import { useServerWithStreets } from '../support/testServer.js';
+import { createDraftTour, createPublishedTour, createTourEditInput } from '../support/tours.js';
 
 const server = useServerWithStreets();
 
 test('publishing one stop is refused', async () => {
   const owner = await server.signIn();
-  const tour = await createDraft(server, owner, 1);
+  const tour = await createDraftTour(server, owner, 1);
 
   const response = await owner.api.post(`/tours/${tour.id}/publish`).send({ isListed: true });
 
@@ -21,7 +17,7 @@ test('publishing one stop is refused', async () => {
 
 test('publishing has no default for isListed', async () => {
   const owner = await server.signIn();
-  const tour = await createDraft(server, owner);
+  const tour = await createDraftTour(server, owner);
 
   const response = await owner.api.post(`/tours/${tour.id}/publish`).send({});
 
@@ -30,7 +26,7 @@ test('publishing has no default for isListed', async () => {
 
 test.each([true, false])('with isListed %s, the public list follows', async (isListed) => {
   const owner = await server.signIn();
-  const tour = await createDraft(server, owner);
+  const tour = await createDraftTour(server, owner);
 
   await owner.api.post(`/tours/${tour.id}/publish`).send({ isListed }).expect(200);
 
@@ -52,7 +48,7 @@ test('a saved edit reaches the next visitor', async () => {
   const tour = await createPublishedTour(server, owner);
   await server.api.get(`/tours/${tour.id}`).expect(200);
 
-  await owner.api.put(`/tours/${tour.id}`).send(createEditInput(tour, { title: 'Klasse 10' }));
+  await owner.api.put(`/tours/${tour.id}`).send(createTourEditInput(tour, { title: 'Klasse 10' }));
 
   expect((await server.api.get(`/tours/${tour.id}`)).body.title).toBe('Klasse 10');
 });
@@ -63,7 +59,7 @@ test('a save cannot leave a published tour with one stop', async () => {
 
   const response = await owner.api
     .put(`/tours/${tour.id}`)
-    .send(createEditInput(tour, { stops: tour.stops.slice(1) }));
+    .send(createTourEditInput(tour, { stops: tour.stops.slice(1) }));
 
   expect(response.body.code).toBe('too_few_stops');
   expect((await server.api.get(`/tours/${tour.id}`)).body.stopCount).toBe(2);

@@ -2,15 +2,15 @@ import { afterEach, expect, test } from 'vitest';
 
 import type { ReportedTour } from '../../src/tour-reports/schemas.js';
 import { REPORT_LIMIT } from '../../src/tour-reports/service.js';
+import { listChangeActions } from '../support/changes.js';
 import { insertTour } from '../support/fixtures.js';
+import { useServerWithStreets } from '../support/testServer.js';
 import {
-  createDraft,
-  createEditInput,
+  createDraftTour,
   createPublishedTour,
   createStops,
-  listChangeActions,
-  useServerWithStreets,
-} from './support.js';
+  createTourEditInput,
+} from '../support/tours.js';
 
 const server = useServerWithStreets();
 
@@ -52,7 +52,7 @@ test("an editor sees a visitor's report, without the owner's email", async () =>
 });
 
 test('drafts and curated tours cannot be reported', async () => {
-  const draft = await createDraft(server, await server.signIn());
+  const draft = await createDraftTour(server, await server.signIn());
   const stops = await createStops(server, 2);
   const curatedTour = await insertTour(
     server.pool,
@@ -113,7 +113,7 @@ test('a barred account can save a draft but not publish it', async () => {
   const { owner, takeDown, publish } = await createReportedTour();
   await takeDown({ reason: 'Beleidigend', barsOwner: true });
 
-  const draft = await createDraft(server, owner);
+  const draft = await createDraftTour(server, owner);
 
   expect((await publish(draft.id)).body.code).toBe('publishing_barred');
   expect(await listChangeActions(server, owner.user.id)).toEqual(['publishing_barred']);
@@ -124,13 +124,15 @@ test('a barred account cannot put new text into a tour that is still published',
   const otherTour = await createPublishedTour(server, owner);
   await takeDown({ reason: 'Beleidigend', barsOwner: true });
 
-  const response = await owner.api.put(`/tours/${otherTour.id}`).send(createEditInput(otherTour));
+  const response = await owner.api
+    .put(`/tours/${otherTour.id}`)
+    .send(createTourEditInput(otherTour));
 
   expect(response.body.code).toBe('publishing_barred');
 });
 
 test('a tour that was never published cannot be taken down', async () => {
-  const draft = await createDraft(server, await server.signIn());
+  const draft = await createDraftTour(server, await server.signIn());
   const { api } = await server.signIn('editor');
 
   await api.put(`/admin/tours/${draft.id}/takedown`).send({ reason: 'Grund' }).expect(404);

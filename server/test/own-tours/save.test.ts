@@ -4,29 +4,34 @@ import { expect, test } from 'vitest';
 
 import { LIMITS } from '../../src/limits.js';
 import { insertPlace } from '../support/fixtures.js';
+import { useServerWithStreets } from '../support/testServer.js';
 import {
-  createDraft,
-  createEditInput,
-  createInput,
+  createDraftTour,
   createStops,
-  useServerWithStreets,
-} from './support.js';
+  createTourEditInput,
+  createTourInput,
+} from '../support/tours.js';
 
 const server = useServerWithStreets();
 
-test('a new tour is a draft that only its owner can read', async () => {
-  const owner = await server.signIn();
-
-  const tour = await createDraft(server, owner);
+test('a new tour is a draft without a code', async () => {
+  const tour = await createDraftTour(server, await server.signIn());
 
   expect(tour).toMatchObject({ status: 'draft', code: null, revision: 1, curated: false });
+});
+
+test('only its owner can read a draft', async () => {
+  const owner = await server.signIn();
+
+  const tour = await createDraftTour(server, owner);
+
   expect((await owner.api.get('/me/tours')).body).toEqual([tour]);
   expect((await (await server.signIn()).api.get('/me/tours')).body).toEqual([]);
   await server.api.get(`/tours/${tour.id}`).expect(404);
 });
 
 test('the duration is the walk at 4.5 km/h plus 5 minutes a stop', async () => {
-  const tour = await createDraft(server, await server.signIn(), 5);
+  const tour = await createDraftTour(server, await server.signIn(), 5);
 
   expect(tour.distanceM).toBeCloseTo(143, -1);
   expect(tour.durationMin).toBe(2 + 5 * 5);
@@ -34,7 +39,7 @@ test('the duration is the walk at 4.5 km/h plus 5 minutes a stop', async () => {
 
 test('the route preview has the figures of the saved tour', async () => {
   const owner = await server.signIn();
-  const { distanceM, durationMin, stops } = await createDraft(server, owner, 3);
+  const { distanceM, durationMin, stops } = await createDraftTour(server, owner, 3);
 
   const response = await owner.api
     .post('/tours/route-preview')
@@ -48,7 +53,7 @@ test('a leg without a route is saved as a straight line', async () => {
   const remotePlace = await insertPlace(server.pool, { lat: 50.18, lon: 8.6 });
   const stops = [...(await createStops(server, 2)), { id: randomUUID(), placeId: remotePlace.id }];
 
-  const response = await api.put(`/tours/${randomUUID()}`).send(createInput({ stops }));
+  const response = await api.put(`/tours/${randomUUID()}`).send(createTourInput({ stops }));
 
   expect(response.body.stops).toMatchObject([
     { isStraightLeg: false },
@@ -59,10 +64,12 @@ test('a leg without a route is saved as a straight line', async () => {
 
 test('reordering keeps the stop IDs that progress refers to', async () => {
   const owner = await server.signIn();
-  const tour = await createDraft(server, owner, 3);
+  const tour = await createDraftTour(server, owner, 3);
   const stops = [...tour.stops].reverse();
 
-  const response = await owner.api.put(`/tours/${tour.id}`).send(createEditInput(tour, { stops }));
+  const response = await owner.api
+    .put(`/tours/${tour.id}`)
+    .send(createTourEditInput(tour, { stops }));
 
   expect(response.body.stops).toMatchObject(stops.map(({ id }) => ({ id })));
 });
@@ -70,7 +77,7 @@ test('reordering keeps the stop IDs that progress refers to', async () => {
 test('parallel retries of one save create one tour and no conflict', async () => {
   const { api } = await server.signIn();
   const path = `/tours/${randomUUID()}`;
-  const input = createInput();
+  const input = createTourInput();
 
   const responses = await Promise.all([1, 2, 3].map(() => api.put(path).send(input)));
 
@@ -80,11 +87,11 @@ test('parallel retries of one save create one tour and no conflict', async () =>
 
 test('the second of two saves from one revision is a conflict', async () => {
   const owner = await server.signIn();
-  const tour = await createDraft(server, owner);
+  const tour = await createDraftTour(server, owner);
 
   const responses = await Promise.all(
     ['Phone', 'Tablet'].map((title) =>
-      owner.api.put(`/tours/${tour.id}`).send(createEditInput(tour, { title })),
+      owner.api.put(`/tours/${tour.id}`).send(createTourEditInput(tour, { title })),
     ),
   );
 
@@ -96,10 +103,10 @@ test('the second of two saves from one revision is a conflict', async () => {
 });
 
 test("a save cannot overwrite another educator's tour", async () => {
-  const tour = await createDraft(server, await server.signIn());
+  const tour = await createDraftTour(server, await server.signIn());
   const { api } = await server.signIn();
 
-  const response = await api.put(`/tours/${tour.id}`).send(createEditInput(tour));
+  const response = await api.put(`/tours/${tour.id}`).send(createTourEditInput(tour));
 
   expect(response.body.code).toBe('tour_not_found');
 });
@@ -108,10 +115,10 @@ test.each([0, 1])(
   'a save from revision %i does not bring back a deleted tour',
   async (revision) => {
     const owner = await server.signIn();
-    const tour = await createDraft(server, owner);
+    const tour = await createDraftTour(server, owner);
     await owner.api.delete(`/tours/${tour.id}`).expect(204);
 
-    const response = await owner.api.put(`/tours/${tour.id}`).send(createInput({ revision }));
+    const response = await owner.api.put(`/tours/${tour.id}`).send(createTourInput({ revision }));
 
     expect(response.body.code).toBe('tour_not_found');
   },
@@ -122,7 +129,7 @@ test('a new stop must be at a published place', async () => {
   const place = await insertPlace(server.pool, { status: 'pending' });
   const stops = [{ id: randomUUID(), placeId: place.id }];
 
-  const response = await api.put(`/tours/${randomUUID()}`).send(createInput({ stops }));
+  const response = await api.put(`/tours/${randomUUID()}`).send(createTourInput({ stops }));
 
   expect(response.body).toMatchObject({
     code: 'place_not_published',
@@ -138,7 +145,7 @@ test("an educator's stop ignores audio and transcript", async () => {
     transcript: 'Text',
   }));
 
-  const response = await api.put(`/tours/${randomUUID()}`).send(createInput({ stops }));
+  const response = await api.put(`/tours/${randomUUID()}`).send(createTourInput({ stops }));
 
   expect(response.body.stops).toMatchObject([{ audio: null, transcript: null }]);
 });
@@ -153,7 +160,7 @@ test.each([
 ])('%s is refused', async (_name, overrides) => {
   const { api } = await server.signIn();
 
-  const response = await api.put(`/tours/${randomUUID()}`).send(createInput(overrides));
+  const response = await api.put(`/tours/${randomUUID()}`).send(createTourInput(overrides));
 
   expect(response.body.code).toBe('validation_failed');
 });
@@ -167,7 +174,7 @@ test('parallel saves cannot exceed the tour limit', async () => {
   );
 
   const responses = await Promise.all(
-    [1, 2].map(() => api.put(`/tours/${randomUUID()}`).send(createInput())),
+    [1, 2].map(() => api.put(`/tours/${randomUUID()}`).send(createTourInput())),
   );
 
   expect(responses.map((response) => response.status).sort()).toEqual([200, 422]);

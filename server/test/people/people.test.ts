@@ -4,10 +4,10 @@ import { recordChange } from '../../src/changes/queries.js';
 import { execute } from '../../src/database/queries.js';
 import { createEmail, requestCode, verifyCode } from '../support/emailCodes.js';
 import { insertPlace } from '../support/fixtures.js';
-import { useTestServer } from '../support/testServer.js';
+import { useTestServer, type Account } from '../support/testServer.js';
 
 const server = useTestServer();
-let editor: Awaited<ReturnType<typeof server.signIn>>;
+let editor: Account;
 
 beforeEach(async () => {
   await execute(server.pool, 'DELETE FROM users');
@@ -15,9 +15,9 @@ beforeEach(async () => {
   editor = await server.signIn('editor', 'editor@example.org');
 });
 
-const grant = (email: string, role: string) =>
+const grantRole = (email: string, role: string) =>
   editor.api.post('/admin/people/grant').send({ email, role });
-const revoke = (email: string, role: string, caller = editor) =>
+const revokeRole = (email: string, role: string, caller = editor) =>
   caller.api.post('/admin/people/revoke').send({ email, role });
 
 async function createBarredAccount() {
@@ -44,8 +44,8 @@ describe('people', () => {
   });
 
   test('a former contributor is listed only on request', async () => {
-    await grant('former@example.org', 'contributor');
-    await revoke('former@example.org', 'contributor');
+    await grantRole('former@example.org', 'contributor');
+    await revokeRole('former@example.org', 'contributor');
 
     expect((await editor.api.get('/admin/people')).body).toHaveLength(1);
     expect((await editor.api.get('/admin/people?includeFormer=true')).body).toHaveLength(2);
@@ -53,7 +53,7 @@ describe('people', () => {
 
   test('a role granted before the first sign-in is there afterwards', async () => {
     const email = createEmail();
-    await grant(` ${email.toUpperCase()} `, 'contributor').expect(200);
+    await grantRole(` ${email.toUpperCase()} `, 'contributor').expect(200);
 
     const { body } = await verifyCode(server, email, await requestCode(server, email));
 
@@ -63,22 +63,22 @@ describe('people', () => {
   test('a grant and a revocation apply to the very next request', async () => {
     const { api, user } = await server.signIn();
 
-    await grant(user.email, 'editor').expect(200);
+    await grantRole(user.email, 'editor').expect(200);
     await api.get('/admin/people').expect(200);
-    await revoke(user.email, 'editor').expect(200);
+    await revokeRole(user.email, 'editor').expect(200);
     await api.get('/admin/people').expect(403);
   });
 
   test('the educator role cannot be revoked', async () => {
-    await revoke(editor.user.email, 'educator').expect(400);
+    await revokeRole(editor.user.email, 'educator').expect(400);
   });
 
   test('revoking from an unknown address is a 404', async () => {
-    await revoke(createEmail(), 'editor').expect(404);
+    await revokeRole(createEmail(), 'editor').expect(404);
   });
 
   test('the only editor keeps the role', async () => {
-    const { body } = await revoke(editor.user.email, 'editor').expect(409);
+    const { body } = await revokeRole(editor.user.email, 'editor').expect(409);
 
     expect(body.code).toBe('last_editor');
     await editor.api.get('/admin/people').expect(200);
@@ -88,7 +88,7 @@ describe('people', () => {
     const editors = [editor, ...(await Promise.all([1, 2, 3].map(() => server.signIn('editor'))))];
 
     const responses = await Promise.all(
-      editors.map((caller) => revoke(caller.user.email, 'editor', caller)),
+      editors.map((caller) => revokeRole(caller.user.email, 'editor', caller)),
     );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 409]);
@@ -108,10 +108,10 @@ describe('change history', () => {
     const { user } = await createBarredAccount();
     await editor.api.patch('/me').send({ displayName: 'Museum team' });
 
-    await grant(user.email, 'contributor');
-    await grant(user.email, 'contributor');
-    await revoke(user.email, 'editor');
-    await revoke(user.email, 'contributor');
+    await grantRole(user.email, 'contributor');
+    await grantRole(user.email, 'contributor');
+    await revokeRole(user.email, 'editor');
+    await revokeRole(user.email, 'contributor');
     await editor.api.delete(`/admin/people/${user.id}/publishing-bar`);
 
     const { body } = await editor.api.get('/admin/changes').expect(200);
@@ -126,7 +126,7 @@ describe('change history', () => {
 
   test("pages through one subject's records under its title", async () => {
     const place = await insertPlace(server.pool, { title_en: 'Old town hall' });
-    await grant(createEmail(), 'editor');
+    await grantRole(createEmail(), 'editor');
     for (let count = 0; count < 51; count++) {
       await recordChange(server.pool, {
         actorId: editor.user.id,

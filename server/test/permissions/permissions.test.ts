@@ -1,11 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { queryRows } from '../../src/database/queries.js';
-import type { OperationDescription } from '../../src/http/operation.js';
-import { importStreetFixture } from '../support/streets.js';
-import { useTestServer } from '../support/testServer.js';
+import { apiOperations, type ApiOperation } from '../support/apiDocument.js';
+import { useServerWithStreets } from '../support/testServer.js';
 import {
   CALLERS,
   loadPermissionRows,
@@ -14,27 +11,17 @@ import {
   type RequestDescription,
 } from './table.js';
 
-type Method = OperationDescription['method'];
-type Paths = Record<string, Record<Method, { operationId: string; responses: object }>>;
-
-const { paths }: { paths: Paths } = JSON.parse(
-  await readFile(new URL('../../openapi.json', import.meta.url), 'utf8'),
-);
-const operations = Object.entries(paths).flatMap(([path, operationsByMethod]) =>
-  Object.entries(operationsByMethod).map(([method, { operationId, responses }]) => ({
-    operationId,
-    method: method as Method,
-    pathPattern: new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}(\\?|$)`),
-    successStatus: Number(Object.keys(responses)[0]),
-  })),
-);
+const operations = apiOperations.map(({ operationId, method, path, responses }) => ({
+  operationId,
+  method,
+  pathPattern: new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}(\\?|$)`),
+  successStatus: Number(Object.keys(responses)[0]),
+}));
 const rows = await loadPermissionRows();
-const server = useTestServer();
-
-beforeAll(() => importStreetFixture(server.context, 'streets'));
+const server = useServerWithStreets();
 
 function sendRequest(
-  method: Method,
+  method: ApiOperation['method'],
   { url, json, fields, file }: RequestDescription,
   token?: string,
 ) {

@@ -1,9 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import type { EditablePlacePage } from '../../src/place-editing/schemas.js';
-import type { Account } from '../proposals/support.js';
 import { insertPlace, insertTopic } from '../support/fixtures.js';
-import { useTestServer } from '../support/testServer.js';
+import { useTestServer, type Account } from '../support/testServer.js';
 
 const SAME_TITLE_COUNT = 60;
 

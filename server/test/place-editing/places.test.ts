@@ -5,14 +5,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { SEED_DATA_DIRECTORY } from '../../dev/seed.js';
 import type { EditablePlace } from '../../src/place-editing/schemas.js';
-import {
-  createPublishedTour,
-  listChangeActions,
-  useServerWithStreets,
-} from '../own-tours/support.js';
-import { createProposal, createProposalInput, type Account } from '../proposals/support.js';
+import { listChangeActions } from '../support/changes.js';
 import { insertPlace } from '../support/fixtures.js';
 import { attachMedia, createMp3, storeMedia } from '../support/mediaFixtures.js';
+import { createProposal, createProposalInput } from '../support/proposals.js';
+import { useServerWithStreets, type Account } from '../support/testServer.js';
+import { createPublishedTour } from '../support/tours.js';
 
 const VIDEO_PATH = path.join(SEED_DATA_DIRECTORY, 'media/vom-roemer-zur-paulskirche.mp4');
 

@@ -1,10 +1,15 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import type { ProposalPage } from '../../src/proposals/schemas.js';
-import { listChangeActions } from '../own-tours/support.js';
+import { listChangeActions } from '../support/changes.js';
 import { insertPlace, insertTopic } from '../support/fixtures.js';
-import { useTestServer } from '../support/testServer.js';
-import { approve, createProposal, putProposal, reject, type Account } from './support.js';
+import {
+  approveProposal,
+  createProposal,
+  putProposal,
+  rejectProposal,
+} from '../support/proposals.js';
+import { useTestServer, type Account } from '../support/testServer.js';
 
 const METERS_PER_DEGREE = 111_195;
 
@@ -26,7 +31,7 @@ test('an approved proposal is in the very next list of places', async () => {
   const proposal = await createProposal(server, contributor);
   expect((await server.api.get('/places')).body).toEqual([]);
 
-  await approve(editor, proposal).expect(200);
+  await approveProposal(editor, proposal).expect(200);
 
   expect((await server.api.get('/places')).body).toMatchObject([{ id: proposal.id }]);
   expect(await listChangeActions(server, proposal.id)).toEqual(['submitted', 'approved']);
@@ -35,12 +40,12 @@ test('an approved proposal is in the very next list of places', async () => {
 test.each(['', ' \n '])('a rejection with the reason %j is refused', async (reason) => {
   const proposal = await createProposal(server, contributor);
 
-  expect((await reject(editor, proposal, reason)).status).toBe(400);
+  expect((await rejectProposal(editor, proposal, reason)).status).toBe(400);
   expect((await fetchQueue()).totalCount).toBe(1);
 });
 
 test('the creator sees the reason for a rejection', async () => {
-  await reject(editor, await createProposal(server, contributor), 'Quelle fehlt');
+  await rejectProposal(editor, await createProposal(server, contributor), 'Quelle fehlt');
 
   expect((await contributor.api.get('/me/proposals')).body).toMatchObject([
     { status: 'rejected', rejectReason: 'Quelle fehlt' },
@@ -51,7 +56,10 @@ test('the second of two simultaneous reviews gets a conflict', async () => {
   const proposal = await createProposal(server, contributor);
   const otherEditor = await server.signIn('editor');
 
-  const responses = await Promise.all([approve(editor, proposal), reject(otherEditor, proposal)]);
+  const responses = await Promise.all([
+    approveProposal(editor, proposal),
+    rejectProposal(otherEditor, proposal),
+  ]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   expect(await listChangeActions(server, proposal.id)).toHaveLength(2);
@@ -61,7 +69,7 @@ test('a proposal that changed after the editor read it is not approved', async (
   const proposal = await createProposal(server, contributor);
   await putProposal(server, contributor, { revision: 1, body: 'Neuer Text' }, proposal.id);
 
-  expect((await approve(editor, proposal)).body.code).toBe('revision_conflict');
+  expect((await approveProposal(editor, proposal)).body.code).toBe('revision_conflict');
 });
 
 test('the queue pages oldest first, also when a page ends with a reviewed proposal', async () => {
@@ -73,7 +81,7 @@ test('the queue pages oldest first, also when a page ends with a reviewed propos
   }
 
   const firstPage = await fetchQueue();
-  for (const proposal of firstPage.items.slice(-1)) await approve(editor, proposal);
+  for (const proposal of firstPage.items.slice(-1)) await approveProposal(editor, proposal);
   const secondPage = await fetchQueue(firstPage.nextCursor);
 
   expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(expectedIds);
@@ -83,7 +91,7 @@ test('the queue pages oldest first, also when a page ends with a reviewed propos
 test('a resubmitted proposal joins the end of the queue', async () => {
   const first = await createProposal(server, contributor);
   const second = await createProposal(server, contributor);
-  await reject(editor, first);
+  await rejectProposal(editor, first);
 
   await putProposal(server, contributor, { revision: 2 }, first.id);
 

@@ -3,18 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { LIMITS } from '../../src/limits.js';
-import { listChangeActions } from '../own-tours/support.js';
+import { listChangeActions } from '../support/changes.js';
 import { insertPlace, insertTopic } from '../support/fixtures.js';
-import { useTestServer } from '../support/testServer.js';
 import {
-  approve,
+  approveProposal,
   createProposal,
   createProposalInput,
   putProposal,
-  reject,
+  rejectProposal,
   uploadPicture,
-  type Account,
-} from './support.js';
+} from '../support/proposals.js';
+import { useTestServer, type Account } from '../support/testServer.js';
 
 const server = useTestServer();
 let contributor: Account;
@@ -97,7 +96,7 @@ test('a stale edit gets a conflict', async () => {
 });
 
 test('a resubmitted proposal is pending again, without the reason', async () => {
-  const rejected = (await reject(editor, await createProposal(server, contributor))).body;
+  const rejected = (await rejectProposal(editor, await createProposal(server, contributor))).body;
 
   const response = await putProposal(server, contributor, { revision: 2 }, rejected.id);
 
@@ -105,13 +104,15 @@ test('a resubmitted proposal is pending again, without the reason', async () => 
 });
 
 test('the creator cannot edit an approved place', async () => {
-  const { id, revision } = (await approve(editor, await createProposal(server, contributor))).body;
+  const { id, revision } = (
+    await approveProposal(editor, await createProposal(server, contributor))
+  ).body;
 
   expect((await putProposal(server, contributor, { revision }, id)).status).toBe(409);
 });
 
 test('the creator cannot withdraw an approved place', async () => {
-  const { id } = (await approve(editor, await createProposal(server, contributor))).body;
+  const { id } = (await approveProposal(editor, await createProposal(server, contributor))).body;
 
   expect((await contributor.api.delete(`/proposals/${id}`)).status).toBe(409);
 });
@@ -183,7 +184,7 @@ describe('pictures', () => {
   test('that are published cannot get a new caption through another proposal', async () => {
     const id = await uploadPicture(contributor);
     const published = await createProposal(server, contributor, { mediaIds: [id] });
-    await approve(editor, published);
+    await approveProposal(editor, published);
 
     const response = await putProposal(server, contributor, {
       mediaIds: [id],

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 
 import type { EditablePlace } from '../../src/place-editing/schemas.js';
-import { useTestServer } from '../support/testServer.js';
-import { createProposal, putProposal, uploadPicture, type Account } from './support.js';
+import { createProposal, putProposal, uploadPicture } from '../support/proposals.js';
+import { useTestServer, type Account } from '../support/testServer.js';
 
 const server = useTestServer();
 let contributor: Account;

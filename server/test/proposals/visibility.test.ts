@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import type { Proposal } from '../../src/proposals/schemas.js';
-import { createInput, createStops, useServerWithStreets } from '../own-tours/support.js';
 import { insertTour } from '../support/fixtures.js';
+import { createProposal, rejectProposal, uploadPicture } from '../support/proposals.js';
+import { useServerWithStreets, type Account } from '../support/testServer.js';
+import { createStops, createTourInput } from '../support/tours.js';
 import { readZipFiles } from '../support/zip.js';
-import { createProposal, reject, uploadPicture, type Account } from './support.js';
 
 const TITLE = 'Geheimnisvolle Druckerei';
 
@@ -20,7 +21,8 @@ describe.each(['pending', 'rejected'])('a %s place', (status) => {
     contributor = await server.signIn('contributor');
     const mediaIds = [await uploadPicture(contributor)];
     proposal = await createProposal(server, contributor, { title: TITLE, mediaIds });
-    if (status === 'rejected') await reject(await server.signIn('editor'), proposal).expect(200);
+    if (status === 'rejected')
+      await rejectProposal(await server.signIn('editor'), proposal).expect(200);
     const placeIds = [proposal.id, ...(await createStops(server, 2)).map((stop) => stop.placeId)];
     const stops = placeIds.map((placeId) => ({ place_id: placeId }));
     tourId = (await insertTour(server.pool, stops)).id;
@@ -69,7 +71,7 @@ describe.each(['pending', 'rejected'])('a %s place', (status) => {
   });
 
   test("cannot be added to its creator's tour", async () => {
-    const input = createInput({ stops: [{ id: randomUUID(), placeId: proposal.id }] });
+    const input = createTourInput({ stops: [{ id: randomUUID(), placeId: proposal.id }] });
 
     const response = await contributor.api.put(`/tours/${randomUUID()}`).send(input);
 

@@ -1,9 +1,8 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { routeSchema } from '../../src/routing/schemas.js';
 import { computeTourRoute } from '../../src/routing/tourRoute.js';
-import { importStreetFixture } from '../support/streets.js';
-import { useTestServer } from '../support/testServer.js';
+import { useServerWithStreets, useTestServer } from '../support/testServer.js';
 
 const ON_MAINKAI = { lat: 50.109, lon: 8.683 };
 const ON_BERLINER_STRASSE = { lat: 50.111, lon: 8.687 };
@@ -13,8 +12,7 @@ const ON_UNCONNECTED_STREET = { lat: 50.13, lon: 8.721 };
 const FAR_FROM_STREETS = { lat: 50.2, lon: 8.5 };
 
 describe('with streets', () => {
-  const server = useTestServer();
-  beforeAll(() => importStreetFixture(server.context));
+  const server = useServerWithStreets();
 
   async function requestRoute(body: object, language = 'en') {
     const response = await server.api.post('/route').set('Accept-Language', language).send(body);

@@ -20,12 +20,12 @@ beforeAll(async () => {
   });
 });
 
-async function search(q: string, language = 'de') {
+async function fetchHits(q: string, language = 'de') {
   const response = await server.api.get('/search').query({ q }).set('Accept-Language', language);
   return searchHitSchema.array().parse(response.body);
 }
 
-const searchTitles = async (q: string) => (await search(q)).map((hit) => hit.title);
+const fetchTitles = async (q: string) => (await fetchHits(q)).map((hit) => hit.title);
 
 test.each([
   ['roemer', 'place', 'Römer'],
@@ -38,7 +38,7 @@ test.each([
   ['Berliner Str. 27', 'address', 'Berliner Straße 27'],
   ['Berliner Straße 27 A, 60311 Frankfurt', 'address', 'Berliner Straße 27a'],
 ])('the spelling "%s" finds the %s %s first', async (q, kind, title) => {
-  expect((await search(q))[0]).toMatchObject({ kind, title });
+  expect((await fetchHits(q))[0]).toMatchObject({ kind, title });
 });
 
 test.each([
@@ -46,7 +46,7 @@ test.each([
   ['muster eri', 'Erika Mustermann'],
   ['Berliner Stra', 'Berliner Straße'],
 ])('the prefix "%s" finds %s first', async (q, expectedTitle) => {
-  expect((await searchTitles(q))[0]).toBe(expectedTitle);
+  expect((await fetchTitles(q))[0]).toBe(expectedTitle);
 });
 
 test.each([
@@ -60,7 +60,7 @@ test.each([
   ['Berlimerstraße 27', 'Berliner Straße 27'],
   ['Fischerfedlstraße 16', 'Erika Mustermann'],
 ])('the typo "%s" finds %s first', async (q, expectedTitle) => {
-  expect((await searchTitles(q))[0]).toBe(expectedTitle);
+  expect((await fetchTitles(q))[0]).toBe(expectedTitle);
 });
 
 test.each([
@@ -68,21 +68,21 @@ test.each([
   ['Domstraße 20–24', ['Domstraße 20-24']],
   ['Mainkai 3-5', ['Mainkai 3', 'Mainkai 5']],
 ])('"%s" matches a range of house numbers', async (q, expectedTitles) => {
-  expect(await searchTitles(q)).toEqual(expectedTitles);
+  expect(await fetchTitles(q)).toEqual(expectedTitles);
 });
 
 test('a title that starts with the text precedes a shorter one that repeats its start', async () => {
   await insertPlace(server.pool, { title_de: 'Selma Bär' });
   await insertPlace(server.pool, { title_de: 'Selma Seligmann' });
-  expect(await searchTitles('Selma Sel')).toEqual(['Selma Seligmann', 'Selma Bär']);
+  expect(await fetchTitles('Selma Sel')).toEqual(['Selma Seligmann', 'Selma Bär']);
 });
 
 test('an unknown house number finds its street', async () => {
-  expect(await search('Mainkai 99')).toMatchObject([{ kind: 'street', title: 'Mainkai' }]);
+  expect(await fetchHits('Mainkai 99')).toMatchObject([{ kind: 'street', title: 'Mainkai' }]);
 });
 
 test('an address hit has its own position and locality', async () => {
-  expect((await search('Berliner Str. 27'))[0]).toMatchObject({
+  expect((await fetchHits('Berliner Str. 27'))[0]).toMatchObject({
     subtitle: '60311 Frankfurt am Main',
     lat: 50.1111,
     lon: 8.681,
@@ -91,16 +91,16 @@ test('an address hit has its own position and locality', async () => {
 });
 
 test('a place is found by its address', async () => {
-  expect(await searchTitles('Fischerfeldstraße 16')).toEqual(['Erika Mustermann']);
+  expect(await fetchTitles('Fischerfeldstraße 16')).toEqual(['Erika Mustermann']);
 });
 
 test.each(['Abgeordnete', 'deputy'])('a place is found by "%s" in its body', async (q) => {
-  expect(await searchTitles(q)).toEqual(['Paulskirche']);
+  expect(await fetchTitles(q)).toEqual(['Paulskirche']);
 });
 
 test('a title in either language matches, and is returned in the requested one', async () => {
-  expect(await search('Paulskirche', 'en')).toMatchObject([{ title: 'St Paul’s Church' }]);
-  expect(await search('church', 'de')).toMatchObject([{ title: 'Paulskirche' }]);
+  expect(await fetchHits('Paulskirche', 'en')).toMatchObject([{ title: 'St Paul’s Church' }]);
+  expect(await fetchHits('church', 'de')).toMatchObject([{ title: 'Paulskirche' }]);
 });
 
 test('places that are not published, or whose topic is a draft, are never found', async () => {
@@ -111,15 +111,15 @@ test('places that are not published, or whose topic is a draft, are never found'
     await insertPlace(server.pool, { ...columns, status, reject_reason: 'Duplikat' });
   }
   for (const q of ['Zeughaus', 'Zeguhaus', 'Zeuhgauss', 'Kanonen']) {
-    expect(await search(q)).toEqual([]);
+    expect(await fetchHits(q)).toEqual([]);
   }
 });
 
 test('an edit shows in the next search', async () => {
   const { id } = await insertPlace(server.pool, { title_de: 'Stadtwaage' });
   await server.pool.query(`UPDATE places SET title_de = 'Leinwandhaus' WHERE id = $1`, [id]);
-  expect(await search('Leinwandhaus')).toMatchObject([{ placeId: id }]);
-  expect(await search('Stadtwaage')).toEqual([]);
+  expect(await fetchHits('Leinwandhaus')).toMatchObject([{ placeId: id }]);
+  expect(await fetchHits('Stadtwaage')).toEqual([]);
 });
 
 test.each([

@@ -1,11 +1,9 @@
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { geocodeAddresses } from '../../src/streets/geocode.js';
-import { importStreetFixture } from '../support/streets.js';
-import { useTestServer } from '../support/testServer.js';
+import { useServerWithStreets } from '../support/testServer.js';
 
-const server = useTestServer();
-beforeAll(() => importStreetFixture(server.context));
+const server = useServerWithStreets();
 
 const geocodeAddress = async (address: string) =>
   (await geocodeAddresses(server.pool, [address])).get(address);

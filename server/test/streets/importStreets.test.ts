@@ -1,12 +1,13 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { importStreets } from '../../src/streets/importStreets.js';
 import { getStreetsDirectory } from '../../src/streets/storage.js';
+import { startSecondInstance } from '../support/instances.js';
 import { getStreetFixturePath, importStreetFixture } from '../support/streets.js';
-import { startInstance, useTestServer, type TestServer } from '../support/testServer.js';
+import { useTestServer, type TestServer } from '../support/testServer.js';
 
 const GRID_POINTS = [
   { lat: 50.109, lon: 8.683 },
@@ -29,8 +30,7 @@ test('an unchanged file is skipped', async () => {
 });
 
 test('a second instance uses a new import in its next request', async () => {
-  const secondInstance = await startInstance(server.context.config);
-  onTestFinished(secondInstance.stop);
+  const secondInstance = await startSecondInstance(server);
   // Enough requests to load the first graph on every thread of the engine.
   await Promise.all(Array.from({ length: 16 }, () => getRouteStatus(secondInstance, GRID_POINTS)));
 

@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -20,6 +20,8 @@ import { listen } from '../../src/server.js';
 import { grantRole } from '../../src/users/queries.js';
 import type { Role } from '../../src/users/schemas.js';
 import { createSession } from '../../src/users/sessions.js';
+import { createEmail } from './emailCodes.js';
+import { importStreetFixture } from './streets.js';
 
 /** Starts a server on an existing database and storage directory, as a second instance does. */
 export async function startInstance(config: Config, overrides: Partial<AppDependencies> = {}) {
@@ -36,7 +38,7 @@ export async function startInstance(config: Config, overrides: Partial<AppDepend
     /** Sends requests as a visitor. */
     api: supertest(url),
     /** Creates an account with `role`. Its `api` sends the account's token. */
-    async signIn(role: Role = 'educator', email = `${randomUUID()}@example.org`) {
+    async signIn(role: Role = 'educator', email = createEmail()) {
       const user = await grantRole(context.pool, email, role);
       const token = await createSession(context.pool, user.id);
       return { user, token, api: supertest.agent(url).auth(token, { type: 'bearer' }) };
@@ -50,6 +52,8 @@ export async function startInstance(config: Config, overrides: Partial<AppDepend
 }
 
 export type TestServer = Awaited<ReturnType<typeof startInstance>>;
+
+export type Account = Awaited<ReturnType<TestServer['signIn']>>;
 
 /** Starts a server with its own empty database and storage directory, which `stop` removes. */
 export async function startTestServer(overrides?: Partial<AppDependencies>): Promise<TestServer> {
@@ -83,5 +87,11 @@ export function useTestServer(overrides?: Partial<AppDependencies>): TestServer 
     Object.assign(server, await startTestServer(overrides));
   });
   afterAll(() => server.stop());
+  return server;
+}
+
+export function useServerWithStreets(): TestServer {
+  const server = useTestServer();
+  beforeAll(() => importStreetFixture(server.context));
   return server;
 }

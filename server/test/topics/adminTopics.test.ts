@@ -7,11 +7,11 @@ import { adminTopicSchema, type AdminTopic } from '../../src/topics/adminSchemas
 import type { Topic } from '../../src/topics/schemas.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
 import { createMp3, storeMedia } from '../support/mediaFixtures.js';
-import { useTestServer } from '../support/testServer.js';
-import { createTopicInput } from './topicInput.js';
+import { useTestServer, type Account } from '../support/testServer.js';
+import { createTopicInput } from '../support/topicInput.js';
 
 const server = useTestServer();
-let editor: Awaited<ReturnType<typeof server.signIn>>;
+let editor: Account;
 
 beforeAll(async () => {
   editor = await server.signIn('editor');

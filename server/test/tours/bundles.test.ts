@@ -8,8 +8,9 @@ import { deleteStaleBundles } from '../../src/bundles/storage.js';
 import { createLogger } from '../../src/logger.js';
 import { listDirectory } from '../../src/storage/files.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
+import { startSecondInstance } from '../support/instances.js';
 import { attachMedia, createMp3, storeMedia } from '../support/mediaFixtures.js';
-import { startInstance, useTestServer } from '../support/testServer.js';
+import { useTestServer } from '../support/testServer.js';
 import { readZipFiles } from '../support/zip.js';
 
 const server = useTestServer({ logger: createLogger('silent') });
@@ -23,14 +24,14 @@ async function createTour() {
   return { id, place, image, audio, directory };
 }
 
-const download = async (url: string, { api } = server): Promise<Buffer> =>
+const downloadFile = async (url: string, { api } = server): Promise<Buffer> =>
   (await api.get(url).responseType('blob').expect(200)).body;
 const getTour = async (id: string) => (await server.api.get(`/tours/${id}`).expect(200)).body;
 const editPlace = (id: string) =>
   server.pool.query(`UPDATE places SET body_de = 'Neuer Text.' WHERE id = $1`, [id]);
 
 async function downloadBundle(tourId: string) {
-  const bytes = await download(`/tours/${tourId}/bundle`);
+  const bytes = await downloadFile(`/tours/${tourId}/bundle`);
   const files = await readZipFiles(bytes);
   const manifest = tourBundleManifestSchema.parse(JSON.parse(String(files.get('tour.json'))));
   return { bytes, files, manifest };
@@ -49,7 +50,7 @@ describe('GET /tours/{id}/bundle', () => {
     const { manifest, files } = await downloadBundle(id);
     expect(Object.keys(manifest.files)).toEqual([image.url, image.thumbnailUrl, audio.url]);
     for (const [url, fileName] of Object.entries(manifest.files)) {
-      expect(files.get(fileName)?.equals(await download(url))).toBe(true);
+      expect(files.get(fileName)?.equals(await downloadFile(url))).toBe(true);
     }
   });
 
@@ -82,14 +83,14 @@ describe('GET /tours/{id}/bundle', () => {
 
   it('is built once when 30 phones ask two instances at the same moment', async () => {
     const { id, directory } = await createTour();
-    const secondInstance = await startInstance(server.context.config);
+    const secondInstance = await startSecondInstance(server);
     const inodes = await Promise.all(
       Array.from({ length: 30 }, async (_value, index) => {
-        await download(`/tours/${id}/bundle`, index % 2 ? server : secondInstance);
+        await downloadFile(`/tours/${id}/bundle`, index % 2 ? server : secondInstance);
         const [fileName = ''] = await readdir(directory);
         return (await stat(path.join(directory, fileName))).ino;
       }),
-    ).finally(secondInstance.stop);
+    );
     expect(new Set(inodes).size).toBe(1);
   });
 

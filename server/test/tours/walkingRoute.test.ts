@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { runInTransaction } from '../../src/database/queries.js';
 import type { Coordinate } from '../../src/http/schemas.js';
@@ -10,7 +10,7 @@ import { planTourStops, replaceTourStops } from '../../src/tours/stops.js';
 import { calculateTourDurationMin, refreshStaleTourRoutes } from '../../src/tours/walkingRoute.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
 import { importStreetFixture } from '../support/streets.js';
-import { useTestServer, type TestServer } from '../support/testServer.js';
+import { useServerWithStreets, useTestServer, type TestServer } from '../support/testServer.js';
 
 const SOUTH_WEST = { lat: 50.109, lon: 8.68 };
 const SOUTH_EAST = { lat: 50.109, lon: 8.684 };
@@ -30,8 +30,7 @@ async function saveTour({ pool, context, api }: TestServer, positions: Coordinat
 }
 
 describe('with streets', () => {
-  const server = useTestServer();
-  beforeAll(() => importStreetFixture(server.context, 'streets'));
+  const server = useServerWithStreets();
 
   it('follows the streets', async () => {
     const tour = await (await saveTour(server, [SOUTH_WEST, NORTH_EAST])).getTour();

@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import { EMAIL_REQUEST_LIMIT } from '../../src/auth/emailCodes.js';
 import { execute, queryRow } from '../../src/database/queries.js';
 import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/codeLookup.js';
-import { insertOwnedTour } from '../permissions/ownedTour.js';
 import {
   createEmail,
   createWrongCode,
@@ -11,6 +10,7 @@ import {
   requestCode,
   verifyCode,
 } from '../support/emailCodes.js';
+import { insertOwnedTour } from '../support/ownedTour.js';
 import { useTestServer } from '../support/testServer.js';
 
 const MARKUP = `"><script>alert('x')</script>`;

@@ -1,6 +1,6 @@
 import { recordChange } from '../../../src/changes/queries.js';
 import { createEmail, requestCode } from '../../support/emailCodes.js';
-import { insertOwnedTour } from '../ownedTour.js';
+import { insertOwnedTour } from '../../support/ownedTour.js';
 import { EDITORS, EVERYONE, SIGNED_IN, type PermissionRows } from '../table.js';
 
 export const rows: PermissionRows = {

@@ -1,13 +1,8 @@
-import {
-  fetchOnlyMap,
-  getTileUrl,
-  importMap,
-  MAP_CENTER,
-} from '../../historical-maps/mapFixture.js';
 import { insertTopic } from '../../support/fixtures.js';
+import { fetchOnlyMap, getTileUrl, importMap, MAP_CENTER } from '../../support/historicalMaps.js';
 import { createImage, storeMedia } from '../../support/mediaFixtures.js';
+import { insertOwnedTour } from '../../support/ownedTour.js';
 import type { TestServer } from '../../support/testServer.js';
-import { insertOwnedTour } from '../ownedTour.js';
 import {
   CONTRIBUTORS,
   EDITORS,

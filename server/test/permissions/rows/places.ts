@@ -1,5 +1,5 @@
-import { createProposalInput } from '../../proposals/support.js';
 import { insertPlace } from '../../support/fixtures.js';
+import { createProposalInput } from '../../support/proposals.js';
 import {
   EDITORS,
   OWNER_ONLY,

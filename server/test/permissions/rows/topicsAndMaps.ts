@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { listAdminHistoricalMaps } from '../../../src/historical-maps/adminQueries.js';
 import { listAdminTopics } from '../../../src/topics/adminQueries.js';
-import { importMap } from '../../historical-maps/mapFixture.js';
-import { createTopicInput } from '../../topics/topicInput.js';
+import { importMap } from '../../support/historicalMaps.js';
+import { createTopicInput } from '../../support/topicInput.js';
 import { EDITORS, type PermissionRows } from '../table.js';
 
 export const rows: PermissionRows = {

@@ -1,8 +1,8 @@
 import type { User } from '../../../src/users/schemas.js';
-import { createInput, createStops } from '../../own-tours/support.js';
 import { insertTour } from '../../support/fixtures.js';
+import { insertOwnedTour } from '../../support/ownedTour.js';
 import type { TestServer } from '../../support/testServer.js';
-import { insertOwnedTour } from '../ownedTour.js';
+import { createStops, createTourInput } from '../../support/tours.js';
 import {
   EDITORS,
   EVERYONE,
@@ -43,7 +43,7 @@ const createReportRow = (
   },
 });
 
-const editInput = createInput({ revision: 1 });
+const editInput = createTourInput({ revision: 1 });
 
 export const rows: PermissionRows = {
   previewTourRoute: {

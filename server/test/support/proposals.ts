@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Proposal } from '../../src/proposals/schemas.js';
-import { insertTopic } from '../support/fixtures.js';
-import { createImage } from '../support/mediaFixtures.js';
-import type { TestServer } from '../support/testServer.js';
-
-export type Account = Awaited<ReturnType<TestServer['signIn']>>;
+import { insertTopic } from './fixtures.js';
+import { createImage } from './mediaFixtures.js';
+import type { Account, TestServer } from './testServer.js';
 
 export async function createProposalInput(server: TestServer, overrides: object = {}) {
   return {
@@ -40,11 +38,14 @@ export async function createProposal(server: TestServer, account: Account, overr
   return response.body as Proposal;
 }
 
-export const approve = (editor: Account, { id, revision }: Proposal) =>
+export const approveProposal = (editor: Account, { id, revision }: Proposal) =>
   editor.api.post(`/proposals/${id}/approve`).send({ revision });
 
-export const reject = (editor: Account, { id, revision }: Proposal, reason = 'Quelle fehlt') =>
-  editor.api.post(`/proposals/${id}/reject`).send({ revision, reason });
+export const rejectProposal = (
+  editor: Account,
+  { id, revision }: Proposal,
+  reason = 'Quelle fehlt',
+) => editor.api.post(`/proposals/${id}/reject`).send({ revision, reason });
 
 export async function uploadPicture(account: Account): Promise<string> {
   const bytes = await createImage(8, 8).jpeg().toBuffer();

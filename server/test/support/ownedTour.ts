@@ -1,6 +1,6 @@
 import type { User } from '../../src/users/schemas.js';
-import { insertPlace, insertTour } from '../support/fixtures.js';
-import type { TestServer } from '../support/testServer.js';
+import { insertPlace, insertTour } from './fixtures.js';
+import type { TestServer } from './testServer.js';
 
 let tourCount = 0;
 

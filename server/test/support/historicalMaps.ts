@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { importHistoricalMap } from '../../src/historical-maps/importHistoricalMap.js';
 import { historicalMapSchema, type HistoricalMap } from '../../src/historical-maps/schemas.js';
 import type { Coordinate } from '../../src/http/schemas.js';
-import type { TestServer } from '../support/testServer.js';
+import type { TestServer } from './testServer.js';
 
 const TILE_SIZE = 256;
 const [SCAN_WIDTH, SCAN_HEIGHT] = [600, 500];
