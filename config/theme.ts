@@ -17,7 +17,7 @@ const LIGHT_COLORS = {
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
-export type ThemeColors = Record<ColorName, string>;
+type ThemeColors = Record<ColorName, string>;
 
 const DARK_COLORS: ThemeColors = {
   background: '#0B0D11',

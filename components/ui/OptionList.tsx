@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { ListSection } from './ListSection';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   description?: string;

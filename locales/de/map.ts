@@ -1,7 +1,6 @@
 import type { map as english } from '../en/map';
 
 export const map: typeof english = {
-  title: 'Karte',
   yourPosition: 'Ihr Standort',
   nearMe: 'In meiner Nähe',
   topicFilter: 'Themen auf der Karte',

@@ -1,5 +1,4 @@
 export const map = {
-  title: 'Map',
   yourPosition: 'Your position',
   nearMe: 'Near me',
   topicFilter: 'Topics on the map',

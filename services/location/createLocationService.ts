@@ -43,5 +43,3 @@ export function createLocationService(adapter: LocationAdapter, i18n: I18n) {
     ...createLocationTracker(adapter, store, i18n),
   };
 }
-
-export type LocationService = ReturnType<typeof createLocationService>;

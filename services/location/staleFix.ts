@@ -2,7 +2,7 @@ import type { LocationStore } from '@/store/locationStore';
 import type { LocationFix } from '@/types/geo';
 
 /** About 150 m of walking. */
-export const MAX_FIX_AGE_MS = 2 * 60_000;
+const MAX_FIX_AGE_MS = 2 * 60_000;
 
 export function isStaleFix(fix: LocationFix, referenceTimeMs: number): boolean {
   return referenceTimeMs - fix.timestampMs > MAX_FIX_AGE_MS;

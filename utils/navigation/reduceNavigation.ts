@@ -11,7 +11,7 @@ import {
   type MeasuredRoute,
 } from './measuredRoute';
 
-export const OFF_ROUTE_DISTANCE_M = 40;
+const OFF_ROUTE_DISTANCE_M = 40;
 export const MIN_REROUTE_INTERVAL_MS = 10_000;
 
 /** An indoor fix is good enough for the first route, which a better fix corrects later. */

@@ -13,7 +13,7 @@ export interface TourFigures {
   stops: { isHidden: boolean; isStraightLeg: boolean }[];
 }
 
-export function estimateTourFigures(
+function estimateTourFigures(
   stops: DraftStop[],
   tour: AuthoredTour | undefined,
   { walkingSpeedKmh, minutesPerStop }: City,
