@@ -81,16 +81,16 @@ export const SCREEN_PADDING = SPACING.xl;
 export const MIN_TOUCH_SIZE = 48;
 export const FLOATING_SHADOW = '0 4px 16px rgba(20, 14, 4, 0.16)';
 
-const SERIF = 'Gelasio_400Regular';
-const SERIF_BOLD = 'Gelasio_600SemiBold';
+const REGULAR_FONT_FAMILY = 'Gelasio_400Regular';
+const SEMIBOLD_FONT_FAMILY = 'Gelasio_600SemiBold';
 
 export const TYPOGRAPHY = {
-  display: { fontFamily: SERIF_BOLD, fontSize: 44, lineHeight: 52 },
-  screenTitle: { fontFamily: SERIF_BOLD, fontSize: 32, lineHeight: 39 },
-  heading: { fontFamily: SERIF_BOLD, fontSize: 25, lineHeight: 31 },
-  cardTitle: { fontFamily: SERIF_BOLD, fontSize: 21, lineHeight: 26 },
-  rowTitle: { fontFamily: SERIF_BOLD, fontSize: 17, lineHeight: 22 },
-  prose: { fontFamily: SERIF, fontSize: 17, lineHeight: 29 },
+  display: { fontFamily: SEMIBOLD_FONT_FAMILY, fontSize: 44, lineHeight: 52 },
+  screenTitle: { fontFamily: SEMIBOLD_FONT_FAMILY, fontSize: 32, lineHeight: 39 },
+  heading: { fontFamily: SEMIBOLD_FONT_FAMILY, fontSize: 25, lineHeight: 31 },
+  cardTitle: { fontFamily: SEMIBOLD_FONT_FAMILY, fontSize: 21, lineHeight: 26 },
+  rowTitle: { fontFamily: SEMIBOLD_FONT_FAMILY, fontSize: 17, lineHeight: 22 },
+  prose: { fontFamily: REGULAR_FONT_FAMILY, fontSize: 17, lineHeight: 29 },
   body: { fontSize: 15, lineHeight: 22 },
   label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   secondary: { fontSize: 13, lineHeight: 18 },

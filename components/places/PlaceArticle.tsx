@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
-import { Paragraphs } from '@/components/ui/Paragraphs';
+import { ProseText } from '@/components/ui/ProseText';
 import { Section } from '@/components/ui/Section';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
@@ -47,7 +47,7 @@ export function PlaceArticle({
           <PlaceFacts place={place} />
           <Divider />
         </View>
-        {text ? <Paragraphs text={text} language={place.contentLanguage} /> : null}
+        {text ? <ProseText text={text} language={place.contentLanguage} /> : null}
         {place.isSensitive && <Notice icon="leaf-outline" message={t('places.remembrance')} />}
         {videos.length > 0 && (
           <Section title={t('places.videos', { count: videos.length })}>

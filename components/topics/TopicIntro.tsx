@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FallbackLanguageLabel } from '@/components/ui/FallbackLanguageLabel';
 import { Hero } from '@/components/ui/Hero';
-import { Paragraphs } from '@/components/ui/Paragraphs';
+import { ProseText } from '@/components/ui/ProseText';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import type { Topic } from '@/types/api';
@@ -22,7 +22,7 @@ export function TopicIntro({ topic }: { topic: Topic }) {
       <View style={styles.page}>
         {topic.cover && <AppText variant="secondary">{formatMediaCaption(topic.cover)}</AppText>}
         <FallbackLanguageLabel contentLanguage={topic.contentLanguage} />
-        <Paragraphs text={topic.intro} language={topic.contentLanguage} />
+        <ProseText text={topic.intro} language={topic.contentLanguage} />
       </View>
     </>
   );

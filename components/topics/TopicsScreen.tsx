@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { HeroCard } from '@/components/ui/HeroCard';
+import { CoverCard } from '@/components/ui/CoverCard';
 import { QueryView } from '@/components/ui/QueryView';
 import { StatusView } from '@/components/ui/StatusView';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -37,7 +37,7 @@ function TopicCard({ topic }: { topic: Topic }) {
   const router = useRouter();
   const { counts, period } = useTopicLabels(topic);
   return (
-    <HeroCard
+    <CoverCard
       imageUrl={topic.cover?.url ?? null}
       tintColor={topic.color}
       overline={counts}

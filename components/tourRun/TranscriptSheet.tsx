@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Paragraphs } from '@/components/ui/Paragraphs';
+import { ProseText } from '@/components/ui/ProseText';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import type { TourStop } from '@/types/api';
 import { getStopText } from '@/utils/tourRun/stopContent';
@@ -29,7 +29,7 @@ export function TranscriptSheet({ stop, isVisible, onClose }: TranscriptSheetPro
         <Button label={t('tourRun.moreAboutPlace')} variant="secondary" onPress={openPlace} />
       }
     >
-      <Paragraphs text={getStopText(stop)} />
+      <ProseText text={getStopText(stop)} />
       {stop.audio?.credit ? <AppText variant="secondary">{stop.audio.credit}</AppText> : null}
     </Sheet>
   );

@@ -2,7 +2,7 @@ import type { AdminTopic, PinIcon } from '@/types/admin';
 import type { Schemas } from '@/types/api';
 import type { MediaItem, TranslatedText } from '@/types/forms';
 import {
-  parseYear,
+  parseOptionalYear,
   toMediaItem,
   toTranslatedText,
   toTranslations,
@@ -78,8 +78,8 @@ export function toTopicInput(
     title: toTranslations(values.title),
     shortTitle: toTranslations(values.shortTitle),
     intro: toTranslations(values.intro),
-    periodStart: parseYear(values.periodStart),
-    periodEnd: parseYear(values.periodEnd),
+    periodStart: parseOptionalYear(values.periodStart),
+    periodEnd: parseOptionalYear(values.periodEnd),
     color: values.color,
     icon: values.icon,
     categories: values.categories.map(({ key, name, isSensitive }) => ({

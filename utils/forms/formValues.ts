@@ -16,7 +16,7 @@ export const toTranslations = ({ de, en }: TranslatedText): Translations => ({
 
 export const toYearText = (year: number | null) => (year === null ? '' : String(year));
 
-export const parseYear = (text: string) => (text.trim() === '' ? null : Number(text));
+export const parseOptionalYear = (text: string) => (text.trim() === '' ? null : Number(text));
 
 export function toMediaItem(
   media: Omit<Media, 'caption'> & { caption: Partial<Translations> },
@@ -34,5 +34,5 @@ export function toMediaItem(
 }
 
 export function toMediaDescription({ caption, credit, year }: MediaItem) {
-  return { caption: toTranslations(caption), credit, year: parseYear(year) };
+  return { caption: toTranslations(caption), credit, year: parseOptionalYear(year) };
 }

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/types/api';
 import type { PlaceFormValues } from '@/types/placeEditing';
-import { parseYear, toMediaDescription, toTranslations } from '@/utils/forms/formValues';
+import { parseOptionalYear, toMediaDescription, toTranslations } from '@/utils/forms/formValues';
 
 export type SaveStamp = Pick<Schemas['PlaceInput'], 'revision' | 'mutationId'>;
 
@@ -15,7 +15,7 @@ function toSharedInput({ position, ...values }: PlaceFormValues) {
     lat: position.lat,
     lon: position.lon,
     periodStart: Number(values.periodStart),
-    periodEnd: parseYear(values.periodEnd),
+    periodEnd: parseOptionalYear(values.periodEnd),
   };
 }
 

@@ -6,7 +6,7 @@ import type { Language } from '@/types/language';
 import { AppText } from './AppText';
 
 /** Reading text, split at blank lines. `language` selects the screen reader's voice. */
-export function Paragraphs({ text, language }: { text: string; language?: Language }) {
+export function ProseText({ text, language }: { text: string; language?: Language }) {
   return (
     <View style={{ gap: SPACING.lg }}>
       {text.split(/\n\s*\n/).map((paragraph, index) => (

@@ -10,7 +10,7 @@ import { TextScrim, TopScrim } from './TextScrim';
 import { TintedBackdrop } from './TintedBackdrop';
 import { Touchable } from './Touchable';
 
-interface HeroCardProps {
+interface CoverCardProps {
   imageUrl: string | null;
   /** The colour of the overline's dot, and of the card while it has no picture. */
   tintColor: string;
@@ -21,7 +21,7 @@ interface HeroCardProps {
   onPress: () => void;
 }
 
-export function HeroCard(props: HeroCardProps) {
+export function CoverCard(props: CoverCardProps) {
   const { imageUrl, tintColor, overline, period, title, description, onPress } = props;
   const { colors } = useTheme();
   return (
