@@ -2,12 +2,10 @@ import { authOperations } from './auth/routes.js';
 import { bundleOperations } from './bundles/routes.js';
 import { changeOperations } from './changes/routes.js';
 import { cityOperations } from './city/routes.js';
-import { curatedTourOperations } from './curated-tours/routes.js';
 import { historicalMapOperations } from './historical-maps/routes.js';
 import type { Operation } from './http/operation.js';
 import { meOperations } from './me/routes.js';
 import { mediaOperations } from './media/routes.js';
-import { ownTourOperations } from './own-tours/routes.js';
 import { peopleOperations } from './people/routes.js';
 import { placeEditingOperations } from './place-editing/routes.js';
 import { placeImportOperations } from './place-import/routes.js';
@@ -16,6 +14,7 @@ import { proposalOperations } from './proposals/routes.js';
 import { routingOperations } from './routing/routes.js';
 import { searchOperations } from './search/routes.js';
 import { topicOperations } from './topics/routes.js';
+import { tourAuthoringOperations } from './tour-authoring/routes.js';
 import { tourReportOperations } from './tour-reports/routes.js';
 import { tourOperations } from './tours/routes.js';
 import { webPageOperations } from './web-pages/routes.js';
@@ -31,8 +30,7 @@ export const operations: Operation[] = [
   ...topicOperations,
   ...tourOperations,
   ...bundleOperations,
-  ...ownTourOperations,
-  ...curatedTourOperations,
+  ...tourAuthoringOperations,
   ...tourReportOperations,
   ...authOperations,
   ...meOperations,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AuthoredTour } from '../../src/own-tours/schemas.js';
+import type { AuthoredTour } from '../../src/tour-authoring/schemas.js';
 import { insertPlace } from './fixtures.js';
 import type { Account, TestServer } from './testServer.js';
 

@@ -2,13 +2,13 @@ import { deleteTourBundles } from '../bundles/storage.js';
 import type { ServiceContext } from '../context.js';
 import { execute, runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
-import { assertPublishable } from '../tours/rules.js';
 import { recordCuratedChange } from './audit.js';
 import { lockAuthorAndTour, type TourRequest } from './author.js';
 import { issueTourCode } from './codes.js';
 import { getAuthoredTour } from './queries.js';
 import { assertNoHiddenStops, assertNotBarred } from './rules.js';
 import type { AuthoredTour } from './schemas.js';
+import { assertPublishable } from '../tours/rules.js';
 
 /** Publishes a draft, or changes whether a published tour is listed. A retry changes nothing. */
 export function publishTour(

@@ -1,7 +1,7 @@
 import { queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
-import { createTourNotFoundError } from '../tours/errors.js';
 import type { Author, TourRequest } from './author.js';
+import { createTourNotFoundError } from '../tours/errors.js';
 import type { AuthoredTour } from './schemas.js';
 
 // Expects a row called `tour`, and the language as $1.

@@ -3,9 +3,6 @@ import type pg from 'pg';
 import type { ServiceContext } from '../context.js';
 import { execute, queryOptionalRow, runInTransaction } from '../database/queries.js';
 import { assertCurrentRevision } from '../http/revisions.js';
-import { createTourNotFoundError } from '../tours/errors.js';
-import { assertPublishable } from '../tours/rules.js';
-import { planTourStops, replaceTourStops } from '../tours/stops.js';
 import { recordCuratedChange } from './audit.js';
 import { lockAuthorAndTour, type TourRequest } from './author.js';
 import { getAuthoredTour } from './queries.js';
@@ -15,6 +12,9 @@ import {
   assertNoHiddenStops,
   assertNotBarred,
 } from './rules.js';
+import { createTourNotFoundError } from '../tours/errors.js';
+import { assertPublishable } from '../tours/rules.js';
+import { planTourStops, replaceTourStops } from '../tours/stops.js';
 import type { AuthoredTour, TourInput } from './schemas.js';
 
 interface StoredTour {

@@ -1,8 +1,9 @@
 import { defineOperation, type Operation } from '../http/operation.js';
-import { toEducatorAuthor } from './author.js';
+import { toEducatorAuthor, toMuseumAuthor } from './author.js';
 import { createAuthoringOperations } from './authoringOperations.js';
 import { previewTourRoute } from './routePreview.js';
 import {
+  curatedTourInputSchema,
   ownTourInputSchema,
   publishInputSchema,
   routePreviewInputSchema,
@@ -20,7 +21,7 @@ const previewRoute = defineOperation({
   handle: ({ body }, context) => previewTourRoute(context, body.placeIds),
 });
 
-export const ownTourOperations: Operation[] = [
+export const tourAuthoringOperations: Operation[] = [
   previewRoute,
   ...createAuthoringOperations({
     resourceName: 'OwnTour',
@@ -31,5 +32,14 @@ export const ownTourOperations: Operation[] = [
     inputSchema: ownTourInputSchema,
     publishInputSchema,
     toAuthor: toEducatorAuthor,
+  }),
+  ...createAuthoringOperations({
+    resourceName: 'CuratedTour',
+    resourceLabel: 'curated tour',
+    access: 'editor',
+    readPath: '/admin/tours',
+    writePath: '/admin/tours',
+    inputSchema: curatedTourInputSchema,
+    toAuthor: toMuseumAuthor,
   }),
 ];

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import type { AuthoredTour } from '../../src/own-tours/schemas.js';
+import type { AuthoredTour } from '../../src/tour-authoring/schemas.js';
 import { useServerWithStreets } from '../support/testServer.js';
 import { createDraftTour, createPublishedTour, createTourEditInput } from '../support/tours.js';
 

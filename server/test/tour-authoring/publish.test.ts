@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { generateTourCode, issueTourCode } from '../../src/own-tours/codes.js';
+import { generateTourCode, issueTourCode } from '../../src/tour-authoring/codes.js';
 import { useServerWithStreets } from '../support/testServer.js';
 import { createDraftTour, createPublishedTour, createTourEditInput } from '../support/tours.js';
 

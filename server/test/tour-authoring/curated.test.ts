@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import type { AuthoredTour } from '../../src/own-tours/schemas.js';
+import type { AuthoredTour } from '../../src/tour-authoring/schemas.js';
 import { listChangeActions } from '../support/changes.js';
 import { createMp3, storeMedia } from '../support/mediaFixtures.js';
 import { useServerWithStreets } from '../support/testServer.js';
