@@ -4,8 +4,10 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE FUNCTION normalize_search_text(input text) RETURNS text
 LANGUAGE sql STABLE STRICT PARALLEL SAFE
 RETURN btrim(regexp_replace(
-  regexp_replace(lower(unaccent('unaccent', normalize(input, NFC))), '([aou])e', '\1', 'g'),
-  '[^[:alnum:]]+', ' ', 'g'
+  replace(replace(replace(
+    lower(unaccent('unaccent', normalize(input, NFC))), 'ae', 'a'), 'oe', 'o'), 'ue', 'u'),
+  -- Each match costs time, so the pattern passes over a single space.
+  '[^[:alnum:]]{2,}|[^[:alnum:] ]', ' ', 'g'
 ));
 
 -- Equal for all spellings of one name, such as Berliner Str. and Berlinerstraße.

@@ -96,7 +96,10 @@ DECLARE
   title_vector tsvector :=
     to_name_vector(concat_ws(' ', NEW.title_de, nullif(NEW.title_en, NEW.title_de)));
 BEGIN
-  DELETE FROM place_search WHERE place_id = NEW.id;
+  IF TG_OP = 'UPDATE' THEN
+    DELETE FROM place_search WHERE place_id = NEW.id;
+    DELETE FROM place_text_search WHERE place_id = NEW.id;
+  END IF;
   INSERT INTO place_search VALUES (
     NEW.id,
     to_search_key(NEW.title_de),
@@ -104,7 +107,6 @@ BEGIN
     title_vector,
     title_vector || to_name_vector(NEW.address)
   );
-  DELETE FROM place_text_search WHERE place_id = NEW.id;
   INSERT INTO place_text_search VALUES (
     NEW.id,
     to_tsvector('german', normalize_search_text(concat_ws(' ', NEW.title_de, NEW.summary_de, NEW.body_de)))
@@ -118,16 +120,19 @@ CREATE TRIGGER places_search_index
 AFTER INSERT OR UPDATE OF title_de, title_en, summary_de, summary_en, body_de, body_en, address
 ON places FOR EACH ROW EXECUTE FUNCTION index_place();
 
--- Inserting through the pending lists halves the time of an import. Merging them after each
--- statement spares searches from scanning them.
+-- Inserting through the pending lists halves the time of an import. Merging them once, at the
+-- commit, spares later searches from scanning them.
 CREATE FUNCTION merge_place_search_indexes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM gin_clean_pending_list('place_search_name_index'),
-    gin_clean_pending_list('place_search_title_key_index'),
-    gin_clean_pending_list('place_text_search_index');
+  IF current_setting('stadtspur.search_indexes_merged', true) IS DISTINCT FROM 'on' THEN
+    PERFORM set_config('stadtspur.search_indexes_merged', 'on', true),
+      gin_clean_pending_list('place_search_name_index'),
+      gin_clean_pending_list('place_search_title_key_index'),
+      gin_clean_pending_list('place_text_search_index');
+  END IF;
   RETURN NULL;
 END;
 $$;
 
-CREATE TRIGGER places_search_merge AFTER INSERT OR UPDATE ON places
-FOR EACH STATEMENT EXECUTE FUNCTION merge_place_search_indexes();
+CREATE CONSTRAINT TRIGGER places_search_merge AFTER INSERT OR UPDATE ON places
+DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION merge_place_search_indexes();
