@@ -30,6 +30,13 @@ CREATE TABLE places (
   imported_revision integer,
   created_at timestamptz NOT NULL DEFAULT now(),
   updated_at timestamptz NOT NULL DEFAULT now(),
+  -- The review queue's order. Unlike updated_at, it stays when an editor corrects a proposal.
+  -- Millisecond precision lets a page cursor carry it exactly.
+  submitted_at timestamptz(3) NOT NULL DEFAULT now(),
+  -- The texts in this language are the contributor's. Summaries and translations are the editors'.
+  submitted_language text NOT NULL DEFAULT 'de' CHECK (submitted_language IN ('de', 'en')),
+  -- The revision that the latest submission produced. A higher `revision` means an editor's change.
+  submitted_revision integer,
   FOREIGN KEY (topic_id, category) REFERENCES categories (topic_id, key),
   UNIQUE (topic_id, external_id),
   CHECK (coalesce(title_de, title_en) IS NOT NULL),
@@ -40,7 +47,12 @@ CREATE TABLE places (
 -- Counts the places of a topic or category without reading their rows.
 CREATE INDEX places_category_index ON places (topic_id, category, status);
 CREATE INDEX places_created_by_index ON places (created_by) WHERE created_by IS NOT NULL;
-CREATE INDEX places_pending_index ON places (updated_at, id) WHERE status = 'pending';
+CREATE INDEX places_pending_index ON places (submitted_at, id) WHERE status = 'pending';
+CREATE INDEX places_unpublished_index ON places (status) WHERE status IN ('archived', 'rejected');
+-- Finds an imported ID in any topic.
+CREATE INDEX places_external_id_index ON places (external_id) WHERE external_id IS NOT NULL;
+-- Finds the published places next to a proposal.
+CREATE INDEX places_position_index ON places (lat, lon) WHERE status = 'published';
 
 CREATE TABLE place_media (
   place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE,

@@ -98,3 +98,17 @@ EXECUTE FUNCTION advance_content_version();
 CREATE CONSTRAINT TRIGGER tours_deleted_content_version AFTER DELETE ON tours
 DEFERRABLE INITIALLY DEFERRED FOR EACH ROW WHEN (OLD.curated)
 EXECUTE FUNCTION advance_content_version();
+
+-- Clients choose tour IDs. A deleted tour's ID stays taken, so that neither a delayed retry nor
+-- another account can put a tour behind its links and downloads.
+CREATE TABLE deleted_tours (id uuid PRIMARY KEY);
+
+CREATE FUNCTION record_deleted_tour() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO deleted_tours (id) VALUES (OLD.id) ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END;
+$$;
+
+CREATE TRIGGER tours_deleted_id AFTER DELETE ON tours
+FOR EACH ROW EXECUTE FUNCTION record_deleted_tour();

@@ -84,6 +84,11 @@ CREATE TABLE place_text_search (
 CREATE INDEX place_search_name_index ON place_search USING gin (name_vector);
 CREATE INDEX place_search_title_key_index ON place_search
 USING gin (title_key_de gin_trgm_ops, title_key_en gin_trgm_ops);
+-- The editors' list pages through all places by title, in either language.
+CREATE INDEX place_search_order_de_index
+ON place_search ((coalesce(title_key_de, title_key_en) COLLATE "C"), place_id);
+CREATE INDEX place_search_order_en_index
+ON place_search ((coalesce(title_key_en, title_key_de) COLLATE "C"), place_id);
 CREATE INDEX place_text_search_index ON place_text_search USING gin (text_vector);
 
 -- With fastupdate, every search after an import would scan a list of pending entries.
