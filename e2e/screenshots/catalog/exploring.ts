@@ -14,7 +14,8 @@ const createSearchAction =
   };
 
 export const EXPLORING_SCREENS: Screen[] = [
-  { name: 'welcome', route: 'welcome', preferences: { hasSeenWelcome: false } },
+  // Welcome has no route: it covers the first screen that a new user opens.
+  { name: 'welcome', route: '(main)/index', preferences: { hasSeenWelcome: false } },
   {
     name: 'map',
     route: '(main)/index',
