@@ -98,3 +98,15 @@ test('a warm start shows the pins while the server is unreachable', async ({ ope
   await expect(markers).not.toHaveCount(0);
   await expect(device.page.getByText(/You are offline/)).toBeVisible();
 });
+
+test('a list mounts no further rows while a place covers it', async ({ openApp }) => {
+  const { page } = await openApp('/nearby');
+  const distances = page.getByText(/^\d+\sm$/);
+  await expect(distances.first()).toBeVisible();
+
+  await distances.first().click();
+  await expect(page.getByRole('button', { name: 'Navigate' })).toBeVisible();
+
+  // The seed data has more than 40 places in range, and a screen holds about ten rows.
+  expect(await distances.count()).toBeLessThan(25);
+});
