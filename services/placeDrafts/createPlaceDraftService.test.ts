@@ -27,11 +27,11 @@ async function createEnvironment(fileNames: string[] = []) {
   const values = { ...toProposalVersion(createProposal()).values, media };
   const submitDraft = (overrides = {}) =>
     draft.submit(BASE, { ...values, ...overrides }, jest.fn());
-  return { ...environment, draft, values, submit };
+  return { ...environment, draft, values, submitDraft };
 }
 
 test('after a restart, only the files that failed are uploaded, from the current directory', async () => {
-  const { adapters, api, submit, values } = await createEnvironment(['a.jpg', 'b.jpg']);
+  const { adapters, api, submitDraft, values } = await createEnvironment(['a.jpg', 'b.jpg']);
   api.onPost('/media').replyOnce(201, { id: 'media-a' }).onPost('/media').networkErrorOnce();
   await expect(submitDraft()).rejects.toMatchObject({ code: 'unreachable' });
 
@@ -48,7 +48,7 @@ test('after a restart, only the files that failed are uploaded, from the current
 });
 
 test('a 401 keeps the draft and its files', async () => {
-  const { adapters, api, draft, submit, values } = await createEnvironment(['a.jpg']);
+  const { adapters, api, draft, submitDraft, values } = await createEnvironment(['a.jpg']);
   api.onPost('/media').reply(401, { code: 'unauthenticated' });
 
   await expect(submitDraft()).rejects.toMatchObject({ status: 401 });
@@ -58,7 +58,7 @@ test('a 401 keeps the draft and its files', async () => {
 });
 
 test('an accepted proposal leaves no draft and no file', async () => {
-  const { adapters, api, draft, submit } = await createEnvironment(['a.jpg']);
+  const { adapters, api, draft, submitDraft } = await createEnvironment(['a.jpg']);
   api.onPost('/media').reply(201, { id: 'media-a' }).onPut(PROPOSAL_URL).reply(200, {});
 
   await submitDraft();
@@ -68,7 +68,7 @@ test('an accepted proposal leaves no draft and no file', async () => {
 });
 
 test('a retry after a lost answer repeats the same mutation', async () => {
-  const { api, submit } = await createEnvironment();
+  const { api, submitDraft } = await createEnvironment();
   api.onPut(PROPOSAL_URL).timeoutOnce().onPut(PROPOSAL_URL).reply(200, {});
   await expect(submitDraft()).rejects.toThrow();
 
@@ -84,7 +84,7 @@ test.each([
 ])(
   'an edit after an unanswered save that %s is a new mutation',
   async (_name, wasApplied, revision) => {
-    const { api, submit } = await createEnvironment();
+    const { api, submitDraft } = await createEnvironment();
     api.onPut(PROPOSAL_URL).timeoutOnce().onPut(PROPOSAL_URL).reply(200, {});
     await expect(submitDraft()).rejects.toThrow();
     const [{ mutationId }] = listSentInputs(api);
@@ -101,7 +101,7 @@ test.each([
 );
 
 test('an upload that the server has purged is sent again', async () => {
-  const { api, submit } = await createEnvironment(['a.jpg']);
+  const { api, submitDraft } = await createEnvironment(['a.jpg']);
   api
     .onPost('/media')
     .replyOnce(201, { id: 'purged' })
@@ -116,7 +116,7 @@ test('an upload that the server has purged is sent again', async () => {
 });
 
 test('a draft is not sent as another account that signs in during the upload', async () => {
-  const { api, services, submit } = await createEnvironment(['a.jpg']);
+  const { api, services, submitDraft } = await createEnvironment(['a.jpg']);
   api.onPost('/media').reply(async () => {
     await services.session.start('other-token', createUser('editor'));
     return [201, { id: 'media-a' }];
