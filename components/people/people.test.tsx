@@ -69,7 +69,7 @@ it('names the author of a change by address when they have no display name', asy
   ]);
 
   expect(await screen.findByText('Steinernes Haus')).toBeOnTheScreen();
-  expect(await screen.findByText(`${EDITOR.email} · 18 May 2026`)).toBeOnTheScreen();
+  expect(await screen.findByText(`18 May 2026 · ${EDITOR.email}`)).toBeOnTheScreen();
 });
 
 it('explains an empty change history', async () => {
