@@ -33,14 +33,18 @@ export function EditedTourView({ scope, children }: EditedTourViewProps) {
 
   if (content) {
     return (
-      <QueryView query={cityQuery} renderFrame={renderFrame}>
+      <QueryView shape="fields" query={cityQuery} renderFrame={renderFrame}>
         {(city) => children({ id, scope, content, tour, draft, city })}
       </QueryView>
     );
   }
   const isSynced = syncQuery.isSuccess && !syncQuery.isFetching;
   return (
-    <QueryView query={{ ...syncQuery, data: isSynced || undefined }} renderFrame={renderFrame}>
+    <QueryView
+      shape="fields"
+      query={{ ...syncQuery, data: isSynced || undefined }}
+      renderFrame={renderFrame}
+    >
       {() =>
         renderFrame(
           <StatusView

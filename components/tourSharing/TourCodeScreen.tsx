@@ -45,7 +45,7 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
     >
       <View style={styles.heading}>
         <Overline isCentered>{joinLabels(t('myTours.status.published'), listing)}</Overline>
-        <AppText role="heading" variant="heading" isCentered>
+        <AppText role="heading" variant="heading" numberOfLines={3} isCentered>
           {tour.title}
         </AppText>
       </View>
