@@ -67,7 +67,7 @@ export function ChangeRow({ change, people }: ChangeRowProps) {
         <AppText variant="rowTitle" numberOfLines={3}>
           {formatSubject()}
         </AppText>
-        <AppText variant="secondary">{joinLabels(actor, formatDate(change.createdAt))}</AppText>
+        <AppText variant="secondary">{joinLabels(formatDate(change.createdAt), actor)}</AppText>
       </View>
     </View>
   );
