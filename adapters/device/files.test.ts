@@ -24,6 +24,12 @@ it('replaces a file and leaves no temporary file', async () => {
   expect(await fileAdapter.listDirectory('replace')).toEqual(['a.json']);
 });
 
+it('reads a write that was interrupted before its last move', async () => {
+  new File(Paths.document, 'interrupted.json.pending').write('text');
+
+  expect(await fileAdapter.readText('interrupted.json')).toBe('text');
+});
+
 it.each(['remove/directory', 'remove/directory/a.json'])('removes %s', async (path) => {
   await fileAdapter.writeText('remove/directory/a.json', 'text');
   await fileAdapter.remove(path);

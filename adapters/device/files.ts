@@ -12,8 +12,15 @@ function prepareFile(path: string): File {
   return file;
 }
 
+/** An overwriting move deletes its target first, so a terminated app can leave only this file. */
+function applyPendingWrite(path: string): void {
+  const pendingFile = getFile(`${path}.pending`);
+  if (pendingFile.exists) pendingFile.moveSync(getFile(path), { overwrite: true });
+}
+
 export const fileAdapter: FileAdapter = {
   async readText(path) {
+    applyPendingWrite(path);
     const file = getFile(path);
     return file.exists ? file.text() : null;
   },
@@ -23,10 +30,12 @@ export const fileAdapter: FileAdapter = {
     const temporaryFile = prepareFile(`${path}.partial`);
     temporaryFile.create({ overwrite: true });
     temporaryFile.write(text);
-    temporaryFile.moveSync(getFile(path), { overwrite: true });
+    temporaryFile.moveSync(getFile(`${path}.pending`), { overwrite: true });
+    applyPendingWrite(path);
   },
 
   async remove(path) {
+    applyPendingWrite(path);
     // `exists` is false when the entry is of the other kind.
     [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete();
   },
