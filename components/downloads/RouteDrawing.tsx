@@ -4,6 +4,7 @@ import Svg, { Circle, Defs, Pattern, Polyline, Rect } from 'react-native-svg';
 
 import { useRouteColors } from '@/components/map/useRouteColors';
 import { StopNumber } from '@/components/tours/StopNumber';
+import { MIN_TOUCH_SIZE } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useLocationFix } from '@/hooks/location/useLocationFix';
 import type { Tour } from '@/types/api';
@@ -47,7 +48,8 @@ export function RouteDrawing({
   const isUserNear = fix && calculateDistanceToPolylineM(fix, routePoints) <= MAX_USER_DISTANCE_M;
   const camera = calculateFittedCamera(
     isUserNear ? [...routePoints, fix] : routePoints,
-    size,
+    // A sketch cannot be panned, so its stops stay clear of the buttons at both sides.
+    { ...size, width: size.width - 2 * MIN_TOUCH_SIZE },
     insets,
   );
   if (!camera) return null;

@@ -103,7 +103,7 @@ export function acknowledgeSave(
     draft.submittedContent && isSameContent(draft.submittedContent, savedContent);
   return {
     ...draft,
-    // Not the response's content: any normalisation by the server would count as a new edit.
+    // Not the response's content, because normalisation by the server would count as a new edit.
     base: { ...toDraftBase(tour), content: savedContent },
     pendingSave: null,
     submittedContent: isSubmissionSaved ? null : draft.submittedContent,
