@@ -4,6 +4,7 @@ import Sortable, {
   type SortableGridRenderItem,
 } from 'react-native-sortables';
 
+import { SORTABLE_LIST_PROPS } from '@/components/ui/sortableListProps';
 import { SPACING } from '@/config/theme';
 import type { City } from '@/types/api';
 import type { DraftStop, TourScope } from '@/types/tourAuthoring';
@@ -50,14 +51,10 @@ export const SortableStops = memo(function SortableStops({
 
   return (
     <Sortable.Grid
-      customHandle
-      columns={1}
+      {...SORTABLE_LIST_PROPS}
       data={stops}
       renderItem={renderItem}
       rowGap={SPACING.sm}
-      overDrag="vertical"
-      activeItemScale={1.02}
-      dragActivationDelay={0}
       scrollableRef={scrollRef}
       onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
     />

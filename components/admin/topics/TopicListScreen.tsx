@@ -11,6 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
 import { useContentStyle } from '@/components/ui/useContentStyle';
+import { SORTABLE_LIST_PROPS } from '@/components/ui/sortableListProps';
 import { SPACING } from '@/config/theme';
 import { useAdminTopics, useTopicReorder } from '@/hooks/admin/useAdminTopics';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -48,13 +49,9 @@ export function TopicListScreen() {
       <>
         {topics.length > 1 && <AppText variant="secondary">{t('admin.topics.orderHint')}</AppText>}
         <Sortable.Grid
-          customHandle
-          columns={1}
+          {...SORTABLE_LIST_PROPS}
           data={topics}
           rowGap={SPACING.md}
-          overDrag="vertical"
-          activeItemScale={1.02}
-          dragActivationDelay={0}
           scrollableRef={scrollRef}
           onDragEnd={({ fromIndex, toIndex }) => moveTopic(fromIndex, toIndex)}
           renderItem={({ item, index }) => (
