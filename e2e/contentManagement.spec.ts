@@ -7,6 +7,7 @@ import type { AdminTopic } from '@/types/admin';
 import type { Schemas, Topic } from '@/types/api';
 
 import { fetchJson, fetchSession } from './support/api';
+import { dragListItem } from './support/dragListItem';
 import { expect, test } from './support/fixtures';
 import { createAuthorization } from './support/signIn';
 import { pressButton } from './support/tours';
@@ -112,11 +113,10 @@ test('dragging a topic to the top changes the order for visitors', async ({ open
   const editor = await openApp('/admin/topics', { session });
   const { page } = editor;
 
-  await page.getByTestId(`drag-handle-${topicIds[1]}`).hover();
-  const target = await page.getByTestId(`drag-handle-${topicIds[0]}`).boundingBox();
-  await page.mouse.down();
-  await page.mouse.move((target?.x ?? 0) + 24, target?.y ?? 0, { steps: 20 });
-  await page.mouse.up();
+  await dragListItem(
+    page.getByTestId(`drag-handle-${topicIds[1]}`),
+    page.getByTestId(`drag-handle-${topicIds[0]}`),
+  );
   await expect.poll(async () => (await fetchTopicIds())[0]).toBe(topicIds[1]);
 
   await pressButton(page, /^Move up: .*1848/);

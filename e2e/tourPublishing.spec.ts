@@ -1,4 +1,5 @@
 import { fetchPlaceByTitle, fetchSession } from './support/api';
+import { dragListItem } from './support/dragListItem';
 import { expect, test } from './support/fixtures';
 import { createEmail, signIn } from './support/signIn';
 import {
@@ -95,11 +96,7 @@ test('a reordered published tour reaches the class only on Save', async ({ openA
   const { page } = educator;
   await pressButton(page, 'Edit');
 
-  await page.getByTestId('drag-handle-1').hover();
-  const { x, y } = (await page.getByTestId('drag-handle-2').boundingBox()) ?? { x: 0, y: 0 };
-  await page.mouse.down();
-  await page.mouse.move(x + 28, y + 50, { steps: 20 });
-  await page.mouse.up();
+  await dragListItem(page.getByTestId('drag-handle-1'), page.getByTestId('drag-handle-2'));
   await expect(page.getByRole('button', { name: /^1 Katharinenkirche Add a note/ })).toBeVisible();
   await educator.launch('/my-tours');
   await pressButton(page, /Has changes that are not saved yet/);
