@@ -28,7 +28,7 @@ export function emulateFontScale(fontScale: number): void {
 
   const scaledElements = new WeakSet<Element>();
   function scaleNewText() {
-    for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
+    for (const element of Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR))) {
       if (scaledElements.has(element)) continue;
       scaledElements.add(element);
       const scale = Math.min(fontScale, findMaxScale(element));
