@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import type { Browser, ViewportSize } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 import { resources } from '@/locales';
@@ -17,6 +17,8 @@ export interface SceneSettings {
   language: Language;
   fontScale: number;
   pixelRatio: number;
+  /** The size at which a scene opens. */
+  viewport: ViewportSize;
 }
 
 /** Drops route groups and `index`: `(main)/index` becomes `/`. */
@@ -68,6 +70,7 @@ export class SceneLoader {
     if (!this.current || this.current.scene.account !== scene.account) return undefined;
     if (![scene, this.current.scene].every(canShareDevice)) return undefined;
     const { device } = this.current;
+    await device.page.setViewportSize(this.settings.viewport);
     await device.page.evaluate((href) => window.router.replace(href), path);
     return device;
   }

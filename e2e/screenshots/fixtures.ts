@@ -10,7 +10,7 @@ export interface SceneOptions {
 
 export const test = base.extend<object, SceneOptions & { sceneLoader: SceneLoader }>({
   sceneSettings: [
-    { language: 'en', fontScale: 1, pixelRatio: 1 },
+    { language: 'en', fontScale: 1, pixelRatio: 1, viewport: { width: 390, height: 844 } },
     { option: true, scope: 'worker' },
   ],
 

@@ -4,13 +4,17 @@ import baseConfig from '../playwright.config';
 import type { SceneOptions } from './fixtures';
 import { DISPLAY_SETTINGS, VARIANTS } from './variants';
 
-const languages = [...new Set(VARIANTS.map(({ language }) => language))];
+const firstVariants = VARIANTS.filter(
+  (variant) => variant === VARIANTS.find(({ language }) => language === variant.language),
+);
 
 export default defineConfig<object, SceneOptions>({
   ...baseConfig,
   testMatch: 'capture.ts',
-  projects: languages.map((language) => ({
+  // Each language changes only its own sample content.
+  workers: firstVariants.length,
+  projects: firstVariants.map(({ language, viewport }) => ({
     name: language,
-    use: { sceneSettings: { language, ...DISPLAY_SETTINGS } },
+    use: { sceneSettings: { language, viewport, ...DISPLAY_SETTINGS } },
   })),
 });

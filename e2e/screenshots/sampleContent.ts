@@ -61,13 +61,22 @@ async function fetchPublicContent(api: APIRequestContext, language: Language) {
   };
 }
 
+/** Retries, because another worker's request for `email` replaces the mailed code. */
+async function fetchSharedSession(api: APIRequestContext, email: string) {
+  let session!: Schemas['Session'];
+  await expect(async () => {
+    session = await fetchSession(api, email);
+  }).toPass({ timeout: 20_000 });
+  return session;
+}
+
 async function createSessions(api: APIRequestContext) {
-  const editor = await fetchSession(api, 'editor@example.org');
+  const editor = await fetchSharedSession(api, 'editor@example.org');
   const email = createEmail();
   await sendJson(api, editor, 'POST', '/admin/people/grant', { email, role: 'contributor' });
   const contributor = await fetchSession(api, email);
   contributor.user = await sendJson(api, contributor, 'PATCH', '/me', { displayName: 'Sam Roth' });
-  return { editor, contributor, educator: await fetchSession(api, 'educator@example.org') };
+  return { editor, contributor, educator: await fetchSharedSession(api, 'educator@example.org') };
 }
 
 /** Picks published content, and creates tours, proposals and a report under a new account. */

@@ -13,15 +13,17 @@ export const DISPLAY_SETTINGS = { fontScale: Number(FONT_SCALE), pixelRatio: Num
 
 /** The combinations whose name, such as `de-360-dark`, matches the pattern in VARIANT. */
 export const VARIANTS = LANGUAGES.flatMap((language) =>
-  VIEWPORTS.flatMap(({ width, height }) =>
+  VIEWPORTS.flatMap((viewport) =>
     COLOR_SCHEMES.map((colorScheme) => ({
-      name: `${language}-${width}-${colorScheme}${FONT_SCALE === '1' ? '' : `-text${FONT_SCALE}x`}`,
+      name: `${language}-${viewport.width}-${colorScheme}${FONT_SCALE === '1' ? '' : `-text${FONT_SCALE}x`}`,
       language,
       colorScheme,
-      viewport: { width, height: Number(process.env.VIEWPORT_HEIGHT ?? height) },
+      viewport,
     })),
   ),
 ).filter(({ name }) => new RegExp(VARIANT).test(name));
+
+export type Variant = (typeof VARIANTS)[number];
 
 if (VARIANTS.length === 0) {
   throw new Error(`VARIANT=${VARIANT} matches no variant name, such as de-360-dark`);

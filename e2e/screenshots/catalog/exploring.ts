@@ -65,8 +65,19 @@ export const EXPLORING_SCREENS: Screen[] = [
       remembrance: { getPath: ({ sensitivePlace }) => `/places/${sensitivePlace.id}` },
       'no-picture': { getPath: ({ placeWithoutPicture }) => `/places/${placeWithoutPicture.id}` },
       'media-error': { stubs: { '/media/*': 500 } },
+      scrolled: {
+        act: ({ page, t }) => page.getByText(t('places.showOnMap')).scrollIntoViewIfNeeded(),
+      },
       gallery: { act: ({ press, t }) => press(t('places.enlargePicture', { number: 1 })) },
     },
+  },
+  // The error boundary has no route. A place without its fields makes the screen throw.
+  {
+    name: 'crash',
+    route: 'places/[id]',
+    getPath: ({ place }) => `/places/${place.id}`,
+    stubs: { '/places/*': {} },
+    act: ({ page, t }) => page.getByRole('heading', { name: t('common.crashTitle') }).waitFor(),
   },
   { name: 'not-found', route: '+not-found', getPath: () => '/unknown' },
 ];
