@@ -9,10 +9,12 @@ import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useContentStyle } from '@/components/ui/useContentStyle';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useClosedProposalDrafts } from '@/hooks/placeEditing/useClosedProposalDrafts';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
 import { useOwnProposals } from '@/hooks/placeEditing/useProposals';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
+import { ClosedDraftCard } from './ClosedDraftCard';
 import { ProposalCard } from './ProposalCard';
 
 export function MyProposalsScreen() {
@@ -22,6 +24,7 @@ export function MyProposalsScreen() {
   const query = useOwnProposals();
   const refreshProps = usePullToRefresh(query.refetch);
   const hasDraft = useHasPlaceDraft('proposal', null);
+  const closedDrafts = useClosedProposalDrafts(query.data);
 
   const footer = (
     <ActionBar>
@@ -50,6 +53,17 @@ export function MyProposalsScreen() {
             data={proposals}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <ProposalCard proposal={item} />}
+            ListHeaderComponent={
+              <>
+                {closedDrafts.map((draft) => (
+                  <ClosedDraftCard
+                    key={draft.base.placeId}
+                    draft={draft}
+                    isWithdrawn={!proposals.some(({ id }) => id === draft.base.placeId)}
+                  />
+                ))}
+              </>
+            }
             ListEmptyComponent={
               <EmptyList
                 icon="create-outline"

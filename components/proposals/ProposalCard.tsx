@@ -13,6 +13,7 @@ import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
 import type { ProposalSummary } from '@/types/placeEditing';
+import { isProposalEditable } from '@/utils/placeForm/isProposalEditable';
 
 import { useProposedLabel } from './useProposedLabel';
 
@@ -21,7 +22,7 @@ export function ProposalCard({ proposal }: { proposal: ProposalSummary }) {
   const router = useRouter();
   const { id, status, rejectReason } = proposal;
   const proposedLabel = useProposedLabel(proposal.submittedAt);
-  const isEditable = status === 'pending' || status === 'rejected';
+  const isEditable = isProposalEditable(status);
   const hasDraft = useHasPlaceDraft('proposal', id) && isEditable;
   const href: Href = isEditable ? `/proposals/${id}` : `/places/${id}`;
   const openProposal = () => router.push(href);

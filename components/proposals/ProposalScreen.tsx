@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PlaceFormScreen } from '@/components/placeForm/PlaceFormScreen';
+import { isProposalEditable } from '@/utils/placeForm/isProposalEditable';
 
 import { WithdrawButton } from './WithdrawButton';
 
@@ -16,7 +17,7 @@ export function ProposalScreen() {
       title={t(id ? 'proposals.edit' : 'proposals.create')}
       fallbackHref="/proposals"
       renderActions={({ placeId, status }) =>
-        (status === 'pending' || status === 'rejected') && <WithdrawButton placeId={placeId} />
+        isProposalEditable(status) && <WithdrawButton placeId={placeId} />
       }
     />
   );

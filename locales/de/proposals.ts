@@ -23,6 +23,18 @@ export const proposals: typeof english = {
     rejected: 'Abgelehnt',
     archived: 'Archiviert',
   },
+  closedDraft: {
+    title: 'Nicht gesendete Änderungen',
+    approved:
+      'Das Museum hat diesen Ort angenommen, bevor Sie Ihre letzten Änderungen gesendet haben. Ändern kann ihn jetzt nur die Redaktion: Geben Sie ihr Ihre Fassung weiter.',
+    withdrawn:
+      'Dieser Vorschlag wurde zurückgezogen, bevor Sie Ihre letzten Änderungen gesendet haben. Sie können Ihre Fassung in einen neuen Vorschlag kopieren.',
+    read: 'Meine Fassung lesen',
+    sheetTitle: 'Ihre Fassung',
+    share: 'Teilen oder kopieren',
+    shareFailed: 'Der Text konnte nicht geteilt werden. Halten Sie ihn zum Kopieren gedrückt.',
+    discardMessage: 'Ihre Fassung dieses Vorschlags wird von diesem Gerät entfernt.',
+  },
   withdraw: {
     button: 'Vorschlag zurückziehen',
     title: 'Vorschlag zurückziehen?',

@@ -21,6 +21,18 @@ export const proposals = {
     rejected: 'Rejected',
     archived: 'Archived',
   },
+  closedDraft: {
+    title: 'Unsent changes',
+    approved:
+      'The museum approved this place before you sent your last changes. Only its editors can change it now, so pass your version on to them.',
+    withdrawn:
+      'This proposal was withdrawn before you sent your last changes. You can copy your version into a new proposal.',
+    read: 'Read my version',
+    sheetTitle: 'Your version',
+    share: 'Share or copy',
+    shareFailed: 'The text could not be shared. Touch and hold it to copy it.',
+    discardMessage: 'Your version of this proposal is removed from this phone.',
+  },
   withdraw: {
     button: 'Withdraw proposal',
     title: 'Withdraw this proposal?',

@@ -1,0 +1,95 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { createProposal } from '@/test/placeEditingFixtures';
+import { pressButton } from '@/test/renderApp';
+import { renderAsRole } from '@/test/renderSignedIn';
+import { createUser } from '@/test/signedIn';
+import type { Proposal } from '@/types/placeEditing';
+import { toProposalVersion } from '@/utils/placeForm/placeVersions';
+
+const UNSENT_BODY = 'From the city archive.';
+const APPROVED = createProposal({ status: 'published' });
+const REJECTED = createProposal({ status: 'rejected', rejectReason: 'Name a source.' });
+
+function renderProposals(proposals: Proposal[], path = '/proposals') {
+  return renderAsRole('contributor', path, (api) =>
+    api.onGet('/me/proposals').reply(200, proposals),
+  );
+}
+
+async function renderWithDraft(
+  proposals: Proposal[],
+  { path = '/proposals', userId = createUser('contributor').id } = {},
+) {
+  const app = await renderProposals(proposals, path);
+  const base = toProposalVersion(createProposal());
+  const { placeId } = base;
+  const draft = app.services.placeDrafts.openDraft({ userId, mode: 'proposal', placeId });
+  await act(async () => draft.save(base, { ...base.values, body: { de: '', en: UNSENT_BODY } }));
+  return { ...app, draft };
+}
+
+test('the list shows each status, and the reason for a rejection', async () => {
+  await renderProposals([createProposal({ id: 'proposal-2' }), REJECTED]);
+
+  expect(await screen.findByText('Waiting for review')).toBeOnTheScreen();
+  expect(screen.getByText('Name a source.')).toBeOnTheScreen();
+});
+
+test('a rejected proposal leads to its form', async () => {
+  const { getPathname } = await renderProposals([REJECTED]);
+
+  await pressButton('Edit and resubmit');
+
+  expect(getPathname()).toBe('/proposals/proposal-1');
+});
+
+describe('unsent changes', () => {
+  test('to a pending proposal are marked on its card only', async () => {
+    await renderWithDraft([createProposal()]);
+
+    expect(await screen.findByText('Changes not sent yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Read my version')).toBeNull();
+  });
+
+  test('to an approved proposal are pointed out on the Account tab', async () => {
+    await renderWithDraft([APPROVED], { path: '/account' });
+
+    expect(await screen.findByText('Unsent changes')).toBeOnTheScreen();
+  });
+
+  test('to an approved proposal can be read and shared', async () => {
+    const { adapters } = await renderWithDraft([APPROVED]);
+    expect(await screen.findByText(/approved this place before/)).toBeOnTheScreen();
+
+    await pressButton('Read my version');
+    await pressButton('Share or copy');
+
+    expect(screen.getByText(UNSENT_BODY)).toBeOnTheScreen();
+    expect(adapters.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(UNSENT_BODY));
+  });
+
+  test('to an approved proposal are discarded only after a confirmation', async () => {
+    const { draft } = await renderWithDraft([APPROVED]);
+    await pressButton('Discard changes');
+    expect(draft.read()).toBeDefined();
+
+    await pressButton('Discard');
+
+    expect(draft.read()).toBeUndefined();
+    expect(screen.queryByText('Read my version')).toBeNull();
+  });
+
+  test('to a proposal that was withdrawn on another device are still offered', async () => {
+    await renderWithDraft([]);
+
+    expect(await screen.findByText(/was withdrawn before/)).toBeOnTheScreen();
+  });
+
+  test('of another account on the device are not shown', async () => {
+    await renderWithDraft([APPROVED], { userId: 'other-id' });
+
+    expect(await screen.findByText('Published')).toBeOnTheScreen();
+    expect(screen.queryByText('Read my version')).toBeNull();
+  });
+});
