@@ -30,7 +30,7 @@ const routeStepSchema = z
   })
   .meta({ id: 'RouteStep' });
 
-export const routeLegSchema = z
+const routeLegSchema = z
   .object({
     distanceM: z.int(),
     polylineIndex: z.int().describe('The polyline point at which the leg starts.'),
