@@ -6,7 +6,7 @@ import type { ServiceContext } from '../context.js';
 import { runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { lockMedia, updateMediaDescriptions } from '../media/attachments.js';
-import { refreshStaleTourRoutes } from '../tours/walkingRoute.js';
+import { refreshTourRoutesAfterEdit } from '../tours/walkingRoute.js';
 import { getEditablePlace } from './queries.js';
 import type { EditablePlace, PlaceInput } from './schemas.js';
 import {
@@ -41,11 +41,7 @@ async function editPlace(
     await write(transaction);
     return getEditablePlace(transaction, placeId);
   });
-  if (place.tourCount === 0) return place;
-  // The edit is committed, so a failure here is left to the maintenance task.
-  await refreshStaleTourRoutes(context).catch((error: unknown) => {
-    context.logger.error({ err: error }, 'Recomputing tour routes after a place edit failed');
-  });
+  if (place.tourCount > 0) await refreshTourRoutesAfterEdit(context);
   return place;
 }
 

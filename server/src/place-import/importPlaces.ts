@@ -3,7 +3,7 @@ import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction, type Queryable } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
-import { refreshStaleTourRoutes } from '../tours/walkingRoute.js';
+import { refreshTourRoutesAfterEdit } from '../tours/walkingRoute.js';
 import { isPlannedWrite, type PlannedWrite } from './importPlanner.js';
 import { planImport } from './planImport.js';
 import { insertPlaces, updatePlaces } from './queries.js';
@@ -62,6 +62,6 @@ export async function importPlaces(
       });
     }
   });
-  if (!dryRun) await refreshStaleTourRoutes(context);
+  if (!dryRun) await refreshTourRoutesAfterEdit(context);
   return report;
 }

@@ -11,7 +11,7 @@ import {
   lockMedia,
   updateMediaDescriptions,
 } from '../media/attachments.js';
-import { refreshStaleTourRoutes } from '../tours/walkingRoute.js';
+import { refreshTourRoutesAfterEdit } from '../tours/walkingRoute.js';
 import {
   getAdminTopic,
   listAdminTopics,
@@ -100,7 +100,7 @@ export async function saveTopic(context: ServiceContext, edit: TopicEdit): Promi
     return getAdminTopic(transaction, edit.id);
   });
   // The topic's status decides whether tours show their stops at its places.
-  await refreshStaleTourRoutes(context);
+  await refreshTourRoutesAfterEdit(context);
   return topic;
 }
 

@@ -96,3 +96,10 @@ export async function refreshStaleTourRoutes({
   }
   return staleTours.length;
 }
+
+/** The edit is already saved, so a failure is only logged and left to the maintenance task. */
+export async function refreshTourRoutesAfterEdit(context: ServiceContext): Promise<void> {
+  await refreshStaleTourRoutes(context).catch((error: unknown) => {
+    context.logger.error({ err: error }, 'Recomputing tour routes after an edit failed');
+  });
+}
