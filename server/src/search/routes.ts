@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { runOnConnection } from '../database/queries.js';
 import { defineOperation } from '../http/operation.js';
 import { searchHitSchema, searchQuerySchema } from './schemas.js';
 import { searchCity } from './service.js';
@@ -13,6 +14,7 @@ export const searchOperations = [
     access: 'public',
     query: searchQuerySchema,
     response: z.array(searchHitSchema),
-    handle: ({ query, language }, { pool }) => searchCity(pool, query.q, language),
+    handle: ({ query, language }, { pool }) =>
+      runOnConnection(pool, (connection) => searchCity(connection, query.q, language)),
   }),
 ];
