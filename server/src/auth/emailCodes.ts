@@ -12,30 +12,17 @@ import {
   consumeRateLimit,
   deleteRateLimits,
   refundRateLimit,
-  type RateLimit,
 } from '../http/rateLimit.js';
 import { createCodeMail } from './codeMail.js';
+import {
+  applyEmailLimits,
+  CLIENT_REQUEST_LIMIT,
+  EMAIL_FAILURE_LIMITS,
+  EMAIL_REQUEST_LIMITS,
+  type CodeRequester,
+} from './limits.js';
 import { deleteEmailCode, replaceEmailCode, reserveCodeAttempt } from './queries.js';
 import { CODE_LENGTH, type CodePurpose, type CodeVerification } from './schemas.js';
-
-export const EMAIL_REQUEST_LIMIT: RateLimit = {
-  name: 'code_requests',
-  maxCount: 5,
-  windowSec: 15 * 60,
-};
-
-export const EMAIL_FAILURE_LIMIT: RateLimit = {
-  name: 'code_failures',
-  maxCount: 15,
-  windowSec: 60 * 60,
-};
-
-// Allows 300 clients behind one IP address to each reach EMAIL_REQUEST_LIMIT.
-export const CLIENT_REQUEST_LIMIT: RateLimit = {
-  name: 'code_requests_per_client',
-  maxCount: 300 * EMAIL_REQUEST_LIMIT.maxCount,
-  windowSec: EMAIL_REQUEST_LIMIT.windowSec,
-};
 
 const SALT_BYTE_COUNT = 16;
 const HASH_BYTE_COUNT = 32;
@@ -46,21 +33,22 @@ const deriveKey = promisify<string, Buffer, number, ScryptOptions, Buffer>(scryp
 const hashCode = (code: string, salt: Buffer) =>
   deriveKey(code, salt, HASH_BYTE_COUNT, SCRYPT_OPTIONS);
 
-interface CodeRequest {
-  email: string;
+interface CodeRequest extends CodeRequester {
   purpose: CodePurpose;
   language: Language;
-  clientAddress: string;
 }
+
+export type CodeAttempt = CodeVerification & CodeRequester;
 
 /** Never reads `users`, so neither the answer nor its timing reveals whether an account exists. */
 export async function sendEmailCode(
   { pool, mailer, logger }: AppContext,
-  { email, purpose, language, clientAddress }: CodeRequest,
+  request: CodeRequest,
 ): Promise<void> {
+  const { email, purpose, language, clientAddress } = request;
   await consumeRateLimit(pool, CLIENT_REQUEST_LIMIT, clientAddress);
-  await assertWithinRateLimit(pool, EMAIL_FAILURE_LIMIT, email);
-  await consumeRateLimit(pool, EMAIL_REQUEST_LIMIT, email);
+  await applyEmailLimits(pool, assertWithinRateLimit, EMAIL_FAILURE_LIMITS, request);
+  await applyEmailLimits(pool, consumeRateLimit, EMAIL_REQUEST_LIMITS, request);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const salt = randomBytes(SALT_BYTE_COUNT);
@@ -71,7 +59,7 @@ export async function sendEmailCode(
     // The error's message can quote the recipient, which must stay out of the log.
     const { code: errorCode, responseCode } = Object(error);
     logger.error({ errorCode, responseCode }, 'SMTP delivery failed');
-    await refundRateLimit(pool, EMAIL_REQUEST_LIMIT, email);
+    await applyEmailLimits(pool, refundRateLimit, EMAIL_REQUEST_LIMITS, request);
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message');
   }
   // Stored after sending, so that a failed delivery leaves the previous code valid.
@@ -84,14 +72,17 @@ const createExpiredCodeError = () =>
 /** Consumes the code and runs `work` in one transaction, so that a failed `work` keeps the code. */
 export async function redeemEmailCode<Result>(
   pool: pg.Pool,
-  { email, code }: CodeVerification,
+  attempt: CodeAttempt,
   purpose: CodePurpose,
   work: (transaction: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
+  const { email, code } = attempt;
+  // Checked first, so that a blocked client cannot use up the attempts of the owner's code.
+  await applyEmailLimits(pool, assertWithinRateLimit, EMAIL_FAILURE_LIMITS, attempt);
   const storedCode = await reserveCodeAttempt(pool, email, purpose);
   if (!storedCode) throw createExpiredCodeError();
   // Every attempt counts as a failure until it has succeeded.
-  await consumeRateLimit(pool, EMAIL_FAILURE_LIMIT, email);
+  await applyEmailLimits(pool, consumeRateLimit, EMAIL_FAILURE_LIMITS, attempt);
 
   if (!timingSafeEqual(await hashCode(code, storedCode.salt), storedCode.codeHash)) {
     if (storedCode.remainingAttemptCount === 0) throw createExpiredCodeError();

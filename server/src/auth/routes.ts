@@ -1,4 +1,5 @@
 import { getBearerToken } from '../http/access.js';
+import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
 import { grantRole } from '../users/queries.js';
 import { createSession, deleteSession } from '../users/sessions.js';
@@ -17,7 +18,7 @@ const requestSignInCode = defineOperation({
       email: body.email,
       purpose: 'sign_in',
       language,
-      clientAddress: request.ip ?? '',
+      clientAddress: getClientAddress(request),
     }),
 });
 
@@ -29,11 +30,13 @@ const verifySignInCode = defineOperation({
   access: 'public',
   body: codeVerificationSchema,
   response: sessionSchema,
-  handle: ({ body }, { pool }) =>
-    redeemEmailCode(pool, body, 'sign_in', async (transaction) => {
+  handle({ body, request }, { pool }) {
+    const attempt = { ...body, clientAddress: getClientAddress(request) };
+    return redeemEmailCode(pool, attempt, 'sign_in', async (transaction) => {
       const user = await grantRole(transaction, body.email, 'educator');
       return { token: await createSession(transaction, user.id), user };
-    }),
+    });
+  },
 });
 
 const signOut = defineOperation({

@@ -13,6 +13,9 @@ export interface RateLimit {
   windowSec: number;
 }
 
+/** What is counted: one value, or a combination of values. */
+type Subject = string | string[];
+
 function createLimiter(database: pg.Pool, { name, maxCount, windowSec }: RateLimit) {
   return new RateLimiterPostgres({
     storeClient: database,
@@ -27,7 +30,8 @@ function createLimiter(database: pg.Pool, { name, maxCount, windowSec }: RateLim
 }
 
 // Subjects are email and IP addresses, which the table must not hold.
-const hashSubject = (subject: string) => createHash('sha256').update(subject).digest('base64url');
+const hashText = (text: string) => createHash('sha256').update(text).digest('base64url');
+const hashSubject = (subject: Subject) => [subject].flat().map(hashText).join(':');
 
 function createRateLimitError({ name, maxCount, windowSec }: RateLimit, state: RateLimiterRes) {
   return new ApiError('rate_limited', `${name} is limited to ${maxCount} in ${windowSec} s`, {
@@ -37,7 +41,7 @@ function createRateLimitError({ name, maxCount, windowSec }: RateLimit, state: R
 }
 
 /** Counts one event, and throws `rate_limited` if it exceeds the limit. */
-export async function consumeRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
+export async function consumeRateLimit(database: pg.Pool, limit: RateLimit, subject: Subject) {
   try {
     await createLimiter(database, limit).consume(hashSubject(subject));
   } catch (error) {
@@ -46,20 +50,20 @@ export async function consumeRateLimit(database: pg.Pool, limit: RateLimit, subj
 }
 
 /** Throws `rate_limited` if the limit is reached, without counting an event. */
-export async function assertWithinRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
+export async function assertWithinRateLimit(database: pg.Pool, limit: RateLimit, subject: Subject) {
   const state = await createLimiter(database, limit).get(hashSubject(subject));
   if (state && state.consumedPoints >= limit.maxCount) throw createRateLimitError(limit, state);
 }
 
 /** Decrements the count by one event. */
-export async function refundRateLimit(database: pg.Pool, limit: RateLimit, subject: string) {
+export async function refundRateLimit(database: pg.Pool, limit: RateLimit, subject: Subject) {
   await createLimiter(database, limit).reward(hashSubject(subject));
 }
 
-/** Removes the counters of every limit for `subjects`. */
+/** Removes the counters of every limit for `subjects`, and for combinations that start with one. */
 export async function deleteRateLimits(database: Queryable, subjects: string[]): Promise<void> {
   await execute(database, `DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)`, [
-    subjects.map(hashSubject),
+    subjects.map(hashText),
   ]);
 }
 

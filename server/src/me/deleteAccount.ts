@@ -1,13 +1,13 @@
 import type pg from 'pg';
 
-import { redeemEmailCode } from '../auth/emailCodes.js';
+import { redeemEmailCode, type CodeAttempt } from '../auth/emailCodes.js';
 import { deleteEmailCodes } from '../auth/queries.js';
-import type { CodeVerification } from '../auth/schemas.js';
 import { deleteTourBundles } from '../bundles/storage.js';
 import { anonymizeChangeSubjects } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
 import { execute, queryOptionalRow, queryRows, runInTransaction } from '../database/queries.js';
 import { deleteRateLimits } from '../http/rateLimit.js';
+import { assertNotLastEditor } from '../people/lastEditor.js';
 
 /** Returns the IDs of the deleted tours, or null when `email` has no account. */
 async function deleteAccountRows(
@@ -15,6 +15,7 @@ async function deleteAccountRows(
   email: string,
 ): Promise<string[] | null> {
   await deleteEmailCodes(transaction, email);
+  await assertNotLastEditor(transaction, email);
   // The lock makes a concurrent insert of a tour finish first, so that its ID is returned.
   const user = await queryOptionalRow<{ id: string }>(
     transaction,
@@ -53,10 +54,10 @@ export async function deleteAccount(context: ServiceContext, email: string): Pro
 /** Returns false when the code is right but the address has no account. */
 export async function deleteAccountByCode(
   context: ServiceContext,
-  verification: CodeVerification,
+  attempt: CodeAttempt,
 ): Promise<boolean> {
-  const tourIds = await redeemEmailCode(context.pool, verification, 'deletion', (transaction) =>
-    deleteAccountRows(transaction, verification.email),
+  const tourIds = await redeemEmailCode(context.pool, attempt, 'deletion', (transaction) =>
+    deleteAccountRows(transaction, attempt.email),
   );
   await deleteBundles(context, tourIds);
   return tourIds !== null;

@@ -36,10 +36,6 @@ export function removeRole(database: Queryable, userId: string, role: Role): Pro
   );
 }
 
-export async function hasEditor(database: Queryable): Promise<boolean> {
-  return (await execute(database, `SELECT FROM users WHERE 'editor' = ANY(roles) LIMIT 1`)) > 0;
-}
-
 /** Returns false when the account was not barred. */
 export async function clearPublishingBar(database: Queryable, userId: string): Promise<boolean> {
   const rowCount = await execute(

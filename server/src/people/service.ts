@@ -1,11 +1,12 @@
 import type pg from 'pg';
 
 import { recordChange, type NewChange } from '../changes/queries.js';
-import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
+import { runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { grantRole } from '../users/queries.js';
 import type { User } from '../users/schemas.js';
-import { clearPublishingBar, hasEditor, lockUserByEmail, removeRole } from './queries.js';
+import { assertNotLastEditor } from './lastEditor.js';
+import { clearPublishingBar, lockUserByEmail, removeRole } from './queries.js';
 import type { RoleAssignment } from './schemas.js';
 
 function recordUserChange(
@@ -38,16 +39,12 @@ export function revokeRole(
   { email, role }: RoleAssignment,
 ): Promise<User> {
   return runInTransaction(pool, async (transaction) => {
-    // Without the lock, two editors who revoke each other would each still count the other.
-    await acquireAdvisoryLock(transaction, 'role_revocation');
+    if (role === 'editor') await assertNotLastEditor(transaction, email);
     const existingUser = await lockUserByEmail(transaction, email);
     if (!existingUser) throw new ApiError('user_not_found', 'No account has this email');
     if (!existingUser.roles.includes(role)) return existingUser;
 
     const user = await removeRole(transaction, existingUser.id, role);
-    if (role === 'editor' && !(await hasEditor(transaction))) {
-      throw new ApiError('last_editor', 'The role editor cannot be revoked from the only editor');
-    }
     await recordUserChange(transaction, actorId, `${role}_revoked`, user.id);
     return user;
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { listReportedTours } from './queries.js';
@@ -16,7 +17,7 @@ export const tourReportOperations = [
     params: idParamsSchema,
     body: reportInputSchema,
     handle: ({ params, body, request }, { pool }) =>
-      reportTour(pool, params.id, body, request.ip ?? ''),
+      reportTour(pool, params.id, body, getClientAddress(request)),
   }),
   defineOperation({
     operationId: 'listReportedTours',

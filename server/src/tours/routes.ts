@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { resolveTourCode } from './codeLookup.js';
@@ -26,7 +27,7 @@ const getTourByCode = defineOperation({
   params: z.object({ code: tourCodeSchema }),
   response: tourSchema,
   async handle({ params, request }, { pool, manifestCache }) {
-    const tourId = await resolveTourCode(pool, params.code, request.ip ?? '');
+    const tourId = await resolveTourCode(pool, params.code, getClientAddress(request));
     return (await manifestCache.getManifest(tourId)).tour;
   },
 });

@@ -38,6 +38,11 @@ function createFailurePage(
       return showEmailForm(texts.mailUnavailable);
     case 'sign_in_code_expired':
       return showEmailForm(texts.expiredCode);
+    case 'last_editor':
+      return {
+        ...createMessagePage(language, texts.title, texts.lastEditor),
+        status: error.status,
+      };
     default:
       if (code === undefined) return showEmailForm(texts.invalidEmail);
       return { ...createCodeFormPage(language, email, texts.wrongCode), status: error.status };
@@ -57,10 +62,8 @@ export async function submitDeletionForm(
       await sendEmailCode(context, { email, purpose: 'deletion', language, clientAddress });
       return createCodeFormPage(language, email);
     }
-    const hadAccount = await deleteAccountByCode(
-      context,
-      parseInput(codeVerificationSchema, form, 'body'),
-    );
+    const verification = parseInput(codeVerificationSchema, form, 'body');
+    const hadAccount = await deleteAccountByCode(context, { ...verification, clientAddress });
     return hadAccount
       ? createMessagePage(language, texts.deletedTitle, texts.deleted)
       : createMessagePage(language, texts.noAccountTitle, texts.noAccount);

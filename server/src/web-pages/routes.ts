@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import express from 'express';
 import { z } from 'zod';
 
+import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
 import { LIMITS } from '../limits.js';
 import { createEmailFormPage } from './deletionForms.js';
@@ -25,7 +26,7 @@ const getTourCodePage = defineOperation({
     const page = await loadTourCodePage(
       context,
       params.code,
-      request.ip ?? '',
+      getClientAddress(request),
       query.language ?? language,
     );
     sendPage(response, context.config, page);
@@ -59,7 +60,7 @@ const submitDeletionPage = defineOperation({
     const page = await submitDeletionForm(
       context,
       body,
-      request.ip ?? '',
+      getClientAddress(request),
       query.language ?? language,
     );
     sendPage(response, context.config, page);

@@ -32,6 +32,8 @@ const english = {
     restart: 'Ask for a new code',
     wrongCode: 'That code is not right. Check it and try again.',
     expiredCode: 'That code no longer works. Please ask for a new one.',
+    lastEditor:
+      'You are the museum’s only editor. Make someone else an editor in the app, and then delete your account.',
     deletedTitle: 'Your account has been deleted',
     deleted: 'Your data and your tours are gone. You can keep using Stadtspur without an account.',
     noAccountTitle: 'There was nothing to delete',
@@ -72,6 +74,8 @@ const german: typeof english = {
     restart: 'Neuen Code anfordern',
     wrongCode: 'Dieser Code stimmt nicht. Bitte prüfen Sie ihn.',
     expiredCode: 'Dieser Code gilt nicht mehr. Bitte fordern Sie einen neuen an.',
+    lastEditor:
+      'Sie sind die einzige Person in der Redaktion. Vergeben Sie die Rolle in der App an jemand anderen, und löschen Sie dann Ihr Konto.',
     deletedTitle: 'Ihr Konto wurde gelöscht',
     deleted:
       'Ihre Daten und Ihre Touren sind entfernt. Sie können Stadtspur ohne Konto weiter nutzen.',

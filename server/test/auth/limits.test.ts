@@ -2,9 +2,9 @@ import { expect, test } from 'vitest';
 
 import {
   CLIENT_REQUEST_LIMIT,
-  EMAIL_FAILURE_LIMIT,
-  EMAIL_REQUEST_LIMIT,
-} from '../../src/auth/emailCodes.js';
+  EMAIL_FAILURE_LIMITS,
+  EMAIL_REQUEST_LIMITS,
+} from '../../src/auth/limits.js';
 import { MAX_ATTEMPTS_PER_CODE } from '../../src/auth/queries.js';
 import { execute } from '../../src/database/queries.js';
 import { createEmail, createWrongCode, requestCode, verifyCode } from '../support/emailCodes.js';
@@ -51,10 +51,14 @@ test('of 40 parallel attempts on two instances, five are compared', async () => 
 
 test('a new code does not reset the hourly count of failures', async () => {
   const email = createEmail();
-  for (let count = 1; count < EMAIL_FAILURE_LIMIT.maxCount; count += MAX_ATTEMPTS_PER_CODE) {
+  for (
+    let count = 1;
+    count < EMAIL_FAILURE_LIMITS.perClient.maxCount;
+    count += MAX_ATTEMPTS_PER_CODE
+  ) {
     await requestCodeAndFail(
       email,
-      Math.min(MAX_ATTEMPTS_PER_CODE, EMAIL_FAILURE_LIMIT.maxCount - count),
+      Math.min(MAX_ATTEMPTS_PER_CODE, EMAIL_FAILURE_LIMITS.perClient.maxCount - count),
     );
   }
   const code = await requestCodeAndFail(email, 1);
@@ -66,19 +70,19 @@ test('a new code does not reset the hourly count of failures', async () => {
 test('requests per address are limited, and the refusal says for how long', async () => {
   const email = createEmail();
 
-  const responses = await runInParallel(EMAIL_REQUEST_LIMIT.maxCount + 3, () =>
+  const responses = await runInParallel(EMAIL_REQUEST_LIMITS.perClient.maxCount + 3, () =>
     server.api.post('/auth/request').send({ email }),
   );
 
   const refusals = responses.filter(({ status }) => status === 429);
   expect(refusals).toHaveLength(3);
   expect(Number(refusals[0]?.headers['retry-after'])).toBeGreaterThan(0);
-  expect(server.mailer.listMessages(email)).toHaveLength(EMAIL_REQUEST_LIMIT.maxCount);
+  expect(server.mailer.listMessages(email)).toHaveLength(EMAIL_REQUEST_LIMITS.perClient.maxCount);
 });
 
 test('successful sign-ins do not use up the limits', async () => {
   const email = createEmail();
-  for (let count = 0; count <= EMAIL_FAILURE_LIMIT.maxCount; count++) {
+  for (let count = 0; count <= EMAIL_FAILURE_LIMITS.perClient.maxCount; count++) {
     await verifyCode(server, email, await requestCode(server, email)).expect(200);
   }
 });

@@ -83,3 +83,12 @@ it.each([
 
   expect((await server.pool.query(`SELECT FROM ${table}`)).rowCount).toBe(0);
 });
+
+it.each(['sessions', 'email_codes', 'rate_limits'])('keeps the valid rows of %s', async (table) => {
+  await server.signIn();
+  await requestCode(server, createEmail());
+
+  await runMaintenance(server.context);
+
+  expect((await server.pool.query(`SELECT FROM ${table}`)).rowCount).toBeGreaterThan(0);
+});

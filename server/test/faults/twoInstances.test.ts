@@ -1,11 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { EMAIL_REQUEST_LIMIT } from '../../src/auth/emailCodes.js';
+import { EMAIL_REQUEST_LIMITS } from '../../src/auth/limits.js';
 import { createEmail, requestCode, verifyCode } from '../support/emailCodes.js';
 import { startSecondInstance } from '../support/instances.js';
 import { createImage } from '../support/mediaFixtures.js';
 import { useServerWithStreets, type TestServer } from '../support/testServer.js';
-import { createStops, createTourInput } from '../support/tours.js';
+import { createPublishedTour, createTourEditInput } from '../support/tours.js';
 
 // The tests of the content cache, the bundles and the street import cover two instances as well.
 const firstInstance = useServerWithStreets();
@@ -18,12 +18,9 @@ beforeEach(async () => {
 const BEARER = { type: 'bearer' } as const;
 
 async function publishTour() {
-  const { api, token } = await firstInstance.signIn();
-  const stops = await createStops(firstInstance, 2);
-  const url = `/tours/${crypto.randomUUID()}`;
-  await api.put(url).send(createTourInput({ stops })).expect(200);
-  const { body: tour } = await api.post(`${url}/publish`).send({ isListed: false }).expect(200);
-  return { api, token, url, stops, revision: tour.revision as number };
+  const owner = await firstInstance.signIn();
+  const tour = await createPublishedTour(firstInstance, owner);
+  return { ...owner, tour, url: `/tours/${tour.id}` };
 }
 
 test('a code from one instance signs in on the other, and only once', async () => {
@@ -48,7 +45,7 @@ test('signing out on one instance ends the session on the other', async () => {
 
 test('a rate limit counts the simultaneous requests of both', async () => {
   const email = createEmail();
-  const instances = Array.from({ length: EMAIL_REQUEST_LIMIT.maxCount }, () => [
+  const instances = Array.from({ length: EMAIL_REQUEST_LIMITS.perClient.maxCount }, () => [
     firstInstance,
     secondInstance,
   ]).flat();
@@ -58,7 +55,7 @@ test('a rate limit counts the simultaneous requests of both', async () => {
   );
 
   expect(responses.filter(({ status }) => status === 204)).toHaveLength(
-    EMAIL_REQUEST_LIMIT.maxCount,
+    EMAIL_REQUEST_LIMITS.perClient.maxCount,
   );
 });
 
@@ -72,14 +69,14 @@ test('an upload to one instance is served by the other', async () => {
 });
 
 test("an edit on one instance changes the other's cached tour and bundle", async () => {
-  const { api, url, stops, revision } = await publishTour();
+  const { api, url, tour } = await publishTour();
   const fetchBundle = () =>
     secondInstance.api.get(`${url}/bundle`).responseType('blob').expect(200);
   const previousBundle = await fetchBundle();
 
   await api
     .put(url)
-    .send(createTourInput({ stops, revision, title: 'Klasse 10' }))
+    .send(createTourEditInput(tour, { title: 'Klasse 10' }))
     .expect(200);
 
   expect((await secondInstance.api.get(url)).body.title).toBe('Klasse 10');
@@ -87,11 +84,11 @@ test("an edit on one instance changes the other's cached tour and bundle", async
 });
 
 test('of two simultaneous saves, one gets a conflict', async () => {
-  const { token, url, stops, revision } = await publishTour();
+  const { token, url, tour } = await publishTour();
 
   const responses = await Promise.all(
     [firstInstance, secondInstance].map(({ api }) =>
-      api.put(url).auth(token, BEARER).send(createTourInput({ stops, revision })),
+      api.put(url).auth(token, BEARER).send(createTourEditInput(tour)),
     ),
   );
 

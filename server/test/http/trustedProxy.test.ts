@@ -34,3 +34,15 @@ test('behind a trusted proxy, an address that the client prepends is ignored', a
   await exhaustLookupLimit(instance, '192.0.2.1');
   expect((await lookUpCode(instance, '192.0.2.2, 192.0.2.1')).status).toBe(429);
 });
+
+test.each([
+  ['2001:db8:0:100::1', '2001:db8:0:1ff:a:b:c:d', 429],
+  ['2001:db8:0:100::1', '2001:db8:0:200::1', 404],
+  ['::ffff:192.0.2.1', '192.0.2.1', 429],
+  ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 404],
+])('after %s has reached a limit, %s gets %i', async (firstAddress, address, expectedStatus) => {
+  const instance = await startSecondInstance(server, { config: { trustedProxyCount: 1 } });
+  await exhaustLookupLimit(instance, firstAddress);
+
+  expect((await lookUpCode(instance, address)).status).toBe(expectedStatus);
+});

@@ -39,7 +39,7 @@ test("leaves the user's ID and email in no table, hashed or not", async () => {
 
 test('ends every session and the pending sign-in code', async () => {
   const { api, user, pendingCode } = await createActiveAccount(server);
-  const secondDevice = await server.signIn('editor', user.email);
+  const secondDevice = await server.signIn('contributor', user.email);
 
   await api.delete('/me').expect(202);
 

@@ -71,7 +71,7 @@ describe('GET /me/export', () => {
         { id: proposal.id, body: { de: 'Mein Text' }, mediaIds: [uploadId] },
       ],
       uploads: [{ id: uploadId }],
-      changes: [{ action: 'submitted' }, { action: 'editor_granted' }],
+      changes: [{ action: 'submitted' }, { action: 'contributor_granted' }],
     });
   });
 

@@ -84,6 +84,24 @@ describe('people', () => {
     await editor.api.get('/admin/people').expect(200);
   });
 
+  test('the only editor cannot delete their account', async () => {
+    const { body } = await editor.api.delete('/me').expect(409);
+
+    expect(body.code).toBe('last_editor');
+    await editor.api.get('/admin/people').expect(200);
+  });
+
+  test('of an editor who resigns and one who deletes their account at once, one remains', async () => {
+    const colleague = await server.signIn('editor');
+
+    const responses = await Promise.all([
+      revokeRole(editor.user.email, 'editor'),
+      colleague.api.delete('/me'),
+    ]);
+
+    expect(responses.filter(({ status }) => status === 409)).toHaveLength(1);
+  });
+
   test('of several editors who resign at once, one remains', async () => {
     const editors = [editor, ...(await Promise.all([1, 2, 3].map(() => server.signIn('editor'))))];
 

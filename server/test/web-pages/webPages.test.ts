@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { EMAIL_REQUEST_LIMIT } from '../../src/auth/emailCodes.js';
+import { EMAIL_REQUEST_LIMITS } from '../../src/auth/limits.js';
 import { execute, queryRow } from '../../src/database/queries.js';
 import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/codeLookup.js';
 import {
@@ -108,6 +108,16 @@ describe('the deletion page', () => {
     await api.get('/me').expect(200);
   });
 
+  test('tells the only editor to appoint another, and deletes nothing', async () => {
+    const { api, user } = await server.signIn('editor');
+    const code = await requestDeletionCode(user.email);
+
+    const { text } = await submitForm({ email: user.email, code }).expect(409);
+
+    expect(text).toContain('Make someone else an editor');
+    await api.get('/me').expect(200);
+  });
+
   test('a sign-in code does not delete', async () => {
     const { api, user } = await server.signIn();
     await submitForm({ email: user.email, code: await requestCode(server, user.email) }).expect(
@@ -145,7 +155,7 @@ describe('the deletion page', () => {
 
   test('shares the request limit with sign-in', async () => {
     const email = createEmail();
-    for (let count = 0; count < EMAIL_REQUEST_LIMIT.maxCount; count++)
+    for (let count = 0; count < EMAIL_REQUEST_LIMITS.perClient.maxCount; count++)
       await requestCode(server, email);
 
     expect((await submitForm({ email }).expect(429)).text).toContain('try again in 15 min');
