@@ -1,22 +1,15 @@
-import { Text, type TextProps } from 'react-native';
+import { Dimensions, Text, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
+
+import { getTextScalingProps } from './getTextScalingProps';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
 }
-
-// Large titles scale less than body text, as the system's own do, so that words still fit a line.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.2,
-  screenTitle: 1.3,
-  heading: 1.4,
-  cardTitle: 1.55,
-  rowTitle: 1.8,
-};
 
 export function AppText({
   variant = 'body',
@@ -28,7 +21,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...getTextScalingProps(variant, textProps.children, Dimensions.get('window'))}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
@@ -29,6 +29,7 @@ export function FloatingTabs({
   const { adapters } = useServices();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function selectTab(route: (typeof state.routes)[number], isFocused: boolean) {
@@ -64,7 +65,9 @@ export function FloatingTabs({
                 role="tab"
                 aria-selected={isFocused}
                 onPress={() => selectTab(route, isFocused)}
-                style={styles.tab}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={options?.title}
+                style={[styles.tab, fontScale <= 1 && styles.equalWidth]}
               >
                 <View style={[styles.capsule, isFocused && styles.focusedCapsule]}>
                   {options?.tabBarIcon?.({ focused: isFocused, color: colors[color], size: 21 })}
@@ -109,7 +112,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     // Nearly opaque, so that the labels stay legible where Android draws no blur.
     backgroundColor: applyOpacity(colors.surface, 0.94),
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  // With enlarged text, a long label takes the width that the short ones leave.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 7 },
+  equalWidth: { flexBasis: 0 },
   capsule: {
     width: 48,
     height: 30,

@@ -57,5 +57,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   texts: { flex: 1, justifyContent: 'center', gap: 2 },
-  action: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -SPACING.md },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    paddingHorizontal: 0,
+    marginBottom: -SPACING.md,
+  },
 }));

@@ -1,0 +1,35 @@
+import { getTextScalingProps } from './getTextScalingProps';
+
+const LARGE_TEXT_WINDOW = { width: 360, fontScale: 2 };
+
+const getMaxScale = (variant: 'label' | 'heading' | 'prose', text: string) =>
+  getTextScalingProps(variant, text, LARGE_TEXT_WINDOW).maxFontSizeMultiplier;
+
+test('short words scale to 200%', () => {
+  expect(getMaxScale('label', 'Tour starten')).toBeGreaterThanOrEqual(2);
+});
+
+test('a long word lowers the maximum scale', () => {
+  expect(getMaxScale('label', 'Im Nationalsozialismus')).toBeCloseTo(1.6, 1);
+});
+
+test('a word that fits no line keeps a size of 18 points', () => {
+  expect(getMaxScale('label', 'x'.repeat(80))).toBe(18 / 15);
+});
+
+test('a title never falls below its regular size', () => {
+  expect(getMaxScale('heading', 'x'.repeat(80))).toBe(1);
+});
+
+test('reading text scales without a limit', () => {
+  expect(getMaxScale('prose', 'Nationalsozialismus')).toBeUndefined();
+});
+
+test.each([
+  [1, undefined],
+  [2, 'normal'],
+])('at a font scale of %d, the hyphenation frequency is %s', (fontScale, expectedFrequency) => {
+  const props = getTextScalingProps('body', 'Text', { width: 360, fontScale });
+
+  expect(props.android_hyphenationFrequency).toBe(expectedFrequency);
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import type { ScaledSize, TextProps } from 'react-native';
+
+import { TYPOGRAPHY, type TextVariant } from '@/config/theme';
+
+// Large titles scale less than body text, as the system's own do.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  screenTitle: 1.3,
+  heading: 1.4,
+  cardTitle: 1.55,
+  rowTitle: 1.8,
+};
+
+/** The padding of a screen and a card, and one icon beside the text. */
+const LINE_INSET = 112;
+/** Average character widths, as a ratio of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.54;
+const OVERLINE_CHARACTER_WIDTH_RATIO = 0.72;
+/** A word that needs a smaller size than this breaks instead. */
+const MIN_FITTED_FONT_SIZE = 18;
+
+function calculateWordFitScale(text: string, variant: TextVariant, windowWidth: number): number {
+  const longestWordLength = Math.max(1, ...text.split(/[\s-]/).map((word) => word.length));
+  const ratio = variant === 'overline' ? OVERLINE_CHARACTER_WIDTH_RATIO : CHARACTER_WIDTH_RATIO;
+  const fittedFontSize = (windowWidth - LINE_INSET) / (longestWordLength * ratio);
+  return Math.max(1, Math.max(fittedFontSize, MIN_FITTED_FONT_SIZE) / TYPOGRAPHY[variant].fontSize);
+}
+
+/** Keeps enlarged text from breaking inside a word: iOS has no hyphenation in React Native. */
+export function getTextScalingProps(
+  variant: TextVariant,
+  children: ReactNode,
+  { width, fontScale }: Pick<ScaledSize, 'width' | 'fontScale'>,
+): Pick<TextProps, 'maxFontSizeMultiplier' | 'android_hyphenationFrequency'> {
+  const maxFontScale = MAX_FONT_SCALES[variant];
+  if (fontScale <= 1) return { maxFontSizeMultiplier: maxFontScale };
+  // The paragraphs of one article must share a size.
+  const canFitWords = variant !== 'prose' && typeof children === 'string';
+  return {
+    android_hyphenationFrequency: 'normal',
+    maxFontSizeMultiplier: canFitWords
+      ? Math.min(calculateWordFitScale(children, variant, width), maxFontScale ?? Infinity)
+      : maxFontScale,
+  };
+}
