@@ -6,6 +6,8 @@ import type { KeyValueAdapter } from '@/adapters/types';
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Resolves once the stored state has been read. A write before then would replace it. */
   hydration: Promise<void>;
+  /** True when the stored state could not be read, and the store holds its initial state. */
+  hasReadError(): boolean;
 }
 
 interface PersistedStoreOptions<State> {
@@ -24,6 +26,7 @@ export function createPersistedStore<State extends object>({
   initialState,
   migrate,
 }: PersistedStoreOptions<State>): PersistedStore<State> {
+  let hasReadError = false;
   const store = createStore<State>()(
     persist(() => initialState, {
       name,
@@ -31,7 +34,13 @@ export function createPersistedStore<State extends object>({
       migrate,
       storage: createJSONStorage(() => storage),
       skipHydration: true,
+      onRehydrateStorage: () => (_state, error) => {
+        hasReadError = error !== undefined;
+      },
     }),
   );
-  return Object.assign(store, { hydration: Promise.resolve(store.persist.rehydrate()) });
+  return Object.assign(store, {
+    hydration: Promise.resolve(store.persist.rehydrate()),
+    hasReadError: () => hasReadError,
+  });
 }

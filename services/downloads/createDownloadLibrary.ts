@@ -32,6 +32,8 @@ export function createDownloadLibrary({ files, keyValue }: Adapters) {
   }
 
   const hydration = recordStore.hydration.then(async () => {
+    // Without its records, every download would count as unrecorded and be deleted.
+    if (recordStore.hasReadError()) return;
     const { records } = recordStore.getState();
     store.setState({ downloads: (await Promise.all(records.map(loadDownload))).flat() });
     await removeUnrecordedFiles(records).catch(ignoreError);

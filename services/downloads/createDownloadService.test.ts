@@ -164,6 +164,17 @@ describe('a complete download', () => {
     expect(await adapters.files.listDirectory('downloads')).toEqual([]);
   });
 
+  it('survives a start at which the records could not be read', async () => {
+    const { adapters } = await createServicesWithDownload();
+    const getItem = jest.spyOn(adapters.keyValue, 'getItem').mockRejectedValue(new Error('EIO'));
+    await createTestServices({ adapters });
+    getItem.mockRestore();
+
+    const { services } = await createTestServices({ adapters });
+
+    expect(readAudioFile(services, adapters)).toBe(TOUR.contentRevision);
+  });
+
   it('counts as not downloaded when its files are gone', async () => {
     const { adapters } = await createServicesWithDownload();
     await adapters.files.remove('downloads');

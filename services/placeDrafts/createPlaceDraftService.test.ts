@@ -1,7 +1,6 @@
-import type MockAdapter from 'axios-mock-adapter';
-
 import { createTestServices, flushPromises } from '@/test/createTestServices';
 import { createPickedFile, createProposal } from '@/test/placeEditingFixtures';
+import { listRequestBodies } from '@/test/requestBodies';
 import { createSignedInServices, createUser } from '@/test/signedIn';
 import type { MediaItem } from '@/types/forms';
 import { createNewVersion, toProposalVersion } from '@/utils/placeForm/placeVersions';
@@ -10,8 +9,6 @@ const USER = createUser('contributor');
 const ADDRESS = { userId: USER.id, mode: 'proposal', placeId: null } as const;
 const BASE = createNewVersion('proposal-1', 'en');
 const PROPOSAL_URL = '/proposals/proposal-1';
-
-const listSentInputs = (api: MockAdapter) => api.history.put.map(({ data }) => JSON.parse(data));
 
 async function createEnvironment(fileNames: string[] = []) {
   const environment = await createSignedInServices(USER);
@@ -44,7 +41,9 @@ test('after a restart, only the files that failed are uploaded, from the current
   expect(appendFile.mock.calls.map(([, , file]) => file.uri)).toEqual([
     `file:///moved/${values.media[1]?.storedPath}`,
   ]);
-  expect(listSentInputs(restarted.api)).toMatchObject([{ mediaIds: ['media-a', 'media-b'] }]);
+  expect(listRequestBodies(restarted.api.history.put)).toMatchObject([
+    { mediaIds: ['media-a', 'media-b'] },
+  ]);
 });
 
 test('a 401 keeps the draft and its files', async () => {
@@ -74,7 +73,7 @@ test('a retry after a lost answer repeats the same mutation', async () => {
 
   await submitDraft();
 
-  const [firstInput, secondInput] = listSentInputs(api);
+  const [firstInput, secondInput] = listRequestBodies(api.history.put);
   expect(secondInput).toEqual(firstInput);
 });
 
@@ -87,14 +86,14 @@ test.each([
     const { api, submitDraft } = await createEnvironment();
     api.onPut(PROPOSAL_URL).timeoutOnce().onPut(PROPOSAL_URL).reply(200, {});
     await expect(submitDraft()).rejects.toThrow();
-    const [{ mutationId }] = listSentInputs(api);
+    const [{ mutationId }] = listRequestBodies(api.history.put);
     if (wasApplied)
       api.onGet(PROPOSAL_URL).reply(200, createProposal({ lastMutationId: mutationId }));
     else api.onGet(PROPOSAL_URL).reply(404, { code: 'place_not_found' });
 
     await submitDraft({ address: 'Markt 44' });
 
-    const [, secondInput] = listSentInputs(api);
+    const [, secondInput] = listRequestBodies(api.history.put);
     expect(secondInput).toMatchObject({ address: 'Markt 44', revision });
     expect(secondInput.mutationId).not.toBe(mutationId);
   },
@@ -112,7 +111,10 @@ test('an upload that the server has purged is sent again', async () => {
 
   await submitDraft();
 
-  expect(listSentInputs(api).at(-1)).toMatchObject({ mediaIds: ['fresh'], revision: 0 });
+  expect(listRequestBodies(api.history.put).at(-1)).toMatchObject({
+    mediaIds: ['fresh'],
+    revision: 0,
+  });
 });
 
 test('a draft is not sent as another account that signs in during the upload', async () => {
@@ -124,7 +126,7 @@ test('a draft is not sent as another account that signs in during the upload', a
 
   await expect(submitDraft()).rejects.toMatchObject({ code: 'unauthenticated' });
 
-  expect(listSentInputs(api)).toEqual([]);
+  expect(listRequestBodies(api.history.put)).toEqual([]);
 });
 
 test('undoing every change removes the draft', async () => {
@@ -159,4 +161,19 @@ test('a failed write to the device is reported', async () => {
   await flushPromises();
 
   expect(services.placeDrafts.storageStatus.getState().hasError).toBe(true);
+});
+
+test('drafts that could not be read at a start are not overwritten', async () => {
+  const { adapters, draft, values } = await createEnvironment();
+  draft.save(BASE, values);
+  await flushPromises();
+  jest.spyOn(adapters.files, 'readText').mockRejectedValueOnce(new Error('Input/output error'));
+
+  const failedStart = await createTestServices({ adapters });
+  failedStart.services.placeDrafts.openDraft({ ...ADDRESS, placeId: 'other' }).save(BASE, values);
+  await flushPromises();
+
+  const nextStart = await createTestServices({ adapters });
+  expect(failedStart.services.placeDrafts.storageStatus.getState().hasError).toBe(true);
+  expect(nextStart.services.placeDrafts.openDraft(ADDRESS).read()?.values).toEqual(values);
 });

@@ -37,11 +37,16 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
     getItem: (name) => files.readText(toStatePath(name)),
     removeItem: (name) => files.remove(toStatePath(name)),
     setItem: (name, text) =>
-      files.writeText(toStatePath(name), text).then(
+      writeState(name, text).then(
         () => storageStatus.setState({ hasError: false }),
         () => storageStatus.setState({ hasError: true }),
       ),
   });
+
+  async function writeState(name: string, text: string): Promise<void> {
+    if (store.hasReadError()) throw new Error(`Writing would replace the unread ${name}`);
+    await files.writeText(toStatePath(name), text);
+  }
 
   function removeDrafts(isRemoved: (key: string) => boolean): void {
     const entries = Object.entries(store.getState().drafts);
