@@ -18,13 +18,15 @@ export const CREDITS: LegalDocument = {
     },
     {
       heading: 'Grundkarte',
-      paragraphs: ['© Yandex. Für die Karte gelten die Nutzungsbedingungen von Yandex Maps.'],
+      paragraphs: [
+        'Yandex MapKit, © Yandex. Für die Karte gelten die Nutzungsbedingungen von Yandex Maps.',
+      ],
       links: [{ label: 'Nutzungsbedingungen von Yandex', url: YANDEX_TERMS_URL }],
     },
     {
       heading: 'Schrift und Symbole',
       paragraphs: [
-        'Gelasio: © 2022 The Gelasio Project Authors, SIL Open Font License 1.1. Ionicons: © Ionic, MIT-Lizenz.',
+        'Gelasio: © 2022 The Gelasio Project Authors, SIL Open Font License 1.1. Ionicons: © Ionic, MIT-Lizenz. Material Symbols (unter Android enthalten): © Google, Apache License 2.0.',
       ],
     },
   ],
@@ -44,13 +46,13 @@ export const CREDITS: LegalDocument = {
     },
     {
       heading: 'Base map',
-      paragraphs: ['© Yandex. The map is subject to the Yandex Maps terms of use.'],
+      paragraphs: ['Yandex MapKit, © Yandex. The map is subject to the Yandex Maps terms of use.'],
       links: [{ label: 'Yandex Maps terms of use', url: YANDEX_TERMS_URL }],
     },
     {
       heading: 'Typeface and icons',
       paragraphs: [
-        'Gelasio: © 2022 The Gelasio Project Authors, SIL Open Font License 1.1. Ionicons: © Ionic, MIT License.',
+        'Gelasio: © 2022 The Gelasio Project Authors, SIL Open Font License 1.1. Ionicons: © Ionic, MIT License. Material Symbols (included on Android): © Google, Apache License 2.0.',
       ],
     },
   ],

@@ -1,46 +1,10 @@
-import type { LegalSection } from './types';
+import licenses from './software.generated.json';
+import type { LegalSection, SoftwareLicense } from './types';
 
-const MIT_LIBRARIES = [
-  'Expo and its modules: © 650 Industries, Inc.',
-  'Expo Vector Icons: © Joel Arvidsson',
-  'React and React Native: © Meta Platforms, Inc. and affiliates',
-  'Async Storage and NetInfo: © Facebook, Inc.',
-  'React Native Slider: its contributors',
-  'FlashList: © Shopify Inc.',
-  'TanStack Query: © Tanner Linsley',
-  'axios: © Matt Zabriskie & Collaborators',
-  'i18next and react-i18next: © i18next',
-  'React Hook Form: © Beier (Bill) Luo',
-  'Gesture Handler, Reanimated, Screens and Worklets: © Software Mansion',
-  'react-native-keyboard-controller: © Kiryl Ziusko',
-  'react-native-qrcode-svg: © JerryShen',
-  'react-native-safe-area-context: © Th3rd Wave',
-  'react-native-sortables: its contributors',
-  'react-native-svg: © Horcrux',
-  'react-native-yamap-plus: its contributors',
-  'react-native-zip-archive: © MockingBot',
-  'react-native-zoom-toolkit: © Santiago Zapata',
-  'sonner-native: © Gunnar Torfi Steinarsson',
-  'zustand: © Paul Henschel',
-];
-
-/** The direct dependencies in package.json. Licence texts are not translated. */
-export const SOFTWARE_LICENSES: LegalSection[] = [
-  {
-    heading: 'MIT License',
-    paragraphs: [
-      MIT_LIBRARIES.join('\n'),
-      'Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the "Software"), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:',
-      'The above copyright notice and this permission notice shall be included in all copies or substantial portions of the Software.',
-      'THE SOFTWARE IS PROVIDED "AS IS", WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.',
-    ],
-  },
-  {
-    heading: 'ISC License',
-    paragraphs: [
-      'supercluster: © Mapbox',
-      'Permission to use, copy, modify, and/or distribute this software for any purpose with or without fee is hereby granted, provided that the above copyright notice and this permission notice appear in all copies.',
-      'THE SOFTWARE IS PROVIDED "AS IS" AND THE AUTHOR DISCLAIMS ALL WARRANTIES WITH REGARD TO THIS SOFTWARE INCLUDING ALL IMPLIED WARRANTIES OF MERCHANTABILITY AND FITNESS. IN NO EVENT SHALL THE AUTHOR BE LIABLE FOR ANY SPECIAL, DIRECT, INDIRECT, OR CONSEQUENTIAL DAMAGES OR ANY DAMAGES WHATSOEVER RESULTING FROM LOSS OF USE, DATA OR PROFITS, WHETHER IN AN ACTION OF CONTRACT, NEGLIGENCE OR OTHER TORTIOUS ACTION, ARISING OUT OF OR IN CONNECTION WITH THE USE OR PERFORMANCE OF THIS SOFTWARE.',
-    ],
-  },
-];
+/** Every package in the phone builds, from `npm run generate:licenses`. It is not translated. */
+export const SOFTWARE_LICENSES: LegalSection[] = licenses.map(
+  ({ title, notices, terms }: SoftwareLicense) => ({
+    heading: title,
+    paragraphs: [...notices, ...terms],
+  }),
+);

@@ -7,3 +7,10 @@ export interface LegalSection {
 }
 
 export type LegalDocument = Record<Language, LegalSection[]>;
+
+export interface SoftwareLicense {
+  title: string;
+  /** Each names packages and their copyright holder. */
+  notices: string[];
+  terms: string[];
+}

@@ -11,13 +11,13 @@ interface LegalSectionsProps {
 }
 
 export function LegalSections({ sections, variant = 'body' }: LegalSectionsProps) {
-  return sections.map(({ heading, paragraphs, links }) => (
-    <View key={heading} style={{ gap: SPACING.sm, paddingTop: SPACING.sm }}>
+  return sections.map(({ heading, paragraphs, links }, sectionIndex) => (
+    <View key={sectionIndex} style={{ gap: SPACING.sm, paddingTop: SPACING.sm }}>
       <AppText role="heading" variant="cardTitle">
         {heading}
       </AppText>
-      {paragraphs.map((paragraph) => (
-        <AppText key={paragraph} variant={variant} selectable>
+      {paragraphs.map((paragraph, index) => (
+        <AppText key={index} variant={variant} selectable>
           {paragraph}
         </AppText>
       ))}

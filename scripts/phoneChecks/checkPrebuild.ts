@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { PROJECT_DIRECTORY, resolvePackagePath, runCommand, runExpo } from './commands';
+import { PROJECT_DIRECTORY, resolvePackagePath, runAutolinking, runExpo } from './commands';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales/native', 'plugins'];
 
@@ -67,8 +67,7 @@ function checkIosProject(directory: string) {
 
 function checkLocalModuleLinking() {
   for (const platform of ['android', 'apple']) {
-    const args = ['resolve', '--platform', platform, '--json'];
-    const modules = runCommand(resolvePackagePath('.bin/expo-modules-autolinking'), args);
+    const modules = JSON.stringify(runAutolinking('resolve', platform));
     assert.ok(modules.includes('CallStateModule'), `call-state is not linked on ${platform}`);
   }
 }

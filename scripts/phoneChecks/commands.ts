@@ -17,3 +17,9 @@ export function runCommand(command: string, args: string[], cwd = PROJECT_DIRECT
 
 export const runExpo = (args: string[], cwd?: string) =>
   runCommand(resolvePackagePath('.bin/expo'), args, cwd);
+
+/** Returns the parsed JSON output of an expo-modules-autolinking command. */
+export function runAutolinking(command: string, platform: string) {
+  const args = [command, '--platform', platform, '--json'];
+  return JSON.parse(runCommand(resolvePackagePath('.bin/expo-modules-autolinking'), args));
+}
