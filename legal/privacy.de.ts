@@ -12,7 +12,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'Der Server des Museums',
     paragraphs: [
       'Um Texte, Bilder, Ton und Suchergebnisse zu liefern, erhält der Server Ihre IP-Adresse, Ihre Sprache und Ihre Anfrage. Seine Protokolle enthalten keine Suchtexte, Positionen, E-Mail-Adressen oder Anmeldecodes.',
-      'Gegen Missbrauch zählt er manche Anfragen, etwa Anmeldeversuche und falsche Tour-Codes, unter einem Hashwert der IP- oder E-Mail-Adresse. Ein Zähler wird kurz nach seinem Ablauf gelöscht. Rechtsgrundlage ist unser berechtigtes Interesse an einem funktionierenden und sicheren Dienst (Art. 6 Abs. 1 lit. f DSGVO).',
+      'Gegen Missbrauch zählt er manche Anfragen, etwa Anmeldeversuche und falsche Tour-Codes, unter einem Hashwert der IP-Adresse, der E-Mail-Adresse oder beider. Ein Zähler wird kurz nach seinem Ablauf gelöscht. Rechtsgrundlage ist unser berechtigtes Interesse an einem funktionierenden und sicheren Dienst (Art. 6 Abs. 1 lit. f DSGVO).',
     ],
   },
   {
@@ -35,7 +35,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Auf Ihrem Gerät',
     paragraphs: [
-      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie das Konto auf diesem Gerät löschen oder die App entfernen. Die Datensicherung Ihres Geräts kann diese Daten enthalten, nicht aber Ihre Anmeldung.',
+      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie das Konto auf diesem Gerät löschen oder die App entfernen. Ein Export Ihrer Daten bleibt im Zwischenspeicher der App, bis das System ihn leert. Die Datensicherung Ihres Geräts kann diese Daten enthalten, nicht aber Ihre Anmeldung.',
       'Texte liest der Sprachdienst Ihres Geräts vor. Je nach Einstellung kann dessen Hersteller sie online verarbeiten. Die App sieht nur die Fotos und Dateien, die Sie auswählen. Sie erkennt, ob gerade ein Anruf läuft, damit währenddessen kein Ton startet, aber nicht, wer anruft.',
     ],
   },

@@ -12,7 +12,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'The museum’s server',
     paragraphs: [
       'To deliver texts, pictures, audio and search results, the server receives your IP address, your language and what you ask for. Its logs hold no search text, position, email address or sign-in code.',
-      'To limit abuse, it counts some requests, such as sign-in attempts and wrong tour codes, under a hash of the IP or email address. A counter is deleted soon after it expires. The legal basis is our legitimate interest in a working and secure service (Art. 6(1)(f) GDPR).',
+      'To limit abuse, it counts some requests, such as sign-in attempts and wrong tour codes, under a hash of the IP address, the email address or both. A counter is deleted soon after it expires. The legal basis is our legitimate interest in a working and secure service (Art. 6(1)(f) GDPR).',
     ],
   },
   {
@@ -35,7 +35,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'On your phone',
     paragraphs: [
-      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you delete the account on this phone or remove the app. Your phone’s own backup may include this data, but not your sign-in.',
+      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you delete the account on this phone or remove the app. An export of your data stays in the app’s cache until the system clears it. Your phone’s own backup may include this data, but not your sign-in.',
       'Texts are read aloud by your phone’s speech service. Depending on its settings, its maker may process them online. The app sees only the photos and files that you pick. It notices whether a call is in progress, so that no audio starts during one, but not who is calling.',
     ],
   },
