@@ -1,8 +1,10 @@
 import type MockAdapter from 'axios-mock-adapter';
 
+import type { Schemas } from '@/types/api';
+
 import { CITY, PLACES, TOPICS, toPlaceListItem, TOUR } from './fixtures';
 
-export function createErrorBody(code: string, details?: unknown) {
+export function createErrorBody(code: Schemas['ErrorCode'], details?: unknown) {
   return { code, message: `Test error ${code}.`, details };
 }
 

@@ -1,10 +1,11 @@
-import type MockAdapter from 'axios-mock-adapter';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { createAdminTopic } from '@/test/adminFixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
+import { createPickedFile } from '@/test/placeEditingFixtures';
 import { pressButton, typeText } from '@/test/renderApp';
 import { renderSignedIn } from '@/test/renderSignedIn';
+import { listRequestBodies } from '@/test/requestBodies';
 import { createUser } from '@/test/signedIn';
 import type { AdminHistoricalMap } from '@/types/admin';
 
@@ -33,8 +34,6 @@ function renderAdmin(path: string) {
   });
 }
 
-const listSentBodies = (api: MockAdapter) => api.history.put.map(({ data }) => JSON.parse(data));
-
 describe('the topic list', () => {
   it('restores the order when the server refuses a move', async () => {
     const { api } = await renderAdmin('/admin/topics');
@@ -42,7 +41,7 @@ describe('the topic list', () => {
 
     await pressButton('Move up: Trade fairs');
 
-    expect(listSentBodies(api)).toEqual([{ topicIds: ['fairs', 'revolution'] }]);
+    expect(listRequestBodies(api.history.put)).toEqual([{ topicIds: ['fairs', 'revolution'] }]);
     await waitFor(() =>
       expect(screen.getByRole('button', { name: 'Move up: Revolution' })).toBeDisabled(),
     );
@@ -63,9 +62,7 @@ describe('the topic form', () => {
   it('retries a failed save with the same mutation and without a second upload', async () => {
     const { api, adapters, getPathname } = await renderAdmin('/admin/topics');
     await pressButton(/^Revolution/);
-    adapters.pickers.pickImages.mockResolvedValue([
-      { uri: 'file:///a.jpg', name: 'a.jpg', mimeType: 'image/jpeg', sizeBytes: 100 },
-    ]);
+    adapters.pickers.pickImages.mockResolvedValue([createPickedFile('a.jpg')]);
     api.onPost('/media').reply(201, { id: 'cover-1' });
     api.onPut().networkErrorOnce().onPut().reply(200, REVOLUTION);
 
@@ -75,7 +72,7 @@ describe('the topic form', () => {
     await pressButton('Save');
 
     await waitFor(() => expect(getPathname()).toBe('/admin/topics'));
-    const [firstBody, secondBody] = listSentBodies(api);
+    const [firstBody, secondBody] = listRequestBodies(api.history.put);
     expect(firstBody).toMatchObject({ cover: { id: 'cover-1' }, revision: 3 });
     expect(secondBody).toEqual(firstBody);
     expect(api.history.post).toHaveLength(1);
@@ -137,7 +134,10 @@ describe('the topic form', () => {
 
       await pressButton('Save my version');
 
-      expect(listSentBodies(api)[1]).toMatchObject({ title: { en: 'My title' }, revision: 4 });
+      expect(listRequestBodies(api.history.put)[1]).toMatchObject({
+        title: { en: 'My title' },
+        revision: 4,
+      });
     });
   });
 });
@@ -153,7 +153,9 @@ describe('historical maps', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Hidden')).toBeOnTheScreen();
-    expect(listSentBodies(api)).toMatchObject([{ isHidden: true, credit: 'City archive' }]);
+    expect(listRequestBodies(api.history.put)).toMatchObject([
+      { isHidden: true, credit: 'City archive' },
+    ]);
   });
 
   it('requires a credit', async () => {

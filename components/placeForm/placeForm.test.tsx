@@ -6,11 +6,13 @@ import type { FakeAdapters } from '@/test/fakeAdapters';
 import { CITY, CITY_CENTER, PAULSKIRCHE, REVOLUTION_TOPIC } from '@/test/fixtures';
 import { getMapProps } from '@/test/mapView';
 import { createEditablePlace, createPickedFile, createProposal } from '@/test/placeEditingFixtures';
-import { pressButton, renderApp, typeText } from '@/test/renderApp';
-import { createSignedInOptions, createUser } from '@/test/signedIn';
+import { pressButton, typeText } from '@/test/renderApp';
+import { renderAsRole, renderSignedIn } from '@/test/renderSignedIn';
+import { listRequestBodies } from '@/test/requestBodies';
+import { createUser } from '@/test/signedIn';
 
 const PLACE_URL = `/admin/places/${PAULSKIRCHE.id}`;
-const getLastInput = (api: MockAdapter) => JSON.parse(api.history.put.at(-1)?.data);
+const getLastInput = (api: MockAdapter) => listRequestBodies(api.history.put).at(-1);
 
 async function chooseOption(name: string): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }));
@@ -26,10 +28,7 @@ async function renderProposalForm(path = '/proposals/new', adapters?: FakeAdapte
     api.onGet('/proposals/proposal-2').reply(200, translatedProposal);
     api.onPost('/media').reply(() => [201, { id: `media-${api.history.post.length}` }]);
   };
-  return renderApp(
-    path,
-    await createSignedInOptions(createUser('contributor'), { adapters, mockApi }),
-  );
+  return renderSignedIn(path, createUser('contributor'), { adapters, mockApi });
 }
 
 async function renderEditorForm() {
@@ -37,7 +36,7 @@ async function renderEditorForm() {
     api.onGet(PLACE_URL).reply(200, createEditablePlace({ tourCount: 2 }));
     api.onPut(PLACE_URL).reply(200, {});
   };
-  return renderApp(PLACE_URL, await createSignedInOptions(createUser('editor'), { mockApi }));
+  return renderAsRole('editor', PLACE_URL, mockApi);
 }
 
 describe('a proposal', () => {

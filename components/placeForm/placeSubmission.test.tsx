@@ -1,35 +1,25 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { toast } from 'sonner-native';
 
-import { flushPromises } from '@/test/createTestServices';
+import { deferReply } from '@/test/deferReply';
 import { createProposal } from '@/test/placeEditingFixtures';
-import { pressButton, renderApp } from '@/test/renderApp';
-import { createSignedInOptions, createUser } from '@/test/signedIn';
+import { pressButton, typeText } from '@/test/renderApp';
+import { renderAsRole } from '@/test/renderSignedIn';
 
 const PROPOSAL_PATH = '/proposals/proposal-1';
 
 /** Returns a function that makes the server answer the save. */
 async function closeFormWhileSaving() {
-  const { api } = await renderApp(
-    PROPOSAL_PATH,
-    await createSignedInOptions(createUser('contributor'), {
-      mockApi(api) {
-        api.onGet('/me/proposals').reply(200, []);
-        api.onGet(PROPOSAL_PATH).reply(200, createProposal());
-      },
-    }),
-  );
-  let resolve: (response: [number, object]) => void;
-  api.onPut(PROPOSAL_PATH).reply(() => new Promise((resolveReply) => (resolve = resolveReply)));
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Stone House');
+  const { api } = await renderAsRole('contributor', PROPOSAL_PATH, (mock) => {
+    mock.onGet('/me/proposals').reply(200, []);
+    mock.onGet(PROPOSAL_PATH).reply(200, createProposal());
+  });
+  const answerSave = deferReply(api.onPut(PROPOSAL_PATH));
+  await typeText('Title', 'Stone House');
   await pressButton('Save');
   await pressButton('Back');
-  return (status: number) =>
-    act(async () => {
-      resolve([status, {}]);
-      await flushPromises();
-    });
+  return answerSave;
 }
 
 test('a form that is opened again waits for the save that is under way', async () => {

@@ -1,15 +1,16 @@
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 
-import { flushPromises } from '@/test/createTestServices';
+import { deferReply } from '@/test/deferReply';
 import { createAuthoredTour } from '@/test/fakeTourServer';
 import { createErrorBody } from '@/test/mockPublicContent';
+import { createPickedFile } from '@/test/placeEditingFixtures';
 import { pressButton } from '@/test/renderApp';
 import { renderSignedIn } from '@/test/renderSignedIn';
 import { createUser } from '@/test/signedIn';
 
 const CURATED_TOUR = createAuthoredTour({ curated: true });
-const RECORDING = { uri: 'file:///a.mp3', name: 'a.mp3', mimeType: 'audio/mpeg', sizeBytes: 1000 };
+const RECORDING = createPickedFile('a.mp3', { mimeType: 'audio/mpeg' });
 
 // The mocked ScrollView has no native tag, which dragging needs for its automatic scrolling.
 jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
@@ -21,17 +22,12 @@ async function startUploadAndCloseSheet() {
     createUser('editor'),
     { mockApi: (mock) => mock.onGet('/admin/tours').reply(200, [CURATED_TOUR]) },
   );
-  let sendResponse: (response: [number, unknown]) => void;
-  api.onPost('/media').reply(() => new Promise((resolve) => (sendResponse = resolve)));
+  const answerUpload = deferReply(api.onPost('/media'));
   adapters.pickers.pickDocument.mockResolvedValue(RECORDING);
   await pressButton(/Kaisersaal/);
   await pressButton('Add audio');
   await pressButton('Done');
-  return () =>
-    act(async () => {
-      sendResponse([415, createErrorBody('unsupported_media_type')]);
-      await flushPromises();
-    });
+  return () => answerUpload(415, createErrorBody('unsupported_media_type'));
 }
 
 test('a stop shows its running upload after its sheet has closed', async () => {

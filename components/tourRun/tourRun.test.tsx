@@ -5,6 +5,7 @@ import type { TestServiceOptions } from '@/test/createTestServices';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { HAUPTWACHE, KAISERSAAL, PAULSKIRCHE, TOUR } from '@/test/fixtures';
 import { getMapProps } from '@/test/mapView';
+import { createErrorBody } from '@/test/mockPublicContent';
 import { pressButton, renderApp } from '@/test/renderApp';
 import { offsetCoordinate } from '@/utils/geometry';
 
@@ -60,7 +61,7 @@ test('with an approximate location, Next visits the next stop', async () => {
 
 test('a running tour that was deleted ends with "Tour not found"', async () => {
   const { api, services } = await startTour();
-  api.onGet(`/tours/${TOUR.id}`).reply(404, { code: 'not_found' });
+  api.onGet(`/tours/${TOUR.id}`).reply(404, createErrorBody('tour_not_found'));
   await act(() => services.queryClient.invalidateQueries());
   expect(await screen.findByText('Tour not found')).toBeOnTheScreen();
   expect(services.tourRun.store.getState().tour).toBeNull();
@@ -84,7 +85,7 @@ test('a failed track can be retried', async () => {
   const { adapters } = await startTour();
   await act(() => adapters.location.emitFix(KAISERSAAL));
   act(() => adapters.audio.emitStatus({ state: 'failed' }));
-  await pressButton(/Try again|Retry/);
+  await pressButton('Retry');
   expect(adapters.audio.playedTracks).toHaveLength(2);
 });
 

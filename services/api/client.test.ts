@@ -34,7 +34,7 @@ test('keeps an absolute URL on the API host', () => {
 
 test('reports which token a 401 refused', async () => {
   const { api, client, onUnauthorized } = createMockedClient();
-  api.onGet('/me').reply(401, createErrorBody('unauthorized'));
+  api.onGet('/me').reply(401, createErrorBody('unauthenticated'));
   await expect(client.get('/me')).rejects.toMatchObject({ status: 401 });
   expect(onUnauthorized).toHaveBeenCalledWith('token-1');
 });

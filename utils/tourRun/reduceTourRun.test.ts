@@ -1,5 +1,6 @@
 import { createFix } from '@/test/fakeAdapters/location';
 import { CITY_CENTER, createPlace, createTour, PAULSKIRCHE, TOUR } from '@/test/fixtures';
+import { getPosition } from '@/test/routeFixtures';
 import type { Tour } from '@/types/api';
 import type { Coordinate, LocationFix } from '@/types/geo';
 import { offsetCoordinate } from '@/utils/geometry';
@@ -7,13 +8,10 @@ import { offsetCoordinate } from '@/utils/geometry';
 import { reduceTourRun } from './reduceTourRun';
 import { createTourProgress, findTargetStop, getCurrentStopIndex } from './tourProgress';
 
-const toCoordinate = (eastM: number, northM: number) =>
-  offsetCoordinate(CITY_CENTER, eastM, northM);
-
 function createTourAt(...offsets: [eastM: number, northM: number][]): Tour {
   return createTour(
     offsets.map((offset, index) =>
-      createPlace({ id: `place-${index}`, title: `Place ${index}`, ...toCoordinate(...offset) }),
+      createPlace({ id: `place-${index}`, title: `Place ${index}`, ...getPosition(...offset) }),
     ),
   );
 }
@@ -44,7 +42,7 @@ describe('a loop whose last stop is 10 m from the first', () => {
   const loop = createTourAt([0, 0], [0, 300], [300, 300], [10, 0]);
 
   test('standing at the start visits only stop 1', () => {
-    const fixes = [toCoordinate(0, 0), toCoordinate(8, 0), toCoordinate(35, 0)];
+    const fixes = [getPosition(0, 0), getPosition(8, 0), getPosition(35, 0)];
     expect(applyFixes(loop, fixes).visitedStopIds).toEqual(['stop-1']);
   });
 
@@ -56,13 +54,13 @@ describe('a loop whose last stop is 10 m from the first', () => {
 
 test('a later stop beside the current leg is deferred', () => {
   const tour = createTourAt([0, 0], [0, 400], [200, 400], [20, 200]);
-  const progress = applyFixes(tour, [toCoordinate(0, 0), toCoordinate(0, 200)]);
+  const progress = applyFixes(tour, [getPosition(0, 0), getPosition(0, 200)]);
   expect(progress.visitedStopIds).toEqual(['stop-1']);
 });
 
 test('adjacent stops are queued in tour order when the later one is nearer', () => {
   const tour = createTourAt([0, 0], [0, 300], [0, 285]);
-  const fixes = [toCoordinate(0, 0), toCoordinate(0, 260), toCoordinate(0, 280)];
+  const fixes = [getPosition(0, 0), getPosition(0, 260), getPosition(0, 280)];
   expect(applyFixes(tour, fixes).queuedStopIds).toEqual(['stop-1', 'stop-2', 'stop-3']);
 });
 
