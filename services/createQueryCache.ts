@@ -8,7 +8,7 @@ import { ignoreError } from '@/utils/ignoreError';
 import { isNotFoundError } from './api/ApiError';
 
 /** Raise it when a cached response changes shape: older files are then discarded. */
-const CACHE_FORMAT_VERSION = '1';
+const CACHE_FORMAT_VERSION = '2';
 const STALE_TIME_MS = 60_000;
 
 const toFilePath = (key: string) => `cache/${key.replace(/[^\w-]+/g, '_')}.json`;

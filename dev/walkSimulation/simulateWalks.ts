@@ -1,6 +1,6 @@
 import { create, isAxiosError, type AxiosInstance } from 'axios';
 
-import { fetchPlaces } from '@/services/api/content';
+import { fetchPlaceList } from '@/services/api/content';
 import { fetchRoute } from '@/services/api/routes';
 import { fetchTour, fetchTourPage } from '@/services/api/tours';
 import type { Route, Tour } from '@/types/api';
@@ -87,7 +87,7 @@ export async function simulateWalks({ apiUrl, routeCount, noiseM, seed }: Simula
       failedTourTitles.push(tour.title);
   }
 
-  const places = (await fetchPlaces(client)).map(({ lat, lon }) => ({ lat, lon }));
+  const places = (await fetchPlaceList(client)).places.map(({ lat, lon }) => ({ lat, lon }));
   const totals = { arrivalCount: 0, reroutedWalkCount: 0, routeDistanceM: 0 };
   for (let routeIndex = 0; routeIndex < routeCount; routeIndex += 1) {
     const { destination, route } = await drawRoute(client, places, random);

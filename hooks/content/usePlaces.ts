@@ -1,8 +1,14 @@
-import { fetchPlaces } from '@/services/api/content';
-import { reuseEqualList } from '@/utils/reuseEqualList';
+import { fetchPlaceList, type PlaceList } from '@/services/api/content';
 
 import { usePublicQuery } from './usePublicQuery';
 
+const selectPlaces = ({ places }: PlaceList) => places;
+
 export function usePlaces(options?: { refetchOnMount: boolean }) {
-  return usePublicQuery(['places'], fetchPlaces, { ...options, structuralSharing: reuseEqualList });
+  return usePublicQuery(['places'], fetchPlaceList, {
+    ...options,
+    select: selectPlaces,
+    // The ETag tells an unchanged list, without a comparison of every place.
+    structuralSharing: false,
+  });
 }

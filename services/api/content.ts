@@ -1,3 +1,5 @@
+import { HttpStatusCode } from 'axios';
+
 import type { City, Place, PlaceListItem, Topic } from '@/types/api';
 
 import type { ApiClient } from './client';
@@ -10,8 +12,24 @@ export async function fetchTopics(client: ApiClient): Promise<Topic[]> {
   return (await client.get<Topic[]>('/topics')).data;
 }
 
-export async function fetchPlaces(client: ApiClient): Promise<PlaceListItem[]> {
-  return (await client.get<PlaceListItem[]>('/places')).data;
+export interface PlaceList {
+  etag: string | undefined;
+  places: PlaceListItem[];
+}
+
+/** Returns `cachedList` itself while it is current, so that nothing is parsed or derived again. */
+export async function fetchPlaceList(
+  client: ApiClient,
+  cachedList?: PlaceList,
+): Promise<PlaceList> {
+  const { data, headers, status } = await client.get<PlaceListItem[]>('/places', {
+    headers: { 'If-None-Match': cachedList?.etag },
+    validateStatus: (code) => code === HttpStatusCode.Ok || code === HttpStatusCode.NotModified,
+  });
+  const etag: string | undefined = headers.etag;
+  // An HTTP cache on the phone can turn the 304 into a 200 with the same ETag.
+  const isCurrent = status === HttpStatusCode.NotModified || (etag && etag === cachedList?.etag);
+  return cachedList && isCurrent ? cachedList : { etag, places: data };
 }
 
 export async function fetchPlace(client: ApiClient, placeId: string): Promise<Place> {
