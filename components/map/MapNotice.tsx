@@ -6,10 +6,10 @@ import { useServices } from '@/context/ServicesContext';
 import { useCity } from '@/hooks/content/useCity';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { useTopics } from '@/hooks/content/useTopics';
+import { useAreTopicsHidden } from '@/hooks/map/useAreTopicsHidden';
 import type { NearMeNotice } from '@/hooks/map/useNearMe';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { usePreference } from '@/hooks/usePreferences';
 
 type NoticeProps = ComponentProps<typeof Notice>;
 
@@ -31,9 +31,9 @@ function useContentNotice(): NoticeProps | null {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
-  const hiddenTopicIds = usePreference('hiddenTopicIds');
   const places = usePlaces();
   const topics = useTopics();
+  const areAllTopicsHidden = useAreTopicsHidden(topics.data?.map(({ id }) => id) ?? []);
   const missingQueries = [useCity(), topics, places].filter(({ data }) => !data);
   const error = missingQueries.find(({ isError }) => isError)?.error;
 
@@ -50,8 +50,7 @@ function useContentNotice(): NoticeProps | null {
     return { icon: 'hourglass-outline', message: t('map.loadingPlaces') };
   if (isOffline) return { icon: 'cloud-offline-outline', message: t('map.offline') };
   if (places.data?.length === 0) return { message: t('map.noPlaces') };
-  if (topics.data?.every(({ id }) => hiddenTopicIds.includes(id)))
-    return { message: t('map.allTopicsHidden') };
+  if (areAllTopicsHidden) return { message: t('map.allTopicsHidden') };
   return null;
 }
 

@@ -1,4 +1,11 @@
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  startTransition,
+  useDeferredValue,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 
 import { usePlaces } from '@/hooks/content/usePlaces';
 import type { PlaceListItem } from '@/types/api';
@@ -38,7 +45,8 @@ export function PlacesMap({
   ...mapProps
 }: PlacesMapProps) {
   const mapRef = useRef<CityMapHandle>(null);
-  const places = usePlaces().data ?? NO_ITEMS;
+  // Clustering runs in deferred renders, which React can interrupt for a touch.
+  const places = useDeferredValue(usePlaces().data ?? NO_ITEMS);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [listedPlaces, setListedPlaces] = useState<PlaceListItem[] | null>(null);
 
@@ -83,7 +91,7 @@ export function PlacesMap({
         markers={markers}
         onMarkerPress={handleMarkerPress}
         onViewportChange={(changedViewport, isGesture) => {
-          setViewport(changedViewport);
+          startTransition(() => setViewport(changedViewport));
           onViewportChange?.(changedViewport, isGesture);
         }}
       />

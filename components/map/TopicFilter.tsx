@@ -5,26 +5,41 @@ import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTopics } from '@/hooks/content/useTopics';
-import { usePreference, useSetPreferences } from '@/hooks/usePreferences';
+import { useAreTopicsHidden } from '@/hooks/map/useAreTopicsHidden';
+import type { Topic } from '@/types/api';
 
-export function TopicFilter({ onTopicHidden }: { onTopicHidden?(topicId: string): void }) {
-  const { t } = useTranslation();
-  const { adapters } = useServices();
-  const topics = useTopics().data ?? [];
-  const hiddenTopicIds = usePreference('hiddenTopicIds');
-  const setPreferences = useSetPreferences();
+interface TopicFilterProps {
+  onTopicHidden?(topicId: string): void;
+}
 
-  function toggleTopic(topicId: string): void {
+function TopicChip({ topic, onTopicHidden }: TopicFilterProps & { topic: Topic }) {
+  const { adapters, preferencesStore } = useServices();
+  const isHidden = useAreTopicsHidden([topic.id]);
+
+  function toggleTopic(): void {
     adapters.system.triggerHaptic('selection');
-    const isHidden = hiddenTopicIds.includes(topicId);
-    if (!isHidden) onTopicHidden?.(topicId);
-    setPreferences({
+    if (!isHidden) onTopicHidden?.(topic.id);
+    preferencesStore.setState(({ hiddenTopicIds }) => ({
       hiddenTopicIds: isHidden
-        ? hiddenTopicIds.filter((id) => id !== topicId)
-        : [...hiddenTopicIds, topicId],
-    });
+        ? hiddenTopicIds.filter((id) => id !== topic.id)
+        : [...hiddenTopicIds, topic.id],
+    }));
   }
 
+  return (
+    <Chip
+      isFloating
+      label={topic.shortTitle}
+      dotColor={topic.color}
+      isSelected={!isHidden}
+      onPress={toggleTopic}
+    />
+  );
+}
+
+export function TopicFilter({ onTopicHidden }: TopicFilterProps) {
+  const { t } = useTranslation();
+  const topics = useTopics().data ?? [];
   return (
     <ScrollView
       horizontal
@@ -33,15 +48,8 @@ export function TopicFilter({ onTopicHidden }: { onTopicHidden?(topicId: string)
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}
     >
-      {topics.map(({ id, shortTitle, color }) => (
-        <Chip
-          key={id}
-          isFloating
-          label={shortTitle}
-          dotColor={color}
-          isSelected={!hiddenTopicIds.includes(id)}
-          onPress={() => toggleTopic(id)}
-        />
+      {topics.map((topic) => (
+        <TopicChip key={topic.id} topic={topic} onTopicHidden={onTopicHidden} />
       ))}
     </ScrollView>
   );

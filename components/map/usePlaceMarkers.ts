@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,9 +14,20 @@ export function getMarkerId(item: MapItem): string {
   return item.kind === 'place' ? item.place.id : `cluster-${item.clusterId}`;
 }
 
+/** Translating is the slowest step of a pan, and most clusters share a few counts. */
+function createCountFormatter(t: TFunction) {
+  const textsByCount = new Map<number, string>();
+  return function formatCount(count: number): string {
+    const text = textsByCount.get(count) ?? t('map.cluster', { count });
+    textsByCount.set(count, text);
+    return text;
+  };
+}
+
 /** The markers of `items`. Each selected place gets a large pin, also while it is in a cluster. */
 export function usePlaceMarkers(items: MapItem[], selectedPlaces: PlaceListItem[]): MapMarker[] {
   const { t } = useTranslation();
+  const formatCount = useMemo(() => createCountFormatter(t), [t]);
   const topics = useTopics().data;
   const getCategory = useCategoryLookup();
 
@@ -32,14 +44,6 @@ export function usePlaceMarkers(items: MapItem[], selectedPlaces: PlaceListItem[
         accessibilityLabel: [place.title, topic?.shortTitle].filter(Boolean).join(', '),
         zIndex: isSelected ? 3 : 1,
       };
-    }
-
-    // Translating is the slowest step, and most clusters share a few counts.
-    const textsByCount = new Map<number, string>();
-    function formatCount(count: number): string {
-      const text = textsByCount.get(count) ?? t('map.cluster', { count });
-      textsByCount.set(count, text);
-      return text;
     }
 
     function createClusterMarker(cluster: PlaceCluster): MapMarker {
@@ -65,5 +69,5 @@ export function usePlaceMarkers(items: MapItem[], selectedPlaces: PlaceListItem[
         ),
       ...selectedPlaces.map((place) => createPinMarker(place, true)),
     ];
-  }, [items, selectedPlaces, topics, getCategory, t]);
+  }, [items, selectedPlaces, topics, getCategory, formatCount]);
 }
