@@ -6,6 +6,8 @@ export interface PlaceFilter {
   text: string;
 }
 
+export const EMPTY_PLACE_FILTER: PlaceFilter = { categoryKeys: [], text: '' };
+
 /** Makes the German spellings of a word equal: Römer, Roemer and ROMER; Roßmarkt and Rossmarkt. */
 function normalizeText(text: string): string {
   return text

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { useCity } from '@/hooks/content/useCity';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { SearchHit } from '@/types/api';
 
-import { SearchResults, type SearchScope } from './SearchResults';
+import { SearchResults, type SearchResultsProps, type SearchScope } from './SearchResults';
 
 export const SEARCH_LABEL_KEYS = {
   all: 'search.label',
@@ -21,31 +21,34 @@ export interface SearchPanelProps {
   onSelect(hit: SearchHit): void;
 }
 
+const SearchContent = memo(function SearchContent(props: SearchResultsProps) {
+  const { t } = useTranslation();
+  const limits = useCity().data?.limits;
+  const isOffline = useIsOffline();
+  if (isOffline) {
+    return (
+      <StatusView
+        icon="cloud-offline-outline"
+        title={t('errors.offline')}
+        message={t('search.offline')}
+      />
+    );
+  }
+  if (props.text.length < (limits?.searchMinLength ?? 1)) {
+    return (
+      <StatusView icon="search" title={t('search.promptTitle')} message={t('search.prompt')} />
+    );
+  }
+  return <SearchResults {...props} />;
+});
+
 /** The search field above its results. It fills a sheet or a screen. */
 export function SearchPanel({ scope = 'all', onSelect }: SearchPanelProps) {
   const { t } = useTranslation();
   const limits = useCity().data?.limits;
-  const isOffline = useIsOffline();
   const [text, setText] = useState('');
-  const trimmedText = text.trim();
-
-  function renderContent() {
-    if (isOffline) {
-      return (
-        <StatusView
-          icon="cloud-offline-outline"
-          title={t('errors.offline')}
-          message={t('search.offline')}
-        />
-      );
-    }
-    if (trimmedText.length < (limits?.searchMinLength ?? 1)) {
-      return (
-        <StatusView icon="search" title={t('search.promptTitle')} message={t('search.prompt')} />
-      );
-    }
-    return <SearchResults text={trimmedText} scope={scope} onSelect={onSelect} />;
-  }
+  // A keystroke renders the field at once, and the results afterwards.
+  const searchText = useDeferredValue(text.trim());
 
   return (
     <View style={styles.panel}>
@@ -63,7 +66,7 @@ export function SearchPanel({ scope = 'all', onSelect }: SearchPanelProps) {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.results}
       >
-        {renderContent()}
+        <SearchContent text={searchText} scope={scope} onSelect={onSelect} />
       </ScrollView>
     </View>
   );

@@ -15,7 +15,7 @@ import { SearchHitRow } from './SearchHitRow';
 
 export type SearchScope = 'all' | 'places';
 
-interface SearchResultsProps {
+export interface SearchResultsProps {
   text: string;
   scope: SearchScope;
   onSelect(hit: SearchHit): void;

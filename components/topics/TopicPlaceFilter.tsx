@@ -1,3 +1,4 @@
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,23 +6,30 @@ import { Chip } from '@/components/ui/Chip';
 import { FilterField } from '@/components/ui/FilterField';
 import { SPACING } from '@/config/theme';
 import type { Category } from '@/types/api';
-import type { PlaceFilter } from '@/utils/filterPlaces';
+import { EMPTY_PLACE_FILTER, type PlaceFilter } from '@/utils/filterPlaces';
 
 interface TopicPlaceFilterProps {
   categories: Category[];
-  filter: PlaceFilter;
   onChange: (filter: PlaceFilter) => void;
   onFocus: () => void;
 }
 
-export function TopicPlaceFilter({ categories, filter, onChange, onFocus }: TopicPlaceFilterProps) {
+/** Holds its own state, so that a keystroke does not wait for the list. A new `key` clears it. */
+export function TopicPlaceFilter({ categories, onChange, onFocus }: TopicPlaceFilterProps) {
   const { t } = useTranslation();
+  const [filter, setFilter] = useState(EMPTY_PLACE_FILTER);
+
+  function updateFilter(changes: Partial<PlaceFilter>) {
+    const nextFilter = { ...filter, ...changes };
+    setFilter(nextFilter);
+    startTransition(() => onChange(nextFilter));
+  }
 
   function toggleCategory(key: string) {
     const categoryKeys = filter.categoryKeys.includes(key)
       ? filter.categoryKeys.filter((selectedKey) => selectedKey !== key)
       : [...filter.categoryKeys, key];
-    onChange({ ...filter, categoryKeys });
+    updateFilter({ categoryKeys });
   }
 
   return (
@@ -29,7 +37,7 @@ export function TopicPlaceFilter({ categories, filter, onChange, onFocus }: Topi
       <FilterField
         label={t('topics.filterLabel')}
         value={filter.text}
-        onChangeText={(text) => onChange({ ...filter, text })}
+        onChangeText={(text) => updateFilter({ text })}
         onFocus={onFocus}
       />
       <View style={styles.chips}>

@@ -12,7 +12,7 @@ import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useTopicPlaces } from '@/hooks/content/useTopicPlaces';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem, Topic } from '@/types/api';
-import type { PlaceFilter } from '@/utils/filterPlaces';
+import { EMPTY_PLACE_FILTER } from '@/utils/filterPlaces';
 
 import { TopicPlaceFilter } from './TopicPlaceFilter';
 
@@ -21,7 +21,6 @@ interface TopicPlaceListProps extends Pick<ScrollViewProps, 'onScroll' | 'scroll
   header: ReactNode;
 }
 
-const EMPTY_FILTER: PlaceFilter = { categoryKeys: [], text: '' };
 const STACK_HEADER_HEIGHT = 68;
 const MIN_ROW_HEIGHT = 89;
 const FILTER_HEIGHT = 160;
@@ -33,12 +32,18 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
   const { formatNumber } = useFormatters();
   const listRef = useRef<FlashListRef<PlaceListItem>>(null);
   const filterOffsetRef = useRef(0);
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [filter, setFilter] = useState(EMPTY_PLACE_FILTER);
+  const [resetCount, setResetCount] = useState(0);
   const { query, places } = useTopicPlaces(topic.id, filter);
   const count = query.data ? places.length : topic.placeCount;
   const headerHeight = insets.top + STACK_HEADER_HEIGHT;
   // A short result must still fill the screen, or the field would slide down behind the keyboard.
   const footerHeight = windowHeight - headerHeight - FILTER_HEIGHT - places.length * MIN_ROW_HEIGHT;
+
+  function resetFilter() {
+    setFilter(EMPTY_PLACE_FILTER);
+    setResetCount(resetCount + 1);
+  }
 
   function scrollToFilter() {
     listRef.current?.scrollToOffset({ offset: filterOffsetRef.current - headerHeight });
@@ -61,8 +66,8 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
           <View style={styles.filter}>
             <Section title={t('topics.placeCount', { count, formattedCount: formatNumber(count) })}>
               <TopicPlaceFilter
+                key={resetCount}
                 categories={topic.categories}
-                filter={filter}
                 onChange={setFilter}
                 onFocus={scrollToFilter}
               />
@@ -81,7 +86,7 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
             {() =>
               places.length === 0 && (
                 <View>
-                  <NoPlaces topic={topic} onResetFilter={() => setFilter(EMPTY_FILTER)} />
+                  <NoPlaces topic={topic} onResetFilter={resetFilter} />
                 </View>
               )
             }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { createPlaceFilter, type PlaceFilter } from '@/utils/filterPlaces';
 
@@ -7,7 +7,6 @@ import { usePlaces } from './usePlaces';
 /** The topic's places that match `filter`, those with a picture first. */
 export function useTopicPlaces(topicId: string, filter: PlaceFilter) {
   const query = usePlaces();
-  const deferredFilter = useDeferredValue(filter);
   const topicPlaces = useMemo(
     () =>
       (query.data ?? [])
@@ -16,6 +15,6 @@ export function useTopicPlaces(topicId: string, filter: PlaceFilter) {
     [query.data, topicId],
   );
   const filterPlaces = useMemo(() => createPlaceFilter(topicPlaces), [topicPlaces]);
-  const places = useMemo(() => filterPlaces(deferredFilter), [filterPlaces, deferredFilter]);
+  const places = useMemo(() => filterPlaces(filter), [filterPlaces, filter]);
   return { query, places };
 }
