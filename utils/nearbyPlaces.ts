@@ -7,7 +7,7 @@ export const MIN_RADIUS_M = 500;
 export const MAX_RADIUS_M = 5000;
 export const RADIUS_STEP_M = 500;
 
-export interface NearbyPlace {
+interface NearbyPlace {
   place: PlaceListItem;
   distanceM: number;
 }
@@ -17,13 +17,14 @@ export function findNearbyPlaces(
   places: PlaceListItem[],
   origin: Coordinate,
   radiusM: number,
-): NearbyPlace[] {
+): PlaceListItem[] {
   const nearbyPlaces: NearbyPlace[] = [];
   for (const place of places) {
     const distanceM = calculateDistanceM(origin, place);
     if (distanceM <= radiusM) nearbyPlaces.push({ place, distanceM });
   }
-  return nearbyPlaces.sort((first, second) => first.distanceM - second.distanceM);
+  nearbyPlaces.sort((first, second) => first.distanceM - second.distanceM);
+  return nearbyPlaces.map(({ place }) => place);
 }
 
 /** Infinity when `places` is empty. */

@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { usePreference } from '@/hooks/usePreferences';
 import type { PlaceListItem } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
-import { findNearbyPlaces, type NearbyPlace } from '@/utils/nearbyPlaces';
+import { findNearbyPlaces } from '@/utils/nearbyPlaces';
 
 import { NearbyRow, OriginContext } from './NearbyRow';
 import { NothingInRange } from './NothingInRange';
@@ -18,8 +18,11 @@ import { useRadiusFormatter } from './useRadiusFormatter';
 /** A re-sorted list must show the nearest place first, not follow the row that was on top. */
 const FIXED_SCROLL_POSITION = { disabled: true };
 
-const renderRow = ({ item }: { item: NearbyPlace }) => <NearbyRow place={item.place} />;
-const getRowKey = ({ place }: NearbyPlace) => place.id;
+/** About two rows. Each movement of the user updates and measures every mounted row. */
+const DRAW_DISTANCE = 200;
+
+const renderRow = ({ item }: { item: PlaceListItem }) => <NearbyRow place={item} />;
+const getRowKey = ({ id }: PlaceListItem) => id;
 
 interface NearbyListProps {
   places: PlaceListItem[];
@@ -50,6 +53,7 @@ export const NearbyList = memo(function NearbyList({ places, origin }: NearbyLis
         <FlashList
           data={nearbyPlaces}
           renderItem={renderRow}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={getRowKey}
           maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
           contentContainerStyle={contentStyle}

@@ -22,8 +22,13 @@ interface RemoteImageProps extends Pick<ImageProps, 'contentFit' | 'allowDownsca
 
 const FADE_DURATION_MS = 160;
 
-export function RemoteImage({ url, label, fallback, style, children, ...props }: RemoteImageProps) {
+/** A component of its own, because useTranslation is too slow for every row of a list. */
+function ImageError({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
+  return <MediaError message={t('common.imageFailed')} onRetry={onRetry} />;
+}
+
+export function RemoteImage({ url, label, fallback, style, children, ...props }: RemoteImageProps) {
   const { resolveUrl } = useServices();
   const isMotionReduced = useReducedMotion();
   // Storing the URL resets the failure when a recycled list row gets another picture.
@@ -32,11 +37,7 @@ export function RemoteImage({ url, label, fallback, style, children, ...props }:
   if (failedUrl === url) {
     return (
       <View style={[styles.container, style]}>
-        {fallback === undefined ? (
-          <MediaError message={t('common.imageFailed')} onRetry={() => setFailedUrl(null)} />
-        ) : (
-          fallback
-        )}
+        {fallback === undefined ? <ImageError onRetry={() => setFailedUrl(null)} /> : fallback}
       </View>
     );
   }
