@@ -18,9 +18,9 @@ function toObjectUrl(dataUri: string): string {
   return objectUrl;
 }
 
-function resolveImageUrl(image: MapMarker['image']): string {
+function resolveImageUrl(image: number | string): string {
   if (typeof image === 'number') return Asset.fromModule(image).uri;
-  return image.uri.startsWith('data:') ? toObjectUrl(image.uri) : image.uri;
+  return image.startsWith('data:') ? toObjectUrl(image) : image;
 }
 
 interface PreviewMarkerProps {
@@ -31,23 +31,30 @@ interface PreviewMarkerProps {
 
 export function PreviewMarker({ map, marker, onPress }: PreviewMarkerProps) {
   const { id, lat, lon, accessibilityLabel, zIndex = 0 } = marker;
-  const imageUrl = resolveImageUrl(marker.image);
+  const image = typeof marker.image === 'number' ? marker.image : marker.image.uri;
   const reportPress = useEffectEvent(() => onPress?.(id));
 
+  // MapKit draws outside React's commit. Timers do the same here, so that benchmarks can tell.
   useEffect(() => {
-    const element = Object.assign(new Image(), {
-      srcset: `${imageUrl} 3x`,
-      alt: accessibilityLabel,
-      ariaLabel: accessibilityLabel,
-      role: 'button',
-      draggable: false,
-      onclick: () => reportPress(),
+    let mapMarker: Marker | undefined;
+    const timer = setTimeout(() => {
+      const element = Object.assign(new Image(), {
+        srcset: `${resolveImageUrl(image)} 3x`,
+        alt: accessibilityLabel,
+        ariaLabel: accessibilityLabel,
+        role: 'button',
+        draggable: false,
+        onclick: () => reportPress(),
+      });
+      element.dataset.markerId = id;
+      element.style.zIndex = String(zIndex);
+      mapMarker = new Marker({ element }).setLngLat([lon, lat]).addTo(map);
     });
-    element.dataset.markerId = id;
-    element.style.zIndex = String(zIndex);
-    const mapMarker = new Marker({ element }).setLngLat([lon, lat]).addTo(map);
-    return () => void mapMarker.remove();
-  }, [map, id, lat, lon, imageUrl, accessibilityLabel, zIndex]);
+    return () => {
+      clearTimeout(timer);
+      setTimeout(() => mapMarker?.remove());
+    };
+  }, [map, id, lat, lon, image, accessibilityLabel, zIndex]);
 
   return null;
 }
