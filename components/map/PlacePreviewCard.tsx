@@ -19,6 +19,9 @@ import type { PlaceListItem } from '@/types/api';
 
 import { DistanceButton } from './DistanceButton';
 
+/** One line of the large title on a phone that is 360 points wide. */
+const MAX_LARGE_TITLE_LENGTH = 15;
+
 interface PlacePreviewCardProps {
   place: PlaceListItem;
   /** Replaces the buttons that open the place and start a navigation. */
@@ -32,20 +35,21 @@ export function PlacePreviewCard({ place, actions, onClose }: PlacePreviewCardPr
   const { isSensitive } = useCategoryLookup()(place);
   // The list has no summaries. This request also lets the detail screen open at once.
   const summary = usePlace(place.id).data?.summary;
+  const titleVariant = place.title.length > MAX_LARGE_TITLE_LENGTH ? 'rowTitle' : 'cardTitle';
   useAnnouncement(place.title);
 
   return (
     <RemembranceScope isActive={isSensitive}>
       <Card isFloating>
         <View style={styles.header}>
-          <PlaceThumbnail place={place} size={88} />
+          <PlaceThumbnail place={place} size={72} />
           <View style={styles.texts}>
             <View style={styles.titles}>
               <PlaceOverline
                 place={place}
                 prefix={formatPeriod(place.periodStart, place.periodEnd)}
               />
-              <AppText role="heading" variant="cardTitle" numberOfLines={2}>
+              <AppText role="heading" variant={titleVariant} numberOfLines={2}>
                 {place.title}
               </AppText>
             </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { FallbackLanguageLabel } from '@/components/ui/FallbackLanguageLabel';
 import { Hero } from '@/components/ui/Hero';
 import { ProseText } from '@/components/ui/ProseText';
@@ -20,7 +20,7 @@ export function TopicIntro({ topic }: { topic: Topic }) {
         {topic.cover && <RemoteImage url={topic.cover.url} style={StyleSheet.absoluteFill} />}
       </Hero>
       <View style={styles.page}>
-        {topic.cover && <AppText variant="secondary">{formatMediaCaption(topic.cover)}</AppText>}
+        {topic.cover && <Caption text={formatMediaCaption(topic.cover)} />}
         <FallbackLanguageLabel contentLanguage={topic.contentLanguage} />
         <ProseText text={topic.intro} language={topic.contentLanguage} />
       </View>
