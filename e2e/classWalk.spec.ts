@@ -1,9 +1,10 @@
 import type { Tour } from '@/types/api';
 
 import { fetchJson, fetchSession } from './support/api';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createEmail } from './support/signIn';
-import { createPublishedTour, pressButton } from './support/tours';
+import { createPublishedTour } from './support/tours';
 
 test("a pupil in mid-tour keeps their progress, and sees the educator's new note", async ({
   openApp,

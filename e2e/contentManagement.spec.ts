@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 
-import type { APIRequestContext, Page } from '@playwright/test';
+import type { APIRequestContext } from '@playwright/test';
 
 import type { AdminTopic } from '@/types/admin';
 import type { Schemas, Topic } from '@/types/api';
 
 import { fetchJson, fetchSession } from './support/api';
+import { chooseFile, chooseOption, getTextbox, pressButton } from './support/controls';
 import { dragListItem } from './support/dragListItem';
 import { expect, test } from './support/fixtures';
+import { PICTURE_PATH } from './support/seedMedia';
 import { createAuthorization } from './support/signIn';
-import { pressButton } from './support/tours';
 
-const COVER_PATH = path.join(__dirname, '../assets/images/icon.png');
 // Far from the seed places, so that the pin joins no cluster.
 const POSITION = { lat: 50.1302, lon: 8.7203 };
 
@@ -41,21 +40,6 @@ async function putTopic(api: APIRequestContext, id: string, topic: object): Prom
   await expect(response).toBeOK();
 }
 
-async function chooseFile(
-  page: Page,
-  buttonName: string | RegExp,
-  file: string | { name: string; mimeType: string; buffer: Buffer },
-): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(file);
-}
-
-async function chooseOption(page: Page, label: string, option: string): Promise<void> {
-  await pressButton(page, new RegExp(`^${label}:`));
-  await page.getByRole('radio', { name: option }).click();
-}
-
 test('an editor creates a topic and imports places, which a visitor finds on the map', async ({
   openApp,
 }) => {
@@ -65,11 +49,11 @@ test('an editor creates a topic and imports places, which a visitor finds on the
   await pressButton(page, 'Topics');
   await pressButton(page, 'New topic');
   await page.getByRole('switch', { name: /^Published/ }).click();
-  await page.getByRole('textbox', { name: 'Title (English)', exact: true }).fill(topicTitle);
+  await getTextbox(page, 'Title (English)').fill(topicTitle);
   await page.getByRole('radio', { name: 'Teal' }).click();
   await page.getByRole('radio', { name: 'Ship' }).click();
   await page.getByRole('textbox', { name: 'Name (English)' }).fill('Warehouses');
-  await chooseFile(page, 'Add a picture', COVER_PATH);
+  await chooseFile(page, 'Add a picture', PICTURE_PATH);
   await page.getByRole('textbox', { name: 'Credit' }).fill('Stadtspur');
   await editor.expectAccessible();
   await pressButton(page, 'Save');

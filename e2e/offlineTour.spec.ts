@@ -1,16 +1,6 @@
-import type { APIRequestContext } from '@playwright/test';
-
-import type { Tour, TourPage } from '@/types/api';
-
-import { fetchJson } from './support/api';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
-
-async function fetchCuratedTour(api: APIRequestContext): Promise<Tour> {
-  const { items } = await fetchJson<TourPage>(api, '/tours?language=en');
-  const summary = items.find(({ title }) => title.startsWith('Theatres'));
-  return fetchJson<Tour>(api, `/tours/${summary?.id}`);
-}
+import { fetchTheatresTour } from './support/tours';
 
 async function downloadAndGoOffline(device: Device) {
   await device.page.getByRole('button', { name: /Download for offline/ }).click();
@@ -26,7 +16,7 @@ const countLocalPictures = ({ page }: Device) =>
     );
 
 test('check 5: a downloaded tour opens and plays in airplane mode', async ({ api, openApp }) => {
-  const tour = await fetchCuratedTour(api);
+  const tour = await fetchTheatresTour(api);
   const [, secondStop] = tour.stops;
   if (!secondStop) throw new Error(`Tour ${tour.id} has fewer than 2 stops`);
   const device = await openApp(`/tours/${tour.id}`, { location: secondStop.place });
@@ -60,7 +50,7 @@ test("a downloaded tour's places open offline without an earlier visit", async (
   api,
   openApp,
 }) => {
-  const tour = await fetchCuratedTour(api);
+  const tour = await fetchTheatresTour(api);
   const place = tour.stops.find((stop) => stop.place.thumbnailUrl)?.place;
   if (!place) throw new Error(`Tour ${tour.id} has no place with a picture`);
   const device = await openApp(`/tours/${tour.id}`);
@@ -73,7 +63,7 @@ test("a downloaded tour's places open offline without an earlier visit", async (
 });
 
 test('the downloads screen lists a download offline', async ({ api, openApp }) => {
-  const tour = await fetchCuratedTour(api);
+  const tour = await fetchTheatresTour(api);
   const device = await openApp(`/tours/${tour.id}`);
   await downloadAndGoOffline(device);
 

@@ -1,39 +1,40 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 
-import type { APIRequestContext, Page } from '@playwright/test';
+import type { APIRequestContext } from '@playwright/test';
 
 import type { Place, Schemas, Tour } from '@/types/api';
 import { offsetCoordinate } from '@/utils/geometry';
 
 import { fetchJson, fetchPlaceByTitle, fetchSession } from './support/api';
+import { chooseFile, chooseOption, getTextbox, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { AUDIO_PATH, PICTURE_PATH } from './support/seedMedia';
 import { createAuthorization, createEmail } from './support/signIn';
-import { createPublishedTour, pressButton } from './support/tours';
+import { createPublishedTour } from './support/tours';
 
-const MEDIA_DIRECTORY = path.join(__dirname, '../server/dev/seed-data/media');
 /** On the south bank, away from every seed place. */
 const POSITION = { lat: 50.1052, lon: 8.6868 };
 
 let editorSession: Schemas['Session'];
 let contributorSession: Schemas['Session'];
 
-const getTextbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
 async function postAsEditor(api: APIRequestContext, url: string, data?: object): Promise<void> {
   await expect(await api.post(url, { data, ...createAuthorization(editorSession.token) })).toBeOK();
 }
 
-async function chooseOption(page: Page, label: string, option: RegExp): Promise<void> {
-  await pressButton(page, new RegExp(`^${label}:`));
-  await page.getByRole('radio', { name: option }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-async function addFile(page: Page, buttonName: string, fileName: string): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(path.join(MEDIA_DIRECTORY, fileName));
+/** Returns the ID of a pending proposal by the contributor. */
+async function createProposal(api: APIRequestContext, title: string): Promise<string> {
+  const { topicId, category } = await fetchPlaceByTitle(api, /^Paulskirche$/);
+  const id = randomUUID();
+  const position = offsetCoordinate(POSITION, 100, 0);
+  const fields = { title, topicId, category, periodStart: 1848, ...position };
+  await expect(
+    await api.put(`/proposals/${id}`, {
+      data: { ...fields, revision: 0, mutationId: randomUUID() },
+      ...createAuthorization(contributorSession.token),
+    }),
+  ).toBeOK();
+  return id;
 }
 
 test.beforeEach(async ({ api }) => {
@@ -74,7 +75,7 @@ test('check 8: a proposal is hidden from visitors until it is approved', async (
   await pressButton(page, 'Use my location');
   await expect(page.getByText('50.10520, 8.68680')).toBeVisible();
   await getTextbox(page, 'Text').fill('A text for the test.');
-  await addFile(page, 'Add a picture', 'mainkai.jpg');
+  await chooseFile(page, 'Add a picture', PICTURE_PATH);
   await getTextbox(page, 'Caption').fill('The quay');
   await contributor.expectAccessible();
 
@@ -104,16 +105,7 @@ test('check 9: a rejection needs a reason, which the contributor can answer', as
   openApp,
   api,
 }) => {
-  const { topicId, category } = await fetchPlaceByTitle(api, /^Paulskirche$/);
-  const id = randomUUID();
-  const position = offsetCoordinate(POSITION, 100, 0);
-  const fields = { title: 'Toll house', topicId, category, periodStart: 1848, ...position };
-  await expect(
-    await api.put(`/proposals/${id}`, {
-      data: { ...fields, revision: 0, mutationId: randomUUID() },
-      ...createAuthorization(contributorSession.token),
-    }),
-  ).toBeOK();
+  const id = await createProposal(api, 'Toll house');
 
   const editor = await openApp(`/admin/review/${id}`, { session: editorSession });
   await pressButton(editor.page, 'Reject');
@@ -135,6 +127,24 @@ test('check 9: a rejection needs a reason, which the contributor can answer', as
   );
 });
 
+test('unsent changes stay readable after the proposal is approved', async ({ openApp, api }) => {
+  const id = await createProposal(api, 'Customs shed');
+  const contributor = await openApp('/proposals', { session: contributorSession });
+  const { page } = contributor;
+  await pressButton(page, /Customs shed/);
+  await getTextbox(page, 'Text').fill('Source: the city archive.');
+
+  await postAsEditor(api, `/proposals/${id}/approve`, { revision: 1 });
+  await pressButton(page, 'Save');
+  await expect(page.getByText(/The museum has approved this place/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Customs shed' })).toBeVisible();
+  await pressButton(page, 'Read my version');
+
+  await expect(page.getByRole('dialog')).toContainText('Source: the city archive.');
+  await contributor.expectAccessible();
+});
+
 test("an editor's correction and recording show on the place at once", async ({ openApp, api }) => {
   const { id } = await fetchPlaceByTitle(api, /at the Englischer Hof/);
   const url = `/admin/places/${id}`;
@@ -145,7 +155,7 @@ test("an editor's correction and recording show on the place at once", async ({ 
 
   await pressButton(page, 'Edit place');
   await getTextbox(page, 'Text (English)').fill('A corrected text.');
-  await addFile(page, 'Add audio (MP3, M4A)', 'audio-englischer-hof-en.m4a');
+  await chooseFile(page, 'Add audio (MP3, M4A)', AUDIO_PATH);
   await page
     .getByRole('group', { name: /Audio$/ })
     .getByLabel('Caption (English)')

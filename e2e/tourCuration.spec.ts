@@ -1,14 +1,10 @@
-import path from 'node:path';
-
 import { fetchSession } from './support/api';
+import { chooseFile, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { AUDIO_PATH } from './support/seedMedia';
 import { createEmail } from './support/signIn';
-import { addStopBySearch, createPublishedTour, enterTourCode, pressButton } from './support/tours';
-
-const AUDIO_PATH = path.join(
-  __dirname,
-  '../server/dev/seed-data/media/audio-englischer-hof-en.m4a',
-);
+import { createPublishedTour } from './support/tours';
+import { addStopBySearch, enterTourCode } from './support/tourScreens';
 
 test('an editor adds audio and publishes a curated tour, which a visitor then hears', async ({
   openApp,
@@ -25,9 +21,7 @@ test('an editor adds audio and publishes a curated tour, which a visitor then he
   await addStopBySearch(page, 'Katharinenkirche');
 
   await pressButton(page, /Palais Thurn/);
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add audio');
-  await (await fileChooser).setFiles(AUDIO_PATH);
+  await chooseFile(page, 'Add audio', AUDIO_PATH);
   await expect(page.getByRole('button', { name: 'Play the recording' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Transcript' }).fill('The Federal Assembly met here.');
   await editor.expectAccessible();

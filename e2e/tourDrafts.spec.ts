@@ -1,7 +1,8 @@
 import { fetchSession } from './support/api';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createAuthorization, createEmail, signIn } from './support/signIn';
-import { createDraftTour, fetchOwnTours, pressButton } from './support/tours';
+import { createDraftTour, fetchOwnTours } from './support/tours';
 
 test('offline edits survive a restart and are saved on reconnect', async ({ openApp, api }) => {
   const session = await fetchSession(api, createEmail());

@@ -1,14 +1,10 @@
 import { fetchPlaceByTitle, fetchSession } from './support/api';
+import { pressButton } from './support/controls';
 import { dragListItem } from './support/dragListItem';
 import { expect, test } from './support/fixtures';
 import { createEmail, signIn } from './support/signIn';
-import {
-  addStopBySearch,
-  createPublishedTour,
-  enterTourCode,
-  fetchOwnTours,
-  pressButton,
-} from './support/tours';
+import { createPublishedTour, fetchOwnTours } from './support/tours';
+import { addStopBySearch, enterTourCode } from './support/tourScreens';
 
 test('check 6: a new educator publishes three stops, and the code opens the tour on a second device', async ({
   openApp,

@@ -1,17 +1,8 @@
-import type { APIRequestContext } from '@playwright/test';
-
-import type { Tour, TourPage } from '@/types/api';
 import { offsetCoordinate } from '@/utils/geometry';
 
-import { fetchJson } from './support/api';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
-
-async function fetchTheatresTour(api: APIRequestContext): Promise<Tour> {
-  const { items } = await fetchJson<TourPage>(api, '/tours?language=en');
-  const summary = items.find((tour) => tour.title === 'Theatres of the revolution');
-  return fetchJson<Tour>(api, `/tours/${summary?.id}`);
-}
+import { fetchTheatresTour } from './support/tours';
 
 async function startTour({ page }: Device) {
   await page.getByRole('button', { name: 'Start tour' }).click();

@@ -113,14 +113,6 @@ export class Device {
     await this.simulate({ position: { lat, lon }, accuracyM });
   }
 
-  /** Resolves when the walk has started. `readSimulator().isWalking` tells when it ends. */
-  async walkAlong(points: Coordinate[], speedMps: number): Promise<void> {
-    await this.page.evaluate((walk) => window.simulator.walkAlong(walk.points, walk.speedMps), {
-      points,
-      speedMps,
-    });
-  }
-
   /** Airplane mode: every request to the API is aborted. */
   async goOffline(): Promise<void> {
     await this.page.context().route(`${this.apiUrl}/**`, (route) => route.abort());

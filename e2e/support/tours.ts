@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type APIRequestContext, type Page } from '@playwright/test';
+import { expect, type APIRequestContext } from '@playwright/test';
 
+import type { Tour, TourPage } from '@/types/api';
 import type { AuthoredTour } from '@/types/tourAuthoring';
 
-import { fetchPlaceByTitle } from './api';
+import { fetchJson, fetchPlaceByTitle } from './api';
 import { createAuthorization } from './signIn';
 
 const STOP_TITLES = [/^Paulskirche$/, /^Katharinenkirche$/, /^Kaisersaal/];
@@ -52,20 +53,9 @@ export async function fetchOwnTours(
   return (await api.get('/me/tours', createAuthorization(token))).json();
 }
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Starts in the tour editor. */
-export async function addStopBySearch(page: Page, title: string): Promise<void> {
-  await pressButton(page, 'Search');
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('textbox').fill(title);
-  await sheet.getByText(title, { exact: true }).click();
-  await expect(sheet).toBeHidden();
-}
-
-/** Starts on the Tours tab. */
-export function enterTourCode(page: Page, code: string): Promise<void> {
-  return page.getByRole('textbox', { name: 'Tour code' }).fill(code);
+/** The seed data's curated tour of seven stops, in English. */
+export async function fetchTheatresTour(api: APIRequestContext): Promise<Tour> {
+  const { items } = await fetchJson<TourPage>(api, '/tours?language=en');
+  const summary = items.find(({ title }) => title === 'Theatres of the revolution');
+  return fetchJson<Tour>(api, `/tours/${summary?.id}`);
 }

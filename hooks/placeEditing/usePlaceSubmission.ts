@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
+import { hasErrorCode } from '@/services/api/ApiError';
 import type { PlaceDraftHandle } from '@/services/placeDrafts/createPlaceDraftService';
 import type { UploadProgress } from '@/services/placeDrafts/sendDraft';
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
@@ -35,7 +36,9 @@ export function usePlaceSubmission(
       toast.success(t(`placeForm.done.${mode}`));
       invalidateContent();
     },
-    onError() {
+    onError(error) {
+      // The list of proposals must show the approval, and then offers the draft as text.
+      if (hasErrorCode(error, 'already_reviewed')) invalidateContent();
       if (!isMounted.current) toast.error(t('placeForm.sendFailed'));
     },
   });
