@@ -12,8 +12,10 @@ const MAX_CACHE_BYTES = 128 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
 // Below this size, compression saves less than a network packet or two.
 const MIN_COMPRESSED_BYTES = 4096;
-// Quality 5 takes 2% of the time of quality 11, for a result that is about 15% larger.
-const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } };
+// The place list hardly shrinks at quality 5 or with a larger window, but takes twice as long.
+const BROTLI_OPTIONS = {
+  params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 4, [zlib.constants.BROTLI_PARAM_LGWIN]: 18 },
+};
 
 const VERSION_STATEMENT = {
   name: 'read_content_version',
