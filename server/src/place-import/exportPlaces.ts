@@ -17,13 +17,16 @@ function formatYear(year: number | null): XlsxValue {
   return (year < 0 ? '-' : '') + String(Math.abs(year)).padStart(4, '0');
 }
 
-/** Returns an XLSX workbook that imports again without a change. */
-export async function exportPlaces(database: Queryable): Promise<Buffer> {
+async function loadRows(database: Queryable): Promise<XlsxValue[][]> {
   const places = await listExportedPlaces(database);
-  const rows = places.map((place) =>
+  return places.map((place) =>
     EXPORT_COLUMNS.map((key) =>
       key === 'period_start' || key === 'period_end' ? formatYear(place[key]) : place[key],
     ),
   );
-  return writeXlsxInWorker(EXPORT_COLUMNS, rows);
+}
+
+/** Returns an XLSX workbook that imports again without a change. */
+export function exportPlaces(database: Queryable): Promise<Buffer> {
+  return writeXlsxInWorker(EXPORT_COLUMNS, () => loadRows(database));
 }

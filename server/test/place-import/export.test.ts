@@ -43,6 +43,14 @@ it('leaves out proposals', async () => {
   expect(await readExportedRows()).toHaveLength(1);
 });
 
+it('reads the places of a waiting export only after the running one', async () => {
+  const runningExport = exportPlaces(server.pool);
+  const waitingRows = readExportedRows();
+  await insertPlace(server.pool, { topic_id: topic.id });
+  await runningExport;
+  expect(await waitingRows).toHaveLength(2);
+});
+
 it('applies a correction to a place that an editor created', async () => {
   const { id } = await insertPlace(server.pool, { topic_id: topic.id });
   await importCsv(['id,revision,title_de', `${id},1,Neues Rathaus`]);

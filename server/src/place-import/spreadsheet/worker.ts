@@ -57,21 +57,23 @@ function forkWorker(
 // One worker at a time, so that simultaneous requests do not add up their memory.
 const enqueueWorker = createSerialQueue();
 
-const runWorker = (request: WorkerRequest, heapLimitMb: number) =>
-  enqueueWorker(() => forkWorker(request, heapLimitMb));
-
 /** Reads a small CSV file in this process, which takes less time than starting a worker. */
 export async function loadPlaceTable(file: Buffer): Promise<BatchedPlaceTable> {
   if (file.length <= MAX_IN_PROCESS_CSV_BYTES && !isZipArchive(file)) {
     const { readPlaceTable } = await import('./readPlaceTable.js');
     return encodeRowBatches(await readPlaceTable(file));
   }
-  return (await runWorker({ kind: 'read', file }, READ_HEAP_LIMIT_MB)) as BatchedPlaceTable;
+  const result = await enqueueWorker(() => forkWorker({ kind: 'read', file }, READ_HEAP_LIMIT_MB));
+  return result as BatchedPlaceTable;
 }
 
+/** Calls `loadRows` only when the worker is free, so that waiting requests hold no rows. */
 export async function writeXlsxInWorker(
   headers: readonly string[],
-  rows: XlsxValue[][],
+  loadRows: () => Promise<XlsxValue[][]>,
 ): Promise<Buffer> {
-  return (await runWorker({ kind: 'write', headers, rows }, WRITE_HEAP_LIMIT_MB)) as Buffer;
+  const result = await enqueueWorker(async () =>
+    forkWorker({ kind: 'write', headers, rows: await loadRows() }, WRITE_HEAP_LIMIT_MB),
+  );
+  return result as Buffer;
 }
