@@ -7,7 +7,8 @@ import { exportBundles } from './exportBundles';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
 const NON_PRODUCT_SOURCE = /^\/?(dev|e2e|test|server)\//;
-const ICON_FONT_SOURCE = /vector-icons\/.*\/(\w+)\.ttf$/;
+const FONT_SOURCE = /(\w+)\.[ot]tf$/;
+const EXPECTED_FONTS = ['Gelasio_400Regular', 'Gelasio_600SemiBold', 'Ionicons'];
 
 export function checkExport(outputDirectory: string): string {
   const bundles = exportBundles(outputDirectory);
@@ -20,7 +21,7 @@ export function checkExport(outputDirectory: string): string {
   return bundles
     .map(({ platform, bundlePath, sources }) => {
       const { size } = statSync(bundlePath);
-      const iconFonts = sources.flatMap((source) => ICON_FONT_SOURCE.exec(source)?.[1] ?? []);
+      const fonts = sources.flatMap((source) => FONT_SOURCE.exec(source)?.[1] ?? []);
 
       assert.match(bundlePath, /\.hbc$/);
       assert.ok(size < MAX_BYTECODE_BYTES, `${platform} bytecode has ${size} bytes`);
@@ -29,7 +30,7 @@ export function checkExport(outputDirectory: string): string {
         sources.filter((source) => NON_PRODUCT_SOURCE.test(source)),
         [],
       );
-      assert.deepEqual(iconFonts, ['Ionicons']);
+      assert.deepEqual(fonts.sort(), EXPECTED_FONTS);
       return `${platform} ${(size / 1e6).toFixed(2)} MB`;
     })
     .join(', ');
