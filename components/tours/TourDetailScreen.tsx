@@ -8,12 +8,11 @@ import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { TourHeaderActions } from '@/components/tourSharing/TourHeaderActions';
 import { TourMoreActions } from '@/components/tourSharing/TourMoreActions';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Notice } from '@/components/ui/Notice';
 import { Overline } from '@/components/ui/Overline';
-import { Screen } from '@/components/ui/Screen';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
 import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
 import { useTourProgress } from '@/hooks/tourRun/useTourProgress';
@@ -26,68 +25,23 @@ import { TourOverview } from './TourOverview';
 import { TourQueryView } from './TourQueryView';
 import { TourStopList } from './TourStopList';
 
-const MAP_HEIGHT_FRACTION = 0.42;
+const MAP_HEIGHT_FRACTION = 0.45;
+const MAX_MAP_HEIGHT = 420;
+/** Keeps the stops clear of the header's buttons. */
+const MAP_TOP_INSET = 32;
 
 function TourDetail({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
+  const mapHeight = Math.min(useWindowDimensions().height * MAP_HEIGHT_FRACTION, MAX_MAP_HEIGHT);
   const progress = useTourProgress(tour.id);
   const tourStart = useTourStart(tour);
   const [firstStop] = tour.stops;
   const startLabel = progress ? t('tours.resume') : t('tours.start');
 
-  return (
-    <Screen isFullBleed>
-      <View style={[styles.backButton, { top: insets.top + SPACING.sm }]}>
-        <BackButton fallbackHref="/tours" />
-      </View>
-      <ScrollView>
-        <View style={{ height: mapHeight }}>
-          <TourMap
-            tour={tour}
-            visitedStopIds={progress?.visitedStopIds}
-            isInteractive={false}
-            insets={{ top: insets.top, bottom: RADIUS.sheet }}
-          />
-          <View style={[styles.headerActions, { top: insets.top + SPACING.sm }]}>
-            <TourHeaderActions tour={tour} />
-          </View>
-        </View>
-        <View style={styles.sheet}>
-          <TourOverview tour={tour} />
-          {progress && (
-            <Notice
-              icon="footsteps-outline"
-              message={t('tours.progress', {
-                visitedCount: countVisitedStops(tour, progress),
-                count: tour.stops.length,
-              })}
-              action={{
-                label: t('tours.restart'),
-                onPress: () => tourStart.requestStart('restart'),
-              }}
-            />
-          )}
-          <View>
-            <Overline role="heading">{t('tours.stopsHeading')}</Overline>
-            <TourStopList
-              stops={tour.stops}
-              visitedStopIds={progress?.visitedStopIds}
-              onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
-            />
-          </View>
-          {firstStop && (
-            <NavigateButton
-              place={firstStop.place}
-              variant="secondary"
-              label={t('navigation.navigateToStop', { number: 1 })}
-            />
-          )}
-          <TourMoreActions tour={tour} />
-        </View>
-      </ScrollView>
+  const footer = (
+    <>
       <ActionBar>
         <Button
           icon="play"
@@ -106,7 +60,61 @@ function TourDetail({ tour }: { tour: Tour }) {
         onConfirm={tourStart.confirmStart}
         onClose={tourStart.cancelStart}
       />
-    </Screen>
+    </>
+  );
+  return (
+    <HeroScreen
+      heroKind="map"
+      title={tour.title}
+      fallbackHref="/tours"
+      right={<TourHeaderActions tour={tour} />}
+      footer={footer}
+    >
+      {(scrollProps) => (
+        <ScrollView {...scrollProps}>
+          <View style={{ height: mapHeight }}>
+            <TourMap
+              tour={tour}
+              visitedStopIds={progress?.visitedStopIds}
+              isInteractive={false}
+              insets={{ top: insets.top + MAP_TOP_INSET, bottom: RADIUS.sheet }}
+            />
+          </View>
+          <View style={styles.sheet}>
+            <TourOverview tour={tour} />
+            {progress && (
+              <Notice
+                icon="footsteps-outline"
+                message={t('tours.progress', {
+                  visitedCount: countVisitedStops(tour, progress),
+                  count: tour.stops.length,
+                })}
+                action={{
+                  label: t('tours.restart'),
+                  onPress: () => tourStart.requestStart('restart'),
+                }}
+              />
+            )}
+            <View>
+              <Overline role="heading">{t('tours.stopsHeading')}</Overline>
+              <TourStopList
+                stops={tour.stops}
+                visitedStopIds={progress?.visitedStopIds}
+                onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
+              />
+            </View>
+            {firstStop && (
+              <NavigateButton
+                place={firstStop.place}
+                variant="secondary"
+                label={t('navigation.navigateToStop', { number: 1 })}
+              />
+            )}
+            <TourMoreActions tour={tour} />
+          </View>
+        </ScrollView>
+      )}
+    </HeroScreen>
   );
 }
 
@@ -132,7 +140,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
-  backButton: { position: 'absolute', left: SPACING.lg, zIndex: 1 },
-  headerActions: { position: 'absolute', right: SPACING.lg, flexDirection: 'row', gap: SPACING.sm },
   startButton: { flexGrow: 1 },
 }));

@@ -14,27 +14,39 @@ type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>;
 interface HeroScreenProps {
   title: string;
   fallbackHref?: Href;
+  /** A map follows the theme, whereas a picture is dark under the status bar. */
+  heroKind?: 'picture' | 'map';
+  right?: ReactNode;
   footer?: ReactNode;
-  /** Returns a scroll view or a list that starts with a Hero and receives `scrollProps`. */
+  /** Returns a scroll view or a list that starts with the hero and receives `scrollProps`. */
   children: (scrollProps: ScrollProps) => ReactNode;
 }
 
 const OPAQUE_HEADER_OFFSET = 180;
 
 /** A screen whose header is transparent over the hero and becomes opaque on scrolling. */
-export function HeroScreen({ title, fallbackHref, footer, children }: HeroScreenProps) {
+export function HeroScreen({
+  title,
+  fallbackHref,
+  heroKind = 'picture',
+  right,
+  footer,
+  children,
+}: HeroScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isOpaque, setIsOpaque] = useState(false);
+  const isOverPicture = heroKind === 'picture' && !isOpaque;
   return (
     <Screen isFullBleed>
-      {isFocused && !isOpaque && <StatusBar style="light" />}
+      {isFocused && isOverPicture && <StatusBar style="light" />}
       <View style={[styles.header, isOpaque && styles.opaqueHeader, { paddingTop: insets.top }]}>
         <StackHeader
           title={isOpaque ? title : undefined}
-          backVariant={isOpaque ? 'floating' : 'onPicture'}
+          backVariant={isOverPicture ? 'onPicture' : 'floating'}
           fallbackHref={fallbackHref}
+          right={right}
         />
       </View>
       {children({

@@ -47,7 +47,9 @@ export function StackHeader({
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, right ? styles.right : styles.spacer]}>{right}</View>
+      <View style={[styles.side, styles.right]}>
+        <View style={styles.actions}>{right}</View>
+      </View>
     </View>
   );
 }
@@ -70,7 +72,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   right: { justifyContent: 'flex-end' },
-  // Starts as wide as the back button, which keeps the title centred.
-  spacer: { flexBasis: MIN_TOUCH_SIZE },
+  // At least as wide as the back button, which keeps the title centred.
+  actions: {
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
   title: { flexShrink: 1 },
 });
