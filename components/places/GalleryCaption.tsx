@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/config/theme';
 import { formatMediaCaption } from '@/utils/formatMediaCaption';
@@ -18,9 +18,9 @@ export function GalleryCaption({ images, index, onIndexChange }: GalleryProps) {
   const position = hasSeveralImages ? `${index + 1} / ${images.length}` : null;
   return (
     <View style={styles.row}>
-      <AppText variant="secondary" aria-live="polite" style={styles.caption}>
-        {joinLabels(position, formatMediaCaption(image))}
-      </AppText>
+      <View aria-live="polite" style={styles.caption}>
+        <Caption text={joinLabels(position, formatMediaCaption(image))} />
+      </View>
       {hasSeveralImages && (
         <View style={styles.buttons}>
           <IconButton

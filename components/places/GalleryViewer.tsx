@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -72,9 +72,9 @@ export function GalleryViewer({
               />
             )}
           </View>
-          <View style={styles.caption}>
+          <ScrollView style={styles.caption} contentContainerStyle={styles.captionContent}>
             <GalleryCaption images={images} index={index} onIndexChange={showImage} />
-          </View>
+          </ScrollView>
         </GestureHandlerRootView>
       </DarkScope>
     </Modal>
@@ -84,5 +84,6 @@ export function GalleryViewer({
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: OVERLAY_COLORS.scrim },
   stage: { flex: 1, overflow: 'hidden' },
-  caption: { minHeight: 120, padding: SCREEN_PADDING },
+  caption: { flexGrow: 0, minHeight: 120, maxHeight: '40%' },
+  captionContent: { padding: SCREEN_PADDING },
 });

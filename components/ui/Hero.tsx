@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OVERLAY_COLORS, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
+import { OVERLAY_COLORS, RADIUS, SCREEN_PADDING, SPACING, TYPOGRAPHY } from '@/config/theme';
 import { DarkScope, useTheme } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -28,13 +28,23 @@ interface HeroProps extends PropsWithChildren {
 }
 
 const HEADER_CLEARANCE = 96;
-const TITLE_CHARACTER_WIDTH = 17;
+const TITLE_CHARACTER_WIDTH_RATIO = 0.53;
+const TITLE_SIZES = [
+  { variant: 'screenTitle', maxLineCount: 2 },
+  { variant: 'heading', maxLineCount: 4 },
+] as const;
 
-/** The smaller size when the larger would need a third line or break a long German word. */
+/** The largest size that keeps to its line count and breaks no long German word. */
 function selectTitleVariant(title: string, { width, fontScale }: ScaledSize) {
-  const lineLength = (width - 2 * SCREEN_PADDING) / (TITLE_CHARACTER_WIDTH * fontScale);
-  const hasLongWord = title.split(/[\s-]/).some((word) => word.length > lineLength);
-  return hasLongWord || title.length > 2 * lineLength ? 'heading' : 'screenTitle';
+  const words = title.split(/[\s-]/);
+  const size = TITLE_SIZES.find(({ variant, maxLineCount }) => {
+    const characterWidth = TYPOGRAPHY[variant].fontSize * fontScale * TITLE_CHARACTER_WIDTH_RATIO;
+    const lineLength = (width - 2 * SCREEN_PADDING) / characterWidth;
+    return (
+      title.length <= maxLineCount * lineLength && words.every((word) => word.length <= lineLength)
+    );
+  });
+  return size?.variant ?? 'cardTitle';
 }
 
 /** A title over `children`, the pictures, and the rounded edge of the page below. */

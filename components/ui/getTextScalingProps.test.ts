@@ -33,3 +33,12 @@ test.each([
 
   expect(props.android_hyphenationFrequency).toBe(expectedFrequency);
 });
+
+test('a title with a long word is hyphenated at the regular text size', () => {
+  const props = getTextScalingProps('rowTitle', 'Arbeiterbildungsverein', {
+    width: 360,
+    fontScale: 1,
+  });
+
+  expect(props.android_hyphenationFrequency).toBe('normal');
+});

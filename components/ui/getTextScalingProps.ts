@@ -19,6 +19,8 @@ const CHARACTER_WIDTH_RATIO = 0.54;
 const OVERLINE_CHARACTER_WIDTH_RATIO = 0.72;
 /** A word that needs a smaller size than this breaks instead. */
 const MIN_FITTED_FONT_SIZE = 18;
+/** At the regular text size, a title's word of this length may not fit beside a picture. */
+const LONG_WORD_PATTERN = /[^\s-]{15}/;
 
 function calculateWordFitScale(text: string, variant: TextVariant, windowWidth: number): number {
   const longestWordLength = Math.max(1, ...text.split(/[\s-]/).map((word) => word.length));
@@ -27,14 +29,19 @@ function calculateWordFitScale(text: string, variant: TextVariant, windowWidth: 
   return Math.max(1, Math.max(fittedFontSize, MIN_FITTED_FONT_SIZE) / TYPOGRAPHY[variant].fontSize);
 }
 
-/** Keeps enlarged text from breaking inside a word: iOS has no hyphenation in React Native. */
+/** Keeps text from breaking inside a word. React Native hyphenates only on Android. */
 export function getTextScalingProps(
   variant: TextVariant,
   children: ReactNode,
   { width, fontScale }: Pick<ScaledSize, 'width' | 'fontScale'>,
 ): Pick<TextProps, 'maxFontSizeMultiplier' | 'android_hyphenationFrequency'> {
   const maxFontScale = MAX_FONT_SCALES[variant];
-  if (fontScale <= 1) return { maxFontSizeMultiplier: maxFontScale };
+  if (fontScale <= 1) {
+    const isTitle = maxFontScale !== undefined && typeof children === 'string';
+    return isTitle && LONG_WORD_PATTERN.test(children)
+      ? { maxFontSizeMultiplier: maxFontScale, android_hyphenationFrequency: 'normal' }
+      : { maxFontSizeMultiplier: maxFontScale };
+  }
   // The paragraphs of one article must share a size.
   const canFitWords = variant !== 'prose' && typeof children === 'string';
   return {

@@ -14,6 +14,8 @@ export const common: typeof english = {
   retry: 'Erneut versuchen',
   save: 'Speichern',
   share: 'Teilen',
+  showMore: 'Mehr anzeigen',
+  showLess: 'Weniger anzeigen',
   goToMap: 'Zur Karte',
   imageFailed: 'Das Bild konnte nicht geladen werden.',
   loadFailedTitle: 'Laden fehlgeschlagen',

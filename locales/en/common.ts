@@ -12,6 +12,8 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   share: 'Share',
+  showMore: 'Show more',
+  showLess: 'Show less',
   goToMap: 'Go to the map',
   imageFailed: 'The picture could not be loaded.',
   loadFailedTitle: 'This could not be loaded',
