@@ -12,6 +12,7 @@ import { useSession } from '@/hooks/account/useSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
+import { hasErrorCode } from '@/services/api/ApiError';
 
 import { RoleGate } from './RoleGate';
 import { StepIntroduction } from './StepIntroduction';
@@ -68,8 +69,16 @@ export function DeleteAccountScreen() {
             />
           )}
         </ListSection>
-        {hasRole('editor') && <Notice tone="warning" message={t('auth.deletion.editorWarning')} />}
-        {deletion.error && <Notice tone="error" message={getErrorMessage(deletion.error)} />}
+        {deletion.error && (
+          <Notice
+            tone="error"
+            message={
+              hasErrorCode(deletion.error, 'last_editor')
+                ? t('people.lastEditor')
+                : getErrorMessage(deletion.error)
+            }
+          />
+        )}
         <Button
           variant="danger"
           label={t('auth.deletion.confirm')}

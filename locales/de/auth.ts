@@ -76,8 +76,6 @@ export const auth: typeof english = {
     sessionsDetail: 'Ihr Name und Ihre E-Mail-Adresse werden gelöscht.',
     proposals: 'Ihre Vorschläge bleiben beim Museum',
     proposalsDetail: 'Texte und Bilder sind dann nicht mehr mit Ihnen verknüpft.',
-    editorWarning:
-      'Sie gehören zur Redaktion. Stellen Sie vorher sicher, dass noch jemand diese Rolle hat.',
     confirm: 'Endgültig löschen',
     cancel: 'Konto behalten',
     doneTitle: 'Ihr Konto wurde gelöscht',

@@ -71,7 +71,6 @@ export const auth = {
     sessionsDetail: 'Your name and email address are erased.',
     proposals: 'Your proposals stay with the museum',
     proposalsDetail: 'They and their pictures are no longer linked to you.',
-    editorWarning: 'You are an editor. Make sure that the museum has another one before you go.',
     confirm: 'Delete for good',
     cancel: 'Keep my account',
     doneTitle: 'Your account has been deleted',
