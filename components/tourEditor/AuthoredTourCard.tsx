@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -11,7 +12,9 @@ import { Overline } from '@/components/ui/Overline';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { useCity } from '@/hooks/content/useCity';
+import { usePlacesById } from '@/hooks/content/usePlacesById';
 import type { TourListEntry } from '@/hooks/tourAuthoring/useAuthoredTourList';
+import { useLanguage } from '@/hooks/useLanguage';
 import type { AuthoredTour, TourScope } from '@/types/tourAuthoring';
 import { joinLabels } from '@/utils/joinLabels';
 import { toTourContent } from '@/utils/tourAuthoring/tourContent';
@@ -40,6 +43,8 @@ const getStatus = (tour?: AuthoredTour) =>
 export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { scope: TourScope }) {
   const { t } = useTranslation();
   const city = useCity().data;
+  const appLanguage = useLanguage();
+  const placesById = usePlacesById();
   const {
     title = '',
     stops = [],
@@ -48,19 +53,24 @@ export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { s
   const status = getStatus(tour);
   const saveState = getSaveState(draft, tour);
   const hiddenStopCount = tour ? countHiddenStops(tour) : 0;
+  const stopPlaces = stops.flatMap(({ placeId }) => placesById.get(placeId) ?? []);
+  const coverPlace = stopPlaces.find((place) => place.thumbnailUrl) ?? stopPlaces[0];
+  const languageLabel = language && language !== appLanguage && t(`tours.inLanguage.${language}`);
 
   return (
     <Card isPadded={false}>
       <Touchable style={styles.content} onPress={() => router.push(getEditorPath(scope, id))}>
-        <Overline color={STATUS_COLORS[status]}>
-          {joinLabels(
-            t(`myTours.status.${status}`),
-            language && t(`common.languageNames.${language}`),
-          )}
-        </Overline>
-        <AppText variant="cardTitle" numberOfLines={3}>
-          {title.trim() || t('myTours.untitled')}
-        </AppText>
+        <View style={styles.header}>
+          {coverPlace && <PlaceThumbnail place={coverPlace} />}
+          <View style={styles.titles}>
+            <Overline color={STATUS_COLORS[status]}>
+              {joinLabels(t(`myTours.status.${status}`), languageLabel)}
+            </Overline>
+            <AppText variant="rowTitle" numberOfLines={3}>
+              {title.trim() || t('myTours.untitled')}
+            </AppText>
+          </View>
+        </View>
         <View style={styles.figures}>
           {city && <TourFiguresRow figures={selectOfflineFigures(stops, tour, city)} />}
           <IconLabel
@@ -103,6 +113,8 @@ export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { s
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 6, padding: SPACING.lg },
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });

@@ -50,6 +50,7 @@ export function EditedTourView({ scope, children }: EditedTourViewProps) {
           <StatusView
             icon="footsteps-outline"
             title={t('tours.notFoundTitle')}
+            message={t('errors.notFound')}
             action={{
               label: t(`myTours.title.${scope}`),
               onPress: () => router.dismissTo(LIST_PATHS[scope]),

@@ -46,7 +46,10 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
   const layers = useDraftMapLayers(stops, polyline);
   const hasMap = useMapStatus().status === 'ready';
   // Fitted once: the camera must not move while stops are added.
-  const [initialPoints] = useState(() => stops.flatMap((stop) => stop.position ?? []));
+  const [initialPoints] = useState(() => [
+    ...stops.flatMap((stop) => stop.position ?? []),
+    ...(polyline ?? []),
+  ]);
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const [listedPlaces, setListedPlaces] = useState<PlaceListItem[] | null>(null);
   const placesById = usePlacesById();

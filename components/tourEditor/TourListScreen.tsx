@@ -71,7 +71,7 @@ export function TourListScreen({ scope }: { scope: TourScope }) {
         />
       ) : (
         <ScrollContent hasFooter>
-          <QueryView query={syncQuery} shape="cards">
+          <QueryView query={syncQuery} shape="rows">
             {() => (
               <StatusView
                 icon="footsteps-outline"

@@ -9,7 +9,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourErrorMessage } from '@/hooks/tourAuthoring/useTourErrorMessage';
 import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
-import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
+import { getSaveState, hasLocalChanges } from '@/utils/tourAuthoring/tourDraft';
 
 import { PublishSheet } from './PublishSheet';
 import { LIST_PATHS } from './tourPaths';
@@ -61,6 +61,8 @@ export function TourManagement({ editedTour }: { editedTour: EditedTour }) {
   const closeSheet = () => setOpenSheet(null);
   const isPublished = tour?.status === 'published';
   const isDiscardable = tour && ['unsaved', 'refused'].includes(getSaveState(draft, tour));
+  // Closing the editor is enough to drop a new draft without content.
+  if (!tour && draft && !hasLocalChanges(draft)) return null;
 
   const renderActionRow = (
     action: ConfirmedAction,

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { MapMarker, MapPolyline } from '@/adapters/mapTypes';
 import { getStopImage } from '@/components/map/markerImages';
 import { useRouteColors } from '@/components/map/useRouteColors';
+import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { usePlacesById } from '@/hooks/content/usePlacesById';
 import type { Coordinate } from '@/types/geo';
 import type { DraftStop } from '@/types/tourAuthoring';
 
@@ -14,16 +16,21 @@ const STOP_Z_INDEX = 4;
 export function useDraftMapLayers(stops: DraftStop[], route: Coordinate[] | undefined) {
   const { t } = useTranslation();
   const routeColors = useRouteColors();
+  const placesById = usePlacesById();
+  const lookUpCategory = useCategoryLookup();
 
   return useMemo(() => {
-    const markers = stops.flatMap(({ id, position, title }, index): MapMarker[] => {
+    const markers = stops.flatMap(({ id, placeId, position, title }, index): MapMarker[] => {
       if (!position) return [];
       const accessibilityLabel = t('tours.stopLabel', { number: index + 1, title });
+      const place = placesById.get(placeId);
+      // The default image would look like the count of a cluster.
+      const appearance = !place || lookUpCategory(place).isSensitive ? 'remembrance' : 'current';
       return [
         {
           id,
           ...position,
-          image: getStopImage(index + 1),
+          image: getStopImage(index + 1, appearance),
           accessibilityLabel,
           zIndex: STOP_Z_INDEX,
         },
@@ -33,5 +40,5 @@ export function useDraftMapLayers(stops: DraftStop[], route: Coordinate[] | unde
     const polylines: MapPolyline[] =
       points.length > 1 ? [{ id: 'route', points, isDashed: !route, ...routeColors }] : [];
     return { markers, polylines };
-  }, [stops, route, routeColors, t]);
+  }, [stops, route, routeColors, placesById, lookUpCategory, t]);
 }

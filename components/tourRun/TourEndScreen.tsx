@@ -38,8 +38,8 @@ function TourEnd({ tour, visitedCount }: { tour: Tour; visitedCount: number }) {
         </AppText>
         <AppText color="textSecondary" isCentered>
           {tour.title}
-          {'\n'}
-          {t('tours.progress', { visitedCount, count: tour.stops.length })}
+          {visitedCount > 0 &&
+            `\n${t('tours.progress', { visitedCount, count: tour.stops.length })}`}
         </AppText>
       </View>
       {!tour.isSensitive && <TourStats tour={tour} />}

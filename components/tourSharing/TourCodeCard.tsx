@@ -50,6 +50,7 @@ export function TourCodeCard() {
         }}
         onComplete={openTour}
       />
+      {isNotFound && <AppText variant="secondary">{t('tourCode.checkCode')}</AppText>}
       {lookup.isError && (
         <Button variant="secondary" label={t('common.retry')} onPress={() => openTour(code)} />
       )}

@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { EditedTourView } from '@/components/tourEditor/EditedTourView';
@@ -16,11 +16,16 @@ import { joinLabels } from '@/utils/joinLabels';
 
 import { useTourSharing } from './useTourSharing';
 
-const QR_CODE_SIZE = 184;
+const MAX_QR_CODE_SIZE = 260;
+const QR_CODE_WIDTH_FRACTION = 0.56;
 
 function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
   const { t } = useTranslation();
   const { url, shareTour } = useTourSharing(tour.title, code);
+  const qrCodeSize = Math.min(
+    useWindowDimensions().width * QR_CODE_WIDTH_FRACTION,
+    MAX_QR_CODE_SIZE,
+  );
   const listing = t(tour.isListed ? 'tourEditor.publish.listed' : 'tourEditor.publish.unlisted');
 
   return (
@@ -62,7 +67,7 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
           {code}
         </AppText>
         <View accessible role="img" aria-label={t('tourCode.qrLabel')} style={styles.qrCode}>
-          <QRCode value={url} size={QR_CODE_SIZE} />
+          <QRCode value={url} size={qrCodeSize} />
         </View>
         <AppText variant="secondary" isCentered>
           {t('tourCode.instructions')}
