@@ -10,7 +10,7 @@ export function FieldError({ message }: { message: string | null | undefined }) 
   if (!message) return null;
   return (
     <View role="alert" style={styles.row}>
-      <Icon name="alert-circle-outline" size={18} color="danger" />
+      <Icon name="alert-circle-outline" size={16} color="danger" />
       <AppText variant="secondary" color="danger" style={styles.message}>
         {message}
       </AppText>

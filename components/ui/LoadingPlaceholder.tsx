@@ -38,12 +38,12 @@ function PlaceholderItem({ shape }: { shape: PlaceholderShape }) {
   const styles = useStyles();
   switch (shape) {
     case 'heroes':
-      return <View style={styles.hero} />;
+      return <PlaceholderHero height={380} widthPercents={[55, 75, 90]} />;
     case 'article':
       return (
         <>
-          <View style={styles.hero} />
-          <PlaceholderLines widthPercents={[35, 70]} />
+          <PlaceholderHero height={280} widthPercents={[35, 70]} />
+          <PlaceholderLines widthPercents={[100, 92, 96, 45]} />
           <PlaceholderLines widthPercents={[100, 96, 100, 92, 60]} />
         </>
       );
@@ -66,25 +66,50 @@ function PlaceholderItem({ shape }: { shape: PlaceholderShape }) {
   }
 }
 
-function PlaceholderLines({ widthPercents }: { widthPercents: number[] }) {
+interface PlaceholderLinesProps {
+  widthPercents: number[];
+  isOnHero?: boolean;
+}
+
+function PlaceholderHero({ height, widthPercents }: PlaceholderLinesProps & { height: number }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.hero, { height }]}>
+      <PlaceholderLines isOnHero widthPercents={widthPercents} />
+    </View>
+  );
+}
+
+function PlaceholderLines({ widthPercents, isOnHero }: PlaceholderLinesProps) {
   const styles = useStyles();
   return (
     <View style={styles.lines}>
       {widthPercents.map((widthPercent, index) => (
-        <View key={index} style={[styles.line, { width: `${widthPercent}%` }]} />
+        <View
+          key={index}
+          style={[styles.line, isOnHero && styles.heroLine, { width: `${widthPercent}%` }]}
+        />
       ))}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors: { surfaceMuted: backgroundColor } }) => ({
-  list: { gap: SPACING.xxl, overflow: 'hidden' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  rowLines: { flex: 1 },
-  lines: { gap: 10 },
-  line: { height: 12, borderRadius: RADIUS.pill, backgroundColor },
-  thumbnail: { width: 64, height: 64, borderRadius: RADIUS.input, backgroundColor },
-  cover: { width: 120, height: 120, borderRadius: RADIUS.card, backgroundColor },
-  input: { height: 50, borderRadius: RADIUS.input, backgroundColor },
-  hero: { height: 300, borderRadius: RADIUS.sheet, backgroundColor },
-}));
+const useStyles = createThemedStyles(
+  ({ colors: { surfaceMuted: backgroundColor, background } }) => ({
+    list: { gap: SPACING.xxl, overflow: 'hidden' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    rowLines: { flex: 1 },
+    lines: { gap: 10 },
+    line: { height: 12, borderRadius: RADIUS.pill, backgroundColor },
+    thumbnail: { width: 64, height: 64, borderRadius: RADIUS.input, backgroundColor },
+    cover: { width: 120, height: 120, borderRadius: RADIUS.card, backgroundColor },
+    input: { height: 50, borderRadius: RADIUS.input, backgroundColor },
+    hero: {
+      justifyContent: 'flex-end',
+      padding: SPACING.xxl,
+      borderRadius: RADIUS.sheet,
+      backgroundColor,
+    },
+    heroLine: { height: 16, backgroundColor: background, opacity: 0.6 },
+  }),
+);

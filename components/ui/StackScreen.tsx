@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { HasFooterContext } from './HasFooterContext';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import { StackHeader, type StackHeaderProps } from './StackHeader';
@@ -19,11 +20,13 @@ export function StackScreen({
   return (
     <Screen>
       <StackHeader {...headerProps} />
-      {isScrollable ? (
-        <ScrollContent hasFooter={Boolean(footer)}>{children}</ScrollContent>
-      ) : (
-        children
-      )}
+      <HasFooterContext value={Boolean(footer)}>
+        {isScrollable ? (
+          <ScrollContent hasFooter={Boolean(footer)}>{children}</ScrollContent>
+        ) : (
+          children
+        )}
+      </HasFooterContext>
       {footer}
     </Screen>
   );

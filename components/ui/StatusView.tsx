@@ -1,9 +1,11 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/config/theme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { HasFooterContext } from './HasFooterContext';
 import type { IconName } from './Icon';
 import { RingedIcon } from './RingedIcon';
 
@@ -19,6 +21,7 @@ export interface StatusViewProps {
 
 /** An empty, error or permission state, centred in the space that its parent leaves. */
 export function StatusView({ icon, title, message, action, secondaryAction }: StatusViewProps) {
+  const actionVariant = use(HasFooterContext) ? 'secondary' : 'primary';
   return (
     <View style={styles.container}>
       <RingedIcon name={icon} />
@@ -30,7 +33,7 @@ export function StatusView({ icon, title, message, action, secondaryAction }: St
           {message}
         </AppText>
       ) : null}
-      {action && <Button style={styles.action} {...action} />}
+      {action && <Button variant={actionVariant} style={styles.action} {...action} />}
       {secondaryAction && <Button variant="text" {...secondaryAction} />}
     </View>
   );

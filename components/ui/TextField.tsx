@@ -67,5 +67,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 112, maxHeight: 280, textAlignVertical: 'top' },
+  multiline: { minHeight: 112, maxHeight: 280, lineHeight: 22, textAlignVertical: 'top' },
 });
