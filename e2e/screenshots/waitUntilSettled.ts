@@ -29,8 +29,8 @@ async function isPageSettled([quietPeriodMs, isLoadingExpected]: readonly [numbe
   return (
     document.querySelector('#root [role]') !== null &&
     readText() === initialText &&
-    [...document.images].every((image) => image.complete || !isOnScreen(image)) &&
-    ![...document.querySelectorAll(busySelector)].some(isOnScreen)
+    Array.from(document.images).every((image) => image.complete || !isOnScreen(image)) &&
+    !Array.from(document.querySelectorAll(busySelector)).some(isOnScreen)
   );
 }
 

@@ -65,7 +65,19 @@ const screens: Screen[] = [
   {
     name: 'my-proposals',
     route: 'proposals/index',
-    states: { ...createListStates('/me/proposals'), denied: { account: 'educator' } },
+    states: {
+      ...createListStates('/me/proposals'),
+      denied: { account: 'educator' },
+      'closed-draft': {
+        getPath: ({ pendingProposal }) => `/proposals/${pendingProposal.id}`,
+        stubs: { '/me/proposals': [] },
+        async act({ page, t }) {
+          await page.getByRole('textbox', { name: t('placeForm.labels.title') }).fill('Print shop');
+          await page.evaluate(() => window.router.replace('/proposals'));
+          await page.getByText(t('proposals.closedDraft.title')).waitFor();
+        },
+      },
+    },
   },
   {
     name: 'new-proposal',

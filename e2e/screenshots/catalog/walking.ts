@@ -53,6 +53,10 @@ export const WALKING_SCREENS: Screen[] = [
       'downloaded-offline': { act: openDownloadedTourOffline },
       'no-consent': { preferences: { hasMapConsent: false } },
       own: { account: 'contributor', getPath: ({ ownTour }) => `/tours/${ownTour.id}` },
+      scrolled: {
+        act: ({ page, t }) =>
+          page.getByText(t('navigation.navigateToStop', { number: 1 })).scrollIntoViewIfNeeded(),
+      },
       report: {
         getPath: ({ ownTour }) => `/tours/${ownTour.id}`,
         act: ({ press, t }) => press(t('tourReports.report')),
@@ -112,7 +116,12 @@ export const WALKING_SCREENS: Screen[] = [
       steps: {
         act: ({ press, t }) => press(t('navigation.followingStep', { instruction: '' })),
       },
-      arrived: { act: ({ content, device }) => device.moveTo(content.place) },
+      arrived: {
+        async act({ content, device, page, t }) {
+          await page.getByRole('button', { name: t('navigation.end'), exact: true }).waitFor();
+          await device.moveTo(content.place);
+        },
+      },
     },
   },
   {
