@@ -44,6 +44,17 @@ test('a rejected proposal leads to its form', async () => {
   expect(getPathname()).toBe('/proposals/proposal-1');
 });
 
+test('the list shows an approval that happened while the form was open', async () => {
+  const { api } = await renderProposals([createProposal()]);
+  api.onGet('/proposals/proposal-1').reply(200, createProposal());
+  await pressButton(new RegExp(createProposal().title));
+  api.onGet('/me/proposals').reply(200, [APPROVED]);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Published')).toBeOnTheScreen();
+});
+
 describe('unsent changes', () => {
   test('to a pending proposal are marked on its card only', async () => {
     await renderWithDraft([createProposal()]);

@@ -1,4 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/account/useSession';
@@ -16,8 +18,15 @@ import { usePlaceDraftHandle } from './usePlaceDraft';
 const OWN_PROPOSALS_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'own-proposals'];
 const REVIEW_QUEUE_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'review-queue'];
 
+/** Refetches whenever the screen regains focus, because an editor can decide at any time. */
 export function useOwnProposals() {
-  const { apiClient } = useServices();
+  const { apiClient, queryClient } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: OWN_PROPOSALS_QUERY_KEY };
+      void queryClient.invalidateQueries(filters, { cancelRefetch: false });
+    }, [queryClient]),
+  );
   return useQuery({
     queryKey: [...OWN_PROPOSALS_QUERY_KEY, useLanguage()],
     queryFn: () => fetchOwnProposals(apiClient),
