@@ -26,7 +26,7 @@ export const CREDITS: LegalDocument = {
     {
       heading: 'Schrift und Symbole',
       paragraphs: [
-        'Gelasio: © 2022 The Gelasio Project Authors, SIL Open Font License 1.1. Ionicons: © Ionic, MIT-Lizenz. Material Symbols (unter Android enthalten): © Google, Apache License 2.0.',
+        'Gelasio: © 2022 The Gelasio Project Authors, SIL Open Font License 1.1. Ionicons: © Ionic, MIT-Lizenz.',
       ],
     },
   ],
@@ -52,7 +52,7 @@ export const CREDITS: LegalDocument = {
     {
       heading: 'Typeface and icons',
       paragraphs: [
-        'Gelasio: © 2022 The Gelasio Project Authors, SIL Open Font License 1.1. Ionicons: © Ionic, MIT License. Material Symbols (included on Android): © Google, Apache License 2.0.',
+        'Gelasio: © 2022 The Gelasio Project Authors, SIL Open Font License 1.1. Ionicons: © Ionic, MIT License.',
       ],
     },
   ],
