@@ -8,6 +8,7 @@ export interface PersistedStore<State> extends StoreApi<State> {
   hydration: Promise<void>;
   /** True when the stored state could not be read, and the store holds its initial state. */
   hasReadError(): boolean;
+  rehydrate(): Promise<void>;
 }
 
 interface PersistedStoreOptions<State> {
@@ -39,8 +40,10 @@ export function createPersistedStore<State extends object>({
       },
     }),
   );
+  const rehydrate = async () => store.persist.rehydrate();
   return Object.assign(store, {
-    hydration: Promise.resolve(store.persist.rehydrate()),
+    hydration: rehydrate(),
+    rehydrate,
     hasReadError: () => hasReadError,
   });
 }

@@ -31,13 +31,26 @@ export function createDownloadLibrary({ files, keyValue }: Adapters) {
     }
   }
 
+  async function loadDownloads(): Promise<void> {
+    const { records } = recordStore.getState();
+    store.setState({ downloads: (await Promise.all(records.map(loadDownload))).flat() });
+  }
+
   const hydration = recordStore.hydration.then(async () => {
     // Without its records, every download would count as unrecorded and be deleted.
     if (recordStore.hasReadError()) return;
-    const { records } = recordStore.getState();
-    store.setState({ downloads: (await Promise.all(records.map(loadDownload))).flat() });
-    await removeUnrecordedFiles(records).catch(ignoreError);
+    await loadDownloads();
+    await removeUnrecordedFiles(recordStore.getState().records).catch(ignoreError);
   });
+
+  /** Call it before adding a download, whose record would replace those that were not read. */
+  async function ensureRecordsLoaded(): Promise<void> {
+    await hydration;
+    if (!recordStore.hasReadError()) return;
+    await recordStore.rehydrate();
+    if (recordStore.hasReadError()) throw new Error('The download records cannot be read');
+    await loadDownloads();
+  }
 
   /** Replaces the tour's earlier copy, whose files are deleted last. Null removes the tour. */
   async function replaceDownload(tourId: string, download: Download | null): Promise<void> {
@@ -63,5 +76,5 @@ export function createDownloadLibrary({ files, keyValue }: Adapters) {
     );
   }
 
-  return { store, hydration, findLocalUri, replaceDownload };
+  return { store, hydration, ensureRecordsLoaded, findLocalUri, replaceDownload };
 }

@@ -175,6 +175,20 @@ describe('a complete download', () => {
     expect(readAudioFile(services, adapters)).toBe(TOUR.contentRevision);
   });
 
+  it('survives another download after a start at which the records could not be read', async () => {
+    const { adapters } = await createServicesWithDownload();
+    const getItem = jest.spyOn(adapters.keyValue, 'getItem').mockRejectedValue(new Error('EIO'));
+    const { services } = await createTestServices({ adapters });
+    getItem.mockRestore();
+    const otherTour = { ...TOUR, id: 'other-tour' };
+    serveBundle(adapters, otherTour);
+    await services.downloads.download(otherTour);
+
+    const downloads = listDownloads((await createTestServices({ adapters })).services);
+
+    expect(downloads.map(({ tourId }) => tourId)).toEqual([otherTour.id, TOUR.id]);
+  });
+
   it('counts as not downloaded when its files are gone', async () => {
     const { adapters } = await createServicesWithDownload();
     await adapters.files.remove('downloads');

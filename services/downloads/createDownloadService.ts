@@ -61,7 +61,7 @@ export function createDownloadService(core: CoreServices) {
     abortControllers.set(tour.id, abortController);
     setProgress(tour.id, 0);
     try {
-      await library.hydration;
+      await library.ensureRecordsLoaded();
       await library.replaceDownload(tour.id, await fetchBundle(tour, abortController.signal));
       return true;
     } catch (error) {
