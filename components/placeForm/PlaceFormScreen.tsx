@@ -11,6 +11,7 @@ import { useTopics } from '@/hooks/content/useTopics';
 import { usePlaceVersion } from '@/hooks/placeEditing/useEditablePlaces';
 import { usePlaceDraftHandle } from '@/hooks/placeEditing/usePlaceDraft';
 import { useHasEarlierSubmission } from '@/hooks/placeEditing/usePlaceSubmission';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { PlaceFormMode, PlaceVersion, TopicOption } from '@/types/placeEditing';
 import { createNewVersion } from '@/utils/placeForm/placeVersions';
@@ -48,7 +49,9 @@ export function PlaceFormScreen(props: PlaceFormScreenProps) {
 
 /** Loads what the form needs. With a stored draft it also opens offline. */
 function PlaceFormLoader({ mode, placeId, title, fallbackHref, ...props }: PlaceFormScreenProps) {
+  const { t } = useTranslation();
   const { adapters } = useServices();
+  const goBack = useGoBack(fallbackHref);
   const language = useLanguage();
   const draft = usePlaceDraftHandle(mode, placeId);
   const createSession = () => ({
@@ -79,6 +82,7 @@ function PlaceFormLoader({ mode, placeId, title, fallbackHref, ...props }: Place
     <QueryView
       query={query}
       shape="fields"
+      notFound={{ action: { label: t('common.back'), onPress: goBack } }}
       renderFrame={(state) => <StackScreen {...header}>{state}</StackScreen>}
     >
       {(loaded) => (

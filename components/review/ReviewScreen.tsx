@@ -47,11 +47,15 @@ function ProposalPreview({ proposal }: { proposal: Proposal }) {
 export function ReviewScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const goBack = useGoBack(QUEUE_HREF);
   return (
     <QueryView
       query={useProposal(id)}
       shape="article"
-      notFound={{ message: t('review.withdrawn') }}
+      notFound={{
+        message: t('review.withdrawn'),
+        action: { label: t('review.title'), onPress: goBack },
+      }}
       renderFrame={(state) => <StackScreen fallbackHref={QUEUE_HREF}>{state}</StackScreen>}
     >
       {(proposal) => <ProposalPreview key={proposal.id} proposal={proposal} />}
