@@ -26,10 +26,14 @@ import { TrackingNotice } from './TrackingNotice';
 function RunMap({ run: { tour, progress, stop, stopIndex } }: { run: TourRun }) {
   const { tourRun } = useServices();
   const insets = useSafeAreaInsets();
-  const adjacentPlaces = useMemo(
-    () => tour.stops.slice(Math.max(0, stopIndex - 1), stopIndex + 2).map(({ place }) => place),
-    [tour.stops, stopIndex],
-  );
+  const adjacentLegPoints = useMemo(() => {
+    const stops = tour.stops.slice(Math.max(0, stopIndex - 1), stopIndex + 2);
+    const endIndex = stops.at(-1)?.polylineIndex ?? 0;
+    return [
+      ...stops.map(({ place }) => place),
+      ...tour.polyline.slice(stops[0]?.polylineIndex, endIndex + 1),
+    ];
+  }, [tour.stops, tour.polyline, stopIndex]);
 
   function selectStopById(stopId: string) {
     const pressedStop = tour.stops.find(({ id }) => id === stopId);
@@ -41,7 +45,7 @@ function RunMap({ run: { tour, progress, stop, stopIndex } }: { run: TourRun }) 
       tour={tour}
       currentStopId={stop.id}
       visitedStopIds={progress.visitedStopIds}
-      fitPoints={adjacentPlaces}
+      fitPoints={adjacentLegPoints}
       hasHistoricalLayer
       insets={{ top: insets.top + MIN_TOUCH_SIZE, bottom: RADIUS.sheet }}
       onMarkerPress={selectStopById}
