@@ -61,4 +61,4 @@ export function DownloadButton({ tour }: { tour: Tour }) {
 }
 
 // The width stays the same while the percentage changes.
-const styles = StyleSheet.create({ button: { minWidth: 116 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 116 } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SPACING } from '@/config/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { City } from '@/types/api';
 
 import { useFieldRules } from './useFieldRules';
@@ -21,9 +22,10 @@ interface PeriodFieldsProps {
 export function PeriodFields({ limits, isRequired = false }: PeriodFieldsProps) {
   const { t } = useTranslation();
   const { validateYear } = useFieldRules();
+  const columnStyle = useHasLargeText() ? styles.fullRow : styles.column;
   return (
     <View style={styles.row}>
-      <View style={styles.column}>
+      <View style={columnStyle}>
         <FormTextField<PeriodValues>
           name="periodStart"
           label={t('forms.periodStart')}
@@ -37,7 +39,7 @@ export function PeriodFields({ limits, isRequired = false }: PeriodFieldsProps) 
           }}
         />
       </View>
-      <View style={styles.column}>
+      <View style={columnStyle}>
         <FormTextField<PeriodValues>
           name="periodEnd"
           label={t('forms.periodEnd')}
@@ -60,4 +62,5 @@ export function PeriodFields({ limits, isRequired = false }: PeriodFieldsProps) 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   column: { flexGrow: 1, flexBasis: 140 },
+  fullRow: { width: '100%' },
 });

@@ -33,7 +33,12 @@ export function ArrivalCard({ place }: { place: Place }) {
           style={styles.mainAction}
           onPress={() => router.dismissTo(`/places/${place.id}`)}
         />
-        <Button variant="secondary" label={t('common.done')} onPress={goBack} />
+        <Button
+          variant="secondary"
+          label={t('common.done')}
+          style={styles.secondaryAction}
+          onPress={goBack}
+        />
       </View>
     </Card>
   );
@@ -43,5 +48,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  mainAction: { flexGrow: 1 },
+  mainAction: { flexGrow: 5 },
+  secondaryAction: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/config/theme';
 import { useGuidance } from '@/hooks/navigation/useGuidance';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
 
 import { ManeuverIcon } from './ManeuverIcon';
@@ -12,15 +13,18 @@ import { ManeuverIcon } from './ManeuverIcon';
 export function StepList({ route }: { route: MeasuredRoute }) {
   const { formatDistance } = useFormatters();
   const { stepIndex } = useGuidance(route);
+  const hasLargeText = useHasLargeText();
   return (
     <View role="list" style={styles.list}>
       {route.steps.slice(stepIndex).map((step, offset) => (
         <View key={stepIndex + offset} accessible role="listitem" style={styles.row}>
           <ManeuverIcon maneuver={step.maneuver} size={24} color="accentText" />
-          <AppText style={styles.instruction}>{step.instruction}</AppText>
-          {step.distanceM > 0 && (
-            <AppText variant="secondary">{formatDistance(step.distanceM)}</AppText>
-          )}
+          <View style={[styles.expanded, !hasLargeText && styles.row]}>
+            <AppText style={!hasLargeText && styles.expanded}>{step.instruction}</AppText>
+            {step.distanceM > 0 && (
+              <AppText variant="secondary">{formatDistance(step.distanceM)}</AppText>
+            )}
+          </View>
         </View>
       ))}
     </View>
@@ -30,5 +34,5 @@ export function StepList({ route }: { route: MeasuredRoute }) {
 const styles = StyleSheet.create({
   list: { gap: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  instruction: { flex: 1 },
+  expanded: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Caption } from '@/components/ui/Caption';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/config/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatMediaCaption } from '@/utils/formatMediaCaption';
 import { joinLabels } from '@/utils/joinLabels';
 
@@ -12,13 +13,14 @@ import type { GalleryProps } from './GalleryPager';
 /** The current picture's caption, year and credit, with buttons as the alternative to swiping. */
 export function GalleryCaption({ images, index, onIndexChange }: GalleryProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const image = images[index];
   if (!image) return null;
   const hasSeveralImages = images.length > 1;
   const position = hasSeveralImages ? `${index + 1} / ${images.length}` : null;
   return (
-    <View style={styles.row}>
-      <View aria-live="polite" style={styles.caption}>
+    <View style={hasLargeText ? styles.column : styles.row}>
+      <View aria-live="polite" style={!hasLargeText && styles.caption}>
         <Caption text={joinLabels(position, formatMediaCaption(image))} />
       </View>
       {hasSeveralImages && (
@@ -43,6 +45,12 @@ export function GalleryCaption({ images, index, onIndexChange }: GalleryProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
+  column: { flexDirection: 'column-reverse' },
   caption: { flex: 1 },
-  buttons: { flexDirection: 'row', marginTop: -SPACING.sm, marginRight: -SPACING.md },
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    marginTop: -SPACING.sm,
+    marginRight: -SPACING.md,
+  },
 });

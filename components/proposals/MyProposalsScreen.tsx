@@ -65,11 +65,13 @@ export function MyProposalsScreen() {
               </>
             }
             ListEmptyComponent={
-              <EmptyList
-                icon="create-outline"
-                title={t('proposals.emptyTitle')}
-                message={t('proposals.emptyMessage')}
-              />
+              closedDrafts.length > 0 ? null : (
+                <EmptyList
+                  icon="create-outline"
+                  title={t('proposals.emptyTitle')}
+                  message={t('proposals.emptyMessage')}
+                />
+              )
             }
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={contentStyle}

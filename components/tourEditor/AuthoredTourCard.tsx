@@ -16,7 +16,6 @@ import { usePlacesById } from '@/hooks/content/usePlacesById';
 import type { TourListEntry } from '@/hooks/tourAuthoring/useAuthoredTourList';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { AuthoredTour, TourScope } from '@/types/tourAuthoring';
-import { joinLabels } from '@/utils/joinLabels';
 import { toTourContent } from '@/utils/tourAuthoring/tourContent';
 import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
 import { countHiddenStops, selectOfflineFigures } from '@/utils/tourAuthoring/tourFigures';
@@ -55,7 +54,6 @@ export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { s
   const hiddenStopCount = tour ? countHiddenStops(tour) : 0;
   const stopPlaces = stops.flatMap(({ placeId }) => placesById.get(placeId) ?? []);
   const coverPlace = stopPlaces.find((place) => place.thumbnailUrl) ?? stopPlaces[0];
-  const languageLabel = language && language !== appLanguage && t(`tours.inLanguage.${language}`);
 
   return (
     <Card isPadded={false}>
@@ -63,9 +61,7 @@ export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { s
         <View style={styles.header}>
           {coverPlace && <PlaceThumbnail place={coverPlace} />}
           <View style={styles.titles}>
-            <Overline color={STATUS_COLORS[status]}>
-              {joinLabels(t(`myTours.status.${status}`), languageLabel)}
-            </Overline>
+            <Overline color={STATUS_COLORS[status]}>{t(`myTours.status.${status}`)}</Overline>
             <AppText variant="rowTitle" numberOfLines={3}>
               {title.trim() || t('myTours.untitled')}
             </AppText>
@@ -77,6 +73,9 @@ export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { s
             icon="location-outline"
             label={t('tours.stopCount', { count: stops.length })}
           />
+          {language && language !== appLanguage && (
+            <IconLabel icon="language-outline" label={t(`tours.inLanguage.${language}`)} />
+          )}
         </View>
         {tour?.takedownReason ? (
           <IconLabel icon="ban-outline" color="danger" label={tour.takedownReason} />
@@ -116,5 +115,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1, gap: 2 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
 });

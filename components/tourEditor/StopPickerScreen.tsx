@@ -162,5 +162,5 @@ const styles = StyleSheet.create({
   },
   expanded: { flex: 1 },
   summary: { flex: 1, justifyContent: 'center', gap: 2 },
-  done: { minWidth: 112 },
+  done: { alignSelf: 'center', minWidth: 112 },
 });

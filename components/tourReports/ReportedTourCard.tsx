@@ -51,6 +51,8 @@ export function ReportedTourCard({ tour }: { tour: Schemas['ReportedTour'] }) {
       <FieldError message={dismissal.error && getErrorMessage(dismissal.error)} />
       <View style={styles.buttons}>
         <Button
+          variant="secondary"
+          icon="footsteps-outline"
           label={t('tourEditor.actions.view')}
           style={styles.wideButton}
           onPress={() => router.push(`/tours/${tour.id}`)}

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { useTourRun } from '@/hooks/tourRun/useTourRun';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { PlayButton } from './PlayButton';
 import { StopPositionLabel } from './StopPositionLabel';
@@ -16,6 +17,7 @@ import { StopPositionLabel } from './StopPositionLabel';
 export function MiniPlayer() {
   const { t } = useTranslation();
   const run = useTourRun();
+  const hasLargeText = useHasLargeText();
   if (!run) return null;
   const { place } = run.stop;
   return (
@@ -27,7 +29,7 @@ export function MiniPlayer() {
           onPress={() => router.navigate(`/tours/${run.tour.id}/run`)}
         >
           <PlaceThumbnail place={place} size={48} />
-          <View style={styles.text}>
+          <View style={[styles.text, hasLargeText && styles.withoutThumbnail]}>
             <StopPositionLabel run={run} numberOfLines={1} />
             <AppText variant="rowTitle" numberOfLines={1}>
               {place.title}
@@ -44,4 +46,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
+  withoutThumbnail: { paddingLeft: SPACING.sm },
 });

@@ -140,5 +140,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
-  startButton: { flexGrow: 1 },
+  // Takes nearly all spare width. The download button grows only on a row of its own.
+  startButton: { flexGrow: 100 },
 }));

@@ -8,7 +8,9 @@ import { CityMap } from '@/components/map/CityMap';
 import { getStopImage, type StopAppearance } from '@/components/map/markerImages';
 import { useRouteColors } from '@/components/map/useRouteColors';
 import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePreference } from '@/hooks/usePreferences';
 import type { Tour, TourStop } from '@/types/api';
@@ -76,25 +78,34 @@ function TourRouteMap({ tour, currentStopId, visitedStopIds, ...mapProps }: Tour
   );
 }
 
+/** Beside large text it is only an icon, which leaves the sketch's directions their width. */
+function MapSwitch({ isSelected, onPress }: { isSelected: boolean; onPress(): void }) {
+  const { t } = useTranslation();
+  const props = { icon: 'map-outline', label: t('downloads.showMap'), onPress } as const;
+  return useHasLargeText() ? (
+    <IconButton
+      {...props}
+      role="checkbox"
+      aria-checked={isSelected}
+      variant={isSelected ? 'accent' : 'floating'}
+    />
+  ) : (
+    <Chip {...props} isFloating isSelected={isSelected} />
+  );
+}
+
 /**
  * A tour's route and numbered stops. A marker's ID is its stop's ID. Offline it starts as a
  * sketch, because the map provider cannot say whether it has cached tiles.
  */
 export function TourMap(props: TourMapProps) {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const hasMapConsent = usePreference('hasMapConsent');
   const [showsCachedMap, setShowsCachedMap] = useState(false);
   const { tour, currentStopId, visitedStopIds, insets } = props;
 
   const mapSwitch = isOffline && hasMapConsent && (
-    <Chip
-      isFloating
-      icon="map-outline"
-      label={t('downloads.showMap')}
-      isSelected={showsCachedMap}
-      onPress={() => setShowsCachedMap(!showsCachedMap)}
-    />
+    <MapSwitch isSelected={showsCachedMap} onPress={() => setShowsCachedMap(!showsCachedMap)} />
   );
   const sketch = (
     <RouteSketch

@@ -40,12 +40,9 @@ export function CoverCard(props: CoverCardProps) {
         <View style={styles.texts}>
           {imageUrl ? <TextScrim /> : null}
           {period ? (
-            <View style={styles.periodRow}>
-              <AppText variant="display" maxFontSizeMultiplier={1.1} style={styles.lightText}>
-                {period}
-              </AppText>
-              <View style={styles.rule} />
-            </View>
+            <AppText variant="display" maxFontSizeMultiplier={1.1} style={styles.lightText}>
+              {period}
+            </AppText>
           ) : null}
           <AppText variant="heading" numberOfLines={4} style={styles.lightText}>
             {title}
@@ -71,8 +68,6 @@ const styles = StyleSheet.create({
   },
   header: { padding: CONTENT_PADDING },
   texts: { gap: SPACING.xs, paddingHorizontal: CONTENT_PADDING, paddingBottom: CONTENT_PADDING },
-  periodRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  rule: { flex: 1, maxWidth: 48, height: 1, backgroundColor: OVERLAY_COLORS.text, opacity: 0.5 },
   frame: {
     position: 'absolute',
     inset: SPACING.md,

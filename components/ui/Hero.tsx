@@ -3,7 +3,6 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
-  type ScaledSize,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -35,10 +34,10 @@ const TITLE_SIZES = [
 ] as const;
 
 /** The largest size that keeps to its line count and breaks no long German word. */
-function selectTitleVariant(title: string, { width, fontScale }: ScaledSize) {
+function selectTitleVariant(title: string, width: number) {
   const words = title.split(/[\s-]/);
   const size = TITLE_SIZES.find(({ variant, maxLineCount }) => {
-    const characterWidth = TYPOGRAPHY[variant].fontSize * fontScale * TITLE_CHARACTER_WIDTH_RATIO;
+    const characterWidth = TYPOGRAPHY[variant].fontSize * TITLE_CHARACTER_WIDTH_RATIO;
     const lineLength = (width - 2 * SCREEN_PADDING) / characterWidth;
     return (
       title.length <= maxLineCount * lineLength && words.every((word) => word.length <= lineLength)
@@ -51,7 +50,7 @@ function selectTitleVariant(title: string, { width, fontScale }: ScaledSize) {
 export function Hero({ overline, title, tintColor, lead, style, children }: HeroProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
+  const { width } = useWindowDimensions();
   return (
     <View style={[styles.hero, { paddingTop: insets.top + HEADER_CLEARANCE }, style]}>
       <DarkScope>
@@ -62,11 +61,7 @@ export function Hero({ overline, title, tintColor, lead, style, children }: Hero
           {children ? <TextScrim /> : null}
           {lead}
           <Overline>{overline}</Overline>
-          <AppText
-            role="heading"
-            variant={selectTitleVariant(title, windowSize)}
-            style={styles.title}
-          >
+          <AppText role="heading" variant={selectTitleVariant(title, width)} style={styles.title}>
             {title}
           </AppText>
         </View>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { AppText } from './AppText';
 import type { OptionProps } from './OptionList';
@@ -9,6 +10,7 @@ import { Touchable } from './Touchable';
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: OptionProps<Value>) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -19,7 +21,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Opt
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !hasLargeText && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText variant="label" color={isSelected ? 'text' : 'textSecondary'} isCentered>
@@ -36,10 +38,13 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Opt
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADIUS.button,
     backgroundColor: colors.surfaceMuted,
   },
-  target: { flex: 1, padding: 3 },
+  // With large text, a segment is as wide as its label, and wraps to a row of its own if need be.
+  target: { flexGrow: 1, maxWidth: '100%', padding: 3 },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

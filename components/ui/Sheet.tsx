@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -38,6 +38,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isScreenHidden = useIsScreenHidden();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const hasHiddenContent = contentHeight > visibleHeight + SPACING.sm;
   return (
     <Modal
       aria-label={title}
@@ -67,6 +70,8 @@ export function Sheet({
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
             >
               {children}
@@ -74,7 +79,9 @@ export function Sheet({
           ) : (
             children
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, hasHiddenContent && styles.dividedFooter]}>{footer}</View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -107,4 +114,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SCREEN_PADDING,
     paddingBottom: SPACING.lg,
   },
+  dividedFooter: { borderTopWidth: 1, borderTopColor: colors.divider },
 }));

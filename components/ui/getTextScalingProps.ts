@@ -12,11 +12,12 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   rowTitle: 1.8,
 };
 
-/** The padding of a screen and a card, and one icon beside the text. */
-const LINE_INSET = 112;
+/** Screen titles span the screen. Other text may sit in a card, beside an icon. */
+const LINE_INSETS: Partial<Record<TextVariant, number>> = { screenTitle: 56, heading: 56 };
+const DEFAULT_LINE_INSET = 112;
 /** Average character widths, as a ratio of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.54;
-const OVERLINE_CHARACTER_WIDTH_RATIO = 0.72;
+const CHARACTER_WIDTH_RATIOS: Partial<Record<TextVariant, number>> = { label: 0.6, overline: 0.72 };
+const DEFAULT_CHARACTER_WIDTH_RATIO = 0.54;
 /** A word that needs a smaller size than this breaks instead. */
 const MIN_FITTED_FONT_SIZE = 18;
 /** At the regular text size, a title's word of this length may not fit beside a picture. */
@@ -24,8 +25,9 @@ const LONG_WORD_PATTERN = /[^\s-]{15}/;
 
 function calculateWordFitScale(text: string, variant: TextVariant, windowWidth: number): number {
   const longestWordLength = Math.max(1, ...text.split(/[\s-]/).map((word) => word.length));
-  const ratio = variant === 'overline' ? OVERLINE_CHARACTER_WIDTH_RATIO : CHARACTER_WIDTH_RATIO;
-  const fittedFontSize = (windowWidth - LINE_INSET) / (longestWordLength * ratio);
+  const ratio = CHARACTER_WIDTH_RATIOS[variant] ?? DEFAULT_CHARACTER_WIDTH_RATIO;
+  const lineWidth = windowWidth - (LINE_INSETS[variant] ?? DEFAULT_LINE_INSET);
+  const fittedFontSize = lineWidth / (longestWordLength * ratio);
   return Math.max(1, Math.max(fittedFontSize, MIN_FITTED_FONT_SIZE) / TYPOGRAPHY[variant].fontSize);
 }
 

@@ -2,10 +2,10 @@ import type { topics as english } from '../en/topics';
 
 export const topics: typeof english = {
   overline: 'Stadtgeschichte',
-  placeCount_one: '{{formattedCount}} Ort',
-  placeCount_other: '{{formattedCount}} Orte',
-  tourCount_one: '{{count}} Tour',
-  tourCount_other: '{{count}} Touren',
+  placeCount_one: '{{formattedCount}}\u00a0Ort',
+  placeCount_other: '{{formattedCount}}\u00a0Orte',
+  tourCount_one: '{{count}}\u00a0Tour',
+  tourCount_other: '{{count}}\u00a0Touren',
   tours: 'Audiotouren',
   filterLabel: 'Nach Name oder Straße filtern',
   resetFilter: 'Alle Orte anzeigen',

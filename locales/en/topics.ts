@@ -1,9 +1,9 @@
 export const topics = {
   overline: 'The city’s history',
-  placeCount_one: '{{formattedCount}} place',
-  placeCount_other: '{{formattedCount}} places',
-  tourCount_one: '{{count}} tour',
-  tourCount_other: '{{count}} tours',
+  placeCount_one: '{{formattedCount}}\u00a0place',
+  placeCount_other: '{{formattedCount}}\u00a0places',
+  tourCount_one: '{{count}}\u00a0tour',
+  tourCount_other: '{{count}}\u00a0tours',
   tours: 'Audio tours',
   filterLabel: 'Filter by name or street',
   resetFilter: 'Show all places',

@@ -88,7 +88,7 @@ export function TopicListScreen() {
         ref={scrollRef}
         contentContainerStyle={[{ flexGrow: 1, gap: SPACING.lg }, contentStyle]}
       >
-        <QueryView query={useAdminTopics()} shape="cards">
+        <QueryView query={useAdminTopics()} shape="rows">
           {renderTopics}
         </QueryView>
       </Animated.ScrollView>

@@ -1,4 +1,4 @@
-import { createListStates, createRecordStates, EMPTY_PAGE } from './states';
+import { createListStates, createQueryStates, createRecordStates, EMPTY_PAGE } from './states';
 import type { ActionContext, Screen } from './types';
 
 const IMPORT_ROWS = [
@@ -111,7 +111,7 @@ const screens: Screen[] = [
     name: 'people',
     route: 'admin/people',
     states: {
-      ...createListStates('/admin/people'),
+      ...createQueryStates('/admin/people'),
       add: { act: ({ press, t }) => press(t('people.add')) },
       person: { act: ({ content, press }) => press(content.sessions.contributor.user.email) },
     },

@@ -2,7 +2,8 @@ import type { ResponseStub, ScreenState } from './types';
 
 export const EMPTY_PAGE = { items: [], nextCursor: null, totalCount: 0 };
 
-function createQueryStates(apiPath: string): Record<string, ScreenState> {
+/** The states of any screen that loads `apiPath`. */
+export function createQueryStates(apiPath: string): Record<string, ScreenState> {
   return {
     loading: { stubs: { [apiPath]: 'pending' } },
     error: { stubs: { [apiPath]: 500 } },
