@@ -26,6 +26,9 @@ export function PlaceNotices({ mode, version, isRestored }: PlaceNoticesProps) {
       {status === 'pending' && (
         <Notice icon="hourglass-outline" message={t(`placeForm.pending.${mode}`)} />
       )}
+      {mode === 'proposal' && status === 'published' && (
+        <Notice tone="warning" message={t('placeForm.errors.alreadyApproved')} />
+      )}
       {status === 'archived' && (
         <Notice tone="warning" icon="archive-outline" message={t('placeForm.archive.notice')} />
       )}
