@@ -160,6 +160,14 @@ describe('account deletion', () => {
     expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
   });
 
+  it('tells the last editor to appoint another', async () => {
+    const { api } = await renderSignedIn('/delete-account', EDITOR);
+    api.onDelete('/me').reply(409, { code: 'last_editor' });
+    await pressButton('Delete for good');
+
+    expect(await screen.findByText(/needs at least one editor/)).toBeOnTheScreen();
+  });
+
   it('shows a failure instead of the confirmation', async () => {
     const { api } = await renderSignedIn('/delete-account', EDITOR);
     api.onDelete('/me').networkError();

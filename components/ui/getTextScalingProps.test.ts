@@ -25,6 +25,10 @@ test('reading text scales without a limit', () => {
   expect(getMaxScale('prose', 'Nationalsozialismus')).toBeUndefined();
 });
 
+test('a paragraph scales without a limit', () => {
+  expect(getMaxScale('label', 'Im Nationalsozialismus '.repeat(4))).toBeUndefined();
+});
+
 test.each([
   [1, undefined],
   [2, 'normal'],

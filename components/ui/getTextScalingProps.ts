@@ -20,6 +20,8 @@ const CHARACTER_WIDTH_RATIOS: Partial<Record<TextVariant, number>> = { label: 0.
 const DEFAULT_CHARACTER_WIDTH_RATIO = 0.54;
 /** A word that needs a smaller size than this breaks instead. */
 const MIN_FITTED_FONT_SIZE = 18;
+/** Longer text, titles aside, is a paragraph, which must scale as its neighbours do. */
+const MAX_FITTED_TEXT_LENGTH = 80;
 /** At the regular text size, a title's word of this length may not fit beside a picture. */
 const LONG_WORD_PATTERN = /[^\s-]{15}/;
 
@@ -44,8 +46,10 @@ export function getTextScalingProps(
       ? { maxFontSizeMultiplier: maxFontScale, android_hyphenationFrequency: 'normal' }
       : { maxFontSizeMultiplier: maxFontScale };
   }
-  // The paragraphs of one article must share a size.
-  const canFitWords = variant !== 'prose' && typeof children === 'string';
+  const canFitWords =
+    typeof children === 'string' &&
+    variant !== 'prose' &&
+    (maxFontScale !== undefined || children.length <= MAX_FITTED_TEXT_LENGTH);
   return {
     android_hyphenationFrequency: 'normal',
     maxFontSizeMultiplier: canFitWords
