@@ -13,6 +13,12 @@ const STALE_TIME_MS = 60_000;
 
 const toFilePath = (key: string) => `cache/${key.replace(/[^\w-]+/g, '_')}.json`;
 
+/** Serialising and writing the place list both block the thread, so input may run in between. */
+function serializeQuery(query: unknown): Promise<string> {
+  const text = JSON.stringify(query);
+  return new Promise((resolve) => setTimeout(() => resolve(text)));
+}
+
 /**
  * Public queries persist to one file each. AsyncStorage is limited to 6 MB on Android, and the
  * cache must never displace drafts or progress.
@@ -23,6 +29,7 @@ export function createQueryCache(files: FileAdapter, connectivityStore: Connecti
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     refetchOnRestore: 'always',
+    serialize: serializeQuery,
     storage: {
       getItem: (key) => files.readText(toFilePath(key)),
       // A full disk costs the cache entry only; the response is still shown.
@@ -52,5 +59,13 @@ export function createQueryCache(files: FileAdapter, connectivityStore: Connecti
 
   connectivityStore.subscribe(({ isOffline }) => onlineManager.setOnline(!isOffline));
 
-  return { queryClient, publicQueryPersister: persister.persisterFn };
+  /** A query function that returns the cached data itself causes no write. */
+  const publicQueryPersister: typeof persister.persisterFn = async (queryFn, context, query) => {
+    const cachedData = query.state.data;
+    if (cachedData === undefined) return persister.persisterFn(queryFn, context, query);
+    const data = await queryFn(context);
+    return data === cachedData ? data : persister.persisterFn(() => data, context, query);
+  };
+
+  return { queryClient, publicQueryPersister };
 }
