@@ -10,7 +10,7 @@ import type { PlaceListItem } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 import { findNearbyPlaces } from '@/utils/nearbyPlaces';
 
-import { NearbyRow, OriginContext } from './NearbyRow';
+import { NearbyRow } from './NearbyRow';
 import { NothingInRange } from './NothingInRange';
 import { RadiusSlider } from './RadiusSlider';
 import { useRadiusFormatter } from './useRadiusFormatter';
@@ -49,17 +49,15 @@ export const NearbyList = memo(function NearbyList({ places, origin }: NearbyLis
   return (
     <TabScreen isScrollable={false} overline={summary} title={t('nearby.title')}>
       <RadiusSlider />
-      <OriginContext value={origin}>
-        <FlashList
-          data={nearbyPlaces}
-          renderItem={renderRow}
-          drawDistance={DRAW_DISTANCE}
-          keyExtractor={getRowKey}
-          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-          contentContainerStyle={contentStyle}
-          ListEmptyComponent={<NothingInRange places={places} origin={origin} radiusM={radiusM} />}
-        />
-      </OriginContext>
+      <FlashList
+        data={nearbyPlaces}
+        renderItem={renderRow}
+        drawDistance={DRAW_DISTANCE}
+        keyExtractor={getRowKey}
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        contentContainerStyle={contentStyle}
+        ListEmptyComponent={<NothingInRange places={places} origin={origin} radiusM={radiusM} />}
+      />
     </TabScreen>
   );
 });

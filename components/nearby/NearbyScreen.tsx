@@ -9,13 +9,16 @@ import { useLocationWatch } from '@/hooks/location/useLocationWatch';
 
 import { LocationPrompt } from './LocationPrompt';
 import { NearbyList } from './NearbyList';
+import { OriginContext } from './NearbyRow';
 
 const UPDATE_DISTANCE_M = 25;
 
 export function NearbyScreen() {
   const { t } = useTranslation();
   const placesQuery = usePlaces();
-  const fix = useDeferredValue(useLocationFix(UPDATE_DISTANCE_M));
+  const fix = useLocationFix(UPDATE_DISTANCE_M);
+  // The distances follow a movement at once, and the rows are sorted in a later render.
+  const sortOrigin = useDeferredValue(fix);
   useLocationWatch();
 
   const titleProps = { overline: t('nearby.overline'), title: t('nearby.title') };
@@ -31,7 +34,11 @@ export function NearbyScreen() {
       query={placesQuery}
       renderFrame={(state) => <TabScreen {...titleProps}>{state}</TabScreen>}
     >
-      {(places) => <NearbyList places={places} origin={fix} />}
+      {(places) => (
+        <OriginContext value={fix}>
+          <NearbyList places={places} origin={sortOrigin ?? fix} />
+        </OriginContext>
+      )}
     </QueryView>
   );
 }
