@@ -21,7 +21,7 @@ export interface SearchPanelProps {
   onSelect(hit: SearchHit): void;
 }
 
-const SearchContent = memo(function SearchContent(props: SearchResultsProps) {
+function SearchContent(props: SearchResultsProps) {
   const { t } = useTranslation();
   const limits = useCity().data?.limits;
   const isOffline = useIsOffline();
@@ -40,6 +40,18 @@ const SearchContent = memo(function SearchContent(props: SearchResultsProps) {
     );
   }
   return <SearchResults {...props} />;
+}
+
+const ResultArea = memo(function ResultArea(props: SearchResultsProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.results}
+    >
+      <SearchContent {...props} />
+    </ScrollView>
+  );
 });
 
 /** The search field above its results. It fills a sheet or a screen. */
@@ -61,13 +73,7 @@ export function SearchPanel({ scope = 'all', onSelect }: SearchPanelProps) {
           onChangeText={setText}
         />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.results}
-      >
-        <SearchContent text={searchText} scope={scope} onSelect={onSelect} />
-      </ScrollView>
+      <ResultArea text={searchText} scope={scope} onSelect={onSelect} />
     </View>
   );
 }
