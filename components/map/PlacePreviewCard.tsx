@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
   // Reserves two lines, so that the card does not grow when the summary arrives.
   summary: { minHeight: 36 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  mainAction: { flexGrow: 1 },
+  mainAction: { flexGrow: 3 },
   close: { position: 'absolute', top: 0, right: 0 },
 });
