@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,6 +16,13 @@ export function OpacityControl({ historicalMap }: { historicalMap: HistoricalMap
   const setOpacity = (historicalMapOpacity: number) => setPreferences({ historicalMapOpacity });
   const opacityText = t('historicalMaps.percent', { opacity });
 
+  function stepOpacity(step: number): void {
+    setOpacity(opacity + step);
+    AccessibilityInfo.announceForAccessibility(
+      t('historicalMaps.percent', { opacity: opacity + step }),
+    );
+  }
+
   return (
     <View>
       <Slider
@@ -30,7 +37,7 @@ export function OpacityControl({ historicalMap }: { historicalMap: HistoricalMap
         onValueChange={setOpacity}
       />
       <View style={styles.footer}>
-        <AppText variant="secondary" numberOfLines={2} aria-live="polite" style={styles.credit}>
+        <AppText variant="secondary" numberOfLines={2} style={styles.credit}>
           {opacityText} · {historicalMap.credit}
         </AppText>
         <IconButton
@@ -38,14 +45,14 @@ export function OpacityControl({ historicalMap }: { historicalMap: HistoricalMap
           color="textSecondary"
           label={t('historicalMaps.decreaseOpacity')}
           disabled={opacity <= 0}
-          onPress={() => setOpacity(opacity - OPACITY_STEP)}
+          onPress={() => stepOpacity(-OPACITY_STEP)}
         />
         <IconButton
           icon="add-circle-outline"
           color="textSecondary"
           label={t('historicalMaps.increaseOpacity')}
           disabled={opacity >= 100}
-          onPress={() => setOpacity(opacity + OPACITY_STEP)}
+          onPress={() => stepOpacity(OPACITY_STEP)}
         />
       </View>
     </View>

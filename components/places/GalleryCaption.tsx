@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Caption } from '@/components/ui/Caption';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,14 +14,23 @@ import type { GalleryProps } from './GalleryPager';
 export function GalleryCaption({ images, index, onIndexChange }: GalleryProps) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
-  const image = images[index];
-  if (!image) return null;
   const hasSeveralImages = images.length > 1;
-  const position = hasSeveralImages ? `${index + 1} / ${images.length}` : null;
+  const captions = images.map((image, imageIndex) => {
+    const position = hasSeveralImages ? `${imageIndex + 1} / ${images.length}` : null;
+    return joinLabels(position, formatMediaCaption(image));
+  });
+  const caption = captions[index];
+  if (caption === undefined) return null;
+
+  function showImage(imageIndex: number): void {
+    onIndexChange(imageIndex);
+    AccessibilityInfo.announceForAccessibility(captions[imageIndex] ?? '');
+  }
+
   return (
     <View style={hasLargeText ? styles.column : styles.row}>
-      <View aria-live="polite" style={!hasLargeText && styles.caption}>
-        <Caption text={joinLabels(position, formatMediaCaption(image))} />
+      <View style={!hasLargeText && styles.caption}>
+        <Caption key={index} text={caption} />
       </View>
       {hasSeveralImages && (
         <View style={styles.buttons}>
@@ -29,13 +38,13 @@ export function GalleryCaption({ images, index, onIndexChange }: GalleryProps) {
             icon="chevron-back"
             label={t('places.previousPicture')}
             disabled={index === 0}
-            onPress={() => onIndexChange(index - 1)}
+            onPress={() => showImage(index - 1)}
           />
           <IconButton
             icon="chevron-forward"
             label={t('places.nextPicture')}
             disabled={index === images.length - 1}
-            onPress={() => onIndexChange(index + 1)}
+            onPress={() => showImage(index + 1)}
           />
         </View>
       )}
