@@ -136,7 +136,7 @@ test('unsent changes stay readable after the proposal is approved', async ({ ope
 
   await postAsEditor(api, `/proposals/${id}/approve`, { revision: 1 });
   await pressButton(page, 'Save');
-  await expect(page.getByText(/The museum has approved this place/).last()).toBeVisible();
+  await expect(page.getByText(/Not sent: the place is already approved/)).toBeVisible();
   await pressButton(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Customs shed' })).toBeVisible();
   await pressButton(page, 'Read my version');

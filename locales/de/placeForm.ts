@@ -80,6 +80,8 @@ export const placeForm: typeof english = {
     editor: 'Dies ist ein Vorschlag. Er wird erst öffentlich, wenn Sie ihn freigeben.',
   },
   errors: {
+    saveAfterApproval:
+      'Nicht gesendet: Der Ort ist schon freigegeben. Der Text bleibt auf diesem Gerät.',
     alreadyApproved: 'Das Museum hat den Ort freigegeben. Nur die Redaktion kann ihn noch ändern.',
     importedIdTaken: 'In diesem Thema gibt es schon einen Ort mit derselben ID aus einem Import.',
     limitReached:

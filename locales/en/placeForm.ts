@@ -69,6 +69,7 @@ export const placeForm = {
     editor: 'This is a proposal. Visitors see it only after you approve it.',
   },
   errors: {
+    saveAfterApproval: 'Not sent: the place is already approved. Your text stays on this phone.',
     alreadyApproved: 'The museum has approved this place. Only its editors can change it now.',
     importedIdTaken: 'That topic already has a place with the same ID from an import.',
     limitReached: '{{max}} of your proposals are waiting for review. Please send this one later.',
