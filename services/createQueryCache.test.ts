@@ -43,3 +43,13 @@ it('does not write the cached data again', async () => {
 
   expect(writeText).toHaveBeenCalledTimes(1);
 });
+
+it('writes the cached data again after a failed write', async () => {
+  const adapters = createFakeAdapters();
+  jest.spyOn(adapters.files, 'writeText').mockRejectedValueOnce(new Error('ENOSPC'));
+  const fetchPublicQuery = createCache(adapters);
+  await fetchPublicQuery(() => FIRST_DATA);
+  await fetchPublicQuery(() => FIRST_DATA);
+
+  expect(await adapters.files.listDirectory('cache')).toHaveLength(1);
+});

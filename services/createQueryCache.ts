@@ -3,7 +3,6 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 
 import type { FileAdapter } from '@/adapters/types';
 import type { ConnectivityStore } from '@/store/connectivityStore';
-import { ignoreError } from '@/utils/ignoreError';
 
 import { isNotFoundError } from './api/ApiError';
 
@@ -24,6 +23,7 @@ function serializeQuery(query: unknown): Promise<string> {
  * cache must never displace drafts or progress.
  */
 export function createQueryCache(files: FileAdapter, connectivityStore: ConnectivityStore) {
+  let hasFailedWrite = false;
   const persister = experimental_createQueryPersister({
     prefix: 'query',
     buster: CACHE_FORMAT_VERSION,
@@ -33,7 +33,10 @@ export function createQueryCache(files: FileAdapter, connectivityStore: Connecti
     storage: {
       getItem: (key) => files.readText(toFilePath(key)),
       // A full disk costs the cache entry only; the response is still shown.
-      setItem: (key, value: string) => files.writeText(toFilePath(key), value).catch(ignoreError),
+      setItem: (key, value: string) =>
+        files.writeText(toFilePath(key), value).catch(() => {
+          hasFailedWrite = true;
+        }),
       removeItem: (key) => files.remove(toFilePath(key)),
     },
   });
@@ -59,10 +62,11 @@ export function createQueryCache(files: FileAdapter, connectivityStore: Connecti
 
   connectivityStore.subscribe(({ isOffline }) => onlineManager.setOnline(!isOffline));
 
-  /** A query function that returns the cached data itself causes no write. */
+  /** A query function that returns the cached data itself causes no write, unless one has failed. */
   const publicQueryPersister: typeof persister.persisterFn = async (queryFn, context, query) => {
     const cachedData = query.state.data;
-    if (cachedData === undefined) return persister.persisterFn(queryFn, context, query);
+    if (cachedData === undefined || hasFailedWrite)
+      return persister.persisterFn(queryFn, context, query);
     const data = await queryFn(context);
     return data === cachedData ? data : persister.persisterFn(() => data, context, query);
   };

@@ -36,7 +36,8 @@ export function createPersistedStore<State extends object>({
       storage: createJSONStorage(() => storage),
       skipHydration: true,
       onRehydrateStorage: () => (_state, error) => {
-        hasReadError = error !== undefined;
+        // A value that is not JSON will never be readable, so it may be replaced.
+        hasReadError = error !== undefined && !(error instanceof SyntaxError);
       },
     }),
   );

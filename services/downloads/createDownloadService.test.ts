@@ -94,6 +94,17 @@ describe('a running download', () => {
   });
 });
 
+it('downloads again after the stored records were damaged', async () => {
+  const { adapters } = await createTestServices();
+  const getItem = jest.spyOn(adapters.keyValue, 'getItem').mockResolvedValue('{"state":');
+  const { services } = await createTestServices({ adapters });
+  serveBundle(adapters);
+  const isDownloaded = await services.downloads.download(TOUR);
+  getItem.mockRestore();
+
+  expect(isDownloaded).toBe(true);
+});
+
 describe('a refused download', () => {
   it('does not start on a full disk', async () => {
     const { adapters, services } = await createTestServices();
