@@ -8,7 +8,7 @@ export function usePlaces(options?: { refetchOnMount: boolean }) {
   return usePublicQuery(['places'], fetchPlaceList, {
     ...options,
     select: selectPlaces,
-    // The ETag tells an unchanged list, without a comparison of every place.
+    // The ETag identifies an unchanged list, without a comparison of every place.
     structuralSharing: false,
   });
 }

@@ -47,9 +47,10 @@ export function PreviewMapView({ ref, simulator, baseMapUrl, ...props }: Preview
         maxZoom: 20,
       }),
   );
-  const reportCamera = useEffectEvent((map: MapLibreMap, isGesture: boolean) =>
-    props.onCameraChange?.(readCamera(map), isGesture),
-  );
+  // Like a native event, the handler runs in a task of its own, which a trace attributes to the app.
+  const reportCamera = useEffectEvent((map: MapLibreMap, isGesture: boolean) => {
+    if (props.onCameraChange) setTimeout(props.onCameraChange, 0, readCamera(map), isGesture);
+  });
   const reportPress = useEffectEvent((lat: number, lon: number) =>
     props.onMapPress?.({ lat, lon }),
   );

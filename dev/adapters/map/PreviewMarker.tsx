@@ -34,7 +34,7 @@ export function PreviewMarker({ map, marker, onPress }: PreviewMarkerProps) {
   const image = typeof marker.image === 'number' ? marker.image : marker.image.uri;
   const reportPress = useEffectEvent(() => onPress?.(id));
 
-  // MapKit draws outside React's commit. Timers do the same here, so that benchmarks can tell.
+  // MapKit draws outside React's commit. With timers, a trace attributes this work to the stand-in.
   useEffect(() => {
     let mapMarker: Marker | undefined;
     const timer = setTimeout(() => {
