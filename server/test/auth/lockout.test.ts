@@ -35,27 +35,27 @@ async function exhaustFailures(client: TestServer): Promise<void> {
   }
 }
 
-test("a stranger's wrong codes do not block the owner at another IP address", async () => {
-  const [stranger, owner] = [createClient(1), createClient(2)];
-  await exhaustFailures(stranger);
+test("another client's wrong codes do not block the owner at another IP address", async () => {
+  const [otherClient, owner] = [createClient(1), createClient(2)];
+  await exhaustFailures(otherClient);
 
   await verifyCode(owner, email, await requestCode(owner, email)).expect(200);
 });
 
-test("a blocked stranger cannot use up the attempts of the owner's code", async () => {
-  const [stranger, owner] = [createClient(1), createClient(2)];
-  await exhaustFailures(stranger);
+test("a blocked client cannot use up the attempts of the owner's code", async () => {
+  const [otherClient, owner] = [createClient(1), createClient(2)];
+  await exhaustFailures(otherClient);
   const code = await requestCode(owner, email);
 
-  await guessCode(stranger, code);
+  await guessCode(otherClient, code);
 
   await verifyCode(owner, email, code).expect(200);
 });
 
-test("a stranger's requests for codes do not block the owner at another IP address", async () => {
-  const [stranger, owner] = [createClient(1), createClient(2)];
+test("another client's requests for codes do not block the owner at another IP address", async () => {
+  const [otherClient, owner] = [createClient(1), createClient(2)];
   for (let count = 0; count < EMAIL_REQUEST_LIMITS.total.maxCount; count++) {
-    await stranger.api.post('/auth/request').send({ email });
+    await otherClient.api.post('/auth/request').send({ email });
   }
 
   await verifyCode(owner, email, await requestCode(owner, email)).expect(200);
