@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
@@ -6,6 +9,11 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const LAYERS = ['app', 'components', 'hooks', 'services', 'store', 'utils', 'types'];
 const PRODUCT_DIRECTORIES = [...LAYERS, 'config', 'context', 'legal', 'locales'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+const EXPORTED_HOOK_SELECTOR = [
+  'ExportNamedDeclaration > FunctionDeclaration[id.name=/^use[A-Z]/]',
+  'ExportNamedDeclaration > VariableDeclaration > VariableDeclarator[id.name=/^use[A-Z]/]',
+].join(', ');
 
 const restrictedZones = [
   ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
@@ -16,6 +24,23 @@ const restrictedZones = [
   },
   { target: 'utils', from: ['adapters', 'context'] },
 ];
+
+/** A feature has one name, which its directory has in every layer that it uses. */
+const FEATURES = [
+  ...['account', 'admin', 'auth', 'changes', 'downloads', 'historicalMaps', 'legal', 'location'],
+  ...['map', 'narration', 'navigation', 'nearby', 'placeEditing', 'placeImport', 'places'],
+  ...['proposals', 'review', 'search', 'topics', 'tourAuthoring', 'tourReports', 'tourRun'],
+  ...['tours', 'tourSharing', 'users', 'walks', 'corrections', 'placeFilter', 'welcome'],
+];
+const SHARED_DIRECTORIES = ['api', 'content', 'forms', 'root', 'saving', 'storage', 'ui'];
+
+for (const layer of ['components', 'hooks', 'services', 'store', 'utils']) {
+  for (const entry of readdirSync(path.join(__dirname, layer), { withFileTypes: true })) {
+    if (entry.isDirectory() && ![...FEATURES, ...SHARED_DIRECTORIES].includes(entry.name)) {
+      throw new Error(`${layer}/${entry.name} is in neither FEATURES nor SHARED_DIRECTORIES`);
+    }
+  }
+}
 
 module.exports = defineConfig([
   globalIgnores([
@@ -57,6 +82,18 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: { 'import/no-restricted-paths': ['error', { zones: restrictedZones }] },
+  },
+  {
+    files: ['app/**', 'components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: EXPORTED_HOOK_SELECTOR,
+          message: 'An exported hook belongs under hooks/.',
+        },
+      ],
+    },
   },
   {
     files: ['utils/**'],

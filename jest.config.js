@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_PACKAGES = 'sonner-native|supercluster|kdbush|@shopify/flash-list';
+const ESM_PACKAGES = 'sonner-native|supercluster|kdbush|@shopify/flash-list|p-queue|p-timeout';
 
 const createProject = (platform, extensions) => ({
   displayName: platform,

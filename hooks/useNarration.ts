@@ -1,7 +1,9 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
-import type { NarrationStatus } from '@/store/narrationStore';
+import { isAudible, type NarrationItem, type NarrationStatus } from '@/store/narrationStore';
 
 /** The status of the item `itemId`: `idle` while nothing or another item is loaded. */
 export function useNarrationStatus(itemId: string): NarrationStatus {
@@ -16,4 +18,28 @@ export function useNarrationPosition(itemId: string): { position: number; length
   const position = useStore(store, (state) => (state.item?.id === itemId ? state.position : 0));
   const length = useStore(store, (state) => (state.item?.id === itemId ? state.length : 0));
   return { position, length };
+}
+
+/** Controls `item`, and stops it when the screen loses focus, since its only control is there. */
+export function useScreenNarration(item: NarrationItem) {
+  const { narration } = useServices();
+  const itemId = item.id;
+  const status = useNarrationStatus(itemId);
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        if (narration.store.getState().item?.id === itemId) narration.stop();
+      },
+      [narration, itemId],
+    ),
+  );
+
+  function togglePlayback() {
+    if (isAudible(status)) narration.pause();
+    else if (status === 'paused') narration.resume();
+    else narration.play(item);
+  }
+
+  return { status, isPlaying: isAudible(status), togglePlayback };
 }

@@ -1,10 +1,43 @@
+import { readdirSync } from 'node:fs';
+
 import eslint from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
+/** A directory of src/ may import only those before it, so the directories form no cycle. */
+const DIRECTORY_ORDER = [
+  // Infrastructure, which imports no resource.
+  ...['database', 'storage', 'mail', 'http'],
+  ...['changes', 'users', 'auth', 'city', 'markers', 'media', 'streets', 'routing', 'search'],
+  ...['places', 'historical-maps', 'tours', 'topics', 'bundles', 'tour-authoring', 'tour-reports'],
+  ...['place-editing', 'proposals', 'place-import', 'city-import', 'account', 'web-pages', 'cli'],
+];
+
+const DEV_PATTERN = { group: ['**/dev/**'], message: 'The release must work without dev/.' };
+
+const sourceDirectories = readdirSync(new URL('src', import.meta.url), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+
+function createDirectoryConfig(directory) {
+  const index = DIRECTORY_ORDER.indexOf(directory);
+  if (index === -1) throw new Error(`Add src/${directory} to DIRECTORY_ORDER`);
+  const laterDirectoryPatterns = DIRECTORY_ORDER.slice(index + 1).map((laterDirectory) => ({
+    regex: `^(\\.\\./)+${laterDirectory}/`,
+    message: `${laterDirectory} comes after ${directory} in DIRECTORY_ORDER.`,
+  }));
+  return {
+    files: [`src/${directory}/**/*.ts`],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [DEV_PATTERN, ...laterDirectoryPatterns] }],
+    },
+  };
+}
+
 export default defineConfig(
   { ignores: ['dist', 'storage', 'coverage'] },
   eslint.configs.recommended,
+  { files: ['*.js'], languageOptions: { globals: { URL: 'readonly' } } },
   {
     files: ['**/*.ts'],
     extends: [typescriptEslint.configs.recommended],
@@ -20,12 +53,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.ts'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [{ group: ['**/dev/**'], message: 'The release must work without dev/.' }] },
-      ],
-    },
+    files: ['src/*.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_PATTERN] }] },
   },
+  sourceDirectories.map(createDirectoryConfig),
 );

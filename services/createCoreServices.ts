@@ -2,12 +2,12 @@ import type { Adapters } from '@/adapters/types';
 import { createConnectivityStore } from '@/store/connectivityStore';
 import { createPreferencesStore } from '@/store/preferencesStore';
 
+import { createSessionService } from './account/createSessionService';
 import { createApiClient } from './api/client';
 import { createI18n } from './createI18n';
 import { createQueryCache } from './createQueryCache';
 import { createDownloadLibrary } from './downloads/createDownloadLibrary';
 import { createLocationService } from './location/createLocationService';
-import { createSessionService } from './session/createSessionService';
 
 export interface ServiceOptions {
   adapters: Adapters;

@@ -1,9 +1,9 @@
+import { createAccountService } from './account/createAccountService';
 import { createCoreServices, type ServiceOptions } from './createCoreServices';
 import { createDownloadService } from './downloads/createDownloadService';
 import { createNarrationService } from './narration/createNarrationService';
 import { createNavigationService } from './navigation/createNavigationService';
-import { createPlaceDraftService } from './placeDrafts/createPlaceDraftService';
-import { createAccountService } from './session/createAccountService';
+import { createPlaceDraftService } from './placeEditing/createPlaceDraftService';
 import { createTourAuthoringService } from './tourAuthoring/createTourAuthoringService';
 import { createTourRunService } from './tourRun/createTourRunService';
 

@@ -1,4 +1,4 @@
-import { createSessionService } from '@/services/session/createSessionService';
+import { createSessionService } from '@/services/account/createSessionService';
 import type { Role, User } from '@/types/account';
 
 import { createTestServices, type TestServiceOptions } from './createTestServices';

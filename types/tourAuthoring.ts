@@ -27,7 +27,7 @@ export interface TourContent {
   stops: DraftStop[];
 }
 
-export interface DraftRefusal {
+export interface DraftError {
   code: Schemas['ErrorCode'];
   status: number;
   details?: Schemas['ErrorDetails'];
@@ -46,5 +46,5 @@ export interface TourDraft {
   submittedContent: TourContent | null;
   /** A request whose response has not arrived. It is repeated unchanged before any other. */
   pendingSave: { mutationId: string; content: TourContent } | null;
-  refusal: DraftRefusal | null;
+  refusal: DraftError | null;
 }

@@ -1,1 +1,1 @@
-export { ChangeHistoryScreen as default } from '@/components/people/ChangeHistoryScreen';
+export { ChangeHistoryScreen as default } from '@/components/changes/ChangeHistoryScreen';

@@ -1,1 +1,1 @@
-export { PeopleScreen as default } from '@/components/people/PeopleScreen';
+export { UsersScreen as default } from '@/components/users/UsersScreen';

@@ -1,1 +1,1 @@
-export { MyToursLayout as default } from '@/components/tourEditor/MyToursLayout';
+export { MyToursLayout as default } from '@/components/tourAuthoring/MyToursLayout';

@@ -1,4 +1,4 @@
-import { NewTourScreen } from '@/components/tourEditor/NewTourScreen';
+import { NewTourScreen } from '@/components/tourAuthoring/NewTourScreen';
 
 export default function NewOwnTourRoute() {
   return <NewTourScreen scope="own" />;

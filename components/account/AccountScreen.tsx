@@ -8,7 +8,7 @@ import { AccountActionsSection } from './AccountActionsSection';
 import { MuseumSection } from './MuseumSection';
 import { ProfileSection } from './ProfileSection';
 import { SettingsSection } from './SettingsSection';
-import { YoursSection } from './YoursSection';
+import { UserContentSection } from './UserContentSection';
 
 export function AccountScreen() {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function AccountScreen() {
       title={t('common.tabs.account')}
     >
       <ProfileSection />
-      <YoursSection />
+      <UserContentSection />
       <MuseumSection />
       <SettingsSection />
       <AccountActionsSection />

@@ -4,9 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useSession } from '@/hooks/account/useSession';
-import { useSignInAction } from '@/hooks/account/useSignInAction';
-import { useUserRefresh } from '@/hooks/account/useUserRefresh';
+import { useSession, useSignInAction, useUserRefresh } from '@/hooks/account/useSession';
 
 import { ProfileCard } from './ProfileCard';
 

@@ -9,16 +9,16 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { ReportsRow } from './ReportsRow';
 
 const CONTENT_LINKS = [
-  { href: '/admin/places', icon: 'location-outline', titleKey: 'placeList.title' },
+  { href: '/admin/places', icon: 'location-outline', titleKey: 'placeEditing.list.title' },
   { href: '/admin/topics', icon: 'library-outline', titleKey: 'admin.topics.title' },
-  { href: '/admin/tours', icon: 'headset-outline', titleKey: 'myTours.title.curated' },
+  { href: '/admin/tours', icon: 'headset-outline', titleKey: 'tourAuthoring.list.title.curated' },
   { href: '/admin/historical-maps', icon: 'layers-outline', titleKey: 'admin.maps.title' },
   { href: '/admin/import', icon: 'swap-vertical-outline', titleKey: 'placeImport.title' },
 ] as const;
 
 const TEAM_LINKS = [
-  { href: '/admin/people', icon: 'people-outline', titleKey: 'people.title' },
-  { href: '/admin/changes', icon: 'time-outline', titleKey: 'people.history.title' },
+  { href: '/admin/people', icon: 'people-outline', titleKey: 'users.title' },
+  { href: '/admin/changes', icon: 'time-outline', titleKey: 'changes.title' },
 ] as const;
 
 type Link = (typeof CONTENT_LINKS | typeof TEAM_LINKS)[number];

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useReportedTours } from '@/hooks/tourAuthoring/useTourReports';
+import { useReportedTours } from '@/hooks/tourReports/useTourReports';
 
 export function ReportsRow() {
   const { t } = useTranslation();

@@ -36,7 +36,7 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
   useAnnouncement(codeRequest.isSuccess ? t('auth.code.resent') : null);
 
   const isRefused = hasErrorCode(signIn.error, 'invalid_sign_in_code', 'sign_in_code_expired');
-  const refusalMessage = isRefused ? getErrorMessage(signIn.error) : null;
+  const codeErrorMessage = isRefused ? getErrorMessage(signIn.error) : null;
 
   function changeCode(nextCode: string) {
     setCode(nextCode);
@@ -69,7 +69,7 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
         value={code}
         onChangeText={changeCode}
         onComplete={submitCode}
-        error={isIncomplete ? t('auth.code.incomplete', { length: CODE_LENGTH }) : refusalMessage}
+        error={isIncomplete ? t('auth.code.incomplete', { length: CODE_LENGTH }) : codeErrorMessage}
         autoFocus
       />
       {signIn.error && !isRefused && (

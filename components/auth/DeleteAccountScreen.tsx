@@ -74,7 +74,7 @@ export function DeleteAccountScreen() {
             tone="error"
             message={
               hasErrorCode(deletion.error, 'last_editor')
-                ? t('people.lastEditor')
+                ? t('users.lastEditor')
                 : getErrorMessage(deletion.error)
             }
           />

@@ -8,8 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
 import { ScreenHiddenContext } from '@/context/ScreenHiddenContext';
-import { useSession } from '@/hooks/account/useSession';
-import { useSignInAction } from '@/hooks/account/useSignInAction';
+import { useSession, useSignInAction } from '@/hooks/account/useSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 function ExpiredSessionPrompt({ onDismiss }: { onDismiss: () => void }) {

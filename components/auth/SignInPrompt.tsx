@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
-import { useSignInAction } from '@/hooks/account/useSignInAction';
+import { useSignInAction } from '@/hooks/account/useSession';
 
 export function SignInPrompt({ message }: { message?: string }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Overline } from '@/components/ui/Overline';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
-import { useTour } from '@/hooks/content/useTour';
+import { useTour } from '@/hooks/content/useTours';
 import { useTourDownload } from '@/hooks/downloads/useTourDownload';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Download } from '@/store/downloadStore';

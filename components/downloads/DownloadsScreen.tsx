@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Overline } from '@/components/ui/Overline';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
-import { useDownloads } from '@/hooks/downloads/useDownloads';
+import { useDownloads, useDownloadSummary } from '@/hooks/downloads/useDownloads';
 
 import { DownloadCard } from './DownloadCard';
-import { useDownloadSummary } from './useDownloadSummary';
 
 export function DownloadsScreen() {
   const { t } = useTranslation();

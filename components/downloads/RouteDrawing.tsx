@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Pattern, Polyline, Rect } from 'react-native-svg';
 
-import { useRouteColors } from '@/components/map/useRouteColors';
 import { StopNumber } from '@/components/tours/StopNumber';
 import { MIN_TOUCH_SIZE } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { useLocationFix } from '@/hooks/location/useLocationFix';
+import { useLocationFix } from '@/hooks/location/useLocation';
+import { useRouteColors } from '@/hooks/map/useRouteColors';
 import type { Tour } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 import {

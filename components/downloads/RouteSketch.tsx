@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Overline } from '@/components/ui/Overline';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useLocationWatch } from '@/hooks/location/useLocationWatch';
+import { useLocationWatch } from '@/hooks/location/useLocation';
 import type { MapInsets, Size } from '@/utils/mapViewport';
 
 import { NextStopDirection } from './NextStopDirection';

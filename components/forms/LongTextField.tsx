@@ -7,7 +7,7 @@ import { isTooLong } from '@/utils/tourAuthoring/validateTour';
 export function LongTextField({ error, ...props }: TextFieldProps & { characterLimit: number }) {
   const { t } = useTranslation();
   const lengthError = isTooLong(props.value, props.characterLimit)
-    ? t('tourEditor.fields.tooLong', { max: props.characterLimit })
+    ? t('tourAuthoring.fields.tooLong', { max: props.characterLimit })
     : null;
   return <TextField multiline {...props} error={lengthError ?? error} />;
 }

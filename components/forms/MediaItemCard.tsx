@@ -10,6 +10,7 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useFieldRules } from '@/hooks/forms/useFieldRules';
 import { resolveItemFile } from '@/services/uploadMediaItem';
 import type { City } from '@/types/api';
 import type { MediaItem } from '@/types/forms';
@@ -17,7 +18,6 @@ import type { Language } from '@/types/language';
 
 import { MoveButtons, type MoveButtonsProps } from './MoveButtons';
 import { TranslatedTextField } from './TranslatedTextField';
-import { useFieldRules } from './useFieldRules';
 
 export const MEDIA_ICONS = {
   image: 'image-outline',

@@ -7,13 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
+import { useMediaPicker } from '@/hooks/forms/useMediaPicker';
 import type { City } from '@/types/api';
 import type { MediaItem } from '@/types/forms';
 import type { Language } from '@/types/language';
 import { ignoreError } from '@/utils/ignoreError';
 
 import { MEDIA_ICONS, MediaItemCard } from './MediaItemCard';
-import { useMediaPicker } from './useMediaPicker';
 
 interface MediaListFieldProps {
   /** The path of a `MediaItem[]` in the enclosing FormProvider. */

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SPACING } from '@/config/theme';
+import { useFieldRules } from '@/hooks/forms/useFieldRules';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { City } from '@/types/api';
-
-import { useFieldRules } from './useFieldRules';
 
 interface PeriodValues {
   periodStart: string;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { TextFieldProps } from '@/components/ui/TextField';
+import { useFieldRules } from '@/hooks/forms/useFieldRules';
 import { LANGUAGES, type Language } from '@/types/language';
-
-import { useFieldRules } from './useFieldRules';
 
 interface TranslatedTextFieldProps extends Pick<
   TextFieldProps,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSelectedHistoricalMap } from '@/hooks/map/useHistoricalMaps';
+import { useSelectedHistoricalMap } from '@/hooks/historicalMaps/useHistoricalMaps';
 import { useSetPreferences } from '@/hooks/usePreferences';
 
 import { HistoricalMapPicker } from './HistoricalMapPicker';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useHistoricalMaps } from '@/hooks/map/useHistoricalMaps';
+import { useHistoricalMaps } from '@/hooks/historicalMaps/useHistoricalMaps';
 import type { PlaceListItem } from '@/types/api';
 import { isInsideBounds } from '@/utils/geometry';
 

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/config/theme';
-import { useHistoricalMaps, useSelectedHistoricalMap } from '@/hooks/map/useHistoricalMaps';
+import {
+  useHistoricalMaps,
+  useSelectedHistoricalMap,
+} from '@/hooks/historicalMaps/useHistoricalMaps';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
 

@@ -7,10 +7,10 @@ import { HistoricalMapButton } from '@/components/historicalMaps/HistoricalMapBu
 import { HistoricalMapCard } from '@/components/historicalMaps/HistoricalMapCard';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useCity } from '@/hooks/content/useCity';
-import { useSelectedHistoricalMap } from '@/hooks/map/useHistoricalMaps';
+import { useSelectedHistoricalMap } from '@/hooks/historicalMaps/useHistoricalMaps';
+import { useTileOverlay } from '@/hooks/historicalMaps/useTileOverlay';
 import { STREET_ZOOM, useMapCamera, type CityMapHandle } from '@/hooks/map/useMapCamera';
 import { useMapStatus } from '@/hooks/map/useMapStatus';
-import { useTileOverlay } from '@/hooks/map/useTileOverlay';
 import type { Camera, Coordinate } from '@/types/geo';
 import { isLayerInView } from '@/utils/historicalLayer';
 import type { MapInsets, Viewport } from '@/utils/mapViewport';
@@ -47,7 +47,7 @@ export interface CityMapProps {
 
 const NO_ITEMS: never[] = [];
 /** With less free height than this, the opacity slider moves into the picker. */
-const MIN_SPACIOUS_HEIGHT = 440;
+const MIN_FULL_LAYOUT_HEIGHT = 440;
 
 /** The one wrapper over the map adapter. It fills its parent. */
 export function CityMap({
@@ -77,8 +77,8 @@ export function CityMap({
   const historicalMap = useSelectedHistoricalMap(hasHistoricalLayer);
   const isCovered = historicalMap && viewport && isLayerInView(historicalMap, viewport);
   const tileOverlay = useTileOverlay(isCovered ? historicalMap : undefined);
-  const isSpacious = size.height - insets.top - insets.bottom >= MIN_SPACIOUS_HEIGHT;
-  const hasOpacityCard = Boolean(isCovered) && isSpacious && !card;
+  const hasFullHeight = size.height - insets.top - insets.bottom >= MIN_FULL_LAYOUT_HEIGHT;
+  const hasOpacityCard = Boolean(isCovered) && hasFullHeight && !card;
   const historicalCard =
     historicalMap &&
     viewport &&
@@ -92,7 +92,7 @@ export function CityMap({
   if (status !== 'ready' && status !== 'loading') {
     return (
       <View style={styles.unavailable} onLayout={handleLayout}>
-        {props.fallback ?? <MapUnavailable insets={insets} isCompact={!isSpacious} />}
+        {props.fallback ?? <MapUnavailable insets={insets} isCompact={!hasFullHeight} />}
       </View>
     );
   }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { NavigateButton } from '@/components/navigation/NavigateButton';
-import { useLocationFix } from '@/hooks/location/useLocationFix';
+import { useLocationFix } from '@/hooks/location/useLocation';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem } from '@/types/api';
 import { calculateDistanceM } from '@/utils/geometry';

@@ -8,7 +8,8 @@ import { SearchBar } from '@/components/search/SearchBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/config/theme';
-import { usePlacesById } from '@/hooks/content/usePlacesById';
+import { usePlacesById } from '@/hooks/content/usePlaces';
+import { SEARCH_PIN_IMAGE } from '@/hooks/map/markerImages';
 import { useMapLink } from '@/hooks/map/useMapLink';
 import { useMapStatus } from '@/hooks/map/useMapStatus';
 import { useNearMe } from '@/hooks/map/useNearMe';
@@ -21,7 +22,6 @@ import { AddressPreviewCard } from './AddressPreviewCard';
 import type { CityMapHandle } from './CityMap';
 import { FilteredPlacesMap } from './FilteredPlacesMap';
 import { MapNotice } from './MapNotice';
-import { SEARCH_PIN_IMAGE } from './markerImages';
 import { PlacePreviewCard } from './PlacePreviewCard';
 import { TopicFilter } from './TopicFilter';
 

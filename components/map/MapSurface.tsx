@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { MapViewProps } from '@/adapters/mapTypes';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
-import { useLocationFix } from '@/hooks/location/useLocationFix';
-import { useLocationWatch } from '@/hooks/location/useLocationWatch';
+import { useLocationFix, useLocationWatch } from '@/hooks/location/useLocation';
+import { USER_DOT_IMAGE } from '@/hooks/map/markerImages';
 import type { Camera } from '@/types/geo';
 import { findNearestOnScreen } from '@/utils/mapViewport';
-
-import { USER_DOT_IMAGE } from './markerImages';
 
 const USER_MARKER_ID = 'user';
 const USER_Z_INDEX = 10;

@@ -8,6 +8,7 @@ import {
 } from 'react';
 
 import { usePlaces } from '@/hooks/content/usePlaces';
+import { getMarkerId, usePlaceMarkers } from '@/hooks/map/usePlaceMarkers';
 import type { PlaceListItem } from '@/types/api';
 import type { Viewport } from '@/utils/mapViewport';
 import {
@@ -19,7 +20,6 @@ import {
 
 import { CityMap, type CityMapHandle, type CityMapProps } from './CityMap';
 import { PlaceListSheet } from './PlaceListSheet';
-import { getMarkerId, usePlaceMarkers } from './usePlaceMarkers';
 
 /** Includes the selected places, the caller's markers and the user's dot. */
 const MAX_MARKER_COUNT = 150;

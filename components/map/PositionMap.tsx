@@ -1,37 +1,10 @@
-import { useMemo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
-import type { PlaceListItem } from '@/types/api';
+import { usePositionMarkers, type MapPlace } from '@/hooks/map/usePositionMarkers';
 
 import { CityMap } from './CityMap';
-import { getPinImage } from './markerImages';
 
-export type MapPlace = Pick<PlaceListItem, 'lat' | 'lon' | 'topicId' | 'category' | 'title'>;
-
-const NO_PLACES: never[] = [];
 export const POSITION_ZOOM = 17;
-
-/** A selected pin for `place`, above plain pins for `otherPlaces`. */
-export function usePositionMarkers(place: MapPlace | null, otherPlaces: MapPlace[] = NO_PLACES) {
-  const getCategory = useCategoryLookup();
-  return useMemo(
-    () =>
-      (place ? [place, ...otherPlaces] : []).map((item, index) => {
-        const { topic, isSensitive } = getCategory(item);
-        const isSelected = index === 0;
-        return {
-          id: `position-${index}`,
-          lat: item.lat,
-          lon: item.lon,
-          image: getPinImage(topic, { isSelected, isSensitive }),
-          accessibilityLabel: item.title,
-          zIndex: isSelected ? 1 : 0,
-        };
-      }),
-    [place, otherPlaces, getCategory],
-  );
-}
 
 interface PositionMapProps {
   place: MapPlace;

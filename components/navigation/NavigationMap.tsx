@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CityMap, type CityMapHandle } from '@/components/map/CityMap';
-import { getPinImage } from '@/components/map/markerImages';
-import { useRouteColors } from '@/components/map/useRouteColors';
 import { IconButton } from '@/components/ui/IconButton';
 import { SCREEN_PADDING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
-import { useTopic } from '@/hooks/content/useTopic';
+import { useTopic } from '@/hooks/content/useTopics';
+import { getPinImage } from '@/hooks/map/markerImages';
+import { useRouteColors } from '@/hooks/map/useRouteColors';
 import type { Place } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 import { calculateDistanceM } from '@/utils/geometry';

@@ -8,7 +8,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useServices } from '@/context/ServicesContext';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { usePlace } from '@/hooks/content/usePlace';
+import { usePlace } from '@/hooks/content/usePlaces';
 import { useNavigationSession, useNavigationValue } from '@/hooks/navigation/useNavigationSession';
 import type { Place } from '@/types/api';
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { IconName } from '@/components/ui/Icon';
 import { StatusView, type StatusAction, type StatusViewProps } from '@/components/ui/StatusView';
 import { useServices } from '@/context/ServicesContext';
-import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
+import { useLocationAvailability } from '@/hooks/location/useLocation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePreference } from '@/hooks/usePreferences';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/config/theme';
-import { useGuidance } from '@/hooks/navigation/useGuidance';
+import { useGuidance } from '@/hooks/navigation/useNavigationSession';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';

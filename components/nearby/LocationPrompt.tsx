@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { StatusView, type StatusAction, type StatusViewProps } from '@/components/ui/StatusView';
 import { useServices } from '@/context/ServicesContext';
-import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
+import { useLocationAvailability } from '@/hooks/location/useLocation';
 
 /** Says why there is no fix yet, and what the user can do about it. */
 export function LocationPrompt() {

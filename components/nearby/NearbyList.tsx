@@ -3,7 +3,8 @@ import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/ui/TabScreen';
-import { useContentStyle } from '@/components/ui/useContentStyle';
+import { useRadiusFormatter } from '@/hooks/nearby/useRadiusFormatter';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePreference } from '@/hooks/usePreferences';
 import type { PlaceListItem } from '@/types/api';
@@ -13,7 +14,6 @@ import { findNearbyPlaces } from '@/utils/nearbyPlaces';
 import { NearbyRow } from './NearbyRow';
 import { NothingInRange } from './NothingInRange';
 import { RadiusSlider } from './RadiusSlider';
-import { useRadiusFormatter } from './useRadiusFormatter';
 
 /** A re-sorted list must show the nearest place first, not follow the row that was on top. */
 const FIXED_SCROLL_POSITION = { disabled: true };

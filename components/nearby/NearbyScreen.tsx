@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/ui/QueryView';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { usePlaces } from '@/hooks/content/usePlaces';
-import { useLocationFix } from '@/hooks/location/useLocationFix';
-import { useLocationWatch } from '@/hooks/location/useLocationWatch';
+import { useLocationFix, useLocationWatch } from '@/hooks/location/useLocation';
 
 import { LocationPrompt } from './LocationPrompt';
 import { NearbyList } from './NearbyList';

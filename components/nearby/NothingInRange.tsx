@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { StatusView } from '@/components/ui/StatusView';
+import { useRadiusFormatter } from '@/hooks/nearby/useRadiusFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSetPreferences } from '@/hooks/usePreferences';
 import type { PlaceListItem } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 import { findNearestDistanceM, selectCoveringRadiusM } from '@/utils/nearbyPlaces';
-
-import { useRadiusFormatter } from './useRadiusFormatter';
 
 interface NothingInRangeProps {
   places: PlaceListItem[];

@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
 import { Slider } from '@/components/ui/Slider';
 import { SCREEN_PADDING } from '@/config/theme';
+import { useRadiusFormatter } from '@/hooks/nearby/useRadiusFormatter';
 import { usePreference, useSetPreferences } from '@/hooks/usePreferences';
 import { MAX_RADIUS_M, MIN_RADIUS_M, RADIUS_STEP_M } from '@/utils/nearbyPlaces';
-
-import { useRadiusFormatter } from './useRadiusFormatter';
 
 export const RadiusSlider = memo(function RadiusSlider() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useTheme } from '@/context/ThemeContext';
-import { usePlaceExport } from '@/hooks/admin/usePlaceImport';
+import { usePlaceExport } from '@/hooks/placeImport/usePlaceImport';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 export function ExportSection() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
-import { findImportRefusal } from '@/services/api/placeImport';
+import { findImportFileError } from '@/services/api/placeImport';
 
 import { describeMissingColumns } from './describeMissingColumns';
 
@@ -11,11 +11,11 @@ export function ImportErrorNotice({ error }: { error: unknown }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const getErrorMessage = useErrorMessage();
-  const refusal = findImportRefusal(error);
-  if (!refusal) return <Notice tone="error" message={getErrorMessage(error)} />;
+  const fileError = findImportFileError(error);
+  if (!fileError) return <Notice tone="error" message={getErrorMessage(error)} />;
 
-  const { code, max = 0, row, sheets = [], headers = [], missingColumns = [] } = refusal;
-  const cause = t(`placeImport.refusal.causes.${code}`, {
+  const { code, max = 0, row, sheets = [], headers = [], missingColumns = [] } = fileError;
+  const cause = t(`placeImport.fileError.causes.${code}`, {
     max: formatNumber(max),
     row,
     sheets: sheets.join(', '),
@@ -23,9 +23,13 @@ export function ImportErrorNotice({ error }: { error: unknown }) {
   });
   const paragraphs = [cause, ...describeMissingColumns(t, missingColumns)];
   if (code === 'columns_missing' && headers.length > 0) {
-    paragraphs.push(t('placeImport.refusal.unknownHeaders', { names: headers.join(', ') }));
+    paragraphs.push(t('placeImport.fileError.unknownHeaders', { names: headers.join(', ') }));
   }
   return (
-    <Notice tone="error" title={t('placeImport.refusal.title')} message={paragraphs.join('\n\n')} />
+    <Notice
+      tone="error"
+      title={t('placeImport.fileError.title')}
+      message={paragraphs.join('\n\n')}
+    />
   );
 }

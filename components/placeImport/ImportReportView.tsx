@@ -5,7 +5,7 @@ import { FormFooter } from '@/components/forms/FormFooter';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { usePlaceImport } from '@/hooks/admin/usePlaceImport';
+import { usePlaceImport } from '@/hooks/placeImport/usePlaceImport';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGoBack } from '@/hooks/useGoBack';

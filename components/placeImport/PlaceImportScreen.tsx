@@ -12,7 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { BYTES_PER_MB } from '@/config/media';
 import { useAdminTopics } from '@/hooks/admin/useAdminTopics';
-import { usePlaceImport } from '@/hooks/admin/usePlaceImport';
+import { usePlaceImport } from '@/hooks/placeImport/usePlaceImport';
 import type { ImportRequest } from '@/services/api/placeImport';
 import type { AdminTopic } from '@/types/admin';
 import type { City } from '@/types/api';

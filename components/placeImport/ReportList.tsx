@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Overline } from '@/components/ui/Overline';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useContentStyle } from '@/components/ui/useContentStyle';
 import { SPACING } from '@/config/theme';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ImportReport } from '@/types/admin';
 

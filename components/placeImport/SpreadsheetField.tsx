@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { RingedIcon } from '@/components/ui/RingedIcon';
 import { SPACING } from '@/config/theme';
-import { useSpreadsheetPicker } from '@/hooks/admin/usePlaceImport';
+import { useSpreadsheetPicker } from '@/hooks/placeImport/usePlaceImport';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 

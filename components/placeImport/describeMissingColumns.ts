@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { ImportRefusal } from '@/types/admin';
+import type { ImportFileErrorDetails } from '@/types/admin';
 
-type MissingColumns = NonNullable<ImportRefusal['missingColumns']>;
+type MissingColumns = NonNullable<ImportFileErrorDetails['missingColumns']>;
 
 const DEFAULTABLE_COLUMN_KEYS = ['topic', 'category', 'period_start'];
 
@@ -13,16 +13,16 @@ export function describeMissingColumns(t: TFunction, columns: MissingColumns): s
   const paragraphs: string[] = columns
     .filter((column) => !lacksPosition || !coordinateColumns.includes(column))
     .map(({ key, acceptedHeaders }) =>
-      t('placeImport.refusal.missingColumn', {
+      t('placeImport.fileError.missingColumn', {
         name: t(`placeImport.columns.${key}`),
         headers: acceptedHeaders
           .map((value) => t('placeImport.report.value', { value }))
           .join(', '),
       }),
     );
-  if (lacksPosition) paragraphs.push(t('placeImport.refusal.missingPosition'));
+  if (lacksPosition) paragraphs.push(t('placeImport.fileError.missingPosition'));
   if (columns.some(({ key }) => DEFAULTABLE_COLUMN_KEYS.includes(key))) {
-    paragraphs.push(t('placeImport.refusal.defaultsHint'));
+    paragraphs.push(t('placeImport.fileError.defaultsHint'));
   }
   return paragraphs;
 }

@@ -5,7 +5,7 @@ import { createErrorBody } from '@/test/mockPublicContent';
 import { pressButton } from '@/test/renderApp';
 import { renderSignedIn } from '@/test/renderSignedIn';
 import { createUser } from '@/test/signedIn';
-import type { ImportRefusal, ImportReport } from '@/types/admin';
+import type { ImportFileErrorDetails, ImportReport } from '@/types/admin';
 
 const IMPORT_URL = '/admin/place-imports';
 const REPORT: ImportReport = {
@@ -97,7 +97,7 @@ it('keeps the file and options after going back from the report', async () => {
 
 it('names a missing column with its accepted headers', async () => {
   const { api } = await renderWithFile();
-  const importRefusal: ImportRefusal = {
+  const importRefusal: ImportFileErrorDetails = {
     code: 'columns_missing',
     message: '',
     missingColumns: [{ key: 'topic', acceptedHeaders: ['topic', 'Thema'] }],

@@ -7,7 +7,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/context/ServicesContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useScreenNarration } from '@/hooks/useScreenNarration';
+import { useScreenNarration } from '@/hooks/useNarration';
 import type { Media, Schemas } from '@/types/api';
 import { formatMediaCaption } from '@/utils/formatMediaCaption';
 import { joinLabels } from '@/utils/joinLabels';

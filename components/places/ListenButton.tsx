@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 
 import { Button } from '@/components/ui/Button';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useScreenNarration } from '@/hooks/useScreenNarration';
+import { useScreenNarration } from '@/hooks/useNarration';
 import type { Place } from '@/types/api';
 import { getPlaceText } from '@/utils/getPlaceText';
 

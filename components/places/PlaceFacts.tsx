@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FallbackLanguageLabel } from '@/components/ui/FallbackLanguageLabel';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { SPACING } from '@/config/theme';
-import { useLocationFix } from '@/hooks/location/useLocationFix';
+import { useLocationFix } from '@/hooks/location/useLocation';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/types/api';
 import { calculateDistanceM } from '@/utils/geometry';

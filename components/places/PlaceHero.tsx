@@ -6,7 +6,7 @@ import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { OVERLAY_COLORS, RADIUS, SPACING } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';

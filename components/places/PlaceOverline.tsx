@@ -1,5 +1,5 @@
 import { Overline } from '@/components/ui/Overline';
-import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { useCategoryLookup } from '@/hooks/content/useTopics';
 import type { PlaceListItem } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 

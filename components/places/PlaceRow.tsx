@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
-import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { useCategoryLookup } from '@/hooks/content/useTopics';
 import type { PlaceListItem } from '@/types/api';
 
 import { PlaceOverline } from './PlaceOverline';

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { HistoricalMapLinks } from '@/components/historicalMaps/HistoricalMapLinks';
 import { NavigateButton } from '@/components/navigation/NavigateButton';
-import { EditPlaceButton } from '@/components/placeList/EditPlaceButton';
+import { EditPlaceButton } from '@/components/placeEditing/EditPlaceButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
@@ -12,8 +12,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { usePlace } from '@/hooks/content/usePlace';
-import { useLocationWatch } from '@/hooks/location/useLocationWatch';
+import { usePlace } from '@/hooks/content/usePlaces';
+import { useLocationWatch } from '@/hooks/location/useLocation';
 import type { Place } from '@/types/api';
 import { getPlaceText } from '@/utils/getPlaceText';
 

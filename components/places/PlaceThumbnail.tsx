@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { RADIUS } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { PlaceListItem } from '@/types/api';
 import { applyOpacity } from '@/utils/color';

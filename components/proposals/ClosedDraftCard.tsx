@@ -42,7 +42,7 @@ export function ClosedDraftCard({ draft: { base, values }, isWithdrawn }: Closed
       />
       <Button
         variant="text"
-        label={t('placeForm.draft.discard')}
+        label={t('placeEditing.draft.discard')}
         onPress={() => setOpenSheet('discard')}
       />
       <DraftTextSheet
@@ -54,9 +54,9 @@ export function ClosedDraftCard({ draft: { base, values }, isWithdrawn }: Closed
       <ConfirmSheet
         isDestructive
         isVisible={openSheet === 'discard'}
-        title={t('placeForm.draft.discardTitle')}
+        title={t('placeEditing.draft.discardTitle')}
         message={t('proposals.closedDraft.discardMessage')}
-        confirmLabel={t('placeForm.draft.discardConfirm')}
+        confirmLabel={t('placeEditing.draft.discardConfirm')}
         onConfirm={() => void discard()}
         onClose={closeSheet}
       />

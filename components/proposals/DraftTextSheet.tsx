@@ -9,7 +9,7 @@ import { Overline } from '@/components/ui/Overline';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
-import { useCategoryLookup } from '@/hooks/content/useCategoryLookup';
+import { useCategoryLookup } from '@/hooks/content/useTopics';
 import type { PlaceFormValues } from '@/types/placeEditing';
 import { formatCoordinate } from '@/utils/formatters';
 import { joinLabels } from '@/utils/joinLabels';
@@ -34,7 +34,7 @@ function useFieldTexts(values: PlaceFormValues): { label: string; text: string }
   ] as const;
   return texts
     .filter(([, text]) => text.trim() !== '')
-    .map(([name, text]) => ({ label: t(`placeForm.labels.${name}`), text }));
+    .map(([name, text]) => ({ label: t(`placeEditing.labels.${name}`), text }));
 }
 
 /** Shows a proposal's draft as text that can be selected or shared. */

@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useClosedProposalDrafts } from '@/hooks/placeEditing/useClosedProposalDrafts';
-import { useOwnProposals } from '@/hooks/placeEditing/useProposals';
+import { useClosedProposalDrafts } from '@/hooks/proposals/useClosedProposalDrafts';
+import { useOwnProposals } from '@/hooks/proposals/useProposals';
 
 export function MyProposalsRow() {
   const { t } = useTranslation();

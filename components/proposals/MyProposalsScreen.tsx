@@ -8,10 +8,10 @@ import { EmptyList } from '@/components/ui/EmptyList';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useContentStyle } from '@/components/ui/useContentStyle';
-import { useClosedProposalDrafts } from '@/hooks/placeEditing/useClosedProposalDrafts';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
-import { useOwnProposals } from '@/hooks/placeEditing/useProposals';
+import { useClosedProposalDrafts } from '@/hooks/proposals/useClosedProposalDrafts';
+import { useOwnProposals } from '@/hooks/proposals/useProposals';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { ClosedDraftCard } from './ClosedDraftCard';

@@ -12,10 +12,9 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
+import { useProposedLabel } from '@/hooks/proposals/useProposedLabel';
 import type { ProposalSummary } from '@/types/placeEditing';
-import { isProposalEditable } from '@/utils/placeForm/isProposalEditable';
-
-import { useProposedLabel } from './useProposedLabel';
+import { isProposalEditable } from '@/utils/placeEditing/isProposalEditable';
 
 export function ProposalCard({ proposal }: { proposal: ProposalSummary }) {
   const { t } = useTranslation();

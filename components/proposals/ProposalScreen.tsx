@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { PlaceFormScreen } from '@/components/placeForm/PlaceFormScreen';
-import { isProposalEditable } from '@/utils/placeForm/isProposalEditable';
+import { PlaceFormScreen } from '@/components/placeEditing/PlaceFormScreen';
+import { isProposalEditable } from '@/utils/placeEditing/isProposalEditable';
 
 import { WithdrawButton } from './WithdrawButton';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useProposalWithdrawal } from '@/hooks/placeEditing/useProposals';
+import { useProposalWithdrawal } from '@/hooks/proposals/useProposals';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
 import { hasErrorCode } from '@/services/api/ApiError';
@@ -15,7 +15,7 @@ export function WithdrawButton({ placeId }: { placeId: string }) {
   const { mutate, isPending, error } = useProposalWithdrawal(placeId);
   const [isConfirming, setIsConfirming] = useState(false);
   const errorMessage = hasErrorCode(error, 'already_reviewed')
-    ? t('placeForm.errors.alreadyApproved')
+    ? t('placeEditing.errors.alreadyApproved')
     : error && getErrorMessage(error);
 
   function leaveScreen(): void {

@@ -5,7 +5,7 @@ import { pressButton } from '@/test/renderApp';
 import { renderAsRole } from '@/test/renderSignedIn';
 import { createUser } from '@/test/signedIn';
 import type { Proposal } from '@/types/placeEditing';
-import { toProposalVersion } from '@/utils/placeForm/placeVersions';
+import { toProposalVersion } from '@/utils/placeEditing/placeVersions';
 
 const UNSENT_BODY = 'From the city archive.';
 const APPROVED = createProposal({ status: 'published' });

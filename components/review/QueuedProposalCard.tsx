@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PlaceCardRow } from '@/components/places/PlaceCardRow';
-import { useProposedLabel } from '@/components/proposals/useProposedLabel';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/config/theme';
+import { useProposedLabel } from '@/hooks/proposals/useProposedLabel';
 import type { Proposal } from '@/types/placeEditing';
 import { joinLabels } from '@/utils/joinLabels';
 

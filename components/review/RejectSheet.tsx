@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFieldRules } from '@/components/forms/useFieldRules';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useCity } from '@/hooks/content/useCity';
+import { useFieldRules } from '@/hooks/forms/useFieldRules';
 
 interface RejectSheetProps {
   isVisible: boolean;

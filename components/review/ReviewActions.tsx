@@ -7,7 +7,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/config/theme';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
-import { useReview, type Decision } from '@/hooks/placeEditing/useReview';
+import { useReview, type Decision } from '@/hooks/review/useReview';
 import type { Proposal } from '@/types/placeEditing';
 
 import { RejectSheet } from './RejectSheet';

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { PositionMap } from '@/components/map/PositionMap';
 import { PlaceRow } from '@/components/places/PlaceRow';
-import { useProposedLabel } from '@/components/proposals/useProposedLabel';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Section } from '@/components/ui/Section';
+import { useProposedLabel } from '@/hooks/proposals/useProposedLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Proposal } from '@/types/placeEditing';
 import { joinLabels } from '@/utils/joinLabels';
@@ -43,7 +43,7 @@ export function ReviewDetails({ proposal }: { proposal: Proposal }) {
       <Button
         variant="secondary"
         icon="create-outline"
-        label={t(proposal.status === 'pending' ? 'review.correctFirst' : 'placeList.edit')}
+        label={t(proposal.status === 'pending' ? 'review.correctFirst' : 'placeEditing.list.edit')}
         onPress={() => router.push(`/admin/places/${proposal.id}`)}
       />
     </Section>

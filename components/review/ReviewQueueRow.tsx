@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useReviewQueue } from '@/hooks/placeEditing/useProposals';
+import { useReviewQueue } from '@/hooks/proposals/useProposals';
 
 export function ReviewQueueRow() {
   const { t } = useTranslation();

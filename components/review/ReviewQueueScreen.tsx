@@ -8,9 +8,9 @@ import { Overline } from '@/components/ui/Overline';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useContentStyle } from '@/components/ui/useContentStyle';
 import { SPACING } from '@/config/theme';
-import { useReviewQueue } from '@/hooks/placeEditing/useProposals';
+import { useReviewQueue } from '@/hooks/proposals/useProposals';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Proposal } from '@/types/placeEditing';
 

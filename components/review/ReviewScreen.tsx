@@ -9,7 +9,7 @@ import { HeroScreen } from '@/components/ui/HeroScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { useProposal } from '@/hooks/placeEditing/useProposals';
+import { useProposal } from '@/hooks/proposals/useProposals';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { Proposal } from '@/types/placeEditing';
 

@@ -6,7 +6,7 @@ import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { QueryError } from '@/components/ui/QueryError';
 import { StatusView } from '@/components/ui/StatusView';
 import { SPACING } from '@/config/theme';
-import { usePlacesById } from '@/hooks/content/usePlacesById';
+import { usePlacesById } from '@/hooks/content/usePlaces';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSearch } from '@/hooks/useSearch';
 import type { SearchHit } from '@/types/api';

@@ -6,11 +6,10 @@ import { Hero } from '@/components/ui/Hero';
 import { ProseText } from '@/components/ui/ProseText';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
+import { useTopicLabels } from '@/hooks/topics/useTopicLabels';
 import type { Topic } from '@/types/api';
 import { formatMediaCaption } from '@/utils/formatMediaCaption';
 import { joinLabels } from '@/utils/joinLabels';
-
-import { useTopicLabels } from './useTopicLabels';
 
 export function TopicIntro({ topic }: { topic: Topic }) {
   const { counts, period } = useTopicLabels(topic);

@@ -9,7 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
-import { useTopicPlaces } from '@/hooks/content/useTopicPlaces';
+import { useTopicPlaces } from '@/hooks/content/usePlaces';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem, Topic } from '@/types/api';
 import { EMPTY_PLACE_FILTER } from '@/utils/filterPlaces';

@@ -7,9 +7,8 @@ import { StatusView } from '@/components/ui/StatusView';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useCity } from '@/hooks/content/useCity';
 import { useTopics } from '@/hooks/content/useTopics';
+import { useTopicLabels } from '@/hooks/topics/useTopicLabels';
 import type { Topic } from '@/types/api';
-
-import { useTopicLabels } from './useTopicLabels';
 
 export function TopicsScreen() {
   const { t } = useTranslation();

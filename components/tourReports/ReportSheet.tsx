@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
 import { OptionList } from '@/components/ui/OptionList';
 import { useCity } from '@/hooks/content/useCity';
-import { useReportMutation } from '@/hooks/tourAuthoring/useTourReports';
+import { useReportMutation } from '@/hooks/tourReports/useTourReports';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { reportTour } from '@/services/api/tourReports';
 import type { Schemas } from '@/types/api';

@@ -11,7 +11,7 @@ import { Divider } from '@/components/ui/Divider';
 import { FieldError } from '@/components/ui/FieldError';
 import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
-import { useReportMutation } from '@/hooks/tourAuthoring/useTourReports';
+import { useReportMutation } from '@/hooks/tourReports/useTourReports';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { dismissTourReports } from '@/services/api/tourReports';
@@ -30,7 +30,9 @@ export function ReportedTourCard({ tour }: { tour: Schemas['ReportedTour'] }) {
     (client) => dismissTourReports(client, tour.id),
     () => toast.success(t('tourReports.dismissed')),
   );
-  const listing = t(tour.isListed ? 'tourEditor.publish.listed' : 'tourEditor.publish.unlisted');
+  const listing = t(
+    tour.isListed ? 'tourAuthoring.publish.listed' : 'tourAuthoring.publish.unlisted',
+  );
 
   return (
     <Card role="group" aria-label={tour.title}>
@@ -53,7 +55,7 @@ export function ReportedTourCard({ tour }: { tour: Schemas['ReportedTour'] }) {
         <Button
           variant="secondary"
           icon="footsteps-outline"
-          label={t('tourEditor.actions.view')}
+          label={t('tourAuthoring.actions.view')}
           style={styles.wideButton}
           onPress={() => router.push(`/tours/${tour.id}`)}
         />

@@ -4,7 +4,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
-import { useReportedTours } from '@/hooks/tourAuthoring/useTourReports';
+import { useReportedTours } from '@/hooks/tourReports/useTourReports';
 import type { Schemas } from '@/types/api';
 
 import { ReportedTourCard } from './ReportedTourCard';

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListSection } from '@/components/ui/ListSection';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useCity } from '@/hooks/content/useCity';
-import { useReportMutation } from '@/hooks/tourAuthoring/useTourReports';
+import { useReportMutation } from '@/hooks/tourReports/useTourReports';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { takeDownTour } from '@/services/api/tourReports';
 

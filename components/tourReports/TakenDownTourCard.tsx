@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { SPACING } from '@/config/theme';
-import { useReportMutation } from '@/hooks/tourAuthoring/useTourReports';
+import { useReportMutation } from '@/hooks/tourReports/useTourReports';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { liftTourTakedown } from '@/services/api/tourReports';
+import { revertTourTakedown } from '@/services/api/tourReports';
 import type { Schemas } from '@/types/api';
 
 import { ReportedTourHeading } from './ReportedTourHeading';
@@ -17,9 +17,9 @@ import { ReportedTourHeading } from './ReportedTourHeading';
 export function TakenDownTourCard({ tour }: { tour: Schemas['ReportedTour'] }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const lifting = useReportMutation(
-    (client) => liftTourTakedown(client, tour.id),
-    () => toast.success(t('tourReports.lifted')),
+  const reversal = useReportMutation(
+    (client) => revertTourTakedown(client, tour.id),
+    () => toast.success(t('tourReports.takedownReverted')),
   );
 
   return (
@@ -28,12 +28,12 @@ export function TakenDownTourCard({ tour }: { tour: Schemas['ReportedTour'] }) {
         <ReportedTourHeading tour={tour} />
       </View>
       <AppText color="textSecondary">{tour.takedownReason}</AppText>
-      <FieldError message={lifting.error && getErrorMessage(lifting.error)} />
+      <FieldError message={reversal.error && getErrorMessage(reversal.error)} />
       <Button
         variant="secondary"
-        label={t('tourReports.lift')}
-        isLoading={lifting.isPending}
-        onPress={() => lifting.mutate()}
+        label={t('tourReports.revertTakedown')}
+        isLoading={reversal.isPending}
+        onPress={() => reversal.mutate()}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
-import { useRunningTourRefresh } from '@/hooks/tourRun/useRunningTourRefresh';
+import { useRunningTourRefresh } from '@/hooks/tourRun/useTourRun';
 
 function TourRefresh({ tourId }: { tourId: string }) {
   useRunningTourRefresh(tourId);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Overline } from '@/components/ui/Overline';
-import { useDistanceToStop } from '@/hooks/tourRun/useDistanceToStop';
-import type { TourRun } from '@/hooks/tourRun/useTourRun';
+import { useDistanceToStop, type TourRun } from '@/hooks/tourRun/useTourRun';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinLabels } from '@/utils/joinLabels';
 import { isStopVisited } from '@/utils/tourRun/tourProgress';

@@ -10,9 +10,8 @@ import { Screen } from '@/components/ui/Screen';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
-import { useLocationWatch } from '@/hooks/location/useLocationWatch';
-import { useArrivalAnnouncement } from '@/hooks/tourRun/useArrivalAnnouncement';
-import { useTourRun, type TourRun } from '@/hooks/tourRun/useTourRun';
+import { useLocationWatch } from '@/hooks/location/useLocation';
+import { useArrivalAnnouncement, useTourRun, type TourRun } from '@/hooks/tourRun/useTourRun';
 import { useGoBack } from '@/hooks/useGoBack';
 
 import { NextStopCard } from './NextStopCard';

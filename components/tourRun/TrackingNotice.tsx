@@ -3,8 +3,7 @@ import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/context/ServicesContext';
-import { useCanDetectArrival } from '@/hooks/location/useCanDetectArrival';
-import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
+import { useCanDetectArrival, useLocationAvailability } from '@/hooks/location/useLocation';
 
 /** Says why arrivals are not being detected, if they are not. */
 export function TrackingNotice() {

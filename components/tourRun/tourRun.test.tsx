@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { getStopImage } from '@/components/map/markerImages';
+import { getStopImage } from '@/hooks/map/markerImages';
 import type { TestServiceOptions } from '@/test/createTestServices';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { HAUPTWACHE, KAISERSAAL, PAULSKIRCHE, TOUR } from '@/test/fixtures';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { EditedTourView } from '@/components/tourEditor/EditedTourView';
+import { EditedTourView } from '@/components/tourAuthoring/EditedTourView';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,10 +11,9 @@ import { Card } from '@/components/ui/Card';
 import { Overline } from '@/components/ui/Overline';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { RADIUS, SPACING } from '@/config/theme';
+import { useTourSharing } from '@/hooks/tourSharing/useTourSharing';
 import type { AuthoredTour } from '@/types/tourAuthoring';
 import { joinLabels } from '@/utils/joinLabels';
-
-import { useTourSharing } from './useTourSharing';
 
 const MAX_QR_CODE_SIZE = 260;
 const QR_CODE_WIDTH_FRACTION = 0.56;
@@ -26,7 +25,9 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
     useWindowDimensions().width * QR_CODE_WIDTH_FRACTION,
     MAX_QR_CODE_SIZE,
   );
-  const listing = t(tour.isListed ? 'tourEditor.publish.listed' : 'tourEditor.publish.unlisted');
+  const listing = t(
+    tour.isListed ? 'tourAuthoring.publish.listed' : 'tourAuthoring.publish.unlisted',
+  );
 
   return (
     <StackScreen
@@ -49,7 +50,9 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
       }
     >
       <View style={styles.heading}>
-        <Overline isCentered>{joinLabels(t('myTours.status.published'), listing)}</Overline>
+        <Overline isCentered>
+          {joinLabels(t('tourAuthoring.list.status.published'), listing)}
+        </Overline>
         <AppText role="heading" variant="heading" numberOfLines={3} isCentered>
           {tour.title}
         </AppText>

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { getEditorPath } from '@/components/tourEditor/tourPaths';
+import { getEditorPath } from '@/components/tourAuthoring/tourPaths';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSession } from '@/hooks/account/useSession';
 import { useAuthoredTour, useTourSync } from '@/hooks/tourAuthoring/useTourWorkspace';
+import { useTourSharing } from '@/hooks/tourSharing/useTourSharing';
 import type { Tour } from '@/types/api';
 import { getTourScope } from '@/utils/tourAuthoring/tourDraft';
-
-import { useTourSharing } from './useTourSharing';
 
 function EditButton({ tour }: { tour: Tour }) {
   const { t } = useTranslation();

@@ -20,8 +20,8 @@ export function TourMoreActions({ tour }: { tour: Tour }) {
       <ListSection>
         <ListRow
           icon="copy-outline"
-          title={t('myTours.useAsStartingPoint')}
-          subtitle={t('myTours.useAsStartingPointHint')}
+          title={t('tourAuthoring.list.useAsStartingPoint')}
+          subtitle={t('tourAuthoring.list.useAsStartingPointHint')}
           onPress={() =>
             router.push({ pathname: '/my-tours/new', params: { sourceTourId: tour.id } })
           }

@@ -8,15 +8,15 @@ import { IconLabel } from '@/components/ui/IconLabel';
 import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { useTopic } from '@/hooks/content/useTopic';
+import { useTopic } from '@/hooks/content/useTopics';
 import { useDownload } from '@/hooks/downloads/useDownloads';
-import { useTourProgress } from '@/hooks/tourRun/useTourProgress';
+import { useTourProgress } from '@/hooks/tourRun/useTourRun';
+import { useTourKindLabel } from '@/hooks/tours/useTourKindLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { TourSummary } from '@/types/api';
 
 import { TourCover } from './TourCover';
-import { useTourKindLabel } from './useTourKindLabel';
 
 function TourOverline({ tour }: { tour: TourSummary }) {
   const { t } = useTranslation();

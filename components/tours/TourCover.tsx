@@ -6,7 +6,7 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { TintedBackdrop } from '@/components/ui/TintedBackdrop';
 import { OVERLAY_COLORS, SPACING } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
-import { useTopic } from '@/hooks/content/useTopic';
+import { useTopic } from '@/hooks/content/useTopics';
 import type { TourSummary } from '@/types/api';
 import { applyOpacity } from '@/utils/color';
 

@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Overline } from '@/components/ui/Overline';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
 import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
-import { useTourProgress } from '@/hooks/tourRun/useTourProgress';
+import { useTourProgress } from '@/hooks/tourRun/useTourRun';
 import { useTourStart } from '@/hooks/tourRun/useTourStart';
 import type { Tour } from '@/types/api';
 import { countVisitedStops } from '@/utils/tourRun/tourProgress';

@@ -5,13 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
-import { useTopic } from '@/hooks/content/useTopic';
+import { useTopic } from '@/hooks/content/useTopics';
+import { useTourKindLabel } from '@/hooks/tours/useTourKindLabel';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Tour } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 
 import { TourStats } from './TourStats';
-import { useTourKindLabel } from './useTourKindLabel';
 
 export function TourOverview({ tour }: { tour: Tour }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useTour } from '@/hooks/content/useTour';
+import { useTour } from '@/hooks/content/useTours';
 import type { Tour } from '@/types/api';
 
 interface TourQueryViewProps {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { CreateTourCard } from '@/components/tourEditor/CreateTourCard';
+import { CreateTourCard } from '@/components/tourAuthoring/CreateTourCard';
 import { TourCodeCard } from '@/components/tourSharing/TourCodeCard';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
@@ -49,7 +49,7 @@ export function ToursScreen() {
         <IconButton
           variant="floating"
           icon="add"
-          label={t('myTours.create')}
+          label={t('tourAuthoring.list.create')}
           onPress={() => router.push('/my-tours/new')}
         />
       }

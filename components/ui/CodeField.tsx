@@ -3,10 +3,10 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { SPACING } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useInputStyles } from '@/hooks/ui/useInputStyles';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
-import { useInputStyles } from './useInputStyles';
 
 type CodeKind = 'digits' | 'alphanumeric';
 

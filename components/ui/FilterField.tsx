@@ -4,10 +4,10 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { SPACING } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useInputStyles } from '@/hooks/ui/useInputStyles';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useInputStyles } from './useInputStyles';
 
 interface FilterFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength'> {
   label: string;

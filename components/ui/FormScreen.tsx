@@ -4,10 +4,10 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/config/theme';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 
 import { Screen } from './Screen';
 import { StackHeader, type StackHeaderProps } from './StackHeader';
-import { useContentStyle } from './useContentStyle';
 
 interface FormScreenProps extends PropsWithChildren<StackHeaderProps> {
   /** Stays above the keyboard. */

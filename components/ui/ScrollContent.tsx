@@ -1,8 +1,7 @@
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { SPACING } from '@/config/theme';
-
-import { useContentStyle } from './useContentStyle';
+import { useContentStyle } from '@/hooks/ui/useContentStyle';
 
 interface ScrollContentProps extends ScrollViewProps {
   hasFooter?: boolean;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/config/theme';
+import { useInputStyles } from '@/hooks/ui/useInputStyles';
 
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
@@ -10,7 +11,6 @@ import { Icon } from './Icon';
 import type { OptionProps } from './OptionList';
 import { OptionSheet } from './OptionSheet';
 import { Touchable } from './Touchable';
-import { useInputStyles } from './useInputStyles';
 
 type SelectFieldProps<Value> = OptionProps<Value> & FieldProps & { disabled?: boolean };
 

@@ -2,10 +2,10 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
+import { useInputStyles } from '@/hooks/ui/useInputStyles';
 
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
-import { useInputStyles } from './useInputStyles';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   value: string;

@@ -1,6 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
+import { fetchCurrentUser } from '@/services/api/account';
+import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import type { Role } from '@/types/account';
 import { hasRole } from '@/utils/roles';
 
@@ -14,4 +19,27 @@ export function useSession() {
     roles: user?.roles ?? [],
     hasRole: (role: Role) => hasRole(user, role),
   };
+}
+
+export function useSignInAction() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  // Pushed on top of the current screen, to which the user then returns.
+  return { label: t('auth.signIn'), onPress: () => router.push('/sign-in') };
+}
+
+/** Rereads the user when the screen or the app gains focus, since editors can change the roles. */
+export function useUserRefresh(): void {
+  const { apiClient, session } = useServices();
+  const { user, isSignedIn } = useSession();
+  useQuery({
+    queryKey: [...PRIVATE_QUERY_KEY, 'me', user?.id],
+    async queryFn() {
+      const currentUser = await fetchCurrentUser(apiClient);
+      session.updateUser(currentUser);
+      return currentUser;
+    },
+    enabled: useIsFocused() && isSignedIn,
+    staleTime: 0,
+  });
 }

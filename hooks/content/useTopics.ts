@@ -1,7 +1,9 @@
-import { useMemo } from 'react';
+import { use, useCallback, useEffect, useMemo } from 'react';
 
+import { TopicsContext } from '@/context/TopicsContext';
 import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { fetchTopics } from '@/services/api/content';
+import type { PlaceListItem, Topic } from '@/types/api';
 import { listDownloadedTopics } from '@/utils/downloadedContent';
 
 import { usePublicQuery } from './usePublicQuery';
@@ -17,4 +19,33 @@ export function useTopics() {
   // `error` is cleared during each retry, while `errorUpdateCount` is not.
   const needsFallback = !query.data && downloadedTopics.length > 0 && query.errorUpdateCount > 0;
   return needsFallback ? { ...query, data: downloadedTopics } : query;
+}
+
+export function useTopic(topicId: string | null): Topic | undefined {
+  return useTopics().data?.find((topic) => topic.id === topicId);
+}
+
+export interface PlaceCategory {
+  topic: Topic | undefined;
+  categoryName: string | undefined;
+  isSensitive: boolean;
+}
+
+type CategoryReference = Pick<PlaceListItem, 'topicId' | 'category'>;
+
+export function useCategoryLookup(): (place: CategoryReference) => PlaceCategory {
+  const { topics, loadTopics } = use(TopicsContext);
+  // The places can load on a retry after the topics have failed.
+  useEffect(() => {
+    if (!topics) loadTopics();
+  }, [topics, loadTopics]);
+
+  return useCallback(
+    (place) => {
+      const topic = topics?.find(({ id }) => id === place.topicId);
+      const category = topic?.categories.find(({ key }) => key === place.category);
+      return { topic, categoryName: category?.name, isSensitive: category?.isSensitive ?? false };
+    },
+    [topics],
+  );
 }

@@ -6,6 +6,10 @@ import { fetchTourPage, type TourFilter } from '@/services/api/tours';
 import { CURSOR_PAGING, PUBLIC_QUERY_KEY } from '@/services/queryOptions';
 import type { TourSummary } from '@/types/api';
 
+import { useDownload } from '../downloads/useDownloads';
+import { useIsOffline } from '../useIsOffline';
+import { usePublicQuery } from './usePublicQuery';
+
 function matchesFilter(tour: TourSummary, { language, topicId }: TourFilter): boolean {
   return (!language || tour.language === language) && (!topicId || tour.topicId === topicId);
 }
@@ -36,4 +40,17 @@ export function useTours(filter: TourFilter) {
     .filter((tour) => matchesFilter(tour, filter) && !query.data?.some(({ id }) => id === tour.id));
   if (unlistedTours.length === 0) return query;
   return { ...query, data: [...(query.data ?? []), ...unlistedTours] };
+}
+
+export function useTour(tourId: string) {
+  const { downloads } = useServices();
+  const downloadedTour = useDownload(tourId)?.manifest.tour;
+  const isOffline = useIsOffline();
+  return usePublicQuery(['tour', tourId], () => downloads.revalidateTour(tourId), {
+    initialData: downloadedTour,
+    // A newer revision may refer to media that is not on the phone.
+    select: (tour) => (isOffline && downloadedTour) || tour,
+    // Always revalidated on opening: a teacher may have edited or deleted the tour a moment ago.
+    staleTime: 0,
+  });
 }

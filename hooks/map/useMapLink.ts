@@ -1,10 +1,11 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { usePlacesById } from '@/hooks/content/usePlacesById';
 import { useSetPreferences } from '@/hooks/usePreferences';
 import { DEFAULT_PREFERENCES } from '@/store/preferencesStore';
 import type { PlaceListItem } from '@/types/api';
+
+import { usePlacesById } from '../content/usePlaces';
 
 type MapParams = { placeId?: string; historicalMapId?: string };
 

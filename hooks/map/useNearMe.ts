@@ -1,11 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
-import type { RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useCity } from '@/hooks/content/useCity';
-import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
 import { isInsideBounds } from '@/utils/geometry';
 
+import { useLocationAvailability } from '../location/useLocation';
 import { STREET_ZOOM, type CityMapHandle } from './useMapCamera';
 
 const NEAR_ME_ZOOM = 17;

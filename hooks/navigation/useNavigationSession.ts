@@ -3,9 +3,12 @@ import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
-import { useLocationAvailability } from '@/hooks/location/useLocationAvailability';
 import type { Place } from '@/types/api';
+import { calculateGuidance, type Guidance } from '@/utils/navigation/guidance';
+import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
 import type { Navigation } from '@/utils/navigation/reduceNavigation';
+
+import { useLocationAvailability } from '../location/useLocation';
 
 /** Selects one value, so that a fix re-renders only the components that show it. */
 export function useNavigationValue<Value>(select: (navigation: Navigation) => Value): Value | null {
@@ -45,4 +48,8 @@ export function useNavigationSession({ lat, lon, title, isSensitive }: Place): (
   );
 
   return start;
+}
+
+export function useGuidance(route: MeasuredRoute): Guidance {
+  return calculateGuidance(route, useNavigationValue(({ progressM }) => progressM) ?? 0);
 }

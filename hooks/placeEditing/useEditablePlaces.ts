@@ -14,10 +14,10 @@ import {
   setPlaceArchived,
   type EditablePlaceFilter,
 } from '@/services/api/editablePlaces';
-import { PLACE_ENDPOINTS } from '@/services/placeDrafts/placeEndpoints';
+import { PLACE_ENDPOINTS } from '@/services/placeEditing/placeEndpoints';
 import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import type { PlaceFormMode } from '@/types/placeEditing';
-import { toPlaceVersion } from '@/utils/placeForm/placeVersions';
+import { toPlaceVersion } from '@/utils/placeEditing/placeVersions';
 
 const toVersionKey = (mode: PlaceFormMode, placeId: string | null) => [
   ...PRIVATE_QUERY_KEY,

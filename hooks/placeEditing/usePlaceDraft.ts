@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/account/useSession';
-import { toDraftKey } from '@/services/placeDrafts/createPlaceDraftService';
+import { toDraftKey } from '@/services/placeEditing/createPlaceDraftService';
 import type { PlaceFormMode } from '@/types/placeEditing';
 
 // These hooks run behind a RoleGate, which guarantees a user. A null placeId is a new place.

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { PlaceDraftHandle } from '@/services/placeDrafts/createPlaceDraftService';
+import type { PlaceDraftHandle } from '@/services/placeEditing/createPlaceDraftService';
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
-import { isEqualValue } from '@/utils/placeForm/placeValues';
+import { isEqualValue } from '@/utils/placeEditing/placeValues';
 
 import { usePlaceSubmission } from './usePlaceSubmission';
 

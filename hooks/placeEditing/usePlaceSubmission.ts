@@ -5,8 +5,8 @@ import { toast } from 'sonner-native';
 
 import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
 import { hasErrorCode } from '@/services/api/ApiError';
-import type { PlaceDraftHandle } from '@/services/placeDrafts/createPlaceDraftService';
-import type { UploadProgress } from '@/services/placeDrafts/sendDraft';
+import type { PlaceDraftHandle } from '@/services/placeEditing/createPlaceDraftService';
+import type { UploadProgress } from '@/services/placeEditing/sendDraft';
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
 
 const toMutationKey = (draft: PlaceDraftHandle) => ['place-submission', draft.key];
@@ -33,13 +33,13 @@ export function usePlaceSubmission(
     mutationKey: toMutationKey(draft),
     mutationFn: (values: PlaceFormValues) => draft.submit(base, values, setUpload),
     onSuccess() {
-      toast.success(t(`placeForm.done.${mode}`));
+      toast.success(t(`placeEditing.done.${mode}`));
       invalidateContent();
     },
     onError(error) {
       // The list of proposals must show the approval, and then offers the draft as text.
       if (hasErrorCode(error, 'already_reviewed')) invalidateContent();
-      if (!isMounted.current) toast.error(t('placeForm.sendFailed'));
+      if (!isMounted.current) toast.error(t('placeEditing.sendFailed'));
     },
   });
   return { submission, upload };

@@ -8,11 +8,11 @@ export function useSubmitErrorMessage(limits: City['limits']): (error: unknown) 
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return (error) => {
-    if (hasErrorCode(error, 'outside_covered_area')) return t('placeForm.position.outside');
-    if (hasErrorCode(error, 'already_reviewed')) return t('placeForm.errors.saveAfterApproval');
-    if (hasErrorCode(error, 'key_taken')) return t('placeForm.errors.importedIdTaken');
+    if (hasErrorCode(error, 'outside_covered_area')) return t('placeEditing.position.outside');
+    if (hasErrorCode(error, 'already_reviewed')) return t('placeEditing.errors.saveAfterApproval');
+    if (hasErrorCode(error, 'key_taken')) return t('placeEditing.errors.importedIdTaken');
     if (hasErrorCode(error, 'proposal_limit_reached')) {
-      return t('placeForm.errors.limitReached', { max: limits.accountMaxPendingProposals });
+      return t('placeEditing.errors.limitReached', { max: limits.accountMaxPendingProposals });
     }
     return getErrorMessage(error);
   };

@@ -15,7 +15,7 @@ export function useTopicOptions(): TopicOption[] | undefined {
     return {
       id,
       isDraft,
-      title: isDraft ? t('placeList.draftTopic', { title }) : title,
+      title: isDraft ? t('placeEditing.list.draftTopic', { title }) : title,
       categories: categories.map(({ key, name }) => ({ key, name: selectTranslation(name) })),
     };
   });

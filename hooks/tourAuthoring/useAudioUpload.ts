@@ -48,7 +48,7 @@ export function useAudioUpload(
     mutationFn: uploadAudio,
     gcTime: Infinity,
     // The user may have left the editor during a long upload.
-    onError: () => toast.error(t('tourEditor.audio.failed')),
+    onError: () => toast.error(t('tourAuthoring.audio.failed')),
   });
 
   return {

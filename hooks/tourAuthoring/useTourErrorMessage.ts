@@ -4,13 +4,13 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { ApiError } from '@/services/api/ApiError';
 
 const MESSAGE_KEYS = {
-  too_few_stops: 'tourEditor.errors.tooFewStops',
-  place_not_published: 'tourEditor.errors.hiddenStops',
-  tour_limit_reached: 'tourEditor.errors.tourLimit',
-  publishing_barred: 'tourEditor.errors.barred',
-  tour_taken_down: 'tourEditor.errors.takenDown',
-  media_not_found: 'tourEditor.errors.audioMissing',
-  payload_too_large: 'tourEditor.errors.tooMuchText',
+  too_few_stops: 'tourAuthoring.errors.tooFewStops',
+  place_not_published: 'tourAuthoring.errors.hiddenStops',
+  tour_limit_reached: 'tourAuthoring.errors.tourLimit',
+  publishing_barred: 'tourAuthoring.errors.barred',
+  tour_taken_down: 'tourAuthoring.errors.takenDown',
+  media_not_found: 'tourAuthoring.errors.audioMissing',
+  payload_too_large: 'tourAuthoring.errors.tooMuchText',
 } as const;
 
 const hasMessageKey = (code: string): code is keyof typeof MESSAGE_KEYS => code in MESSAGE_KEYS;
@@ -21,7 +21,8 @@ export function useTourErrorMessage() {
 
   /** Says by how much a curated tour of `durationMin` misses `limit`. */
   function getDurationMessage(durationMin: number, limit: number): string {
-    const key = durationMin < limit ? 'tourEditor.errors.tooShort' : 'tourEditor.errors.tooLong';
+    const key =
+      durationMin < limit ? 'tourAuthoring.errors.tooShort' : 'tourAuthoring.errors.tooLong';
     return t(key, { count: Math.abs(durationMin - limit), limit });
   }
 

@@ -90,7 +90,7 @@ export const placeImport: typeof english = {
       'Dieser Ort wurde seit dem Export geändert, daher bleibt er, wie er ist. Exportieren Sie erneut oder schalten Sie „Korrekturen überschreiben“ ein.',
     remark_ignored: 'Die Bemerkung hinter den Koordinaten wird ignoriert.',
   },
-  refusal: {
+  fileError: {
     title: 'Diese Datei lässt sich nicht importieren',
     missingColumn: '{{name}}: Die Spalte kann {{headers}} heißen.',
     missingPosition:

@@ -36,6 +36,6 @@ export const tourReports: typeof english = {
   bar: 'Konto für das Veröffentlichen sperren',
   barHint: 'Sie können das unter „Personen“ aufheben.',
   takenDown: 'Tour gesperrt',
-  lift: 'Veröffentlichen wieder erlauben',
-  lifted: 'Die Tour kann wieder veröffentlicht werden',
+  revertTakedown: 'Veröffentlichen wieder erlauben',
+  takedownReverted: 'Die Tour kann wieder veröffentlicht werden',
 };

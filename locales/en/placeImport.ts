@@ -86,7 +86,7 @@ export const placeImport = {
       'This place has changed since the export, so it stays as it is. Export again, or turn on “Overwrite editors’ changes”.',
     remark_ignored: 'The remark after the coordinates is ignored.',
   },
-  refusal: {
+  fileError: {
     title: 'This file cannot be imported',
     missingColumn: '{{name}}: its column can be named {{headers}}.',
     missingPosition:

@@ -33,6 +33,6 @@ export const tourReports = {
   bar: 'Bar this account from publishing',
   barHint: 'You can lift this under People.',
   takenDown: 'Tour taken down',
-  lift: 'Allow publishing again',
-  lifted: 'The owner can publish the tour again',
+  revertTakedown: 'Allow publishing again',
+  takedownReverted: 'The owner can publish the tour again',
 };

@@ -13,10 +13,9 @@ import { listen, serveUntilSignal } from '../src/server.js';
 import { createBaseMapRouter } from './baseMap.js';
 import { createDatabaseIfMissing, dropDatabase } from './databaseAdministration.js';
 import { createFakeMailer, type FakeMailer } from './fakeMailer.js';
+import { createPreviewAccess } from './previewAccess.js';
 import { seedDatabase, TEST_LOGINS } from './seed.js';
 import { loadDevSettings } from './settings.js';
-
-const PREVIEW_ORIGINS = [/^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/];
 
 function createInboxApp(mailer: FakeMailer) {
   return express().get('/messages', (request, response) => {
@@ -44,7 +43,8 @@ async function startDevServer(): Promise<void> {
   });
   const app = express()
     .use(createBaseMapRouter(context))
-    .use(createApp({ ...context, mailer, allowedOrigins: PREVIEW_ORIGINS }));
+    .use(createPreviewAccess())
+    .use(createApp({ ...context, mailer }));
   const servers = [
     await listen(createInboxApp(mailer), mailPort, '127.0.0.1'),
     await listen(app, config.port),

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { importCity } from '../src/city-import/importCity.js';
 import type { ServiceContext } from '../src/context.js';
-import { execute } from '../src/database/queries.js';
+import { executeStatement, queryExists } from '../src/database/queries.js';
 import { grantRole } from '../src/users/queries.js';
 import { roleSchema } from '../src/users/schemas.js';
 
@@ -18,8 +18,11 @@ export async function seedDatabase(context: ServiceContext): Promise<void> {
   const { pool } = context;
   for (const { email, role } of TEST_LOGINS) await grantRole(pool, email, role);
 
-  await execute(pool, 'CREATE TABLE IF NOT EXISTS dev_seed_runs (finished_at timestamptz)');
-  if ((await execute(pool, 'SELECT FROM dev_seed_runs')) > 0) return;
+  await executeStatement(
+    pool,
+    'CREATE TABLE IF NOT EXISTS dev_seed_runs (finished_at timestamptz)',
+  );
+  if (await queryExists(pool, 'SELECT FROM dev_seed_runs')) return;
   await importCity(context, SEED_DATA_DIRECTORY, { log: console.log });
-  await execute(pool, 'INSERT INTO dev_seed_runs VALUES (now())');
+  await executeStatement(pool, 'INSERT INTO dev_seed_runs VALUES (now())');
 }

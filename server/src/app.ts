@@ -1,7 +1,7 @@
-import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
+import { createManifestCache } from './bundles/manifestCache.js';
 import type { AppContext, AppDependencies } from './context.js';
 import { createContentCache } from './http/contentCache.js';
 import { createErrorHandler } from './http/errorHandler.js';
@@ -9,16 +9,17 @@ import { ApiError } from './http/errors.js';
 import { createRequestLog } from './http/requestLog.js';
 import { LIMITS } from './limits.js';
 import { operations } from './operations.js';
-import { createManifestCache } from './tours/manifestCache.js';
+import { findUserByToken } from './users/sessions.js';
 
 const convertToExpressPath = (openApiPath: string) => openApiPath.replace(/\{(\w+)\}/g, ':$1');
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { config, pool, logger, allowedOrigins } = dependencies;
+  const { config, pool, logger } = dependencies;
   const context: AppContext = {
     ...dependencies,
     contentCache: createContentCache(pool),
     manifestCache: createManifestCache(pool),
+    findCaller: (token) => findUserByToken(pool, token),
   };
   const parseJsonBody = express.json({ limit: LIMITS.jsonBodyMaxBytes });
 
@@ -28,14 +29,10 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createRequestLog(logger));
   app.use(
     helmet({
-      crossOriginResourcePolicy: { policy: allowedOrigins ? 'cross-origin' : 'same-origin' },
       // The pages use relative URLs, and the directive would break their forms on plain HTTP.
       contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
     }),
   );
-  if (allowedOrigins) {
-    app.use(cors({ origin: allowedOrigins, exposedHeaders: ['ETag', 'Content-Disposition'] }));
-  }
 
   for (const operation of operations) {
     const bodyParsers = operation.body && !operation.bodyContentType ? [parseJsonBody] : [];

@@ -1,13 +1,14 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
 
+import type { ManifestCache } from './bundles/manifestCache.js';
 import type { Config } from './config.js';
 import { createPool } from './database/pool.js';
 import type { ContentCache } from './http/contentCache.js';
 import { createLogger } from './logger.js';
 import type { Mailer } from './mail/mailer.js';
 import { createRoutingEngine, type RoutingEngine } from './routing/engine.js';
-import type { ManifestCache } from './tours/manifestCache.js';
+import type { User } from './users/schemas.js';
 
 /** What the API, the commands and the maintenance tasks all work with. */
 export interface ServiceContext {
@@ -20,14 +21,16 @@ export interface ServiceContext {
 /** What an entry point passes to `createApp`. */
 export interface AppDependencies extends ServiceContext {
   mailer: Mailer;
-  /** Origins whose web pages may call the API. The phone app needs none. */
-  allowedOrigins?: (string | RegExp)[];
 }
+
+/** The account that a request's bearer token belongs to. */
+export type Caller = User;
 
 /** What an operation's handler receives. */
 export interface AppContext extends AppDependencies {
   contentCache: ContentCache;
   manifestCache: ManifestCache;
+  findCaller: (token: string) => Promise<Caller | null>;
 }
 
 /** The caller ends `pool` when it is done. */

@@ -1,12 +1,11 @@
+import { accountOperations } from './account/routes.js';
 import { authOperations } from './auth/routes.js';
 import { bundleOperations } from './bundles/routes.js';
 import { changeOperations } from './changes/routes.js';
 import { cityOperations } from './city/routes.js';
 import { historicalMapOperations } from './historical-maps/routes.js';
 import type { Operation } from './http/operation.js';
-import { meOperations } from './me/routes.js';
 import { mediaOperations } from './media/routes.js';
-import { peopleOperations } from './people/routes.js';
 import { placeEditingOperations } from './place-editing/routes.js';
 import { placeImportOperations } from './place-import/routes.js';
 import { placeOperations } from './places/routes.js';
@@ -17,6 +16,7 @@ import { topicOperations } from './topics/routes.js';
 import { tourAuthoringOperations } from './tour-authoring/routes.js';
 import { tourReportOperations } from './tour-reports/routes.js';
 import { tourOperations } from './tours/routes.js';
+import { userOperations } from './users/routes.js';
 import { webPageOperations } from './web-pages/routes.js';
 
 /** Every operation of the API. Express tries them in this order. */
@@ -33,11 +33,11 @@ export const operations: Operation[] = [
   ...tourAuthoringOperations,
   ...tourReportOperations,
   ...authOperations,
-  ...meOperations,
+  ...accountOperations,
   ...proposalOperations,
   ...placeImportOperations,
   ...placeEditingOperations,
-  ...peopleOperations,
+  ...userOperations,
   ...changeOperations,
   ...webPageOperations,
 ];

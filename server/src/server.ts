@@ -1,12 +1,11 @@
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import { promisify } from 'node:util';
 
 import type { Express } from 'express';
 
 import { OperatorError } from './config.js';
 import type { ServiceContext } from './context.js';
-import { createExpressServer } from './http/expressServer.js';
 import { scheduleMaintenance } from './maintenance.js';
 
 const SERVER_TIMEOUTS = {
@@ -23,7 +22,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 100;
 
 export async function listen(app: Express, port: number, host?: string): Promise<Server> {
-  const server = createExpressServer(app, SERVER_TIMEOUTS).setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  const server = createServer(SERVER_TIMEOUTS, app).setTimeout(SOCKET_IDLE_TIMEOUT_MS);
   await once(server.listen({ port, host, backlog: CONNECTION_BACKLOG }), 'listening').catch(
     (error: Error) => {
       throw new OperatorError(

@@ -1,6 +1,6 @@
 import type { PickedFile, UploadAdapter } from '@/adapters/types';
 import { FILE_TRANSFER_TIMEOUT_MS } from '@/config/api';
-import type { ImportRefusal, ImportReport } from '@/types/admin';
+import type { ImportFileErrorDetails, ImportReport } from '@/types/admin';
 
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
@@ -34,6 +34,6 @@ export async function fetchPlaceExport(client: ApiClient): Promise<Uint8Array> {
 }
 
 /** Why the server refused the file as a whole, if that is what `error` reports. */
-export function findImportRefusal(error: unknown): ImportRefusal | undefined {
+export function findImportFileError(error: unknown): ImportFileErrorDetails | undefined {
   return error instanceof ApiError ? error.details?.importRefusal : undefined;
 }

@@ -26,6 +26,6 @@ export async function takeDownTour(
   await client.put(`/admin/tours/${tourId}/takedown`, input);
 }
 
-export async function liftTourTakedown(client: ApiClient, tourId: string): Promise<void> {
+export async function revertTourTakedown(client: ApiClient, tourId: string): Promise<void> {
   await client.delete(`/admin/tours/${tourId}/takedown`);
 }

@@ -6,11 +6,11 @@ import type { AuthoredTour, TourContent, TourDraft } from '@/types/tourAuthoring
 import { toTourFields } from '@/utils/tourAuthoring/tourContent';
 import {
   acknowledgeSave,
-  applyRefusal,
+  applySaveError,
   selectUploadContent,
 } from '@/utils/tourAuthoring/tourDraft';
 
-import { toRefusal } from './draftRefusal';
+import { toDraftError } from './draftError';
 
 interface UploaderDependencies {
   store: TourWorkspaceStore;
@@ -67,10 +67,10 @@ export function createDraftUploader({
       await sendContent(draft, content);
       store.setState({ hasUploadError: false });
     } catch (error) {
-      const refusal = toRefusal(error);
+      const refusal = toDraftError(error);
       store.setState({ hasUploadError: !refusal });
       if (!refusal) throw error;
-      store.updateDraft(tourId, (current) => applyRefusal(current, content, refusal));
+      store.updateDraft(tourId, (current) => applySaveError(current, content, refusal));
     }
     await uploadDraft(tourId);
   };

@@ -1,9 +1,9 @@
 import type { CoreServices } from '@/services/createCoreServices';
-import type { AccountService } from '@/services/session/createAccountService';
 import type { TourWorkspaceState } from '@/store/tourWorkspaceStore';
 import { ignoreError } from '@/utils/ignoreError';
 import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
 
+import type { AccountService } from '../account/createAccountService';
 import { createTourWorkspace, type TourWorkspace } from './createTourWorkspace';
 
 function hasQueuedDraft({ drafts, tours }: TourWorkspaceState): boolean {

@@ -17,7 +17,7 @@ import { getTourScope, hasConflict, hasLocalChanges } from '@/utils/tourAuthorin
 import { createDraftEditor } from './createDraftEditor';
 import { createDraftUploader } from './createDraftUploader';
 import { createWorkspaceStorage } from './createWorkspaceStorage';
-import { toApiError } from './draftRefusal';
+import { toApiError } from './draftError';
 
 /** One account's tours and drafts on this device. Every edit is stored here first. */
 export function createTourWorkspace(core: CoreServices, userId: string) {

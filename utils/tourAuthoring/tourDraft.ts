@@ -1,6 +1,6 @@
 import type {
   AuthoredTour,
-  DraftRefusal,
+  DraftError,
   TourContent,
   TourDraft,
   TourScope,
@@ -111,10 +111,10 @@ export function acknowledgeSave(
 }
 
 /** The draft after the server has refused `refusedContent`. Newer content gets its own attempt. */
-export function applyRefusal(
+export function applySaveError(
   draft: TourDraft,
   refusedContent: TourContent,
-  refusal: DraftRefusal,
+  refusal: DraftError,
 ): TourDraft {
   const nextDraft = { ...draft, pendingSave: null };
   const nextContent = selectUploadContent(nextDraft, undefined);

@@ -1,1 +1,1 @@
-export { PlaceListScreen as default } from '@/components/placeList/PlaceListScreen';
+export { PlaceListScreen as default } from '@/components/placeEditing/PlaceListScreen';

@@ -1,1 +1,1 @@
-export { PlaceEditorScreen as default } from '@/components/placeList/PlaceEditorScreen';
+export { PlaceEditorScreen as default } from '@/components/placeEditing/PlaceEditorScreen';

@@ -1,4 +1,4 @@
-import { TourListScreen } from '@/components/tourEditor/TourListScreen';
+import { TourListScreen } from '@/components/tourAuthoring/TourListScreen';
 
 export default function CuratedTourListRoute() {
   return <TourListScreen scope="curated" />;

@@ -1,4 +1,4 @@
-import { TourEditorScreen } from '@/components/tourEditor/TourEditorScreen';
+import { TourEditorScreen } from '@/components/tourAuthoring/TourEditorScreen';
 
 export default function OwnTourEditorRoute() {
   return <TourEditorScreen scope="own" />;

@@ -1,4 +1,4 @@
-import { StopPickerScreen } from '@/components/tourEditor/StopPickerScreen';
+import { StopPickerScreen } from '@/components/tourAuthoring/StopPickerScreen';
 
 export default function OwnStopPickerRoute() {
   return <StopPickerScreen scope="own" />;

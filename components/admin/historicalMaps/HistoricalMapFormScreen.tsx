@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSwitchRow } from '@/components/forms/FormSwitchRow';
 import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
-import { useFieldRules } from '@/components/forms/useFieldRules';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { useServices } from '@/context/ServicesContext';
 import { useAdminHistoricalMaps } from '@/hooks/admin/useAdminHistoricalMaps';
+import { useFieldRules } from '@/hooks/forms/useFieldRules';
 import { saveHistoricalMap } from '@/services/api/admin';
 import type { AdminHistoricalMap } from '@/types/admin';
 import type { City } from '@/types/api';

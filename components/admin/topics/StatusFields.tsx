@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { FormSwitchRow } from '@/components/forms/FormSwitchRow';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { usePlaceCountLabel } from '@/hooks/admin/usePlaceCountLabel';
 import type { AdminTopic } from '@/types/admin';
 import type { TopicValues } from '@/utils/admin/topicForm';
-
-import { usePlaceCountLabel } from './usePlaceCountLabel';
 
 export function StatusFields({ storedTopic }: { storedTopic?: AdminTopic }) {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
+import { usePlaceCountLabel } from '@/hooks/admin/usePlaceCountLabel';
 import { useTranslationSelector } from '@/hooks/admin/useTranslationSelector';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
@@ -18,7 +19,6 @@ import type { AdminTopic } from '@/types/admin';
 import { joinLabels } from '@/utils/joinLabels';
 
 import { TopicPin } from './TopicPin';
-import { usePlaceCountLabel } from './usePlaceCountLabel';
 
 export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { topic: AdminTopic }) {
   const { t } = useTranslation();

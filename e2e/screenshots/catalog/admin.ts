@@ -80,7 +80,7 @@ const screens: Screen[] = [
     getPath: ({ place }) => `/admin/places/${place.id}`,
     states: {
       ...createRecordStates('/admin/places/*'),
-      archive: { act: ({ press, t }) => press(t('placeForm.archive.button')) },
+      archive: { act: ({ press, t }) => press(t('placeEditing.archive.button')) },
     },
   },
   { name: 'admin-tours', route: 'admin/tours/index', states: createListStates('/admin/tours') },
@@ -112,7 +112,7 @@ const screens: Screen[] = [
     route: 'admin/people',
     states: {
       ...createQueryStates('/admin/people'),
-      add: { act: ({ press, t }) => press(t('people.add')) },
+      add: { act: ({ press, t }) => press(t('users.add')) },
       person: { act: ({ content, press }) => press(content.sessions.contributor.user.email) },
     },
   },

@@ -8,7 +8,9 @@ import type { ActionContext, Screen } from './types';
 async function editOnTwoDevices({ content, device, page, t }: ActionContext) {
   const { id, language, revision, stops } = content.draftTour;
   await device.goOffline();
-  await page.getByRole('textbox', { name: t('tourEditor.fields.title') }).fill('Year 9: the vote');
+  await page
+    .getByRole('textbox', { name: t('tourAuthoring.fields.title') })
+    .fill('Year 9: the vote');
   const data = {
     title: 'Year 9: the constitution',
     language,
@@ -19,7 +21,7 @@ async function editOnTwoDevices({ content, device, page, t }: ActionContext) {
   const authorization = createAuthorization(content.sessions.contributor.token);
   await page.request.put(`${API_URL}/tours/${id}`, { data, ...authorization });
   await device.goOnline();
-  await page.getByText(t('tourEditor.conflict.title')).waitFor();
+  await page.getByText(t('tourAuthoring.conflict.title')).waitFor();
 }
 
 const screens: Screen[] = [
@@ -35,7 +37,7 @@ const screens: Screen[] = [
   {
     name: 'new-tour',
     route: 'my-tours/new',
-    states: { invalid: { act: ({ press, t }) => press(t('tourEditor.actions.publish')) } },
+    states: { invalid: { act: ({ press, t }) => press(t('tourAuthoring.actions.publish')) } },
   },
   {
     name: 'tour-editor',
@@ -45,9 +47,9 @@ const screens: Screen[] = [
       ...createListStates('/me/tours'),
       published: { getPath: ({ ownTour }) => `/my-tours/${ownTour.id}` },
       stop: { act: ({ press }) => press('Paulskirche') },
-      search: { act: ({ press, t }) => press(t('tourEditor.stops.search')) },
-      publish: { act: ({ press, t }) => press(t('tourEditor.actions.publish')) },
-      delete: { act: ({ press, t }) => press(t('tourEditor.delete.label')) },
+      search: { act: ({ press, t }) => press(t('tourAuthoring.stops.search')) },
+      publish: { act: ({ press, t }) => press(t('tourAuthoring.actions.publish')) },
+      delete: { act: ({ press, t }) => press(t('tourAuthoring.delete.label')) },
       conflict: { act: editOnTwoDevices },
     },
   },
@@ -72,7 +74,9 @@ const screens: Screen[] = [
         getPath: ({ pendingProposal }) => `/proposals/${pendingProposal.id}`,
         stubs: { '/me/proposals': [] },
         async act({ page, t }) {
-          await page.getByRole('textbox', { name: t('placeForm.labels.title') }).fill('Print shop');
+          await page
+            .getByRole('textbox', { name: t('placeEditing.labels.title') })
+            .fill('Print shop');
           await page.evaluate(() => window.router.replace('/proposals'));
           await page.getByText(t('proposals.closedDraft.title')).waitFor();
         },
@@ -83,8 +87,8 @@ const screens: Screen[] = [
     name: 'new-proposal',
     route: 'proposals/new',
     states: {
-      invalid: { act: ({ press, t }) => press(t('placeForm.actions.submit')) },
-      position: { act: ({ press, t }) => press(t('placeForm.position.setPin')) },
+      invalid: { act: ({ press, t }) => press(t('placeEditing.actions.submit')) },
+      position: { act: ({ press, t }) => press(t('placeEditing.position.setPin')) },
     },
   },
   {

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { execute, queryOptionalRow, type Queryable } from '../database/queries.js';
+import { executeStatement, queryOptionalRow, type Queryable } from '../database/queries.js';
 import { CODE_LIFETIME_MIN, type CodePurpose } from './schemas.js';
 
 export const MAX_ATTEMPTS_PER_CODE = 5;
@@ -18,7 +18,7 @@ export async function replaceEmailCode(
   purpose: CodePurpose,
   { salt, codeHash }: HashedCode,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     database,
     `INSERT INTO email_codes (email_hash, purpose, salt, code_hash, expires_at)
      VALUES ($1, $2, $3, $4, now() + make_interval(mins => $5))
@@ -48,7 +48,7 @@ export async function deleteEmailCode(
   email: string,
   codeHash: Buffer,
 ): Promise<boolean> {
-  const rowCount = await execute(
+  const rowCount = await executeStatement(
     database,
     'DELETE FROM email_codes WHERE email_hash = $1 AND code_hash = $2',
     [hashEmail(email), codeHash],
@@ -57,9 +57,11 @@ export async function deleteEmailCode(
 }
 
 export async function deleteEmailCodes(database: Queryable, email: string): Promise<void> {
-  await execute(database, 'DELETE FROM email_codes WHERE email_hash = $1', [hashEmail(email)]);
+  await executeStatement(database, 'DELETE FROM email_codes WHERE email_hash = $1', [
+    hashEmail(email),
+  ]);
 }
 
 export async function deleteExpiredEmailCodes(database: Queryable): Promise<void> {
-  await execute(database, 'DELETE FROM email_codes WHERE expires_at <= now()');
+  await executeStatement(database, 'DELETE FROM email_codes WHERE expires_at <= now()');
 }

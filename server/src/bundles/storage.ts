@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { ServiceContext } from '../context.js';
 import { ApiError } from '../http/errors.js';
 import { listDirectory, removePathIfAbandoned } from '../storage/files.js';
-import { loadPublishedManifest } from '../tours/manifest.js';
+import { loadPublishedManifest } from './manifest.js';
 import type { TourBundleManifest } from './schemas.js';
 
 // A younger file may belong to a revision that was saved during the cleanup.

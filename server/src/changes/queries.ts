@@ -1,4 +1,4 @@
-import { execute, queryRows, type Queryable } from '../database/queries.js';
+import { executeStatement, queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import { createPage } from '../http/paging.js';
 import type { Change, ChangeListQuery, ChangePage } from './schemas.js';
@@ -9,7 +9,7 @@ export type NewChange = Pick<Change, 'actorId' | 'action' | 'subjectType' | 'sub
 
 /** Call it inside the transaction that makes the change. */
 export async function recordChange(transaction: Queryable, change: NewChange): Promise<void> {
-  await execute(
+  await executeStatement(
     transaction,
     'INSERT INTO changes (actor_id, action, subject_type, subject_id) VALUES ($1, $2, $3, $4)',
     [change.actorId, change.action, change.subjectType, change.subjectId],
@@ -20,9 +20,11 @@ export async function anonymizeChangeSubjects(
   transaction: Queryable,
   subjectIds: string[],
 ): Promise<void> {
-  await execute(transaction, 'UPDATE changes SET subject_id = NULL WHERE subject_id = ANY($1)', [
-    subjectIds,
-  ]);
+  await executeStatement(
+    transaction,
+    'UPDATE changes SET subject_id = NULL WHERE subject_id = ANY($1)',
+    [subjectIds],
+  );
 }
 
 /** Newest first. */

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { OperatorError } from '../config.js';
 import type { ServiceContext } from '../context.js';
-import { execute } from '../database/queries.js';
+import { executeStatement } from '../database/queries.js';
 import { importHistoricalMap } from '../historical-maps/importHistoricalMap.js';
 import { formatReport } from '../place-import/formatReport.js';
 import { importPlaces } from '../place-import/importPlaces.js';
@@ -26,7 +26,7 @@ const importHistoricalMapFile: ImportPart = (run, fileName) =>
 const importPlaceFile: ImportPart = async (run, fileName) => {
   const file = await readFile(path.join(run.directory, fileName));
   const report = await importPlaces(run.context, file, { overwrite: run.overwrite });
-  run.refusalCount += report.counts.refused;
+  run.errorCount += report.counts.refused;
   run.log(formatReport(report));
 };
 
@@ -65,12 +65,12 @@ export async function importCity(
   context: ServiceContext,
   directory: string,
   { overwrite = false, log }: { overwrite?: boolean; log: ImportRun['log'] },
-): Promise<{ refusalCount: number }> {
+): Promise<{ errorCount: number }> {
   const parts = await listParts(directory);
   if (parts.length === 0) {
     throw new OperatorError(`${directory} holds none of the files that docs/city-data.md lists`);
   }
-  const run: ImportRun = { context, directory, overwrite, log, refusalCount: 0 };
+  const run: ImportRun = { context, directory, overwrite, log, errorCount: 0 };
   for (const [fileName, importPart] of parts) {
     log(`Importing ${fileName}`);
     await importPart(run, fileName);
@@ -78,6 +78,6 @@ export async function importCity(
     if (tourCount > 0) log(`Recomputed the routes of ${tourCount} tours`);
   }
   // Until autovacuum analyses them, freshly loaded tables have no statistics and get poor plans.
-  await execute(context.pool, 'ANALYZE');
-  return { refusalCount: run.refusalCount };
+  await executeStatement(context.pool, 'ANALYZE');
+  return { errorCount: run.errorCount };
 }

@@ -16,7 +16,7 @@ export interface ImportRun {
   /** Also replace what an editor has changed since the last import. */
   overwrite: boolean;
   log: (line: string) => void;
-  refusalCount: number;
+  errorCount: number;
 }
 
 export type ImportOutcome = 'imported' | 'unchanged' | 'skipped';
@@ -68,7 +68,7 @@ export async function importEntries<Entry>(
       run.log(`${fileName}, ${label}: refused: ${error.message}`);
     }
   }
-  run.refusalCount += counts.refused;
+  run.errorCount += counts.refused;
   const totals = Object.entries(counts).map(([outcome, count]) => `${count} ${outcome}`);
   run.log(`${fileName}: ${totals.join(', ')}`);
 }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { execute, queryRows, runInTransaction } from '../database/queries.js';
+import { executeStatement, queryRows, runInTransaction } from '../database/queries.js';
 import { createFieldError } from '../http/errors.js';
 import { parseInput } from '../http/validation.js';
 import { mediaKindSchema, yearTextSchema, type Media } from '../media/schemas.js';
@@ -67,7 +67,9 @@ function parseMediaRow(row: MediaRow) {
 /** Replaces earlier imports of the same kinds, and keeps everything else behind the new items. */
 function replaceImportedItems(run: ImportRun, placeId: string, newItems: GalleryItem[]) {
   return runInTransaction(run.context.pool, async (transaction): Promise<ImportOutcome> => {
-    await execute(transaction, 'SELECT FROM places WHERE id = $1 FOR NO KEY UPDATE', [placeId]);
+    await executeStatement(transaction, 'SELECT FROM places WHERE id = $1 FOR NO KEY UPDATE', [
+      placeId,
+    ]);
     const storedItems = await queryRows<GalleryItem>(
       transaction,
       `SELECT media.id, media.kind, is_imported AS "isImported"
@@ -83,8 +85,8 @@ function replaceImportedItems(run: ImportRun, placeId: string, newItems: Gallery
     const items = [...newItems, ...keptItems];
     if (isDeepStrictEqual(items, storedItems)) return 'unchanged';
 
-    await execute(transaction, 'DELETE FROM place_media WHERE place_id = $1', [placeId]);
-    await execute(
+    await executeStatement(transaction, 'DELETE FROM place_media WHERE place_id = $1', [placeId]);
+    await executeStatement(
       transaction,
       `INSERT INTO place_media (place_id, media_id, is_imported, sort_index)
        SELECT $1, id, is_imported, number - 1

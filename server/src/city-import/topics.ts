@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { z } from 'zod';
 
-import { execute, queryOptionalRow, runInTransaction } from '../database/queries.js';
+import { executeStatement, queryOptionalRow, runInTransaction } from '../database/queries.js';
 import { parseInput } from '../http/validation.js';
 import { topicInputSchema } from '../topics/input.js';
 import { upsertTopic } from '../topics/save.js';
@@ -41,7 +41,7 @@ async function importTopic(run: ImportRun, entry: unknown): Promise<ImportOutcom
 
     const id = stored?.id ?? randomUUID();
     await upsertTopic(transaction, { ...topic, id });
-    await execute(
+    await executeStatement(
       transaction,
       'UPDATE topics SET import_hash = $2, imported_revision = revision WHERE id = $1',
       [id, importHash],

@@ -1,4 +1,4 @@
-import { execute } from '../database/queries.js';
+import { executeStatement } from '../database/queries.js';
 import { defineOperation } from '../http/operation.js';
 import { LIMITS, MINUTES_PER_STOP, WALKING_SPEED_KMH } from '../limits.js';
 import { citySchema, healthSchema } from './schemas.js';
@@ -11,7 +11,7 @@ const getHealth = defineOperation({
   access: 'public',
   response: healthSchema,
   async handle(_input, { pool, routingEngine }) {
-    await execute(pool, 'SELECT FROM content_version');
+    await executeStatement(pool, 'SELECT FROM content_version');
     return { status: 'ok' as const, isRoutingAvailable: await routingEngine.isAvailable() };
   },
 });

@@ -4,10 +4,9 @@ import { importCity } from '../city-import/importCity.js';
 import { OperatorError, resolveUserPath } from '../config.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { parseInput } from '../http/validation.js';
-import { roleAssignmentSchema, type RoleAssignment } from '../people/schemas.js';
-import { assignRole } from '../people/service.js';
-import { importPlacesCommand } from '../place-import/command.js';
-import { emailSchema } from '../users/schemas.js';
+import { emailSchema, roleAssignmentSchema, type RoleAssignment } from '../users/schemas.js';
+import { assignRole } from '../users/service.js';
+import { importPlacesCommand } from './importPlacesCommand.js';
 import { exitWithError, runWithContext } from './runCommand.js';
 
 const program = new Command('stadtspur').description('Administers a Stadtspur server');
@@ -29,12 +28,12 @@ program
   .option('--overwrite', 'also replace what editors have changed since the last import')
   .action((directory: string, { overwrite }: { overwrite?: boolean }) =>
     runWithContext(async (context) => {
-      const { refusalCount } = await importCity(context, directory, {
+      const { errorCount } = await importCity(context, directory, {
         overwrite,
         log: console.log,
       });
-      if (refusalCount > 0) {
-        throw new OperatorError(`Refused entries: ${refusalCount}. Everything else was imported.`);
+      if (errorCount > 0) {
+        throw new OperatorError(`Refused entries: ${errorCount}. Everything else was imported.`);
       }
     }),
   );

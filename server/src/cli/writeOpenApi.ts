@@ -1,10 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 
 import { tourBundleManifestSchema } from '../bundles/schemas.js';
+import { errorSchema } from '../errorSchema.js';
 import { createOpenApiDocument } from '../http/openApi.js';
 import { operations } from '../operations.js';
 
-const document = createOpenApiDocument(operations, [tourBundleManifestSchema]);
+const document = createOpenApiDocument(operations, errorSchema, [tourBundleManifestSchema]);
 
 await writeFile(
   new URL('../../openapi.json', import.meta.url),

@@ -41,8 +41,25 @@ export async function queryRow<Row extends pg.QueryResultRow>(
   return row;
 }
 
-/** Returns the number of affected rows. */
-export async function execute(
+export async function queryExists(
+  database: Queryable,
+  statement: Statement,
+  values: unknown[] = [],
+): Promise<boolean> {
+  return (await queryRows(database, statement, values)).length > 0;
+}
+
+/** `statement` selects one column named `count`. */
+export async function queryCount(
+  database: Queryable,
+  statement: Statement,
+  values: unknown[] = [],
+): Promise<number> {
+  return Number((await queryRow<{ count: string }>(database, statement, values)).count);
+}
+
+/** Returns the number of rows that `statement` inserted, updated or deleted. */
+export async function executeStatement(
   database: Queryable,
   statement: Statement,
   values: unknown[] = [],

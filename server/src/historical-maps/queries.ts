@@ -1,4 +1,9 @@
-import { execute, queryOptionalRow, queryRows, type Queryable } from '../database/queries.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  type Queryable,
+} from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import type { Bounds } from '../http/schemas.js';
 import type { MapDefinition } from './definition.js';
@@ -66,7 +71,7 @@ export async function upsertImportedMap(
   { id, version, bounds, minZoom, maxZoom }: TileSet,
 ): Promise<boolean> {
   const description = { title_de: title.de, title_en: title.en, year, credit };
-  const rowCount = await execute(
+  const rowCount = await executeStatement(
     database,
     `INSERT INTO historical_maps AS stored (
        id, external_id, tile_version, bounds, min_zoom, max_zoom, imported_description,

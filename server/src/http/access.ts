@@ -1,13 +1,11 @@
 import type { Request } from 'express';
 
-import type { Queryable } from '../database/queries.js';
-import type { Role, User } from '../users/schemas.js';
-import { findUserByToken } from '../users/sessions.js';
+import type { AppContext, Caller } from '../context.js';
 import { ApiError } from './errors.js';
 
 export type AccessLevel = 'public' | 'signed-in' | 'contributor' | 'editor';
 
-const ACCEPTED_ROLES: Partial<Record<AccessLevel, Role[]>> = {
+const ACCEPTED_ROLES: Partial<Record<AccessLevel, Caller['roles']>> = {
   contributor: ['contributor', 'editor'],
   editor: ['editor'],
 };
@@ -20,12 +18,12 @@ export function getBearerToken(request: Request): string {
 
 /** Returns the caller if they have `access`. A public operation ignores the token. */
 export async function authorizeRequest(
-  database: Queryable,
+  { findCaller }: AppContext,
   request: Request,
   access: AccessLevel,
-): Promise<User | null> {
+): Promise<Caller | null> {
   if (access === 'public') return null;
-  const user = await findUserByToken(database, getBearerToken(request));
+  const user = await findCaller(getBearerToken(request));
   if (!user) throw new ApiError('unauthenticated', 'The bearer token is unknown or has expired');
   const acceptedRoles = ACCEPTED_ROLES[access];
   if (acceptedRoles && !acceptedRoles.some((role) => user.roles.includes(role))) {

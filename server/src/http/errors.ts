@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { fileRefusalSchema } from '../place-import/schemas.js';
-
 const STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
   outside_covered_area: 400,
@@ -43,11 +41,11 @@ const STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
-const errorCodeSchema = z
+export const errorCodeSchema = z
   .enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[])
   .meta({ id: 'ErrorCode' });
 
-const errorDetailsSchema = z
+export const errorDetailsSchema = z
   .object({
     fields: z.array(z.object({ field: z.string(), message: z.string() })),
     limit: z.number().describe('The limit that the request exceeded.'),
@@ -55,14 +53,8 @@ const errorDetailsSchema = z
     currentRevision: z.int(),
     placeIds: z.array(z.uuid()),
     retryAfterSec: z.int(),
-    importRefusal: fileRefusalSchema,
   })
-  .partial()
-  .meta({ id: 'ErrorDetails' });
-
-export const errorSchema = z
-  .object({ code: errorCodeSchema, message: z.string(), details: errorDetailsSchema.optional() })
-  .meta({ id: 'ApiError' });
+  .partial();
 
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 

@@ -1,7 +1,6 @@
 import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
-import { errorSchema } from './errors.js';
 import { getSuccessStatus, type OperationDescription } from './operation.js';
 
 const JSON_CONTENT_TYPE = 'application/json';
@@ -14,14 +13,17 @@ function describeSuccessContent({ response, responseContentType }: OperationDesc
 }
 
 /** A web page reports the errors that its reader can correct as a page too. */
-function describeErrorContent({ responseContentType }: OperationDescription) {
+function describeErrorContent(
+  { responseContentType }: OperationDescription,
+  errorSchema: z.ZodType,
+) {
   return {
     [JSON_CONTENT_TYPE]: { schema: errorSchema },
     ...(responseContentType === 'text/html' && { 'text/html': { schema: binarySchema } }),
   };
 }
 
-function describeRoute(operation: OperationDescription): RouteConfig {
+function describeRoute(operation: OperationDescription, errorSchema: z.ZodType): RouteConfig {
   const { operationId, summary, method, path, access, params, query, body } = operation;
   const bodyContentType = operation.bodyContentType ?? JSON_CONTENT_TYPE;
   return {
@@ -41,7 +43,7 @@ function describeRoute(operation: OperationDescription): RouteConfig {
         description: 'Success',
         content: describeSuccessContent(operation),
       },
-      default: { description: 'Error', content: describeErrorContent(operation) },
+      default: { description: 'Error', content: describeErrorContent(operation, errorSchema) },
     },
   };
 }
@@ -49,6 +51,7 @@ function describeRoute(operation: OperationDescription): RouteConfig {
 /** `extraSchemas` become components although no operation refers to them. */
 export function createOpenApiDocument(
   operations: OperationDescription[],
+  errorSchema: z.ZodType,
   extraSchemas: z.ZodType[],
 ) {
   const generator = new OpenApiGeneratorV31([
@@ -59,7 +62,10 @@ export function createOpenApiDocument(
       component: { type: 'http', scheme: 'bearer' },
     },
     ...extraSchemas,
-    ...operations.map((operation) => ({ type: 'route' as const, route: describeRoute(operation) })),
+    ...operations.map((operation) => ({
+      type: 'route' as const,
+      route: describeRoute(operation, errorSchema),
+    })),
   ]);
   return generator.generateDocument({
     openapi: '3.1.0',

@@ -1,14 +1,13 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 
-import type { AppContext } from '../context.js';
-import type { User } from '../users/schemas.js';
+import type { AppContext, Caller } from '../context.js';
 import { authorizeRequest, type AccessLevel } from './access.js';
 import { getRequestLanguage, type Language } from './language.js';
 import { parseInput } from './validation.js';
 
 type Output<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
-type Caller<Access> = Access extends 'public' ? null : User;
+type OperationCaller<Access> = Access extends 'public' ? null : Caller;
 type Result<Schema> = Schema extends z.ZodType ? z.output<Schema> : void;
 
 export interface OperationDescription {
@@ -44,14 +43,14 @@ interface OperationDefinition<Access, Params, Query, Body, ResponseSchema> {
     request: Request,
     response: Response,
     context: AppContext,
-    user: Caller<Access>,
+    user: OperationCaller<Access>,
   ) => Promise<void>;
   handle: (
     input: {
       params: Output<Params>;
       query: Output<Query>;
       body: Output<Body>;
-      user: Caller<Access>;
+      user: OperationCaller<Access>;
       language: Language;
       request: Request;
       response: Response;
@@ -84,10 +83,10 @@ export function defineOperation<
 
   async function serve(request: Request, response: Response, context: AppContext) {
     const user = (await authorizeRequest(
-      context.pool,
+      context,
       request,
       description.access,
-    )) as Caller<Access>;
+    )) as OperationCaller<Access>;
     await readBody?.(request, response, context, user);
     const params = description.params && parseInput(description.params, request.params, 'path');
     const query = description.query && parseInput(description.query, request.query, 'query');

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { execute, type Queryable } from '../database/queries.js';
+import { executeStatement, type Queryable } from '../database/queries.js';
 import { ApiError } from './errors.js';
 
 /** At most `maxCount` events per subject in a window, counted across all server instances. */
@@ -62,11 +62,13 @@ export async function refundRateLimit(database: pg.Pool, limit: RateLimit, subje
 
 /** Removes the counters of every limit for `subjects`, and for combinations that start with one. */
 export async function deleteRateLimits(database: Queryable, subjects: string[]): Promise<void> {
-  await execute(database, `DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)`, [
-    subjects.map(hashText),
-  ]);
+  await executeStatement(
+    database,
+    `DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)`,
+    [subjects.map(hashText)],
+  );
 }
 
 export async function deleteExpiredRateLimits(database: pg.Pool): Promise<void> {
-  await execute(database, 'DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+  await executeStatement(database, 'DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
 }

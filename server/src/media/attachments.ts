@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import { execute, queryRows } from '../database/queries.js';
+import { executeStatement, queryRows } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { MediaDescription, MediaKind } from './schemas.js';
 
@@ -20,9 +20,11 @@ export async function lockMedia(
   transaction: pg.PoolClient,
   mediaIds: string[],
 ): Promise<LockedMedia[]> {
-  await execute(transaction, 'SELECT FROM media WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [
-    mediaIds,
-  ]);
+  await executeStatement(
+    transaction,
+    'SELECT FROM media WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
+    [mediaIds],
+  );
   // A separate statement, so that it sees what the previous holder of the lock attached.
   const rows = await queryRows<LockedMedia>(
     transaction,
@@ -43,7 +45,7 @@ export async function updateMediaDescriptions(
   descriptions: (MediaDescription & { id: string })[],
 ): Promise<void> {
   for (const { id, caption, credit, year } of descriptions) {
-    await execute(
+    await executeStatement(
       transaction,
       `UPDATE media SET caption_de = $2, caption_en = $3, credit = $4, year = $5
        WHERE id = $1 AND (caption_de, caption_en, credit, year) IS DISTINCT FROM ($2, $3, $4, $5)`,

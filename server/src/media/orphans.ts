@@ -2,7 +2,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { ServiceContext } from '../context.js';
-import { execute } from '../database/queries.js';
+import { queryExists } from '../database/queries.js';
 import { isAbandonedPath, listDirectory } from '../storage/files.js';
 import { getMediaDirectory } from './storage.js';
 
@@ -41,12 +41,12 @@ export async function deleteOrphanedMediaFiles({ config, pool }: ServiceContext)
   const directory = getMarkerDirectory(storageDirectory);
   for (const fileName of await listDirectory(directory)) {
     if (!(await isAbandonedPath(path.join(directory, fileName)))) continue;
-    const rowCount = await execute(
+    const isReferenced = await queryExists(
       pool,
       'SELECT FROM media WHERE file_name = $1 OR thumbnail_file_name = $1',
       [fileName],
     );
-    if (rowCount === 0) await deleteMediaFile(storageDirectory, fileName);
+    if (!isReferenced) await deleteMediaFile(storageDirectory, fileName);
     else await deleteOrphanMarkers(storageDirectory, [fileName]);
   }
 }

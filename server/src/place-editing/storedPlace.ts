@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import { acquireAdvisoryLock, execute, queryOptionalRow } from '../database/queries.js';
+import { acquireAdvisoryLock, executeStatement, queryOptionalRow } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import { assertCurrentRevision } from '../http/revisions.js';
@@ -56,7 +56,7 @@ export async function updatePlaceStatus(
   status: PlaceStatus,
   rejectReason: string | null = null,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     transaction,
     `UPDATE places SET status = $2, reject_reason = $3, revision = revision + 1, updated_at = now()
      WHERE id = $1`,

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import { execute, queryOptionalRow } from '../database/queries.js';
+import { executeStatement, queryExists, queryOptionalRow } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import type { PlaceInput, PlaceStatus } from './schemas.js';
 
@@ -13,12 +13,12 @@ export interface PlaceWrite extends Omit<PlaceInput, 'media' | 'revision'> {
 }
 
 async function assertCategoryExists(transaction: pg.PoolClient, { topicId, category }: PlaceWrite) {
-  const categoryCount = await execute(
+  const hasCategory = await queryExists(
     transaction,
     'SELECT FROM categories WHERE topic_id = $1 AND key = $2 FOR KEY SHARE',
     [topicId, category],
   );
-  if (categoryCount > 0) return;
+  if (hasCategory) return;
   throw createFieldError('category', `topic ${topicId} has no category with the key ${category}`);
 }
 
@@ -38,7 +38,7 @@ async function assertExternalIdIsFree(transaction: pg.PoolClient, { id, topicId 
 
 function upsertPlace(transaction: pg.PoolClient, place: PlaceWrite) {
   const { title, summary, body } = place;
-  return execute(
+  return executeStatement(
     transaction,
     `INSERT INTO places (
        id, status, created_by, topic_id, category, title_de, title_en, summary_de, summary_en,
@@ -62,12 +62,12 @@ function upsertPlace(transaction: pg.PoolClient, place: PlaceWrite) {
 
 /** Rows that stay keep their `is_imported` flag. */
 async function replacePlaceMedia(transaction: pg.PoolClient, { id, mediaIds }: PlaceWrite) {
-  await execute(
+  await executeStatement(
     transaction,
     'DELETE FROM place_media WHERE place_id = $1 AND media_id <> ALL($2)',
     [id, mediaIds],
   );
-  await execute(
+  await executeStatement(
     transaction,
     `INSERT INTO place_media (place_id, media_id, sort_index)
      SELECT $1, media_id, ordinality - 1 FROM unnest($2::uuid[]) WITH ORDINALITY AS item (media_id)

@@ -4,10 +4,10 @@ import { acquireAdvisoryLock, runInTransaction, type Queryable } from '../databa
 import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
 import { refreshTourRoutesAfterEdit } from '../tours/walkingRoute.js';
+import { createTooLargeError } from './errors.js';
 import { isPlannedWrite, type PlannedWrite } from './importPlanner.js';
 import { planImport } from './planImport.js';
 import { insertPlaces, updatePlaces } from './queries.js';
-import { createTooLargeError } from './refusals.js';
 import { addRowToReport, createEmptyReport } from './report.js';
 import type { ImportDefaults, PlaceImportReport } from './schemas.js';
 import { loadPlaceTable } from './spreadsheet/worker.js';

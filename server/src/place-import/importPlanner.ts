@@ -10,7 +10,7 @@ import {
   keepsStoredPosition,
   selectAddressPosition,
 } from './rows/resolvePosition.js';
-import type { PlaceValues, RowValues, StoredPlace } from './rows/types.js';
+import type { PlaceValues, RowValues, PlaceRecord } from './rows/types.js';
 
 interface MatchedRow {
   row: ImportRow;
@@ -24,7 +24,7 @@ export interface PlannedWrite {
   action: 'created' | 'updated';
   row: ImportRow;
   /** The place as it is after the import. */
-  place: StoredPlace;
+  place: PlaceRecord;
   changedKeys: (keyof PlaceValues)[];
   isGeocoded: boolean;
 }
@@ -58,7 +58,7 @@ export class ImportPlanner {
 
   planRow(
     { row, rowValues, importKey, addressPositions }: MatchedRow,
-    storedPlace: StoredPlace | undefined,
+    storedPlace: PlaceRecord | undefined,
   ): PlannedRow {
     const isGeocoded = !hasCoordinates(row) && !keepsStoredPosition(row, storedPlace);
     if (isGeocoded)
@@ -97,7 +97,7 @@ export class ImportPlanner {
   private claimIdentity(
     row: ImportRow,
     { values }: MergedRow,
-    storedPlace: StoredPlace | undefined,
+    storedPlace: PlaceRecord | undefined,
     importKey: string,
   ): boolean {
     const externalIdKey = createExternalIdKey(values);
@@ -121,7 +121,7 @@ export class ImportPlanner {
   private checkUnedited(
     row: ImportRow,
     { id, revision }: RowValues,
-    storedPlace: StoredPlace,
+    storedPlace: PlaceRecord,
   ): boolean {
     const isFromExport = id === storedPlace.id && revision !== undefined;
     if (storedPlace.revision === (isFromExport ? revision : storedPlace.imported_revision))

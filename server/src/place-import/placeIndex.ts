@@ -1,4 +1,4 @@
-import type { RowValues, StoredPlace } from './rows/types.js';
+import type { RowValues, PlaceRecord } from './rows/types.js';
 import { normalizeText } from './text.js';
 
 // About 10 cm, so that a spreadsheet program's rounding does not make a new place.
@@ -31,7 +31,7 @@ export function createImportKey(values: RowValues): string {
 }
 
 export type PlaceIdentity = Pick<
-  StoredPlace,
+  PlaceRecord,
   'id' | 'topic_id' | 'external_id' | 'import_key' | 'title_de' | 'title_en' | 'lat' | 'lon'
 >;
 

@@ -4,7 +4,7 @@ import type { Bounds } from '../http/schemas.js';
 import { geocodeAddresses } from '../streets/geocode.js';
 import { ImportPlanner, type PlannedRow } from './importPlanner.js';
 import { PlaceIndex } from './placeIndex.js';
-import { listCatalogTopics, listPlaceIdentities, listStoredPlaces } from './queries.js';
+import { listCatalogTopics, listPlaceIdentities, listPlaceRecords } from './queries.js';
 import { createMissingColumnsError, listMissingColumns } from './requiredColumns.js';
 import { ImportRow } from './rows/importRow.js';
 import { hasCoordinates } from './rows/resolvePosition.js';
@@ -55,7 +55,7 @@ async function planBatch(
   const matches = rows.map((row) =>
     planner.matchRow(row, positionsByAddress.get(row.cells.address ?? '') ?? []),
   );
-  const storedPlaces = await listStoredPlaces(
+  const storedPlaces = await listPlaceRecords(
     database,
     matches.flatMap(({ placeId }) => placeId ?? []),
   );

@@ -1,7 +1,7 @@
-import { execute, queryRows, type Queryable } from '../database/queries.js';
+import { executeStatement, queryRows, type Queryable } from '../database/queries.js';
 import type { PlaceIdentity } from './placeIndex.js';
 import type { CatalogTopic } from './rows/topicCatalog.js';
-import { PLACE_VALUE_KEYS, type StoredPlace } from './rows/types.js';
+import { PLACE_VALUE_KEYS, type PlaceRecord } from './rows/types.js';
 
 const WRITTEN_COLUMNS = [
   ...PLACE_VALUE_KEYS,
@@ -39,13 +39,13 @@ export function listPlaceIdentities(
   );
 }
 
-export function listStoredPlaces(database: Queryable, ids: string[]): Promise<StoredPlace[]> {
+export function listPlaceRecords(database: Queryable, ids: string[]): Promise<PlaceRecord[]> {
   return queryRows(database, `SELECT id, ${COLUMN_LIST} FROM places WHERE id = ANY($1)`, [ids]);
 }
 
 /** The places belong to the museum: with `created_by`, they would count as proposals. */
-export async function insertPlaces(database: Queryable, places: StoredPlace[]): Promise<void> {
-  await execute(
+export async function insertPlaces(database: Queryable, places: PlaceRecord[]): Promise<void> {
+  await executeStatement(
     database,
     `INSERT INTO places (id, ${COLUMN_LIST}, status)
      SELECT id, ${COLUMN_LIST}, 'published' FROM json_populate_recordset(NULL::places, $1)`,
@@ -54,8 +54,8 @@ export async function insertPlaces(database: Queryable, places: StoredPlace[]): 
 }
 
 /** Returns the number of updated places, which omits those that were saved since they were read. */
-export function updatePlaces(database: Queryable, places: StoredPlace[]): Promise<number> {
-  return execute(
+export function updatePlaces(database: Queryable, places: PlaceRecord[]): Promise<number> {
+  return executeStatement(
     database,
     `UPDATE places
      SET ${WRITTEN_COLUMNS.map((column) => `${column} = incoming.${column}`).join(', ')},
@@ -66,7 +66,7 @@ export function updatePlaces(database: Queryable, places: StoredPlace[]): Promis
   );
 }
 
-export type ExportedPlace = StoredPlace & { topic: string; status: string };
+export type ExportedPlace = PlaceRecord & { topic: string; status: string };
 
 export function listExportedPlaces(database: Queryable): Promise<ExportedPlace[]> {
   return queryRows(

@@ -1,5 +1,5 @@
 import { listAcceptedHeaders, type ColumnKey } from './columns.js';
-import { FileRefusalError } from './refusals.js';
+import { ImportFileError } from './errors.js';
 import type { ImportDefaults } from './schemas.js';
 import type { BatchedPlaceTable } from './spreadsheet/rowBatches.js';
 
@@ -30,7 +30,7 @@ const ALTERNATIVE_COLUMNS: Partial<Record<ColumnKey, string[]>> = {
 export function createMissingColumnsError(
   table: BatchedPlaceTable,
   keys: ColumnKey[],
-): FileRefusalError {
+): ImportFileError {
   const missingColumns = keys.map((key) => ({
     key,
     acceptedHeaders: [...listAcceptedHeaders(key), ...(ALTERNATIVE_COLUMNS[key] ?? [])],
@@ -44,7 +44,7 @@ export function createMissingColumnsError(
   if (table.ignoredColumns.length > 0) {
     lines.push(`Unrecognized columns: ${table.ignoredColumns.join(', ')}`);
   }
-  return new FileRefusalError({
+  return new ImportFileError({
     code: 'columns_missing',
     message: ['The file lacks required columns.', ...lines].join('\n'),
     missingColumns,

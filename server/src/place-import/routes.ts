@@ -9,9 +9,9 @@ import { binarySchema } from '../http/openApi.js';
 import { defineOperation, type Operation } from '../http/operation.js';
 import { receiveUpload } from '../http/upload.js';
 import { LIMITS } from '../limits.js';
+import { createTooLargeError } from './errors.js';
 import { exportPlaces } from './exportPlaces.js';
 import { importPlaces } from './importPlaces.js';
-import { createTooLargeError } from './refusals.js';
 import { truncateReport } from './report.js';
 import { importDefaultsSchema, placeImportReportSchema } from './schemas.js';
 

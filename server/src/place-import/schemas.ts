@@ -28,7 +28,7 @@ const missingColumnSchema = z.object({
   acceptedHeaders: z.array(z.string()),
 });
 
-export const fileRefusalSchema = z
+export const importFileErrorSchema = z
   .object({
     code: z
       .enum([
@@ -44,7 +44,7 @@ export const fileRefusalSchema = z
         'columns_duplicate',
         'columns_missing',
       ])
-      .meta({ id: 'PlaceImportRefusalCode' }),
+      .meta({ id: 'PlaceImportFileErrorCode' }),
     message: z.string(),
     max: z.int().optional().describe('The exceeded limit, in MB or rows.'),
     row: z.int().optional(),
@@ -52,9 +52,11 @@ export const fileRefusalSchema = z
     headers: z.array(z.string()).optional().describe('The duplicate or unrecognized headers.'),
     missingColumns: z.array(missingColumnSchema).optional(),
   })
-  .meta({ id: 'PlaceImportRefusal' });
+  .meta({ id: 'PlaceImportFileError' });
 
-export type FileRefusal = z.infer<typeof fileRefusalSchema>;
+export type ImportFileErrorDetails = z.infer<typeof importFileErrorSchema>;
+
+export const importErrorDetailsSchema = z.object({ importRefusal: importFileErrorSchema });
 
 const rowProblemSchema = z
   .object({

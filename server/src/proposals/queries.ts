@@ -1,4 +1,11 @@
-import { execute, queryRow, queryRows, type Queryable } from '../database/queries.js';
+import {
+  executeStatement,
+  queryCount,
+  queryExists,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import { createPage } from '../http/paging.js';
 import { createPlaceNotFoundError } from '../place-editing/storedPlace.js';
@@ -76,11 +83,12 @@ export async function getProposal(
     `${SELECT_REVIEWS} WHERE id = $2 AND (created_by = $3 OR $4)`,
     [language, placeId, user.id, user.roles.includes('editor')],
   );
-  const ownCount = await execute(database, 'SELECT FROM places WHERE id = $1 AND created_by = $2', [
-    placeId,
-    user.id,
-  ]);
-  const contentLanguage = ownCount > 0 ? reviews[0]?.submittedLanguage : undefined;
+  const isOwnProposal = await queryExists(
+    database,
+    'SELECT FROM places WHERE id = $1 AND created_by = $2',
+    [placeId, user.id],
+  );
+  const contentLanguage = isOwnProposal ? reviews[0]?.submittedLanguage : undefined;
   const [proposal] = await addContents(database, reviews, contentLanguage ?? language);
   if (!proposal) throw createPlaceNotFoundError(placeId);
   return proposal;
@@ -119,14 +127,16 @@ export function listOwnProposals(database: Queryable, userId: string, language: 
 }
 
 export function countPendingProposals(database: Queryable, userId: string): Promise<number> {
-  return execute(database, `SELECT FROM places WHERE created_by = $1 AND status = 'pending'`, [
-    userId,
-  ]);
+  return queryCount(
+    database,
+    `SELECT count(*) FROM places WHERE created_by = $1 AND status = 'pending'`,
+    [userId],
+  );
 }
 
 /** A rejected proposal joins the end of the queue, and a pending one keeps its position. */
 export async function recordSubmission(database: Queryable, placeId: string, language: Language) {
-  await execute(
+  await executeStatement(
     database,
     `UPDATE places
      SET status = 'pending', reject_reason = NULL, submitted_language = $2,

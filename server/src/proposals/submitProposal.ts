@@ -2,7 +2,7 @@ import type pg from 'pg';
 
 import { assertWithinCity } from '../city/bounds.js';
 import type { ServiceContext } from '../context.js';
-import { execute, runInTransaction } from '../database/queries.js';
+import { executeStatement, queryExists, runInTransaction } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import { LIMITS } from '../limits.js';
@@ -52,7 +52,8 @@ async function assertBelowPendingLimit(transaction: pg.PoolClient, userId: strin
 }
 
 async function assertTopicIsPublished(transaction: pg.PoolClient, topicId: string) {
-  if (await execute(transaction, 'SELECT FROM published_topics WHERE id = $1', [topicId])) return;
+  if (await queryExists(transaction, 'SELECT FROM published_topics WHERE id = $1', [topicId]))
+    return;
   throw createFieldError('topicId', `no published topic has the id ${topicId}`);
 }
 
@@ -110,7 +111,7 @@ export function withdrawProposal(pool: pg.Pool, request: PlaceRequest): Promise<
     const stored = await lockOwnProposal(transaction, request);
     if (!stored) throw createPlaceNotFoundError(request.placeId);
     assertNotApproved(stored);
-    await execute(transaction, 'DELETE FROM places WHERE id = $1', [request.placeId]);
+    await executeStatement(transaction, 'DELETE FROM places WHERE id = $1', [request.placeId]);
     await recordPlaceChange(transaction, request, 'deleted');
   });
 }

@@ -8,9 +8,9 @@ import type { Coordinate } from '../http/schemas.js';
 import { WALKING_SPEED_KMH } from '../limits.js';
 import { createSerialQueue } from '../serialQueue.js';
 import { isExistingPath } from '../storage/files.js';
+import { openGraph } from '../streets/graph.js';
 import { findStreetVersion, STREET_VERSION_STATEMENT } from '../streets/queries.js';
 import { getGraphDirectory, getVersionDirectory } from '../streets/storage.js';
-import { openGraph } from './graph.js';
 import type { Route } from './schemas.js';
 import { joinValhallaLegs, type ValhallaLeg } from './valhallaResponse.js';
 

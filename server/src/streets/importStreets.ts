@@ -6,10 +6,10 @@ import { VALHALLA_VERSION } from '@valhallajs/valhallajs';
 import { OperatorError } from '../config.js';
 import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
-import { buildGraph } from '../routing/graph.js';
 import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage/directories.js';
 import { isExistingPath } from '../storage/files.js';
 import { collectStreets, type Street } from './collectStreets.js';
+import { buildGraph } from './graph.js';
 import { readOsmExtract } from './osmExtract.js';
 import { findStreetVersion, replaceStreets } from './queries.js';
 import {

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import { execute, queryOptionalRow, type Queryable } from '../database/queries.js';
+import { executeStatement, queryOptionalRow, type Queryable } from '../database/queries.js';
 import type { Street } from './collectStreets.js';
 import { expandHouseNumber } from './houseNumbers.js';
 
@@ -33,9 +33,9 @@ export async function replaceStreets(
   );
 
   // Unlike TRUNCATE, DELETE lets searches read the previous rows until the commit.
-  await execute(transaction, 'DELETE FROM addresses');
-  await execute(transaction, 'DELETE FROM streets');
-  await execute(
+  await executeStatement(transaction, 'DELETE FROM addresses');
+  await executeStatement(transaction, 'DELETE FROM streets');
+  await executeStatement(
     transaction,
     `INSERT INTO streets (id, name, name_key, locality, lat, lon, address_count, name_vector)
      SELECT id, name, to_search_key(name), locality, lat, lon, "addressCount", to_name_vector(name)
@@ -44,7 +44,7 @@ export async function replaceStreets(
      )`,
     [JSON.stringify(streetRows)],
   );
-  await execute(
+  await executeStatement(
     transaction,
     `INSERT INTO addresses
        (street_id, house_number, house_number_key, covered_numbers, postcode, city, lat, lon)
@@ -54,11 +54,11 @@ export async function replaceStreets(
      )`,
     [JSON.stringify(addressRows)],
   );
-  await execute(
+  await executeStatement(
     transaction,
     `INSERT INTO street_import (version) VALUES ($1)
      ON CONFLICT (is_singleton) DO UPDATE SET version = excluded.version`,
     [version],
   );
-  await execute(transaction, 'ANALYZE streets, addresses');
+  await executeStatement(transaction, 'ANALYZE streets, addresses');
 }

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import { execute, queryOptionalRow } from '../database/queries.js';
+import { executeStatement, queryExists, queryOptionalRow } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { TopicInput } from './input.js';
 
@@ -9,7 +9,7 @@ type TopicWrite = TopicInput & { id: string; coverMediaId: string | null; sortIn
 async function replaceCategories(transaction: pg.PoolClient, { id, categories }: TopicWrite) {
   const keys = categories.map((category) => category.key);
   // Waits for a request that is filing a place under one of the removed categories.
-  await execute(
+  await executeStatement(
     transaction,
     'SELECT FROM categories WHERE topic_id = $1 AND key <> ALL($2) FOR UPDATE',
     [id, keys],
@@ -22,12 +22,13 @@ async function replaceCategories(transaction: pg.PoolClient, { id, categories }:
   if (usedCategory) {
     throw new ApiError('category_in_use', `Category ${usedCategory.key} still has places`);
   }
-  await execute(transaction, 'DELETE FROM categories WHERE topic_id = $1 AND key <> ALL($2)', [
-    id,
-    keys,
-  ]);
+  await executeStatement(
+    transaction,
+    'DELETE FROM categories WHERE topic_id = $1 AND key <> ALL($2)',
+    [id, keys],
+  );
   for (const [index, { key, name, isSensitive }] of categories.entries()) {
-    await execute(
+    await executeStatement(
       transaction,
       `INSERT INTO categories (topic_id, key, name_de, name_en, is_sensitive, sort_index)
        VALUES ($1, $2, $3, $4, $5, $6)
@@ -41,14 +42,14 @@ async function replaceCategories(transaction: pg.PoolClient, { id, categories }:
 /** Creates or overwrites a topic and its categories. */
 export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite): Promise<void> {
   const { id, key, title, shortTitle, intro } = topic;
-  const duplicateCount = await execute(
+  const isKeyTaken = await queryExists(
     transaction,
     'SELECT FROM topics WHERE key = $1 AND id <> $2',
     [key, id],
   );
-  if (duplicateCount > 0) throw new ApiError('key_taken', `Another topic has the key ${key}`);
+  if (isKeyTaken) throw new ApiError('key_taken', `Another topic has the key ${key}`);
 
-  await execute(
+  await executeStatement(
     transaction,
     `INSERT INTO topics (
        id, key, title_de, title_en, short_title_de, short_title_en, intro_de, intro_en,

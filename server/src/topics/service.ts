@@ -2,7 +2,7 @@ import type pg from 'pg';
 
 import { recordChange, type NewChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
-import { acquireAdvisoryLock, execute, runInTransaction } from '../database/queries.js';
+import { acquireAdvisoryLock, executeStatement, runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { assertCurrentRevision } from '../http/revisions.js';
 import { parseInput } from '../http/validation.js';
@@ -85,7 +85,7 @@ async function writeTopic(transaction: pg.PoolClient, edit: TopicEdit): Promise<
     coverMediaId: input.cover?.id ?? null,
     sortIndex: stored?.sortIndex ?? Math.max(-1, ...topics.map((topic) => topic.sortIndex)) + 1,
   });
-  await execute(transaction, 'UPDATE topics SET last_mutation_id = $2 WHERE id = $1', [
+  await executeStatement(transaction, 'UPDATE topics SET last_mutation_id = $2 WHERE id = $1', [
     id,
     input.mutationId,
   ]);
@@ -117,7 +117,7 @@ export function reorderTopics(
         `topicIds must name each of the ${topics.length} stored topics once`,
       );
     }
-    const movedCount = await execute(
+    const movedCount = await executeStatement(
       transaction,
       `UPDATE topics
        SET sort_index = array_position($1::uuid[], id) - 1, revision = revision + 1,

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 
-import { acquireAdvisoryLock, execute } from '../database/queries.js';
+import { acquireAdvisoryLock, executeStatement } from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import { lockUser } from '../users/queries.js';
 import type { User } from '../users/schemas.js';
@@ -30,6 +30,6 @@ export async function lockAuthorAndTour(
 ): Promise<{ isPublishingBarred: boolean }> {
   const user = await lockUser(transaction, author.userId);
   await acquireAdvisoryLock(transaction, `tour ${tourId}`);
-  await execute(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tourId]);
+  await executeStatement(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tourId]);
   return { isPublishingBarred: user.isPublishingBarred && author.ownerId !== null };
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { execute, type Queryable } from '../database/queries.js';
+import { executeStatement, type Queryable } from '../database/queries.js';
 
 const CODE_LENGTH = 6;
 
@@ -18,7 +18,7 @@ export async function issueTourCode(
   generateCode = generateTourCode,
 ): Promise<string> {
   const code = generateCode();
-  const insertedCount = await execute(
+  const insertedCount = await executeStatement(
     database,
     'INSERT INTO tour_codes (code) VALUES ($1) ON CONFLICT DO NOTHING',
     [code],

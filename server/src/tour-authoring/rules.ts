@@ -1,11 +1,11 @@
 import type pg from 'pg';
 
-import { execute, queryRows } from '../database/queries.js';
+import { queryCount, queryExists, queryRows } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
 import type { TourInput } from './schemas.js';
 
-export function assertNotBarred(isPublishingBarred: boolean): void {
+export function assertNotBanned(isPublishingBarred: boolean): void {
   if (!isPublishingBarred) return;
   throw new ApiError('publishing_barred', 'An editor has barred this account from publishing');
 }
@@ -22,7 +22,11 @@ export function assertNoHiddenStops(hiddenStops: { placeId: string }[]): void {
 
 export async function assertBelowTourLimit(transaction: pg.PoolClient, ownerId: string) {
   const limit = LIMITS.accountMaxTours;
-  const tourCount = await execute(transaction, 'SELECT FROM tours WHERE owner_id = $1', [ownerId]);
+  const tourCount = await queryCount(
+    transaction,
+    'SELECT count(*) FROM tours WHERE owner_id = $1',
+    [ownerId],
+  );
   if (tourCount < limit) return;
   throw new ApiError('tour_limit_reached', `An account can hold at most ${limit} tours`, { limit });
 }
@@ -33,12 +37,12 @@ export async function assertCuratedReferencesExist(
   { topicId, stops }: TourInput,
 ): Promise<void> {
   if (topicId) {
-    const topicCount = await execute(
+    const hasTopic = await queryExists(
       transaction,
       'SELECT FROM topics WHERE id = $1 FOR KEY SHARE',
       [topicId],
     );
-    if (topicCount === 0) throw new ApiError('topic_not_found', `No topic has the id ${topicId}`);
+    if (!hasTopic) throw new ApiError('topic_not_found', `No topic has the id ${topicId}`);
   }
   const audioIds = stops.flatMap((stop) => stop.audioMediaId ?? []);
   const tracks = await queryRows<{ id: string }>(

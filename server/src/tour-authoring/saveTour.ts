@@ -1,8 +1,16 @@
 import type pg from 'pg';
 
 import type { ServiceContext } from '../context.js';
-import { execute, queryOptionalRow, runInTransaction } from '../database/queries.js';
+import {
+  executeStatement,
+  queryExists,
+  queryOptionalRow,
+  runInTransaction,
+} from '../database/queries.js';
 import { assertCurrentRevision } from '../http/revisions.js';
+import { createTourNotFoundError } from '../tours/errors.js';
+import { assertPublishable } from '../tours/rules.js';
+import { planTourStops, replaceTourStops } from '../tours/stops.js';
 import { recordCuratedChange } from './audit.js';
 import { lockAuthorAndTour, type TourRequest } from './author.js';
 import { getAuthoredTour } from './queries.js';
@@ -10,11 +18,8 @@ import {
   assertBelowTourLimit,
   assertCuratedReferencesExist,
   assertNoHiddenStops,
-  assertNotBarred,
+  assertNotBanned,
 } from './rules.js';
-import { createTourNotFoundError } from '../tours/errors.js';
-import { assertPublishable } from '../tours/rules.js';
-import { planTourStops, replaceTourStops } from '../tours/stops.js';
 import type { AuthoredTour, TourInput } from './schemas.js';
 
 interface StoredTour {
@@ -40,16 +45,16 @@ async function assertCreatable(
   { author, tourId }: TourRequest,
   revision: number,
 ): Promise<void> {
-  const deletedCount = await execute(transaction, 'SELECT FROM deleted_tours WHERE id = $1', [
+  const isDeleted = await queryExists(transaction, 'SELECT FROM deleted_tours WHERE id = $1', [
     tourId,
   ]);
-  if (revision !== 0 || deletedCount > 0) throw createTourNotFoundError();
+  if (revision !== 0 || isDeleted) throw createTourNotFoundError();
   if (author.ownerId) await assertBelowTourLimit(transaction, author.ownerId);
 }
 
 function upsertTour(transaction: pg.PoolClient, { author, tourId }: TourRequest, input: TourInput) {
   const { title, description, language, topicId, mutationId } = input;
-  return execute(
+  return executeStatement(
     transaction,
     `INSERT INTO tours (id, owner_id, curated, title, description, language, topic_id, last_mutation_id)
      VALUES ($1, $2, $2::uuid IS NULL, $3, $4, $5, $6, $7)
@@ -84,7 +89,7 @@ export async function saveTour(
       plan.hiddenStops.filter((stop) => !stored?.placeIds.includes(stop.placeId)),
     );
     if (stored?.status === 'published') {
-      assertNotBarred(isPublishingBarred);
+      assertNotBanned(isPublishingBarred);
       const { inputs, durationMin } = plan.route;
       assertPublishable({ curated, stopCount: inputs.length, durationMin });
     }

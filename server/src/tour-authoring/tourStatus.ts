@@ -1,14 +1,14 @@
 import { deleteTourBundles } from '../bundles/storage.js';
 import type { ServiceContext } from '../context.js';
-import { execute, runInTransaction } from '../database/queries.js';
+import { executeStatement, runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
+import { assertPublishable } from '../tours/rules.js';
 import { recordCuratedChange } from './audit.js';
 import { lockAuthorAndTour, type TourRequest } from './author.js';
 import { issueTourCode } from './codes.js';
 import { getAuthoredTour } from './queries.js';
-import { assertNoHiddenStops, assertNotBarred } from './rules.js';
+import { assertNoHiddenStops, assertNotBanned } from './rules.js';
 import type { AuthoredTour } from './schemas.js';
-import { assertPublishable } from '../tours/rules.js';
 
 /** Publishes a draft, or changes whether a published tour is listed. A retry changes nothing. */
 export function publishTour(
@@ -21,14 +21,14 @@ export function publishTour(
     const tour = await getAuthoredTour(transaction, request);
     if (tour.status === 'published' && tour.isListed === isListed) return tour;
 
-    assertNotBarred(isPublishingBarred);
+    assertNotBanned(isPublishingBarred);
     if (tour.takedownReason) throw new ApiError('tour_taken_down', 'An editor took the tour down');
     if (tour.status === 'draft') {
       assertNoHiddenStops(tour.stops.filter((stop) => stop.isHidden));
       assertPublishable({ ...tour, stopCount: tour.stops.length });
     }
     const code = tour.curated ? null : (tour.code ?? (await issueTourCode(transaction)));
-    await execute(
+    await executeStatement(
       transaction,
       `UPDATE tours
        SET status = 'published', is_listed = $2, code = $3, revision = revision + 1, updated_at = now()
@@ -49,7 +49,7 @@ export function unpublishTour(
     const tour = await getAuthoredTour(transaction, request);
     if (tour.status === 'draft') return tour;
 
-    await execute(
+    await executeStatement(
       transaction,
       `UPDATE tours SET status = 'draft', revision = revision + 1, updated_at = now() WHERE id = $1`,
       [tour.id],
@@ -66,7 +66,7 @@ export async function deleteTour(
   await runInTransaction(pool, async (transaction) => {
     await lockAuthorAndTour(transaction, request);
     const tour = await getAuthoredTour(transaction, request);
-    await execute(transaction, 'DELETE FROM tours WHERE id = $1', [tour.id]);
+    await executeStatement(transaction, 'DELETE FROM tours WHERE id = $1', [tour.id]);
     await recordCuratedChange(transaction, request.author, 'deleted', tour);
   });
   await deleteTourBundles(config.storageDirectory, [request.tourId]);

@@ -1,4 +1,4 @@
-import { execute, queryRows, type Queryable } from '../database/queries.js';
+import { executeStatement, queryRows, type Queryable } from '../database/queries.js';
 import type { ReportedTour, ReportInput } from './schemas.js';
 
 const MAX_LISTED_REPORT_COUNT = 20;
@@ -9,7 +9,7 @@ export async function insertReport(
   tourId: string,
   { category, comment }: ReportInput,
 ): Promise<boolean> {
-  const insertedCount = await execute(
+  const insertedCount = await executeStatement(
     database,
     `INSERT INTO tour_reports (tour_id, category, comment)
      SELECT id, $2, $3 FROM published_tours WHERE id = $1 AND NOT curated FOR KEY SHARE`,
@@ -19,7 +19,7 @@ export async function insertReport(
 }
 
 export function deleteReports(database: Queryable, tourId: string): Promise<number> {
-  return execute(database, 'DELETE FROM tour_reports WHERE tour_id = $1', [tourId]);
+  return executeStatement(database, 'DELETE FROM tour_reports WHERE tour_id = $1', [tourId]);
 }
 
 /** Published tours with open reports, longest waiting first, and then the tours taken down. */

@@ -5,7 +5,7 @@ import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { listReportedTours } from './queries.js';
 import { reportedTourSchema, reportInputSchema, takedownInputSchema } from './schemas.js';
-import { dismissReports, liftTakedown, reportTour, takeDownTour } from './service.js';
+import { dismissReports, revertTakedown, reportTour, takeDownTour } from './service.js';
 
 export const tourReportOperations = [
   defineOperation({
@@ -50,13 +50,13 @@ export const tourReportOperations = [
       takeDownTour(context, { actorId: user.id, tourId: params.id }, body),
   }),
   defineOperation({
-    operationId: 'liftTourTakedown',
+    operationId: 'revertTourTakedown',
     summary: 'Allow the owner to publish a tour that was taken down',
     method: 'delete',
     path: '/admin/tours/{id}/takedown',
     access: 'editor',
     params: idParamsSchema,
     handle: ({ params, user }, { pool }) =>
-      liftTakedown(pool, { actorId: user.id, tourId: params.id }),
+      revertTakedown(pool, { actorId: user.id, tourId: params.id }),
   }),
 ];

@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { deleteTourBundles } from '../bundles/storage.js';
 import { recordChange, type NewChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
-import { execute, queryOptionalRow, runInTransaction } from '../database/queries.js';
+import { executeStatement, queryOptionalRow, runInTransaction } from '../database/queries.js';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
 import { createTourNotFoundError } from '../tours/errors.js';
 import { deleteReports, insertReport } from './queries.js';
@@ -54,8 +54,8 @@ export function dismissReports(pool: pg.Pool, decision: Decision): Promise<void>
   });
 }
 
-async function barOwner(transaction: pg.PoolClient, actorId: string, ownerId: string) {
-  const updatedCount = await execute(
+async function banOwner(transaction: pg.PoolClient, actorId: string, ownerId: string) {
+  const updatedCount = await executeStatement(
     transaction,
     'UPDATE users SET is_publishing_barred = true WHERE id = $1 AND NOT is_publishing_barred',
     [ownerId],
@@ -74,7 +74,7 @@ export async function takeDownTour(
   await runInTransaction(pool, async (transaction) => {
     const ownerId = await lockTourOwner(transaction, decision.tourId);
     // A tour without a code has never been public, and so is not for editors to see.
-    const updatedCount = await execute(
+    const updatedCount = await executeStatement(
       transaction,
       `UPDATE tours SET status = 'draft', takedown_reason = $2, updated_at = now()
        WHERE id = $1 AND code IS NOT NULL`,
@@ -83,16 +83,16 @@ export async function takeDownTour(
     if (updatedCount === 0) throw createTourNotFoundError();
     await deleteReports(transaction, decision.tourId);
     await recordDecision(transaction, decision, 'taken_down');
-    if (barsOwner) await barOwner(transaction, decision.actorId, ownerId);
+    if (barsOwner) await banOwner(transaction, decision.actorId, ownerId);
   });
   await deleteTourBundles(config.storageDirectory, [decision.tourId]);
 }
 
 /** The tour stays a draft: its owner may have edited it since, and decides when to publish. */
-export function liftTakedown(pool: pg.Pool, decision: Decision): Promise<void> {
+export function revertTakedown(pool: pg.Pool, decision: Decision): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     await lockTourOwner(transaction, decision.tourId);
-    const updatedCount = await execute(
+    const updatedCount = await executeStatement(
       transaction,
       'UPDATE tours SET takedown_reason = NULL WHERE id = $1 AND takedown_reason IS NOT NULL',
       [decision.tourId],

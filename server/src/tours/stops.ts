@@ -1,7 +1,7 @@
 import type pg from 'pg';
 
 import type { ServiceContext } from '../context.js';
-import { execute, queryRows } from '../database/queries.js';
+import { executeStatement, queryRows } from '../database/queries.js';
 import type { Coordinate } from '../http/schemas.js';
 import { planWalkingRoute, storeWalkingRoute, type WalkingRoute } from './walkingRoute.js';
 
@@ -48,8 +48,8 @@ export async function replaceTourStops(
   tourId: string,
   plan: TourPlan,
 ): Promise<void> {
-  await execute(transaction, 'DELETE FROM tour_stops WHERE tour_id = $1', [tourId]);
-  await execute(
+  await executeStatement(transaction, 'DELETE FROM tour_stops WHERE tour_id = $1', [tourId]);
+  await executeStatement(
     transaction,
     `INSERT INTO tour_stops (tour_id, id, place_id, note, audio_media_id, transcript, sort_index)
      SELECT $1, * FROM jsonb_to_recordset($2) AS stop (

@@ -1,7 +1,7 @@
 import type pg from 'pg';
 
 import type { ServiceContext } from '../context.js';
-import { execute, queryRows, runInTransaction } from '../database/queries.js';
+import { executeStatement, queryExists, queryRows, runInTransaction } from '../database/queries.js';
 import type { Coordinate } from '../http/schemas.js';
 import { MINUTES_PER_STOP, WALKING_SPEED_KMH } from '../limits.js';
 import type { RoutingEngine } from '../routing/engine.js';
@@ -42,7 +42,7 @@ export async function storeWalkingRoute(
   tourId: string,
   route: WalkingRoute,
 ): Promise<void> {
-  await execute(
+  await executeStatement(
     transaction,
     `UPDATE tours
      SET polyline = $2, distance_m = $3, duration_min = $4, route_input_hash = md5($5::jsonb::text)
@@ -55,7 +55,7 @@ export async function storeWalkingRoute(
       JSON.stringify(route.inputs),
     ],
   );
-  await execute(
+  await executeStatement(
     transaction,
     `UPDATE tour_stops
      SET route_lat = stop.lat, route_lon = stop.lon, polyline_index = stop."polylineIndex",
@@ -84,14 +84,14 @@ export async function refreshStaleTourRoutes({
   for (const tour of staleTours) {
     const route = await planWalkingRoute(routingEngine, tour.stops);
     await runInTransaction(pool, async (transaction) => {
-      await execute(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tour.id]);
+      await executeStatement(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tour.id]);
       // A concurrent write that changed the stops has stored its own route.
-      const matchCount = await execute(
+      const hasSameInputs = await queryExists(
         transaction,
         'SELECT FROM tour_route_inputs WHERE tour_id = $1 AND input_hash = $2',
         [tour.id, tour.inputHash],
       );
-      if (matchCount > 0) await storeWalkingRoute(transaction, tour.id, route);
+      if (hasSameInputs) await storeWalkingRoute(transaction, tour.id, route);
     });
   }
   return staleTours.length;

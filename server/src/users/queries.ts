@@ -1,6 +1,12 @@
 import type pg from 'pg';
 
-import { queryOptionalRow, queryRow, type Queryable } from '../database/queries.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from '../database/queries.js';
 import { createDeletedAccountError } from './errors.js';
 import type { Role, User } from './schemas.js';
 
@@ -30,4 +36,42 @@ export async function lockUser(transaction: pg.PoolClient, userId: string): Prom
   );
   if (!user) throw createDeletedAccountError();
   return user;
+}
+
+/** Other educators are left out: editors have no need for their addresses. */
+export function listManagedUsers(database: Queryable, includeFormer: boolean): Promise<User[]> {
+  return queryRows<User>(
+    database,
+    `SELECT ${USER_COLUMNS} FROM users
+     WHERE roles && '{contributor,editor}' OR is_publishing_barred
+       OR ($1 AND id IN (SELECT subject_id FROM changes WHERE subject_type = 'user'))
+     ORDER BY email`,
+    [includeFormer],
+  );
+}
+
+export function lockUserByEmail(transaction: Queryable, email: string): Promise<User | null> {
+  return queryOptionalRow<User>(
+    transaction,
+    `SELECT ${USER_COLUMNS} FROM users WHERE email = $1 FOR NO KEY UPDATE`,
+    [email],
+  );
+}
+
+export function removeRole(database: Queryable, userId: string, role: Role): Promise<User> {
+  return queryRow<User>(
+    database,
+    `UPDATE users SET roles = array_remove(roles, $2) WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+    [userId, role],
+  );
+}
+
+/** Returns false when the account was not barred. */
+export async function clearPublishingBan(database: Queryable, userId: string): Promise<boolean> {
+  const rowCount = await executeStatement(
+    database,
+    'UPDATE users SET is_publishing_barred = false WHERE id = $1 AND is_publishing_barred',
+    [userId],
+  );
+  return rowCount > 0;
 }

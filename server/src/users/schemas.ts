@@ -18,3 +18,16 @@ export const userSchema = z
   .meta({ id: 'User' });
 
 export type User = z.infer<typeof userSchema>;
+
+export const roleAssignmentSchema = z
+  .object({ email: emailSchema, role: z.enum(['contributor', 'editor']) })
+  .meta({ id: 'RoleAssignment' });
+
+export const userListQuerySchema = z.object({
+  includeFormer: z
+    .enum(['true', 'false'])
+    .optional()
+    .describe('Adds the accounts that once had a role or a publishing bar.'),
+});
+
+export type RoleAssignment = z.infer<typeof roleAssignmentSchema>;

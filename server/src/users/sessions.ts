@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { execute, queryOptionalRow, type Queryable } from '../database/queries.js';
+import { executeStatement, queryOptionalRow, type Queryable } from '../database/queries.js';
 import { USER_COLUMNS } from './queries.js';
 import type { User } from './schemas.js';
 
@@ -12,7 +12,7 @@ const hashToken = (token: string) => createHash('sha256').update(token).digest()
 /** Returns the bearer token, of which only a hash is stored. */
 export async function createSession(database: Queryable, userId: string): Promise<string> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  await execute(
+  await executeStatement(
     database,
     `INSERT INTO sessions (token_hash, user_id, expires_at)
      VALUES ($1, $2, now() + make_interval(days => $3))`,
@@ -31,9 +31,11 @@ export function findUserByToken(database: Queryable, token: string): Promise<Use
 }
 
 export async function deleteSession(database: Queryable, token: string): Promise<void> {
-  await execute(database, 'DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
+  await executeStatement(database, 'DELETE FROM sessions WHERE token_hash = $1', [
+    hashToken(token),
+  ]);
 }
 
 export async function deleteExpiredSessions(database: Queryable): Promise<void> {
-  await execute(database, 'DELETE FROM sessions WHERE expires_at <= now()');
+  await executeStatement(database, 'DELETE FROM sessions WHERE expires_at <= now()');
 }

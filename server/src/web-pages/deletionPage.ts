@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
+import { deleteAccountByCode } from '../account/deleteAccount.js';
 import { sendEmailCode } from '../auth/emailCodes.js';
 import { codeVerificationSchema } from '../auth/schemas.js';
 import type { AppContext } from '../context.js';
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import { parseInput } from '../http/validation.js';
-import { deleteAccountByCode } from '../me/deleteAccount.js';
 import { emailSchema } from '../users/schemas.js';
 import { createCodeFormPage, createEmailFormPage } from './deletionForms.js';
 import { createMessagePage, formatRateLimitMessage, type Page } from './page.js';

@@ -6,7 +6,7 @@ import {
   EMAIL_REQUEST_LIMITS,
 } from '../../src/auth/limits.js';
 import { MAX_ATTEMPTS_PER_CODE } from '../../src/auth/queries.js';
-import { execute } from '../../src/database/queries.js';
+import { executeStatement } from '../../src/database/queries.js';
 import { createEmail, createWrongCode, requestCode, verifyCode } from '../support/emailCodes.js';
 import { startSecondInstance } from '../support/instances.js';
 import { useTestServer } from '../support/testServer.js';
@@ -98,11 +98,12 @@ test('28 pupils behind one IP address sign in at once, each after a typing mista
 
 test('one IP address cannot mail any number of addresses', async () => {
   await requestCode(server, createEmail());
-  await execute(server.pool, 'UPDATE rate_limits SET points = $1 WHERE starts_with(key, $2)', [
-    CLIENT_REQUEST_LIMIT.maxCount,
-    CLIENT_REQUEST_LIMIT.name,
-  ]);
+  await executeStatement(
+    server.pool,
+    'UPDATE rate_limits SET points = $1 WHERE starts_with(key, $2)',
+    [CLIENT_REQUEST_LIMIT.maxCount, CLIENT_REQUEST_LIMIT.name],
+  );
 
   await server.api.post('/auth/request').send({ email: createEmail() }).expect(429);
-  await execute(server.pool, 'DELETE FROM rate_limits');
+  await executeStatement(server.pool, 'DELETE FROM rate_limits');
 });

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { execute, queryRow } from '../../src/database/queries.js';
+import { executeStatement, queryRow } from '../../src/database/queries.js';
 import {
   createEmail,
   createWrongCode,
@@ -130,7 +130,7 @@ describe('POST /auth/verify', () => {
   ])('answers a code that is %i minutes old with %i', async (ageMin, expectedStatus) => {
     const email = createEmail();
     const code = await requestCode(server, email);
-    await execute(
+    await executeStatement(
       server.pool,
       'UPDATE email_codes SET expires_at = expires_at - make_interval(mins => $1)',
       [ageMin],

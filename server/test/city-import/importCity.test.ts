@@ -95,9 +95,9 @@ describe('topics.json', () => {
       { ...TOPIC, key: 'fairs', color: 'red' },
       { ...TOPIC, key: 'harbours' },
     ];
-    const { output, refusalCount } = await importFiles({ 'topics.json': topics });
+    const { output, errorCount } = await importFiles({ 'topics.json': topics });
     expect(output).toContain('topics.json, fairs: refused: color: expected #RRGGBB');
-    expect([refusalCount, (await getJson('/topics')).length]).toEqual([1, 2]);
+    expect([errorCount, (await getJson('/topics')).length]).toEqual([1, 2]);
   });
 
   it('refuses to drop a category that has places', async () => {
@@ -152,7 +152,7 @@ describe('media.csv', () => {
     });
     await symlink('../private.jpg', path.join(directory, 'media/link.jpg'));
     expect(await importCity(server.context, directory, { log: () => undefined })).toEqual({
-      refusalCount: 2,
+      errorCount: 2,
     });
   });
 

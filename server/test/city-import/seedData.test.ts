@@ -13,11 +13,11 @@ const server = useTestServer();
 const importSeedData = () =>
   importCity(server.context, SEED_DATA_DIRECTORY, { log: () => undefined });
 
-let refusalCount: number;
+let errorCount: number;
 let tours: Tour[];
 
 beforeAll(async () => {
-  ({ refusalCount } = await importSeedData());
+  ({ errorCount } = await importSeedData());
   const { items } = tourPageSchema.parse((await server.api.get('/tours')).body);
   tours = await Promise.all(
     items.map(async ({ id }) => tourSchema.parse((await server.api.get(`/tours/${id}`)).body)),
@@ -27,8 +27,8 @@ beforeAll(async () => {
 describe('the seed data', () => {
   it('imports 60 places and 8 tours without a refusal', async () => {
     const placeCount = (await server.api.get('/places')).body.length;
-    expect({ refusalCount, placeCount, tourCount: tours.length }).toEqual({
-      refusalCount: 0,
+    expect({ errorCount, placeCount, tourCount: tours.length }).toEqual({
+      errorCount: 0,
       placeCount: 60,
       tourCount: 8,
     });

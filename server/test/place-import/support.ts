@@ -2,7 +2,7 @@ import { beforeEach } from 'vitest';
 
 import { queryRows } from '../../src/database/queries.js';
 import { importPlaces, type PlaceImportOptions } from '../../src/place-import/importPlaces.js';
-import type { StoredPlace } from '../../src/place-import/rows/types.js';
+import type { PlaceRecord } from '../../src/place-import/rows/types.js';
 import type { PlaceImportReport } from '../../src/place-import/schemas.js';
 import { insertTopic } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
@@ -34,7 +34,7 @@ export function useImportServer() {
     importCsv: (lines: string[], options?: PlaceImportOptions) =>
       importPlaces(server.context, createCsv(...lines), options),
     listPlaces: () =>
-      queryRows<StoredPlace & { status: string }>(
+      queryRows<PlaceRecord & { status: string }>(
         server.pool,
         'SELECT * FROM places ORDER BY external_id, title_de',
       ),

@@ -1,4 +1,4 @@
-import { execute, queryRows, type Queryable } from '../../src/database/queries.js';
+import { queryExists, queryRows, type Queryable } from '../../src/database/queries.js';
 
 /** Returns the name of every table that has one of `texts` in any column. */
 export async function findTablesContaining(
@@ -11,13 +11,13 @@ export async function findTablesContaining(
   );
   const tableNames: string[] = [];
   for (const { name } of tables) {
-    const rowCount = await execute(
+    const hasMatch = await queryExists(
       database,
       `SELECT FROM "${name}" AS item, unnest($1::text[]) AS needle
        WHERE strpos(to_jsonb(item)::text, needle) > 0`,
       [texts],
     );
-    if (rowCount > 0) tableNames.push(name);
+    if (hasMatch) tableNames.push(name);
   }
   return tableNames;
 }

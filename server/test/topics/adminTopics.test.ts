@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { execute } from '../../src/database/queries.js';
+import { executeStatement } from '../../src/database/queries.js';
 import { adminTopicSchema, type AdminTopic } from '../../src/topics/adminSchemas.js';
 import type { Topic } from '../../src/topics/schemas.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
@@ -42,7 +42,7 @@ const insertTopicPlace = (topic: AdminTopic, columns: object = {}) =>
   insertPlace(server.pool, { topic_id: topic.id, category: topic.categories[0]?.key, ...columns });
 
 const countBlockedSessions = () =>
-  execute(
+  executeStatement(
     server.pool,
     `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
   );

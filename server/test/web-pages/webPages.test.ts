@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { EMAIL_REQUEST_LIMITS } from '../../src/auth/limits.js';
-import { execute, queryRow } from '../../src/database/queries.js';
+import { executeStatement, queryRow } from '../../src/database/queries.js';
 import { FAILED_CODE_LOOKUP_LIMIT } from '../../src/tours/codeLookup.js';
 import {
   createEmail,
@@ -40,7 +40,7 @@ describe('the tour code page', () => {
 
   test('keeps markup in a title as text', async () => {
     const { id, code } = await insertTour();
-    await execute(server.pool, 'UPDATE tours SET title = $1 WHERE id = $2', [MARKUP, id]);
+    await executeStatement(server.pool, 'UPDATE tours SET title = $1 WHERE id = $2', [MARKUP, id]);
 
     const { text } = await getPage(`/t/${code}`).expect(200);
 
@@ -50,7 +50,7 @@ describe('the tour code page', () => {
 
   test('reveals nothing of an unpublished tour', async () => {
     const { id, code } = await insertTour();
-    await execute(server.pool, `UPDATE tours SET status = 'draft' WHERE id = $1`, [id]);
+    await executeStatement(server.pool, `UPDATE tours SET status = 'draft' WHERE id = $1`, [id]);
 
     const { text } = await getPage(`/t/${code}`).expect(404);
 
@@ -59,7 +59,7 @@ describe('the tour code page', () => {
   });
 
   test("counts an unknown code against the API's limit of failed lookups", async () => {
-    await execute(server.pool, 'DELETE FROM rate_limits');
+    await executeStatement(server.pool, 'DELETE FROM rate_limits');
 
     await getPage(`/t/${encodeURIComponent(MARKUP)}`).expect(404);
 

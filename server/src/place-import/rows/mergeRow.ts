@@ -2,7 +2,7 @@ import { normalizeText } from '../text.js';
 import type { ImportRow } from './importRow.js';
 import type { RowRules } from './parseRow.js';
 import { resolveName } from './topicCatalog.js';
-import { PLACE_VALUE_KEYS, type PlaceValues, type RowValues, type StoredPlace } from './types.js';
+import { PLACE_VALUE_KEYS, type PlaceValues, type RowValues, type PlaceRecord } from './types.js';
 
 // Spreadsheet programs keep 15 significant digits, or fewer when they save as CSV.
 const DEGREE_TOLERANCE = 1e-7;
@@ -28,7 +28,7 @@ function isSameValue(
 function resolveCategory(
   row: ImportRow,
   topicId: string | undefined,
-  storedPlace: StoredPlace | undefined,
+  storedPlace: PlaceRecord | undefined,
   { topics, defaults }: RowRules,
 ) {
   const topic = topics.find(({ id }) => id === topicId);
@@ -41,7 +41,7 @@ function resolveCategory(
 export function mergeRow(
   row: ImportRow,
   rowValues: RowValues,
-  storedPlace: StoredPlace | undefined,
+  storedPlace: PlaceRecord | undefined,
   rules: RowRules,
 ): MergedRow | undefined {
   const category = resolveCategory(

@@ -1,7 +1,7 @@
-import type { Bounds, Coordinate } from '../../http/schemas.js';
 import { isWithinBounds } from '../../city/bounds.js';
+import type { Bounds, Coordinate } from '../../http/schemas.js';
 import type { ImportRow } from './importRow.js';
-import type { StoredPlace } from './types.js';
+import type { PlaceRecord } from './types.js';
 
 export function hasCoordinates({ cells }: ImportRow): boolean {
   return Boolean(cells.lat || cells.lon || cells.coordinates);
@@ -10,7 +10,7 @@ export function hasCoordinates({ cells }: ImportRow): boolean {
 /** A file without coordinate columns moves only a place whose position came from its address. */
 export function keepsStoredPosition(
   { cells }: ImportRow,
-  storedPlace: StoredPlace | undefined,
+  storedPlace: PlaceRecord | undefined,
 ): boolean {
   if (!storedPlace || 'lat' in cells || 'lon' in cells || 'coordinates' in cells) return false;
   return !storedPlace.is_geocoded || !cells.address || cells.address === storedPlace.address;

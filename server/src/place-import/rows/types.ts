@@ -18,7 +18,7 @@ export interface PlaceValues {
   source_url: string | null;
 }
 
-export interface StoredPlace extends PlaceValues {
+export interface PlaceRecord extends PlaceValues {
   id: string;
   is_geocoded: boolean;
   revision: number;

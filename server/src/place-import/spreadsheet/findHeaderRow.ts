@@ -11,7 +11,7 @@ export interface HeaderRow {
 
 /**
  * Returns the leading row with the most recognized headers. Without any, it returns the widest
- * row, so that the refusal can list the file's own headers.
+ * row, so that the error can list the file's own headers.
  */
 export function findHeaderRow(rows: string[][]): HeaderRow | undefined {
   return rows

@@ -3,7 +3,7 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
 import { LIMITS } from '../../limits.js';
-import { FileRefusalError, createTooLargeError } from '../refusals.js';
+import { ImportFileError, createTooLargeError } from '../errors.js';
 import { HEADER_SEARCH_ROW_COUNT, findHeaderRow } from './findHeaderRow.js';
 
 const ENCODINGS = ['ascii', 'utf-8', 'utf-16', 'cp1252'];
@@ -57,7 +57,7 @@ function decodeText(file: Buffer): string {
     maxBytes: LIMITS.importMaxBytes,
   });
   if (encoding === null) {
-    throw new FileRefusalError({
+    throw new ImportFileError({
       code: 'file_unsupported',
       message: 'The file is neither CSV nor XLSX.',
     });
@@ -66,8 +66,8 @@ function decodeText(file: Buffer): string {
   return iconv.decode(file, encoding).replace(/\r\n?/g, '\n');
 }
 
-function createQuoteError(row: number): FileRefusalError {
-  return new FileRefusalError({
+function createQuoteError(row: number): ImportFileError {
+  return new ImportFileError({
     code: 'quote_unclosed',
     message: `Row ${row} has a cell that opens with a quotation mark and does not end with one. Save the file again from a spreadsheet program.`,
     row,

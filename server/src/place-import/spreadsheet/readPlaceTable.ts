@@ -1,6 +1,6 @@
 import { LIMITS } from '../../limits.js';
 import { findColumnKey, type ColumnKey } from '../columns.js';
-import { FileRefusalError, createEmptyFileError, createTooLargeError } from '../refusals.js';
+import { ImportFileError, createEmptyFileError, createTooLargeError } from '../errors.js';
 import { normalizeText, truncateText } from '../text.js';
 import { isZipArchive } from './fileFormat.js';
 import { readCsv } from './readCsv.js';
@@ -15,7 +15,7 @@ function mapColumnIndexes(headerCells: string[]): Map<ColumnKey, number> {
     if (!key) return;
     if (columnIndexes.has(key)) {
       const headers = headerCells.filter((cell) => findColumnKey(cell) === key);
-      throw new FileRefusalError({
+      throw new ImportFileError({
         code: 'columns_duplicate',
         message: `The columns "${headers.join('" and "')}" all stand for ${key}. Keep one, and rename the others.`,
         headers,

@@ -1,8 +1,9 @@
 import { promisify } from 'node:util';
+
 import readExcelFile, { type Row } from 'read-excel-file/node';
 import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
 
-import { FileRefusalError, MAX_UNCOMPRESSED_XLSX_BYTES, createTooLargeError } from '../refusals.js';
+import { ImportFileError, MAX_UNCOMPRESSED_XLSX_BYTES, createTooLargeError } from '../errors.js';
 import type { Sheet } from './types.js';
 
 const openArchive = promisify<Buffer, Options, ZipFile>(yauzl.fromBuffer);
@@ -23,7 +24,7 @@ function formatCell(cell: Row[number]): string {
 }
 
 function throwDamagedError(): never {
-  throw new FileRefusalError({
+  throw new ImportFileError({
     code: 'file_damaged',
     message: 'The file is not a readable XLSX workbook. Save it again as XLSX or CSV.',
   });

@@ -1,5 +1,5 @@
 import { listAcceptedHeaders } from '../columns.js';
-import { FileRefusalError, createEmptyFileError } from '../refusals.js';
+import { ImportFileError, createEmptyFileError } from '../errors.js';
 import { findHeaderRow } from './findHeaderRow.js';
 import type { Sheet } from './types.js';
 
@@ -28,7 +28,7 @@ export function selectSheet(sheets: Sheet[]): SheetSelection {
         );
   const [selected] = candidates;
   if (!selected) {
-    throw new FileRefusalError({
+    throw new ImportFileError({
       code: 'header_not_found',
       message: `None of the workbook's ${filledSheets.length} sheets has a row of column headers such as ${listAcceptedHeaders('title_de').join(', ')}. Put all places on one sheet, one place per row, below a header row.`,
       sheets: filledSheets.map(({ sheet }) => sheet.name),
@@ -36,7 +36,7 @@ export function selectSheet(sheets: Sheet[]): SheetSelection {
   }
   if (candidates.length > 1) {
     const sheetNames = candidates.map(({ sheet }) => sheet.name);
-    throw new FileRefusalError({
+    throw new ImportFileError({
       code: 'multiple_sheets',
       message: `Several sheets hold places: ${sheetNames.join(', ')}. Import one sheet per file.`,
       sheets: sheetNames,

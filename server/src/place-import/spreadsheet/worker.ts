@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { extname } from 'node:path';
 
 import { createSerialQueue } from '../../serialQueue.js';
-import { FileRefusalError, createTooLargeError } from '../refusals.js';
+import { ImportFileError, createTooLargeError } from '../errors.js';
 import { isZipArchive } from './fileFormat.js';
 import { encodeRowBatches, type BatchedPlaceTable } from './rowBatches.js';
 import type { WorkerRequest, WorkerResponse } from './workerMain.js';
@@ -36,7 +36,7 @@ function forkWorker(
   return new Promise((resolve, reject) => {
     worker.once('message', (response: WorkerResponse) => {
       worker.kill('SIGKILL');
-      if ('refusal' in response) reject(new FileRefusalError(response.refusal));
+      if ('fileError' in response) reject(new ImportFileError(response.fileError));
       else resolve(response.result);
     });
     worker.on('error', reject);

@@ -1,6 +1,6 @@
 // Entry point of the child process that worker.ts starts for one request.
-import { FileRefusalError, createTooLargeError } from '../refusals.js';
-import type { FileRefusal } from '../schemas.js';
+import { ImportFileError, createTooLargeError } from '../errors.js';
+import type { ImportFileErrorDetails } from '../schemas.js';
 import { readPlaceTable } from './readPlaceTable.js';
 import { encodeRowBatches, type BatchedPlaceTable } from './rowBatches.js';
 import { writeXlsx, type XlsxValue } from './writeXlsx.js';
@@ -9,7 +9,8 @@ export type WorkerRequest =
   | { kind: 'read'; file: Buffer }
   | { kind: 'write'; headers: readonly string[]; rows: XlsxValue[][] };
 
-export type WorkerResponse = { result: BatchedPlaceTable | Buffer } | { refusal: FileRefusal };
+export type WorkerResponse =
+  { result: BatchedPlaceTable | Buffer } | { fileError: ImportFileErrorDetails };
 
 const MAX_BUFFER_BYTES = 200 * 1024 * 1024;
 const BUFFER_CHECK_INTERVAL_MS = 20;
@@ -22,7 +23,7 @@ function sendResponse(response: WorkerResponse): void {
 function watchBufferMemory(): void {
   setInterval(() => {
     if (process.memoryUsage().arrayBuffers > MAX_BUFFER_BYTES) {
-      sendResponse({ refusal: createTooLargeError('content_too_large').refusal });
+      sendResponse({ fileError: createTooLargeError('content_too_large').fileError });
     }
   }, BUFFER_CHECK_INTERVAL_MS);
 }
@@ -35,7 +36,7 @@ async function handleRequest(request: WorkerRequest): Promise<WorkerResponse> {
   try {
     return { result: encodeRowBatches(await readPlaceTable(request.file)) };
   } catch (error) {
-    if (error instanceof FileRefusalError) return { refusal: error.refusal };
+    if (error instanceof ImportFileError) return { fileError: error.fileError };
     throw error;
   }
 }

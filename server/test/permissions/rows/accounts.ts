@@ -20,7 +20,7 @@ export const rows: PermissionRows = {
   updateMe: { expected: SIGNED_IN, arrange: () => ({ url: '/me', json: { displayName: 'Ada' } }) },
   deleteMe: { expected: SIGNED_IN, arrange: () => ({ url: '/me' }) },
   exportMe: { expected: SIGNED_IN, arrange: () => ({ url: '/me/export' }) },
-  listPeople: { expected: EDITORS, showsEmails: true, arrange: () => ({ url: '/admin/people' }) },
+  listUsers: { expected: EDITORS, showsEmails: true, arrange: () => ({ url: '/admin/people' }) },
   grantRole: {
     expected: EDITORS,
     arrange: (_server, { email }) => ({
@@ -36,7 +36,7 @@ export const rows: PermissionRows = {
       json: { email, role: 'contributor' },
     }),
   },
-  liftPublishingBar: {
+  removePublishingBan: {
     expected: EDITORS,
     arrange: (_server, { id }) => ({ url: `/admin/people/${id}/publishing-bar` }),
   },

@@ -68,5 +68,5 @@ export const rows: PermissionRows = {
   listReportedTours: createReportRow(EDITORS, () => '/admin/reports'),
   dismissTourReports: createReportRow(EDITORS, (id) => `/admin/tours/${id}/reports`),
   takeDownTour: createReportRow(EDITORS, (id) => `/admin/tours/${id}/takedown`, { reason: 'Spam' }),
-  liftTourTakedown: createReportRow(EDITORS, (id) => `/admin/tours/${id}/takedown`),
+  revertTourTakedown: createReportRow(EDITORS, (id) => `/admin/tours/${id}/takedown`),
 };

@@ -1,9 +1,0 @@
-import { useTranslation } from 'react-i18next';
-
-import { useFormatters } from '@/hooks/useFormatters';
-
-export function usePlaceCountLabel(count: number): string {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  return t('admin.topics.placeCount', { count, number: formatNumber(count) });
-}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { AuthoredTour, TourDraft } from '@/types/tourAuthoring';
+import { toTourContent } from '@/utils/tourAuthoring/tourContent';
+
+import { getEditorPath, LIST_PATHS } from './tourPaths';
+import { VersionCard } from './VersionCard';
+
+export function ConflictScreen({ draft, tour }: { draft: TourDraft; tour: AuthoredTour }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const workspace = useTourWorkspace();
+  const serverContent = toTourContent(tour);
+  useAnnouncement(t('tourAuthoring.conflict.title'));
+
+  return (
+    <StackScreen
+      title={t('tourAuthoring.conflict.header')}
+      backKind="close"
+      fallbackHref={LIST_PATHS[draft.scope]}
+    >
+      <AppText role="heading" variant="heading">
+        {t('tourAuthoring.conflict.title')}
+      </AppText>
+      <AppText color="textSecondary">{t('tourAuthoring.conflict.message')}</AppText>
+      <VersionCard
+        heading={t('tourAuthoring.conflict.local')}
+        content={draft.content}
+        otherContent={serverContent}
+        keepLabel={t('tourAuthoring.conflict.keepLocal')}
+        onKeep={() => workspace.keepLocalVersion(draft.id)}
+      />
+      <VersionCard
+        heading={t('tourAuthoring.conflict.server', { date: formatDate(tour.updatedAt) })}
+        content={serverContent}
+        otherContent={draft.content}
+        keepLabel={t('tourAuthoring.conflict.keepServer')}
+        onKeep={() => workspace.discardDraft(draft.id)}
+      />
+      <Button
+        variant="text"
+        label={t('tourAuthoring.conflict.keepBoth')}
+        onPress={() => router.replace(getEditorPath(draft.scope, workspace.forkDraft(draft)))}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,115 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
+import { useTourErrorMessage } from '@/hooks/tourAuthoring/useTourErrorMessage';
+import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
+import { toApiError } from '@/services/tourAuthoring/draftError';
+import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
+import { countHiddenStops, type TourFigures } from '@/utils/tourAuthoring/tourFigures';
+import { findTourProblem, type TourAction } from '@/utils/tourAuthoring/validateTour';
+
+import { PublishSheet } from './PublishSheet';
+
+interface EditorFooterProps {
+  editedTour: EditedTour;
+  figures: TourFigures;
+  onInvalidFields(): void;
+}
+
+export function EditorFooter({ editedTour, figures, onInvalidFields }: EditorFooterProps) {
+  const { t } = useTranslation();
+  const { getErrorMessage } = useTourErrorMessage();
+  const workspace = useTourWorkspace();
+  const { id, content, draft, tour } = editedTour;
+  const { limits } = editedTour.city;
+  const [blockedAction, setBlockedAction] = useState<TourAction | null>(null);
+  const [isPublishing, setIsPublishing] = useState(false);
+  const findProblem = (action: TourAction) =>
+    findTourProblem(action, content, countHiddenStops(figures), limits);
+
+  const save = useMutation({
+    mutationFn: () => workspace.saveDraft(id),
+    onSuccess: () => toast.success(t('tourAuthoring.saved')),
+    onError() {
+      // A refusal shows below, and a conflict replaces the editor.
+      const { findDraft, findTour } = workspace.store;
+      if (getSaveState(findDraft(id), findTour(id)) === 'queued')
+        toast.info(t('tourAuthoring.savedOnDevice'));
+    },
+  });
+
+  function startAction(action: TourAction): void {
+    Keyboard.dismiss();
+    const problem = findProblem(action);
+    setBlockedAction(problem && action);
+    if (problem === 'invalidFields') onInvalidFields();
+    if (problem) return;
+    if (action === 'publish') setIsPublishing(true);
+    else save.mutate();
+  }
+
+  function getFooterError(): string | null {
+    const problem = blockedAction && findProblem(blockedAction);
+    if (problem) return t(`tourAuthoring.errors.${problem}`, { limit: limits.tourMinStops });
+    return draft?.refusal ? getErrorMessage(toApiError(draft.refusal)) : null;
+  }
+
+  const error = getFooterError();
+  return (
+    <ActionBar>
+      {error && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
+      {tour?.status === 'published' ? (
+        <>
+          <Button
+            variant="secondary"
+            icon={tour.code ? 'qr-code-outline' : undefined}
+            label={t(tour.code ? 'tourAuthoring.actions.showCode' : 'tourAuthoring.actions.view')}
+            style={styles.button}
+            onPress={() => router.push(tour.code ? `/my-tours/${id}/code` : `/tours/${id}`)}
+          />
+          <Button
+            label={t('common.save')}
+            isLoading={save.isPending}
+            style={styles.button}
+            onPress={() => startAction('save-published')}
+          />
+        </>
+      ) : (
+        <>
+          <Button
+            variant="secondary"
+            label={t('tourAuthoring.actions.saveDraft')}
+            isLoading={save.isPending}
+            style={styles.button}
+            onPress={() => startAction('save-draft')}
+          />
+          <Button
+            label={t('tourAuthoring.actions.publish')}
+            style={styles.button}
+            onPress={() => startAction('publish')}
+          />
+        </>
+      )}
+      {isPublishing && (
+        <PublishSheet editedTour={editedTour} onClose={() => setIsPublishing(false)} />
+      )}
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { width: '100%' },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

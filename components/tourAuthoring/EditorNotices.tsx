@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Notice } from '@/components/ui/Notice';
+import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
+import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
+import { countHiddenStops, type TourFigures } from '@/utils/tourAuthoring/tourFigures';
+
+import { getEditorPath } from './tourPaths';
+
+export function EditorNotices({
+  editedTour,
+  figures,
+}: {
+  editedTour: EditedTour;
+  figures: TourFigures;
+}) {
+  const { t } = useTranslation();
+  const { tour, draft, scope } = editedTour;
+  const workspace = useTourWorkspace();
+  const hasStorageError = useStore(workspace.store, (state) => state.hasStorageError);
+  const hiddenStopCount = countHiddenStops(figures);
+
+  return (
+    <>
+      {hasStorageError && <Notice tone="error" message={t('tourAuthoring.notices.storage')} />}
+      {draft?.refusal?.code === 'tour_not_found' && (
+        <Notice
+          tone="error"
+          message={t('tourAuthoring.notices.deleted')}
+          action={{
+            label: t('tourAuthoring.notices.saveAsNew'),
+            onPress: () => router.replace(getEditorPath(scope, workspace.forkDraft(draft))),
+          }}
+        />
+      )}
+      {tour?.takedownReason ? (
+        <Notice
+          tone="error"
+          title={t('tourAuthoring.notices.takenDownTitle')}
+          message={tour.takedownReason}
+        />
+      ) : null}
+      {hiddenStopCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('tourAuthoring.notices.hiddenStops', { count: hiddenStopCount })}
+        />
+      )}
+      {tour?.status === 'published' && <Notice message={t('tourAuthoring.notices.published')} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { OptionList } from '@/components/ui/OptionList';
+import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
+import { useTourErrorMessage } from '@/hooks/tourAuthoring/useTourErrorMessage';
+import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
+import { hasErrorCode } from '@/services/api/ApiError';
+
+/** Publishes a draft, or changes who can find a published tour. */
+export function PublishSheet({ editedTour, onClose }: { editedTour: EditedTour; onClose(): void }) {
+  const { t } = useTranslation();
+  const { getErrorMessage } = useTourErrorMessage();
+  const workspace = useTourWorkspace();
+  const { id, scope, tour } = editedTour;
+  const isCurated = scope === 'curated';
+  // Fixed on opening: the tour's status changes while the sheet is still visible.
+  const [wasPublished] = useState(tour?.status === 'published');
+  const [isListed, setIsListed] = useState(wasPublished ? tour?.isListed : undefined);
+  const [isChoiceMissing, setIsChoiceMissing] = useState(false);
+
+  const publish = useMutation({
+    mutationFn: () =>
+      workspace.publishTour(editedTour, isListed === undefined ? undefined : { isListed }),
+    // The sign-in prompt lies under this modal.
+    onError: (error) => hasErrorCode(error, 'unauthenticated') && onClose(),
+  });
+
+  function showResult(): void {
+    onClose();
+    if (wasPublished) toast.success(t('tourAuthoring.saved'));
+    else if (isCurated) toast.success(t('tourAuthoring.publishedToast'));
+    else router.replace(`/my-tours/${id}/code`);
+  }
+
+  function confirmPublishing(): void {
+    if (!isCurated && isListed === undefined) setIsChoiceMissing(true);
+    else publish.mutate(undefined, { onSuccess: showResult });
+  }
+
+  const choiceError =
+    isChoiceMissing && isListed === undefined ? t('tourAuthoring.publish.choose') : null;
+  return (
+    <ConfirmSheet
+      isVisible
+      title={t(wasPublished ? 'tourAuthoring.actions.listing' : 'tourAuthoring.publish.title')}
+      message={t(
+        isCurated ? 'tourAuthoring.publish.curatedMessage' : 'tourAuthoring.publish.question',
+      )}
+      confirmLabel={t(wasPublished ? 'common.save' : 'tourAuthoring.publish.confirm')}
+      isLoading={publish.isPending}
+      error={publish.error ? getErrorMessage(publish.error) : choiceError}
+      onConfirm={confirmPublishing}
+      onClose={onClose}
+    >
+      {!isCurated && (
+        <OptionList
+          label={t('tourAuthoring.publish.question')}
+          options={[
+            {
+              value: false,
+              icon: 'key-outline',
+              label: t('tourAuthoring.publish.unlisted'),
+              description: t('tourAuthoring.publish.unlistedHint'),
+            },
+            {
+              value: true,
+              icon: 'earth-outline',
+              label: t('tourAuthoring.publish.listed'),
+              description: t('tourAuthoring.publish.listedHint'),
+            },
+          ]}
+          value={isListed}
+          onChange={setIsListed}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

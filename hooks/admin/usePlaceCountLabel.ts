@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../useFormatters';
+
+export function usePlaceCountLabel(count: number): string {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  return t('admin.topics.placeCount', { count, number: formatNumber(count) });
+}

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
+import { fetchPlaceExport, importPlaces, type ImportRequest } from '@/services/api/placeImport';
+
+import { useContentInvalidation } from '../admin/useContentInvalidation';
+
+const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+// Android's file providers label a CSV file with any of the last four.
+const SPREADSHEET_MIME_TYPES = [
+  XLSX_MIME_TYPE,
+  'text/csv',
+  'text/comma-separated-values',
+  'text/plain',
+  'application/vnd.ms-excel',
+];
+
+export function useSpreadsheetPicker() {
+  const { adapters } = useServices();
+  return useMutation({ mutationFn: () => adapters.pickers.pickDocument(SPREADSHEET_MIME_TYPES) });
+}
+
+export function usePlaceImport() {
+  const { apiClient, adapters } = useServices();
+  const invalidateContent = useContentInvalidation();
+  return useMutation({
+    mutationFn: (request: ImportRequest) => importPlaces(apiClient, adapters.upload, request),
+    // An import may also have been committed when its response was lost.
+    onSettled(_report, _error, { dryRun }) {
+      if (!dryRun) invalidateContent();
+    },
+  });
+}
+
+export function usePlaceExport() {
+  const { apiClient, adapters } = useServices();
+  return useMutation({
+    mutationFn: async () =>
+      adapters.sharing.shareFile({
+        name: 'stadtspur-places.xlsx',
+        mimeType: XLSX_MIME_TYPE,
+        bytes: await fetchPlaceExport(apiClient),
+      }),
+  });
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Topic } from '@/types/api';
+import { joinLabels } from '@/utils/joinLabels';
+
+import { useFormatters } from '../useFormatters';
+
+export function useTopicLabels({ placeCount, tourCount, periodStart, periodEnd }: Topic) {
+  const { t } = useTranslation();
+  const { formatNumber, formatPeriod } = useFormatters();
+  return {
+    counts: joinLabels(
+      t('topics.placeCount', { count: placeCount, formattedCount: formatNumber(placeCount) }),
+      tourCount > 0 ? t('topics.tourCount', { count: tourCount }) : null,
+    ),
+    period: periodStart === null ? null : formatPeriod(periodStart, periodEnd),
+  };
+}

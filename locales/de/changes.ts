@@ -1,0 +1,42 @@
+import type { changes as english } from '../en/changes';
+
+export const changes: typeof english = {
+  title: 'Änderungsverlauf',
+  emptyTitle: 'Noch keine Änderungen',
+  emptyMessage:
+    'Wenn jemand Inhalte des Museums bearbeitet, prüft oder veröffentlicht, steht es hier.',
+  formerActor: 'Gelöschtes Konto oder Kommandozeile',
+  unnamedActor: 'Früheres Teammitglied',
+  subjects: {
+    place: 'Ort',
+    topic: 'Thema',
+    tour: 'Tour',
+    historical_map: 'Historische Karte',
+    media: 'Bild, Film oder Aufnahme',
+    user: 'Konto',
+  },
+  manyPlaces: 'Mehrere Orte',
+  manyTopics: 'Alle Themen',
+  actions: {
+    created: 'Angelegt',
+    updated: 'Bearbeitet',
+    reordered: 'Umsortiert',
+    published: 'Veröffentlicht',
+    unpublished: 'Zurückgezogen',
+    archived: 'Archiviert',
+    restored: 'Wiederhergestellt',
+    deleted: 'Gelöscht',
+    imported: 'Importiert',
+    submitted: 'Vorgeschlagen',
+    approved: 'Freigegeben',
+    rejected: 'Abgelehnt',
+    taken_down: 'Gesperrt',
+    reports_dismissed: 'Meldungen verworfen',
+    contributor_granted: 'Als Partner aufgenommen',
+    contributor_revoked: 'Nicht mehr Partner',
+    editor_granted: 'In die Redaktion aufgenommen',
+    editor_revoked: 'Nicht mehr in der Redaktion',
+    publishing_barred: 'Für das Veröffentlichen gesperrt',
+    publishing_bar_lifted: 'Darf wieder veröffentlichen',
+  },
+};

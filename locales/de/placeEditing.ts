@@ -1,0 +1,147 @@
+import type { placeEditing as english } from '../en/placeEditing';
+
+export const placeEditing: typeof english = {
+  sections: {
+    basics: 'Der Ort',
+    story: 'Seine Geschichte',
+    media: { proposal: 'Bilder', editor: 'Bilder, Filme und Audio' },
+    source: 'Quelle',
+  },
+  labels: {
+    language: 'Sprache Ihres Textes',
+    title: 'Titel',
+    topicId: 'Thema',
+    category: 'Kategorie',
+    periodStart: 'Von (Jahr)',
+    periodEnd: 'Bis (Jahr)',
+    position: 'Lage',
+    address: 'Adresse',
+    summary: 'Kurztext',
+    body: 'Text',
+    media: 'Beschreibungen und Nachweise',
+    credit: 'Verfasst von oder Quelle',
+    sourceUrl: 'Link zur Quelle',
+  },
+  addressLabel: 'Adresse (optional)',
+  translationHint: 'Eine Sprache genügt. Sie wird dann in beiden angezeigt.',
+  summaryHint: 'Erscheint auf der Karte. Fehlt er, steht dort der Anfang des Textes.',
+  bodyHint: {
+    proposal: 'Was ist hier geschehen, und woher wissen Sie es? Bitte nennen Sie Ihre Quellen.',
+    editor: 'Trennen Sie Absätze durch eine Leerzeile.',
+  },
+  mediaHint: {
+    proposal: 'Bis zu {{max}} Bilder, die das Museum zeigen darf. Das erste ist das Titelbild.',
+    editor: 'Bis zu {{max}} Dateien. Das erste Bild ist das Titelbild.',
+  },
+  titleRequired: 'Geben Sie einen Titel ein.',
+  topicRequired: 'Wählen Sie ein Thema.',
+  categoryRequired: 'Wählen Sie eine Kategorie.',
+  invalidUrl: 'Geben Sie einen vollständigen Link mit https:// ein.',
+  checkFields: 'Bitte prüfen Sie: {{fields}}',
+  position: {
+    pin: 'Lage des Ortes',
+    setPin: 'Auf der Karte markieren',
+    movePin: 'Markierung verschieben',
+    search: 'Adresse suchen',
+    useLocation: 'Meinen Standort verwenden',
+    pickerTitle: 'Wo liegt der Ort?',
+    pickerHint: 'Tippen Sie auf die Karte, um den Ort zu markieren.',
+    confirm: 'Lage übernehmen',
+    required: 'Legen Sie die Lage fest.',
+    outside: 'Der Ort liegt außerhalb des abgedeckten Gebiets',
+    geocoded: 'Der Import hat die Lage aus der Adresse ermittelt. Bitte prüfen Sie sie.',
+    status: {
+      locating: 'Ihr genauer Standort wird gesucht. Im Freien geht das am besten.',
+      denied:
+        'Stadtspur darf Ihren Standort nicht verwenden. Erlauben Sie es oder markieren Sie den Ort auf der Karte.',
+      'services-off':
+        'Die Ortungsdienste sind aus. Schalten Sie sie ein oder markieren Sie den Ort auf der Karte.',
+    },
+  },
+  actions: {
+    submit: 'Zur Prüfung einreichen',
+    resubmit: 'Neu einreichen',
+    save: 'Speichern',
+    publish: 'Veröffentlichen',
+  },
+  done: { proposal: 'Vielen Dank. Das Museum prüft Ihren Vorschlag.', editor: 'Ort gespeichert' },
+  uploading: 'Datei {{number}} von {{total}} wird gesendet',
+  uploadProgress: 'Übertragung',
+  uploadFailed:
+    'Datei {{number}} von {{total}} wurde nicht gesendet, Ihr Entwurf bleibt erhalten. {{reason}}',
+  sendFailed:
+    'Der Ort wurde nicht gesendet. Ihr Entwurf bleibt erhalten: Öffnen Sie ihn und versuchen Sie es erneut.',
+  stillSending: {
+    title: 'Wird noch gesendet',
+    message: 'Das Formular öffnet sich, sobald Ihre letzten Änderungen gesendet sind.',
+  },
+  pending: {
+    proposal: 'Dieser Vorschlag wartet auf die Prüfung. Sie können ihn noch ändern.',
+    editor: 'Dies ist ein Vorschlag. Er wird erst öffentlich, wenn Sie ihn freigeben.',
+  },
+  errors: {
+    saveAfterApproval:
+      'Nicht gesendet: Der Ort ist schon freigegeben. Der Text bleibt auf diesem Gerät.',
+    alreadyApproved: 'Das Museum hat den Ort freigegeben. Nur die Redaktion kann ihn noch ändern.',
+    importedIdTaken: 'In diesem Thema gibt es schon einen Ort mit derselben ID aus einem Import.',
+    limitReached:
+      '{{max}} Ihrer Vorschläge warten auf die Prüfung. Bitte senden Sie diesen später.',
+  },
+  draft: {
+    restored: 'Ihre nicht gesendeten Änderungen wurden wiederhergestellt.',
+    storageFailed:
+      'Der Entwurf lässt sich auf diesem Gerät nicht speichern. Lassen Sie die App bis zum Senden geöffnet.',
+    footnote: {
+      proposal: 'Ihr Entwurf bleibt auf diesem Gerät, bis Sie ihn einreichen.',
+      editor: 'Ihre Änderungen bleiben auf diesem Gerät, bis Sie sie speichern.',
+    },
+    discard: 'Änderungen verwerfen',
+    discardTitle: 'Änderungen verwerfen?',
+    discardMessage: 'Alles, was Sie noch nicht gesendet haben, wird von diesem Gerät entfernt.',
+    discardConfirm: 'Verwerfen',
+  },
+  conflict: {
+    title: 'Der Ort wurde geändert',
+    message:
+      'Jemand hat ihn geändert, während Sie ihn bearbeitet haben. Deshalb wurde nichts gespeichert. Sie können Ihre Änderungen in die neue Fassung übernehmen und das Ergebnis prüfen. Haben Sie beide dasselbe Feld geändert, gilt Ihre Eingabe.',
+    merge: 'Meine Änderungen übernehmen',
+    discard: 'Meine Änderungen verwerfen',
+  },
+  archive: {
+    button: 'Ort archivieren',
+    title: 'Ort archivieren?',
+    message: 'Er ist dann nicht mehr öffentlich. Sie können ihn jederzeit wiederherstellen.',
+    tours_one: 'Er ist Station in {{count}} Tour. Deren Route wird ohne ihn neu berechnet.',
+    tours_other: 'Er ist Station in {{count}} Touren. Deren Routen werden ohne ihn neu berechnet.',
+    confirm: 'Archivieren',
+    done: 'Ort archiviert',
+    notice: 'Dieser Ort ist archiviert und nicht öffentlich.',
+  },
+  restore: {
+    button: 'Ort wiederherstellen',
+    title: 'Ort wiederherstellen?',
+    message: 'Er wird wieder öffentlich und kehrt in seine Touren zurück.',
+    confirm: 'Wiederherstellen',
+    done: 'Ort wiederhergestellt',
+  },
+  list: {
+    title: 'Orte',
+    create: 'Neuer Ort',
+    edit: 'Ort bearbeiten',
+    search: 'Titel, Adresse oder ID',
+    allTopics: 'Alle Themen',
+    inDraftTopic: 'Thema nicht veröffentlicht',
+    draftTopic: '{{title}} (Entwurf)',
+    status: 'Status',
+    anyStatus: 'Jeder Status',
+    unsaved: 'Nicht gespeicherte Änderungen',
+    empty: {
+      title: 'Noch keine Orte',
+      message: 'Legen Sie den ersten Ort an oder importieren Sie eine Tabelle.',
+    },
+    noMatch: {
+      title: 'Kein passender Ort',
+      message: 'Versuchen Sie weniger Wörter, ein anderes Thema oder einen anderen Status.',
+    },
+  },
+};

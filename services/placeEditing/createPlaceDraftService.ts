@@ -1,0 +1,117 @@
+import { createStore } from 'zustand';
+
+import { createPlaceDraftStore } from '@/store/placeDraftStore';
+import type {
+  PlaceDraft,
+  PlaceFormMode,
+  PlaceFormValues,
+  PlaceVersion,
+} from '@/types/placeEditing';
+import { ignoreError } from '@/utils/ignoreError';
+import { isEqualValue } from '@/utils/placeEditing/placeValues';
+
+import type { AccountService } from '../account/createAccountService';
+import type { CoreServices } from '../createCoreServices';
+import { PLACE_ENDPOINTS } from './placeEndpoints';
+import { sendDraft, type UploadProgress } from './sendDraft';
+
+const DIRECTORY = 'place-drafts';
+const toStatePath = (storeName: string) => `${storeName}.json`;
+
+export interface DraftIdentifier {
+  userId: string;
+  mode: PlaceFormMode;
+  /** Null for a new place, of which each account has one draft per mode. */
+  placeId: string | null;
+}
+
+export const toDraftKey = ({ userId, mode, placeId }: DraftIdentifier) =>
+  `${userId}/${mode}/${placeId ?? 'new'}`;
+
+/** Keeps each account's unsent edits of places and proposals, with copies of their files. */
+export function createPlaceDraftService(core: CoreServices, account: AccountService) {
+  const { files } = core.adapters;
+  const storageStatus = createStore(() => ({ hasError: false }));
+  // A file, because Android's key-value storage cannot read back a value of more than 2 MB.
+  const store = createPlaceDraftStore({
+    getItem: (name) => files.readText(toStatePath(name)),
+    removeItem: (name) => files.remove(toStatePath(name)),
+    setItem: (name, text) =>
+      writeState(name, text).then(
+        () => storageStatus.setState({ hasError: false }),
+        () => storageStatus.setState({ hasError: true }),
+      ),
+  });
+
+  async function writeState(name: string, text: string): Promise<void> {
+    if (store.hasReadError()) throw new Error(`Writing would replace the unread ${name}`);
+    await files.writeText(toStatePath(name), text);
+  }
+
+  function removeDrafts(isRemoved: (key: string) => boolean): void {
+    const entries = Object.entries(store.getState().drafts);
+    store.setState({ drafts: Object.fromEntries(entries.filter(([key]) => !isRemoved(key))) });
+  }
+
+  account.onAccountDeleted(async (userId) => {
+    await store.hydration;
+    removeDrafts((key) => key.startsWith(`${userId}/`));
+    await files.remove(`${DIRECTORY}/${userId}`);
+  });
+
+  function openDraft(address: DraftIdentifier) {
+    const key = toDraftKey(address);
+    const directoryPath = `${DIRECTORY}/${key}`;
+    const read = (): PlaceDraft | undefined => store.getState().drafts[key];
+    const write = (draft: PlaceDraft) =>
+      store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
+
+    function buildDraft(base: PlaceVersion, values: PlaceFormValues): PlaceDraft {
+      // react-hook-form mutates `values` after passing it to a subscriber.
+      return {
+        uploadedIds: {},
+        lastAttempt: null,
+        ...read(),
+        base,
+        values: structuredClone(values),
+      };
+    }
+
+    function save(base: PlaceVersion, values: PlaceFormValues): void {
+      if (!isEqualValue(values, base.values)) write(buildDraft(base, values));
+      else if (read()) removeDrafts((candidate) => candidate === key);
+    }
+
+    async function discard(): Promise<void> {
+      removeDrafts((candidate) => candidate === key);
+      await files.remove(directoryPath).catch(ignoreError);
+    }
+
+    async function submit(
+      base: PlaceVersion,
+      values: PlaceFormValues,
+      onProgress: (progress: UploadProgress | null) => void,
+    ): Promise<void> {
+      const draft = buildDraft(base, values);
+      write(draft);
+      await sendDraft(core, {
+        userId: address.userId,
+        endpoint: PLACE_ENDPOINTS[address.mode],
+        draft,
+        onProgress,
+        onDraftChange(changes) {
+          const storedDraft = read();
+          if (storedDraft?.base.placeId === base.placeId) write({ ...storedDraft, ...changes });
+        },
+      });
+      // The form may have been reopened and edited during a long upload.
+      if (isEqualValue(read()?.values, draft.values)) await discard();
+    }
+
+    return { key, directoryPath, read, save, discard, submit };
+  }
+
+  return { store, storageStatus, openDraft };
+}
+
+export type PlaceDraftHandle = ReturnType<ReturnType<typeof createPlaceDraftService>['openDraft']>;

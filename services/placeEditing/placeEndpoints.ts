@@ -1,0 +1,32 @@
+import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
+import { toPlaceInput, toProposalInput, type SaveMetadata } from '@/utils/placeEditing/placeInputs';
+import { toPlaceVersion, toProposalVersion } from '@/utils/placeEditing/placeVersions';
+
+import type { ApiClient } from '../api/client';
+import { fetchEditablePlace, savePlace } from '../api/editablePlaces';
+import { fetchProposal, submitProposal } from '../api/proposals';
+
+export interface PlaceEndpoint {
+  fetchVersion(client: ApiClient, placeId: string): Promise<PlaceVersion>;
+  save(
+    client: ApiClient,
+    placeId: string,
+    values: PlaceFormValues,
+    metadata: SaveMetadata,
+  ): Promise<void>;
+}
+
+export const PLACE_ENDPOINTS: Record<PlaceFormMode, PlaceEndpoint> = {
+  proposal: {
+    fetchVersion: async (client, placeId) =>
+      toProposalVersion(await fetchProposal(client, placeId)),
+    save: (client, placeId, values, metadata) =>
+      submitProposal(client, placeId, toProposalInput(values, metadata)),
+  },
+  editor: {
+    fetchVersion: async (client, placeId) =>
+      toPlaceVersion(await fetchEditablePlace(client, placeId)),
+    save: (client, placeId, values, metadata) =>
+      savePlace(client, placeId, toPlaceInput(values, metadata)),
+  },
+};

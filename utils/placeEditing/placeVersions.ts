@@ -1,0 +1,67 @@
+import type { Language } from '@/types/language';
+import type { EditablePlace, PlaceVersion, Proposal } from '@/types/placeEditing';
+
+import { toMediaItem, toTranslatedText, toYearText } from '../forms/formValues';
+
+export function createNewVersion(placeId: string, language: Language): PlaceVersion {
+  return {
+    placeId,
+    revision: 0,
+    lastMutationId: null,
+    status: null,
+    rejectReason: null,
+    isGeocoded: false,
+    tourCount: 0,
+    values: {
+      language,
+      title: toTranslatedText(),
+      summary: toTranslatedText(),
+      body: toTranslatedText(),
+      topicId: '',
+      category: '',
+      periodStart: '',
+      periodEnd: '',
+      position: null,
+      address: '',
+      credit: '',
+      sourceUrl: '',
+      media: [],
+    },
+  };
+}
+
+export function toPlaceVersion(place: EditablePlace, language: Language = 'de'): PlaceVersion {
+  const { revision, lastMutationId, status, rejectReason, isGeocoded, tourCount } = place;
+  const values = {
+    language,
+    title: toTranslatedText(place.title),
+    summary: toTranslatedText(place.summary),
+    body: toTranslatedText(place.body),
+    topicId: place.topicId,
+    category: place.category,
+    periodStart: toYearText(place.periodStart),
+    periodEnd: toYearText(place.periodEnd),
+    position: { lat: place.lat, lon: place.lon },
+    address: place.address ?? '',
+    credit: place.credit ?? '',
+    sourceUrl: place.sourceUrl ?? '',
+    media: place.media.map(toMediaItem),
+  };
+  const placeId = place.id;
+  return { placeId, revision, lastMutationId, status, rejectReason, isGeocoded, tourCount, values };
+}
+
+export function toProposalVersion(proposal: Proposal): PlaceVersion {
+  const language = proposal.submittedLanguage;
+  const toSingleLanguage = (text: string | null) => ({ de: null, en: null, [language]: text });
+  const place = {
+    ...proposal,
+    title: toSingleLanguage(proposal.title),
+    summary: toSingleLanguage(null),
+    body: toSingleLanguage(proposal.body),
+    media: proposal.media.map((media) => ({ ...media, caption: toSingleLanguage(media.caption) })),
+    isGeocoded: false,
+    tourCount: 0,
+  };
+  return toPlaceVersion(place, language);
+}
