@@ -83,7 +83,7 @@ async function resolveStops(run: ImportRun, tour: TourEntry): Promise<StopInput[
 
 async function importTour(run: ImportRun, entry: unknown): Promise<ImportOutcome> {
   const tour = parseInput(tourEntrySchema, entry, 'tour');
-  const plan = await planTourStops(run.context, await resolveStops(run, tour));
+  const plan = await planTourStops(run.context, await resolveStops(run, tour), tour.language);
   const importHash = calculateImportHash({ ...tour, stops: plan.stops });
 
   return runInTransaction(run.context.pool, async (transaction) => {

@@ -19,7 +19,7 @@ const maneuverSchema = z
   ])
   .meta({ id: 'Maneuver' });
 
-const routeStepSchema = z
+export const routeStepSchema = z
   .object({
     instruction: z.string(),
     spokenInstruction: z.string(),

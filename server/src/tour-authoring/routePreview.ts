@@ -10,7 +10,7 @@ export async function previewTourRoute(
   placeIds: string[],
 ): Promise<RoutePreview> {
   const stops = placeIds.map((placeId) => ({ id: randomUUID(), placeId }));
-  const { route } = await planTourStops(context, stops);
+  const { route } = await planTourStops(context, stops, 'de');
   return {
     distanceM: route.distanceM,
     durationMin: route.durationMin,

@@ -73,7 +73,7 @@ export async function saveTour(
 ): Promise<AuthoredTour> {
   const { author, tourId } = request;
   const curated = author.ownerId === null;
-  const plan = await planTourStops(context, input.stops);
+  const plan = await planTourStops(context, input.stops, input.language);
 
   return runInTransaction(context.pool, async (transaction) => {
     const readTour = () => getAuthoredTour(transaction, request);

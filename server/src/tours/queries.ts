@@ -99,12 +99,14 @@ export function listVisibleStopRows(
                stop.id, stop.place_id AS "placeId", stop.note,
                build_media_json(audio, $2) AS audio, track.transcript,
                json_build_object(
-                 'lat', coalesce(stop.route_lat, stop.lat), 'lon', coalesce(stop.route_lon, stop.lon)
+                 'lat', coalesce(stop.route_lat, place.lat), 'lon', coalesce(stop.route_lon, place.lon)
                ) AS "routePoint",
                stop.polyline_index AS "polylineIndex",
-               stop.leg_distance_m AS "legDistanceM", stop.is_straight_leg AS "isStraightLeg"
+               stop.leg_distance_m AS "legDistanceM", stop.is_straight_leg AS "isStraightLeg",
+               stop.leg_steps AS "legSteps"
              FROM tours AS tour
-             JOIN visible_tour_stops AS stop ON stop.tour_id = tour.id
+             JOIN tour_stops AS stop ON stop.tour_id = tour.id
+             JOIN published_places AS place ON place.id = stop.place_id
              ${TRACK_JOIN}
              WHERE tour.id = $1
              ORDER BY stop.sort_index`,

@@ -5,6 +5,7 @@ import { createPageSchema } from '../http/paging.js';
 import { coordinateSchema } from '../http/schemas.js';
 import { nullableMediaSchema } from '../media/schemas.js';
 import { placeContentSchema } from '../places/schemas.js';
+import { routeStepSchema } from '../routing/schemas.js';
 
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
@@ -39,6 +40,12 @@ export const tourStopSchema = z
     polylineIndex: z.int().describe("The index of routePoint in the tour's polyline."),
     legDistanceM: z.int().describe('The walk from the previous stop; 0 for the first stop.'),
     isStraightLeg: z.boolean().describe('True when no route leads here from the previous stop.'),
+    legSteps: z
+      .array(routeStepSchema)
+      .optional()
+      .describe(
+        "The turns from the previous stop, in the tour's language. Their polylineIndex refers to the tour's polyline. Empty for the first stop and a straight leg; absent from bundles of release 1.0.0.",
+      ),
   })
   .meta({ id: 'TourStop' });
 

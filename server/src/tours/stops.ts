@@ -2,6 +2,7 @@ import type pg from 'pg';
 
 import type { ServiceContext } from '../context.js';
 import { executeStatement, queryRows } from '../database/queries.js';
+import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
 import { planWalkingRoute, storeWalkingRoute, type WalkingRoute } from './walkingRoute.js';
 
@@ -24,6 +25,7 @@ export interface TourPlan {
 export async function planTourStops(
   { pool, routingEngine }: Pick<ServiceContext, 'pool' | 'routingEngine'>,
   stops: StopInput[],
+  language: Language,
 ): Promise<TourPlan> {
   const rows = await queryRows<Coordinate & { id: string; stopIndex: number }>(
     pool,
@@ -38,7 +40,7 @@ export async function planTourStops(
   return {
     stops,
     hiddenStops: stops.filter((_stop, index) => !visibleIndexes.has(index)),
-    route: await planWalkingRoute(routingEngine, inputs),
+    route: await planWalkingRoute(routingEngine, inputs, language),
   };
 }
 

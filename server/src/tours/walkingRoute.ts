@@ -2,6 +2,7 @@ import type pg from 'pg';
 
 import type { ServiceContext } from '../context.js';
 import { executeStatement, queryExists, queryRows, runInTransaction } from '../database/queries.js';
+import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
 import { MINUTES_PER_STOP, WALKING_SPEED_KMH } from '../limits.js';
 import type { RoutingEngine } from '../routing/engine.js';
@@ -16,9 +17,17 @@ export function calculateTourDurationMin(distanceM: number, stopCount: number): 
   return Math.round(distanceM / METERS_PER_MINUTE) + stopCount * MINUTES_PER_STOP;
 }
 
-export async function planWalkingRoute(routingEngine: RoutingEngine, inputs: RouteInput[]) {
+export async function planWalkingRoute(
+  routingEngine: RoutingEngine,
+  inputs: RouteInput[],
+  language: Language,
+) {
   const points = inputs.map(({ lat, lon }) => ({ lat, lon }));
-  const { polyline, distanceM, legs, routePoints } = await computeTourRoute(routingEngine, points);
+  const { polyline, distanceM, legs, routePoints } = await computeTourRoute(
+    routingEngine,
+    points,
+    language,
+  );
   return {
     inputs,
     polyline,
@@ -30,6 +39,7 @@ export async function planWalkingRoute(routingEngine: RoutingEngine, inputs: Rou
       polylineIndex: legs[index]?.polylineIndex ?? Math.max(0, polyline.length - 1),
       legDistanceM: legs[index - 1]?.distanceM ?? 0,
       isStraightLeg: legs[index - 1]?.isStraightLine ?? false,
+      legSteps: legs[index - 1]?.steps ?? [],
     })),
   };
 }
@@ -59,10 +69,11 @@ export async function storeWalkingRoute(
     transaction,
     `UPDATE tour_stops
      SET route_lat = stop.lat, route_lon = stop.lon, polyline_index = stop."polylineIndex",
-         leg_distance_m = stop."legDistanceM", is_straight_leg = stop."isStraightLeg"
+         leg_distance_m = stop."legDistanceM", is_straight_leg = stop."isStraightLeg",
+         leg_steps = stop."legSteps"
      FROM jsonb_to_recordset($2) AS stop (
        id uuid, lat float8, lon float8,
-       "polylineIndex" integer, "legDistanceM" integer, "isStraightLeg" boolean)
+       "polylineIndex" integer, "legDistanceM" integer, "isStraightLeg" boolean, "legSteps" jsonb)
      WHERE tour_stops.tour_id = $1 AND tour_stops.id = stop.id`,
     [tourId, JSON.stringify(route.stops)],
   );
@@ -76,13 +87,19 @@ export async function refreshStaleTourRoutes({
   pool,
   routingEngine,
 }: Pick<ServiceContext, 'pool' | 'routingEngine'>): Promise<number> {
-  const staleTours = await queryRows<{ id: string; inputHash: string; stops: RouteInput[] }>(
+  const staleTours = await queryRows<{
+    id: string;
+    inputHash: string;
+    language: Language;
+    stops: RouteInput[];
+  }>(
     pool,
-    `SELECT tour_id AS id, input_hash AS "inputHash", stops FROM tour_route_inputs
-     WHERE route_input_hash IS DISTINCT FROM input_hash`,
+    `SELECT tour_id AS id, input_hash AS "inputHash", stops, language
+     FROM tour_route_inputs JOIN tours ON tours.id = tour_id
+     WHERE tours.route_input_hash IS DISTINCT FROM input_hash`,
   );
   for (const tour of staleTours) {
-    const route = await planWalkingRoute(routingEngine, tour.stops);
+    const route = await planWalkingRoute(routingEngine, tour.stops, tour.language);
     await runInTransaction(pool, async (transaction) => {
       await executeStatement(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tour.id]);
       // A concurrent write that changed the stops has stored its own route.

@@ -69,16 +69,17 @@ describe('with streets', () => {
 
   test('a tour reports where each stop meets the street', async () => {
     const besideMainkai = { lat: 50.1086, lon: 8.683 };
-    const route = await computeTourRoute(server.context.routingEngine, [
-      besideMainkai,
-      ABOVE_STEPS,
-    ]);
+    const route = await computeTourRoute(
+      server.context.routingEngine,
+      [besideMainkai, ABOVE_STEPS],
+      'de',
+    );
     expect(route.routePoints[0]?.lat).toBeCloseTo(50.109, 5);
   });
 
   test('a tour keeps its other legs when one stop has no route', async () => {
     const stops = [ON_MAINKAI, ON_BERLINER_STRASSE, FAR_FROM_STREETS];
-    const route = await computeTourRoute(server.context.routingEngine, stops);
+    const route = await computeTourRoute(server.context.routingEngine, stops, 'de');
     expect(route.legs.map((leg) => leg.isStraightLine)).toEqual([false, true]);
     expect(route.polyline.slice(route.legs[1]?.polylineIndex)).toEqual(route.routePoints.slice(1));
     expect(route.routePoints[2]).toEqual(FAR_FROM_STREETS);
@@ -94,7 +95,13 @@ describe('without streets', () => {
   });
 
   test('a tour consists of straight lines', async () => {
-    const route = await computeTourRoute(server.context.routingEngine, [BELOW_STEPS, ABOVE_STEPS]);
-    expect(route.legs).toEqual([{ distanceM: 111, polylineIndex: 0, isStraightLine: true }]);
+    const route = await computeTourRoute(
+      server.context.routingEngine,
+      [BELOW_STEPS, ABOVE_STEPS],
+      'de',
+    );
+    expect(route.legs).toEqual([
+      { distanceM: 111, polylineIndex: 0, isStraightLine: true, steps: [] },
+    ]);
   });
 });

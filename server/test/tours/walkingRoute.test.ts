@@ -23,10 +23,11 @@ async function saveTour({ pool, context, api }: TestServer, positions: Coordinat
   const plan = await planTourStops(
     context,
     places.map((place) => ({ id: randomUUID(), placeId: place.id })),
+    'de',
   );
   await runInTransaction(pool, (transaction) => replaceTourStops(transaction, id, plan));
   const getTour = async () => tourSchema.parse((await api.get(`/tours/${id}`).expect(200)).body);
-  return { placeIds: places.map((place) => place.id), getTour };
+  return { id, placeIds: places.map((place) => place.id), getTour };
 }
 
 describe('with streets', () => {
@@ -49,6 +50,28 @@ describe('with streets', () => {
     expect(stops.map((stop) => polyline[stop.polylineIndex])).toEqual(
       stops.map((stop) => stop.routePoint),
     );
+  });
+
+  it("stores each leg's steps, which index the tour's polyline", async () => {
+    const { stops } = await (
+      await saveTour(server, [NORTH_EAST, SOUTH_EAST, SOUTH_WEST])
+    ).getTour();
+    expect(stops[0]?.legSteps).toEqual([]);
+    expect(stops[2]?.legSteps).toMatchObject([
+      { maneuver: 'depart', streetName: 'Mainkai', polylineIndex: stops[1]?.polylineIndex },
+      { maneuver: 'arrive', polylineIndex: stops[2]?.polylineIndex },
+    ]);
+  });
+
+  it("gives a tour that was stored without steps its steps, in the tour's language", async () => {
+    const { id, getTour } = await saveTour(server, [SOUTH_WEST, SOUTH_EAST]);
+    await server.pool.query(`UPDATE tour_stops SET leg_steps = '[]' WHERE tour_id = $1`, [id]);
+    await server.pool.query(
+      `UPDATE tours SET language = 'en', route_input_hash = NULL WHERE id = $1`,
+      [id],
+    );
+    await refreshStaleTourRoutes(server.context);
+    expect((await getTour()).stops[1]?.legSteps?.[0]?.instruction).toBe('Walk east on Mainkai.');
   });
 
   it('marks a leg without a route as a straight line', async () => {
