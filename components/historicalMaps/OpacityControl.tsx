@@ -41,6 +41,7 @@ export function OpacityControl({ historicalMap }: { historicalMap: HistoricalMap
           {opacityText} · {historicalMap.credit}
         </AppText>
         <IconButton
+          isRepeatable
           icon="remove-circle-outline"
           color="textSecondary"
           label={t('historicalMaps.decreaseOpacity')}
@@ -48,6 +49,7 @@ export function OpacityControl({ historicalMap }: { historicalMap: HistoricalMap
           onPress={() => stepOpacity(-OPACITY_STEP)}
         />
         <IconButton
+          isRepeatable
           icon="add-circle-outline"
           color="textSecondary"
           label={t('historicalMaps.increaseOpacity')}

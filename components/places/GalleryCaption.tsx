@@ -35,12 +35,14 @@ export function GalleryCaption({ images, index, onIndexChange }: GalleryProps) {
       {hasSeveralImages && (
         <View style={styles.buttons}>
           <IconButton
+            isRepeatable
             icon="chevron-back"
             label={t('places.previousPicture')}
             disabled={index === 0}
             onPress={() => showImage(index - 1)}
           />
           <IconButton
+            isRepeatable
             icon="chevron-forward"
             label={t('places.nextPicture')}
             disabled={index === images.length - 1}

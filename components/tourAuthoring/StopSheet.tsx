@@ -68,6 +68,7 @@ export function StopSheet({ editedTour, stop, edits, onClose }: StopSheetProps) 
       <View style={styles.buttons}>
         <Button
           variant="secondary"
+          isRepeatable
           icon="arrow-up"
           label={t('tourAuthoring.stop.moveUp')}
           disabled={index === 0}
@@ -76,6 +77,7 @@ export function StopSheet({ editedTour, stop, edits, onClose }: StopSheetProps) 
         />
         <Button
           variant="secondary"
+          isRepeatable
           icon="arrow-down"
           label={t('tourAuthoring.stop.moveDown')}
           disabled={index === stops.length - 1}

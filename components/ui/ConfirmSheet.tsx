@@ -40,12 +40,13 @@ export function ConfirmSheet({
       <Button
         label={cancelLabel ?? t('common.cancel')}
         variant="text"
+        disabled={isLoading}
         onPress={sheetProps.onClose}
       />
     </>
   );
   return (
-    <Sheet {...sheetProps} footer={footer}>
+    <Sheet {...sheetProps} isLocked={isLoading} footer={footer}>
       {message ? <AppText color="textSecondary">{message}</AppText> : null}
       {children}
     </Sheet>

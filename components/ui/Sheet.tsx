@@ -10,6 +10,7 @@ import { useIsScreenHidden } from '@/context/ScreenHiddenContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
+import { guardPress } from './guardPress';
 import { IconButton } from './IconButton';
 
 export interface SheetProps {
@@ -22,6 +23,8 @@ export interface SheetProps {
 interface SheetLayoutProps extends PropsWithChildren<SheetProps> {
   /** False when `children` is a list. The sheet then takes its maximum height. */
   isScrollable?: boolean;
+  /** True while a request is under way that closing would not stop. */
+  isLocked?: boolean;
   footer?: ReactNode;
 }
 
@@ -30,6 +33,7 @@ export function Sheet({
   title,
   onClose,
   isScrollable = true,
+  isLocked = false,
   footer,
   children,
 }: SheetLayoutProps) {
@@ -41,20 +45,26 @@ export function Sheet({
   const [contentHeight, setContentHeight] = useState(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
   const hasHiddenContent = contentHeight > visibleHeight + SPACING.sm;
+  const requestClose = () => isLocked || onClose();
   return (
     <Modal
       aria-label={title}
       visible={isVisible && !isScreenHidden}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
       animationType={isMotionReduced ? 'none' : 'fade'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={guardPress(requestClose)}
+          style={StyleSheet.absoluteFill}
+        />
         <View
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={[
             styles.sheet,
             !isScrollable && styles.expanded,
@@ -65,7 +75,12 @@ export function Sheet({
             <AppText role="heading" variant="cardTitle" numberOfLines={3} style={styles.expanded}>
               {title}
             </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              disabled={isLocked}
+              onPress={onClose}
+            />
           </View>
           {isScrollable ? (
             <ScrollView

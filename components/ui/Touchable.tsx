@@ -8,16 +8,27 @@ import {
 
 import { MIN_TOUCH_SIZE } from '@/config/theme';
 
+import { guardPress } from './guardPress';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Counts both taps of a double tap, as a stepper must. */
+  isRepeatable?: boolean;
 }
 
-/** The base of every control: a button role, the minimum touch size and a pressed state. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+/** The base of every control: a button role, the minimum size, a pressed state, no double taps. */
+export function Touchable({
+  style,
+  disabled,
+  isRepeatable,
+  onPress,
+  ...pressableProps
+}: TouchableProps) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={guardPress(onPress, isRepeatable)}
       {...pressableProps}
       style={({ pressed }) => [
         styles.base,

@@ -9,6 +9,7 @@ import type { Schemas } from '@/types/api';
 import type { Camera, Coordinate } from '@/types/geo';
 import type { Language } from '@/types/language';
 
+import { delayRepeatedClicks } from './delayRepeatedClicks';
 import { API_URL, PREVIEW_URL } from './settings';
 
 export interface DeviceOptions {
@@ -92,6 +93,7 @@ export class Device {
         origins: [{ origin: previewUrl, localStorage: createLocalStorage(options, apiUrl) }],
       },
     });
+    await delayRepeatedClicks(context);
     return new Device(await context.newPage(), apiUrl);
   }
 
