@@ -1,6 +1,6 @@
+import PQueue from 'p-queue';
 import type pg from 'pg';
 
-import { createSerialQueue } from '../serialQueue.js';
 import { queryRows } from './queries.js';
 
 // Reads queue behind one another, so one on a dead connection must not wait forever.
@@ -15,13 +15,15 @@ export function createSharedReader<Row extends pg.QueryResultRow>(
   statement: { name: string; text: string },
 ): () => Promise<Row[]> {
   const timedStatement = { ...statement, query_timeout: QUERY_TIMEOUT_MS };
-  const enqueueRead = createSerialQueue();
+  const queue = new PQueue({ concurrency: 1 });
   let queuedRead: Promise<Row[]> | null = null;
 
-  function startRead() {
+  async function startRead() {
+    // An idle queue starts a task synchronously, before `queuedRead` is assigned.
+    await Promise.resolve();
     queuedRead = null;
     return queryRows<Row>(pool, timedStatement);
   }
 
-  return () => (queuedRead ??= enqueueRead(startRead));
+  return () => (queuedRead ??= queue.add(startRead));
 }

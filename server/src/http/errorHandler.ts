@@ -51,6 +51,8 @@ function convertToApiError(error: unknown): ApiError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
+    // Queued work was dropped because its client had disconnected.
+    if (response.closed && Object(error).name === 'AbortError') return;
     if (response.headersSent) {
       // Passing the error on would print it to stderr, unstructured and unfiltered.
       logger.error({ err: error }, 'Response failed');

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
+import { createBoundedQueue } from '../boundedQueue.js';
 import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
-import { createSerialQueue } from '../serialQueue.js';
 
 // Sharp on a 3× phone screen, with some room to zoom.
 const DISPLAY_SIZE_PX = 1920;
@@ -16,7 +16,11 @@ const MAX_CONCURRENT_PIXEL_COUNT = 10_000_000;
 // large progressive JPEG. The setting applies to the whole process.
 sharp.cache(false);
 
-const enqueueLargeImage = createSerialQueue();
+const enqueueLargeImage = createBoundedQueue({
+  name: 'large image',
+  concurrency: 1,
+  maxWaitingCount: 100,
+});
 
 function assertWithinLimit(value: number, limit: number, unit: string): void {
   if (value > limit) {

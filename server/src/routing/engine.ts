@@ -1,12 +1,12 @@
 import type { Actor } from '@valhallajs/valhallajs';
 
+import { createBoundedQueue } from '../boundedQueue.js';
 import type { ServiceContext } from '../context.js';
 import { createSharedReader } from '../database/sharedReader.js';
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
 import { WALKING_SPEED_KMH } from '../limits.js';
-import { createSerialQueue } from '../serialQueue.js';
 import { isExistingPath } from '../storage/files.js';
 import { openGraph } from '../streets/graph.js';
 import { findStreetVersion, STREET_VERSION_STATEMENT } from '../streets/queries.js';
@@ -40,7 +40,11 @@ export function createRoutingEngine({
   config,
 }: Pick<ServiceContext, 'pool' | 'config'>): RoutingEngine {
   let loaded: { version: string; actor: Actor } | null = null;
-  const enqueueLongRoute = createSerialQueue();
+  const enqueueLongRoute = createBoundedQueue({
+    name: 'route',
+    concurrency: 1,
+    maxWaitingCount: 100,
+  });
   const readStreetVersion = createSharedReader<{ version: string }>(pool, STREET_VERSION_STATEMENT);
 
   const getGraphPath = (version: string) =>

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { extname } from 'node:path';
 
-import { createSerialQueue } from '../../serialQueue.js';
+import { createBoundedQueue } from '../../boundedQueue.js';
 import { ImportFileError, createTooLargeError } from '../errors.js';
 import { isZipArchive } from './fileFormat.js';
 import { encodeRowBatches, type BatchedPlaceTable } from './rowBatches.js';
@@ -55,7 +55,11 @@ function forkWorker(
 }
 
 // One worker at a time, so that simultaneous requests do not add up their memory.
-const enqueueWorker = createSerialQueue();
+const enqueueWorker = createBoundedQueue({
+  name: 'spreadsheet',
+  concurrency: 1,
+  maxWaitingCount: 20,
+});
 
 /** Reads a small CSV file in this process, which takes less time than starting a worker. */
 export async function loadPlaceTable(file: Buffer): Promise<BatchedPlaceTable> {
