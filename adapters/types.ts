@@ -33,27 +33,37 @@ export interface BackgroundTaskAdapter {
   setSyncScheduled(isScheduled: boolean): Promise<void>;
 }
 
-export interface AudioTrack {
-  uri: string;
+export interface LockScreenMetadata {
   title: string;
   albumTitle: string;
   artworkUri: string | null;
 }
 
+export interface AudioTrack extends LockScreenMetadata {
+  uri: string;
+}
+
 export interface AudioStatus {
-  /** `paused` includes pauses from the lock screen and from a call. */
+  /** `paused` includes external pauses: the lock screen, headphones, a call or another app. */
   state: 'loading' | 'playing' | 'paused' | 'ended' | 'failed';
   positionSec: number;
   durationSec: number;
 }
 
 export interface AudioAdapter {
-  /** Call it while the app is visible: iOS refuses to activate a session in the background. */
+  /** Rejects when the system refuses the session, as iOS does during a call. */
   activateSession(): Promise<void>;
   /** Stops playback and removes the lock-screen controls. */
   deactivateSession(): Promise<void>;
   /** Replaces the track and plays it. The status is `loading` until it plays or fails. */
   playTrack(track: AudioTrack): Promise<void>;
+  /**
+   * Unloads the track and shows `metadata` as paused on the lock screen, without sound or status
+   * events, until the next `playTrack` or `deactivateSession`. Requires an active session.
+   */
+  showPlayPrompt(metadata: LockScreenMetadata): Promise<void>;
+  /** Calls `listener` when the lock screen or headphones request playback during a play prompt. */
+  subscribeToPlayRequests(listener: () => void): Unsubscribe;
   resume(): Promise<void>;
   pause(): void;
   seekTo(positionSec: number): Promise<void>;
@@ -62,7 +72,10 @@ export interface AudioAdapter {
 }
 
 export interface SpeechAdapter {
-  /** Speaks at most 4,000 characters. Rejects when the speech engine fails. */
+  /**
+   * Speaks at most 4,000 characters. Resolves with `stopped` after `stop` and after an external
+   * pause. Rejects when the speech engine or the audio session fails.
+   */
   speak(text: string, language: Language): Promise<'done' | 'stopped'>;
   stop(): Promise<void>;
 }
@@ -135,6 +148,7 @@ export interface SystemAdapter {
   createUuid(): string;
   /** The phone's language codes in order of preference, such as `['de', 'en']`. */
   getLanguageCodes(): string[];
+  /** `notification` also vibrates with the screen locked. */
   triggerHaptic(kind: 'selection' | 'notification'): void;
   setKeepAwake(isEnabled: boolean): void;
   /** Replaces the action of Android's back button. */

@@ -1,182 +1,190 @@
-import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { AppState } from 'react-native';
+
+import { audioSystem, getFakePlayer, resetAudioSystem } from '@/test/nativeModules/expoAudio';
 
 import type { AudioStatus } from '../types';
 import { createAudioAdapter } from './audio';
+import { createAudioSession } from './audioSession';
 
-const mockPlayer = {
-  addListener: jest.fn(),
-  clearLockScreenControls: jest.fn(),
-  pause: jest.fn(),
-  play: jest.fn(),
-  replace: jest.fn(),
-  seekTo: jest.fn(),
-  setActiveForLockScreen: jest.fn(),
-  updateLockScreenMetadata: jest.fn(),
-};
-
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: jest.fn(() => mockPlayer),
-  setAudioModeAsync: jest.fn(async () => {}),
-  setIsAudioActiveAsync: jest.fn(async () => {}),
-}));
-jest.mock('@/modules/call-state', () => ({ callState: { isCallActive: () => true } }));
+jest.mock('expo-audio', () => jest.requireActual('@/test/nativeModules/expoAudio'));
+jest.mock('@/modules/call-state', () => ({}));
 
 const TRACK = { uri: 'file:///1.m4a', title: 'Stop 1', albumTitle: 'Tour', artworkUri: null };
-
-function emitPlayerStatus(changes: object) {
-  const listener = mockPlayer.addListener.mock.calls[0][1];
-  listener({
-    playing: false,
-    isLoaded: true,
-    didJustFinish: false,
-    error: null,
-    currentTime: 0,
-    duration: 90,
-    ...changes,
-  });
-}
+const PROMPT = { title: 'Stop 2 is waiting', albumTitle: 'Tour', artworkUri: null };
 
 async function startTrack() {
-  const adapter = createAudioAdapter();
+  const adapter = createAudioAdapter(createAudioSession());
   const statuses: AudioStatus[] = [];
   adapter.subscribe((status) => statuses.push(status));
+  await adapter.activateSession();
   await adapter.playTrack(TRACK);
-  return { adapter, getStatus: () => statuses.at(-1) };
+  return { adapter, player: getFakePlayer(), statuses, getState: () => statuses.at(-1)?.state };
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(resetAudioSystem);
 
-it('activates an exclusive session that plays in the background and in silent mode', async () => {
-  await createAudioAdapter().activateSession();
+describe('playback', () => {
+  it('does not start a track that was paused while the session activated', async () => {
+    const adapter = createAudioAdapter(createAudioSession());
+    const playback = Promise.all([adapter.activateSession(), adapter.playTrack(TRACK)]);
+    adapter.pause();
+    await playback;
 
-  expect(setAudioModeAsync).toHaveBeenCalledWith({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
-  });
-  expect(setIsAudioActiveAsync).toHaveBeenCalledWith(true);
-});
-
-it('plays only after a pending session activation has finished', async () => {
-  const adapter = createAudioAdapter();
-  await Promise.all([adapter.activateSession(), adapter.playTrack(TRACK)]);
-
-  const [activationOrder = Infinity] = jest.mocked(setIsAudioActiveAsync).mock.invocationCallOrder;
-  expect(mockPlayer.play.mock.invocationCallOrder[0]).toBeGreaterThan(activationOrder);
-});
-
-it('does not start a track that was paused while the session activated', async () => {
-  const adapter = createAudioAdapter();
-  const playback = Promise.all([adapter.activateSession(), adapter.playTrack(TRACK)]);
-  adapter.pause();
-  await playback;
-
-  expect(mockPlayer.play).not.toHaveBeenCalled();
-});
-
-it('plays every track on one player that keeps the session active', async () => {
-  const { adapter } = await startTrack();
-  await adapter.playTrack({ ...TRACK, uri: 'file:///2.m4a' });
-
-  expect(jest.mocked(createAudioPlayer).mock.calls).toEqual([
-    [null, { keepAudioSessionActive: true }],
-  ]);
-  expect(mockPlayer.replace).toHaveBeenLastCalledWith({ uri: 'file:///2.m4a' });
-});
-
-it('registers the lock-screen controls once and then updates their title', async () => {
-  const { adapter } = await startTrack();
-  await adapter.playTrack({ ...TRACK, title: 'Stop 2' });
-
-  expect(mockPlayer.setActiveForLockScreen).toHaveBeenCalledTimes(1);
-  expect(mockPlayer.updateLockScreenMetadata).toHaveBeenCalledWith(
-    expect.objectContaining({ title: 'Stop 2' }),
-  );
-});
-
-it('reports loading until the track plays', async () => {
-  const { getStatus } = await startTrack();
-
-  emitPlayerStatus({ playing: false });
-  expect(getStatus()?.state).toBe('loading');
-  emitPlayerStatus({ playing: true });
-  expect(getStatus()?.state).toBe('playing');
-});
-
-it('pauses at 0:42 for a call and continues from 0:42', async () => {
-  const { getStatus } = await startTrack();
-  emitPlayerStatus({ playing: true, currentTime: 42 });
-
-  emitPlayerStatus({ playing: false, currentTime: 42 });
-  expect(getStatus()).toEqual({ state: 'paused', positionSec: 42, durationSec: 90 });
-  emitPlayerStatus({ playing: true, currentTime: 42 });
-  expect(getStatus()).toEqual({ state: 'playing', positionSec: 42, durationSec: 90 });
-});
-
-it('does not report a stream that rebuffers on iOS as paused', async () => {
-  const { getStatus } = await startTrack();
-  emitPlayerStatus({ playing: true });
-  emitPlayerStatus({ playing: false, timeControlStatus: 'waitingToPlayAtSpecifiedRate' });
-
-  expect(getStatus()?.state).toBe('playing');
-});
-
-it.each([
-  ['ended', { didJustFinish: true }],
-  ['failed', { error: 'Source error' }],
-])('stays %s when an idle event follows', async (expectedState, event) => {
-  const { getStatus } = await startTrack();
-  emitPlayerStatus(event);
-  emitPlayerStatus({});
-
-  expect(getStatus()?.state).toBe(expectedState);
-});
-
-it('resumes an ended track from its start', async () => {
-  const { adapter } = await startTrack();
-  emitPlayerStatus({ didJustFinish: true, currentTime: 90 });
-  await adapter.resume();
-
-  expect(mockPlayer.seekTo).toHaveBeenCalledWith(0, 0, 0);
-  expect(mockPlayer.play).toHaveBeenCalledTimes(2);
-});
-
-it('reports a pause during loading', async () => {
-  const { adapter, getStatus } = await startTrack();
-  adapter.pause();
-
-  expect(getStatus()?.state).toBe('paused');
-});
-
-it('reports failure when the system refuses playback', async () => {
-  const { adapter, getStatus } = await startTrack();
-  mockPlayer.play.mockImplementationOnce(() => {
-    throw new Error('Session activation failed');
+    expect(getFakePlayer().playing).toBe(false);
   });
 
-  await expect(adapter.playTrack(TRACK)).rejects.toThrow('Session activation failed');
-  expect(getStatus()?.state).toBe('failed');
+  it('plays the next track on the same player', async () => {
+    const { adapter } = await startTrack();
+    await adapter.playTrack({ ...TRACK, uri: 'file:///2.m4a' });
+
+    expect(audioSystem.players).toMatchObject([
+      { source: { uri: 'file:///2.m4a' }, playing: true },
+    ]);
+  });
+
+  it('stays loading after an event that precedes playback', async () => {
+    const { player, getState } = await startTrack();
+    player.emitStatus({ playing: false });
+
+    expect(getState()).toBe('loading');
+  });
+
+  it('reports an external pause with its position', async () => {
+    const { player, statuses } = await startTrack();
+    player.emitStatus();
+    player.currentTime = 42;
+    player.setPlayingExternally(false);
+
+    expect(statuses.at(-1)).toEqual({ state: 'paused', positionSec: 42, durationSec: 90 });
+  });
+
+  it('does not report a stream that rebuffers on iOS as paused', async () => {
+    const { player, getState } = await startTrack();
+    player.emitStatus();
+    player.emitStatus({ playing: false, timeControlStatus: 'waitingToPlayAtSpecifiedRate' });
+
+    expect(getState()).toBe('playing');
+  });
+
+  it.each([
+    ['ended', { didJustFinish: true }],
+    ['failed', { error: 'Source error' }],
+  ])('stays %s when an idle event follows', async (expectedState, event) => {
+    const { player, getState } = await startTrack();
+    player.emitStatus({ playing: false, ...event });
+    player.emitStatus({ playing: false });
+
+    expect(getState()).toBe(expectedState);
+  });
+
+  it('resumes an ended track from its start', async () => {
+    const { adapter, player } = await startTrack();
+    player.currentTime = 90;
+    player.emitStatus({ didJustFinish: true });
+    await adapter.resume();
+
+    expect(player).toMatchObject({ currentTime: 0, playing: true });
+  });
+
+  it('reports a pause during loading', async () => {
+    const { adapter, getState } = await startTrack();
+    adapter.pause();
+
+    expect(getState()).toBe('paused');
+  });
 });
 
-it('restores the exclusive mode before the screen locks', async () => {
-  const { adapter } = await startTrack();
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('inactive');
-  await adapter.resume();
+describe('session', () => {
+  it('is exclusive while no other app plays', async () => {
+    await startTrack();
 
-  expect(setAudioModeAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ interruptionMode: 'doNotMix' }),
-  );
+    expect(audioSystem).toMatchObject({ interruptionMode: 'doNotMix', isSessionActive: true });
+  });
+
+  it('ducks another app that has taken the session from a locked phone', async () => {
+    const { adapter, player } = await startTrack();
+    audioSystem.blockedSessions = 'exclusive';
+    await adapter.playTrack({ ...TRACK });
+
+    expect([audioSystem.interruptionMode, player.playing]).toEqual(['duckOthers', true]);
+  });
+
+  it('ends the ducking when the track ends', async () => {
+    audioSystem.blockedSessions = 'exclusive';
+    const { player } = await startTrack();
+    player.emitStatus({ didJustFinish: true });
+    await flushPromises();
+
+    expect(audioSystem.isSessionActive).toBe(false);
+  });
+
+  it('stays active after a track while it is exclusive', async () => {
+    const { player } = await startTrack();
+    player.emitStatus({ didJustFinish: true });
+    await flushPromises();
+
+    expect(audioSystem.isSessionActive).toBe(true);
+  });
+
+  it('becomes exclusive again before the screen locks', async () => {
+    await startTrack();
+    audioSystem.interruptionMode = 'mixWithOthers';
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('inactive');
+    await flushPromises();
+
+    expect(audioSystem.interruptionMode).toBe('doNotMix');
+  });
+
+  it('fails the track when the system refuses every session', async () => {
+    const { adapter, getState } = await startTrack();
+    audioSystem.blockedSessions = 'all';
+
+    await expect(adapter.playTrack(TRACK)).rejects.toThrow('Session activation failed');
+    expect(getState()).toBe('failed');
+  });
 });
 
-it('removes the lock-screen controls with the session', async () => {
-  const { adapter } = await startTrack();
-  await adapter.deactivateSession();
+describe('lock screen', () => {
+  it('registers the controls once and then updates their title', async () => {
+    const { adapter, player } = await startTrack();
+    await adapter.playTrack({ ...TRACK, title: 'Stop 2' });
 
-  expect(mockPlayer.clearLockScreenControls).toHaveBeenCalled();
-  expect(setIsAudioActiveAsync).toHaveBeenCalledWith(false);
-});
+    expect(player).toMatchObject({ lockScreenRegistrationCount: 1, lockScreenTitle: 'Stop 2' });
+  });
 
-it('reads the call state from the native module', () => {
-  expect(createAudioAdapter().isCallActive()).toBe(true);
+  it('removes the controls with the session', async () => {
+    const { adapter, player } = await startTrack();
+    await adapter.deactivateSession();
+
+    expect([player.lockScreenTitle, audioSystem.isSessionActive]).toEqual([null, false]);
+  });
+
+  it('shows a play prompt without playing', async () => {
+    const { adapter, player } = await startTrack();
+    await adapter.showPlayPrompt(PROMPT);
+
+    expect(player).toMatchObject({ lockScreenTitle: PROMPT.title, playing: false });
+  });
+
+  it('reports Play during a prompt as one request', async () => {
+    const { adapter, player } = await startTrack();
+    const listener = jest.fn();
+    adapter.subscribeToPlayRequests(listener);
+    await adapter.showPlayPrompt(PROMPT);
+    player.setPlayingExternally(true);
+    player.emitStatus({ playing: true });
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not take a late event of the previous track for a play request', async () => {
+    const { adapter, player } = await startTrack();
+    const listener = jest.fn();
+    adapter.subscribeToPlayRequests(listener);
+    await adapter.showPlayPrompt(PROMPT);
+    player.emitStatus({ playing: true });
+
+    expect(listener).not.toHaveBeenCalled();
+  });
 });

@@ -1,5 +1,6 @@
 import type { Adapters } from '../types';
 import { createAudioAdapter } from './audio';
+import { createAudioSession } from './audioSession';
 import { backgroundTaskAdapter } from './backgroundTasks';
 import { createConnectivityAdapter } from './connectivity';
 import { fileAdapter } from './files';
@@ -14,8 +15,10 @@ import { tokenAdapter } from './token';
 import { uploadAdapter } from './upload';
 import { VideoView } from './VideoView';
 
+const audioSession = createAudioSession();
+
 export const deviceAdapters: Adapters = {
-  audio: createAudioAdapter(),
+  audio: createAudioAdapter(audioSession),
   backgroundTasks: backgroundTaskAdapter,
   connectivity: createConnectivityAdapter(),
   files: fileAdapter,
@@ -24,7 +27,7 @@ export const deviceAdapters: Adapters = {
   map: createMapAdapter(process.env.EXPO_PUBLIC_MAPKIT_API_KEY),
   pickers: pickerAdapter,
   sharing: sharingAdapter,
-  speech: createSpeechAdapter(),
+  speech: createSpeechAdapter(audioSession),
   system: systemAdapter,
   token: tokenAdapter,
   upload: uploadAdapter,

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { BackHandler } from 'react-native';
+import { AppState, BackHandler, Vibration } from 'react-native';
 
 import { systemAdapter } from './system';
 
@@ -25,10 +25,19 @@ it('lists the known language codes in order of preference', () => {
 it.each([
   ['selection', Haptics.selectionAsync],
   ['notification', Haptics.notificationAsync],
-] as const)('triggers the %s haptic', (kind, expectedFunction) => {
+] as const)('triggers the %s haptic in the foreground', (kind, expectedFunction) => {
+  AppState.currentState = 'active';
   systemAdapter.triggerHaptic(kind);
 
   expect(expectedFunction).toHaveBeenCalledTimes(1);
+});
+
+it('vibrates for a notification while the screen is locked', () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate');
+  AppState.currentState = 'background';
+  systemAdapter.triggerHaptic('notification');
+
+  expect(vibrate).toHaveBeenCalledTimes(1);
 });
 
 it('keeps an intercepted back press from the navigator', () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
-import { BackHandler } from 'react-native';
+import { AppState, BackHandler, Vibration } from 'react-native';
 
 import { ignoreError } from '@/utils/ignoreError';
 
@@ -16,6 +16,11 @@ export const systemAdapter: SystemAdapter = {
   getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
 
   triggerHaptic(kind) {
+    // The feedback generators of iOS work in the foreground only.
+    if (kind === 'notification' && AppState.currentState !== 'active') {
+      Vibration.vibrate();
+      return;
+    }
     const feedback =
       kind === 'selection'
         ? Haptics.selectionAsync()

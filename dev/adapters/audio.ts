@@ -1,4 +1,4 @@
-import type { AudioAdapter, AudioStatus, AudioTrack } from '@/adapters/types';
+import type { AudioAdapter, AudioStatus, AudioTrack, LockScreenMetadata } from '@/adapters/types';
 
 import type { Simulator } from '../simulator/types';
 
@@ -14,6 +14,7 @@ function getPlaybackState(player: HTMLAudioElement): AudioStatus['state'] {
 export function createAudioAdapter(simulator: Simulator): AudioAdapter {
   const player = new Audio();
   const listeners = new Set<(status: AudioStatus) => void>();
+  const playRequestListeners = new Set<() => void>();
   let track: AudioTrack | null = null;
   let isInterrupted = false;
 
@@ -29,6 +30,7 @@ export function createAudioAdapter(simulator: Simulator): AudioAdapter {
   }
 
   async function resume(): Promise<void> {
+    if (!track) return;
     // play() rejects when the track fails or is replaced; the status reports both.
     player.play().catch(emitStatus);
     emitStatus();
@@ -45,14 +47,29 @@ export function createAudioAdapter(simulator: Simulator): AudioAdapter {
     }
   });
 
+  simulator.subscribe((state, previous) => {
+    if (state.externalPauseCount !== previous.externalPauseCount) player.pause();
+    if (state.externalPlayCount === previous.externalPlayCount) return;
+    if (state.playPrompt) playRequestListeners.forEach((listener) => listener());
+    else void resume();
+  });
+
+  function unloadTrack(playPrompt: LockScreenMetadata | null): void {
+    track = null;
+    player.pause();
+    simulator.setState({ audio: null, playPrompt });
+  }
+
   return {
     async activateSession() {},
-    async deactivateSession() {
-      track = null;
-      player.pause();
-      simulator.setState({ audio: null });
+    deactivateSession: async () => unloadTrack(null),
+    showPlayPrompt: async (metadata) => unloadTrack(metadata),
+    subscribeToPlayRequests(listener) {
+      playRequestListeners.add(listener);
+      return () => playRequestListeners.delete(listener);
     },
     playTrack(nextTrack) {
+      simulator.setState({ playPrompt: null });
       track = nextTrack;
       player.src = nextTrack.uri;
       return resume();

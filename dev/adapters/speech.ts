@@ -7,6 +7,13 @@ const SILENT_MS_PER_CHARACTER = 50;
 export function createSpeechAdapter(simulator: Simulator): SpeechAdapter {
   let stopCurrentUtterance = () => {};
 
+  simulator.subscribe((state, previous) => {
+    const hasCallStarted = state.isCallActive && !previous.isCallActive;
+    if (hasCallStarted || state.externalPauseCount !== previous.externalPauseCount) {
+      stopCurrentUtterance();
+    }
+  });
+
   return {
     speak: (text, language) =>
       new Promise((resolve) => {

@@ -21,6 +21,9 @@ const INITIAL_STATE: SimulatorState = {
   isWalking: false,
   route: [],
   audio: null,
+  playPrompt: null,
+  externalPauseCount: 0,
+  externalPlayCount: 0,
   spokenTexts: [],
   sharedTexts: [],
   settingsOpenCount: 0,
@@ -67,5 +70,13 @@ export function createSimulator(): Simulator {
     walkTimer = window.setTimeout(() => walkAlong(remainingPoints, speedMps), WALK_INTERVAL_MS);
   }
 
-  return { ...store, walkAlong, stopWalking };
+  return {
+    ...store,
+    walkAlong,
+    stopWalking,
+    pauseExternally: () =>
+      store.setState((state) => ({ externalPauseCount: state.externalPauseCount + 1 })),
+    playExternally: () =>
+      store.setState((state) => ({ externalPlayCount: state.externalPlayCount + 1 })),
+  };
 }

@@ -1,7 +1,12 @@
 import type { router } from 'expo-router';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { AudioStatus, AudioTrack, LocationPermission } from '@/adapters/types';
+import type {
+  AudioStatus,
+  AudioTrack,
+  LocationPermission,
+  LockScreenMetadata,
+} from '@/adapters/types';
 import type { Camera, Coordinate } from '@/types/geo';
 
 export const SIMULATOR_STORAGE_KEY = 'simulator';
@@ -26,6 +31,11 @@ export interface SimulatorState extends SimulatorSettings {
   /** The route that a map drew last. */
   route: Coordinate[];
   audio: (AudioTrack & AudioStatus) | null;
+  playPrompt: LockScreenMetadata | null;
+  /** Incremented for a pause by the lock screen, or by headphones that disconnect. */
+  externalPauseCount: number;
+  /** Incremented for Play on the lock screen. */
+  externalPlayCount: number;
   spokenTexts: string[];
   sharedTexts: string[];
   settingsOpenCount: number;
@@ -38,6 +48,8 @@ export interface SimulatorState extends SimulatorSettings {
 export interface Simulator extends StoreApi<SimulatorState> {
   walkAlong(points: Coordinate[], speedMps: number): void;
   stopWalking(): void;
+  pauseExternally(): void;
+  playExternally(): void;
 }
 
 declare global {

@@ -20,6 +20,7 @@ type SwitchKey = keyof Pick<SimulatorState, 'hasLocationServices' | 'isOnline' |
 export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
   const state = useStore(simulator);
   const [speedFactor, setSpeedFactor] = useState(5);
+  const lockScreen = state.playPrompt ?? state.audio;
 
   function setPosition(position: Coordinate | null): void {
     simulator.stopWalking();
@@ -108,6 +109,11 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
         <legend>Phone</legend>
         {renderSwitch('Online', 'isOnline')}
         {renderSwitch('In a call', 'isCallActive')}
+        <button onClick={simulator.pauseExternally}>Remove the headphones</button>
+        <button disabled={!lockScreen} onClick={simulator.playExternally}>
+          Play on the lock screen
+        </button>
+        {lockScreen && <small>Lock screen: {lockScreen.title}</small>}
         {state.spokenTexts.length > 0 && <small>Spoken: {state.spokenTexts.at(-1)}</small>}
         {state.sharedTexts.length > 0 && <small>Shared: {state.sharedTexts.at(-1)}</small>}
         {state.settingsOpenCount > 0 && (

@@ -6,7 +6,7 @@ import type { Adapters, PickedFile, VideoViewProps } from '@/adapters/types';
 import { createListenerSet } from './createListenerSet';
 import { createFakeLocationAdapters } from './location';
 import { createFakeMapAdapter } from './map';
-import { createFakeAudioAdapter, createFakeSpeechAdapter } from './sound';
+import { createFakeSoundAdapters } from './sound';
 import {
   createFakeFileAdapter,
   createFakeKeyValueAdapter,
@@ -21,7 +21,7 @@ export function createFakeAdapters() {
   const backButton = createListenerSet<void>();
   const adapters = {
     ...createFakeLocationAdapters(),
-    audio: createFakeAudioAdapter(),
+    ...createFakeSoundAdapters(),
     connectivity: createListenerSet<boolean | null>(),
     files: createFakeFileAdapter(),
     keyValue: createFakeKeyValueAdapter(),
@@ -31,7 +31,6 @@ export function createFakeAdapters() {
       pickDocument: jest.fn(async (): Promise<PickedFile | null> => null),
     },
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
-    speech: createFakeSpeechAdapter(),
     system: {
       createUuid: () => randomUUID(),
       getLanguageCodes: jest.fn(() => ['en']),
