@@ -8,6 +8,7 @@ import { OperatorError } from '../config.js';
 import type { ServiceContext } from '../context.js';
 import { ApiError } from '../http/errors.js';
 import { parseInput } from '../http/validation.js';
+import { parseJsonFile } from '../storage/parseJsonFile.js';
 
 /** One run of `import-city`. */
 export interface ImportRun {
@@ -90,7 +91,7 @@ export async function parseImportFile<Content>(
 
 /** Parses a JSON array whose entries have unique keys, and pairs each entry with its key. */
 export function parseKeyedEntries(bytes: Buffer): [string, unknown][] {
-  const content: unknown = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  const content = parseJsonFile(bytes);
   const entries = parseInput(z.array(z.looseObject({ key: z.string() })), content, 'content');
   const keys = entries.map((entry) => entry.key);
   const duplicateKey = keys.find((key, index) => keys.indexOf(key) !== index);

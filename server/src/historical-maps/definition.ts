@@ -4,6 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { OperatorError } from '../config.js';
+import { parseJsonFile } from '../storage/parseJsonFile.js';
 import { boundsSchema, titleTranslationsSchema, yearSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 
@@ -40,7 +41,7 @@ export type MapDefinition = z.infer<typeof definitionSchema>;
 export type ControlPoint = MapDefinition['controlPoints'][number];
 
 export async function readMapDefinition(definitionPath: string): Promise<MapDefinition> {
-  const result = definitionSchema.safeParse(JSON.parse(await readFile(definitionPath, 'utf8')));
+  const result = definitionSchema.safeParse(parseJsonFile(await readFile(definitionPath)));
   if (!result.success) throw new OperatorError(z.prettifyError(result.error));
   return result.data;
 }

@@ -22,7 +22,9 @@ export function expandHouseNumber(houseNumber: string): string[] {
     if (!range) return part;
     const first = Number(range[1]);
     const span = Number(range[2]) - first;
-    if (span <= 0 || span > MAX_RANGE_LENGTH) return part.split('-');
+    // A range ascends: `203-3` is flat 3 of house 203.
+    if (span < 0) return String(first);
+    if (span === 0 || span > MAX_RANGE_LENGTH) return part.split('-');
     // Ends of equal parity lie on one side of the street.
     const step = span % 2 === 0 ? 2 : 1;
     return Array.from({ length: span / step + 1 }, (_, index) => String(first + index * step));
