@@ -1,9 +1,12 @@
+import * as v from 'valibot';
 import { createStore } from 'zustand';
 
 import type { KeyValueAdapter } from '@/adapters/types';
 import type { Schemas } from '@/types/api';
 
 import { createPersistedStore } from './createPersistedStore';
+import { TopicSchema, TourSchema } from './storage/apiSchemas';
+import { defineFormat, defineListFormat } from './storage/storageFormat';
 
 export type BundleManifest = Schemas['TourBundleManifest'];
 
@@ -19,11 +22,27 @@ export interface Download extends DownloadRecord {
   manifest: BundleManifest;
 }
 
+export const BUNDLE_FORMAT = defineFormat<BundleManifest>(
+  v.looseObject({
+    formatVersion: v.literal(1),
+    tour: TourSchema,
+    topics: v.array(TopicSchema),
+    files: v.record(v.string(), v.string()),
+  }),
+);
+
+const DownloadRecordSchema = v.looseObject({
+  tourId: v.string(),
+  directoryPath: v.string(),
+  bytes: v.number(),
+  downloadedAt: v.string(),
+});
+
 export function createDownloadRecordStore(storage: KeyValueAdapter) {
   return createPersistedStore<{ records: DownloadRecord[] }>({
     name: 'downloads',
-    version: 1,
     storage,
+    format: defineListFormat('records', defineFormat<DownloadRecord>(DownloadRecordSchema)),
     initialState: { records: [] },
   });
 }

@@ -1,7 +1,10 @@
+import * as v from 'valibot';
+
 import type { KeyValueAdapter } from '@/adapters/types';
-import type { Language } from '@/types/language';
+import { LANGUAGES, type Language } from '@/types/language';
 
 import { createPersistedStore } from './createPersistedStore';
+import { defineFormat } from './storage/storageFormat';
 
 export interface Preferences {
   hasSeenWelcome: boolean;
@@ -33,11 +36,30 @@ export const DEFAULT_PREFERENCES: Preferences = {
   historicalMapOpacity: 70,
 };
 
+/** A preference that is not stored has its default, so a new one needs no migration. */
+const PreferencesSchema = v.pipe(
+  v.looseObject({}),
+  v.transform((stored) => ({ ...DEFAULT_PREFERENCES, ...stored })),
+  v.looseObject({
+    hasSeenWelcome: v.boolean(),
+    hasMapConsent: v.boolean(),
+    language: v.picklist([...LANGUAGES, 'system']),
+    theme: v.picklist(['system', 'light', 'dark']),
+    isAutoplayEnabled: v.boolean(),
+    avoidStairs: v.boolean(),
+    isGuidanceMuted: v.boolean(),
+    nearbyRadiusM: v.number(),
+    hiddenTopicIds: v.array(v.string()),
+    historicalMapId: v.nullable(v.string()),
+    historicalMapOpacity: v.number(),
+  }),
+);
+
 export function createPreferencesStore(storage: KeyValueAdapter) {
   return createPersistedStore({
     name: 'preferences',
-    version: 1,
     storage,
+    format: defineFormat<Preferences>(PreferencesSchema),
     initialState: DEFAULT_PREFERENCES,
   });
 }

@@ -46,5 +46,5 @@ export interface TourDraft {
   submittedContent: TourContent | null;
   /** A request whose response has not arrived. It is repeated unchanged before any other. */
   pendingSave: { mutationId: string; content: TourContent } | null;
-  refusal: DraftError | null;
+  saveError: DraftError | null;
 }

@@ -39,7 +39,7 @@ export function EditorFooter({ editedTour, figures, onInvalidFields }: EditorFoo
     mutationFn: () => workspace.saveDraft(id),
     onSuccess: () => toast.success(t('tourAuthoring.saved')),
     onError() {
-      // A refusal shows below, and a conflict replaces the editor.
+      // A save error shows below, and a conflict replaces the editor.
       const { findDraft, findTour } = workspace.store;
       if (getSaveState(findDraft(id), findTour(id)) === 'queued')
         toast.info(t('tourAuthoring.savedOnDevice'));
@@ -59,7 +59,7 @@ export function EditorFooter({ editedTour, figures, onInvalidFields }: EditorFoo
   function getFooterError(): string | null {
     const problem = blockedAction && findProblem(blockedAction);
     if (problem) return t(`tourAuthoring.errors.${problem}`, { limit: limits.tourMinStops });
-    return draft?.refusal ? getErrorMessage(toApiError(draft.refusal)) : null;
+    return draft?.saveError ? getErrorMessage(toApiError(draft.saveError)) : null;
   }
 
   const error = getFooterError();

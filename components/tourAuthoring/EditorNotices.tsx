@@ -25,7 +25,7 @@ export function EditorNotices({
   return (
     <>
       {hasStorageError && <Notice tone="error" message={t('tourAuthoring.notices.storage')} />}
-      {draft?.refusal?.code === 'tour_not_found' && (
+      {draft?.saveError?.code === 'tour_not_found' && (
         <Notice
           tone="error"
           message={t('tourAuthoring.notices.deleted')}

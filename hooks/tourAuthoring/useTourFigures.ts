@@ -17,8 +17,8 @@ export function useTourFigures({ content: { stops }, tour, draft, city }: Edited
   const isOffline = useIsOffline();
   const placeIds = stops.map((stop) => stop.placeId);
   const { data: preview, isFetching } = useQuery({
-    // A refusal may mean that a place was archived since the last preview.
-    queryKey: [...PRIVATE_QUERY_KEY, 'tour-route', placeIds, draft?.refusal?.code],
+    // A save error may mean that a place was archived since the last preview.
+    queryKey: [...PRIVATE_QUERY_KEY, 'tour-route', placeIds, draft?.saveError?.code],
     queryFn: ({ signal }) => fetchRoutePreview(apiClient, placeIds, signal),
     enabled: isSignedIn && !isOffline && placeIds.length > 0,
     staleTime: 0,

@@ -1,10 +1,13 @@
+import * as v from 'valibot';
+
 import type { FileAdapter } from '@/adapters/types';
-import type { BundleManifest } from '@/store/downloadStore';
+import { BUNDLE_FORMAT, type BundleManifest } from '@/store/downloadStore';
+import { ignoreError } from '@/utils/ignoreError';
 
 export const DOWNLOADS_DIRECTORY = 'downloads';
 
 const MANIFEST_FILE_NAME = 'tour.json';
-const SUPPORTED_FORMAT_VERSION: BundleManifest['formatVersion'] = 1;
+const VersionSchema = v.looseObject({ formatVersion: v.number() });
 
 export class DownloadError extends Error {
   constructor(
@@ -26,13 +29,14 @@ export async function readBundle(
     throw new DownloadError('incomplete', `${directoryPath} has no ${MANIFEST_FILE_NAME}`);
   }
 
-  const manifest: BundleManifest = JSON.parse(text);
-  if (manifest.formatVersion !== SUPPORTED_FORMAT_VERSION) {
+  const data = v.parse(VersionSchema, JSON.parse(text));
+  if (data.formatVersion > BUNDLE_FORMAT.version) {
     throw new DownloadError(
       'unsupported-format',
-      `formatVersion ${manifest.formatVersion} is not ${SUPPORTED_FORMAT_VERSION}`,
+      `formatVersion ${data.formatVersion} is above ${BUNDLE_FORMAT.version}`,
     );
   }
+  const manifest = BUNDLE_FORMAT.decode(data, data.formatVersion, ignoreError);
 
   const fileNames = await files.listDirectory(directoryPath);
   const missingName = Object.values(manifest.files).find((name) => !fileNames.includes(name));

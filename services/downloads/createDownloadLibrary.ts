@@ -23,34 +23,48 @@ export function createDownloadLibrary({ files, keyValue }: Adapters) {
     }
   }
 
-  /** Deletes entries without a record, such as those of a terminated download. */
-  async function removeUnrecordedFiles(records: DownloadRecord[]) {
-    for (const name of await files.listDirectory(DOWNLOADS_DIRECTORY)) {
-      const path = `${DOWNLOADS_DIRECTORY}/${name}`;
-      if (!records.some((record) => record.directoryPath === path)) await files.remove(path);
+  /** The entries without a record, such as those of a terminated download. */
+  async function listUnrecordedPaths(): Promise<string[]> {
+    const names = await files.listDirectory(DOWNLOADS_DIRECTORY);
+    const { records } = recordStore.getState();
+    return names
+      .map((name) => `${DOWNLOADS_DIRECTORY}/${name}`)
+      .filter((path) => !records.some((record) => record.directoryPath === path));
+  }
+
+  /** Replaces unreadable records with new ones, from the bundles that they described. */
+  async function rebuildRecords(): Promise<void> {
+    const records = [...recordStore.getState().records];
+    for (const directoryPath of await listUnrecordedPaths()) {
+      const tour = (await readBundle(files, directoryPath).catch(ignoreError))?.tour;
+      if (!tour || records.some(({ tourId }) => tourId === tour.id)) continue;
+      const downloadedAt = new Date().toISOString();
+      records.push({ tourId: tour.id, directoryPath, bytes: tour.bundleBytes, downloadedAt });
     }
+    recordStore.setState({ records });
+  }
+
+  async function removeUnrecordedFiles(): Promise<void> {
+    for (const path of await listUnrecordedPaths()) await files.remove(path);
   }
 
   async function loadDownloads(): Promise<void> {
+    if (recordStore.isDamaged()) await rebuildRecords().catch(ignoreError);
+    else await removeUnrecordedFiles().catch(ignoreError);
     const { records } = recordStore.getState();
     store.setState({ downloads: (await Promise.all(records.map(loadDownload))).flat() });
   }
 
-  const hydration = recordStore.hydration.then(async () => {
-    // Without its records, every download would count as unrecorded and be deleted.
-    if (recordStore.hasReadError()) return;
-    await loadDownloads();
-    await removeUnrecordedFiles(recordStore.getState().records).catch(ignoreError);
-  });
+  let downloadsLoad: Promise<void> | null = null;
 
-  /** Call it before adding a download, whose record would replace those that were not read. */
+  /** Call it before adding a download. It repeats a failed read of the records. */
   async function ensureRecordsLoaded(): Promise<void> {
-    await hydration;
-    if (!recordStore.hasReadError()) return;
-    await recordStore.rehydrate();
-    if (recordStore.hasReadError()) throw new Error('The download records cannot be read');
-    await loadDownloads();
+    // Without its records, every download would count as unrecorded and be deleted.
+    if (!(await recordStore.ensureLoaded())) throw new Error('The download records cannot be read');
+    await (downloadsLoad ??= loadDownloads());
   }
+
+  const hydration = ensureRecordsLoaded().catch(ignoreError);
 
   /** Replaces the tour's earlier copy, whose files are deleted last. Null removes the tour. */
   async function replaceDownload(tourId: string, download: Download | null): Promise<void> {

@@ -167,11 +167,12 @@ test('drafts that could not be read at a start are not overwritten', async () =>
   const { adapters, draft, values } = await createEnvironment();
   draft.save(BASE, values);
   await flushPromises();
-  jest.spyOn(adapters.files, 'readText').mockRejectedValueOnce(new Error('Input/output error'));
+  const readText = jest.spyOn(adapters.files, 'readText').mockRejectedValue(new Error('EIO'));
 
   const failedStart = await createTestServices({ adapters });
   failedStart.services.placeDrafts.openDraft({ ...ADDRESS, placeId: 'other' }).save(BASE, values);
   await flushPromises();
+  readText.mockRestore();
 
   const nextStart = await createTestServices({ adapters });
   expect(failedStart.services.placeDrafts.storageStatus.getState().hasError).toBe(true);

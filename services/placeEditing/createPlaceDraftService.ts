@@ -1,5 +1,3 @@
-import { createStore } from 'zustand';
-
 import { createPlaceDraftStore } from '@/store/placeDraftStore';
 import type {
   PlaceDraft,
@@ -16,7 +14,6 @@ import { PLACE_ENDPOINTS } from './placeEndpoints';
 import { sendDraft, type UploadProgress } from './sendDraft';
 
 const DIRECTORY = 'place-drafts';
-const toStatePath = (storeName: string) => `${storeName}.json`;
 
 export interface DraftIdentifier {
   userId: string;
@@ -31,22 +28,7 @@ export const toDraftKey = ({ userId, mode, placeId }: DraftIdentifier) =>
 /** Keeps each account's unsent edits of places and proposals, with copies of their files. */
 export function createPlaceDraftService(core: CoreServices, account: AccountService) {
   const { files } = core.adapters;
-  const storageStatus = createStore(() => ({ hasError: false }));
-  // A file, because Android's key-value storage cannot read back a value of more than 2 MB.
-  const store = createPlaceDraftStore({
-    getItem: (name) => files.readText(toStatePath(name)),
-    removeItem: (name) => files.remove(toStatePath(name)),
-    setItem: (name, text) =>
-      writeState(name, text).then(
-        () => storageStatus.setState({ hasError: false }),
-        () => storageStatus.setState({ hasError: true }),
-      ),
-  });
-
-  async function writeState(name: string, text: string): Promise<void> {
-    if (store.hasReadError()) throw new Error(`Writing would replace the unread ${name}`);
-    await files.writeText(toStatePath(name), text);
-  }
+  const store = createPlaceDraftStore(files);
 
   function removeDrafts(isRemoved: (key: string) => boolean): void {
     const entries = Object.entries(store.getState().drafts);
@@ -54,9 +36,10 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
   }
 
   account.onAccountDeleted(async (userId) => {
-    await store.hydration;
+    await store.ensureLoaded();
     removeDrafts((key) => key.startsWith(`${userId}/`));
     await files.remove(`${DIRECTORY}/${userId}`);
+    await store.eraseFromQuarantine(userId);
   });
 
   function openDraft(address: DraftIdentifier) {
@@ -111,7 +94,7 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
     return { key, directoryPath, read, save, discard, submit };
   }
 
-  return { store, storageStatus, openDraft };
+  return { store, storageStatus: store.writeStatus, openDraft };
 }
 
 export type PlaceDraftHandle = ReturnType<ReturnType<typeof createPlaceDraftService>['openDraft']>;

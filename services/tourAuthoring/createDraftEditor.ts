@@ -24,9 +24,9 @@ export function createDraftEditor(store: TourWorkspaceStore, createUuid: () => s
       const draft = store.findDraft(tourId) ?? (tour && createDraftOfTour(tour));
       if (!draft) return;
       const content = update(draft.content);
-      // An edit may fix any refusal, except that the tour is gone.
-      const refusal = draft.refusal?.code === 'tour_not_found' ? draft.refusal : null;
-      store.putDraft({ ...draft, content, isValid: validate(content), refusal });
+      // An edit may fix any save error, except that the tour is gone.
+      const saveError = draft.saveError?.code === 'tour_not_found' ? draft.saveError : null;
+      store.putDraft({ ...draft, content, isValid: validate(content), saveError });
     },
 
     /** Resolves a conflict in favour of this device. */

@@ -54,7 +54,7 @@ export function createDraftUploader({
   }
 
   /**
-   * Sends the tour's draft until nothing is left to send. A conflict or a refusal ends up in the
+   * Sends the tour's draft until nothing is left to send. A conflict or a save error ends up in the
    * store. It rejects only when a later attempt may succeed.
    */
   return async function uploadDraft(tourId: string): Promise<void> {
@@ -67,10 +67,10 @@ export function createDraftUploader({
       await sendContent(draft, content);
       store.setState({ hasUploadError: false });
     } catch (error) {
-      const refusal = toDraftError(error);
-      store.setState({ hasUploadError: !refusal });
-      if (!refusal) throw error;
-      store.updateDraft(tourId, (current) => applySaveError(current, content, refusal));
+      const saveError = toDraftError(error);
+      store.setState({ hasUploadError: !saveError });
+      if (!saveError) throw error;
+      store.updateDraft(tourId, (current) => applySaveError(current, content, saveError));
     }
     await uploadDraft(tourId);
   };

@@ -55,11 +55,11 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
   async function saveDraft(tourId: string): Promise<void> {
     store.updateDraft(tourId, (draft) => {
       const submittedContent = hasLocalChanges(draft) ? draft.content : null;
-      return { ...draft, submittedContent, refusal: null };
+      return { ...draft, submittedContent, saveError: null };
     });
     await enqueue(() => uploadDraft(tourId));
     const draft = store.findDraft(tourId);
-    if (draft?.refusal) throw toApiError(draft.refusal);
+    if (draft?.saveError) throw toApiError(draft.saveError);
     if (draft && hasConflict(draft, store.findTour(tourId))) {
       throw new ApiError('revision_conflict', `Tour ${tourId} has a newer revision`, 409);
     }
@@ -114,11 +114,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
         replaceTour(tour.id, null);
       }),
 
-    clearStore: () =>
-      enqueue(async () => {
-        store.setState({ tours: [], drafts: [] });
-        await storage.flush();
-      }),
+    clearStore: () => enqueue(storage.erase),
   };
 }
 

@@ -1,22 +1,23 @@
+import PQueue from 'p-queue';
+import * as v from 'valibot';
+
 import type { Adapters } from '@/adapters/types';
+import { AuthoredTourSchema } from '@/store/storage/apiSchemas';
+import { defineArrayFormat, defineFormat } from '@/store/storage/storageFormat';
+import {
+  createFileStorage,
+  eraseFromQuarantine,
+  loadValue,
+  saveValue,
+} from '@/store/storage/storedValue';
+import { TOUR_DRAFT_FORMAT } from '@/store/tourDraftFormat';
 import type { TourWorkspaceStore } from '@/store/tourWorkspaceStore';
 import type { AuthoredTour, TourDraft } from '@/types/tourAuthoring';
-import { createTaskQueue } from '@/utils/createTaskQueue';
 import { ignoreError } from '@/utils/ignoreError';
 import { hasLocalChanges } from '@/utils/tourAuthoring/tourDraft';
 
-const FORMAT_VERSION = 1;
-
-const serializeData = (data: unknown) => JSON.stringify({ version: FORMAT_VERSION, data });
-
-function parseList<Item>(text: string | null): Item[] {
-  if (text === null) return [];
-  const { version, data } = JSON.parse(text);
-  if (version !== FORMAT_VERSION) {
-    throw new Error(`Stored format version ${version} is not the expected ${FORMAT_VERSION}`);
-  }
-  return [data].flat();
-}
+const INDEX_FORMAT = defineArrayFormat(defineFormat(v.string()));
+const TOURS_FORMAT = defineArrayFormat(defineFormat(AuthoredTourSchema));
 
 /**
  * Android's key-value storage holds 2 MB a value and 6 MB in all. So each draft has its own key,
@@ -27,62 +28,80 @@ export function createWorkspaceStorage(
   userId: string,
   store: TourWorkspaceStore,
 ) {
-  const indexKey = `tour-drafts/${userId}`;
-  const getDraftKey = (tourId: string) => `${indexKey}/${tourId}`;
-  const toursPath = `authored-tours/${userId}.json`;
-  const enqueue = createTaskQueue();
+  const indexEntry = { storage: keyValue, key: `tour-drafts/${userId}`, format: INDEX_FORMAT };
+  const toursEntry = {
+    storage: createFileStorage(files),
+    key: `authored-tours/${userId}`,
+    format: TOURS_FORMAT,
+  };
+  const getDraftEntry = (tourId: string) => ({
+    storage: keyValue,
+    key: `${indexEntry.key}/${tourId}`,
+    format: TOUR_DRAFT_FORMAT,
+    quarantineName: indexEntry.key,
+  });
+  const queue = new PQueue({ concurrency: 1 });
+  let isIndexLoaded = false;
+  let storedIds: string[] = [];
+  /** The drafts whose read failed. They stay in the index, and their keys are not written. */
+  const unreadIds = new Set<string>();
   let storedDrafts: TourDraft[] = [];
   let storedTours: AuthoredTour[] = [];
 
-  async function readDrafts(): Promise<TourDraft[]> {
-    const tourIds = parseList<string>(await keyValue.getItem(indexKey));
-    const texts = await Promise.all(tourIds.map((id) => keyValue.getItem(getDraftKey(id))));
-    return texts.flatMap(parseList<TourDraft>);
+  async function loadDrafts(): Promise<void> {
+    storedIds = (await loadValue(indexEntry)).value ?? [];
+    isIndexLoaded = true;
+    // In sequence, because the drafts share one quarantine.
+    for (const tourId of storedIds) {
+      try {
+        const { value } = await loadValue(getDraftEntry(tourId));
+        if (value) storedDrafts.push(value);
+      } catch {
+        unreadIds.add(tourId);
+      }
+    }
   }
 
   async function hydrateStore(): Promise<void> {
-    // The file is only a cache: the next refresh replaces an unreadable one.
-    storedTours = await files
-      .readText(toursPath)
-      .then(parseList<AuthoredTour>)
-      .catch(() => []);
-    try {
-      storedDrafts = await readDrafts();
-    } finally {
-      // `setTours` reconciles the drafts, in case the app ended between writing the two.
-      store.setState({ drafts: storedDrafts });
-      store.setTours(storedTours);
-      store.setState({ isHydrated: true });
-    }
+    // The file is only a cache: the next refresh replaces it.
+    storedTours = (await loadValue(toursEntry).catch(ignoreError))?.value ?? [];
+    await loadDrafts().catch(ignoreError);
+    // `setTours` reconciles the drafts, in case the app ended between writing the two.
+    store.setState({ drafts: storedDrafts });
+    store.setTours(storedTours);
+    store.setState({ isHydrated: true, hasStorageError: !isIndexLoaded });
   }
 
-  const draftsRead = hydrateStore();
-
   async function writeChangedDrafts(drafts: TourDraft[]): Promise<void> {
-    // Rejects after a failed read, since a new index would orphan the drafts that were not read.
-    await draftsRead;
-    const tourIds = drafts.map((draft) => draft.id);
+    if (!isIndexLoaded) throw new Error(`Writing would replace the unread ${indexEntry.key}`);
+    const tourIds = [...new Set([...drafts.map((draft) => draft.id), ...unreadIds])];
     // The index goes first: an ID without a draft is ignored, but a draft without an ID is lost.
-    if (tourIds.length > 0) await keyValue.setItem(indexKey, serializeData(tourIds));
-    else await keyValue.removeItem(indexKey);
-    for (const { id } of storedDrafts) {
-      if (!tourIds.includes(id)) await keyValue.removeItem(getDraftKey(id));
+    if (tourIds.length > 0) await saveValue(indexEntry, tourIds);
+    else await keyValue.removeItem(indexEntry.key);
+    for (const tourId of storedIds) {
+      if (!tourIds.includes(tourId)) await keyValue.removeItem(getDraftEntry(tourId).key);
     }
-    for (const draft of drafts) {
-      if (!storedDrafts.includes(draft))
-        await keyValue.setItem(getDraftKey(draft.id), serializeData(draft));
+    storedIds = tourIds;
+    const writableDrafts = drafts.filter(({ id }) => !unreadIds.has(id));
+    for (const draft of writableDrafts) {
+      if (!storedDrafts.includes(draft)) await saveValue(getDraftEntry(draft.id), draft);
     }
-    storedDrafts = drafts;
+    storedDrafts = writableDrafts;
+    if (writableDrafts.length < drafts.length) {
+      throw new Error(`Writing would replace one of the unread drafts ${[...unreadIds].join()}`);
+    }
   }
 
   async function writeChangedTours(tours: AuthoredTour[]): Promise<void> {
     if (tours === storedTours) return;
     storedTours = tours;
-    if (tours.length > 0) await files.writeText(toursPath, serializeData(tours));
-    else await files.remove(toursPath);
+    if (tours.length > 0) await saveValue(toursEntry, tours);
+    else await toursEntry.storage.removeItem(toursEntry.key);
   }
 
   async function writeChanges(): Promise<void> {
+    // A save updates the draft and then its tour in one tick, and the queue starts at the first.
+    await Promise.resolve();
     const { drafts, tours } = store.getState();
     // The tours go first, so that a saved draft is removed only once its tour has replaced it.
     await writeChangedTours(tours).catch(ignoreError);
@@ -95,15 +114,24 @@ export function createWorkspaceStorage(
 
   store.subscribe(({ drafts, tours }, previous) => {
     if (!previous.isHydrated || (drafts === previous.drafts && tours === previous.tours)) return;
-    enqueue(writeChanges).then(
+    queue.add(writeChanges).then(
       () => setStorageError(false),
       () => setStorageError(true),
     );
   });
 
-  return {
-    hydration: draftsRead.catch(() => setStorageError(true)),
-    /** Resolves once every change so far has been written, or has failed. */
-    flush: () => enqueue(async () => {}),
-  };
+  /** Resolves once every change so far has been written, or has failed. */
+  const flush = () => queue.add(async () => {});
+
+  /** Empties the store, and removes the account's entries, also the unreadable ones. */
+  async function erase(): Promise<void> {
+    unreadIds.clear();
+    store.setState({ tours: [], drafts: [] });
+    await flush();
+    for (const { storage, key } of [indexEntry, toursEntry]) {
+      await eraseFromQuarantine(storage, key);
+    }
+  }
+
+  return { hydration: hydrateStore(), erase, flush };
 }

@@ -10,7 +10,7 @@ import { createEmptyContent, isSameContent, toTourContent } from './tourContent'
 
 export type SaveState = 'saved' | 'queued' | 'unsaved' | 'refused' | 'conflict';
 
-const NO_SAVE_REQUEST = { submittedContent: null, pendingSave: null, refusal: null };
+const NO_SAVE_REQUEST = { submittedContent: null, pendingSave: null, saveError: null };
 
 export const getTourScope = (tour: { curated: boolean }): TourScope =>
   tour.curated ? 'curated' : 'own';
@@ -50,7 +50,7 @@ export function selectUploadContent(
   draft: TourDraft,
   tour: AuthoredTour | undefined,
 ): TourContent | null {
-  if (draft.refusal || hasConflict(draft, tour)) return null;
+  if (draft.saveError || hasConflict(draft, tour)) return null;
   const isAutosaved = !draft.base.isPublished && draft.isValid && hasLocalChanges(draft);
   return (
     draft.pendingSave?.content ?? draft.submittedContent ?? (isAutosaved ? draft.content : null)
@@ -63,7 +63,7 @@ export function getSaveState(
 ): SaveState {
   if (!draft) return 'saved';
   if (hasConflict(draft, tour)) return 'conflict';
-  if (draft.refusal) return 'refused';
+  if (draft.saveError) return 'refused';
   if (selectUploadContent(draft, tour)) return 'queued';
   return draft.base.revision === 0 || hasLocalChanges(draft) ? 'unsaved' : 'saved';
 }
@@ -114,10 +114,10 @@ export function acknowledgeSave(
 export function applySaveError(
   draft: TourDraft,
   refusedContent: TourContent,
-  refusal: DraftError,
+  saveError: DraftError,
 ): TourDraft {
   const nextDraft = { ...draft, pendingSave: null };
   const nextContent = selectUploadContent(nextDraft, undefined);
   if (nextContent && !isSameContent(nextContent, refusedContent)) return nextDraft;
-  return { ...draft, ...NO_SAVE_REQUEST, refusal };
+  return { ...draft, ...NO_SAVE_REQUEST, saveError };
 }
