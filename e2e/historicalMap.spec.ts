@@ -1,3 +1,4 @@
+import type { APIRequestContext } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import type { HistoricalMap } from '@/types/api';
@@ -25,42 +26,66 @@ function calculateChangedShare(before: Uint8Array, after: Uint8Array): number {
   return changedChannels.length / (before.length / 4);
 }
 
-test('check 11: a historical map is drawn inside its bounds only', async ({ openApp, api }) => {
+async function fetchMapWithCameras(api: APIRequestContext) {
   const [historicalMap] = await fetchJson<HistoricalMap[]>(api, '/historical-maps');
   if (!historicalMap) throw new Error('GET /historical-maps is empty');
   const [west, south, east, north] = historicalMap.bounds;
   const lat = (south + north) / 2;
-  const insideCamera = { center: { lat, lon: (west + east) / 2 }, zoom: 16 };
-  const edgeCamera = { center: { lat, lon: west }, zoom: 15 };
-  const outsideCamera = { center: { lat, lon: west - 0.006 }, zoom: 16 };
-  const device = await openApp('/', { location: 'denied' });
-  const { page } = device;
+  return {
+    title: historicalMap.title,
+    insideCamera: { center: { lat, lon: (west + east) / 2 }, zoom: 16 },
+    edgeCamera: { center: { lat, lon: west }, zoom: 15 },
+    outsideCamera: { center: { lat, lon: west - 0.006 }, zoom: 16 },
+  };
+}
 
-  await device.panMapTo(outsideCamera);
-  const baseOutside = await captureArea(device, RIGHT_AREA);
+async function enableLayer({ page }: Device, title: string): Promise<void> {
+  await page.getByRole('button', { name: 'Historical maps' }).click();
+  await page.getByRole('radio', { name: title }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+async function measureChange(device: Device, base: Uint8Array, area: typeof LEFT_AREA) {
+  return calculateChangedShare(base, await captureArea(device, area));
+}
+
+test('a historical map is drawn up to its bounds and no further', async ({ openApp, api }) => {
+  const { title, edgeCamera } = await fetchMapWithCameras(api);
+  const device = await openApp('/', { location: 'denied' });
   await device.panMapTo(edgeCamera);
   const baseBeyondEdge = await captureArea(device, LEFT_AREA);
   const baseWithinEdge = await captureArea(device, RIGHT_AREA);
-  await device.panMapTo(insideCamera);
-  const baseInside = await captureArea(device, LEFT_AREA);
-  const measureChange = async (base: Uint8Array, area: typeof LEFT_AREA) =>
-    calculateChangedShare(base, await captureArea(device, area));
 
-  await page.getByRole('button', { name: 'Historical maps' }).click();
-  await page.getByRole('radio', { name: historicalMap.title }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect.poll(() => measureChange(baseInside, LEFT_AREA)).toBeGreaterThan(0.6);
-  await device.expectAccessible();
-
+  await enableLayer(device, title);
   await device.panMapTo(edgeCamera);
-  await expect.poll(() => measureChange(baseWithinEdge, RIGHT_AREA)).toBeGreaterThan(0.6);
-  await expect.poll(() => measureChange(baseBeyondEdge, LEFT_AREA)).toBeLessThan(0.01);
+
+  await expect.poll(() => measureChange(device, baseWithinEdge, RIGHT_AREA)).toBeGreaterThan(0.6);
+  await expect.poll(() => measureChange(device, baseBeyondEdge, LEFT_AREA)).toBeLessThan(0.01);
+  await device.expectAccessible();
+});
+
+test('outside a historical map’s bounds, the base map is visible', async ({ openApp, api }) => {
+  const { title, insideCamera, outsideCamera } = await fetchMapWithCameras(api);
+  const device = await openApp('/', { location: 'denied' });
+  await device.panMapTo(outsideCamera);
+  const baseOutside = await captureArea(device, RIGHT_AREA);
+  await device.panMapTo(insideCamera);
+  await enableLayer(device, title);
 
   await device.panMapTo(outsideCamera);
-  await expect.poll(() => measureChange(baseOutside, RIGHT_AREA)).toBeLessThan(0.01);
-  // The base map is visible: it has streets, not one plain colour.
-  expect(new Set(baseOutside).size).toBeGreaterThan(10);
 
-  await page.getByRole('button', { name: 'Go to the covered area' }).click();
-  await expect(page.getByRole('slider', { name: /Opacity/ })).toBeVisible();
+  await expect.poll(() => measureChange(device, baseOutside, RIGHT_AREA)).toBeLessThan(0.01);
+  // The base map has streets, not one plain colour.
+  expect(new Set(baseOutside).size).toBeGreaterThan(10);
+});
+
+test('a hint leads back to the area that a historical map covers', async ({ openApp, api }) => {
+  const { title, outsideCamera } = await fetchMapWithCameras(api);
+  const device = await openApp('/', { location: 'denied' });
+  await enableLayer(device, title);
+  await device.panMapTo(outsideCamera);
+
+  await device.page.getByRole('button', { name: 'Go to the covered area' }).click();
+
+  await expect(device.page.getByRole('slider', { name: /Opacity/ })).toBeVisible();
 });

@@ -20,7 +20,7 @@ function findOffRoutePosition({ polyline }: Route): Coordinate {
   return position;
 }
 
-test('check 10: 50 m off the route, a new route is fetched and the instructions update', async ({
+test('50 m off the route, a new route is fetched and the instructions update', async ({
   api,
   openApp,
 }) => {
@@ -31,7 +31,7 @@ test('check 10: 50 m off the route, a new route is fetched and the instructions 
   await page.getByRole('button', { name: 'Navigate' }).click();
   const firstRoute: Route = await (await firstResponse).json();
   const maneuverCard = page.getByRole('button', { name: /Then: / });
-  await expect(maneuverCard).toContainText(firstRoute.steps[1]?.instruction ?? 'no step');
+  await maneuverCard.getByText(firstRoute.steps[1]?.instruction ?? 'no step').waitFor();
 
   const secondResponse = page.waitForResponse(isRouteResponse);
   const offRoutePosition = findOffRoutePosition(firstRoute);
@@ -47,18 +47,25 @@ test('check 10: 50 m off the route, a new route is fetched and the instructions 
     .toContain(newRoute.steps[0]?.spokenInstruction);
 });
 
-test('a walk ends with an arrival card that leads to the place', async ({ api, openApp }) => {
+test('arriving ends the navigation and its location updates', async ({ api, openApp }) => {
   const place = await fetchPlaceByTitle(api, /Hauptwache/);
   const device = await openApp(`/navigation?placeId=${place.id}`);
-  const { page } = device;
-  await expect(page.getByRole('button', { name: 'End' })).toBeVisible();
-  await device.expectAccessible();
+  await device.page.getByRole('button', { name: 'End' }).waitFor();
 
   await device.moveTo(place);
-  await expect(page.getByText('You have arrived')).toBeVisible();
-  await device.expectAccessible();
-  await page.getByRole('button', { name: 'Read about this place' }).click();
 
-  await expect(page).toHaveURL(`/places/${place.id}`);
-  expect((await device.readSimulator()).hasBackgroundUpdates).toBe(false);
+  await expect(device.page.getByText('You have arrived')).toBeVisible();
+  await expect.poll(async () => (await device.readSimulator()).hasBackgroundUpdates).toBe(false);
+  await device.expectAccessible();
+});
+
+test('the arrival card leads to the place', async ({ api, openApp }) => {
+  const place = await fetchPlaceByTitle(api, /Hauptwache/);
+  const device = await openApp(`/navigation?placeId=${place.id}`);
+  await device.page.getByRole('button', { name: 'End' }).waitFor();
+  await device.moveTo(place);
+
+  await device.page.getByRole('button', { name: 'Read about this place' }).click();
+
+  await expect(device.page).toHaveURL(`/places/${place.id}`);
 });

@@ -4,7 +4,7 @@ import { fetchTheatresTour } from './support/tours';
 
 async function downloadAndGoOffline(device: Device) {
   await device.page.getByRole('button', { name: /Download for offline/ }).click();
-  await expect(device.page.getByRole('button', { name: 'Downloaded' })).toBeVisible();
+  await device.page.getByRole('button', { name: 'Downloaded' }).waitFor();
   await device.goOffline();
 }
 
@@ -15,25 +15,41 @@ const countLocalPictures = ({ page }: Device) =>
       (images: HTMLImageElement[]) => images.filter((image) => image.naturalWidth > 0).length,
     );
 
-test('check 5: a downloaded tour opens and plays in airplane mode', async ({ api, openApp }) => {
+test('a downloaded tour shows its text and pictures in airplane mode', async ({ api, openApp }) => {
   const tour = await fetchTheatresTour(api);
-  const [, secondStop] = tour.stops;
-  if (!secondStop) throw new Error(`Tour ${tour.id} has fewer than 2 stops`);
-  const device = await openApp(`/tours/${tour.id}`, { location: secondStop.place });
+  const device = await openApp(`/tours/${tour.id}`);
   const { page } = device;
   await downloadAndGoOffline(device);
 
   await device.launch('/tours');
   await page.getByRole('button', { name: tour.title }).click();
+
   await expect(page.getByText(tour.description)).toBeVisible();
   await expect(page.getByRole('img', { name: /Sketch of the route/ })).toBeVisible();
   await expect.poll(() => countLocalPictures(device)).toBeGreaterThan(0);
   await device.expectAccessible();
+});
 
-  await page.getByRole('button', { name: /^Navigate/ }).click();
-  await expect(page.getByText('Needs a connection')).toBeVisible();
+test('in airplane mode, Navigate shows "Needs a connection"', async ({ api, openApp }) => {
+  const tour = await fetchTheatresTour(api);
+  const device = await openApp(`/tours/${tour.id}`);
+  await downloadAndGoOffline(device);
 
-  await page.getByRole('button', { name: 'Start tour' }).click();
+  await device.page.getByRole('button', { name: /^Navigate/ }).click();
+
+  await expect(device.page.getByText('Needs a connection')).toBeVisible();
+});
+
+test('a downloaded tour plays its recordings in airplane mode', async ({ api, openApp }) => {
+  const tour = await fetchTheatresTour(api);
+  const [, secondStop] = tour.stops;
+  if (!secondStop) throw new Error(`Tour ${tour.id} has fewer than 2 stops`);
+  const device = await openApp(`/tours/${tour.id}`, { location: secondStop.place });
+  await downloadAndGoOffline(device);
+  await device.launch(`/tours/${tour.id}`);
+
+  await device.page.getByRole('button', { name: 'Start tour' }).click();
+
   await expect
     .poll(async () => (await device.readSimulator()).audio)
     .toMatchObject({

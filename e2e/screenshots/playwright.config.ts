@@ -11,6 +11,7 @@ const firstVariants = VARIANTS.filter(
 export default defineConfig<object, SceneOptions>({
   ...baseConfig,
   testMatch: 'capture.ts',
+  fullyParallel: false,
   // Each language changes only its own sample content.
   workers: firstVariants.length,
   projects: firstVariants.map(({ language, viewport }) => ({

@@ -6,6 +6,7 @@ import type { HistoricalMap, PlaceListItem, Schemas, Topic, Tour, TourPage } fro
 import type { Language } from '@/types/language';
 import { offsetCoordinate } from '@/utils/geometry';
 
+import { sendJson } from '../support/accounts';
 import { fetchJson, fetchPlaceByTitle, fetchSession } from '../support/api';
 import { createAuthorization, createEmail } from '../support/signIn';
 import { createDraftTour, createPublishedTour } from '../support/tours';
@@ -17,18 +18,6 @@ function findLast<Item>(items: Item[], name: string, predicate: (item: Item) => 
   const item = items.findLast(predicate);
   if (!item) throw new Error(`The server has no ${name}`);
   return item;
-}
-
-async function sendJson<Body>(
-  api: APIRequestContext,
-  { token }: Schemas['Session'],
-  method: string,
-  url: string,
-  data?: object,
-): Promise<Body> {
-  const response = await api.fetch(url, { method, data, ...createAuthorization(token) });
-  await expect(response).toBeOK();
-  return response.json();
 }
 
 async function fetchPublicContent(api: APIRequestContext, language: Language) {

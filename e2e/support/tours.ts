@@ -10,7 +10,7 @@ import { createAuthorization } from './signIn';
 
 const STOP_TITLES = [/^Paulskirche$/, /^Katharinenkirche$/, /^Kaisersaal/];
 
-async function saveTour(
+export async function saveTour(
   api: APIRequestContext,
   token: string,
   tour: Pick<AuthoredTour, 'id' | 'revision'> & Record<string, unknown>,
