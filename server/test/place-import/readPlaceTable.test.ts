@@ -79,8 +79,8 @@ describe('CSV', () => {
       createCsv('title,lat', ...Array<string>(50_001).fill('Zeil,50.1')),
       { code: 'too_many_rows', max: 50_000 },
     ],
-  ])('refuses %s', async (_name, file, refusal) => {
-    await expect(readPlaceTable(file)).rejects.toMatchObject({ refusal });
+  ])('refuses %s', async (_name, file, fileError) => {
+    await expect(readPlaceTable(file)).rejects.toMatchObject({ fileError });
   });
 });
 
@@ -111,14 +111,14 @@ describe('XLSX', () => {
       { sheet: 'B', data },
     ]).toBuffer();
     await expect(readPlaceTable(file)).rejects.toMatchObject({
-      refusal: { code, sheets: ['A', 'B'] },
+      fileError: { code, sheets: ['A', 'B'] },
     });
   });
 
   it('refuses a truncated workbook', async () => {
     const file = await writeExcelFile(PLACE_SHEET).toBuffer();
     await expect(readPlaceTable(file.subarray(0, 500))).rejects.toMatchObject({
-      refusal: { code: 'file_damaged' },
+      fileError: { code: 'file_damaged' },
     });
   });
 });

@@ -103,7 +103,7 @@ describe('refusing rows', () => {
 
   it('refuses a file without a required column, and names its accepted headers', async () => {
     await expect(importCsv([HEADER.replace('title_de', 'Objekt'), ROW])).rejects.toMatchObject({
-      refusal: {
+      fileError: {
         code: 'columns_missing',
         missingColumns: [{ key: 'title_de', acceptedHeaders: ['title_de', 'Titel', 'Title'] }],
         headers: ['Objekt'],
