@@ -2,10 +2,17 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES = 'sonner-native|supercluster|kdbush|@shopify/flash-list|p-queue|p-timeout';
 
-const createProject = (platform, extensions) => ({
+/** What can differ by platform: the native views, the basic controls, and each route's render. */
+const PLATFORM_SPECIFIC_TESTS = [
+  '<rootDir>/adapters/device/*.test.tsx',
+  '<rootDir>/components/ui/*.test.tsx',
+  '<rootDir>/test/routes.test.tsx',
+];
+
+const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: extensions.map((extension) => `<rootDir>/**/*.test.${extension}`),
+  testMatch,
   modulePathIgnorePatterns: ['<rootDir>/server/(?!src/limits)', '<rootDir>/dev/dist/'],
   moduleNameMapper: {
     '^react-native-reanimated/mock$': '<rootDir>/test/reanimated.js',
@@ -19,9 +26,11 @@ const createProject = (platform, extensions) => ({
   ),
 });
 
-// Screens (.tsx) run under both presets. Logic (.ts) is the same on both platforms and runs once.
 module.exports = {
   // With an empty cache, the first screen test waits for Babel to transform the whole app.
   testTimeout: 300_000,
-  projects: [createProject('ios', ['ts', 'tsx']), createProject('android', ['tsx'])],
+  projects: [
+    createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    createProject('android', PLATFORM_SPECIFIC_TESTS),
+  ],
 };

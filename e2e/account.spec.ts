@@ -8,7 +8,13 @@ import { readMailedCode } from './support/api';
 import { getTextbox, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { API_URL } from './support/settings';
-import { createAuthorization, createEmail, requestCode, signIn, submitEmail } from './support/signIn';
+import {
+  createAuthorization,
+  createEmail,
+  requestCode,
+  signIn,
+  submitEmail,
+} from './support/signIn';
 
 const fetchProfileStatus = async (api: APIRequestContext, token: string) =>
   (await api.get('/me', createAuthorization(token))).status();

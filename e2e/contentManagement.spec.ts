@@ -43,7 +43,11 @@ function createPublishedTopic(api: APIRequestContext) {
 
 async function chooseCsv(page: Page): Promise<void> {
   const buffer = Buffer.from(CSV_LINES.join('\r\n'), 'latin1');
-  await chooseFile(page, /Choose a spreadsheet/, { name: 'Orte.csv', mimeType: 'text/csv', buffer });
+  await chooseFile(page, /Choose a spreadsheet/, {
+    name: 'Orte.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
 }
 
 async function checkCsvWithDefaults(page: Page): Promise<void> {

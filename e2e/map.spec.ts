@@ -4,10 +4,7 @@ import { calculateDistanceM, offsetCoordinate } from '@/utils/geometry';
 import { fetchJson, fetchPlaceByTitle } from './support/api';
 import { expect, test } from './support/fixtures';
 
-test('Nearby lists the adjacent place first, with its distance', async ({
-  openApp,
-  api,
-}) => {
+test('Nearby lists the adjacent place first, with its distance', async ({ openApp, api }) => {
   const place = await fetchPlaceByTitle(api, /Klapperfeld/);
   const device = await openApp('/nearby', { location: offsetCoordinate(place, 30, 0) });
 

@@ -19,7 +19,10 @@ test('an editor’s correction and recording show on the place at once', async (
   await pressButton(page, 'Edit place');
   await getTextbox(page, 'Text (English)').fill('A corrected text.');
   await chooseFile(page, 'Add audio (MP3, M4A)', AUDIO_PATH);
-  await page.getByRole('group', { name: /Audio$/ }).getByLabel('Caption (English)').fill('Read aloud');
+  await page
+    .getByRole('group', { name: /Audio$/ })
+    .getByLabel('Caption (English)')
+    .fill('Read aloud');
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Edit place' })).toBeVisible();
@@ -50,7 +53,10 @@ test.describe('a place that is a stop', () => {
   test('leaves the tour and its route when it is archived', async ({ openApp, api }) => {
     const { page } = await openApp('/admin/places', { session: await fetchEditorSession(api) });
     await getTextbox(page, 'Title, address or ID').fill('Katharinenkirche');
-    await page.getByRole('button', { name: /^Anne Frank/ }).first().waitFor({ state: 'hidden' });
+    await page
+      .getByRole('button', { name: /^Anne Frank/ })
+      .first()
+      .waitFor({ state: 'hidden' });
     await pressButton(page, /^Katharinenkirche/);
 
     await pressButton(page, 'Archive place');

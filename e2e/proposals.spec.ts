@@ -49,7 +49,10 @@ test.afterEach(async ({ api }) => {
 });
 
 test('a contributor continues a draft after a restart and submits it', async ({ openApp }) => {
-  const contributor = await openApp('/account', { session: contributorSession, location: POSITION });
+  const contributor = await openApp('/account', {
+    session: contributorSession,
+    location: POSITION,
+  });
   const { page } = contributor;
   await pressButton(page, /^My proposals/);
   await pressButton(page, 'Propose a place');
@@ -68,7 +71,9 @@ test('a contributor continues a draft after a restart and submits it', async ({ 
   await pressButton(page, 'Continue your draft');
   await pressButton(page, 'Submit for review');
 
-  await expect(page.getByRole('button', { name: 'Ferry house' })).toContainText('Waiting for review');
+  await expect(page.getByRole('button', { name: 'Ferry house' })).toContainText(
+    'Waiting for review',
+  );
 });
 
 test('a pending proposal is hidden from visitors', async ({ openApp, api }) => {
@@ -126,7 +131,9 @@ test('a rejected proposal can be edited and resubmitted', async ({ openApp, api 
   await getTextbox(page, 'Text').fill('Source: the city archive.');
   await pressButton(page, 'Resubmit');
 
-  await expect(page.getByRole('button', { name: 'Toll house' })).toContainText('Waiting for review');
+  await expect(page.getByRole('button', { name: 'Toll house' })).toContainText(
+    'Waiting for review',
+  );
 });
 
 test('unsent changes stay readable after the proposal is approved', async ({ openApp, api }) => {

@@ -19,7 +19,11 @@ export async function submitEmail(
 }
 
 /** As `submitEmail`, starting at any "Sign in" button. */
-export async function requestCode(page: Page, api: APIRequestContext, email: string): Promise<string> {
+export async function requestCode(
+  page: Page,
+  api: APIRequestContext,
+  email: string,
+): Promise<string> {
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   return submitEmail(page, api, email);
 }
