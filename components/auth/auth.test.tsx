@@ -83,6 +83,7 @@ describe('sign-in', () => {
   });
 
   it.each([
+    [400, createErrorBody('validation_failed'), /No email can be delivered to this address/],
     [503, createErrorBody('mail_unavailable'), /The email could not be sent/],
     [429, { ...createErrorBody('rate_limited'), details: { retryAfterSec: 541 } }, /in 10 minutes/],
   ])('explains a %i for the code request', async (status, body, expectedMessage) => {

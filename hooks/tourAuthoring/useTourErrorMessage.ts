@@ -7,6 +7,7 @@ const MESSAGE_KEYS = {
   too_few_stops: 'tourAuthoring.errors.tooFewStops',
   place_not_published: 'tourAuthoring.errors.hiddenStops',
   tour_limit_reached: 'tourAuthoring.errors.tourLimit',
+  listed_tour_limit_reached: 'tourAuthoring.errors.listedTourLimit',
   publishing_barred: 'tourAuthoring.errors.barred',
   tour_taken_down: 'tourAuthoring.errors.takenDown',
   media_not_found: 'tourAuthoring.errors.audioMissing',

@@ -51,6 +51,8 @@ export const auth: typeof english = {
       'Wir haben einen neuen Code gesendet. Falls er nicht ankommt, sehen Sie im Spam-Ordner nach.',
   },
   errors: {
+    addressRefused:
+      'An diese Adresse lässt sich keine E-Mail zustellen. Prüfen Sie die Schreibweise.',
     mailUnavailable:
       'Die E-Mail konnte nicht gesendet werden. Prüfen Sie die Adresse oder versuchen Sie es gleich noch einmal.',
     rateLimited_one: 'Zu viele Versuche. Bitte versuchen Sie es in einer Minute erneut.',
@@ -75,7 +77,8 @@ export const auth: typeof english = {
     sessions: 'Sie werden überall abgemeldet',
     sessionsDetail: 'Ihr Name und Ihre E-Mail-Adresse werden gelöscht.',
     proposals: 'Ihre Vorschläge bleiben beim Museum',
-    proposalsDetail: 'Texte und Bilder sind dann nicht mehr mit Ihnen verknüpft.',
+    proposalsDetail:
+      'Sie sind dann nicht mehr mit Ihnen verknüpft. Bilder abgelehnter Vorschläge werden gelöscht.',
     confirm: 'Endgültig löschen',
     cancel: 'Konto behalten',
     doneTitle: 'Ihr Konto wurde gelöscht',

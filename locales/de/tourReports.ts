@@ -34,7 +34,8 @@ export const tourReports: typeof english = {
   reasonHint: 'Die Person, der die Tour gehört, sieht diesen Text.',
   reasonRequired: 'Geben Sie eine Begründung ein.',
   bar: 'Konto für das Veröffentlichen sperren',
-  barHint: 'Sie können das unter „Personen“ aufheben.',
+  barHint:
+    'Seine anderen Touren werden nicht mehr gelistet. Die Sperre heben Sie unter „Personen“ auf.',
   takenDown: 'Tour gesperrt',
   revertTakedown: 'Veröffentlichen wieder erlauben',
   takedownReverted: 'Die Tour kann wieder veröffentlicht werden',

@@ -47,6 +47,7 @@ export const auth = {
     resent: 'We sent a new code. If it does not arrive, look in your spam folder.',
   },
   errors: {
+    addressRefused: 'No email can be delivered to this address. Check it for typing errors.',
     mailUnavailable: 'The email could not be sent. Check the address, or try again in a moment.',
     rateLimited_one: 'Too many attempts. Please try again in a minute.',
     rateLimited_other: 'Too many attempts. Please try again in {{count}} minutes.',
@@ -70,7 +71,7 @@ export const auth = {
     sessions: 'You are signed out everywhere',
     sessionsDetail: 'Your name and email address are erased.',
     proposals: 'Your proposals stay with the museum',
-    proposalsDetail: 'They and their pictures are no longer linked to you.',
+    proposalsDetail: 'They are no longer linked to you. The pictures of rejected ones are deleted.',
     confirm: 'Delete for good',
     cancel: 'Keep my account',
     doneTitle: 'Your account has been deleted',

@@ -92,6 +92,8 @@ export const tourAuthoring = {
     tooLong_one: 'One minute too long: a museum tour lasts at most {{limit}} minutes.',
     tooLong_other: '{{count}} minutes too long: a museum tour lasts at most {{limit}} minutes.',
     tourLimit: 'An account can hold {{limit}} tours. Delete one to save this one.',
+    listedTourLimit:
+      'An account can list {{limit}} tours for everyone. Share this one by code, or take another off the list.',
     barred: 'The museum has barred your account from publishing tours.',
     takenDown: 'The museum has taken this tour down, so it cannot be published.',
     audioMissing: 'A recording is no longer on the server. Add it again.',

@@ -31,7 +31,7 @@ export const tourReports = {
   reasonHint: 'The owner of the tour sees this.',
   reasonRequired: 'Enter a reason.',
   bar: 'Bar this account from publishing',
-  barHint: 'You can lift this under People.',
+  barHint: 'Its other tours leave the public list. You can lift the bar under People.',
   takenDown: 'Tour taken down',
   revertTakedown: 'Allow publishing again',
   takedownReverted: 'The owner can publish the tour again',

@@ -35,14 +35,18 @@ export async function runAdministrativeStatement(
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  const databaseName = getDatabaseName(databaseUrl);
+export async function isExistingDatabase(databaseUrl: string): Promise<boolean> {
   const { rowCount } = await runAdministrativeStatement(
     databaseUrl,
     'SELECT FROM pg_database WHERE datname = $1',
-    [databaseName],
+    [getDatabaseName(databaseUrl)],
   );
-  if (rowCount) return;
+  return rowCount === 1;
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  if (await isExistingDatabase(databaseUrl)) return;
+  const databaseName = getDatabaseName(databaseUrl);
   await runAdministrativeStatement(
     databaseUrl,
     `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,

@@ -1,4 +1,3 @@
-import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import express from 'express';
@@ -11,7 +10,7 @@ import { createServiceContext } from '../src/context.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { listen, serveUntilSignal } from '../src/server.js';
 import { createBaseMapRouter } from './baseMap.js';
-import { createDatabaseIfMissing, dropDatabase } from './databaseAdministration.js';
+import { prepareDevData } from './devData.js';
 import { createFakeMailer, type FakeMailer } from './fakeMailer.js';
 import { createPreviewAccess } from './previewAccess.js';
 import { seedDatabase, TEST_LOGINS } from './seed.js';
@@ -27,11 +26,7 @@ function createInboxApp(mailer: FakeMailer) {
 async function startDevServer(): Promise<void> {
   const { values: options } = parseArgs({ options: { reset: { type: 'boolean' } } });
   const { config, mailPort, cityDataDirectory } = loadDevSettings(loadEnvironment());
-  if (options.reset) {
-    await dropDatabase(config.databaseUrl);
-    await rm(config.storageDirectory, { recursive: true, force: true });
-  }
-  await createDatabaseIfMissing(config.databaseUrl);
+  await prepareDevData(config, options);
   await migrateDatabase(config.databaseUrl);
 
   const context = createServiceContext(config);

@@ -25,7 +25,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   const app = express();
   app.disable('x-powered-by');
-  app.set('trust proxy', config.trustedProxyCount);
+  app.set('trust proxy', config.trustedProxyCount ?? 'loopback');
   app.use(createRequestLog(logger));
   app.use(
     helmet({

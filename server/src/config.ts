@@ -50,7 +50,7 @@ export const settingsSchema = z
     PUBLIC_URL: publicUrlSchema.optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], 'expected an IP address').optional(),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     CITY_NAME: z.string().default('Frankfurt am Main'),
     CITY_BOUNDS: boundsSchema.prefault('8.47,50.01,8.81,50.23'),

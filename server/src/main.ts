@@ -51,6 +51,7 @@ async function startServer(): Promise<void> {
   const { port } = server.address() as AddressInfo;
   context.logger.info({ port, migrationNames }, 'Listening');
   await serveUntilSignal(context, [server]);
+  mailer.close();
 }
 
 await startServer().catch(exitWithError);

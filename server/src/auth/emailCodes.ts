@@ -5,7 +5,7 @@ import type pg from 'pg';
 
 import type { AppContext } from '../context.js';
 import { runInTransaction } from '../database/queries.js';
-import { ApiError } from '../http/errors.js';
+import { ApiError, createFieldError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import {
   assertWithinRateLimit,
@@ -13,12 +13,14 @@ import {
   deleteRateLimits,
   refundRateLimit,
 } from '../http/rateLimit.js';
+import { RecipientRefusedError } from '../mail/mailer.js';
 import { createCodeMail } from './codeMail.js';
 import {
   applyEmailLimits,
   CLIENT_REQUEST_LIMIT,
   EMAIL_FAILURE_LIMITS,
   EMAIL_REQUEST_LIMITS,
+  removeSubaddress,
   type CodeRequester,
 } from './limits.js';
 import { deleteEmailCode, replaceEmailCode, reserveCodeAttempt } from './queries.js';
@@ -48,7 +50,9 @@ export async function sendEmailCode(
   const { email, purpose, language, clientAddress } = request;
   await consumeRateLimit(pool, CLIENT_REQUEST_LIMIT, clientAddress);
   await applyEmailLimits(pool, assertWithinRateLimit, EMAIL_FAILURE_LIMITS, request);
-  await applyEmailLimits(pool, consumeRateLimit, EMAIL_REQUEST_LIMITS, request);
+  // Requests count per mailbox. Failures count per address, since each has a code of its own.
+  const mailboxRequester = { email: removeSubaddress(email), clientAddress };
+  await applyEmailLimits(pool, consumeRateLimit, EMAIL_REQUEST_LIMITS, mailboxRequester);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const salt = randomBytes(SALT_BYTE_COUNT);
@@ -56,10 +60,13 @@ export async function sendEmailCode(
   try {
     await mailer.sendMail(createCodeMail(email, code, purpose, language));
   } catch (error) {
+    await applyEmailLimits(pool, refundRateLimit, EMAIL_REQUEST_LIMITS, mailboxRequester);
+    if (error instanceof RecipientRefusedError) {
+      throw createFieldError('email', 'the SMTP server refused this recipient');
+    }
     // The error's message can quote the recipient, which must stay out of the log.
     const { code: errorCode, responseCode } = Object(error);
     logger.error({ errorCode, responseCode }, 'SMTP delivery failed');
-    await applyEmailLimits(pool, refundRateLimit, EMAIL_REQUEST_LIMITS, request);
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message');
   }
   // Stored after sending, so that a failed delivery leaves the previous code valid.

@@ -41,6 +41,9 @@ export const CLIENT_REQUEST_LIMIT: RateLimit = {
   windowSec: EMAIL_REQUEST_LIMITS.perClient.windowSec,
 };
 
+/** Turns `name+tag@example.org` into `name@example.org`, the mailbox that receives its mail. */
+export const removeSubaddress = (email: string) => email.replace(/\+[^@]*@/, '@');
+
 export interface CodeRequester {
   email: string;
   clientAddress: string;

@@ -17,6 +17,13 @@ export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
   return { connectionString: url.href, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
 }
 
+async function prepareConnection(client: pg.ClientBase): Promise<void> {
+  // The pool listens to idle connections only. The running or next query rejects with the cause.
+  client.on('error', () => undefined);
+  // pg parses timestamps in no other style, and the server, database or role may set one.
+  await client.query('SET DateStyle = ISO');
+}
+
 /** Rows carry `bigint` as a number and `timestamptz` as an ISO 8601 string, as responses do. */
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const { INT8, TIMESTAMPTZ } = pg.types.builtins;
@@ -31,10 +38,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     types,
+    onConnect: prepareConnection,
   });
-  // Without these listeners a database restart would end the process. The first covers idle
-  // connections; on a checked-out one, the running or next query rejects with the cause.
+  // Without a listener, a database restart would end the process.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection failed'));
-  pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
 }

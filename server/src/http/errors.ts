@@ -29,6 +29,7 @@ const STATUS_BY_ERROR_CODE = {
   place_not_published: 422,
   duration_out_of_range: 422,
   tour_limit_reached: 422,
+  listed_tour_limit_reached: 422,
   proposal_limit_reached: 422,
   import_file_invalid: 422,
   rate_limited: 429,

@@ -5,6 +5,9 @@ import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
 import type { TourInput } from './schemas.js';
 
+// Keeps one account from filling the public list of tours.
+export const MAX_LISTED_TOUR_COUNT = 10;
+
 export function assertNotBanned(isPublishingBarred: boolean): void {
   if (!isPublishingBarred) return;
   throw new ApiError('publishing_barred', 'An editor has barred this account from publishing');
@@ -29,6 +32,20 @@ export async function assertBelowTourLimit(transaction: pg.PoolClient, ownerId: 
   );
   if (tourCount < limit) return;
   throw new ApiError('tour_limit_reached', `An account can hold at most ${limit} tours`, { limit });
+}
+
+/** An account that is over the limit already keeps its listed tours. */
+export async function assertBelowListedTourLimit(transaction: pg.PoolClient, ownerId: string) {
+  const limit = MAX_LISTED_TOUR_COUNT;
+  const listedCount = await queryCount(
+    transaction,
+    `SELECT count(*) FROM tours WHERE owner_id = $1 AND status = 'published' AND is_listed`,
+    [ownerId],
+  );
+  if (listedCount < limit) return;
+  throw new ApiError('listed_tour_limit_reached', `An account can list at most ${limit} tours`, {
+    limit,
+  });
 }
 
 /** Also locks the topic and the tracks, so that they exist until the transaction ends. */

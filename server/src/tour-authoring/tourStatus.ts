@@ -7,7 +7,7 @@ import { recordCuratedChange } from './audit.js';
 import { lockAuthorAndTour, type TourRequest } from './author.js';
 import { issueTourCode } from './codes.js';
 import { getAuthoredTour } from './queries.js';
-import { assertNoHiddenStops, assertNotBanned } from './rules.js';
+import { assertBelowListedTourLimit, assertNoHiddenStops, assertNotBanned } from './rules.js';
 import type { AuthoredTour } from './schemas.js';
 
 /** Publishes a draft, or changes whether a published tour is listed. A retry changes nothing. */
@@ -27,6 +27,8 @@ export function publishTour(
       assertNoHiddenStops(tour.stops.filter((stop) => stop.isHidden));
       assertPublishable({ ...tour, stopCount: tour.stops.length });
     }
+    const { ownerId } = request.author;
+    if (isListed && ownerId) await assertBelowListedTourLimit(transaction, ownerId);
     const code = tour.curated ? null : (tour.code ?? (await issueTourCode(transaction)));
     await executeStatement(
       transaction,

@@ -54,7 +54,14 @@ export function dismissReports(pool: pg.Pool, decision: Decision): Promise<void>
   });
 }
 
+/** The owner's other tours leave the public list. Their codes keep working. */
 async function banOwner(transaction: pg.PoolClient, actorId: string, ownerId: string) {
+  await executeStatement(
+    transaction,
+    `UPDATE tours SET is_listed = false, revision = revision + 1, updated_at = now()
+     WHERE owner_id = $1 AND is_listed`,
+    [ownerId],
+  );
   const updatedCount = await executeStatement(
     transaction,
     'UPDATE users SET is_publishing_barred = true WHERE id = $1 AND NOT is_publishing_barred',

@@ -1,10 +1,21 @@
+import { domainToASCII } from 'node:url';
+
 import { z } from 'zod';
 
 export const roleSchema = z.enum(['educator', 'contributor', 'editor']).meta({ id: 'Role' });
 
 export type Role = z.infer<typeof roleSchema>;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+const DOMAIN_PATTERN = /(?<=@)[\p{L}\p{M}\d.-]+$/u;
+
+/** An internationalized domain becomes Punycode, so that both spellings name one account. */
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .overwrite((email) => email.replace(DOMAIN_PATTERN, (domain) => domainToASCII(domain)))
+  .max(254)
+  .check(z.email());
 
 export const userSchema = z
   .object({

@@ -107,3 +107,20 @@ test('one IP address cannot mail any number of addresses', async () => {
   await server.api.post('/auth/request').send({ email: createEmail() }).expect(429);
   await executeStatement(server.pool, 'DELETE FROM rate_limits');
 });
+
+test('requests for subaddresses count against one mailbox', async () => {
+  const email = createEmail();
+  await runInParallel(EMAIL_REQUEST_LIMITS.perClient.maxCount, (index) =>
+    requestCode(server, email.replace('@', `+${index}@`)),
+  );
+
+  await server.api.post('/auth/request').send({ email }).expect(429);
+});
+
+test('a subaddress has an account of its own', async () => {
+  const email = createEmail().replace('@', '+class@');
+
+  const { body } = await verifyCode(server, email, await requestCode(server, email));
+
+  expect(body.user.email).toBe(email);
+});

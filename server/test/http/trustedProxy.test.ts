@@ -18,9 +18,20 @@ async function exhaustLookupLimit(instance: TestServer, forwardedFor: string) {
 
 beforeEach(() => server.pool.query('DELETE FROM rate_limits'));
 
-test('without a trusted proxy, X-Forwarded-For does not evade a rate limit', async () => {
+test('by default, each client of a loopback proxy has its own limit', async () => {
   await exhaustLookupLimit(server, '192.0.2.1');
-  expect((await lookUpCode(server, '192.0.2.2')).status).toBe(429);
+  expect((await lookUpCode(server, '192.0.2.2')).status).toBe(404);
+});
+
+test('by default, an address that the client prepends is ignored', async () => {
+  await exhaustLookupLimit(server, '192.0.2.1');
+  expect((await lookUpCode(server, '192.0.2.2, 127.0.0.1, 192.0.2.1')).status).toBe(429);
+});
+
+test('without a trusted proxy, X-Forwarded-For does not evade a rate limit', async () => {
+  const instance = await startSecondInstance(server, { config: { trustedProxyCount: 0 } });
+  await exhaustLookupLimit(instance, '192.0.2.1');
+  expect((await lookUpCode(instance, '192.0.2.2')).status).toBe(429);
 });
 
 test('behind a trusted proxy, each client has its own limit', async () => {
