@@ -46,8 +46,15 @@ const config: ExpoConfig = {
     'expo-video',
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
-    // MapKit requires Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // MapKit requires Android 8.
+        android: { minSdkVersion: 26 },
+        // A build with Xcode 27 crashes at launch without a scene manifest.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-splash-screen',
       {
@@ -67,7 +74,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: englishTexts.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The App Store requires a text for every linked API, although the app never calls this one.
+        motionUsagePermission: englishTexts.ios.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,
@@ -77,7 +85,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: englishTexts.ios.NSPhotoLibraryUsageDescription,
-        cameraPermission: false,
+        // Linked and never called, like the motion API.
+        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],

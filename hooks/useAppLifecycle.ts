@@ -9,14 +9,16 @@ export function useAppLifecycle(): void {
   const { location, syncLanguage, tourAuthoring } = useServices();
 
   useEffect(() => {
-    void location.refreshAvailability();
+    // Also on mount: a reopened Android activity mounts the app again in the same process.
+    const refreshLocation = () => location.refreshAvailability().then(location.restartTracking);
+    void refreshLocation();
     const subscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
       // Also on leaving, since the system suspends the timer of a pending autosave.
       tourAuthoring.startUpload();
       if (appState !== 'active') return;
       syncLanguage();
-      void location.refreshAvailability().then(location.syncTracking);
+      void refreshLocation();
     });
     return () => subscription.remove();
   }, [location, syncLanguage, tourAuthoring]);

@@ -43,6 +43,15 @@ export function calculateViewport(camera: Camera, { width, height }: Size): View
   };
 }
 
+/** The position of `coordinate` in points from the map's top left corner. */
+export function projectToScreen({ lat, lon }: Coordinate, camera: Camera, size: Size) {
+  const worldSize = getWorldSize(camera.zoom);
+  return {
+    x: size.width / 2 + (toX(lon) - toX(camera.center.lon)) * worldSize,
+    y: size.height / 2 + (toY(lat) - toY(camera.center.lat)) * worldSize,
+  };
+}
+
 /** The camera that shows `target` in the middle of the area between the insets. */
 export function calculateCenteredCamera(
   target: Coordinate,

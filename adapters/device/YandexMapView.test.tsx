@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { PixelRatio } from 'react-native';
+import { AccessibilityInfo, PixelRatio } from 'react-native';
 import { Marker, Polyline, Yamap } from 'react-native-yamap-plus';
 
 import type { MapHandle, MapViewProps } from '../mapTypes';
@@ -40,6 +40,8 @@ const getYamap = () => screen.UNSAFE_getByType(Yamap);
 beforeEach(() => {
   jest.clearAllMocks();
   jest.spyOn(PixelRatio, 'get').mockReturnValue(2);
+  // Stays pending, so that no state changes after a test.
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockReturnValue(new Promise(() => {}));
 });
 
 it('scales a three-pixel-per-point marker to the screen density', () => {
@@ -122,4 +124,54 @@ it('omits a polyline with fewer than two points', () => {
   render(createMap({ polylines: [{ id: 'a', points: [], color: '#000', outlineColor: '#fff' }] }));
 
   expect(screen.UNSAFE_queryByType(Polyline)).toBeNull();
+});
+
+it('never passes the zIndex 0, which iOS ignores', () => {
+  render(createMap({ markers: [0, 1].map((zIndex) => ({ ...MARKER, id: `${zIndex}`, zIndex })) }));
+
+  expect(screen.UNSAFE_getAllByType(Marker).map(({ props }) => props.zIndex)).toEqual([1, 2]);
+});
+
+it('replaces the native line when a dashed route becomes solid', () => {
+  const line = { id: 'a', points: [CENTER, CENTER], color: '#000', outlineColor: '#fff' };
+  render(createMap({ polylines: [{ ...line, isDashed: true }] }));
+  const dashedLine = screen.UNSAFE_getByType(Polyline);
+  screen.rerender(createMap({ polylines: [line] }));
+
+  expect(screen.UNSAFE_getByType(Polyline) === dashedLine).toBe(false);
+});
+
+describe('with a screen reader', () => {
+  const DISTANT_MARKER = { ...MARKER, id: 'b', lat: 50.2, accessibilityLabel: 'B' };
+
+  async function renderLabelledMap(props: Partial<MapViewProps> = {}) {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+    render(createMap({ markers: [MARKER, DISTANT_MARKER], ...props }));
+    fireEvent(await screen.findByTestId('marker-labels'), 'layout', {
+      nativeEvent: { layout: { width: 400, height: 800 } },
+    });
+  }
+
+  it('places a labelled button over a visible marker', async () => {
+    await renderLabelledMap();
+
+    expect(screen.getByRole('button', { name: 'A' })).toHaveStyle({ left: 176, top: 376 });
+  });
+
+  it('labels only the markers that the moved camera shows', async () => {
+    await renderLabelledMap();
+    fireEvent(getYamap(), 'cameraPositionChangeEnd', {
+      nativeEvent: { point: DISTANT_MARKER, zoom: 15 },
+    });
+
+    expect(screen.getByRole('button')).toHaveAccessibleName('B');
+  });
+
+  it('reports the activation of a label as a marker press', async () => {
+    const onMarkerPress = jest.fn();
+    await renderLabelledMap({ onMarkerPress });
+    fireEvent.press(screen.getByRole('button', { name: 'A' }));
+
+    expect(onMarkerPress).toHaveBeenCalledWith('a');
+  });
 });

@@ -4,6 +4,8 @@ import { Marker, Polyline, Yamap, type YamapRef } from 'react-native-yamap-plus'
 
 import type { MapMarker, MapPolyline, MapViewProps } from '../mapTypes';
 import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from './mapStyle';
+import { MarkerLabels } from './MarkerLabels';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 const MARKER_IMAGE_PIXEL_RATIO = 3;
 const CAMERA_ANIMATION_SEC = 0.4;
@@ -11,6 +13,8 @@ const LOGO_MARGIN = 8;
 const LOGO_POSITION = { horizontal: 'left', vertical: 'bottom' } as const;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const POLYLINE_Z_INDEX = -1;
+// iOS applies a marker or line prop only when it differs from its default, which is 0.
+const MARKER_Z_INDEX_OFFSET = 1;
 
 interface PlacemarkProps extends Pick<MapMarker, 'id' | 'lat' | 'lon'> {
   image: number | string;
@@ -34,7 +38,7 @@ const Placemark = memo(function Placemark({
       // MapKit draws one image pixel per screen pixel.
       scale={PixelRatio.get() / MARKER_IMAGE_PIXEL_RATIO}
       anchor={CENTER_ANCHOR}
-      zIndex={zIndex}
+      zIndex={zIndex + MARKER_Z_INDEX_OFFSET}
       // Stops the tap from also reaching onMapPress.
       handled
       onPress={() => onPress(id)}
@@ -73,6 +77,8 @@ export function YandexMapView({
   const yamapRef = useRef<YamapRef>(null);
   // iOS moves the camera whenever initialRegion changes.
   const [initialRegion] = useState({ ...initialCamera.center, zoom: initialCamera.zoom });
+  const [camera, setCamera] = useState(initialCamera);
+  const hasMarkerLabels = useIsScreenReaderEnabled() && isInteractive;
 
   const onMarkerPressRef = useRef(onMarkerPress);
   useEffect(() => {
@@ -113,18 +119,18 @@ export function YandexMapView({
           horizontal: PixelRatio.getPixelSizeForLayoutSize(LOGO_MARGIN),
           vertical: PixelRatio.getPixelSizeForLayoutSize(bottomInset + LOGO_MARGIN),
         }}
-        onCameraPositionChangeEnd={({ nativeEvent: { point, zoom, reason } }) =>
-          onCameraChange?.(
-            { center: { lat: point.lat, lon: point.lon }, zoom },
-            reason === 'GESTURES',
-          )
-        }
+        onCameraPositionChangeEnd={({ nativeEvent: { point, zoom, reason } }) => {
+          const nextCamera = { center: { lat: point.lat, lon: point.lon }, zoom };
+          setCamera(nextCamera);
+          onCameraChange?.(nextCamera, reason === 'GESTURES');
+        }}
         onMapPress={({ nativeEvent: { lat, lon } }) => onMapPress?.({ lat, lon })}
       >
         {polylines
           .filter(({ points }) => points.length >= 2)
           .map((polyline) => (
-            <RouteLine key={polyline.id} {...polyline} />
+            // iOS never resets gapLength to 0, so a line that becomes solid needs a new view.
+            <RouteLine key={`${polyline.id}:${!!polyline.isDashed}`} {...polyline} />
           ))}
         {markers.map(({ id, lat, lon, image, zIndex = 0 }) => (
           <Placemark
@@ -138,6 +144,9 @@ export function YandexMapView({
           />
         ))}
       </Yamap>
+      {hasMarkerLabels && (
+        <MarkerLabels markers={markers} camera={camera} onMarkerPress={handleMarkerPress} />
+      )}
     </View>
   );
 }

@@ -57,6 +57,18 @@ it('starts a foreground service that delivers fixes at rest', async () => {
 });
 
 it.each([
+  ['android', 5000],
+  ['ios', 0],
+] as const)('batches background fixes on %s for %i ms', async (os, expectedIntervalMs) => {
+  const platform = jest.replaceProperty(Platform, 'OS', os);
+  await locationAdapter.startBackgroundUpdates({ title: 'Tour', body: 'Running' });
+  platform.restore();
+
+  const options = jest.mocked(Location.startLocationUpdatesAsync).mock.lastCall?.[1];
+  expect(options?.deferredUpdatesInterval).toBe(expectedIntervalMs);
+});
+
+it.each([
   [true, 1],
   [false, 0],
 ])('with updates running = %s, stops them %i times', async (isRunning, expectedCallCount) => {

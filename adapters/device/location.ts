@@ -12,6 +12,9 @@ const UNKNOWN_ACCURACY_M = 9999;
 // distanceInterval 0 keeps fixes arriving at rest, and their timestamps drive the idle timeout.
 const UPDATE_OPTIONS = { timeInterval: 1000, distanceInterval: 0 };
 
+// In the background, Android delivers each batch of fixes as a job, and jobs have a quota.
+const ANDROID_BATCH_INTERVAL_MS = 5000;
+
 export function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
   // iOS marks an invalid coordinate with a negative accuracy.
   const { accuracy } = coords;
@@ -57,6 +60,7 @@ export const locationAdapter: LocationAdapter = {
       ...UPDATE_OPTIONS,
       accuracy: Location.Accuracy.Highest,
       activityType: Location.ActivityType.Fitness,
+      deferredUpdatesInterval: Platform.OS === 'android' ? ANDROID_BATCH_INTERVAL_MS : 0,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
@@ -20,7 +20,9 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'VIBRATE',
 ];
 const EXPECTED_IOS_USAGE_KEYS = [
+  'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 // expo-dev-client adds this key for finding Metro, and strips it from release builds.
@@ -61,14 +63,30 @@ function checkIosProject(directory: string) {
     const texts = readText(directory, `Stadtspur/Supporting/${language}.lproj/InfoPlist.strings`);
     for (const key of EXPECTED_IOS_USAGE_KEYS) assert.match(texts, new RegExp(key));
   }
+  assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
   assert.match(infoPlist, /<string>stadtspur<\/string>/);
   assert.match(readText(directory, 'Podfile'), /USE_YANDEX_MAPS_LITE/);
 }
 
-function checkLocalModuleLinking() {
+function listPatchedExpoModules(): string[] {
+  return readdirSync(join(PROJECT_DIRECTORY, 'patches')).flatMap(
+    (fileName) => /^expo-[\w-]+/.exec(fileName)?.[0] ?? [],
+  );
+}
+
+function checkModuleLinking() {
   for (const platform of ['android', 'apple']) {
-    const modules = JSON.stringify(runAutolinking('resolve', platform));
-    assert.ok(modules.includes('CallStateModule'), `call-state is not linked on ${platform}`);
+    const resolution = runAutolinking('resolve', platform);
+    assert.ok(
+      JSON.stringify(resolution).includes('CallStateModule'),
+      `call-state is not linked on ${platform}`,
+    );
+    for (const packageName of listPatchedExpoModules()) {
+      assert.ok(
+        resolution.configuration?.buildFromSource?.includes(packageName),
+        `${packageName} is not in buildFromSource on ${platform}, so its patch has no effect`,
+      );
+    }
   }
 }
 
@@ -81,6 +99,6 @@ export async function checkPrebuild(outputDirectory: string): Promise<string> {
 
   await checkAndroidProject(join(outputDirectory, 'android'));
   checkIosProject(join(outputDirectory, 'ios'));
-  checkLocalModuleLinking();
-  return 'permissions, background modes and native modules as expected';
+  checkModuleLinking();
+  return 'permissions, background modes, scene manifest and native modules as expected';
 }

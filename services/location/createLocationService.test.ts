@@ -61,6 +61,15 @@ describe('tracking', () => {
     expect(client.onFix).toHaveBeenCalledTimes(1);
   });
 
+  test('restarts the service that a swipe-away has stopped', async () => {
+    const { adapter, location, client } = await createLocation();
+    await location.startTracking('test', client);
+    adapter.removeTask();
+    await location.restartTracking();
+    await adapter.emitFix(KAISERSAAL);
+    expect(client.onFix).toHaveBeenCalledTimes(1);
+  });
+
   test('continues for one client after the other has stopped', async () => {
     const { adapter, location, client } = await createLocation();
     await location.startTracking('tour', client);

@@ -47,6 +47,15 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
     });
   }
 
+  /**
+   * Call it when the app becomes visible. A swipe-away on Android stops the location service
+   * without an event while this process survives, and only a new start restores it.
+   */
+  function restartTracking(): Promise<void> {
+    isUpdating = false;
+    return syncTracking();
+  }
+
   /** Uses the fixes' timestamps, because Android pauses timers while the screen is locked. */
   function detectIdle(fix: LocationFix): boolean {
     const hasMoved =
@@ -86,7 +95,7 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
     clients.set(clientId, client);
     lastMovementFix = null;
     startTimeMs = Date.now();
-    return syncTracking();
+    return restartTracking();
   }
 
   function stopTracking(clientId: string): Promise<void> {
@@ -94,5 +103,5 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
     return syncTracking();
   }
 
-  return { handleTrackedFixes, startTracking, stopTracking, syncTracking };
+  return { handleTrackedFixes, restartTracking, startTracking, stopTracking };
 }

@@ -38,6 +38,8 @@ export function createFakeLocationAdapters() {
     watchPosition: async (listener: (fix: LocationFix) => void) => watchers.subscribe(listener),
     startBackgroundUpdates: async () => void (state.isUpdatingInBackground = true),
     stopBackgroundUpdates: async () => void (state.isUpdatingInBackground = false),
+    /** Android stops the service without an event when the user swipes the app away. */
+    removeTask: () => void (state.isUpdatingInBackground = false),
     getWatcherCount: watchers.getListenerCount,
     async emitFix(coordinate: Coordinate & Partial<LocationFix>) {
       const fix = createFix(coordinate);
