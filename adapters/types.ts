@@ -125,7 +125,7 @@ export interface PickedFile {
 }
 
 export interface PickerAdapter {
-  /** Returns JPEG files, or an empty array when the user cancels. */
+  /** Returns JPEG or PNG files, or an empty array when the user cancels. */
   pickImages(maxCount: number): Promise<PickedFile[]>;
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
 }

@@ -11,7 +11,7 @@ jest.mock('expo-file-system', () => ({
   File: jest.fn(() => ({ name: 'converted.jpg', size: 2048 })),
 }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate: () => ({
       resize: mockResize,
@@ -37,6 +37,13 @@ it('converts a HEIC picture to JPEG and reports the converted size', async () =>
     },
   ]);
   expect(mockSave).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+it('keeps the transparency of a PNG picture', async () => {
+  mockLaunchImageLibrary.mockResolvedValue({ assets: [{ ...HEIC_ASSET, mimeType: 'image/png' }] });
+
+  expect(await pickerAdapter.pickImages(1)).toMatchObject([{ mimeType: 'image/png' }]);
+  expect(mockSave).toHaveBeenCalledWith(expect.objectContaining({ format: 'png' }));
 });
 
 it('scales down only a picture above the edge limit', async () => {

@@ -5,24 +5,29 @@ import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picke
 
 import type { PickedFile, PickerAdapter } from '../types';
 
-// Keeps a 48-megapixel photograph under the server's size limit.
-const MAX_IMAGE_EDGE_PX = 4096;
+// Each `maxEdgePx` keeps a photograph under the server's size limit.
+const JPEG_OUTPUT = { format: SaveFormat.JPEG, mimeType: 'image/jpeg', maxEdgePx: 4096 };
+const PNG_OUTPUT = { format: SaveFormat.PNG, mimeType: 'image/png', maxEdgePx: 1920 };
+const TYPES_WITH_TRANSPARENCY = ['image/png', 'image/gif', 'image/webp'];
 const JPEG_QUALITY = 0.85;
 
-/** iOS returns HEIC, which the server refuses. */
-async function convertToJpeg(asset: ImagePickerAsset): Promise<PickedFile> {
+/** iOS returns HEIC, which the server refuses. JPEG would turn transparent pixels black. */
+async function convertImage(asset: ImagePickerAsset): Promise<PickedFile> {
+  const { format, mimeType, maxEdgePx } = TYPES_WITH_TRANSPARENCY.includes(asset.mimeType ?? '')
+    ? PNG_OUTPUT
+    : JPEG_OUTPUT;
   const context = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > MAX_IMAGE_EDGE_PX) {
+  if (Math.max(asset.width, asset.height) > maxEdgePx) {
     const longEdge = asset.width >= asset.height ? 'width' : 'height';
-    context.resize({ [longEdge]: MAX_IMAGE_EDGE_PX });
+    context.resize({ [longEdge]: maxEdgePx });
   }
   const image = await context.renderAsync();
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
   image.release();
   context.release();
 
   const { name, size } = new File(uri);
-  return { uri, name, mimeType: 'image/jpeg', sizeBytes: size };
+  return { uri, name, mimeType, sizeBytes: size };
 }
 
 export const pickerAdapter: PickerAdapter = {
@@ -35,7 +40,7 @@ export const pickerAdapter: PickerAdapter = {
     });
     const files: PickedFile[] = [];
     // Sequential, to hold one decoded bitmap at a time. Some Android pickers ignore selectionLimit.
-    for (const asset of (assets ?? []).slice(0, maxCount)) files.push(await convertToJpeg(asset));
+    for (const asset of (assets ?? []).slice(0, maxCount)) files.push(await convertImage(asset));
     return files;
   },
 
