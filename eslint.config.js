@@ -96,6 +96,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['store/**', 'services/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'v',
+          property: 'object',
+          message: 'It drops unlisted fields: use v.looseObject.',
+        },
+      ],
+    },
+  },
+  {
     files: ['utils/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*'] }] },
   },

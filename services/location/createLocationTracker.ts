@@ -1,9 +1,9 @@
 import type { i18n as I18n } from 'i18next';
+import PQueue from 'p-queue';
 
 import type { LocationAdapter } from '@/adapters/types';
 import type { LocationStore } from '@/store/locationStore';
 import type { LocationFix } from '@/types/geo';
-import { createTaskQueue } from '@/utils/createTaskQueue';
 import { calculateDistanceM, isAccurateFix } from '@/utils/geometry';
 
 import { isStaleFix } from './staleFix';
@@ -22,7 +22,7 @@ export interface TrackingClient {
 /** The location feed that continues with the screen locked, shared by a tour and a navigation. */
 export function createLocationTracker(adapter: LocationAdapter, store: LocationStore, i18n: I18n) {
   const clients = new Map<string, TrackingClient>();
-  const enqueue = createTaskQueue();
+  const queue = new PQueue({ concurrency: 1 });
   let lastMovementFix: LocationFix | null = null;
   let startTimeMs = 0;
   let isUpdating = false;
@@ -42,7 +42,7 @@ export function createLocationTracker(adapter: LocationAdapter, store: LocationS
 
   /** Serialised, so that starts and stops apply in order. A refused start is retried on the next call. */
   function syncTracking(): Promise<void> {
-    return enqueue(applyUpdateState).catch((error: unknown) => {
+    return queue.add(applyUpdateState).catch((error: unknown) => {
       console.warn('Background location updates could not be changed.', error);
     });
   }
