@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CityMap, type CityMapHandle } from '@/components/map/CityMap';
 import { IconButton } from '@/components/ui/IconButton';
-import { SCREEN_PADDING } from '@/config/theme';
+import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTopic } from '@/hooks/content/useTopics';
 import { getPinImage } from '@/hooks/map/markerImages';
@@ -104,21 +104,21 @@ export function NavigationMap({ place, route, insets }: NavigationMapProps) {
         </>
       }
       fallback={
-        <ScrollView
-          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-          contentContainerStyle={styles.fallback}
-        >
-          <StepList route={route} />
+        <View style={[styles.fallback, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <ScrollView contentContainerStyle={styles.steps}>
+            <StepList route={route} />
+          </ScrollView>
           <View style={styles.fallbackControls}>
             <MuteButton />
           </View>
-        </ScrollView>
+        </View>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  fallback: { flexGrow: 1, justifyContent: 'space-between', padding: SCREEN_PADDING },
-  fallbackControls: { alignItems: 'flex-end', marginTop: SCREEN_PADDING },
+  fallback: { flex: 1, flexDirection: 'row' },
+  steps: { padding: SCREEN_PADDING, paddingRight: SPACING.md },
+  fallbackControls: { justifyContent: 'flex-end', paddingRight: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { WEAK_SIGNAL_DELAY_MS } from '@/hooks/location/useIsSignalWeak';
 import { flushPromises, type TestServiceOptions } from '@/test/createTestServices';
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { CITY_CENTER, HAUPTWACHE } from '@/test/fixtures';
+import { CITY_CENTER, HAUPTWACHE, TOUR } from '@/test/fixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
 import { pressButton, renderApp } from '@/test/renderApp';
 import { getPosition, ROUTE } from '@/test/routeFixtures';
@@ -105,4 +106,39 @@ it('leads to the settings when location is denied', async () => {
 
   expect(screen.getByText('Directions need your location')).toBeOnTheScreen();
   expect(adapters.location.openSettings).toHaveBeenCalled();
+});
+
+describe('a weak signal', () => {
+  const WEAK_SIGNAL_TEXT = /Weak GPS signal/;
+
+  async function renderWithWeakSignal() {
+    const app = await renderNavigation();
+    await act(async () => {
+      await app.adapters.location.emitFix({ ...getPosition(20, 0), accuracyM: 65 });
+      jest.advanceTimersByTime(WEAK_SIGNAL_DELAY_MS);
+    });
+    return app;
+  }
+
+  it('is reported when no accurate fix arrives', async () => {
+    await renderWithWeakSignal();
+
+    expect(screen.getByText(WEAK_SIGNAL_TEXT)).toBeOnTheScreen();
+  });
+
+  it('is no longer reported after an accurate fix', async () => {
+    const { moveTo } = await renderWithWeakSignal();
+    await moveTo(40, 0);
+
+    expect(screen.queryByText(WEAK_SIGNAL_TEXT)).toBeNull();
+  });
+});
+
+it("pauses a running tour's audio", async () => {
+  const { services } = await renderNavigation();
+  await act(() => services.tourRun.start(TOUR));
+  await pressButton('Play');
+  await pressButton('Pause');
+
+  expect(services.narration.store.getState().status).toBe('paused');
 });

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { NotFoundScreen } from '@/components/root/NotFoundScreen';
+import { DockedMiniPlayer } from '@/components/tourRun/DockedMiniPlayer';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useServices } from '@/context/ServicesContext';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { usePlace } from '@/hooks/content/usePlaces';
 import { useNavigationSession, useNavigationValue } from '@/hooks/navigation/useNavigationSession';
+import { useTourRun } from '@/hooks/tourRun/useTourRun';
 import type { Place } from '@/types/api';
 
 import { NavigationStatus } from './NavigationStatus';
@@ -17,8 +20,9 @@ import { RouteGuidance } from './RouteGuidance';
 
 function StatusFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
+  const footer = useTourRun() && (<ActionBar><DockedMiniPlayer /></ActionBar>);
   return (
-    <StackScreen title={t('navigation.title')} backKind="close">
+    <StackScreen title={t('navigation.title')} backKind="close" footer={footer}>
       {children}
     </StackScreen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MiniPlayer } from '@/components/tourRun/MiniPlayer';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/config/theme';
@@ -37,6 +38,7 @@ export function RouteGuidance({ place, route }: { place: Place; route: MeasuredR
         style={[styles.overlay, { bottom: 0, paddingBottom: safeArea.bottom + SPACING.md }]}
         onLayout={({ nativeEvent }) => setBottomInset(nativeEvent.layout.height)}
       >
+        <MiniPlayer />
         {hasArrived ? (
           <ArrivalCard place={place} />
         ) : (

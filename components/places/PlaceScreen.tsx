@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { HistoricalMapLinks } from '@/components/historicalMaps/HistoricalMapLinks';
 import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { EditPlaceButton } from '@/components/placeEditing/EditPlaceButton';
+import { DockedMiniPlayer } from '@/components/tourRun/DockedMiniPlayer';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
@@ -42,6 +43,7 @@ function PlaceDetail({ place }: { place: Place }) {
   const router = useRouter();
   const footer = (
     <ActionBar>
+      <DockedMiniPlayer />
       <NavigateButton place={place} style={{ flexGrow: 5 }} />
       {getPlaceText(place) !== '' && <ListenButton place={place} />}
     </ActionBar>

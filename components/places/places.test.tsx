@@ -81,6 +81,14 @@ describe('playback', () => {
     expect(adapters.audio.playedTracks).toMatchObject([{ uri: `${API_BASE_URL}${audio.url}` }]);
   });
 
+  test("a running tour's audio can be paused", async () => {
+    const { services } = await renderPlace();
+    await act(() => services.tourRun.start(TOUR));
+    await pressButton('Play');
+    await pressButton('Pause');
+    expect(services.narration.store.getState().status).toBe('paused');
+  });
+
   test('read-aloud uses the voice of the content language', async () => {
     const { adapters } = await renderPlace({ contentLanguage: 'de' });
     await pressButton('Listen');

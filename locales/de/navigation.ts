@@ -13,6 +13,7 @@ export const navigation: typeof english = {
   unmute: 'Ansagen einschalten',
   recenter: 'Zentrieren',
   rerouting: 'Neue Route wird gesucht …',
+  weakSignal: 'GPS zu schwach. Hinweise kommen verspätet.',
   rerouteOffline: 'Eine neue Route braucht eine Verbindung. Die bisherige bleibt auf der Karte.',
   rerouteFailed: 'Noch konnte keine neue Route geladen werden. Die bisherige bleibt auf der Karte.',
   arrived: 'Sie sind angekommen',

@@ -11,6 +11,7 @@ export const navigation = {
   unmute: 'Turn on spoken directions',
   recenter: 'Recentre',
   rerouting: 'Finding a new route …',
+  weakSignal: 'Weak GPS signal. Directions may lag behind.',
   rerouteOffline: 'A new route needs a connection. Your previous route stays on the map.',
   rerouteFailed: 'No new route could be loaded yet. Your previous route stays on the map.',
   arrived: 'You have arrived',

@@ -1,6 +1,7 @@
 import type { SampleContent } from '../sampleContent';
 import { createListStates, createRecordStates } from './states';
 import type { ActionContext, Screen } from './types';
+import { openDuringTour } from './walking';
 
 const OUTSIDE_CITY = { lat: 50.0, lon: 8.27 };
 
@@ -64,6 +65,7 @@ export const EXPLORING_SCREENS: Screen[] = [
       ...createRecordStates('/places/*'),
       remembrance: { getPath: ({ sensitivePlace }) => `/places/${sensitivePlace.id}` },
       'no-picture': { getPath: ({ placeWithoutPicture }) => `/places/${placeWithoutPicture.id}` },
+      'mini-player': openDuringTour(({ place }) => `/places/${place.id}`),
       'media-error': { stubs: { '/media/*': 500 } },
       scrolled: {
         act: ({ page, t }) => page.getByText(t('places.showOnMap')).scrollIntoViewIfNeeded(),

@@ -27,6 +27,14 @@ const startTourAndPress = (getName: (t: ActionContext['t']) => string) => ({
   },
 });
 
+export const openDuringTour = (getPath: (content: ActionContext['content']) => string) => ({
+  getPath: getTourPath,
+  async act(context: ActionContext) {
+    await startTour(context);
+    await context.page.evaluate((href) => window.router.push(href), getPath(context.content));
+  },
+});
+
 export const WALKING_SCREENS: Screen[] = [
   {
     name: 'tours',
@@ -116,6 +124,15 @@ export const WALKING_SCREENS: Screen[] = [
       steps: {
         act: ({ press, t }) => press(t('navigation.followingStep', { instruction: '' })),
       },
+      'no-consent': { preferences: { hasMapConsent: false } },
+      'weak-signal': {
+        async act({ page, t }) {
+          await page.getByRole('button', { name: t('navigation.end'), exact: true }).waitFor();
+          await page.evaluate(() => window.simulator.setState({ accuracyM: 65 }));
+          await page.getByText(t('navigation.weakSignal')).waitFor({ timeout: 30_000 });
+        },
+      },
+      'mini-player': openDuringTour(({ place }) => `/navigation?placeId=${place.id}`),
       arrived: {
         async act({ content, device, page, t }) {
           await page.getByRole('button', { name: t('navigation.end'), exact: true }).waitFor();
