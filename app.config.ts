@@ -38,6 +38,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  experiments: { typedRoutes: true },
   plugins: [
     'expo-router',
     'expo-background-task',

@@ -33,5 +33,7 @@ test('ends a sentence after a year', () => {
 });
 
 test('ends a sentence after a word that only ends like an abbreviation', () => {
-  expect(splitSentences('Sie flohen nach Belgien. Dort blieben sie wegen Regen. Dann')).toHaveLength(3);
+  expect(
+    splitSentences('Sie flohen nach Belgien. Dort blieben sie wegen Regen. Dann'),
+  ).toHaveLength(3);
 });

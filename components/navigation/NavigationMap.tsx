@@ -120,5 +120,9 @@ export function NavigationMap({ place, route, insets }: NavigationMapProps) {
 const styles = StyleSheet.create({
   fallback: { flex: 1, flexDirection: 'row' },
   steps: { padding: SCREEN_PADDING, paddingRight: SPACING.md },
-  fallbackControls: { justifyContent: 'flex-end', paddingRight: SPACING.lg, paddingBottom: SPACING.md },
+  fallbackControls: {
+    justifyContent: 'flex-end',
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
 });

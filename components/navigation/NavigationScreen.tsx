@@ -20,7 +20,11 @@ import { RouteGuidance } from './RouteGuidance';
 
 function StatusFrame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const footer = useTourRun() && (<ActionBar><DockedMiniPlayer /></ActionBar>);
+  const footer = useTourRun() && (
+    <ActionBar>
+      <DockedMiniPlayer />
+    </ActionBar>
+  );
   return (
     <StackScreen title={t('navigation.title')} backKind="close" footer={footer}>
       {children}

@@ -24,6 +24,10 @@
       body [dir='auto'] {
         overflow-wrap: anywhere;
       }
+      /* As on a phone, a focused field shows the app's border and no outline. */
+      #root :is(input, textarea)[dir]:focus {
+        outline: none;
+      }
       /*
        * A covered screen keeps its size, as on a phone. With display: none, FlashList measures
        * every row as 0 pixels high and mounts hundreds of them.

@@ -1,4 +1,4 @@
-import type { router } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type {
@@ -52,10 +52,20 @@ export interface Simulator extends StoreApi<SimulatorState> {
   playExternally(): void;
 }
 
+/** Also accepts the paths that the benchmark and the screenshots build at run time. */
+interface UntypedRouter {
+  push(href: Href | string): void;
+  navigate(href: Href | string): void;
+  replace(href: Href | string): void;
+  dismissTo(href: Href | string): void;
+  dismissAll(): void;
+  back(): void;
+}
+
 declare global {
   interface Window {
     /** Lets the benchmark open a screen without a page load. */
-    router: typeof router;
+    router: UntypedRouter;
     simulator: Simulator;
   }
 }

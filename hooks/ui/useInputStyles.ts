@@ -10,7 +10,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   padded: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  text: { fontSize: 16, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  text: { fontSize: 16, color: colors.text },
   focused: { borderColor: colors.accentText, boxShadow: `0 0 0 1px ${colors.accentText}` },
   invalid: { borderColor: colors.danger },
 }));
