@@ -18,7 +18,7 @@ export function createApp(dependencies: AppDependencies): Express {
   const context: AppContext = {
     ...dependencies,
     contentCache: createContentCache(pool),
-    manifestCache: createManifestCache(pool),
+    manifestCache: createManifestCache(dependencies),
     findCaller: (token) => findUserByToken(pool, token),
   };
   const parseJsonBody = express.json({ limit: LIMITS.jsonBodyMaxBytes });

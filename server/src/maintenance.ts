@@ -7,7 +7,7 @@ import { deleteExpiredRateLimits } from './http/rateLimit.js';
 import { deleteUnattachedMedia } from './media/cleanup.js';
 import { deleteOrphanedMediaFiles } from './media/orphans.js';
 import { getTemporaryDirectory, listDirectory, removePathIfAbandoned } from './storage/files.js';
-import { refreshStaleTourRoutes } from './tours/walkingRoute.js';
+import { scheduleTourRouteRefresh } from './tours/routeRefresh.js';
 import { deleteExpiredSessions } from './users/sessions.js';
 
 const MAINTENANCE_INTERVAL_MS = 15 * 60 * 1000;
@@ -27,8 +27,8 @@ const TASKS: Record<string, (context: ServiceContext) => Promise<unknown>> = {
   deleteAbandonedTemporaryFiles,
   deleteUnattachedMedia,
   deleteOrphanedMediaFiles,
-  // Covers a process that exited between a change of places and the recomputation of routes.
-  refreshStaleTourRoutes,
+  // Covers an upgrade, a command's edits, and a process that exited before it had finished.
+  refreshStaleTourRoutes: async (context) => scheduleTourRouteRefresh(context),
   deleteStaleBundles,
 };
 

@@ -4,17 +4,18 @@ import { pipeline } from 'node:stream/promises';
 
 import { ZipFile } from 'yazl';
 
-import type { ServiceContext } from '../context.js';
+import { createBoundedQueue } from '../boundedQueue.js';
+import type { AppContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
 import { getMediaDirectory } from '../media/storage.js';
 import { isExistingPath, writeFileAtomically } from '../storage/files.js';
+import { deleteSupersededBundles, enforceBundleDiskLimits } from './diskUsage.js';
 import type { TourBundleManifest } from './schemas.js';
 import { getBundlePath } from './storage.js';
 
 const MANIFEST_FILE_NAME = 'tour.json';
 
-/** Requests in this process share one build, instead of each holding a connection for the lock. */
-const buildsByPath = new Map<string, Promise<void>>();
+const enqueueBuild = createBoundedQueue({ name: 'bundle', concurrency: 2, maxWaitingCount: 1000 });
 
 async function writeZip(outputPath: string, manifest: TourBundleManifest, mediaDirectory: string) {
   const zip = new ZipFile();
@@ -35,36 +36,32 @@ async function writeZip(outputPath: string, manifest: TourBundleManifest, mediaD
   await pipeline(zip.outputStream, output).finally(() => input?.destroy());
 }
 
-function buildBundle(
-  { config, pool }: ServiceContext,
-  manifest: TourBundleManifest,
-  bundlePath: string,
-) {
-  return runInTransaction(pool, async (transaction) => {
-    await acquireAdvisoryLock(transaction, `bundle ${manifest.tour.contentRevision}`);
-    // Another instance may have built it while this one waited for the lock.
-    if (await isExistingPath(bundlePath)) return;
-    await writeFileAtomically(config.storageDirectory, bundlePath, (temporaryPath) =>
-      writeZip(temporaryPath, manifest, getMediaDirectory(config.storageDirectory)),
+async function buildBundle({ config, pool }: AppContext, manifest: TourBundleManifest) {
+  const { storageDirectory } = config;
+  const bundlePath = getBundlePath(storageDirectory, manifest);
+  const isBuilt = await runInTransaction(pool, async (transaction) => {
+    await acquireAdvisoryLock(transaction, `bundle ${manifest.tour.id}`);
+    // An earlier task, or another instance, may have built it in the meantime.
+    if (await isExistingPath(bundlePath)) return false;
+    await writeFileAtomically(storageDirectory, bundlePath, (temporaryPath) =>
+      writeZip(temporaryPath, manifest, getMediaDirectory(storageDirectory)),
     );
+    await deleteSupersededBundles(bundlePath);
+    return true;
   });
+  if (isBuilt) await enforceBundleDiskLimits(storageDirectory);
+  return bundlePath;
 }
 
-/** Returns the path of the manifest's zip, which is built once per content revision. */
+/** Returns the path of the tour's current zip, which is built once per content revision. */
 export async function ensureBundle(
-  context: ServiceContext,
-  manifest: TourBundleManifest,
+  context: AppContext,
+  tourId: string,
+  signal: AbortSignal,
 ): Promise<string> {
-  const bundlePath = getBundlePath(context.config.storageDirectory, manifest);
+  const getManifest = () => context.manifestCache.getManifest(tourId);
+  const bundlePath = getBundlePath(context.config.storageDirectory, await getManifest());
   if (await isExistingPath(bundlePath)) return bundlePath;
-
-  if (!buildsByPath.has(bundlePath)) {
-    const build = buildBundle(context, manifest, bundlePath);
-    buildsByPath.set(
-      bundlePath,
-      build.finally(() => buildsByPath.delete(bundlePath)),
-    );
-  }
-  await buildsByPath.get(bundlePath);
-  return bundlePath;
+  // The manifest is read again, so that no revision is built that was replaced during the wait.
+  return enqueueBuild(async () => buildBundle(context, await getManifest()), { signal });
 }

@@ -1,11 +1,17 @@
 import type pg from 'pg';
 
+import { createBoundedQueue } from '../boundedQueue.js';
+import type { ServiceContext } from '../context.js';
 import { executeStatement, runInTransaction, type Queryable } from '../database/queries.js';
 import { findPlaceContents } from '../places/queries.js';
 import { createTourNotFoundError } from '../tours/errors.js';
 import { findPublishedTourRow, listVisibleStopRows, type TourRow } from '../tours/queries.js';
+import { filterStaleTourIds, refreshTourRoutes } from '../tours/routeRefresh.js';
 import { createBundleManifest } from './content.js';
 import type { TourBundleManifest } from './schemas.js';
+
+// Leaves most of the pool's connections to other requests.
+const enqueueRead = createBoundedQueue({ name: 'manifest', concurrency: 3, maxWaitingCount: 1000 });
 
 async function loadManifest(database: Queryable, tourRow: TourRow): Promise<TourBundleManifest> {
   const stopRows = await listVisibleStopRows(database, tourRow.id, tourRow.language);
@@ -18,8 +24,8 @@ async function loadManifest(database: Queryable, tourRow: TourRow): Promise<Tour
   return createBundleManifest(database, { ...tourRow, stops });
 }
 
-/** Returns a published tour together with the rest of its bundle's manifest. */
-export function loadPublishedManifest(pool: pg.Pool, tourId: string): Promise<TourBundleManifest> {
+/** Returns null while the tour's route is stale. */
+function readManifestSnapshot(pool: pg.Pool, tourId: string, isGraphAvailable: boolean) {
   return runInTransaction(pool, async (transaction) => {
     // One snapshot, so that a concurrent save cannot pair an old route with new stops.
     await executeStatement(
@@ -28,6 +34,22 @@ export function loadPublishedManifest(pool: pg.Pool, tourId: string): Promise<To
     );
     const tourRow = await findPublishedTourRow(transaction, tourId);
     if (!tourRow) throw createTourNotFoundError();
-    return loadManifest(transaction, tourRow);
+    const staleTourIds = await filterStaleTourIds(transaction, [tourId], isGraphAvailable);
+    return staleTourIds.length > 0 ? null : loadManifest(transaction, tourRow);
   });
+}
+
+/** Returns a published tour, with a current route, and the rest of its bundle's manifest. */
+export async function loadPublishedManifest(
+  context: Pick<ServiceContext, 'pool' | 'routingEngine'>,
+  tourId: string,
+): Promise<TourBundleManifest> {
+  while (true) {
+    const isGraphAvailable = await context.routingEngine.isAvailable();
+    const manifest = await enqueueRead(() =>
+      readManifestSnapshot(context.pool, tourId, isGraphAvailable),
+    );
+    if (manifest) return manifest;
+    await refreshTourRoutes(context, [tourId]);
+  }
 }

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { createDisconnectSignal } from '../http/disconnectSignal.js';
 import { sendStoredFile } from '../http/files.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
@@ -14,9 +15,16 @@ const getTourBundle = defineOperation({
   params: idParamsSchema,
   responseContentType: 'application/zip',
   async handle({ params, response }, context) {
-    const manifest = await context.manifestCache.getManifest(params.id);
-    const bundlePath = await ensureBundle(context, manifest);
-    await sendStoredFile(response, path.dirname(bundlePath), path.basename(bundlePath), 'no-cache');
+    const signal = createDisconnectSignal(response);
+    async function sendBundle() {
+      const { dir, base } = path.parse(await ensureBundle(context, params.id, signal));
+      await sendStoredFile(response, dir, base, 'no-cache');
+    }
+    await sendBundle().catch((error: NodeJS.ErrnoException) => {
+      // A newer revision or the disk limit can delete the file before it is opened.
+      if (error.code === 'ENOENT' && !response.headersSent) return sendBundle();
+      throw error;
+    });
   },
 });
 

@@ -12,10 +12,17 @@ import type { TourBundleManifest } from './schemas.js';
 // A younger file may belong to a revision that was saved during the cleanup.
 const STALE_BUNDLE_MIN_AGE_MS = 10 * 60 * 1000;
 
-const getBundlesDirectory = (storageDirectory: string) => path.join(storageDirectory, 'bundles');
+export const getBundlesDirectory = (storageDirectory: string) =>
+  path.join(storageDirectory, 'bundles');
 
 export function getBundlePath(storageDirectory: string, { tour }: TourBundleManifest): string {
   return path.join(getBundlesDirectory(storageDirectory), tour.id, `${tour.contentRevision}.zip`);
+}
+
+export async function listBundledTourIds(storageDirectory: string): Promise<string[]> {
+  const names = await listDirectory(getBundlesDirectory(storageDirectory));
+  // File managers and NFS leave entries of their own.
+  return names.filter((name) => z.guid().safeParse(name).success);
 }
 
 export async function deleteTourBundles(
@@ -34,12 +41,11 @@ function ignoreMissingTour(error: unknown): null {
 }
 
 /** Removes the bundles of earlier content revisions, and of tours that are no longer published. */
-export async function deleteStaleBundles({ config, pool }: ServiceContext): Promise<void> {
+export async function deleteStaleBundles(context: ServiceContext): Promise<void> {
+  const { config } = context;
   const bundlesDirectory = getBundlesDirectory(config.storageDirectory);
-  for (const tourId of await listDirectory(bundlesDirectory)) {
-    // File managers and NFS leave entries of their own.
-    if (!z.guid().safeParse(tourId).success) continue;
-    const manifest = await loadPublishedManifest(pool, tourId).catch(ignoreMissingTour);
+  for (const tourId of await listBundledTourIds(config.storageDirectory)) {
+    const manifest = await loadPublishedManifest(context, tourId).catch(ignoreMissingTour);
     if (!manifest) {
       await deleteTourBundles(config.storageDirectory, [tourId]);
       continue;

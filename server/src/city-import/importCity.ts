@@ -9,7 +9,7 @@ import { formatReport } from '../place-import/formatReport.js';
 import { importPlaces } from '../place-import/importPlaces.js';
 import { isExistingPath, listDirectory } from '../storage/files.js';
 import { importStreets } from '../streets/importStreets.js';
-import { refreshStaleTourRoutes } from '../tours/walkingRoute.js';
+import { refreshStaleTourRoutes } from '../tours/routeRefresh.js';
 import type { ImportRun } from './importRun.js';
 import { importPlaceMedia } from './placeMedia.js';
 import { importTopics } from './topics.js';

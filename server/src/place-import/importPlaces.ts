@@ -3,7 +3,7 @@ import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction, type Queryable } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
-import { refreshTourRoutesAfterEdit } from '../tours/walkingRoute.js';
+import { refreshTourRoutesAfterEdit } from '../tours/routeRefresh.js';
 import { createTooLargeError } from './errors.js';
 import { isPlannedWrite, type PlannedWrite } from './importPlanner.js';
 import { planImport } from './planImport.js';

@@ -1,117 +1,120 @@
-import type { Actor } from '@valhallajs/valhallajs';
+import { LRUCache } from 'lru-cache';
 
-import { createBoundedQueue } from '../boundedQueue.js';
+import { createBoundedQueue, type TaskOptions } from '../boundedQueue.js';
 import type { ServiceContext } from '../context.js';
 import { createSharedReader } from '../database/sharedReader.js';
 import { ApiError } from '../http/errors.js';
-import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
-import { WALKING_SPEED_KMH } from '../limits.js';
 import { isExistingPath } from '../storage/files.js';
-import { openGraph } from '../streets/graph.js';
-import { findStreetVersion, STREET_VERSION_STATEMENT } from '../streets/queries.js';
+import { STREET_VERSION_STATEMENT } from '../streets/queries.js';
 import { getGraphDirectory, getVersionDirectory } from '../streets/storage.js';
 import type { Route } from './schemas.js';
-import { joinValhallaLegs, type ValhallaLeg } from './valhallaResponse.js';
+import {
+  startValhallaProcess,
+  type CallValhalla,
+  type ValhallaProcess,
+} from './valhallaProcess.js';
+import { queryDistancesM, queryRoute, type RouteOptions } from './valhallaQueries.js';
 
-const MAX_SNAP_DISTANCE_M = 500;
-// Keeps a point from snapping to a path that is cut off from the street network.
-const MIN_REACHABLE_NODE_COUNT = 100;
-// Valhalla's default for the wheelchair type is 10 km, less than the city's width.
-const MAX_WALKING_DISTANCE_M = 100_000;
-const VALHALLA_LOCALES: Record<Language, string> = { de: 'de-DE', en: 'en-US' };
-const NO_STREET_ERROR_CODES: unknown[] = [171];
-// Route too long, unconnected regions, unreachable location, no path.
-const NO_ROUTE_ERROR_CODES: unknown[] = [154, 170, 441, 442];
+const NAVIGATION_THREAD_COUNT = 4;
+const PLANNING_THREAD_COUNT = 2;
+const MAX_WAITING_QUERY_COUNT = 1000;
+const MAX_CACHED_POLYLINE_POINT_COUNT = 100_000;
 
-export interface RouteOptions {
-  language?: Language;
-  avoidStairs?: boolean;
+export interface LegOptions extends TaskOptions {
+  /** Replaces the engine's cache for a visitor's walk, which must not outlive its request. */
+  legCache?: Map<string, Route>;
 }
 
+/** Queries throw `no_street_nearby`, `no_route` or `routing_unavailable`. */
 export interface RoutingEngine {
   isAvailable(): Promise<boolean>;
-  /** Throws `no_street_nearby`, `no_route` or `routing_unavailable`. */
-  findRoute(points: Coordinate[], options?: RouteOptions): Promise<Route>;
+  /** For a visitor's navigation. A route between two points never waits behind planning. */
+  findRoute(points: Coordinate[], options: RouteOptions & TaskOptions): Promise<Route>;
+  /** For planning tours and walks. Results are cached, and must not be modified. */
+  findLeg(ends: Coordinate[], options: RouteOptions & LegOptions): Promise<Route>;
+  findDistancesM(points: Coordinate[], options: TaskOptions): Promise<(number | null)[][]>;
+  /** Ends the child processes. They also end with this process. */
+  close(): void;
+}
+
+/** A queue in front of one Valhalla process, which is replaced when the graph changes or it fails. */
+function createWorker(name: string, threadCount: number) {
+  const enqueueQuery = createBoundedQueue({
+    name,
+    concurrency: threadCount,
+    maxWaitingCount: MAX_WAITING_QUERY_COUNT,
+  });
+  let valhalla: ValhallaProcess | undefined;
+
+  function getProcess(graphDirectory: string): ValhallaProcess {
+    if (valhalla?.isServing(graphDirectory)) return valhalla;
+    valhalla?.close();
+    valhalla = startValhallaProcess(graphDirectory, threadCount);
+    return valhalla;
+  }
+
+  return {
+    bindGraph(graphDirectory: string, options: TaskOptions): CallValhalla {
+      return (action, query) =>
+        enqueueQuery(() => getProcess(graphDirectory).call(action, query), options);
+    },
+    close: () => valhalla?.close(),
+  };
 }
 
 export function createRoutingEngine({
   pool,
   config,
 }: Pick<ServiceContext, 'pool' | 'config'>): RoutingEngine {
-  let loaded: { version: string; actor: Actor } | null = null;
-  const enqueueLongRoute = createBoundedQueue({
-    name: 'route',
-    concurrency: 1,
-    maxWaitingCount: 100,
-  });
+  const navigationWorker = createWorker('navigation', NAVIGATION_THREAD_COUNT);
+  const planningWorker = createWorker('route planning', PLANNING_THREAD_COUNT);
   const readStreetVersion = createSharedReader<{ version: string }>(pool, STREET_VERSION_STATEMENT);
+  const sharedLegCache = new LRUCache<string, Route>({
+    maxSize: MAX_CACHED_POLYLINE_POINT_COUNT,
+    sizeCalculation: ({ polyline }) => polyline.length + 1,
+  });
 
-  const getGraphPath = (version: string) =>
-    getGraphDirectory(getVersionDirectory(config.storageDirectory, version));
-
-  async function isAvailable(): Promise<boolean> {
-    const version = await findStreetVersion(pool);
-    return version !== null && isExistingPath(getGraphPath(version));
+  // Read per query, so that an import by another process takes effect at once.
+  async function findGraphDirectory(): Promise<string | null> {
+    const [row] = await readStreetVersion();
+    if (!row) return null;
+    const directory = getGraphDirectory(getVersionDirectory(config.storageDirectory, row.version));
+    return (await isExistingPath(directory)) ? directory : null;
   }
 
-  // The version is read per request, so that an import by another process takes effect at once.
-  async function getActor(): Promise<Actor> {
-    const version = (await readStreetVersion())[0]?.version ?? null;
-    if (version === loaded?.version) return loaded.actor;
-    if (version === null || !(await isExistingPath(getGraphPath(version)))) {
-      throw new ApiError('routing_unavailable', 'No routing graph; import streets.osm.pbf');
-    }
-    if (version !== loaded?.version) loaded = { version, actor: openGraph(getGraphPath(version)) };
-    return loaded.actor;
+  async function requireGraphDirectory(): Promise<string> {
+    const directory = await findGraphDirectory();
+    if (directory) return directory;
+    throw new ApiError('routing_unavailable', 'No routing graph; import streets.osm.pbf');
   }
 
-  async function findRoute(points: Coordinate[], options: RouteOptions = {}): Promise<Route> {
-    const actor = await getActor();
-    const runQuery = () => actor.route(createRouteQuery(points, options)).catch(throwRouteError);
-    // Valhalla shares libuv's four threads with file access and compression, and 30 points can
-    // occupy one for a second.
-    const response = await (points.length > 2 ? enqueueLongRoute(runQuery) : runQuery());
-    const legs: ValhallaLeg[] = response.trip.legs;
-    const route = joinValhallaLegs(legs);
-    return {
-      ...route,
-      durationMin: Math.ceil((route.distanceM * 60) / (WALKING_SPEED_KMH * 1000)),
-    };
-  }
-
-  return { isAvailable, findRoute };
-}
-
-export function createRouteQuery(
-  points: Coordinate[],
-  { language = 'de', avoidStairs = false }: RouteOptions,
-) {
   return {
-    locations: points.map(({ lat, lon }) => ({
-      lat,
-      lon,
-      search_cutoff: MAX_SNAP_DISTANCE_M,
-      minimum_reachability: MIN_REACHABLE_NODE_COUNT,
-    })),
-    costing: 'pedestrian',
-    costing_options: {
-      pedestrian: {
-        type: avoidStairs ? 'wheelchair' : 'foot',
-        walking_speed: WALKING_SPEED_KMH,
-        max_distance: MAX_WALKING_DISTANCE_M,
-      },
-    },
-    language: VALHALLA_LOCALES[language],
-  };
-}
+    isAvailable: async () => (await findGraphDirectory()) !== null,
 
-function throwRouteError(error: Error & { code?: unknown }): never {
-  if (NO_STREET_ERROR_CODES.includes(error.code)) {
-    throw new ApiError('no_street_nearby', `points: no street within ${MAX_SNAP_DISTANCE_M} m`);
-  }
-  if (NO_ROUTE_ERROR_CODES.includes(error.code)) {
-    throw new ApiError('no_route', 'points: no walking route connects them');
-  }
-  throw error;
+    async findRoute(points, options) {
+      const worker = points.length > 2 ? planningWorker : navigationWorker;
+      return queryRoute(worker.bindGraph(await requireGraphDirectory(), options), points, options);
+    },
+
+    async findLeg(ends, { signal, priority, legCache, ...options }) {
+      const cache = legCache ?? sharedLegCache;
+      const graphDirectory = await requireGraphDirectory();
+      const key = JSON.stringify([graphDirectory, ends, options]);
+      const call = planningWorker.bindGraph(graphDirectory, { signal, priority });
+      const leg = cache.get(key) ?? (await queryRoute(call, ends, options));
+      cache.set(key, leg);
+      return leg;
+    },
+
+    async findDistancesM(points, options) {
+      const call = planningWorker.bindGraph(await requireGraphDirectory(), options);
+      return queryDistancesM(call, points);
+    },
+
+    close() {
+      navigationWorker.close();
+      planningWorker.close();
+    },
+  };
 }

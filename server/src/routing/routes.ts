@@ -1,4 +1,5 @@
 import { assertWithinCity } from '../city/bounds.js';
+import { createDisconnectSignal } from '../http/disconnectSignal.js';
 import { defineOperation } from '../http/operation.js';
 import { routeRequestSchema, routeSchema } from './schemas.js';
 
@@ -11,9 +12,10 @@ export const routingOperations = [
     access: 'public',
     body: routeRequestSchema,
     response: routeSchema,
-    handle({ body: { points, avoidStairs }, language }, { config, routingEngine }) {
+    handle({ body: { points, avoidStairs }, language, response }, { config, routingEngine }) {
       for (const point of points) assertWithinCity(point, config.city.bounds);
-      return routingEngine.findRoute(points, { language, avoidStairs });
+      const signal = createDisconnectSignal(response);
+      return routingEngine.findRoute(points, { language, avoidStairs, signal });
     },
   }),
 ];

@@ -3,8 +3,12 @@ import { getDistance } from 'geolib';
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
-import type { RoutingEngine } from './engine.js';
-import type { RouteLeg, RouteStep } from './schemas.js';
+import type { LegOptions, RoutingEngine } from './engine.js';
+import type { Route, RouteLeg, RouteStep } from './schemas.js';
+
+export interface TourRouteOptions extends LegOptions {
+  language: Language;
+}
 
 export interface TourRoute {
   polyline: Coordinate[];
@@ -13,58 +17,73 @@ export interface TourRoute {
   legs: (RouteLeg & { steps: RouteStep[] })[];
   /** Per stop, its point on the street network, or its own position if no route reaches it. */
   routePoints: Coordinate[];
+  /** True when a leg is straight only because the routing graph was missing. */
+  isProvisional: boolean;
 }
 
-interface WalkedLeg {
-  polyline: Coordinate[];
-  distanceM: number;
-  steps: RouteStep[];
+type WalkedLeg = Pick<Route, 'polyline' | 'distanceM' | 'steps'>;
+
+/** Returns null for an error that concerns the points or the graph, and rethrows any other. */
+export function ignoreUnroutable(error: unknown): null {
+  const codes = ['no_street_nearby', 'no_route', 'routing_unavailable'];
+  if (error instanceof ApiError && codes.includes(error.code)) return null;
+  throw error;
 }
 
-/** Routes each leg on its own, so that a stop without a street costs only its own two legs. */
+/**
+ * Routes each leg on its own, so that a stop without a street costs only its own two legs. One leg
+ * is queued at a time, so that concurrent tours take turns.
+ */
+async function findWalkedLegs(
+  routingEngine: RoutingEngine,
+  stops: Coordinate[],
+  options: TourRouteOptions,
+) {
+  const walkedLegs: (WalkedLeg | null)[] = [];
+  let isProvisional = false;
+  for (const [index, stop] of stops.entries()) {
+    const nextStop = stops[index + 1];
+    if (!nextStop) break;
+    const previousEnd = walkedLegs.at(-1)?.polyline.at(-1);
+    const walkedLeg = await routingEngine
+      .findLeg([previousEnd ?? stop, nextStop], { ...options, isContinuation: !!previousEnd })
+      .catch((error: unknown) => {
+        isProvisional ||= error instanceof ApiError && error.code === 'routing_unavailable';
+        return ignoreUnroutable(error);
+      });
+    walkedLegs.push(walkedLeg);
+  }
+  return { walkedLegs, isProvisional };
+}
+
 export async function computeTourRoute(
   routingEngine: RoutingEngine,
   points: Coordinate[],
-  language: Language,
+  options: TourRouteOptions,
 ): Promise<TourRoute> {
   const stops = points.map(({ lat, lon }) => ({ lat, lon }));
-  const walkedLegs = await Promise.all(
-    stops
-      .slice(1)
-      .map((_, index) => findWalkedLeg(routingEngine, stops.slice(index, index + 2), language)),
-  );
+  const { walkedLegs, isProvisional } = await findWalkedLegs(routingEngine, stops, options);
   const routePoints = stops.map(
     (stop, index) =>
-      walkedLegs[index - 1]?.polyline.at(-1) ?? walkedLegs[index]?.polyline[0] ?? stop,
+      walkedLegs[index]?.polyline[0] ?? walkedLegs[index - 1]?.polyline.at(-1) ?? stop,
   );
 
-  const route: TourRoute = { polyline: [], distanceM: 0, legs: [], routePoints };
+  const route: TourRoute = { polyline: [], distanceM: 0, legs: [], routePoints, isProvisional };
   for (const [index, walkedLeg] of walkedLegs.entries()) {
     const { polyline, distanceM, steps } =
       walkedLeg ?? createStraightLeg(routePoints.slice(index, index + 2));
     route.polyline.pop();
+    const polylineIndex = route.polyline.length;
     route.legs.push({
       distanceM,
-      polylineIndex: route.polyline.length,
+      polylineIndex,
       isStraightLine: !walkedLeg,
-      steps: steps.map((step) => ({
-        ...step,
-        polylineIndex: route.polyline.length + step.polylineIndex,
-      })),
+      steps: steps.map((step) => ({ ...step, polylineIndex: polylineIndex + step.polylineIndex })),
     });
     route.polyline.push(...polyline);
     route.distanceM += distanceM;
   }
   return route;
-}
-
-async function findWalkedLeg(routingEngine: RoutingEngine, ends: Coordinate[], language: Language) {
-  try {
-    return await routingEngine.findRoute(ends, { language });
-  } catch (error) {
-    if (error instanceof ApiError) return null;
-    throw error;
-  }
 }
 
 function createStraightLeg(ends: Coordinate[]): WalkedLeg {

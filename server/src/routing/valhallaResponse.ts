@@ -1,8 +1,11 @@
 import polylineCodec from '@mapbox/polyline';
 
+import type { Coordinate } from '../http/schemas.js';
+import { WALKING_SPEED_KMH } from '../limits.js';
 import type { Maneuver, Route, RouteStep } from './schemas.js';
 
 const SHAPE_PRECISION = 6;
+const ESCALATOR_MANEUVER_TYPE = 41;
 
 interface ValhallaManeuver {
   type: number;
@@ -31,11 +34,11 @@ const MANEUVER_TYPES: [Maneuver, number[]][] = [
   ['sharp-left', [14]],
   ['left', [15]],
   ['slight-left', [16, 19, 21, 24, 38]],
-  ['stairs', [40, 41]],
+  ['stairs', [40, ESCALATOR_MANEUVER_TYPE]],
 ];
 
 /** Joins the legs into one polyline, in which consecutive legs share their boundary point. */
-export function joinValhallaLegs(valhallaLegs: ValhallaLeg[]): Omit<Route, 'durationMin'> {
+export function joinValhallaLegs(valhallaLegs: ValhallaLeg[]): Route {
   const route: Omit<Route, 'durationMin'> = { polyline: [], distanceM: 0, steps: [], legs: [] };
   for (const leg of valhallaLegs) {
     route.polyline.pop();
@@ -48,7 +51,21 @@ export function joinValhallaLegs(valhallaLegs: ValhallaLeg[]): Omit<Route, 'dura
     route.legs.push({ distanceM, polylineIndex, isStraightLine: false });
     route.steps.push(...leg.maneuvers.map((maneuver) => toRouteStep(maneuver, polylineIndex)));
   }
-  return route;
+  return { ...route, durationMin: Math.ceil((route.distanceM * 60) / (WALKING_SPEED_KMH * 1000)) };
+}
+
+/** Returns a point on the first segment of each maneuver that may be on an escalator. */
+export function listPossibleEscalators(valhallaLegs: ValhallaLeg[]): Coordinate[] {
+  return valhallaLegs.flatMap(({ shape, maneuvers }) => {
+    const points = polylineCodec.decode(shape, SHAPE_PRECISION);
+    // A departure has a type of its own, whatever it starts on.
+    return maneuvers
+      .filter(({ type }, index) => index === 0 || type === ESCALATOR_MANEUVER_TYPE)
+      .flatMap(({ begin_shape_index: index }) => {
+        const [start, end] = points.slice(index, index + 2);
+        return start && end ? { lat: (start[0] + end[0]) / 2, lon: (start[1] + end[1]) / 2 } : [];
+      });
+  });
 }
 
 function toRouteStep(maneuver: ValhallaManeuver, legPolylineIndex: number): RouteStep {

@@ -4,8 +4,6 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { Actor } from '@valhallajs/valhallajs';
-
 import { OperatorError } from '../config.js';
 // The output of `valhalla build_config`, without data paths and network services.
 import baseConfig from './valhalla.json' with { type: 'json' };
@@ -18,13 +16,13 @@ const VALHALLA_CLI_PATH = path.join(
 
 const runProgram = promisify(execFile);
 
-function createConfig(graphDirectory: string) {
+export function createGraphConfig(graphDirectory: string) {
   return { ...baseConfig, mjolnir: { ...baseConfig.mjolnir, tile_dir: graphDirectory } };
 }
 
 export async function buildGraph(extractPath: string, graphDirectory: string): Promise<void> {
   await mkdir(graphDirectory, { recursive: true });
-  const config = JSON.stringify(createConfig(graphDirectory));
+  const config = JSON.stringify(createGraphConfig(graphDirectory));
   // The builder runs directly, because the CLI exits with 0 when a signal ends its child.
   const { stdout } = await runProgram(process.execPath, [VALHALLA_CLI_PATH, 'print_bin_path']);
   const builderPath = path.join(stdout.trim(), 'valhalla_build_tiles');
@@ -32,8 +30,4 @@ export async function buildGraph(extractPath: string, graphDirectory: string): P
     const outcome = `${cause.signal ?? cause.code} ${cause.stderr}`.trim();
     throw new OperatorError(`valhalla_build_tiles failed: ${outcome}`, { cause });
   });
-}
-
-export function openGraph(graphDirectory: string): Actor {
-  return new Actor(createConfig(graphDirectory));
 }

@@ -8,9 +8,10 @@ import type { RoutePreview } from './schemas.js';
 export async function previewTourRoute(
   context: ServiceContext,
   placeIds: string[],
+  signal: AbortSignal,
 ): Promise<RoutePreview> {
   const stops = placeIds.map((placeId) => ({ id: randomUUID(), placeId }));
-  const { route } = await planTourStops(context, stops, 'de');
+  const { route } = await planTourStops(context, stops, 'de', signal);
   return {
     distanceM: route.distanceM,
     durationMin: route.durationMin,

@@ -1,3 +1,4 @@
+import { createDisconnectSignal } from '../http/disconnectSignal.js';
 import { defineOperation, type Operation } from '../http/operation.js';
 import { toEducatorAuthor, toMuseumAuthor } from './author.js';
 import { createAuthoringOperations } from './authoringOperations.js';
@@ -18,7 +19,8 @@ const previewRoute = defineOperation({
   access: 'signed-in',
   body: routePreviewInputSchema,
   response: routePreviewSchema,
-  handle: ({ body }, context) => previewTourRoute(context, body.placeIds),
+  handle: ({ body, response }, context) =>
+    previewTourRoute(context, body.placeIds, createDisconnectSignal(response)),
 });
 
 export const tourAuthoringOperations: Operation[] = [

@@ -41,8 +41,29 @@ const TOUR_SUMMARY_JOIN = `
     WHERE stop.tour_id = tour.id
   ) AS totals`;
 
+/** Expects the language, the topic ID, the cursor and the row count as $1 to $4. */
+const LISTED_TOUR_PAGE = `
+  SELECT * FROM published_tours
+  WHERE (curated OR is_listed)
+    AND ($1::text IS NULL OR language = $1)
+    AND ($2::uuid IS NULL OR topic_id = $2)
+    AND ($3::text IS NULL OR sort_key > $3)
+  ORDER BY sort_key LIMIT $4`;
+
 export type TourRow = TourSummary & Pick<Tour, 'code' | 'polyline'>;
 export type TourStopRow = Omit<TourStop, 'place'> & { placeId: string };
+
+export async function listPublishedTourIds(
+  database: Queryable,
+  { language, topicId, cursor, limit }: TourListQuery,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    { name: 'list_published_tour_ids', text: `SELECT id FROM (${LISTED_TOUR_PAGE}) AS tour` },
+    [language, topicId, cursor, limit],
+  );
+  return rows.map(({ id }) => id);
+}
 
 /** Lists curated tours, oldest first, and then listed educator tours, newest first. */
 export async function listPublishedTours(
@@ -54,14 +75,7 @@ export async function listPublishedTours(
     {
       name: 'list_published_tours',
       text: `SELECT ${TOUR_SUMMARY_COLUMNS}, tour.sort_key AS "sortKey"
-             FROM (
-               SELECT * FROM published_tours
-               WHERE (curated OR is_listed)
-                 AND ($1::text IS NULL OR language = $1)
-                 AND ($2::uuid IS NULL OR topic_id = $2)
-                 AND ($3::text IS NULL OR sort_key > $3)
-               ORDER BY sort_key LIMIT $4
-             ) AS tour ${TOUR_SUMMARY_JOIN}
+             FROM (${LISTED_TOUR_PAGE}) AS tour ${TOUR_SUMMARY_JOIN}
              ORDER BY tour.sort_key`,
     },
     [language, topicId, cursor, limit + 1],

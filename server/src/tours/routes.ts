@@ -4,7 +4,8 @@ import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { resolveTourCode } from './codeLookup.js';
-import { listPublishedTours } from './queries.js';
+import { listPublishedTourIds, listPublishedTours } from './queries.js';
+import { refreshTourRoutes } from './routeRefresh.js';
 import { tourCodeSchema, tourListQuerySchema, tourPageSchema, tourSchema } from './schemas.js';
 
 const listTours = defineOperation({
@@ -15,7 +16,10 @@ const listTours = defineOperation({
   access: 'public',
   query: tourListQuerySchema,
   response: tourPageSchema,
-  handle: ({ query }, { pool }) => listPublishedTours(pool, query),
+  async handle({ query }, context) {
+    await refreshTourRoutes(context, await listPublishedTourIds(context.pool, query));
+    return listPublishedTours(context.pool, query);
+  },
 });
 
 const getTourByCode = defineOperation({

@@ -26,6 +26,7 @@ export async function planTourStops(
   { pool, routingEngine }: Pick<ServiceContext, 'pool' | 'routingEngine'>,
   stops: StopInput[],
   language: Language,
+  signal?: AbortSignal,
 ): Promise<TourPlan> {
   const rows = await queryRows<Coordinate & { id: string; stopIndex: number }>(
     pool,
@@ -40,7 +41,7 @@ export async function planTourStops(
   return {
     stops,
     hiddenStops: stops.filter((_stop, index) => !visibleIndexes.has(index)),
-    route: await planWalkingRoute(routingEngine, inputs, language),
+    route: await planWalkingRoute(routingEngine, inputs, { language, signal }),
   };
 }
 

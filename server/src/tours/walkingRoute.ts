@@ -1,14 +1,12 @@
 import type pg from 'pg';
 
-import type { ServiceContext } from '../context.js';
-import { executeStatement, queryExists, queryRows, runInTransaction } from '../database/queries.js';
-import type { Language } from '../http/language.js';
+import { executeStatement } from '../database/queries.js';
 import type { Coordinate } from '../http/schemas.js';
 import { MINUTES_PER_STOP, WALKING_SPEED_KMH } from '../limits.js';
 import type { RoutingEngine } from '../routing/engine.js';
-import { computeTourRoute } from '../routing/tourRoute.js';
+import { computeTourRoute, type TourRouteOptions } from '../routing/tourRoute.js';
 
-const METERS_PER_MINUTE = (WALKING_SPEED_KMH * 1000) / 60;
+export const METERS_PER_MINUTE = (WALKING_SPEED_KMH * 1000) / 60;
 
 /** A visible stop, as the view `tour_route_inputs` lists it. */
 export type RouteInput = Coordinate & { id: string };
@@ -20,18 +18,19 @@ export function calculateTourDurationMin(distanceM: number, stopCount: number): 
 export async function planWalkingRoute(
   routingEngine: RoutingEngine,
   inputs: RouteInput[],
-  language: Language,
+  options: TourRouteOptions,
 ) {
   const points = inputs.map(({ lat, lon }) => ({ lat, lon }));
-  const { polyline, distanceM, legs, routePoints } = await computeTourRoute(
+  const { polyline, distanceM, legs, routePoints, isProvisional } = await computeTourRoute(
     routingEngine,
     points,
-    language,
+    options,
   );
   return {
     inputs,
     polyline,
     distanceM,
+    isProvisional,
     durationMin: calculateTourDurationMin(distanceM, inputs.length),
     stops: inputs.map(({ id }, index) => ({
       id,
@@ -55,7 +54,8 @@ export async function storeWalkingRoute(
   await executeStatement(
     transaction,
     `UPDATE tours
-     SET polyline = $2, distance_m = $3, duration_min = $4, route_input_hash = md5($5::jsonb::text)
+     SET polyline = $2, distance_m = $3, duration_min = $4, route_input_hash = md5($5::jsonb::text),
+         is_route_provisional = $6
      WHERE id = $1`,
     [
       tourId,
@@ -63,6 +63,7 @@ export async function storeWalkingRoute(
       route.distanceM,
       route.durationMin,
       JSON.stringify(route.inputs),
+      route.isProvisional,
     ],
   );
   await executeStatement(
@@ -79,44 +80,4 @@ export async function storeWalkingRoute(
   );
 }
 
-/**
- * Recomputes the route of each tour whose visible stops have moved, appeared or disappeared,
- * and returns their number. Call it after committing a change to places, topics or streets.
- */
-export async function refreshStaleTourRoutes({
-  pool,
-  routingEngine,
-}: Pick<ServiceContext, 'pool' | 'routingEngine'>): Promise<number> {
-  const staleTours = await queryRows<{
-    id: string;
-    inputHash: string;
-    language: Language;
-    stops: RouteInput[];
-  }>(
-    pool,
-    `SELECT tour_id AS id, input_hash AS "inputHash", stops, language
-     FROM tour_route_inputs JOIN tours ON tours.id = tour_id
-     WHERE tours.route_input_hash IS DISTINCT FROM input_hash`,
-  );
-  for (const tour of staleTours) {
-    const route = await planWalkingRoute(routingEngine, tour.stops, tour.language);
-    await runInTransaction(pool, async (transaction) => {
-      await executeStatement(transaction, 'SELECT FROM tours WHERE id = $1 FOR UPDATE', [tour.id]);
-      // A concurrent write that changed the stops has stored its own route.
-      const hasSameInputs = await queryExists(
-        transaction,
-        'SELECT FROM tour_route_inputs WHERE tour_id = $1 AND input_hash = $2',
-        [tour.id, tour.inputHash],
-      );
-      if (hasSameInputs) await storeWalkingRoute(transaction, tour.id, route);
-    });
-  }
-  return staleTours.length;
-}
-
-/** The edit is already saved, so a failure is only logged and left to the maintenance task. */
-export async function refreshTourRoutesAfterEdit(context: ServiceContext): Promise<void> {
-  await refreshStaleTourRoutes(context).catch((error: unknown) => {
-    context.logger.error({ err: error }, 'Recomputing tour routes after an edit failed');
-  });
-}
+export { refreshTourRoutesAfterEdit } from './routeRefresh.js';

@@ -9,11 +9,15 @@ import { useTestServer, type Account } from '../support/testServer.js';
 import { createTopicInput } from '../support/topicInput.js';
 import { createStops } from '../support/tours.js';
 
+const rejectQuery = () => Promise.reject(new Error('The routing graph is damaged'));
 const server = useTestServer({
   logger: createLogger('silent'),
   routingEngine: {
     isAvailable: async () => true,
-    findRoute: () => Promise.reject(new Error('The routing graph is damaged')),
+    findRoute: rejectQuery,
+    findLeg: rejectQuery,
+    findDistancesM: rejectQuery,
+    close: () => undefined,
   },
 });
 let editor: Account;

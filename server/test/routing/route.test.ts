@@ -72,14 +72,14 @@ describe('with streets', () => {
     const route = await computeTourRoute(
       server.context.routingEngine,
       [besideMainkai, ABOVE_STEPS],
-      'de',
+      { language: 'de' },
     );
     expect(route.routePoints[0]?.lat).toBeCloseTo(50.109, 5);
   });
 
   test('a tour keeps its other legs when one stop has no route', async () => {
     const stops = [ON_MAINKAI, ON_BERLINER_STRASSE, FAR_FROM_STREETS];
-    const route = await computeTourRoute(server.context.routingEngine, stops, 'de');
+    const route = await computeTourRoute(server.context.routingEngine, stops, { language: 'de' });
     expect(route.legs.map((leg) => leg.isStraightLine)).toEqual([false, true]);
     expect(route.polyline.slice(route.legs[1]?.polylineIndex)).toEqual(route.routePoints.slice(1));
     expect(route.routePoints[2]).toEqual(FAR_FROM_STREETS);
@@ -95,11 +95,9 @@ describe('without streets', () => {
   });
 
   test('a tour consists of straight lines', async () => {
-    const route = await computeTourRoute(
-      server.context.routingEngine,
-      [BELOW_STEPS, ABOVE_STEPS],
-      'de',
-    );
+    const route = await computeTourRoute(server.context.routingEngine, [BELOW_STEPS, ABOVE_STEPS], {
+      language: 'de',
+    });
     expect(route.legs).toEqual([
       { distanceM: 111, polylineIndex: 0, isStraightLine: true, steps: [] },
     ]);

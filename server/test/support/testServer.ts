@@ -47,6 +47,7 @@ export async function startInstance(config: Config, overrides: Partial<AppDepend
       httpServer.closeAllConnections();
       httpServer.close();
       await context.pool.end();
+      context.routingEngine.close();
     },
   };
 }

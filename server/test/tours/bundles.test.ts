@@ -1,10 +1,12 @@
 import { readdir, rename, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { enforceBundleDiskLimits } from '../../src/bundles/diskUsage.js';
 import { tourBundleManifestSchema } from '../../src/bundles/schemas.js';
 import { deleteStaleBundles } from '../../src/bundles/storage.js';
+import { queryCount } from '../../src/database/queries.js';
 import { createLogger } from '../../src/logger.js';
 import { listDirectory } from '../../src/storage/files.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
@@ -94,6 +96,40 @@ describe('GET /tours/{id}/bundle', () => {
     expect(new Set(inodes).size).toBe(1);
   });
 
+  it('deletes the revision that it supersedes', async () => {
+    const { id, place, directory } = await createTour();
+    await downloadBundle(id);
+    await editPlace(place.id);
+    const { manifest } = await downloadBundle(id);
+    expect(await readdir(directory)).toEqual([`${manifest.tour.contentRevision}.zip`]);
+  });
+
+  it('leaves /health a database connection while 90 different bundles wait', async () => {
+    const place = await insertPlace(server.pool);
+    const tours = await Promise.all(
+      Array.from({ length: 90 }, () => insertTour(server.pool, [{ place_id: place.id }])),
+    );
+    // Holding the build locks stands for builds that take long.
+    const blocker = await server.pool.connect();
+    onTestFinished(() => blocker.release(true));
+    await blocker.query(`SELECT pg_advisory_lock(hashtextextended('bundle ' || id, 0)) FROM tours`);
+    for (const { id } of tours) await getTour(id);
+    const downloads = Promise.all(tours.map(({ id }) => downloadFile(`/tours/${id}/bundle`)));
+    const countBlockedBuilds = () =>
+      queryCount(
+        blocker,
+        `SELECT count(*) FROM pg_stat_activity
+         WHERE datname = current_database() AND wait_event = 'advisory'`,
+      );
+    await vi.waitUntil(async () => (await countBlockedBuilds()) >= 2, 30_000);
+
+    await server.api.get('/health').expect(200);
+
+    expect(await countBlockedBuilds()).toBe(2);
+    await blocker.query('SELECT pg_advisory_unlock_all()');
+    expect(await downloads).toHaveLength(90);
+  });
+
   it('leaves no file after a failed build, and succeeds on the next request', async () => {
     const { id, audio, directory } = await createTour();
     const audioPath = path.join(server.context.config.storageDirectory, audio.url);
@@ -106,17 +142,31 @@ describe('GET /tours/{id}/bundle', () => {
   });
 });
 
+describe('enforceBundleDiskLimits', () => {
+  it.each([
+    { maxBytes: 1, maxBundleCount: 10 },
+    { maxBytes: Infinity, maxBundleCount: 1 },
+  ])('deletes the older bundle beyond %o', async (limits) => {
+    const [olderTour, newerTour] = [await createTour(), await createTour()];
+    await downloadBundle(olderTour.id);
+    await downloadBundle(newerTour.id);
+
+    await enforceBundleDiskLimits(server.context.config.storageDirectory, limits);
+
+    expect(await listDirectory(path.dirname(newerTour.directory))).toEqual([newerTour.id]);
+  });
+});
+
 describe('deleteStaleBundles', () => {
-  it('keeps only the current revision', async () => {
+  it('removes an outdated revision that no request has replaced', async () => {
     const { id, place, directory } = await createTour();
     await downloadBundle(id);
     await editPlace(place.id);
-    const { manifest } = await downloadBundle(id);
     for (const fileName of await readdir(directory))
       await utimes(path.join(directory, fileName), 0, 0);
 
     await deleteStaleBundles(server.context);
-    expect(await readdir(directory)).toEqual([`${manifest.tour.contentRevision}.zip`]);
+    expect(await readdir(directory)).toEqual([]);
   });
 
   it('removes the bundles of a deleted tour', async () => {

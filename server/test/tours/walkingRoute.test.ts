@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { rename } from 'node:fs/promises';
 
 import { describe, expect, it } from 'vitest';
 
 import { runInTransaction } from '../../src/database/queries.js';
 import type { Coordinate } from '../../src/http/schemas.js';
+import { getStreetsDirectory } from '../../src/streets/storage.js';
+import { refreshStaleTourRoutes } from '../../src/tours/routeRefresh.js';
 import { assertPublishable } from '../../src/tours/rules.js';
 import { tourSchema } from '../../src/tours/schemas.js';
 import { planTourStops, replaceTourStops } from '../../src/tours/stops.js';
-import { calculateTourDurationMin, refreshStaleTourRoutes } from '../../src/tours/walkingRoute.js';
+import { calculateTourDurationMin } from '../../src/tours/walkingRoute.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
 import { importStreetFixture } from '../support/streets.js';
 import { useServerWithStreets, useTestServer, type TestServer } from '../support/testServer.js';
@@ -67,7 +70,7 @@ describe('with streets', () => {
     const { id, getTour } = await saveTour(server, [SOUTH_WEST, SOUTH_EAST]);
     await server.pool.query(`UPDATE tour_stops SET leg_steps = '[]' WHERE tour_id = $1`, [id]);
     await server.pool.query(
-      `UPDATE tours SET language = 'en', route_input_hash = NULL WHERE id = $1`,
+      `UPDATE tours SET language = 'en', is_route_provisional = true WHERE id = $1`,
       [id],
     );
     await refreshStaleTourRoutes(server.context);
@@ -112,6 +115,31 @@ describe('with streets', () => {
     await server.pool.query(`UPDATE places SET status = 'archived' WHERE id = ANY($1)`, [placeIds]);
     expect(await refreshStaleTourRoutes(server.context)).toBe(1);
     expect(await refreshStaleTourRoutes(server.context)).toBe(0);
+  });
+});
+
+describe('while the graph is missing', () => {
+  const server = useServerWithStreets();
+
+  async function runWithoutGraph<Result>(work: () => Promise<Result>): Promise<Result> {
+    const directory = getStreetsDirectory(server.context.config.storageDirectory);
+    await rename(directory, `${directory}.moved`);
+    return work().finally(() => rename(`${directory}.moved`, directory));
+  }
+
+  it('reroutes a tour that was saved meanwhile once it is back', async () => {
+    const { getTour } = await runWithoutGraph(async () => {
+      const savedTour = await saveTour(server, [SOUTH_WEST, NORTH_EAST]);
+      expect((await savedTour.getTour()).stops[1]?.isStraightLeg).toBe(true);
+      return savedTour;
+    });
+    expect((await getTour()).stops[1]?.isStraightLeg).toBe(false);
+  });
+
+  it('keeps the route of an upgraded tour', async () => {
+    const { id, getTour } = await saveTour(server, [SOUTH_WEST, NORTH_EAST]);
+    await server.pool.query('UPDATE tours SET is_route_provisional = true WHERE id = $1', [id]);
+    expect((await runWithoutGraph(getTour)).stops[1]?.isStraightLeg).toBe(false);
   });
 });
 

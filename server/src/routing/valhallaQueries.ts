@@ -1,0 +1,129 @@
+import { ApiError } from '../http/errors.js';
+import type { Language } from '../http/language.js';
+import type { Coordinate } from '../http/schemas.js';
+import { WALKING_SPEED_KMH } from '../limits.js';
+import type { Route } from './schemas.js';
+import type { CallValhalla } from './valhallaProcess.js';
+import { joinValhallaLegs, listPossibleEscalators, type ValhallaLeg } from './valhallaResponse.js';
+
+const MAX_SNAP_DISTANCE_M = 500;
+// A route may start and end on any path this close, because the nearest one can be a courtyard or
+// the wrong pavement. It is below the app's arrival radius of 30 m.
+const SEARCH_RADIUS_M = 20;
+// Keeps a point from snapping to a path that is cut off from the street network.
+const MIN_REACHABLE_NODE_COUNT = 100;
+// Valhalla's default for the wheelchair type is 10 km, less than the city's width.
+const MAX_WALKING_DISTANCE_M = 100_000;
+// `service_limits.max_exclude_locations` in valhalla.json.
+const MAX_EXCLUDED_POINT_COUNT = 50;
+const VALHALLA_LOCALES: Record<Language, string> = { de: 'de-DE', en: 'en-US' };
+const NO_STREET_ERROR_CODES: unknown[] = [171];
+// Route too long, unconnected regions, unreachable location, no path.
+const NO_ROUTE_ERROR_CODES: unknown[] = [154, 170, 441, 442];
+
+export interface RouteOptions {
+  language?: Language;
+  avoidStairs?: boolean;
+  /** The first point is the end of an earlier route, and this one must start exactly there. */
+  isContinuation?: boolean;
+}
+
+function createLocation({ lat, lon }: Coordinate, hasSearchRadius: boolean) {
+  return {
+    lat,
+    lon,
+    search_cutoff: MAX_SNAP_DISTANCE_M,
+    minimum_reachability: MIN_REACHABLE_NODE_COUNT,
+    ...(hasSearchRadius && { radius: SEARCH_RADIUS_M, rank_candidates: false }),
+  };
+}
+
+// Without the tolerance of 0, a point near a junction stands for every path that meets there.
+const createEdgeLocation = (point: Coordinate) => ({
+  ...point,
+  node_snap_tolerance: 0,
+  minimum_reachability: 0,
+});
+
+function createCosting(avoidStairs = false) {
+  return {
+    costing: 'pedestrian',
+    costing_options: {
+      pedestrian: {
+        type: avoidStairs ? 'wheelchair' : 'foot',
+        walking_speed: WALKING_SPEED_KMH,
+        max_distance: MAX_WALKING_DISTANCE_M,
+      },
+    },
+  };
+}
+
+export function createRouteQuery(
+  points: Coordinate[],
+  { language = 'de', avoidStairs, isContinuation }: RouteOptions,
+) {
+  return {
+    // With a radius at an intermediate point, two legs could use different paths there.
+    locations: points.map((point, index) =>
+      createLocation(point, index === points.length - 1 || (index === 0 && !isContinuation)),
+    ),
+    ...createCosting(avoidStairs),
+    language: VALHALLA_LOCALES[language],
+  };
+}
+
+const createNoRouteError = () => new ApiError('no_route', 'points: no walking route connects them');
+
+function throwRouteError(error: Error & { code?: unknown }): never {
+  if (NO_STREET_ERROR_CODES.includes(error.code)) {
+    throw new ApiError('no_street_nearby', `points: no street within ${MAX_SNAP_DISTANCE_M} m`);
+  }
+  throw NO_ROUTE_ERROR_CODES.includes(error.code) ? createNoRouteError() : error;
+}
+
+/** Returns a point on each escalator that `legs` use. */
+async function locateEscalators(call: CallValhalla, legs: ValhallaLeg[]): Promise<Coordinate[]> {
+  const points = listPossibleEscalators(legs).slice(0, MAX_EXCLUDED_POINT_COUNT);
+  if (points.length === 0) return [];
+  const matches = await call<{ edges: { edge: { classification: { use: string } } }[] | null }[]>(
+    'locate',
+    { locations: points.map(createEdgeLocation), ...createCosting(true), verbose: true },
+  );
+  return points.filter((_point, index) =>
+    matches[index]?.edges?.some(({ edge }) => edge.classification.use === 'escalator'),
+  );
+}
+
+/** Valhalla's wheelchair type avoids steps but not escalators, so each one found is excluded. */
+export async function queryRoute(
+  call: CallValhalla,
+  points: Coordinate[],
+  options: RouteOptions,
+): Promise<Route> {
+  const excludedPoints: Coordinate[] = [];
+  while (excludedPoints.length <= MAX_EXCLUDED_POINT_COUNT) {
+    const { trip } = await call<{ trip: { legs: ValhallaLeg[] } }>('route', {
+      ...createRouteQuery(points, options),
+      exclude_locations: excludedPoints.map(createEdgeLocation),
+    }).catch(throwRouteError);
+    const escalatorPoints = options.avoidStairs ? await locateEscalators(call, trip.legs) : [];
+    if (escalatorPoints.length === 0) return joinValhallaLegs(trip.legs);
+    excludedPoints.push(...escalatorPoints);
+  }
+  throw createNoRouteError();
+}
+
+/** Returns the walking distance from each point to each other, or null where there is no route. */
+export async function queryDistancesM(
+  call: CallValhalla,
+  points: Coordinate[],
+): Promise<(number | null)[][]> {
+  const locations = points.map((point) => createLocation(point, true));
+  const response = await call<{ sources_to_targets: { distances: (number | null)[][] } }>(
+    'matrix',
+    { sources: locations, targets: locations, ...createCosting(), verbose: false },
+  ).catch(throwRouteError);
+  return response.sources_to_targets.distances.map((row) =>
+    row.map((distanceKm) => distanceKm && Math.round(distanceKm * 1000)),
+  );
+}
