@@ -12,8 +12,9 @@ export function createServices(options: ServiceOptions) {
   const core = createCoreServices(options);
   const account = createAccountService(core);
   const narration = createNarrationService(core.adapters);
-  const tourRun = createTourRunService(core, narration);
   const navigation = createNavigationService(core, narration);
+  const isNavigating = () => navigation.store.getState().navigation?.hasArrived === false;
+  const tourRun = createTourRunService(core, narration, isNavigating);
   const downloads = createDownloadService(core);
   const tourAuthoring = createTourAuthoringService(core, account);
   const placeDrafts = createPlaceDraftService(core, account);

@@ -20,6 +20,8 @@ export type NarrationStatus = 'idle' | AudioStatus['state'];
 export interface NarrationState {
   item: NarrationItem | null;
   status: NarrationStatus;
+  /** Null for a pause from outside the app: the lock screen, or disconnected headphones. */
+  pausedBy: 'user' | 'call' | null;
   /** Seconds for a recording, sentences for speech. */
   position: number;
   length: number;
@@ -28,6 +30,7 @@ export interface NarrationState {
 export const IDLE_NARRATION: NarrationState = {
   item: null,
   status: 'idle',
+  pausedBy: null,
   position: 0,
   length: 0,
 };

@@ -1,14 +1,8 @@
 import { createStore } from 'zustand';
 
-import type { Tour } from '@/types/api';
+import type { TourRun } from '@/utils/tourRun/tourRun';
 
-export interface TourRunState {
-  /** The one tour that is running. */
-  tour: Tour | null;
-  /** GPS was switched off because the visitor did not move. */
-  isIdle: boolean;
-}
-
+/** Holds the one tour that is running. */
 export function createTourRunStore() {
-  return createStore<TourRunState>(() => ({ tour: null, isIdle: false }));
+  return createStore<{ run: TourRun | null }>(() => ({ run: null }));
 }

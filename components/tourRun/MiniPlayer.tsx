@@ -5,14 +5,35 @@ import { StyleSheet, View } from 'react-native';
 import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Overline } from '@/components/ui/Overline';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { useTourRun } from '@/hooks/tourRun/useTourRun';
+import { useCanDetectArrival } from '@/hooks/location/useLocation';
+import { useTourRun, type TourRunView } from '@/hooks/tourRun/useTourRun';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { getStopStatus } from '@/utils/tourRun/tourProgress';
 
 import { PlayButton } from './PlayButton';
 import { StopPositionLabel } from './StopPositionLabel';
+
+/** One line, so whatever needs the visitor's attention replaces the stop's position. */
+function StatusLabel({ run }: { run: TourRunView }) {
+  const { t } = useTranslation();
+  const canDetectArrival = useCanDetectArrival();
+
+  function describeProblem(): string | null {
+    if (run.tracking === 'idle') return t('tourRun.gpsOff');
+    if (getStopStatus(run.progress, run.stop) === 'queued') {
+      return t('tourRun.stopWaiting', { number: run.stopIndex + 1 });
+    }
+    return run.tracking === 'weak' && canDetectArrival ? t('tourRun.weakSignal') : null;
+  }
+
+  const problem = describeProblem();
+  if (problem) return <Overline numberOfLines={1}>{problem}</Overline>;
+  return <StopPositionLabel run={run} numberOfLines={1} />;
+}
 
 export function MiniPlayer() {
   const { t } = useTranslation();
@@ -30,7 +51,7 @@ export function MiniPlayer() {
         >
           <PlaceThumbnail place={place} size={48} />
           <View style={[styles.text, hasLargeText && styles.withoutThumbnail]}>
-            <StopPositionLabel run={run} numberOfLines={1} />
+            <StatusLabel run={run} />
             <AppText variant="rowTitle" numberOfLines={1}>
               {place.title}
             </AppText>

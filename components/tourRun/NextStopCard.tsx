@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Overline } from '@/components/ui/Overline';
@@ -12,23 +10,20 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useCanDetectArrival } from '@/hooks/location/useLocation';
-import { useDistanceToStop, type TourRun } from '@/hooks/tourRun/useTourRun';
+import { useDistanceToStop, type TourRunView } from '@/hooks/tourRun/useTourRun';
 import { useFormatters } from '@/hooks/useFormatters';
+import { usePreference } from '@/hooks/usePreferences';
 import type { TourStop } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
-import {
-  countVisitedStops,
-  findLatestQueuedStop,
-  findTargetStop,
-} from '@/utils/tourRun/tourProgress';
+import { findQueuedStop, findTargetStop, isStopVisited } from '@/utils/tourRun/tourProgress';
 
-function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
+function StopLink({ run, stop }: { run: TourRunView; stop: TourStop }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { tourRun } = useServices();
   const { distanceM, isHere } = useDistanceToStop(stop);
   const isManual = !useCanDetectArrival();
-  const isQueued = run.progress.queuedStopIds.includes(stop.id);
+  const isQueued = isStopVisited(run.progress, stop);
   const isCurrent = stop.id === run.stop.id;
   const walkingDistanceM = distanceM ?? stop.legDistanceM;
 
@@ -36,7 +31,7 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
     ? t('tourRun.walkTo', { number: run.stopIndex + 1 })
     : t('tourRun.nextOverline');
   const distanceLabel = walkingDistanceM > 0 ? formatDistance(walkingDistanceM) : null;
-  const arrivalLabel = isHere ? t('tourRun.youAreHere') : t('tours.visited');
+  const arrivalLabel = isHere ? t('tourRun.youAreHere') : t('tourRun.waiting');
   const proximity = isQueued ? arrivalLabel : distanceLabel;
   // With location, the stop on the card needs no tap: arriving there plays it.
   const isSelectable = !isCurrent || isManual;
@@ -69,16 +64,14 @@ function StopLink({ run, stop }: { run: TourRun; stop: TourStop }) {
   );
 }
 
-/** The stop just reached or still to walk to. After the last one, a link to the end screen. */
-export function NextStopCard({ run }: { run: TourRun }) {
-  const { t } = useTranslation();
+/** A stop that is queued behind the one on the card, or else the stop to walk to. */
+export function NextStopCard({ run }: { run: TourRunView }) {
   const { tour, progress } = run;
-  const stop = findLatestQueuedStop(tour, progress) ?? findTargetStop(tour, progress);
-  if (stop) return <StopLink run={run} stop={stop} />;
-  const endHref = `/tours/${tour.id}/end?visitedCount=${countVisitedStops(tour, progress)}`;
-  return (
-    <Button icon="checkmark" label={t('tourRun.finish')} onPress={() => router.replace(endHref)} />
-  );
+  const queuedStop = findQueuedStop(tour, progress);
+  // With autoplay off the queue only grows, and would hide the way to the next stop.
+  const isQueueShown = usePreference('isAutoplayEnabled') && queuedStop !== run.stop;
+  const stop = (isQueueShown && queuedStop) || findTargetStop(tour, progress);
+  return stop ? <StopLink run={run} stop={stop} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Slider } from '@/components/ui/Slider';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
+import { useIsRecording } from '@/hooks/tourRun/useTourRun';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNarrationPosition, useNarrationStatus } from '@/hooks/useNarration';
 import type { TourStop } from '@/types/api';
@@ -56,6 +57,7 @@ function SpeechPosition({ stop }: { stop: TourStop }) {
 export function PlaybackPosition({ stop }: { stop: TourStop }) {
   const { t } = useTranslation();
   const { tourRun } = useServices();
+  const isRecording = useIsRecording(stop);
   if (useNarrationStatus(stop.id) === 'failed') {
     return (
       <Notice
@@ -65,7 +67,7 @@ export function PlaybackPosition({ stop }: { stop: TourStop }) {
       />
     );
   }
-  return stop.audio ? <RecordingPosition stop={stop} /> : <SpeechPosition stop={stop} />;
+  return isRecording ? <RecordingPosition stop={stop} /> : <SpeechPosition stop={stop} />;
 }
 
 const styles = StyleSheet.create({ speech: { gap: SPACING.sm, paddingTop: SPACING.md } });

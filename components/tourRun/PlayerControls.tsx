@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/context/ServicesContext';
-import type { TourRun } from '@/hooks/tourRun/useTourRun';
+import { useIsRecording, type TourRunView } from '@/hooks/tourRun/useTourRun';
 import { useNarrationStatus } from '@/hooks/useNarration';
 import type { TourStop } from '@/types/api';
 
@@ -17,7 +17,8 @@ function SkipButton({ stop, direction }: { stop: TourStop; direction: 'rewind' |
   const { t } = useTranslation();
   const { narration } = useServices();
   const status = useNarrationStatus(stop.id);
-  if (!stop.audio) return null;
+  const isRecording = useIsRecording(stop);
+  if (!isRecording) return null;
   const offsetSec = direction === 'rewind' ? -SKIP_SEC : SKIP_SEC;
   const canSkip =
     status === 'playing' || status === 'paused' || (status === 'ended' && offsetSec < 0);
@@ -25,6 +26,7 @@ function SkipButton({ stop, direction }: { stop: TourStop; direction: 'rewind' |
     <Touchable
       aria-label={t(`tourRun.${direction}`, { seconds: SKIP_SEC })}
       disabled={!canSkip}
+      isRepeatable
       style={styles.skipButton}
       onPress={() => narration.seekTo(narration.store.getState().position + offsetSec)}
     >
@@ -35,7 +37,7 @@ function SkipButton({ stop, direction }: { stop: TourStop; direction: 'rewind' |
   );
 }
 
-export function PlayerControls({ run: { tour, stop, stopIndex } }: { run: TourRun }) {
+export function PlayerControls({ run: { tour, stop, stopIndex } }: { run: TourRunView }) {
   const { t } = useTranslation();
   const { tourRun } = useServices();
   const previousStop = tour.stops[stopIndex - 1];
@@ -55,7 +57,7 @@ export function PlayerControls({ run: { tour, stop, stopIndex } }: { run: TourRu
         icon="play-skip-forward"
         label={t('tourRun.next')}
         disabled={!nextStop}
-        onPress={() => nextStop && tourRun.selectStop(nextStop)}
+        onPress={tourRun.skipToNextStop}
       />
     </View>
   );

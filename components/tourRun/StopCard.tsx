@@ -7,18 +7,27 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
-import type { TourRun } from '@/hooks/tourRun/useTourRun';
+import { useServices } from '@/context/ServicesContext';
+import type { TourRunView } from '@/hooks/tourRun/useTourRun';
 
 import { StopPositionLabel } from './StopPositionLabel';
 import { TranscriptSheet } from './TranscriptSheet';
 
-export function StopCard({ run }: { run: TourRun }) {
+export function StopCard({ run }: { run: TourRunView }) {
   const { t } = useTranslation();
-  const [isTranscriptVisible, setIsTranscriptVisible] = useState(false);
+  const { tourRun } = useServices();
   const { stop } = run;
+  // The sheet keeps its own stop, since an arrival changes the card behind it.
+  const [transcript, setTranscript] = useState({ stop, isVisible: false });
+
+  function closeTranscript() {
+    setTranscript({ ...transcript, isVisible: false });
+    tourRun.markTranscriptRead(transcript.stop);
+  }
+
   return (
     <>
-      <Touchable style={styles.card} onPress={() => setIsTranscriptVisible(true)}>
+      <Touchable style={styles.card} onPress={() => setTranscript({ stop, isVisible: true })}>
         <PlaceThumbnail place={stop.place} size={76} />
         <View style={styles.text}>
           <StopPositionLabel run={run} />
@@ -33,11 +42,7 @@ export function StopCard({ run }: { run: TourRun }) {
       {stop.note ? (
         <Notice icon="school-outline" title={t('tourRun.note')} message={stop.note} />
       ) : null}
-      <TranscriptSheet
-        stop={stop}
-        isVisible={isTranscriptVisible}
-        onClose={() => setIsTranscriptVisible(false)}
-      />
+      <TranscriptSheet {...transcript} onClose={closeTranscript} />
     </>
   );
 }

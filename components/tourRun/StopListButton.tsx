@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { TourStopList } from '@/components/tours/TourStopList';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton, type IconButtonVariant } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/context/ServicesContext';
-import type { TourRun } from '@/hooks/tourRun/useTourRun';
+import type { TourRunView } from '@/hooks/tourRun/useTourRun';
 
 /** Opens the list of all stops, from which the tour can also be ended early. */
-export function StopListButton({ run }: { run: TourRun }) {
+export function StopListButton({ run, variant }: { run: TourRunView; variant: IconButtonVariant }) {
   const { t } = useTranslation();
   const { tourRun } = useServices();
   const [isVisible, setIsVisible] = useState(false);
   return (
     <>
       <IconButton
-        variant="floating"
+        variant={variant}
         icon="list"
         label={t('tourRun.allStops')}
         onPress={() => setIsVisible(true)}
@@ -32,7 +32,7 @@ export function StopListButton({ run }: { run: TourRun }) {
         <TourStopList
           stops={run.tour.stops}
           currentStopId={run.stop.id}
-          visitedStopIds={run.progress.visitedStopIds}
+          progress={run.progress}
           onStopPress={(stop) => {
             setIsVisible(false);
             tourRun.selectStop(stop);

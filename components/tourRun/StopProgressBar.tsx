@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { TourRun } from '@/hooks/tourRun/useTourRun';
+import type { TourRunView } from '@/hooks/tourRun/useTourRun';
 import { isStopVisited } from '@/utils/tourRun/tourProgress';
 
 /** One segment per stop. The stop card says the same in words. */
-export function StopProgressBar({ run: { tour, progress } }: { run: TourRun }) {
+export function StopProgressBar({ run: { tour, progress } }: { run: TourRunView }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.bar}>

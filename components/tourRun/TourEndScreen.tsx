@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,10 +15,13 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { RemembranceScope } from '@/context/ThemeContext';
+import { useTourProgress } from '@/hooks/tourRun/useTourRun';
 import type { Tour } from '@/types/api';
+import { listVisitedStops, type TourProgress } from '@/utils/tourRun/tourProgress';
 
-function TourEnd({ tour, visitedCount }: { tour: Tour; visitedCount: number }) {
+function TourEnd({ tour, progress }: { tour: Tour; progress: TourProgress | undefined }) {
   const { t } = useTranslation();
+  const visitedCount = progress ? listVisitedStops(tour, progress).length : 0;
   const footer = (
     <ActionBar>
       <Button
@@ -38,13 +41,14 @@ function TourEnd({ tour, visitedCount }: { tour: Tour; visitedCount: number }) {
         </AppText>
         <AppText color="textSecondary" isCentered>
           {tour.title}
-          {visitedCount > 0 &&
-            `\n${t('tours.progress', { visitedCount, count: tour.stops.length })}`}
+          {progress && `\n${t('tours.progress', { visitedCount, count: tour.stops.length })}`}
         </AppText>
       </View>
       {!tour.isSensitive && <TourStats tour={tour} />}
       <TourStopList
         stops={tour.stops}
+        progress={progress}
+        isFinished
         onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
       />
     </StackScreen>
@@ -52,8 +56,10 @@ function TourEnd({ tour, visitedCount }: { tour: Tour; visitedCount: number }) {
 }
 
 export function TourEndScreen() {
-  const { id, visitedCount } = useLocalSearchParams<{ id: string; visitedCount?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { tourRun } = useServices();
+  // Finishing clears the stored progress, so the screen keeps what it was opened with.
+  const [progress] = useState(useTourProgress(id));
 
   // Finishing only now keeps the run screen intact until this one has replaced it.
   useEffect(() => void tourRun.finish(id), [id, tourRun]);
@@ -62,7 +68,7 @@ export function TourEndScreen() {
     <TourQueryView tourId={id}>
       {(tour) => (
         <RemembranceScope isActive={tour.isSensitive}>
-          <TourEnd tour={tour} visitedCount={Number(visitedCount) || 0} />
+          <TourEnd tour={tour} progress={progress} />
         </RemembranceScope>
       )}
     </TourQueryView>

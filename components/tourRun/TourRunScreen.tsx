@@ -11,18 +11,21 @@ import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme'
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
 import { useLocationWatch } from '@/hooks/location/useLocation';
-import { useArrivalAnnouncement, useTourRun, type TourRun } from '@/hooks/tourRun/useTourRun';
+import { useStopPictures } from '@/hooks/tourRun/useStopPictures';
+import { useArrivalAnnouncement, useTourRun, type TourRunView } from '@/hooks/tourRun/useTourRun';
 import { useGoBack } from '@/hooks/useGoBack';
 
+import { FinishButton } from './FinishButton';
 import { NextStopCard } from './NextStopCard';
 import { PlaybackPosition } from './PlaybackPosition';
 import { PlayerControls } from './PlayerControls';
 import { StopCard } from './StopCard';
 import { StopListButton } from './StopListButton';
+import { StopPictures } from './StopPictures';
 import { StopProgressBar } from './StopProgressBar';
 import { TrackingNotice } from './TrackingNotice';
 
-function RunMap({ run: { tour, progress, stop, stopIndex } }: { run: TourRun }) {
+function RunMap({ run: { tour, progress, stop, stopIndex } }: { run: TourRunView }) {
   const { tourRun } = useServices();
   const insets = useSafeAreaInsets();
   const adjacentLegPoints = useMemo(() => {
@@ -52,27 +55,42 @@ function RunMap({ run: { tour, progress, stop, stopIndex } }: { run: TourRun }) 
   );
 }
 
-function RunningTour({ run }: { run: TourRun }) {
+function RunningTour({ run }: { run: TourRunView }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack('/tours');
+  const pictures = useStopPictures(run.stop);
+  const buttonVariant = pictures.isVisible ? 'onPicture' : 'floating';
   useLocationWatch();
   useArrivalAnnouncement(run);
 
   return (
     <Screen isFullBleed>
-      <View style={styles.map}>
-        <RunMap run={run} />
+      <View style={[styles.stage, pictures.isVisible && styles.pictureStage]}>
+        <View aria-hidden={pictures.isVisible} style={styles.map}>
+          <RunMap run={run} />
+        </View>
+        {pictures.isVisible && <StopPictures key={run.stop.id} images={pictures.images} />}
       </View>
       <View style={[styles.header, { top: insets.top + SPACING.sm }]}>
         <IconButton
-          variant="floating"
+          variant={buttonVariant}
           icon="chevron-down"
           label={t('tourRun.minimize')}
           onPress={goBack}
         />
-        <StopListButton run={run} />
+        <View style={styles.headerActions}>
+          {pictures.images.length > 0 && (
+            <IconButton
+              variant={buttonVariant}
+              icon={pictures.isVisible ? 'map-outline' : 'images-outline'}
+              label={t(pictures.isVisible ? 'tourRun.showMap' : 'tourRun.showPictures')}
+              onPress={pictures.toggle}
+            />
+          )}
+          <StopListButton run={run} variant={buttonVariant} />
+        </View>
       </View>
       <ScrollView
         style={styles.panel}
@@ -85,7 +103,8 @@ function RunningTour({ run }: { run: TourRun }) {
           <PlayerControls run={run} />
         </View>
         <NextStopCard run={run} />
-        <TrackingNotice />
+        <TrackingNotice run={run} />
+        <FinishButton run={run} />
       </ScrollView>
     </Screen>
   );
@@ -109,7 +128,10 @@ export function TourRunScreen() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  map: { flex: 1, minHeight: '34%' },
+  stage: { flex: 1, minHeight: '34%' },
+  pictureStage: { minHeight: '48%' },
+  map: { flex: 1 },
+  headerActions: { flexDirection: 'row', gap: SPACING.sm },
   header: {
     position: 'absolute',
     left: SPACING.lg,

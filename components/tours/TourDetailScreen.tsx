@@ -18,7 +18,7 @@ import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
 import { useTourProgress } from '@/hooks/tourRun/useTourRun';
 import { useTourStart } from '@/hooks/tourRun/useTourStart';
 import type { Tour } from '@/types/api';
-import { countVisitedStops } from '@/utils/tourRun/tourProgress';
+import { listVisitedStops } from '@/utils/tourRun/tourProgress';
 
 import { TourMap } from './TourMap';
 import { TourOverview } from './TourOverview';
@@ -53,10 +53,19 @@ function TourDetail({ tour }: { tour: Tour }) {
         <DownloadButton tour={tour} />
       </ActionBar>
       <ConfirmSheet
-        isVisible={tourStart.isConfirming}
+        isVisible={tourStart.unconfirmedMode === 'start'}
         title={t('tours.switchTitle')}
         message={t('tours.switchMessage', { title: tourStart.runningTour?.title })}
         confirmLabel={t('tours.switchConfirm')}
+        onConfirm={tourStart.confirmStart}
+        onClose={tourStart.cancelStart}
+      />
+      <ConfirmSheet
+        isVisible={tourStart.unconfirmedMode === 'restart'}
+        isDestructive
+        title={t('tours.restartTitle')}
+        message={t('tours.restartMessage')}
+        confirmLabel={t('tours.restartConfirm')}
         onConfirm={tourStart.confirmStart}
         onClose={tourStart.cancelStart}
       />
@@ -86,7 +95,7 @@ function TourDetail({ tour }: { tour: Tour }) {
               <Notice
                 icon="footsteps-outline"
                 message={t('tours.progress', {
-                  visitedCount: countVisitedStops(tour, progress),
+                  visitedCount: listVisitedStops(tour, progress).length,
                   count: tour.stops.length,
                 })}
                 action={{
@@ -99,7 +108,7 @@ function TourDetail({ tour }: { tour: Tour }) {
               <Overline role="heading">{t('tours.stopsHeading')}</Overline>
               <TourStopList
                 stops={tour.stops}
-                visitedStopIds={progress?.visitedStopIds}
+                progress={progress}
                 onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
               />
             </View>

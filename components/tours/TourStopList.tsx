@@ -8,28 +8,34 @@ import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TourStop } from '@/types/api';
-import { getStopState } from '@/utils/tourRun/tourProgress';
+import { getStopState, getStopStatus, type TourProgress } from '@/utils/tourRun/tourProgress';
 
 import { StopNumber } from './StopNumber';
 
 interface TourStopListProps {
   stops: TourStop[];
   currentStopId?: string;
-  visitedStopIds?: string[];
+  progress?: TourProgress;
+  /** The tour is over, so an open stop was missed. */
+  isFinished?: boolean;
   onStopPress(stop: TourStop): void;
 }
 
 export function TourStopList({
   stops,
   currentStopId,
-  visitedStopIds = [],
+  progress,
+  isFinished = false,
   onStopPress,
 }: TourStopListProps) {
   const { t } = useTranslation();
   const { formatClock, formatDistance } = useFormatters();
 
   function describeLeg(stop: TourStop, index: number): string {
-    if (visitedStopIds.includes(stop.id)) return t('tours.visited');
+    const status = progress && getStopStatus(progress, stop);
+    if (status === 'played') return t('tours.visited');
+    if (status && isFinished) return t(`tours.finishedStatus.${status}`);
+    if (status === 'queued' || status === 'started') return t(`tours.pendingStatus.${status}`);
     if (index === 0) return t('tours.firstStop');
     const distance = formatDistance(stop.legDistanceM);
     return stop.isStraightLeg ? t('tours.straightLeg', { distance }) : distance;
@@ -47,7 +53,7 @@ export function TourStopList({
           <Touchable style={styles.row} onPress={() => onStopPress(stop)}>
             <StopNumber
               number={index + 1}
-              state={getStopState(stop.id, currentStopId, visitedStopIds)}
+              state={getStopState(stop.id, currentStopId, progress?.playedStopIds)}
             />
             <View style={styles.text}>
               <AppText variant="rowTitle">{stop.place.title}</AppText>

@@ -3,14 +3,13 @@ import { create, isAxiosError, type AxiosInstance } from 'axios';
 import { fetchPlaceList } from '@/services/api/content';
 import { fetchRoute } from '@/services/api/routes';
 import { fetchTour, fetchTourPage } from '@/services/api/tours';
-import type { Route, Tour } from '@/types/api';
+import type { Route } from '@/types/api';
 import type { Coordinate, LocationFix } from '@/types/geo';
 import { calculateDistanceM } from '@/utils/geometry';
 import { createNavigation, reduceNavigation } from '@/utils/navigation/reduceNavigation';
-import { reduceTourRun } from '@/utils/tourRun/reduceTourRun';
-import { createTourProgress } from '@/utils/tourRun/tourProgress';
 
 import { createRandom, generateFixes, type Random } from './generateFixes';
+import { TOUR_COURSES, walkTour } from './walkTour';
 
 const MIN_WALK_DISTANCE_M = 200;
 const MAX_WALK_DISTANCE_M = 2000;
@@ -21,20 +20,6 @@ export interface SimulationOptions {
   routeCount: number;
   noiseM: number;
   seed: number;
-}
-
-/** True when the walk plays each stop exactly once, in the tour's order. */
-function walkTour(tour: Tour, fixes: LocationFix[]): boolean {
-  let progress = createTourProgress(tour, new Date(0).toISOString());
-  const playedStopIds: string[] = [];
-  for (const fix of fixes) {
-    progress = reduceTourRun(tour, progress, { type: 'fixReceived', fix });
-    for (const stopId of progress.queuedStopIds) {
-      playedStopIds.push(stopId);
-      progress = reduceTourRun(tour, progress, { type: 'stopSelected', stopId });
-    }
-  }
-  return playedStopIds.join() === tour.stops.map(({ id }) => id).join();
 }
 
 /** The walker never leaves the first route, so every later request is a reroute without cause. */
@@ -74,7 +59,7 @@ async function drawRoute(client: AxiosInstance, places: Coordinate[], random: Ra
   throw new Error(`No routable pair among ${places.length} places in ${MAX_DRAWS_PER_ROUTE} draws`);
 }
 
-/** Walks every curated tour and `routeCount` routes through the app's reducers. */
+/** Walks every curated tour on each of TOUR_COURSES, and `routeCount` routes through the app's reducers. */
 export async function simulateWalks({ apiUrl, routeCount, noiseM, seed }: SimulationOptions) {
   const client = create({ baseURL: apiUrl });
   const random = createRandom(seed);
@@ -83,8 +68,10 @@ export async function simulateWalks({ apiUrl, routeCount, noiseM, seed }: Simula
   const failedTourTitles: string[] = [];
   for (const { id } of tours) {
     const tour = await fetchTour(client, id);
-    if (!walkTour(tour, generateFixes(tour.polyline, noiseM, random)))
-      failedTourTitles.push(tour.title);
+    for (const course of TOUR_COURSES) {
+      if (!walkTour(tour, course, noiseM, random))
+        failedTourTitles.push(`${tour.title}, ${course}`);
+    }
   }
 
   const places = (await fetchPlaceList(client)).places.map(({ lat, lon }) => ({ lat, lon }));

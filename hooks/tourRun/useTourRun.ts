@@ -7,32 +7,39 @@ import { isNotFoundError } from '@/services/api/ApiError';
 import type { Tour, TourStop } from '@/types/api';
 import { calculateDistanceM } from '@/utils/geometry';
 import { isAtStop } from '@/utils/tourRun/arrivalPolicy';
-import { getCurrentStopIndex, type TourProgress } from '@/utils/tourRun/tourProgress';
+import { findCurrentStop, type TourProgress } from '@/utils/tourRun/tourProgress';
+import type { TourRun } from '@/utils/tourRun/tourRun';
 
 import { useTour } from '../content/useTours';
 import { useCanDetectArrival, useLocationFix } from '../location/useLocation';
 import { useAnnouncement } from '../useAnnouncement';
 
-export interface TourRun {
-  tour: Tour;
-  progress: TourProgress;
+export interface TourRunView extends Pick<TourRun, 'tour' | 'progress' | 'tracking'> {
   stop: TourStop;
   stopIndex: number;
 }
 
 /** The running tour and its current stop, or null. */
-export function useTourRun(): TourRun | null {
-  const tour = useStore(useServices().tourRun.store, (state) => state.tour);
-  const progress = useTourProgress(tour?.id);
-  if (!tour || !progress) return null;
-  const stopIndex = getCurrentStopIndex(tour, progress);
-  const stop = tour.stops[stopIndex];
-  return stop ? { tour, progress, stop, stopIndex } : null;
+export function useTourRun(): TourRunView | null {
+  const { store } = useServices().tourRun;
+  const tour = useStore(store, ({ run }) => run?.tour);
+  const progress = useStore(store, ({ run }) => run?.progress);
+  const tracking = useStore(store, ({ run }) => run?.tracking);
+  if (!tour || !progress || !tracking) return null;
+  const stop = findCurrentStop(tour, progress);
+  return stop ? { tour, progress, tracking, stop, stopIndex: tour.stops.indexOf(stop) } : null;
 }
 
 export function useTourProgress(tourId: string | undefined): TourProgress | undefined {
   return useStore(useServices().tourRun.progressStore, ({ progressByTourId }) =>
     tourId === undefined ? undefined : progressByTourId[tourId],
+  );
+}
+
+/** False for a stop without a recording, and while its transcript stands in for one that failed. */
+export function useIsRecording(stop: TourStop): boolean {
+  return useStore(useServices().narration.store, ({ item }) =>
+    item?.id === stop.id ? item.audioUri !== null : stop.audio !== null,
   );
 }
 
@@ -47,11 +54,22 @@ export function useDistanceToStop(stop: TourStop): { distanceM: number | null; i
 }
 
 /** Tells a screen reader about the most recently visited stop. */
-export function useArrivalAnnouncement({ tour, progress }: TourRun): void {
+export function useArrivalAnnouncement({ tour, progress }: TourRunView): void {
   const { t } = useTranslation();
   const index = tour.stops.findIndex((stop) => stop.id === progress.visitedStopIds.at(-1));
   const title = tour.stops[index]?.place.title;
   useAnnouncement(title && t('tourRun.arrived', { number: index + 1, title }));
+}
+
+const POLL_INTERVAL_MS = 1000;
+
+/** Fixes drive a tour with the screen locked. This stands in for them while none arrive. */
+export function useRunningTourPoll(): void {
+  const { tourRun } = useServices();
+  useEffect(() => {
+    const intervalId = setInterval(tourRun.poll, POLL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [tourRun]);
 }
 
 /** Passes the owner's edits to the running tour `tourId`, and stops it once it is withdrawn. */

@@ -8,7 +8,7 @@ import { useTourRun } from './useTourRun';
 
 type StartMode = 'start' | 'restart';
 
-/** Starts `tour` and opens its run screen. While another tour runs, it asks for confirmation. */
+/** Starts `tour` and opens its run screen. Restarting, or leaving another tour, asks first. */
 export function useTourStart(tour: Tour) {
   const { location, tourRun } = useServices();
   const runningTour = useTourRun()?.tour;
@@ -25,14 +25,14 @@ export function useTourStart(tour: Tour) {
   }
 
   function requestStart(mode: StartMode) {
-    if (runningTour && !isRunning) setUnconfirmedMode(mode);
+    if (mode === 'restart' || (runningTour && !isRunning)) setUnconfirmedMode(mode);
     else void startTour(mode);
   }
 
   return {
     isRunning,
     runningTour,
-    isConfirming: unconfirmedMode !== null,
+    unconfirmedMode,
     requestStart,
     confirmStart: () => void startTour(unconfirmedMode ?? 'start'),
     cancelStart: () => setUnconfirmedMode(null),

@@ -91,7 +91,7 @@ test('the end of a call does not resume an item that the user had paused', async
   narration.pause();
   for (const isCallActive of [true, false]) {
     audio.isCallActive.mockReturnValue(isCallActive);
-    narration.syncCallState();
+    narration.poll();
   }
   expect(narration.store.getState().status).toBe('paused');
 });

@@ -1,4 +1,4 @@
-import type { Adapters } from '@/adapters/types';
+import type { Adapters, AudioStatus } from '@/adapters/types';
 import {
   createNarrationStore,
   IDLE_NARRATION,
@@ -6,31 +6,75 @@ import {
   type NarrationItem,
   type NarrationState,
 } from '@/store/narrationStore';
+import { splitSentences } from '@/utils/splitSentences';
 
 import { createAudioSession } from './createAudioSession';
 import { createSpeechReader } from './createSpeechReader';
+
+/** A recording that has not started after this time has failed. The player reports no error. */
+export const START_TIMEOUT_MS = 15_000;
+
+/** Slower than any voice. An engine that was shut down never reports the end of its sentence. */
+const MAX_MS_PER_CHARACTER = 200;
+
+/**
+ * The system pauses the player before it lists the call, and a locked Android phone polls only every
+ * 5 seconds. A call that is detected within this time caused the pause.
+ */
+export const CALL_DETECTION_DELAY_MS = 8000;
+
+function hasTimedOut({ item, status, position }: NarrationState, elapsedMs: number): boolean {
+  if (!item || !isAudible(status) || elapsedMs < START_TIMEOUT_MS) return false;
+  if (item.audioUri) return status === 'loading';
+  const characterCount = splitSentences(item.text)[position]?.length ?? 0;
+  return elapsedMs >= START_TIMEOUT_MS + characterCount * MAX_MS_PER_CHARACTER;
+}
 
 /** Plays one item at a time: its recording if it has one, otherwise its text through speech. */
 export function createNarrationService(adapters: Adapters) {
   const { audio } = adapters;
   const store = createNarrationStore();
-  const reader = createSpeechReader(adapters.speech, store, syncCallState);
+  const reader = createSpeechReader(adapters.speech, store, poll);
   const retainSession = createAudioSession(audio);
   let releaseSession: (() => void) | null = null;
+  let playerState: AudioStatus['state'] = 'paused';
+  let statusChangeMs = 0;
+  let pendingSeekSec = 0;
   let wasCallActive = false;
-  let isPausedByCall = false;
 
-  // The player's status is the source of truth: a call or the lock screen pauses it natively.
-  audio.subscribe(({ state, positionSec, durationSec }) => {
-    if (store.getState().item?.audioUri) {
-      store.setState({ status: state, position: positionSec, length: durationSec });
-    } else if (state === 'playing') {
-      // The player keeps its last track, which the lock screen or the end of a call can restart.
+  function applyPlayerStatus(
+    { state, positionSec, durationSec }: AudioStatus,
+    hasStarted: boolean,
+  ) {
+    const { status, pausedBy } = store.getState();
+    // The player repeats `paused` until a resumed track starts, and after a track's end or failure.
+    if (state === 'paused' && status !== 'playing' && status !== 'paused') return;
+    store.setState({
+      status: state,
+      pausedBy: hasStarted ? null : pausedBy,
+      position: pendingSeekSec || positionSec,
+      length: durationSec,
+    });
+    // A track accepts a seek only once it has loaded.
+    if (state === 'playing' && pendingSeekSec > 0) seekTo(pendingSeekSec);
+  }
+
+  audio.subscribe((playerStatus) => {
+    const hasStarted = playerStatus.state === 'playing' && playerState !== 'playing';
+    playerState = playerStatus.state;
+    const { item, status } = store.getState();
+    if (item?.audioUri) {
+      applyPlayerStatus(playerStatus, hasStarted);
+    } else if (playerState === 'playing') {
+      // The player keeps its last track, which Play on the lock screen restarts.
       audio.pause();
+      if (hasStarted && status === 'paused') resume();
     }
   });
 
-  store.subscribe(({ status }) => {
+  store.subscribe(({ status, position }, previous) => {
+    const hasAdvanced = status === 'playing' && position !== previous.position;
+    if (status !== previous.status || hasAdvanced) statusChangeMs = Date.now();
     if (status === 'idle' || status === 'ended' || status === 'failed') {
       releaseSession?.();
       releaseSession = null;
@@ -40,18 +84,20 @@ export function createNarrationService(adapters: Adapters) {
   });
 
   /** Playback that the user starts during a call is not paused for that call. */
-  function resetCallState() {
+  function beginLoading(changes?: Partial<NarrationState>) {
     wasCallActive = audio.isCallActive();
-    isPausedByCall = false;
+    statusChangeMs = Date.now();
+    store.setState({ ...changes, status: 'loading', pausedBy: null });
   }
 
   function handleAudioFailure(item: NarrationItem) {
     if (store.getState().item === item) store.setState({ status: 'failed' });
   }
 
-  function play(item: NarrationItem): void {
-    resetCallState();
-    store.setState({ item, status: 'loading', position: 0, length: 0 });
+  /** `position` is in seconds for a recording, and in sentences for speech. */
+  function play(item: NarrationItem, position = 0): void {
+    pendingSeekSec = item.audioUri ? position : 0;
+    beginLoading({ item, position, length: 0 });
     if (item.audioUri) {
       void reader.interrupt();
       const { title, albumTitle, artworkUri } = item;
@@ -60,69 +106,83 @@ export function createNarrationService(adapters: Adapters) {
         .catch(() => handleAudioFailure(item));
     } else {
       audio.pause();
-      void reader.readFrom(item, 0);
+      void reader.readFrom(item, position);
     }
   }
 
   function interruptOutput(nextState: Partial<NarrationState>) {
     const { item } = store.getState();
     if (!item) return;
-    isPausedByCall = false;
+    // Set first, or the player's report of this pause would count as one from outside the app.
+    store.setState({ pausedBy: nextState.pausedBy ?? 'user' });
     if (item.audioUri) audio.pause();
     else void reader.interrupt();
     store.setState(nextState);
   }
 
-  /** An ended item stays ended: a paused one would keep the next stop of a tour from playing. */
+  /** Also keeps an item that a call has paused from resuming by itself. */
   function pause(): void {
-    if (isAudible(store.getState().status)) interruptOutput({ status: 'paused' });
+    const { status, pausedBy } = store.getState();
+    if (isAudible(status) || (status === 'paused' && pausedBy === 'call')) {
+      interruptOutput({ status: 'paused', pausedBy: 'user' });
+    }
   }
 
   function stop(): void {
     interruptOutput(IDLE_NARRATION);
   }
 
+  function resumeRecording(item: NarrationItem) {
+    beginLoading();
+    audio.resume().catch(() => handleAudioFailure(item));
+  }
+
   /** Continues a paused item, and restarts one that has ended or failed. */
   function resume(): void {
     const { item, status, position } = store.getState();
     if (!item) return;
-    resetCallState();
     if (status !== 'paused') play(item);
-    else if (item.audioUri) audio.resume().catch(() => handleAudioFailure(item));
-    else void reader.readFrom(item, position);
+    else if (item.audioUri) resumeRecording(item);
+    else play(item, position);
   }
 
   /** Applies to recordings only. An ended one plays on, since the user has not paused it. */
   function seekTo(positionSec: number): void {
     const { item, length, status } = store.getState();
     if (!item?.audioUri) return;
-    const position = Math.min(length, Math.max(0, positionSec));
+    pendingSeekSec = 0;
+    const position = Math.min(length || positionSec, Math.max(0, positionSec));
     store.setState({ position });
     const shouldResume = status === 'ended' && position < length;
     audio.seekTo(position).then(
-      () => shouldResume && store.getState().item === item && resume(),
+      () => shouldResume && store.getState().item === item && resumeRecording(item),
       () => handleAudioFailure(item),
     );
   }
 
   /**
-   * Pauses when a call has begun, and continues when it has ended. Speech engines report no calls,
-   * and neither does Android's player after a start from the lock screen.
+   * Detects what no adapter reports: the start and the end of a call, and output that has
+   * stalled. Call it about once a second. It sets no timer, as Android pauses those when locked.
    */
-  function syncCallState(): void {
+  function poll(): void {
     const isCallActive = audio.isCallActive();
-    if (isCallActive === wasCallActive) return;
+    const hasCallBegun = isCallActive && !wasCallActive;
     wasCallActive = isCallActive;
-    const { status } = store.getState();
-    if (isCallActive) {
-      pause();
-      isPausedByCall = isAudible(status);
-    } else if (isPausedByCall && status === 'paused') {
-      resume();
+    const { status, pausedBy } = store.getState();
+    const elapsedMs = Date.now() - statusChangeMs;
+
+    if (status === 'paused') {
+      const isCausedByCall = hasCallBegun && !pausedBy && elapsedMs <= CALL_DETECTION_DELAY_MS;
+      if (isCausedByCall) store.setState({ pausedBy: 'call' });
+      else if (pausedBy === 'call' && !isCallActive) resume();
+    } else if (hasCallBegun && isAudible(status)) {
+      interruptOutput({ status: 'paused', pausedBy: 'call' });
+    } else if (hasTimedOut(store.getState(), elapsedMs)) {
+      interruptOutput({ status: 'failed' });
     }
   }
 
-  return { store, pause, play, resume, retainSession, seekTo, stop, syncCallState };
+  return { store, pause, play, poll, resume, retainSession, seekTo, stop };
 }
 
 export type NarrationService = ReturnType<typeof createNarrationService>;

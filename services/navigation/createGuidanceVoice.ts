@@ -26,18 +26,18 @@ export function createGuidanceVoice(core: CoreServices, narration: NarrationServ
     }
   }
 
-  async function speak(text: string): Promise<void> {
+  async function speak(text: string, language = core.getLanguage()): Promise<void> {
     if (isMuted() || isBlocked()) return;
     if (isSpeaking) {
       queuedText = text;
       return;
     }
     isSpeaking = true;
-    const result = await speech.speak(text, core.getLanguage()).catch(() => 'failed');
+    const result = await speech.speak(text, language).catch(() => 'failed');
     isSpeaking = false;
     const nextText = result === 'done' ? queuedText : null;
     queuedText = null;
-    if (nextText) void speak(nextText);
+    if (nextText) void speak(nextText, language);
     syncSession();
   }
 

@@ -1,9 +1,5 @@
 import { IDLE_TIMEOUT_MS } from '@/services/location/createLocationTracker';
-import {
-  createTestServices,
-  flushPromises,
-  type TestServiceOptions,
-} from '@/test/createTestServices';
+import { flushPromises } from '@/test/createTestServices';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import {
   createPlace,
@@ -14,7 +10,7 @@ import {
   SYNAGOGUE,
   TOUR,
 } from '@/test/fixtures';
-import type { Tour } from '@/types/api';
+import { startTourRun } from '@/test/startTourRun';
 import { offsetCoordinate } from '@/utils/geometry';
 
 const SPOKEN_TOUR = {
@@ -31,23 +27,9 @@ const PLACE_READING = {
   artworkUri: null,
 };
 
-// No screen is mounted here: every fix arrives through the background location task.
-async function startTour(tour: Tour = TOUR, options?: TestServiceOptions) {
-  const { adapters, services } = await createTestServices(options);
-  await services.tourRun.start(tour);
-  return {
-    ...adapters,
-    adapters,
-    narration: services.narration,
-    tourRun: services.tourRun,
-    getPlayedTitles: () => adapters.audio.playedTracks.map((track) => track.title),
-    getProgress: () => services.tourRun.progressStore.getState().progressByTourId[tour.id],
-  };
-}
-
 describe('arrival', () => {
   test('a whole tour plays each stop once, in order', async () => {
-    const { audio, location, getPlayedTitles } = await startTour();
+    const { audio, location, getPlayedTitles } = await startTourRun();
     for (const { place } of TOUR.stops) {
       await location.emitFix(place);
       audio.emitStatus({ state: 'ended' });
@@ -56,7 +38,7 @@ describe('arrival', () => {
   });
 
   test('distances of 35, 28, 33 and 27 m start the audio once', async () => {
-    const { location, getPlayedTitles } = await startTour();
+    const { location, getPlayedTitles } = await startTourRun();
     for (const distanceM of [35, 28, 33, 27]) {
       await location.emitFix(offsetCoordinate(KAISERSAAL, distanceM, 0));
     }
@@ -64,7 +46,7 @@ describe('arrival', () => {
   });
 
   test('one fix 25 m from stop 2 visits and plays it while stop 1 is unvisited', async () => {
-    const { location, getPlayedTitles, getProgress } = await startTour();
+    const { location, getPlayedTitles, getProgress } = await startTourRun();
     await location.emitFix(offsetCoordinate(PAULSKIRCHE, 0, -25));
     expect(getProgress()?.visitedStopIds).toEqual(['stop-2']);
     expect(getPlayedTitles()).toEqual(['Paulskirche']);
@@ -77,7 +59,7 @@ describe('arrival', () => {
       ...offsetCoordinate(PAULSKIRCHE, 15, 0),
     });
     const tour = createTour([KAISERSAAL, PAULSKIRCHE, adjacentPlace]);
-    const { audio, location, getPlayedTitles } = await startTour(tour);
+    const { audio, location, getPlayedTitles } = await startTourRun(tour);
     await location.emitFix(PAULSKIRCHE);
     await location.emitFix(adjacentPlace);
     expect(getPlayedTitles()).toEqual(['Paulskirche']);
@@ -86,7 +68,7 @@ describe('arrival', () => {
   });
 
   test('a stop without a recording is read aloud', async () => {
-    const { location, speech } = await startTour(SPOKEN_TOUR);
+    const { location, speech } = await startTourRun(SPOKEN_TOUR);
     await location.emitFix(KAISERSAAL);
     await flushPromises();
     expect(speech.utterances).toEqual([
@@ -95,14 +77,15 @@ describe('arrival', () => {
   });
 
   test('a stop that the visitor started on the way does not restart', async () => {
-    const { location, tourRun, getPlayedTitles } = await startTour();
+    const { location, tourRun, getPlayedTitles } = await startTourRun();
     tourRun.togglePlayback();
     await location.emitFix(KAISERSAAL);
     expect(getPlayedTitles()).toEqual(['Kaisersaal']);
   });
 
   test('a stop whose audio failed on the way plays on arrival', async () => {
-    const { audio, location, tourRun } = await startTour();
+    const { audio, location, tourRun } = await startTourRun();
+    tourRun.togglePlayback();
     tourRun.togglePlayback();
     audio.emitStatus({ state: 'failed' });
     await location.emitFix(KAISERSAAL);
@@ -110,7 +93,7 @@ describe('arrival', () => {
   });
 
   test("a stop reached during a place's read-aloud plays when that is stopped", async () => {
-    const { location, narration, getPlayedTitles } = await startTour();
+    const { location, narration, getPlayedTitles } = await startTourRun();
     narration.play(PLACE_READING);
     await location.emitFix(KAISERSAAL);
     narration.stop();
@@ -119,14 +102,14 @@ describe('arrival', () => {
 
   test('with autoplay off, the card changes silently', async () => {
     const preferences = { isAutoplayEnabled: false };
-    const { location, getPlayedTitles, getProgress } = await startTour(TOUR, { preferences });
+    const { location, getPlayedTitles, getProgress } = await startTourRun(TOUR, { preferences });
     await location.emitFix(PAULSKIRCHE);
     expect(getProgress()?.currentStopId).toBe('stop-2');
     expect(getPlayedTitles()).toEqual([]);
   });
 
   test('a place of remembrance triggers no haptic', async () => {
-    const { location, system } = await startTour(createTour([KAISERSAAL, SYNAGOGUE]));
+    const { location, system } = await startTourRun(createTour([KAISERSAAL, SYNAGOGUE]));
     await location.emitFix(SYNAGOGUE);
     expect(system.triggerHaptic).not.toHaveBeenCalled();
   });
@@ -134,7 +117,7 @@ describe('arrival', () => {
 
 describe('interruptions', () => {
   test('playback that a call paused at 0:42 continues from 0:42', async () => {
-    const { audio, location, tourRun } = await startTour();
+    const { audio, location, tourRun } = await startTourRun();
     await location.emitFix(KAISERSAAL);
     audio.emitStatus({ state: 'paused', positionSec: 42 });
     tourRun.togglePlayback();
@@ -142,7 +125,7 @@ describe('interruptions', () => {
   });
 
   test('a call stops read-aloud in the middle of a sentence', async () => {
-    const { audio, location, speech } = await startTour(SPOKEN_TOUR);
+    const { audio, location, speech } = await startTourRun(SPOKEN_TOUR);
     await location.emitFix(KAISERSAAL);
     await flushPromises();
     audio.isCallActive.mockReturnValue(true);
@@ -151,7 +134,7 @@ describe('interruptions', () => {
   });
 
   test('read-aloud continues after a call', async () => {
-    const { audio, location, speech } = await startTour(SPOKEN_TOUR);
+    const { audio, location, speech } = await startTourRun(SPOKEN_TOUR);
     for (const isCallActive of [false, true, false]) {
       audio.isCallActive.mockReturnValue(isCallActive);
       await location.emitFix(KAISERSAAL);
@@ -161,47 +144,31 @@ describe('interruptions', () => {
   });
 
   test('the audio of a stop that the owner removed stops', async () => {
-    const { audio, location, tourRun } = await startTour();
+    const { audio, location, tourRun } = await startTourRun();
     await location.emitFix(KAISERSAAL);
     tourRun.updateTour({ ...TOUR, stops: TOUR.stops.slice(1) });
     expect(audio.getStatus().state).toBe('paused');
   });
 
   test('a pause after the end of a stop, as for a clip, does not silence the next stop', async () => {
-    const { audio, location, narration, getPlayedTitles } = await startTour();
+    const { audio, location, narration, getPlayedTitles } = await startTourRun();
     await location.emitFix(KAISERSAAL);
     audio.emitStatus({ state: 'ended' });
     narration.pause();
     await location.emitFix(PAULSKIRCHE);
     expect(getPlayedTitles()).toEqual(['Kaisersaal', 'Paulskirche']);
   });
-
-  test('an arrival during a call starts no sound', async () => {
-    const { audio, location, getPlayedTitles } = await startTour();
-    audio.isCallActive.mockReturnValue(true);
-    await location.emitFix(KAISERSAAL);
-    expect(getPlayedTitles()).toEqual([]);
-  });
-
-  test('an arrival after the visitor paused is marked but starts no sound', async () => {
-    const { audio, location, tourRun, getProgress } = await startTour();
-    await location.emitFix(KAISERSAAL);
-    tourRun.togglePlayback();
-    await location.emitFix(PAULSKIRCHE);
-    expect(getProgress()?.visitedStopIds).toContain('stop-2');
-    expect(audio.getStatus().state).toBe('paused');
-  });
 });
 
 describe('location updates', () => {
   test('stop when the visitor ends the tour', async () => {
-    const { location, tourRun } = await startTour();
+    const { location, tourRun } = await startTourRun();
     await tourRun.stop();
     expect(location.state.isUpdatingInBackground).toBe(false);
   });
 
   test('stop after the last narration of a complete tour', async () => {
-    const { audio, location } = await startTour(createTour([KAISERSAAL]));
+    const { audio, location } = await startTourRun(createTour([KAISERSAAL]));
     await location.emitFix(KAISERSAAL);
     audio.emitStatus({ state: 'ended' });
     await flushPromises();
@@ -209,7 +176,7 @@ describe('location updates', () => {
   });
 
   test('stop after 30 minutes without movement', async () => {
-    const { location } = await startTour();
+    const { location } = await startTourRun();
     const position = offsetCoordinate(KAISERSAAL, 0, 100);
     await location.emitFix({ ...position, timestampMs: Date.now() });
     await location.emitFix({
@@ -220,7 +187,7 @@ describe('location updates', () => {
   });
 
   test('continue past 30 minutes while the visitor moves', async () => {
-    const { location } = await startTour();
+    const { location } = await startTourRun();
     await location.emitFix({ ...offsetCoordinate(KAISERSAAL, 0, 100), timestampMs: Date.now() });
     await location.emitFix({ ...HAUPTWACHE, timestampMs: Date.now() + IDLE_TIMEOUT_MS });
     expect(location.state.isUpdatingInBackground).toBe(true);
@@ -229,31 +196,47 @@ describe('location updates', () => {
   test('do not start without permission', async () => {
     const adapters = createFakeAdapters();
     adapters.location.state.permission = 'denied';
-    await startTour(TOUR, { adapters });
+    await startTourRun(TOUR, { adapters });
     expect(adapters.location.state.isUpdatingInBackground).toBe(false);
   });
 });
 
 describe('progress', () => {
   test('survives a restart of the app', async () => {
-    const { adapters, location } = await startTour();
+    const { adapters, location } = await startTourRun();
     await location.emitFix(PAULSKIRCHE);
-    const restarted = await startTour(TOUR, { adapters });
+    const restarted = await startTourRun(TOUR, { adapters });
     expect(restarted.getProgress()).toMatchObject({
       currentStopId: 'stop-2',
       visitedStopIds: ['stop-2'],
     });
   });
 
+  test('stored by release 1.0.0 resumes, with its queued stop pending', async () => {
+    const adapters = createFakeAdapters();
+    const progress = {
+      currentStopId: 'stop-1',
+      visitedStopIds: ['stop-1', 'stop-2'],
+      queuedStopIds: ['stop-2'],
+      startedAt: '2027-01-01T10:00:00.000Z',
+    };
+    const storedValue = { state: { progressByTourId: { [TOUR.id]: progress } }, version: 1 };
+    await adapters.keyValue.setItem('tour-progress', JSON.stringify(storedValue));
+    const { audio, walkTo, getPlayedTitles } = await startTourRun(TOUR, { adapters });
+    await walkTo(1, 3);
+    audio.finishTrack();
+    expect(getPlayedTitles()).toEqual(['Paulskirche', 'Hauptwache']);
+  });
+
   test('is cleared by starting again', async () => {
-    const { location, tourRun, getProgress } = await startTour();
+    const { location, tourRun, getProgress } = await startTourRun();
     await location.emitFix(PAULSKIRCHE);
     await tourRun.restart(TOUR);
     expect(getProgress()).toMatchObject({ currentStopId: 'stop-1', visitedStopIds: [] });
   });
 
   test('is kept when the owner reorders the stops', async () => {
-    const { audio, location, tourRun, getPlayedTitles } = await startTour();
+    const { audio, location, tourRun, getPlayedTitles } = await startTourRun();
     await location.emitFix(KAISERSAAL);
     audio.emitStatus({ state: 'ended' });
     tourRun.updateTour({ ...TOUR, stops: [...TOUR.stops].reverse() });
@@ -262,7 +245,7 @@ describe('progress', () => {
   });
 
   test('of a replaced tour no longer changes', async () => {
-    const { location, tourRun, getProgress } = await startTour();
+    const { location, tourRun, getProgress } = await startTourRun();
     await tourRun.start(createTour([SYNAGOGUE, HAUPTWACHE], { id: 'tour-2' }));
     await location.emitFix(KAISERSAAL);
     expect(getProgress()?.visitedStopIds).toEqual([]);

@@ -1,25 +1,72 @@
-import { isAudible } from '@/store/narrationStore';
+import { canDetectArrival } from '@/store/locationStore';
+import { createTourProgressStore } from '@/store/tourProgressStore';
 import { createTourRunStore } from '@/store/tourRunStore';
 import type { Tour, TourStop } from '@/types/api';
-import { countVisitedStops, hasStop } from '@/utils/tourRun/tourProgress';
+import { reduceTourRun } from '@/utils/tourRun/reduceTourRun';
+import { createTourProgress, type TourProgress } from '@/utils/tourRun/tourProgress';
+import {
+  createTourRun,
+  type TourRunEffect,
+  type TourRunEnvironment,
+  type TourRunEvent,
+} from '@/utils/tourRun/tourRun';
 
 import type { CoreServices } from '../createCoreServices';
 import type { NarrationService } from '../narration/createNarrationService';
-import { createStopPlayback } from './createStopPlayback';
-import { createTourProgressService } from './createTourProgressService';
+import { createTourOutput } from './createTourOutput';
 
 const TRACKING_CLIENT_ID = 'tour';
 
-/** Runs one tour at a time, outside React, so that it continues with the screen locked. */
-export function createTourRunService(core: CoreServices, narration: NarrationService) {
+/**
+ * Runs one tour at a time, outside React, so that it continues with the screen locked. It feeds
+ * events to `reduceTourRun`, which makes every decision, and performs the effects.
+ */
+export function createTourRunService(
+  core: CoreServices,
+  narration: NarrationService,
+  isNavigating: () => boolean,
+) {
   const store = createTourRunStore();
-  const tourProgress = createTourProgressService(core.adapters.keyValue);
-  const playback = createStopPlayback(core, narration, tourProgress);
+  const progressStore = createTourProgressStore(core.adapters.keyValue);
+  const output = createTourOutput(core, narration);
+  const eventQueue: TourRunEvent[] = [];
+  let isDispatching = false;
   let releaseSession: (() => void) | null = null;
 
-  function withRunningTour(action: (tour: Tour) => void): void {
-    const { tour } = store.getState();
-    if (tour) action(tour);
+  function readEnvironment(): TourRunEnvironment {
+    const { isAutoplayEnabled, isGuidanceMuted } = core.preferencesStore.getState();
+    return {
+      nowMs: Date.now(),
+      playback: output.readPlayback(),
+      isAutoplayEnabled,
+      isCallActive: core.adapters.audio.isCallActive(),
+      isManual: !canDetectArrival(core.location.store.getState()),
+      canSpeakDirections: !isGuidanceMuted && !isNavigating(),
+    };
+  }
+
+  function saveProgress(tourId: string, progress: TourProgress): void {
+    const { progressByTourId } = progressStore.getState();
+    // Most events change nothing, and each setState writes to storage.
+    if (progressByTourId[tourId] === progress) return;
+    progressStore.setState({ progressByTourId: { ...progressByTourId, [tourId]: progress } });
+  }
+
+  function removeProgress(tourId: string): void {
+    const progressByTourId = { ...progressStore.getState().progressByTourId };
+    delete progressByTourId[tourId];
+    progressStore.setState({ progressByTourId });
+  }
+
+  function startTracking(): Promise<void> {
+    releaseSession ??= narration.retainSession();
+    return core.location.startTracking(TRACKING_CLIENT_ID, {
+      onFix(fix) {
+        narration.poll();
+        dispatch({ type: 'fixReceived', fix });
+      },
+      onIdle: () => dispatch({ type: 'trackingTimedOut' }),
+    });
   }
 
   function stopTracking(): Promise<void> {
@@ -28,86 +75,96 @@ export function createTourRunService(core: CoreServices, narration: NarrationSer
     return core.location.stopTracking(TRACKING_CLIENT_ID);
   }
 
-  /** Waits for the last narration: without location updates, iOS suspends the app between tracks. */
-  function stopTrackingIfComplete(tour: Tour): void {
-    const isComplete =
-      countVisitedStops(tour, tourProgress.getProgress(tour)) === tour.stops.length;
-    if (isComplete && !isAudible(narration.store.getState().status)) void stopTracking();
+  function performEffect(tour: Tour, effect: TourRunEffect): void {
+    if (effect.type === 'startTracking') void startTracking();
+    else if (effect.type === 'stopTracking') void stopTracking();
+    else output.performEffect(tour, effect);
   }
 
-  /** Call it while the app is visible. */
-  function startTracking(): Promise<void> {
-    store.setState({ isIdle: false });
-    releaseSession ??= narration.retainSession();
-    return core.location.startTracking(TRACKING_CLIENT_ID, {
-      onFix: (fix) =>
-        withRunningTour((tour) => {
-          narration.syncCallState();
-          playback.handleFix(tour, fix);
-          stopTrackingIfComplete(tour);
-        }),
-      onIdle: () => {
-        store.setState({ isIdle: true });
-        void stopTracking();
-      },
-    });
+  function applyEvent(event: TourRunEvent): void {
+    const previousRun = store.getState().run;
+    if (!previousRun) return;
+    const { run, effects } = reduceTourRun(previousRun, event, readEnvironment());
+    store.setState({ run });
+    saveProgress(run.tour.id, run.progress);
+    effects.forEach((effect) => performEffect(run.tour, effect));
   }
 
-  narration.store.subscribe((state, previousState) =>
-    withRunningTour((tour) => {
-      playback.handleNarrationChange(tour, state, previousState);
-      if (state.status === 'ended' && previousState.status !== 'ended')
-        stopTrackingIfComplete(tour);
-    }),
-  );
+  /** An event that an effect causes waits until all effects of the current event have run. */
+  function dispatch(event: TourRunEvent): void {
+    eventQueue.push(event);
+    if (isDispatching) return;
+    isDispatching = true;
+    try {
+      for (let next = eventQueue.shift(); next; next = eventQueue.shift()) applyEvent(next);
+    } finally {
+      isDispatching = false;
+    }
+  }
 
-  /** Continues from the stored progress, and replaces any other running tour. */
-  async function start(tour: Tour): Promise<void> {
-    tourProgress.saveProgress(tour, { ...tourProgress.getProgress(tour), queuedStopIds: [] });
-    store.setState({ tour });
-    narration.stop();
+  narration.store.subscribe((state, previous) => {
+    const hasChanged =
+      state.item !== previous.item ||
+      state.status !== previous.status ||
+      state.pausedBy !== previous.pausedBy;
+    if (hasChanged) dispatch({ type: 'environmentChanged' });
+  });
+  core.adapters.audio.subscribeToPlayRequests(() => dispatch({ type: 'playRequested' }));
+
+  /** Ends the running tour and its sound. The progress stays, so that the tour can be resumed. */
+  function unloadRun(): void {
+    dispatch({ type: 'environmentChanged' });
+    store.setState({ run: null });
+    output.silence();
+  }
+
+  async function startRun(tour: Tour, shouldResume: boolean): Promise<void> {
+    await progressStore.ensureLoaded();
+    unloadRun();
+    const storedProgress = shouldResume && progressStore.getState().progressByTourId[tour.id];
+    const progress = storedProgress || createTourProgress(tour, new Date().toISOString());
+    store.setState({ run: createTourRun(tour, progress, Date.now()) });
+    saveProgress(tour.id, progress);
     await startTracking();
   }
 
-  function restart(tour: Tour): Promise<void> {
-    tourProgress.removeProgress(tour.id);
-    return start(tour);
-  }
-
-  /** Keeps the progress, so that the tour can be resumed. */
   function stop(): Promise<void> {
-    store.setState({ tour: null, isIdle: false });
-    narration.stop();
+    unloadRun();
     return stopTracking();
   }
 
+  const isRunning = (tourId: string) => store.getState().run?.tour.id === tourId;
+
   /** Ends the tour `tourId`, if it is the running one, and clears its progress. */
   async function finish(tourId: string): Promise<void> {
-    if (store.getState().tour?.id !== tourId) return;
-    tourProgress.removeProgress(tourId);
-    await stop();
-  }
-
-  /** Applies a newer revision of the running tour. */
-  function updateTour(updatedTour: Tour): void {
-    const { tour } = store.getState();
-    if (tour?.id !== updatedTour.id) return;
-    store.setState({ tour: updatedTour });
-    // The narration of a removed stop would have no control left on the screen.
-    const itemId = narration.store.getState().item?.id;
-    if (hasStop(tour, itemId) && !hasStop(updatedTour, itemId)) narration.stop();
+    if (!isRunning(tourId)) return;
+    const trackingEnd = stop();
+    removeProgress(tourId);
+    await trackingEnd;
   }
 
   return {
     store,
-    progressStore: tourProgress.store,
-    finish,
-    restart,
-    resumeTracking: startTracking,
-    selectStop: (stop: TourStop) => withRunningTour((tour) => playback.selectStop(tour, stop)),
-    start,
+    progressStore,
+    /** Continues from the stored progress, and replaces any other running tour. */
+    start: (tour: Tour) => startRun(tour, true),
+    restart: (tour: Tour) => startRun(tour, false),
     stop,
-    togglePlayback: () => withRunningTour(playback.togglePlayback),
-    updateTour,
+    finish,
+    confirmArrival: ({ id }: TourStop) => dispatch({ type: 'arrivalConfirmed', stopId: id }),
+    markTranscriptRead: ({ id }: TourStop) => dispatch({ type: 'transcriptRead', stopId: id }),
+    resumeTracking: () => dispatch({ type: 'trackingResumed' }),
+    selectStop: ({ id }: TourStop) => dispatch({ type: 'stopSelected', stopId: id }),
+    skipToNextStop: () => dispatch({ type: 'nextPressed' }),
+    togglePlayback: () => dispatch({ type: 'playbackToggled' }),
+    /** Notices calls and timeouts while no fixes arrive. */
+    poll(): void {
+      narration.poll();
+      dispatch({ type: 'environmentChanged' });
+    },
+    /** Applies a newer revision of the running tour. */
+    updateTour(tour: Tour): void {
+      if (isRunning(tour.id)) dispatch({ type: 'tourUpdated', tour });
+    },
   };
 }

@@ -1,26 +1,30 @@
 import { createFix } from '@/test/fakeAdapters/location';
-import { CITY_CENTER, createPlace, createTour, PAULSKIRCHE, TOUR } from '@/test/fixtures';
+import { CITY_CENTER, PAULSKIRCHE, TOUR } from '@/test/fixtures';
 import { getPosition } from '@/test/routeFixtures';
+import { createTourAt } from '@/test/startTourRun';
 import type { Tour } from '@/types/api';
 import type { Coordinate, LocationFix } from '@/types/geo';
 import { offsetCoordinate } from '@/utils/geometry';
 
 import { reduceTourRun } from './reduceTourRun';
-import { createTourProgress, findTargetStop, getCurrentStopIndex } from './tourProgress';
+import { createTourProgress, findCurrentStop, findTargetStop } from './tourProgress';
+import { createTourRun, IDLE_PLAYBACK } from './tourRun';
 
-function createTourAt(...offsets: [eastM: number, northM: number][]): Tour {
-  return createTour(
-    offsets.map((offset, index) =>
-      createPlace({ id: `place-${index}`, title: `Place ${index}`, ...getPosition(...offset) }),
-    ),
-  );
-}
+const ENVIRONMENT = {
+  nowMs: 0,
+  playback: IDLE_PLAYBACK,
+  isAutoplayEnabled: false,
+  isCallActive: false,
+  isManual: false,
+  canSpeakDirections: false,
+};
 
 function applyFixes(tour: Tour, fixes: (Coordinate & Partial<LocationFix>)[]) {
-  return fixes.reduce(
-    (progress, fix) => reduceTourRun(tour, progress, { type: 'fixReceived', fix: createFix(fix) }),
-    createTourProgress(tour, '2027-01-01T10:00:00Z'),
-  );
+  let run = createTourRun(tour, createTourProgress(tour, '2027-01-01T10:00:00Z'), 0);
+  for (const fix of fixes) {
+    run = reduceTourRun(run, { type: 'fixReceived', fix: createFix(fix) }, ENVIRONMENT).run;
+  }
+  return run.progress;
 }
 
 test('a fix 31 m from a stop does not visit it', () => {
@@ -61,14 +65,47 @@ test('a later stop beside the current leg is deferred', () => {
 test('adjacent stops are queued in tour order when the later one is nearer', () => {
   const tour = createTourAt([0, 0], [0, 300], [0, 285]);
   const fixes = [getPosition(0, 0), getPosition(0, 260), getPosition(0, 280)];
-  expect(applyFixes(tour, fixes).queuedStopIds).toEqual(['stop-1', 'stop-2', 'stop-3']);
+  expect(applyFixes(tour, fixes).visitedStopIds).toEqual(['stop-1', 'stop-2', 'stop-3']);
 });
 
 test('the target moves past a skipped stop', () => {
   expect(findTargetStop(TOUR, applyFixes(TOUR, [PAULSKIRCHE]))?.id).toBe('stop-3');
 });
 
+describe('following the target', () => {
+  /** The stop numbers that a visitor reaches who first walks to `startNumbers`. */
+  function followTargets(tour: Tour, startNumbers: number[]): number[] {
+    const stops = startNumbers.map((number) => tour.stops[number - 1]!);
+    const findNextStop = () =>
+      findTargetStop(
+        tour,
+        applyFixes(
+          tour,
+          stops.map(({ place }) => place),
+        ),
+      );
+    for (let stop = findNextStop(); stop; stop = findNextStop()) stops.push(stop);
+    return stops.map((stop) => tour.stops.indexOf(stop) + 1);
+  }
+
+  const line = createTourAt([0, 0], [0, 200], [0, 400], [0, 600], [0, 800]);
+
+  test.each([
+    { startNumbers: [5], expected: [5, 4, 3, 2, 1] },
+    { startNumbers: [3], expected: [3, 4, 5, 2, 1] },
+    { startNumbers: [4, 3], expected: [4, 3, 2, 1, 5] },
+    { startNumbers: [1, 3], expected: [1, 3, 4, 5, 2] },
+  ])('after $startNumbers leads through $expected', ({ startNumbers, expected }) => {
+    expect(followTargets(line, startNumbers)).toEqual(expected);
+  });
+
+  test('from the middle of a ring goes round', () => {
+    const ring = createTourAt([0, 0], [0, 200], [200, 300], [300, 100], [150, 0]);
+    expect(followTargets(ring, [3])).toEqual([3, 4, 5, 1, 2]);
+  });
+});
+
 test('the first unvisited stop replaces a current stop that was removed', () => {
   const progress = { ...applyFixes(TOUR, [CITY_CENTER]), currentStopId: 'removed-stop' };
-  expect(getCurrentStopIndex(TOUR, progress)).toBe(1);
+  expect(findCurrentStop(TOUR, progress)?.id).toBe('stop-2');
 });

@@ -1,0 +1,52 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GalleryPager } from '@/components/places/GalleryPager';
+import { GalleryViewer } from '@/components/places/GalleryViewer';
+import { AppText } from '@/components/ui/AppText';
+import { TextScrim, TopScrim } from '@/components/ui/TextScrim';
+import { OVERLAY_COLORS, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
+import { DarkScope } from '@/context/ThemeContext';
+import type { Media } from '@/types/api';
+import { formatMediaCaption } from '@/utils/formatMediaCaption';
+import { joinLabels } from '@/utils/joinLabels';
+
+/** Covers the map. A tap opens the viewer, which has the whole caption and credit. */
+export function StopPictures({ images }: { images: Media[] }) {
+  const isFocused = useIsFocused();
+  const [index, setIndex] = useState(0);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const image = images[index];
+  const position = images.length > 1 ? `${index + 1} / ${images.length}` : null;
+  const caption = joinLabels(position, image && formatMediaCaption(image));
+  const galleryProps = { images, index, onIndexChange: setIndex };
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.pictures]}>
+      {isFocused && <StatusBar style="light" />}
+      <DarkScope>
+        <GalleryPager {...galleryProps} onPress={() => setIsViewerOpen(true)} />
+        <TopScrim />
+        {caption ? (
+          <View style={styles.caption}>
+            <TextScrim />
+            <AppText variant="secondary" color="text" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+              {caption}
+            </AppText>
+          </View>
+        ) : null}
+      </DarkScope>
+      {isViewerOpen && <GalleryViewer {...galleryProps} onClose={() => setIsViewerOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pictures: { justifyContent: 'flex-end', backgroundColor: OVERLAY_COLORS.scrim },
+  caption: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: RADIUS.sheet + SPACING.md,
+    pointerEvents: 'none',
+  },
+});
