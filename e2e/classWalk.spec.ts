@@ -1,23 +1,23 @@
+import type { APIRequestContext } from '@playwright/test';
+
 import type { Tour } from '@/types/api';
 
-import { fetchJson, fetchSession } from './support/api';
+import { createSession } from './support/accounts';
+import { fetchJson } from './support/api';
 import { pressButton } from './support/controls';
-import { expect, test } from './support/fixtures';
-import { createEmail } from './support/signIn';
+import { expect, test, type OpenApp } from './support/fixtures';
 import { createPublishedTour } from './support/tours';
 
-test("a pupil in mid-tour keeps their progress, and sees the educator's new note", async ({
-  openApp,
-  api,
-}) => {
-  const session = await fetchSession(api, createEmail());
+/** A pupil reaches stop 2, the educator adds a note and moves it up, and the pupil resumes. */
+async function resumeAfterEdit(api: APIRequestContext, openApp: OpenApp) {
+  const session = await createSession(api);
   const { id, code } = await createPublishedTour(api, session.token, 'Year 9 on foot');
   const { stops } = await fetchJson<Tour>(api, `/tours/${id}`);
   const pupil = await openApp(`/tours/code/${code}`, { location: null });
   await pressButton(pupil.page, 'Start tour');
-  await expect(pupil.page.getByRole('button', { name: 'Stop 1 of 3' })).toBeVisible();
+  await pupil.page.getByRole('button', { name: 'Stop 1 of 3' }).waitFor();
   await pupil.moveTo(stops[1]!.place);
-  await expect(pupil.page.getByRole('button', { name: 'Stop 2 of 3' })).toBeVisible();
+  await pupil.page.getByRole('button', { name: 'Stop 2 of 3' }).waitFor();
 
   const { page } = await openApp(`/my-tours/${id}`, { session });
   await pressButton(page, /Katharinenkirche/);
@@ -25,14 +25,26 @@ test("a pupil in mid-tour keeps their progress, and sees the educator's new note
   await pressButton(page, 'Move up');
   await pressButton(page, 'Done');
   await pressButton(page, 'Save');
-  await expect(page.getByText('Tour saved')).toBeVisible();
+  await page.getByText('Tour saved').waitFor();
+
   await pupil.launch(`/tours/${id}`);
   await pressButton(pupil.page, /^Resume/);
+  await pupil.page.getByRole('button', { name: 'Stop 1 of 3' }).waitFor();
+  return pupil.page;
+}
 
-  await expect(pupil.page.getByRole('button', { name: 'Stop 1 of 3' })).toBeVisible();
-  await expect(pupil.page.getByText('Count the windows.').last()).toBeVisible();
-  await pressButton(pupil.page, 'All stops');
+test("a pupil in mid-tour sees the educator's new note", async ({ api, openApp }) => {
+  const page = await resumeAfterEdit(api, openApp);
+
+  await expect(page.getByText('Count the windows.').last()).toBeVisible();
+});
+
+test('a pupil keeps their progress when the educator moves a stop', async ({ api, openApp }) => {
+  const page = await resumeAfterEdit(api, openApp);
+
+  await pressButton(page, 'All stops');
+
   await expect(
-    pupil.page.getByRole('dialog').getByRole('button', { name: /Katharinenkirche/ }),
+    page.getByRole('dialog').getByRole('button', { name: /Katharinenkirche/ }),
   ).toContainText('Visited');
 });

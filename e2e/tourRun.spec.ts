@@ -3,7 +3,7 @@ import type { APIRequestContext } from '@playwright/test';
 import { offsetCoordinate } from '@/utils/geometry';
 
 import type { Device } from './support/Device';
-import { expect, test } from './support/fixtures';
+import { expect, test, type OpenApp } from './support/fixtures';
 import { fetchTheatresTour } from './support/tours';
 
 async function startTour({ page }: Device) {
@@ -17,10 +17,7 @@ async function expectPlaying(device: Device, title: string) {
     .toMatchObject({ title, state: 'playing' });
 }
 
-async function arriveAtSecondStop(
-  api: APIRequestContext,
-  openApp: (path: string, options: { location: null }) => Promise<Device>,
-) {
+async function arriveAtSecondStop(api: APIRequestContext, openApp: OpenApp) {
   const tour = await fetchTheatresTour(api);
   const device = await openApp(`/tours/${tour.id}`, { location: null });
   await startTour(device);

@@ -8,16 +8,17 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Slider } from '@/components/ui/Slider';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
-import { useIsRecording } from '@/hooks/tourRun/useTourRun';
+import { useIsRecording, type TourRunView } from '@/hooks/tourRun/useTourRun';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNarrationPosition, useNarrationStatus } from '@/hooks/useNarration';
 import type { TourStop } from '@/types/api';
 
-function RecordingPosition({ stop }: { stop: TourStop }) {
+function RecordingPosition({ stop, resumeSec }: { stop: TourStop; resumeSec: number }) {
   const { t } = useTranslation();
   const { formatClock } = useFormatters();
   const { narration } = useServices();
-  const { position, length } = useNarrationPosition(stop.id);
+  const { position: playerSec, length } = useNarrationPosition(stop.id);
+  const position = length > 0 ? playerSec : resumeSec;
   // While the thumb is dragged, playback updates must not move it.
   const [dragStartSec, setDragStartSec] = useState<number | null>(null);
   const durationSec = length || stop.audio?.durationSec || 1;
@@ -54,7 +55,7 @@ function SpeechPosition({ stop }: { stop: TourStop }) {
   );
 }
 
-export function PlaybackPosition({ stop }: { stop: TourStop }) {
+export function PlaybackPosition({ run: { stop, progress } }: { run: TourRunView }) {
   const { t } = useTranslation();
   const { tourRun } = useServices();
   const isRecording = useIsRecording(stop);
@@ -67,7 +68,10 @@ export function PlaybackPosition({ stop }: { stop: TourStop }) {
       />
     );
   }
-  return isRecording ? <RecordingPosition stop={stop} /> : <SpeechPosition stop={stop} />;
+  if (!isRecording) return <SpeechPosition stop={stop} />;
+  const resumePoint = progress.resumePoints[stop.id];
+  const resumeSec = resumePoint?.source === 'recording' ? resumePoint.position : 0;
+  return <RecordingPosition stop={stop} resumeSec={resumeSec} />;
 }
 
 const styles = StyleSheet.create({ speech: { gap: SPACING.sm, paddingTop: SPACING.md } });

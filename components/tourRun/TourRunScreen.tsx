@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MuteButton } from '@/components/navigation/MuteButton';
 import { TourMap } from '@/components/tours/TourMap';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -81,6 +82,7 @@ function RunningTour({ run }: { run: TourRunView }) {
           onPress={goBack}
         />
         <View style={styles.headerActions}>
+          {!pictures.isVisible && <MuteButton />}
           {pictures.images.length > 0 && (
             <IconButton
               variant={buttonVariant}
@@ -99,11 +101,11 @@ function RunningTour({ run }: { run: TourRunView }) {
         <StopProgressBar run={run} />
         <StopCard run={run} />
         <View>
-          <PlaybackPosition stop={run.stop} />
+          <PlaybackPosition run={run} />
           <PlayerControls run={run} />
         </View>
-        <NextStopCard run={run} />
         <TrackingNotice run={run} />
+        <NextStopCard run={run} />
         <FinishButton run={run} />
       </ScrollView>
     </Screen>

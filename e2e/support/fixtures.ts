@@ -5,9 +5,11 @@ import { Device } from './Device';
 import type { DeviceOptions } from './Device';
 import { API_URL } from './settings';
 
+export type OpenApp = (path: string, options?: DeviceOptions) => Promise<Device>;
+
 interface Fixtures {
   /** Starts the app on a new device; a second call is a second phone. Page errors fail the test. */
-  openApp(path: string, options?: DeviceOptions): Promise<Device>;
+  openApp: OpenApp;
   /** The real API, in English, for arranging and checking data. */
   api: APIRequestContext;
 }

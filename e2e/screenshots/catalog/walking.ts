@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { SampleContent } from '../sampleContent';
 import { createListStates, createRecordStates, EMPTY_PAGE } from './states';
 import type { ActionContext, Screen } from './types';
@@ -18,6 +20,35 @@ async function openDownloadedTourOffline(context: ActionContext) {
   await downloadTour(context);
   await context.device.goOffline();
   await context.device.launch(getTourPath(context.content));
+}
+
+/** Starts the tour and arrives at the stops with these indexes, which play or wait in turn. */
+async function walkTour(context: ActionContext, stopIndexes: number[]) {
+  await startTour(context);
+  for (const index of stopIndexes) await moveToStop(context, index);
+}
+
+async function moveToStop({ content, device, page, t }: ActionContext, index: number) {
+  await device.moveTo(content.tour.stops[index]!.place);
+  await page
+    .getByText(t('tourRun.youAreHere'))
+    .or(page.getByText(t('tourRun.waiting')))
+    .last()
+    .waitFor();
+}
+
+async function arriveAfterExternalPause(context: ActionContext) {
+  await walkTour(context, [0]);
+  await expect
+    .poll(async () => (await context.device.readSimulator()).audio?.state)
+    .toBe('playing');
+  await context.page.evaluate(() => window.simulator.pauseExternally());
+  await moveToStop(context, 1);
+}
+
+async function finishEarly(context: ActionContext) {
+  await walkTour(context, [1]);
+  await context.press(context.t('tourRun.finish'));
 }
 
 const startTourAndPress = (getName: (t: ActionContext['t']) => string) => ({
@@ -61,6 +92,13 @@ export const WALKING_SCREENS: Screen[] = [
       'downloaded-offline': { act: openDownloadedTourOffline },
       'no-consent': { preferences: { hasMapConsent: false } },
       own: { account: 'contributor', getPath: ({ ownTour }) => `/tours/${ownTour.id}` },
+      restart: {
+        async act(context) {
+          await startTour(context);
+          await context.press(context.t('tourRun.minimize'));
+          await context.press(context.t('tours.restart'));
+        },
+      },
       scrolled: {
         act: ({ page, t }) =>
           page.getByText(t('navigation.navigateToStop', { number: 1 })).scrollIntoViewIfNeeded(),
@@ -83,14 +121,19 @@ export const WALKING_SCREENS: Screen[] = [
     getPath: getTourPath,
     act: startTour,
     states: {
-      arrived: {
+      arrived: { act: (context) => walkTour(context, [0, 1]) },
+      pictures: { act: (context) => walkTour(context, [1]) },
+      waiting: { act: arriveAfterExternalPause },
+      'weak-signal': {
         async act(context) {
           await startTour(context);
-          for (const { place } of context.content.tour.stops.slice(0, 2)) {
-            await context.device.moveTo(place);
-          }
+          await context.device.simulate({ accuracyM: 65 });
+          await context.page
+            .getByText(context.t('tourRun.confirmArrival'))
+            .waitFor({ timeout: 30_000 });
         },
       },
+      finish: { act: finishEarly },
       remembrance: { getPath: ({ sensitiveTour }) => `/tours/${sensitiveTour.id}` },
       denied: { location: 'denied' },
       longest: { hasLongestContent: true },
@@ -107,8 +150,15 @@ export const WALKING_SCREENS: Screen[] = [
   {
     name: 'tour-end',
     route: 'tours/[id]/end',
-    getPath: ({ tour }) => `/tours/${tour.id}/end?visitedCount=${tour.stopCount}`,
+    getPath: ({ tour }) => `/tours/${tour.id}/end`,
     states: {
+      missed: {
+        getPath: getTourPath,
+        async act(context) {
+          await finishEarly(context);
+          await context.press(context.t('tourRun.finishConfirm'));
+        },
+      },
       remembrance: { getPath: ({ sensitiveTour }) => `/tours/${sensitiveTour.id}/end` },
     },
   },
