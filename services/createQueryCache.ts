@@ -7,7 +7,7 @@ import type { ConnectivityStore } from '@/store/connectivityStore';
 import { isNotFoundError } from './api/ApiError';
 
 /** Raise it when a cached response changes shape: older files are then discarded. */
-const CACHE_FORMAT_VERSION = '2';
+const CACHE_FORMAT_VERSION = '3';
 const STALE_TIME_MS = 60_000;
 
 const toFilePath = (key: string) => `cache/${key.replace(/[^\w-]+/g, '_')}.json`;

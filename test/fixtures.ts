@@ -69,6 +69,7 @@ export function createMedia(overrides: Pick<Media, 'id'> & Partial<Media>): Medi
     url: `/media/${overrides.id}`,
     thumbnailUrl: null,
     caption: null,
+    altText: null,
     credit: null,
     year: null,
     durationSec: null,
@@ -93,6 +94,14 @@ export function createPlace(overrides: Pick<Place, 'id' | 'title'> & Partial<Pla
     credit: null,
     sourceUrl: null,
     isSensitive: false,
+    kind: 'site',
+    birthYear: null,
+    deathYear: null,
+    person: null,
+    inscription: null,
+    easyLanguageBody: null,
+    thenAndNow: null,
+    sameAddressPlaces: [],
     media: [],
     tours: [],
     ...overrides,
@@ -100,9 +109,10 @@ export function createPlace(overrides: Pick<Place, 'id' | 'title'> & Partial<Pla
 }
 
 export function toPlaceListItem(place: Place): PlaceListItem {
-  const { id, topicId, category, title, address, lat, lon } = place;
-  const { periodStart, periodEnd, thumbnailUrl } = place;
-  return { id, topicId, category, title, address, lat, lon, periodStart, periodEnd, thumbnailUrl };
+  const { summary, body, easyLanguageBody, inscription, contentLanguage, ...fields } = place;
+  const { person, sameAddressPlaces, credit, sourceUrl, isSensitive, ...otherFields } = fields;
+  const { media, thenAndNow, tours, ...listItem } = otherFields;
+  return listItem;
 }
 
 /** A tour along straight lines. Its stops have the IDs `stop-1`, `stop-2`, … and recordings. */

@@ -69,6 +69,12 @@ export const placeImport: typeof english = {
     name_ambiguous: 'Mehrere Einträge haben diesen Namen. Möglich sind: {{accepted}}.',
     year_invalid: 'Geben Sie eine vierstellige Jahreszahl bis {{max}} an, etwa 1848.',
     period_reversed: 'Der Zeitraum endet, bevor er beginnt.',
+    kind_unknown: 'Unbekannte Art. Möglich sind: {{accepted}}.',
+    date_invalid:
+      'Geben Sie ein gültiges Datum in der Vergangenheit an, etwa 17.8.1896, 1896-08 oder 1896.',
+    death_before_birth: 'Das Todesdatum liegt vor dem Geburtsdatum.',
+    person_values_ignored:
+      'Geburtsname, Lebensdaten und Schicksal werden bei einem Ort nicht übernommen. Schreiben Sie dafür „person“ in die Spalte „kind“.',
     coordinate_invalid:
       'Geben Sie eine Position in Dezimalgrad an, etwa Breite 50,1106 und Länge 8,6821.',
     coordinates_swapped: 'Breiten- und Längengrad scheinen vertauscht zu sein.',
@@ -139,6 +145,15 @@ export const placeImport: typeof english = {
     period_end: 'Jahr bis',
     period: 'Zeitraum',
     credit: 'Nachweis',
+    credit_en: 'Nachweis (Englisch)',
     source_url: 'Link',
+    easy_language_body: 'Leichte Sprache',
+    inscription: 'Inschrift',
+    kind: 'Ort oder Person',
+    birth_name: 'Geburtsname',
+    birth_date: 'Geburtsdatum',
+    death_date: 'Todesdatum',
+    fate_de: 'Schicksal',
+    fate_en: 'Schicksal (Englisch)',
   },
 };

@@ -66,6 +66,11 @@ export const placeImport = {
     name_ambiguous: 'Several entries have this name. Use one of: {{accepted}}.',
     year_invalid: 'Give a four-digit year up to {{max}}, such as 1848.',
     period_reversed: 'The period ends before it starts.',
+    kind_unknown: 'Unknown kind. Use one of: {{accepted}}.',
+    date_invalid: 'Give an existing date in the past, such as 17.8.1896, 1896-08 or 1896.',
+    death_before_birth: 'The date of death is before the date of birth.',
+    person_values_ignored:
+      'Birth name, dates and fate are ignored for a site. To keep them, write “person” in the column “kind”.',
     coordinate_invalid:
       'Give one position in decimal degrees, such as latitude 50.1106 and longitude 8.6821.',
     coordinates_swapped: 'Latitude and longitude look swapped.',
@@ -131,6 +136,15 @@ export const placeImport = {
     period_end: 'End year',
     period: 'Period',
     credit: 'Credit',
+    credit_en: 'Credit (English)',
     source_url: 'Link',
+    easy_language_body: 'Easy language',
+    inscription: 'Inscription',
+    kind: 'Kind',
+    birth_name: 'Birth name',
+    birth_date: 'Date of birth',
+    death_date: 'Date of death',
+    fate_de: 'Fate',
+    fate_en: 'Fate (English)',
   },
 };

@@ -7,6 +7,8 @@ export const LIMITS = {
   shortTitleMaxLength: 30,
   summaryMaxLength: 500,
   bodyMaxLength: 20_000,
+  fateMaxLength: 500,
+  inscriptionMaxLength: 2000,
   addressMaxLength: 300,
   captionMaxLength: 500,
   creditMaxLength: 500,

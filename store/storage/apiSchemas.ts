@@ -25,11 +25,27 @@ export const MediaSchema: StoredSchema<Media> = v.looseObject({
   url: v.string(),
   thumbnailUrl: NullableStringSchema,
   caption: NullableStringSchema,
+  altText: v.optional(NullableStringSchema, null),
   credit: NullableStringSchema,
   year: NullableNumberSchema,
   durationSec: NullableNumberSchema,
   width: NullableNumberSchema,
   height: NullableNumberSchema,
+});
+
+const PersonSchema = v.looseObject({
+  birthName: NullableStringSchema,
+  birthDate: NullableStringSchema,
+  deathDate: NullableStringSchema,
+  fate: NullableStringSchema,
+  fateLanguage: v.nullable(LanguageSchema),
+});
+
+const SameAddressPlaceSchema = v.looseObject({
+  id: v.string(),
+  title: v.string(),
+  birthYear: NullableNumberSchema,
+  deathYear: NullableNumberSchema,
 });
 
 export const PlaceContentSchema: StoredSchema<Schemas['PlaceContent']> = v.looseObject({
@@ -50,6 +66,14 @@ export const PlaceContentSchema: StoredSchema<Schemas['PlaceContent']> = v.loose
   sourceUrl: NullableStringSchema,
   isSensitive: v.boolean(),
   media: v.array(MediaSchema),
+  kind: v.optional(openEnum<Schemas['PlaceKind']>(), 'site'),
+  birthYear: v.optional(NullableNumberSchema, null),
+  deathYear: v.optional(NullableNumberSchema, null),
+  easyLanguageBody: v.optional(NullableStringSchema, null),
+  inscription: v.optional(NullableStringSchema, null),
+  person: v.nullish(PersonSchema, null),
+  thenAndNow: v.nullish(v.looseObject({ thenMediaId: v.string(), nowMediaId: v.string() }), null),
+  sameAddressPlaces: v.optional(v.array(SameAddressPlaceSchema), []),
 });
 
 export const TopicSchema: StoredSchema<Topic> = v.looseObject({

@@ -1,5 +1,8 @@
 import type { ServiceContext } from '../context.js';
 import { queryRows } from '../database/queries.js';
+import { MEDIA_DESCRIPTION_JSON } from '../media/editableMedia.js';
+import type { MediaDescription } from '../media/schemas.js';
+import { ALL_PLACE_COLUMNS, expandPlaceColumns, type WithPlaceColumns } from '../places/columns.js';
 import type { User } from '../users/schemas.js';
 import type { AccountExport } from './schemas.js';
 
@@ -23,12 +26,7 @@ const LIST_QUERIES = {
       ) AS stops
     FROM tours WHERE owner_id = $1 ORDER BY created_at`,
   proposals: `
-    SELECT id, topic_id AS "topicId", category,
-      json_build_object('de', title_de, 'en', title_en) AS title,
-      json_build_object('de', summary_de, 'en', summary_en) AS summary,
-      json_build_object('de', body_de, 'en', body_en) AS body,
-      address, lat, lon, period_start AS "periodStart", period_end AS "periodEnd", credit,
-      source_url AS "sourceUrl", status, reject_reason AS "rejectReason",
+    SELECT id, ${ALL_PLACE_COLUMNS}, status, reject_reason AS "rejectReason",
       ARRAY(
         SELECT media_id FROM place_media WHERE place_id = places.id ORDER BY sort_index
       ) AS "mediaIds",
@@ -36,8 +34,7 @@ const LIST_QUERIES = {
     FROM places WHERE created_by = $1 ORDER BY created_at`,
   uploads: `
     SELECT id, kind, format_media_url(file_name) AS url,
-      json_build_object('de', caption_de, 'en', caption_en) AS caption,
-      credit, year, created_at AS "createdAt"
+      ${MEDIA_DESCRIPTION_JSON} AS description, created_at AS "createdAt"
     FROM media WHERE uploaded_by = $1 ORDER BY created_at`,
   changes: `
     SELECT action, subject_type AS "subjectType", subject_id AS "subjectId",
@@ -45,12 +42,19 @@ const LIST_QUERIES = {
     FROM changes WHERE actor_id = $1 OR subject_id = $1 ORDER BY id`,
 };
 
+type ProposalRow = WithPlaceColumns<AccountExport['proposals'][number]>;
+type UploadRow = Omit<AccountExport['uploads'][number], keyof MediaDescription> & {
+  description: MediaDescription;
+};
+
 export async function exportAccount(
   { config, pool }: ServiceContext,
   user: User,
 ): Promise<AccountExport> {
-  const loadList = <Name extends keyof typeof LIST_QUERIES>(name: Name) =>
-    queryRows<AccountExport[Name][number]>(pool, LIST_QUERIES[name], [user.id]);
+  const loadList = <Row extends object>(name: keyof typeof LIST_QUERIES) =>
+    queryRows<Row>(pool, LIST_QUERIES[name], [user.id]);
+  const proposals = await loadList<ProposalRow>('proposals');
+  const uploads = await loadList<UploadRow>('uploads');
 
   return {
     formatVersion: 1,
@@ -59,8 +63,8 @@ export async function exportAccount(
     user,
     sessions: await loadList('sessions'),
     tours: await loadList('tours'),
-    proposals: await loadList('proposals'),
-    uploads: await loadList('uploads'),
+    proposals: proposals.map(expandPlaceColumns),
+    uploads: uploads.map(({ description, ...upload }) => ({ ...upload, ...description })),
     changes: await loadList('changes'),
   };
 }

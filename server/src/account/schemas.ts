@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { changeSchema } from '../changes/schemas.js';
-import { storedTranslationsSchema } from '../http/editingSchemas.js';
 import { languageSchema } from '../http/language.js';
 import { LIMITS } from '../limits.js';
+import { storedDescriptionSchemas } from '../media/editableMedia.js';
+import { storedPlaceFieldSchemas } from '../places/fields.js';
 import { userSchema } from '../users/schemas.js';
 
 export const profileUpdateSchema = z
@@ -41,18 +42,7 @@ const exportedTourSchema = z.object({
 
 const exportedPlaceSchema = z.object({
   id: z.uuid(),
-  topicId: z.uuid(),
-  category: z.string(),
-  title: storedTranslationsSchema,
-  summary: storedTranslationsSchema,
-  body: storedTranslationsSchema,
-  address: optionalTextSchema,
-  lat: z.number(),
-  lon: z.number(),
-  periodStart: z.int(),
-  periodEnd: z.int().nullable(),
-  credit: optionalTextSchema,
-  sourceUrl: optionalTextSchema,
+  ...storedPlaceFieldSchemas,
   status: z.string(),
   rejectReason: optionalTextSchema,
   mediaIds: z.array(z.uuid()),
@@ -64,9 +54,7 @@ const exportedUploadSchema = z.object({
   id: z.uuid(),
   kind: z.string(),
   url: z.string(),
-  caption: storedTranslationsSchema,
-  credit: optionalTextSchema,
-  year: z.int().nullable(),
+  ...storedDescriptionSchemas,
   createdAt: timestampSchema,
 });
 

@@ -8,8 +8,9 @@ import { z } from 'zod';
 
 import { queryOptionalRow } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
+import { hasTranslation } from '../http/schemas.js';
 import { ingestMedia } from '../media/ingest.js';
-import { mediaDescriptionSchema, type Media, type MediaKind } from '../media/schemas.js';
+import { mediaDescriptionSchema, type Media, type MediaDescription, type MediaKind } from '../media/schemas.js';
 import { calculateImportHash, type ImportRun } from './importRun.js';
 
 export const mediaFileSchema = mediaDescriptionSchema.extend({
@@ -35,6 +36,11 @@ async function calculateFileHash(filePath: string): Promise<string> {
   return hash.digest('hex');
 }
 
+/** Omits empty optional fields, so that the hashes which 1.0.0 stored still match. */
+function selectHashedFields({ altText, creditEn, ...fields }: MediaDescription) {
+  return { ...fields, ...(hasTranslation(altText) && { altText }), ...(creditEn && { creditEn }) };
+}
+
 /**
  * Ingests a file from `media/`, unless an earlier import stored it with the same description.
  * Each `ownerId` gets a row of its own, so that editing one caption changes no other.
@@ -49,7 +55,7 @@ export async function importMediaFile(
   const importHash = calculateImportHash([
     ownerId,
     await calculateFileHash(sourcePath),
-    description,
+    selectHashedFields(description),
   ]);
   const storedMedia = await queryOptionalRow<Pick<Media, 'id' | 'kind'>>(
     run.context.pool,

@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { z } from 'zod';
+
 import { executeStatement, queryRows, runInTransaction } from '../database/queries.js';
 import { createFieldError } from '../http/errors.js';
 import { parseInput } from '../http/validation.js';
@@ -10,8 +12,13 @@ import { importMediaFile, mediaFileSchema } from './mediaFiles.js';
 
 const REQUIRED_HEADERS = ['place_external_id', 'file_name'];
 
+const pairRoleSchema = z.enum(['then', 'now']).nullable();
+
 type MediaRow = Partial<Record<string, string>>;
-type GalleryItem = Pick<Media, 'id' | 'kind'> & { isImported: boolean };
+type GalleryItem = Pick<Media, 'id' | 'kind'> & {
+  isImported: boolean;
+  pairRole: z.infer<typeof pairRoleSchema>;
+};
 
 interface Gallery {
   externalId: string;
@@ -56,12 +63,21 @@ async function findPlace(run: ImportRun, { externalId, topicKey }: Gallery) {
 
 function parseMediaRow(row: MediaRow) {
   const caption = { de: row.caption_de, en: row.caption_en };
+  const altText = { de: row.alt_text_de, en: row.alt_text_en };
   const year = parseInput(yearTextSchema, row.year, 'year');
-  return parseInput(
-    mediaFileSchema,
-    { fileName: row.file_name, caption, credit: row.credit, year },
-    'row',
-  );
+  const { file_name: fileName, credit, credit_en: creditEn } = row;
+  const fields = { fileName, caption, altText, credit, creditEn, year };
+  return {
+    mediaFile: parseInput(mediaFileSchema, fields, 'row'),
+    pairRole: parseInput(pairRoleSchema, row.pair?.toLowerCase() || null, 'pair'),
+  };
+}
+
+function assertValidPair(items: GalleryItem[]): void {
+  const pairedItems = items.filter(({ pairRole }) => pairRole !== null);
+  const roles = pairedItems.map(({ kind, pairRole }) => `${pairRole} ${kind}`).sort();
+  if (roles.length === 0 || isDeepStrictEqual(roles, ['now image', 'then image'])) return;
+  throw createFieldError('pair', 'expected one picture marked then and one marked now');
 }
 
 /** Replaces earlier imports of the same kinds, and keeps everything else behind the new items. */
@@ -72,7 +88,7 @@ function replaceImportedItems(run: ImportRun, placeId: string, newItems: Gallery
     ]);
     const storedItems = await queryRows<GalleryItem>(
       transaction,
-      `SELECT media.id, media.kind, is_imported AS "isImported"
+      `SELECT media.id, media.kind, is_imported AS "isImported", pair_role AS "pairRole"
        FROM place_media JOIN media ON media.id = media_id WHERE place_id = $1 ORDER BY sort_index`,
       [placeId],
     );
@@ -82,16 +98,20 @@ function replaceImportedItems(run: ImportRun, placeId: string, newItems: Gallery
           ({ id, kind }) => id === stored.id || (stored.isImported && kind === stored.kind),
         ),
     );
-    const items = [...newItems, ...keptItems];
+    const hasNewPair = newItems.some(({ pairRole }) => pairRole !== null);
+    const items = [
+      ...newItems,
+      ...keptItems.map((item) => (hasNewPair ? { ...item, pairRole: null } : item)),
+    ];
     if (isDeepStrictEqual(items, storedItems)) return 'unchanged';
 
     await executeStatement(transaction, 'DELETE FROM place_media WHERE place_id = $1', [placeId]);
     await executeStatement(
       transaction,
-      `INSERT INTO place_media (place_id, media_id, is_imported, sort_index)
-       SELECT $1, id, is_imported, number - 1
-       FROM unnest($2::uuid[], $3::boolean[]) WITH ORDINALITY AS item (id, is_imported, number)`,
-      [placeId, items.map((item) => item.id), items.map((item) => item.isImported)],
+      `INSERT INTO place_media (place_id, media_id, is_imported, pair_role, sort_index)
+       SELECT $1, * FROM json_to_recordset($2)
+         AS item (id uuid, "isImported" boolean, "pairRole" text, "sortIndex" integer)`,
+      [placeId, JSON.stringify(items.map((item, sortIndex) => ({ ...item, sortIndex })))],
     );
     return 'imported';
   });
@@ -101,11 +121,13 @@ async function importGallery(run: ImportRun, gallery: Gallery): Promise<ImportOu
   const place = await findPlace(run, gallery);
   if (place.isEdited && !run.overwrite) return 'skipped';
   const itemById = new Map<string, GalleryItem>();
-  for (const mediaFile of gallery.rows.map(parseMediaRow)) {
+  for (const { mediaFile, pairRole } of gallery.rows.map(parseMediaRow)) {
     const { id, kind } = await importMediaFile(run, place.id, mediaFile, mediaKindSchema.options);
-    itemById.set(id, { id, kind, isImported: true });
+    itemById.set(id, { id, kind, isImported: true, pairRole });
   }
-  return replaceImportedItems(run, place.id, [...itemById.values()]);
+  const items = [...itemById.values()];
+  assertValidPair(items);
+  return replaceImportedItems(run, place.id, items);
 }
 
 export async function importPlaceMedia(run: ImportRun, fileName: string): Promise<void> {

@@ -3,6 +3,7 @@ import type pg from 'pg';
 import { recordChange, type NewChange } from '../changes/queries.js';
 import { queryOptionalRow, queryRow, queryRows, type Queryable } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
+import type { SaveRequest } from '../http/mergeOmitted.js';
 import { assertCurrentRevision } from '../http/revisions.js';
 import type { AdminHistoricalMap, HistoricalMapInput } from './adminSchemas.js';
 import { HISTORICAL_MAP_COLUMNS } from './queries.js';
@@ -24,7 +25,7 @@ function selectAction(stored: AdminHistoricalMap, isHidden: boolean): NewChange[
 
 export async function updateHistoricalMap(
   transaction: pg.PoolClient,
-  { id, input, actorId }: { id: string; input: HistoricalMapInput; actorId: string },
+  { id, body, mergeBody, actorId }: SaveRequest<HistoricalMapInput> & { id: string; actorId: string },
 ): Promise<AdminHistoricalMap> {
   const row = await queryOptionalRow<AdminHistoricalMap & { lastMutationId: string | null }>(
     transaction,
@@ -34,8 +35,9 @@ export async function updateHistoricalMap(
   );
   if (!row) throw new ApiError('not_found', `No historical map has the id ${id}`);
   const { lastMutationId, ...stored } = row;
-  if (lastMutationId === input.mutationId) return stored;
-  assertCurrentRevision(stored, input.revision);
+  if (lastMutationId === body.mutationId) return stored;
+  assertCurrentRevision(stored, body.revision);
+  const input = mergeBody(stored);
 
   await recordChange(transaction, {
     actorId,

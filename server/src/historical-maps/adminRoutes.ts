@@ -26,9 +26,9 @@ export const adminHistoricalMapOperations = [
     params: idParamsSchema,
     body: historicalMapInputSchema,
     response: adminHistoricalMapSchema,
-    handle: ({ params, body, user }, { pool }) =>
+    handle: ({ params, body, mergeBody, user }, { pool }) =>
       runInTransaction(pool, (transaction) =>
-        updateHistoricalMap(transaction, { id: params.id, input: body, actorId: user.id }),
+        updateHistoricalMap(transaction, { id: params.id, body, mergeBody, actorId: user.id }),
       ),
   }),
 ];

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { AppContext, Caller } from '../context.js';
 import { authorizeRequest, type AccessLevel } from './access.js';
 import { getRequestLanguage, type Language } from './language.js';
+import { mergeOmitted, type SaveRequest } from './mergeOmitted.js';
 import { parseInput } from './validation.js';
 
 type Output<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
@@ -50,6 +51,7 @@ interface OperationDefinition<Access, Params, Query, Body, ResponseSchema> {
       params: Output<Params>;
       query: Output<Query>;
       body: Output<Body>;
+      mergeBody: SaveRequest<Output<Body>>['mergeBody'];
       user: OperationCaller<Access>;
       language: Language;
       request: Request;
@@ -90,9 +92,12 @@ export function defineOperation<
     await readBody?.(request, response, context, user);
     const params = description.params && parseInput(description.params, request.params, 'path');
     const query = description.query && parseInput(description.query, request.query, 'query');
-    const body = description.body && parseInput(description.body, request.body, 'body');
+    const parseBody = (json: unknown) =>
+      description.body && parseInput(description.body, json, 'body');
+    const body = parseBody(request.body);
+    const mergeBody = (stored: unknown) => parseBody(mergeOmitted(stored, request.body));
     const language = getRequestLanguage(request);
-    const input = { params, query, body, user, language, request, response };
+    const input = { params, query, body, mergeBody, user, language, request, response };
     const runHandler = async (): Promise<unknown> =>
       handle(input as Parameters<typeof handle>[0], context);
 

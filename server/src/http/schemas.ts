@@ -55,6 +55,13 @@ export function createTranslationsSchema(maxLength: number) {
   return z.object({ de: textSchema, en: textSchema });
 }
 
+/** Also accepts null or nothing, for no text in either language. */
+export function createOptionalTranslationsSchema(maxLength: number) {
+  return createTranslationsSchema(maxLength)
+    .nullish()
+    .transform((texts) => texts ?? { de: null, en: null });
+}
+
 export const hasTranslation = ({ de, en }: { de?: string | null; en?: string | null }) =>
   Boolean(de ?? en);
 

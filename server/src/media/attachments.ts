@@ -2,6 +2,7 @@ import type pg from 'pg';
 
 import { executeStatement, queryRows } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
+import { MEDIA_DESCRIPTION_JSON, toDescriptionColumns } from './editableMedia.js';
 import type { MediaDescription, MediaKind } from './schemas.js';
 
 export interface LockedMedia extends MediaDescription {
@@ -26,10 +27,11 @@ export async function lockMedia(
     [mediaIds],
   );
   // A separate statement, so that it sees what the previous holder of the lock attached.
-  const rows = await queryRows<LockedMedia>(
+  const rows = await queryRows<
+    Omit<LockedMedia, keyof MediaDescription> & { description: MediaDescription }
+  >(
     transaction,
-    `SELECT id, kind, uploaded_by AS "uploadedBy", credit, year,
-       json_build_object('de', caption_de, 'en', caption_en) AS caption,
+    `SELECT id, kind, uploaded_by AS "uploadedBy", ${MEDIA_DESCRIPTION_JSON} AS description,
        array(SELECT place_id FROM place_media WHERE media_id = media.id) AS "placeIds",
        EXISTS (SELECT FROM topics WHERE cover_media_id = media.id) AS "isTopicCover"
      FROM media WHERE id = ANY($1)`,
@@ -37,19 +39,22 @@ export async function lockMedia(
   );
   const missingId = mediaIds.find((id) => !rows.some((row) => row.id === id.toLowerCase()));
   if (missingId) throw createMediaNotFoundError(missingId);
-  return rows;
+  return rows.map(({ description, ...media }) => ({ ...media, ...description }));
 }
 
 export async function updateMediaDescriptions(
   transaction: pg.PoolClient,
   descriptions: (MediaDescription & { id: string })[],
 ): Promise<void> {
-  for (const { id, caption, credit, year } of descriptions) {
+  for (const description of descriptions) {
+    const columns = toDescriptionColumns(description);
+    const columnList = Object.keys(columns).join(', ');
+    const newValues = `SELECT ${columnList} FROM jsonb_populate_record(NULL::media, $2)`;
     await executeStatement(
       transaction,
-      `UPDATE media SET caption_de = $2, caption_en = $3, credit = $4, year = $5
-       WHERE id = $1 AND (caption_de, caption_en, credit, year) IS DISTINCT FROM ($2, $3, $4, $5)`,
-      [id, caption.de, caption.en, credit, year],
+      `UPDATE media SET (${columnList}) = (${newValues})
+       WHERE id = $1 AND NOT to_jsonb(media) @> $2`,
+      [description.id, JSON.stringify(columns)],
     );
   }
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createOptionalTextSchema, createTranslationsSchema, yearSchema } from '../http/schemas.js';
+import { createOptionalTextSchema, createOptionalTranslationsSchema, yearSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 
 export const mediaKindSchema = z.enum(['image', 'video', 'audio']).meta({ id: 'MediaKind' });
@@ -12,6 +12,7 @@ export const mediaSchema = z
     url: z.string().describe('Root-relative. An image is a JPEG sized for a phone.'),
     thumbnailUrl: z.string().nullable().describe('Set for images.'),
     caption: z.string().nullable(),
+    altText: z.string().nullable().describe('Describes a picture for screen readers.'),
     credit: z.string().nullable(),
     year: z.int().nullable(),
     durationSec: z.int().nullable(),
@@ -27,8 +28,12 @@ export type MediaKind = z.infer<typeof mediaKindSchema>;
 export type Media = z.infer<typeof mediaSchema>;
 
 export const mediaDescriptionSchema = z.object({
-  caption: createTranslationsSchema(LIMITS.captionMaxLength).prefault({}),
+  caption: createOptionalTranslationsSchema(LIMITS.captionMaxLength),
+  altText: createOptionalTranslationsSchema(LIMITS.captionMaxLength),
   credit: createOptionalTextSchema(LIMITS.creditMaxLength),
+  creditEn: createOptionalTextSchema(LIMITS.creditMaxLength).describe(
+    'Replaces credit for English readers.',
+  ),
   year: yearSchema.nullable().default(null),
 });
 

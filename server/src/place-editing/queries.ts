@@ -2,7 +2,8 @@ import { queryOptionalRow, queryRows, type Queryable } from '../database/queries
 import type { Language } from '../http/language.js';
 import { createPage } from '../http/paging.js';
 import { EDITABLE_MEDIA_JSON } from '../media/editableMedia.js';
-import { LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/queries.js';
+import { ALL_PLACE_COLUMNS, expandPlaceColumns, type WithPlaceColumns } from '../places/columns.js';
+import { LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/selectLists.js';
 import type { EditablePlace, EditablePlacePage, PlaceListQuery } from './schemas.js';
 import { createPlaceNotFoundError } from './storedPlace.js';
 
@@ -23,13 +24,9 @@ export async function getEditablePlace(
   database: Queryable,
   placeId: string,
 ): Promise<EditablePlace> {
-  const place = await queryOptionalRow<EditablePlace>(
+  const place = await queryOptionalRow<WithPlaceColumns<EditablePlace>>(
     database,
-    `SELECT id, topic_id AS "topicId", category, address, lat, lon,
-       json_build_object('de', title_de, 'en', title_en) AS title,
-       json_build_object('de', summary_de, 'en', summary_en) AS summary,
-       json_build_object('de', body_de, 'en', body_en) AS body,
-       period_start AS "periodStart", period_end AS "periodEnd", credit, source_url AS "sourceUrl",
+    `SELECT id, ${ALL_PLACE_COLUMNS}, build_then_and_now_json(id) AS "thenAndNow",
        array(
          SELECT ${EDITABLE_MEDIA_JSON}
          FROM place_media JOIN media ON media.id = media_id
@@ -42,7 +39,7 @@ export async function getEditablePlace(
     [placeId],
   );
   if (!place) throw createPlaceNotFoundError(placeId);
-  return place;
+  return expandPlaceColumns(place);
 }
 
 /** Places of any status, by title. The cursor is the ID of the previous page's last place. */

@@ -32,15 +32,15 @@ export const placeEditingOperations = [
   }),
   defineOperation({
     operationId: 'savePlace',
-    summary: 'Create a published place, or replace the content of a place of any status',
+    summary: 'Create a published place, or change the content of a place of any status',
     method: 'put',
     path: '/admin/places/{id}',
     access: 'editor',
     params: idParamsSchema,
     body: placeInputSchema,
     response: editablePlaceSchema,
-    handle: ({ params, body, user }, context) =>
-      savePlace(context, { userId: user.id, placeId: params.id }, body),
+    handle: ({ params, body, mergeBody, user }, context) =>
+      savePlace(context, { userId: user.id, placeId: params.id }, { body, mergeBody }),
   }),
   defineOperation({
     operationId: 'archivePlace',

@@ -1,63 +1,43 @@
 import { z } from 'zod';
 
-import { orderedPeriodCheck, storedTranslationsSchema } from '../http/editingSchemas.js';
+import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import { createPageSchema } from '../http/paging.js';
 import { revisionFieldSchemas } from '../http/revisions.js';
-import {
-  coordinateSchema,
-  createTranslationsSchema,
-  hasUniqueValues,
-  keySchema,
-  normalizedIdSchema,
-  titleTranslationsSchema,
-} from '../http/schemas.js';
+import { hasUniqueValues, normalizedIdSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { editableMediaSchema } from '../media/editableMedia.js';
 import { mediaDescriptionSchema } from '../media/schemas.js';
-import { placeFieldSchemas } from '../places/fields.js';
-import { placeListItemSchema } from '../places/schemas.js';
+import { placeFieldSchemas, storedPlaceFieldSchemas } from '../places/fields.js';
+import { placeListItemSchema, thenAndNowSchema } from '../places/schemas.js';
 
 export const placeStatusSchema = z
   .enum(['pending', 'published', 'rejected', 'archived'])
   .meta({ id: 'PlaceStatus' });
 
-/** The fields that a proposal and an editor's save have in common. */
-export const sharedInputShape = {
-  topicId: normalizedIdSchema,
-  category: keySchema,
-  address: placeFieldSchemas.address,
-  ...coordinateSchema.shape,
-  periodStart: placeFieldSchemas.year,
-  periodEnd: placeFieldSchemas.year.nullable().default(null),
-  ...revisionFieldSchemas,
-};
-
 export const placeInputSchema = z
   .object({
-    ...sharedInputShape,
-    title: titleTranslationsSchema,
-    summary: createTranslationsSchema(LIMITS.summaryMaxLength).prefault({}),
-    body: createTranslationsSchema(LIMITS.bodyMaxLength).prefault({}),
-    credit: placeFieldSchemas.credit,
-    sourceUrl: placeFieldSchemas.sourceUrl,
+    ...placeFieldSchemas,
+    ...revisionFieldSchemas,
     media: z
       .array(z.object({ id: normalizedIdSchema, ...mediaDescriptionSchema.shape }))
       .max(LIMITS.placeMaxMedia)
       .refine((media) => hasUniqueValues(media.map(({ id }) => id)), 'expected each id once')
       .describe('In display order.'),
+    thenAndNow: z
+      .object({ thenMediaId: normalizedIdSchema, nowMediaId: normalizedIdSchema })
+      .nullable()
+      .default(null)
+      .describe('Two of the pictures in media. Removing one of them ends the stored pair.'),
   })
   .check(orderedPeriodCheck)
   .meta({ id: 'PlaceInput' });
 
 export const editablePlaceSchema = z
   .object({
-    ...placeListItemSchema.omit({ thumbnailUrl: true }).shape,
-    title: storedTranslationsSchema,
-    summary: storedTranslationsSchema,
-    body: storedTranslationsSchema,
-    credit: z.string().nullable(),
-    sourceUrl: z.string().nullable(),
+    id: z.uuid(),
+    ...storedPlaceFieldSchemas,
     media: z.array(editableMediaSchema),
+    thenAndNow: thenAndNowSchema.nullable(),
     status: placeStatusSchema,
     rejectReason: z.string().nullable(),
     isGeocoded: z.boolean().describe('True when an import derived the position from the address.'),

@@ -4,8 +4,9 @@ import { recordChange, type NewChange } from '../changes/queries.js';
 import { assertWithinCity } from '../city/bounds.js';
 import type { ServiceContext } from '../context.js';
 import { runInTransaction } from '../database/queries.js';
-import { ApiError } from '../http/errors.js';
-import { lockMedia, updateMediaDescriptions } from '../media/attachments.js';
+import { ApiError, createFieldError } from '../http/errors.js';
+import type { SaveRequest } from '../http/mergeOmitted.js';
+import { lockMedia, updateMediaDescriptions, type LockedMedia } from '../media/attachments.js';
 import { refreshTourRoutesAfterEdit } from '../tours/walkingRoute.js';
 import { getEditablePlace } from './queries.js';
 import type { EditablePlace, PlaceInput } from './schemas.js';
@@ -16,7 +17,7 @@ import {
   updatePlaceStatus,
   type PlaceRequest,
 } from './storedPlace.js';
-import { writePlace } from './writePlace.js';
+import { assertPersonMatchesKind, writePlace } from './writePlace.js';
 
 export function recordPlaceChange(
   transaction: pg.PoolClient,
@@ -45,17 +46,29 @@ async function editPlace(
   return place;
 }
 
+function assertPairIsAttached({ thenAndNow }: PlaceInput, mediaList: LockedMedia[]): void {
+  if (!thenAndNow) return;
+  const pairIds = Object.values(thenAndNow);
+  const pictures = mediaList.filter(({ id, kind }) => kind === 'image' && pairIds.includes(id));
+  if (pictures.length === 2) return;
+  throw createFieldError('thenAndNow', 'expected the ids of two different pictures in media');
+}
+
 /** A new place is published and belongs to the museum. An existing one keeps its status. */
-export function savePlace(context: ServiceContext, request: PlaceRequest, input: PlaceInput) {
+export function savePlace(context: ServiceContext, request: PlaceRequest, { body, mergeBody }: SaveRequest<PlaceInput>) {
   const { placeId } = request;
-  assertWithinCity(input, context.config.city.bounds);
+  assertWithinCity(body, context.config.city.bounds);
   return editPlace(context, placeId, async (transaction) => {
     const stored = await lockPlace(transaction, request);
-    if (stored?.lastMutationId === input.mutationId) return;
-    assertBaseRevision(placeId, stored, input.revision);
+    if (stored?.lastMutationId === body.mutationId) return;
+    assertBaseRevision(placeId, stored, body.revision);
 
-    const mediaIds = input.media.map(({ id }) => id);
-    await lockMedia(transaction, mediaIds);
+    const mediaIds = body.media.map(({ id }) => id);
+    const media = await lockMedia(transaction, mediaIds);
+    const storedPlace = stored && (await getEditablePlace(transaction, placeId));
+    const input = mergeBody({ ...storedPlace, media });
+    assertPersonMatchesKind(body.person, input.kind);
+    assertPairIsAttached(body, media);
     await updateMediaDescriptions(transaction, input.media);
     await writePlace(transaction, {
       ...input,

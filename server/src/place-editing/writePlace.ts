@@ -2,9 +2,11 @@ import type pg from 'pg';
 
 import { executeStatement, queryExists, queryOptionalRow } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
+import { toPlaceColumns } from '../places/columns.js';
+import type { PlaceFields } from '../places/fields.js';
 import type { PlaceInput, PlaceStatus } from './schemas.js';
 
-export interface PlaceWrite extends Omit<PlaceInput, 'media' | 'revision'> {
+export interface PlaceWrite extends PlaceFields, Pick<PlaceInput, 'thenAndNow' | 'mutationId'> {
   id: string;
   mediaIds: string[];
   /** Both apply only when the place is new. */
@@ -36,32 +38,28 @@ async function assertExternalIdIsFree(transaction: pg.PoolClient, { id, topicId 
   });
 }
 
+/** Refuses a person that the request sent for a site, since it would not be stored. */
+export function assertPersonMatchesKind(sentPerson: object | null, kind: PlaceFields['kind']) {
+  if (sentPerson && kind === 'site') throw createFieldError('person', 'expected null for kind site');
+}
+
 function upsertPlace(transaction: pg.PoolClient, place: PlaceWrite) {
-  const { title, summary, body } = place;
+  const columns = { ...toPlaceColumns(place), last_mutation_id: place.mutationId };
+  const names = Object.keys(columns);
   return executeStatement(
     transaction,
-    `INSERT INTO places (
-       id, status, created_by, topic_id, category, title_de, title_en, summary_de, summary_en,
-       body_de, body_en, address, lat, lon, period_start, period_end, credit, source_url,
-       last_mutation_id)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+    `INSERT INTO places (id, status, created_by, ${names.join(', ')})
+     SELECT $1, $2, $3, ${names.join(', ')} FROM json_populate_record(NULL::places, $4)
      ON CONFLICT (id) DO UPDATE SET
-       topic_id = $4, category = $5, title_de = $6, title_en = $7, summary_de = $8, summary_en = $9,
-       body_de = $10, body_en = $11, address = $12, lat = $13, lon = $14, period_start = $15,
-       period_end = $16, credit = $17, source_url = $18, last_mutation_id = $19,
-       is_geocoded = places.is_geocoded AND (places.lat, places.lon) = ($13, $14),
+       ${names.map((name) => `${name} = excluded.${name}`).join(', ')},
+       is_geocoded = places.is_geocoded AND (places.lat, places.lon) = (excluded.lat, excluded.lon),
        revision = places.revision + 1, updated_at = now()`,
-    [
-      ...[place.id, place.initialStatus, place.createdBy, place.topicId, place.category],
-      ...[title.de, title.en, summary.de, summary.en, body.de, body.en],
-      ...[place.address, place.lat, place.lon, place.periodStart, place.periodEnd],
-      ...[place.credit, place.sourceUrl, place.mutationId],
-    ],
+    [place.id, place.initialStatus, place.createdBy, JSON.stringify(columns)],
   );
 }
 
 /** Rows that stay keep their `is_imported` flag. */
-async function replacePlaceMedia(transaction: pg.PoolClient, { id, mediaIds }: PlaceWrite) {
+async function replacePlaceMedia(transaction: pg.PoolClient, { id, mediaIds, thenAndNow }: PlaceWrite) {
   await executeStatement(
     transaction,
     'DELETE FROM place_media WHERE place_id = $1 AND media_id <> ALL($2)',
@@ -69,10 +67,12 @@ async function replacePlaceMedia(transaction: pg.PoolClient, { id, mediaIds }: P
   );
   await executeStatement(
     transaction,
-    `INSERT INTO place_media (place_id, media_id, sort_index)
-     SELECT $1, media_id, ordinality - 1 FROM unnest($2::uuid[]) WITH ORDINALITY AS item (media_id)
-     ON CONFLICT (place_id, media_id) DO UPDATE SET sort_index = excluded.sort_index`,
-    [id, mediaIds],
+    `INSERT INTO place_media (place_id, media_id, sort_index, pair_role)
+     SELECT $1, media_id, ordinality - 1, CASE media_id WHEN $3 THEN 'then' WHEN $4 THEN 'now' END
+     FROM unnest($2::uuid[]) WITH ORDINALITY AS item (media_id)
+     ON CONFLICT (place_id, media_id) DO UPDATE
+     SET sort_index = excluded.sort_index, pair_role = excluded.pair_role`,
+    [id, mediaIds, thenAndNow?.thenMediaId, thenAndNow?.nowMediaId],
   );
 }
 

@@ -1,3 +1,5 @@
+import { foldText } from '../foldText.js';
+
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTER_PATTERN = /(?![\t\n])[\p{Cc}\p{Noncharacter_Code_Point}\uFEFF]/gu;
 const MAX_EXCERPT_LENGTH = 130;
@@ -13,11 +15,7 @@ export function normalizeText(text: string): string {
 
 /** Returns a lookup key that ignores letter case, punctuation and the spelling of umlauts. */
 export function normalizeLabel(label: string): string {
-  return label
-    .normalize('NFKD')
-    .toLowerCase()
-    .replaceAll('\u0308', 'e')
-    .replaceAll('ß', 'ss')
+  return foldText(label)
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 

@@ -1,19 +1,12 @@
 import { queryOptionalRow, queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
+import { groupPeopleByAddress } from './addressGroups.js';
+import { addSameAddressPlaces } from './sameAddressPlaces.js';
 import type { Place, PlaceContent, PlaceListItem } from './schemas.js';
+import { FEATURES_COLUMN, LIST_ITEM_COLUMNS, MEDIA_COUNT_COLUMNS, THUMBNAIL_COLUMN } from './selectLists.js';
 import { deriveSummary } from './summary.js';
 
 // These select lists expect a row called `place`, and the language as $1.
-export const LIST_ITEM_COLUMNS = `
-  place.id, place.topic_id AS "topicId", place.category,
-  localize(place.title_de, place.title_en, $1) AS title,
-  place.address, place.lat, place.lon,
-  place.period_start AS "periodStart", place.period_end AS "periodEnd"`;
-
-export const THUMBNAIL_COLUMN = `
-  (SELECT format_media_url(thumbnail_file_name) FROM place_covers WHERE place_id = place.id)
-    AS "thumbnailUrl"`;
-
 const CONTENT_COLUMNS = `
   ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN},
   -- The start of a body in the requested language takes precedence over a summary in the other.
@@ -25,7 +18,20 @@ const CONTENT_COLUMNS = `
     get_text_language(place.body_de, place.body_en, $1),
     get_text_language(place.summary_de, place.summary_en, $1),
     get_text_language(place.title_de, place.title_en, $1)) AS "contentLanguage",
-  place.credit, place.source_url AS "sourceUrl",
+  place.easy_language_body AS "easyLanguageBody", place.inscription,
+  CASE WHEN place.kind = 'person' THEN json_build_object(
+    'birthName', place.birth_name,
+    'birthDate', get_public_birth_date(place.birth_date, place.death_date),
+    'deathDate', place.death_date,
+    'fate', localize(place.fate_de, place.fate_en, $1),
+    'fateLanguage', get_text_language(place.fate_de, place.fate_en, $1))
+  END AS person,
+  localize(place.credit, place.credit_en, $1) AS credit, place.source_url AS "sourceUrl",
+  build_then_and_now_json(place.id) AS "thenAndNow",
+  (SELECT ${FEATURES_COLUMN} FROM (
+     SELECT ${MEDIA_COUNT_COLUMNS} FROM place_media JOIN media ON media.id = media_id
+     WHERE place_id = place.id
+   ) AS counts) AS features,
   (SELECT is_sensitive FROM categories WHERE topic_id = place.topic_id AND key = place.category)
     AS "isSensitive",
   array(
@@ -52,20 +58,31 @@ const TOURS_COLUMN = `
 
 type WithStoredSummary<Row> = Omit<Row, 'summary'> & { summary: string | null };
 
-const getSummary = (row: WithStoredSummary<PlaceContent>) => row.summary ?? deriveSummary(row.body);
+const addSummary = <Row extends WithStoredSummary<PlaceContent>>(row: Row) => ({
+  ...row,
+  summary: row.summary ?? deriveSummary(row.body),
+});
 
-export function listPublishedPlaces(
+export async function listPublishedPlaces(
   database: Queryable,
   language: Language,
 ): Promise<PlaceListItem[]> {
-  return queryRows<PlaceListItem>(
+  const places = await queryRows<PlaceListItem>(
     database,
     // Neighbours share an address and coordinate digits, so this order compresses best.
-    `SELECT ${LIST_ITEM_COLUMNS}, format_media_url(cover.thumbnail_file_name) AS "thumbnailUrl"
-     FROM published_places AS place LEFT JOIN place_covers AS cover ON cover.place_id = place.id
+    `SELECT ${LIST_ITEM_COLUMNS}, format_media_url(cover.thumbnail_file_name) AS "thumbnailUrl",
+       ${FEATURES_COLUMN}
+     FROM published_places AS place
+     LEFT JOIN place_covers AS cover ON cover.place_id = place.id
+     LEFT JOIN (
+       SELECT place_id, ${MEDIA_COUNT_COLUMNS}
+       FROM place_media JOIN media ON media.id = media_id GROUP BY place_id
+     ) AS counts ON counts.place_id = place.id
      ORDER BY place.address COLLATE "C", place.lat, place.id`,
     [language],
   );
+  const groupByPlaceId = groupPeopleByAddress(places);
+  return places.map((place) => ({ ...place, addressGroupId: groupByPlaceId.get(place.id)?.[0]?.id }));
 }
 
 export async function findPublishedPlace(
@@ -84,7 +101,8 @@ export async function findPublishedPlace(
   if (!row) return null;
   const toursInLanguage = row.tours.filter((tour) => tour.language === language);
   const tours = toursInLanguage.length > 0 ? toursInLanguage : row.tours;
-  return { ...row, summary: getSummary(row), tours };
+  const [place] = await addSameAddressPlaces(database, [addSummary({ ...row, tours })], language);
+  return place ?? null;
 }
 
 /** Returns places of any status, by ID. The caller decides who may see them. */
@@ -101,5 +119,6 @@ export async function findPlaceContents(
     },
     [language, placeIds],
   );
-  return new Map(rows.map((row) => [row.id, { ...row, summary: getSummary(row) }]));
+  const places = await addSameAddressPlaces(database, rows.map(addSummary), language);
+  return new Map(places.map((place) => [place.id, place]));
 }

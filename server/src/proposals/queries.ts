@@ -9,8 +9,10 @@ import {
 import type { Language } from '../http/language.js';
 import { createPage } from '../http/paging.js';
 import { createPlaceNotFoundError } from '../place-editing/storedPlace.js';
-import { findPlaceContents, LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/queries.js';
+import { METERS_PER_DEGREE } from '../places/addressGroups.js';
+import { findPlaceContents } from '../places/queries.js';
 import type { PlaceContent } from '../places/schemas.js';
+import { LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/selectLists.js';
 import type { User } from '../users/schemas.js';
 import {
   NEARBY_RADIUS_M,
@@ -20,7 +22,6 @@ import {
 } from './schemas.js';
 
 const PAGE_SIZE = 20;
-const METERS_PER_DEGREE = 111_195;
 const NEARBY_RADIUS_DEG = NEARBY_RADIUS_M / METERS_PER_DEGREE;
 
 const REVIEW_STATE_COLUMNS = `
@@ -29,19 +30,20 @@ const REVIEW_STATE_COLUMNS = `
 // A review shows one language, so it has to point out the texts that it leaves out.
 const UNCHECKED_TEXTS_COLUMN = `
   revision IS NOT DISTINCT FROM submitted_revision AND (
-    num_nonnulls(summary_de, summary_en) > 0
-    OR CASE submitted_language WHEN 'de' THEN coalesce(title_en, body_en)
-      ELSE coalesce(title_de, body_de) END IS NOT NULL
+    num_nonnulls(summary_de, summary_en, easy_language_body) > 0
+    OR CASE submitted_language WHEN 'de' THEN coalesce(title_en, body_en, fate_en)
+      ELSE coalesce(title_de, body_de, fate_de) END IS NOT NULL
     OR EXISTS (
       SELECT FROM place_media JOIN media ON media.id = media_id
       WHERE place_id = proposal.id
-        AND CASE submitted_language WHEN 'de' THEN caption_en ELSE caption_de END IS NOT NULL)
+        AND CASE submitted_language WHEN 'de' THEN coalesce(caption_en, alt_text_en)
+          ELSE coalesce(caption_de, alt_text_de) END IS NOT NULL)
   ) AS "hasUncheckedTexts"`;
 
 // Expects the language as $1. At this range a flat projection equals the haversine distance.
 const SELECT_REVIEWS = `
   SELECT id, ${REVIEW_STATE_COLUMNS}, last_mutation_id AS "lastMutationId",
-    submitted_language AS "submittedLanguage", ${UNCHECKED_TEXTS_COLUMN},
+    submitted_language AS "submittedLanguage", birth_date AS "birthDate", ${UNCHECKED_TEXTS_COLUMN},
     (SELECT display_name FROM users WHERE id = proposal.created_by) AS "proposerName",
     array(
       SELECT to_json(nearby) FROM (
@@ -57,7 +59,7 @@ const SELECT_REVIEWS = `
     ) AS "nearbyPlaces"
   FROM places AS proposal`;
 
-type Review = Omit<Proposal, keyof PlaceContent> & { id: string };
+type Review = Omit<Proposal, keyof PlaceContent> & { id: string; birthDate: string | null };
 
 /**
  * Call it after reading `reviews`. If an edit lands in between, the revision is then older than
@@ -66,9 +68,11 @@ type Review = Omit<Proposal, keyof PlaceContent> & { id: string };
 async function addContents(database: Queryable, reviews: Review[], language: Language) {
   const placeIds = reviews.map(({ id }) => id);
   const contents = await findPlaceContents(database, placeIds, language);
-  return reviews.flatMap((review): Proposal[] => {
+  return reviews.flatMap(({ birthDate, ...review }): Proposal[] => {
     const content = contents.get(review.id);
-    return content ? [{ ...content, ...review }] : [];
+    if (!content) return [];
+    // The creator and editors get the complete date, or their next save would shorten it.
+    return [{ ...content, ...review, person: content.person && { ...content.person, birthDate } }];
   });
 }
 

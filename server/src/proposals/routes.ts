@@ -46,9 +46,9 @@ export const proposalOperations = [
     params: idParamsSchema,
     body: proposalInputSchema,
     response: proposalSchema,
-    async handle({ params, body, user, language }, context) {
+    async handle({ params, body, mergeBody, user, language }, context) {
       const request = { user, placeId: params.id, language: body.language ?? language };
-      await submitProposal(context, request, body);
+      await submitProposal(context, request, { body, mergeBody });
       return getProposal(context.pool, params.id, request);
     },
   }),

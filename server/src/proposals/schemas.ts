@@ -2,40 +2,53 @@ import { z } from 'zod';
 
 import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import { languageSchema } from '../http/language.js';
-import { createOptionalTextSchema, hasUniqueValues, normalizedIdSchema } from '../http/schemas.js';
+import { revisionFieldSchemas } from '../http/revisions.js';
+import { createOptionalTextSchema, hasUniqueValues, normalizedIdSchema, titleSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { mediaDescriptionSchema } from '../media/schemas.js';
-import { placeStatusSchema, sharedInputShape } from '../place-editing/schemas.js';
-import { placeFieldSchemas } from '../places/fields.js';
+import { placeStatusSchema } from '../place-editing/schemas.js';
+import { orderedLifeDatesCheck, personFieldSchemas, placeFieldSchemas } from '../places/fields.js';
 import { placeContentSchema, placeListItemSchema } from '../places/schemas.js';
 
 export const NEARBY_RADIUS_M = 30;
 
 const descriptionSchema = z.object({
   id: normalizedIdSchema,
-  ...mediaDescriptionSchema.shape,
+  ...mediaDescriptionSchema.omit({ creditEn: true }).shape,
   caption: createOptionalTextSchema(LIMITS.captionMaxLength),
+  altText: createOptionalTextSchema(LIMITS.captionMaxLength),
 });
+
+const contributorFieldsSchema = z
+  .object(placeFieldSchemas)
+  .omit({ summary: true, easyLanguageBody: true, credit: true, creditEn: true, sourceUrl: true });
 
 export const proposalInputSchema = z
   .object({
-    ...sharedInputShape,
-    title: placeFieldSchemas.title,
-    body: placeFieldSchemas.body,
+    ...contributorFieldsSchema.shape,
+    ...revisionFieldSchemas,
+    title: titleSchema,
+    body: createOptionalTextSchema(LIMITS.bodyMaxLength),
+    person: z
+      .object({ ...personFieldSchemas, fate: createOptionalTextSchema(LIMITS.fateMaxLength) })
+      .check(orderedLifeDatesCheck)
+      .nullable()
+      .default(null),
     language: languageSchema
       .optional()
-      .describe('The language of title, body and captions. Defaults to Accept-Language.'),
+      .describe('The language of title, body, fate and descriptions. Defaults to Accept-Language.'),
     mediaIds: z
       .array(normalizedIdSchema)
       .max(LIMITS.placeMaxMedia)
       .refine(hasUniqueValues, 'expected each id once')
-      .default([])
+      .nullish()
+      .transform((ids) => ids ?? [])
       .describe(`In display order, with at most ${LIMITS.proposalMaxImages} pictures.`),
     mediaDescriptions: z
       .array(descriptionSchema)
       .max(LIMITS.placeMaxMedia)
       .default([])
-      .describe('Replaces the descriptions of entries in mediaIds.'),
+      .describe('Changes the descriptions of entries in mediaIds.'),
   })
   .check(orderedPeriodCheck)
   .meta({ id: 'ProposalInput' });

@@ -5,7 +5,9 @@ import type { ServiceContext } from '../context.js';
 import { executeStatement, queryExists, runInTransaction } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
+import type { SaveRequest } from '../http/mergeOmitted.js';
 import { LIMITS } from '../limits.js';
+import { lockMedia } from '../media/attachments.js';
 import { getEditablePlace } from '../place-editing/queries.js';
 import { recordPlaceChange } from '../place-editing/service.js';
 import {
@@ -15,12 +17,12 @@ import {
   type PlaceRequest,
   type StoredPlace,
 } from '../place-editing/storedPlace.js';
-import { writePlace } from '../place-editing/writePlace.js';
+import { assertPersonMatchesKind, writePlace } from '../place-editing/writePlace.js';
 import type { User } from '../users/schemas.js';
-import { prepareProposalMedia } from './proposalMedia.js';
+import { applyProposal, toProposalFields } from './proposalFields.js';
+import { prepareProposalMedia, toProposalDescription } from './proposalMedia.js';
 import { countPendingProposals, recordSubmission } from './queries.js';
 import type { ProposalInput } from './schemas.js';
-import { replaceTranslation } from './translations.js';
 
 interface Submitter {
   user: User;
@@ -57,27 +59,31 @@ async function assertTopicIsPublished(transaction: pg.PoolClient, topicId: strin
   throw createFieldError('topicId', `no published topic has the id ${topicId}`);
 }
 
-/** Keeps what only editors write: summaries, translations, the credit and the source. */
 async function writeProposal(
   transaction: pg.PoolClient,
   submitter: Submitter,
   stored: StoredPlace | null,
-  input: ProposalInput,
+  { body, mergeBody }: SaveRequest<ProposalInput>,
 ): Promise<void> {
   const { user, placeId, language } = submitter;
   const place = stored && (await getEditablePlace(transaction, placeId));
+  const storedFields = place && toProposalFields(place, stored.submittedLanguage);
+  const mediaList = await lockMedia(transaction, mergeBody(storedFields).mediaIds);
+  const mediaDescriptions = mediaList
+    .filter((media) => body.mediaDescriptions.some(({ id }) => id === media.id))
+    .map((media) => toProposalDescription(media, language));
+  const input = mergeBody({ ...storedFields, mediaDescriptions });
+  assertPersonMatchesKind(body.person, input.kind);
+
   // After a change of language, the other language holds the contributor's own previous text.
-  const keepsTranslations = stored?.submittedLanguage === language;
-  const translatedPlace = keepsTranslations ? place : null;
-  await prepareProposalMedia(transaction, { ...submitter, keepsTranslations }, input);
+  const submission = { ...submitter, keepsTranslations: stored?.submittedLanguage === language };
+  await prepareProposalMedia(transaction, submission, mediaList, input.mediaDescriptions);
   await writePlace(transaction, {
-    ...input,
+    ...applyProposal(place, input, submission),
     id: placeId,
-    title: replaceTranslation(translatedPlace?.title, language, input.title),
-    summary: place?.summary ?? { de: null, en: null },
-    body: replaceTranslation(translatedPlace?.body, language, input.body),
-    credit: place?.credit ?? null,
-    sourceUrl: place?.sourceUrl ?? null,
+    mediaIds: input.mediaIds,
+    thenAndNow: place?.thenAndNow ?? null,
+    mutationId: input.mutationId,
     initialStatus: 'pending',
     createdBy: user.id,
   });
@@ -87,20 +93,21 @@ async function writeProposal(
 export function submitProposal(
   { config, pool }: ServiceContext,
   submitter: Submitter,
-  input: ProposalInput,
+  saveRequest: SaveRequest<ProposalInput>,
 ): Promise<void> {
   const { user, placeId } = submitter;
+  const { body } = saveRequest;
   const request = { userId: user.id, placeId };
-  assertWithinCity(input, config.city.bounds);
+  assertWithinCity(body, config.city.bounds);
   return runInTransaction(pool, async (transaction) => {
     const stored = await lockOwnProposal(transaction, request);
-    if (stored?.lastMutationId === input.mutationId) return;
+    if (stored?.lastMutationId === body.mutationId) return;
     assertNotApproved(stored);
-    assertBaseRevision(placeId, stored, input.revision);
+    assertBaseRevision(placeId, stored, body.revision);
     if (stored?.status !== 'pending') await assertBelowPendingLimit(transaction, user.id);
-    if (stored?.topicId !== input.topicId) await assertTopicIsPublished(transaction, input.topicId);
+    if (stored?.topicId !== body.topicId) await assertTopicIsPublished(transaction, body.topicId);
 
-    await writeProposal(transaction, submitter, stored, input);
+    await writeProposal(transaction, submitter, stored, saveRequest);
     await recordSubmission(transaction, placeId, submitter.language);
     await recordPlaceChange(transaction, request, 'submitted');
   });

@@ -10,3 +10,8 @@ export function replaceTranslation(
 ): Translations {
   return { de: null, en: null, ...keptTexts, [language]: text };
 }
+
+/** Returns the text in `language`, or else in the other one. */
+export function selectTranslation(texts: Translations, language: Language): string | null {
+  return texts[language] ?? texts.de ?? texts.en;
+}

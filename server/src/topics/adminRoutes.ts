@@ -26,8 +26,8 @@ export const adminTopicOperations = [
     params: idParamsSchema,
     body: adminTopicInputSchema,
     response: adminTopicSchema,
-    handle: ({ params, body, user }, context) =>
-      saveTopic(context, { id: params.id, input: body, actorId: user.id }),
+    handle: ({ params, body, mergeBody, user }, context) =>
+      saveTopic(context, { id: params.id, body, mergeBody, actorId: user.id }),
   }),
 
   defineOperation({

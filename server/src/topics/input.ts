@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import {
+  createOptionalTranslationsSchema,
   createTranslationsSchema,
   hasTranslation,
   hasUniqueValues,
@@ -23,8 +24,8 @@ export const categoryInputSchema = z.object({
 /** The fields that editors and topics.json write alike. */
 export const topicFieldSchemas = {
   title: titleTranslationsSchema,
-  shortTitle: createTranslationsSchema(LIMITS.shortTitleMaxLength).prefault({}),
-  intro: createTranslationsSchema(LIMITS.bodyMaxLength).prefault({}),
+  shortTitle: createOptionalTranslationsSchema(LIMITS.shortTitleMaxLength),
+  intro: createOptionalTranslationsSchema(LIMITS.bodyMaxLength),
   color: z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'expected #RRGGBB'),
   icon: pinIconSchema,
   periodStart: yearSchema.nullable().default(null),

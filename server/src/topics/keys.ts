@@ -1,3 +1,5 @@
+import { foldText } from '../foldText.js';
+
 const MAX_STEM_LENGTH = 60;
 
 /** Derives a key from `name` that is not in `takenKeys`, and adds it to them. */
@@ -5,12 +7,7 @@ export function reserveKey(
   name: { de: string | null; en: string | null },
   takenKeys: Set<string>,
 ): string {
-  const words = (name.en ?? name.de ?? '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replaceAll('\u0308', 'e')
-    .replaceAll('ß', 'ss')
-    .replace(/\p{M}/gu, '')
+  const words = foldText(name.en ?? name.de ?? '')
     .slice(0, MAX_STEM_LENGTH)
     .match(/[a-z0-9]+/g);
   const stem = words?.join('-') ?? 'key';

@@ -4,6 +4,7 @@ import { recordChange, type NewChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, executeStatement, runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
+import type { SaveRequest } from '../http/mergeOmitted.js';
 import { assertCurrentRevision } from '../http/revisions.js';
 import { parseInput } from '../http/validation.js';
 import {
@@ -23,9 +24,8 @@ import { topicInputSchema, type TopicInput } from './input.js';
 import { reserveKey } from './keys.js';
 import { upsertTopic } from './save.js';
 
-interface TopicEdit {
+interface TopicEdit extends SaveRequest<AdminTopicInput> {
   id: string;
-  input: AdminTopicInput;
   actorId: string;
 }
 
@@ -36,7 +36,7 @@ async function lockTopics(transaction: pg.PoolClient): Promise<TopicState[]> {
 }
 
 /** A key never changes, because spreadsheets and places refer to it. */
-function assignKeys({ id, input }: TopicEdit, topics: TopicState[]): TopicInput {
+function assignKeys(id: string, input: AdminTopicInput, topics: TopicState[]): TopicInput {
   const stored = topics.find((topic) => topic.id === id);
   const categoryKeys = new Set([
     ...(stored?.categoryKeys ?? []),
@@ -53,13 +53,10 @@ function assignKeys({ id, input }: TopicEdit, topics: TopicState[]): TopicInput 
   return parseInput(topicInputSchema, topic, 'body');
 }
 
-async function saveCoverDescription(
-  transaction: pg.PoolClient,
-  cover: NonNullable<AdminTopicInput['cover']>,
-): Promise<void> {
-  const [media] = await lockMedia(transaction, [cover.id]);
-  if (media?.kind !== 'image') throw createMediaNotFoundError(cover.id);
-  await updateMediaDescriptions(transaction, [cover]);
+async function lockCover(transaction: pg.PoolClient, mediaId: string) {
+  const [media] = await lockMedia(transaction, [mediaId]);
+  if (media?.kind !== 'image') throw createMediaNotFoundError(mediaId);
+  return media;
 }
 
 function listActions(stored: TopicState | undefined, { status }: AdminTopicInput) {
@@ -71,16 +68,20 @@ function listActions(stored: TopicState | undefined, { status }: AdminTopicInput
 }
 
 async function writeTopic(transaction: pg.PoolClient, edit: TopicEdit): Promise<void> {
-  const { id, input, actorId } = edit;
+  const { id, body, mergeBody, actorId } = edit;
   const topics = await lockTopics(transaction);
   const stored = topics.find((topic) => topic.id === id);
-  if (stored?.lastMutationId === input.mutationId) return;
-  if (stored) assertCurrentRevision(stored, input.revision);
-  else if (input.revision !== 0) throw new ApiError('topic_not_found', `No topic has the id ${id}`);
+  if (stored?.lastMutationId === body.mutationId) return;
+  if (stored) assertCurrentRevision(stored, body.revision);
+  else if (body.revision !== 0) throw new ApiError('topic_not_found', `No topic has the id ${id}`);
 
-  if (input.cover) await saveCoverDescription(transaction, input.cover);
+  const storedTopic = stored && (await getAdminTopic(transaction, id));
+  const coverId = body.cover?.id ?? storedTopic?.cover?.id;
+  const cover = coverId ? await lockCover(transaction, coverId) : null;
+  const input = mergeBody({ ...storedTopic, cover });
+  if (input.cover) await updateMediaDescriptions(transaction, [input.cover]);
   await upsertTopic(transaction, {
-    ...assignKeys(edit, topics),
+    ...assignKeys(id, input, topics),
     id,
     coverMediaId: input.cover?.id ?? null,
     sortIndex: stored?.sortIndex ?? Math.max(-1, ...topics.map((topic) => topic.sortIndex)) + 1,

@@ -65,7 +65,7 @@ export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
       path: `${writePath}/{id}`,
       body: scope.inputSchema,
       response: authoredTourSchema,
-      handle: (input, context) => saveTour(context, toRequest(input), input.body),
+      handle: (input, context) => saveTour(context, toRequest(input), input),
     }),
     defineOperation({
       ...common,

@@ -7,6 +7,7 @@ import {
   queryOptionalRow,
   runInTransaction,
 } from '../database/queries.js';
+import type { SaveRequest } from '../http/mergeOmitted.js';
 import { assertCurrentRevision } from '../http/revisions.js';
 import { createTourNotFoundError } from '../tours/errors.js';
 import { assertPublishable } from '../tours/rules.js';
@@ -65,25 +66,30 @@ function upsertTour(transaction: pg.PoolClient, { author, tourId }: TourRequest,
   );
 }
 
-/** Creates or replaces a tour. A retry of the latest save changes nothing and succeeds. */
+function toStoredInput(tour: AuthoredTour) {
+  const stops = tour.stops.map((stop) => ({ ...stop, audioMediaId: stop.audio?.id ?? null }));
+  return { ...tour, stops };
+}
+
+/** Creates or changes a tour. A retry of the latest save changes nothing and succeeds. */
 export async function saveTour(
   context: ServiceContext,
   request: TourRequest,
-  input: TourInput,
+  { body, mergeBody }: SaveRequest<TourInput>,
 ): Promise<AuthoredTour> {
   const { author, tourId } = request;
   const curated = author.ownerId === null;
-  const plan = await planTourStops(context, input.stops, input.language);
+  const plan = await planTourStops(context, body.stops, body.language);
 
   return runInTransaction(context.pool, async (transaction) => {
     const readTour = () => getAuthoredTour(transaction, request);
     const { isPublishingBarred } = await lockAuthorAndTour(transaction, request);
     const stored = await findStoredTour(transaction, tourId);
     if (stored && stored.ownerId !== author.ownerId) throw createTourNotFoundError();
-    if (stored?.lastMutationId === input.mutationId) return readTour();
+    if (stored?.lastMutationId === body.mutationId) return readTour();
 
-    if (stored) assertCurrentRevision(stored, input.revision);
-    else await assertCreatable(transaction, request, input.revision);
+    if (stored) assertCurrentRevision(stored, body.revision);
+    else await assertCreatable(transaction, request, body.revision);
     // A stop that became hidden stays in the tour, and returns when its place is restored.
     assertNoHiddenStops(
       plan.hiddenStops.filter((stop) => !stored?.placeIds.includes(stop.placeId)),
@@ -93,10 +99,11 @@ export async function saveTour(
       const { inputs, durationMin } = plan.route;
       assertPublishable({ curated, stopCount: inputs.length, durationMin });
     }
+    const input = mergeBody(stored && toStoredInput(await readTour()));
     if (curated) await assertCuratedReferencesExist(transaction, input);
 
     await upsertTour(transaction, request, input);
-    await replaceTourStops(transaction, tourId, plan);
+    await replaceTourStops(transaction, tourId, { ...plan, stops: input.stops });
     const tour = await readTour();
     await recordCuratedChange(transaction, author, stored ? 'updated' : 'created', tour);
     return tour;

@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { SEED_DATA_DIRECTORY } from '../../dev/seed.js';
 import { importCity } from '../../src/city-import/importCity.js';
+import type { Place, PlaceListItem } from '../../src/places/schemas.js';
 import { tourPageSchema, tourSchema, type Tour } from '../../src/tours/schemas.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -25,13 +26,26 @@ beforeAll(async () => {
 }, IMPORT_TIMEOUT_MS);
 
 describe('the seed data', () => {
-  it('imports 60 places and 8 tours without a refusal', async () => {
+  it('imports 75 places and 8 tours without a refusal', async () => {
     const placeCount = (await server.api.get('/places')).body.length;
     expect({ errorCount, placeCount, tourCount: tours.length }).toEqual({
       errorCount: 0,
-      placeCount: 60,
+      placeCount: 75,
       tourCount: 8,
     });
+  });
+
+  it('names everyone else at the address on the page of each of its 15 people', async () => {
+    const places: PlaceListItem[] = (await server.api.get('/places')).body;
+    const people = places.filter(({ kind }) => kind === 'person');
+    const listSortedIds = (items: { id: string }[]) => items.map(({ id }) => id).sort();
+
+    expect(people).toHaveLength(15);
+    for (const { id, address } of people) {
+      const { sameAddressPlaces }: Place = (await server.api.get(`/places/${id}`)).body;
+      const expectedPeople = people.filter((other) => other.address === address && other.id !== id);
+      expect(listSortedIds(sameAddressPlaces)).toEqual(listSortedIds(expectedPeople));
+    }
   });
 
   it('gives every stop audio, a transcript and a walking route', () => {

@@ -99,7 +99,7 @@ describe('saving', () => {
     await editPlace(id, {
       media: [
         { id: audio.id, caption: { de: 'Glocken', en: 'Bells' } },
-        { id: kept.id, caption: { de: 'Turm' }, credit: 'Archiv' },
+        { id: kept.id, caption: { de: 'Turm', en: null }, credit: 'Archiv' },
       ],
     });
 

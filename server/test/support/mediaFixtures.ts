@@ -29,7 +29,9 @@ export async function storeMedia({ context }: TestServer, content?: Buffer): Pro
     sourcePath,
     allowedKinds: mediaKindSchema.options,
     caption: { de: 'Ansicht', en: 'View' },
+    altText: { de: null, en: null },
     credit: 'Stadtarchiv',
+    creditEn: null,
     year: 1870,
   });
 }

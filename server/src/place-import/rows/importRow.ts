@@ -25,6 +25,11 @@ const MESSAGES: Record<ProblemCode, (details: ProblemDetails) => string> = {
     `Several entries have this name. Use one of: ${acceptedValues?.join(', ')}.`,
   year_invalid: ({ max }) => `Expected a four-digit year up to ${max}, such as 1848.`,
   period_reversed: () => 'The period ends before it starts.',
+  kind_unknown: ({ acceptedValues }) => `Unknown kind. Use one of: ${acceptedValues?.join(', ')}.`,
+  date_invalid: () => 'Expected an existing date in the past, such as 17.8.1896, 1896-08 or 1896.',
+  death_before_birth: () => 'The date of death is before the date of birth.',
+  person_values_ignored: () =>
+    'Birth name, dates and fate are ignored for a site. To keep them, write person in the column kind.',
   coordinate_invalid: () =>
     'Expected one position in decimal degrees, such as latitude 50.1106 and longitude 8.6821.',
   coordinates_swapped: () => 'Latitude and longitude look swapped.',
@@ -50,6 +55,7 @@ const OUTCOMES: Partial<Record<ProblemCode, RowProblem['outcome']>> = {
   edited_since_import: 'skipped',
   edited_since_export: 'skipped',
   remark_ignored: 'accepted',
+  person_values_ignored: 'accepted',
 };
 
 /** A row's cells, and the problems found in them so far. */

@@ -1,3 +1,4 @@
+import { isDeathBeforeBirth } from '../../places/lifeDates.js';
 import { normalizeText } from '../text.js';
 import type { ImportRow } from './importRow.js';
 import type { RowRules } from './parseRow.js';
@@ -6,6 +7,7 @@ import { PLACE_VALUE_KEYS, type PlaceValues, type RowValues, type PlaceRecord } 
 
 // Spreadsheet programs keep 15 significant digits, or fewer when they save as CSV.
 const DEGREE_TOLERANCE = 1e-7;
+const PERSON_KEYS = ['birth_name', 'birth_date', 'death_date', 'fate_de', 'fate_en'] as const;
 
 export interface MergedRow {
   values: PlaceValues;
@@ -37,6 +39,15 @@ function resolveCategory(
   return topic && resolveName(row, 'category', topic.categories, name ?? '')?.key;
 }
 
+/** A site stores no person. A row that has such values for a site gets a warning. */
+function resolveKind(row: ImportRow, rowValues: RowValues, storedPlace?: PlaceRecord): RowValues {
+  const kind = rowValues.kind ?? storedPlace?.kind ?? 'site';
+  if (kind === 'person') return { kind };
+  const ignoredKey = PERSON_KEYS.find((key) => rowValues[key]);
+  if (ignoredKey) row.addProblem('person_values_ignored', ignoredKey);
+  return { kind, ...Object.fromEntries(PERSON_KEYS.map((key) => [key, null])) };
+}
+
 /** Merges `rowValues` into `storedPlace`. Returns undefined if the row is refused. */
 export function mergeRow(
   row: ImportRow,
@@ -50,7 +61,7 @@ export function mergeRow(
     storedPlace,
     rules,
   );
-  const incomingValues = { ...rowValues, category };
+  const incomingValues = { ...rowValues, ...resolveKind(row, rowValues, storedPlace), category };
   const changedKeys = PLACE_VALUE_KEYS.filter((key) => {
     const value = incomingValues[key];
     return value !== undefined && !isSameValue(storedPlace?.[key] ?? null, value);
@@ -75,6 +86,10 @@ export function mergeRow(
     row.addProblem('period_reversed', row.selectColumn('period_end', 'period', 'period_start'), {
       value: `${period_start}–${period_end}`,
     });
+  }
+  const { birth_date = null, death_date = null } = values;
+  if (isDeathBeforeBirth(birth_date, death_date)) {
+    row.addProblem('death_before_birth', row.selectColumn('death_date', 'birth_date'));
   }
   return row.isRefused ? undefined : { values: values as PlaceValues, changedKeys };
 }

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import type { Bounds } from '../../http/schemas.js';
-import { LIMITS } from '../../limits.js';
 import { placeFieldSchemas } from '../../places/fields.js';
+import { COLUMN_KEYS, COLUMNS } from '../columns.js';
 import type { ImportDefaults } from '../schemas.js';
 import type { ImportRow } from './importRow.js';
+import { parsePerson } from './parsePerson.js';
 import { parsePosition } from './parsePosition.js';
 import { parseRowPeriod } from './parseRowPeriod.js';
 import { resolveName, type CatalogTopic } from './topicCatalog.js';
@@ -16,42 +17,27 @@ export interface RowRules {
   defaults: ImportDefaults;
 }
 
-const MAX_EXTERNAL_ID_LENGTH = 200;
-
-const { title, summary, body, address, credit, sourceUrl } = placeFieldSchemas;
-
-const TEXT_COLUMNS = [
-  {
-    key: 'external_id',
-    schema: z.string().max(MAX_EXTERNAL_ID_LENGTH),
-    min: 1,
-    max: MAX_EXTERNAL_ID_LENGTH,
-  },
-  { key: 'title_de', schema: title, min: LIMITS.titleMinLength, max: LIMITS.titleMaxLength },
-  { key: 'title_en', schema: title, min: LIMITS.titleMinLength, max: LIMITS.titleMaxLength },
-  { key: 'summary_de', schema: summary, min: 1, max: LIMITS.summaryMaxLength },
-  { key: 'summary_en', schema: summary, min: 1, max: LIMITS.summaryMaxLength },
-  { key: 'body_de', schema: body, min: 1, max: LIMITS.bodyMaxLength },
-  { key: 'body_en', schema: body, min: 1, max: LIMITS.bodyMaxLength },
-  { key: 'address', schema: address, min: 1, max: LIMITS.addressMaxLength },
-  { key: 'credit', schema: credit, min: 1, max: LIMITS.creditMaxLength },
-  { key: 'source_url', schema: sourceUrl, min: 1, max: LIMITS.sourceUrlMaxLength },
-] as const;
-
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const idSchema = z.uuid();
 
+function isWithinLength(text: string, { min, max }: { min: number; max: number }): boolean {
+  // PostgreSQL counts code points, each of which is one or two UTF-16 units.
+  return text.length <= max && [...text.slice(0, 2 * min)].length >= min;
+}
+
 function parseTexts(row: ImportRow): RowValues {
-  const values: RowValues = {};
-  for (const { key, schema, min, max } of TEXT_COLUMNS) {
+  const values: Record<string, string | null> = {};
+  for (const key of COLUMN_KEYS) {
+    const { textLength } = COLUMNS[key];
     const text = row.cells[key];
-    if (text === undefined) continue;
+    if (!textLength || text === undefined) continue;
     values[key] = text || null;
     if (text.includes(REPLACEMENT_CHARACTER) || !text.isWellFormed()) {
       row.addProblem('text_unreadable', key);
-    } else if (text && !schema.safeParse(text).success) {
-      if (key === 'source_url' && text.length <= max) row.addProblem('url_invalid', key);
-      else row.addProblem('text_length', key, { min, max });
+    } else if (text && !isWithinLength(text, textLength)) {
+      row.addProblem('text_length', key, textLength);
+    } else if (key === 'source_url' && !placeFieldSchemas.sourceUrl.safeParse(text).success) {
+      row.addProblem('url_invalid', key);
     }
   }
   return values;
@@ -73,6 +59,7 @@ export function parseRow(row: ImportRow, { topics, bounds, defaults }: RowRules)
     topic_id:
       topicName === undefined ? undefined : resolveName(row, 'topic', topics, topicName)?.id,
     ...parseTexts(row),
+    ...parsePerson(row),
     ...parsePosition(row, bounds),
     ...parseRowPeriod(row, defaults),
   };

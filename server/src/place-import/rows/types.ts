@@ -1,21 +1,9 @@
+import type { PlaceColumns } from '../../places/columns.js';
+import { VALUE_COLUMNS } from '../columns.js';
+
 /** The columns of `places` that a file can set. */
-export interface PlaceValues {
+export interface PlaceValues extends PlaceColumns {
   external_id: string | null;
-  topic_id: string;
-  category: string;
-  title_de: string | null;
-  title_en: string | null;
-  summary_de: string | null;
-  summary_en: string | null;
-  body_de: string | null;
-  body_en: string | null;
-  address: string | null;
-  lat: number;
-  lon: number;
-  period_start: number;
-  period_end: number | null;
-  credit: string | null;
-  source_url: string | null;
 }
 
 export interface PlaceRecord extends PlaceValues {
@@ -32,24 +20,9 @@ export interface RowValues extends Partial<PlaceValues> {
   revision?: number;
 }
 
-export const PLACE_VALUE_KEYS = [
-  'external_id',
-  'topic_id',
-  'category',
-  'title_de',
-  'title_en',
-  'summary_de',
-  'summary_en',
-  'body_de',
-  'body_en',
-  'address',
-  'lat',
-  'lon',
-  'period_start',
-  'period_end',
-  'credit',
-  'source_url',
-] as const satisfies (keyof PlaceValues)[];
+export const PLACE_VALUE_KEYS = Object.keys(VALUE_COLUMNS).map((key) =>
+  key === 'topic' ? 'topic_id' : key,
+) as (keyof PlaceValues)[];
 
 /** A file names the topic where the table holds its ID. */
 export const toColumnKey = (key: keyof PlaceValues) => (key === 'topic_id' ? 'topic' : key);
