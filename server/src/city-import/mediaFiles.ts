@@ -10,7 +10,12 @@ import { queryOptionalRow } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import { hasTranslation } from '../http/schemas.js';
 import { ingestMedia } from '../media/ingest.js';
-import { mediaDescriptionSchema, type Media, type MediaDescription, type MediaKind } from '../media/schemas.js';
+import {
+  mediaDescriptionSchema,
+  type Media,
+  type MediaDescription,
+  type MediaKind,
+} from '../media/schemas.js';
 import { calculateImportHash, type ImportRun } from './importRun.js';
 
 export const mediaFileSchema = mediaDescriptionSchema.extend({

@@ -25,7 +25,12 @@ function selectAction(stored: AdminHistoricalMap, isHidden: boolean): NewChange[
 
 export async function updateHistoricalMap(
   transaction: pg.PoolClient,
-  { id, body, mergeBody, actorId }: SaveRequest<HistoricalMapInput> & { id: string; actorId: string },
+  {
+    id,
+    body,
+    mergeBody,
+    actorId,
+  }: SaveRequest<HistoricalMapInput> & { id: string; actorId: string },
 ): Promise<AdminHistoricalMap> {
   const row = await queryOptionalRow<AdminHistoricalMap & { lastMutationId: string | null }>(
     transaction,

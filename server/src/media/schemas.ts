@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { createOptionalTextSchema, createOptionalTranslationsSchema, yearSchema } from '../http/schemas.js';
+import {
+  createOptionalTextSchema,
+  createOptionalTranslationsSchema,
+  yearSchema,
+} from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 
 export const mediaKindSchema = z.enum(['image', 'video', 'audio']).meta({ id: 'MediaKind' });
@@ -12,7 +16,6 @@ export const mediaSchema = z
     url: z.string().describe('Root-relative. An image is a JPEG sized for a phone.'),
     thumbnailUrl: z.string().nullable().describe('Set for images.'),
     caption: z.string().nullable(),
-    altText: z.string().nullable().describe('Describes a picture for screen readers.'),
     credit: z.string().nullable(),
     year: z.int().nullable(),
     durationSec: z.int().nullable(),

@@ -55,7 +55,11 @@ function assertPairIsAttached({ thenAndNow }: PlaceInput, mediaList: LockedMedia
 }
 
 /** A new place is published and belongs to the museum. An existing one keeps its status. */
-export function savePlace(context: ServiceContext, request: PlaceRequest, { body, mergeBody }: SaveRequest<PlaceInput>) {
+export function savePlace(
+  context: ServiceContext,
+  request: PlaceRequest,
+  { body, mergeBody }: SaveRequest<PlaceInput>,
+) {
   const { placeId } = request;
   assertWithinCity(body, context.config.city.bounds);
   return editPlace(context, placeId, async (transaction) => {

@@ -40,7 +40,8 @@ async function assertExternalIdIsFree(transaction: pg.PoolClient, { id, topicId 
 
 /** Refuses a person that the request sent for a site, since it would not be stored. */
 export function assertPersonMatchesKind(sentPerson: object | null, kind: PlaceFields['kind']) {
-  if (sentPerson && kind === 'site') throw createFieldError('person', 'expected null for kind site');
+  if (sentPerson && kind === 'site')
+    throw createFieldError('person', 'expected null for kind site');
 }
 
 function upsertPlace(transaction: pg.PoolClient, place: PlaceWrite) {
@@ -59,7 +60,10 @@ function upsertPlace(transaction: pg.PoolClient, place: PlaceWrite) {
 }
 
 /** Rows that stay keep their `is_imported` flag. */
-async function replacePlaceMedia(transaction: pg.PoolClient, { id, mediaIds, thenAndNow }: PlaceWrite) {
+async function replacePlaceMedia(
+  transaction: pg.PoolClient,
+  { id, mediaIds, thenAndNow }: PlaceWrite,
+) {
   await executeStatement(
     transaction,
     'DELETE FROM place_media WHERE place_id = $1 AND media_id <> ALL($2)',

@@ -39,8 +39,16 @@ export const VALUE_COLUMNS = {
   ),
   topic: { aliases: ['Thema'] },
   category: { aliases: ['Kategorie'] },
-  title_de: defineTextColumn(listGermanHeaders(TITLE_HEADERS), LIMITS.titleMaxLength, LIMITS.titleMinLength),
-  title_en: defineTextColumn(listEnglishHeaders(TITLE_HEADERS), LIMITS.titleMaxLength, LIMITS.titleMinLength),
+  title_de: defineTextColumn(
+    listGermanHeaders(TITLE_HEADERS),
+    LIMITS.titleMaxLength,
+    LIMITS.titleMinLength,
+  ),
+  title_en: defineTextColumn(
+    listEnglishHeaders(TITLE_HEADERS),
+    LIMITS.titleMaxLength,
+    LIMITS.titleMinLength,
+  ),
   summary_de: defineTextColumn(listGermanHeaders(SUMMARY_HEADERS), LIMITS.summaryMaxLength),
   summary_en: defineTextColumn(listEnglishHeaders(SUMMARY_HEADERS), LIMITS.summaryMaxLength),
   body_de: defineTextColumn(listGermanHeaders(BODY_HEADERS), LIMITS.bodyMaxLength),
@@ -49,7 +57,16 @@ export const VALUE_COLUMNS = {
   lat: { aliases: ['Breitengrad', 'Latitude', 'Breite'] },
   lon: { aliases: ['Längengrad', 'Longitude', 'Länge', 'lng', 'long'] },
   period_start: {
-    aliases: ['Jahr von', 'Start year', 'Von', 'From', 'Beginn', 'Start', 'Zeitraum von', 'Year from'],
+    aliases: [
+      'Jahr von',
+      'Start year',
+      'Von',
+      'From',
+      'Beginn',
+      'Start',
+      'Zeitraum von',
+      'Year from',
+    ],
   },
   period_end: {
     aliases: ['Jahr bis', 'End year', 'Bis', 'To', 'Ende', 'End', 'Zeitraum bis', 'Year to'],

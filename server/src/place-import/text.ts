@@ -15,8 +15,7 @@ export function normalizeText(text: string): string {
 
 /** Returns a lookup key that ignores letter case, punctuation and the spelling of umlauts. */
 export function normalizeLabel(label: string): string {
-  return foldText(label)
-    .replace(/[^\p{L}\p{N}]/gu, '');
+  return foldText(label).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 export function truncateText(text: string): string {

@@ -3,7 +3,12 @@ import type { Language } from '../http/language.js';
 import { groupPeopleByAddress } from './addressGroups.js';
 import { addSameAddressPlaces } from './sameAddressPlaces.js';
 import type { Place, PlaceContent, PlaceListItem } from './schemas.js';
-import { FEATURES_COLUMN, LIST_ITEM_COLUMNS, MEDIA_COUNT_COLUMNS, THUMBNAIL_COLUMN } from './selectLists.js';
+import {
+  FEATURES_COLUMN,
+  LIST_ITEM_COLUMNS,
+  MEDIA_COUNT_COLUMNS,
+  THUMBNAIL_COLUMN,
+} from './selectLists.js';
 import { deriveSummary } from './summary.js';
 
 // These select lists expect a row called `place`, and the language as $1.
@@ -82,7 +87,10 @@ export async function listPublishedPlaces(
     [language],
   );
   const groupByPlaceId = groupPeopleByAddress(places);
-  return places.map((place) => ({ ...place, addressGroupId: groupByPlaceId.get(place.id)?.[0]?.id }));
+  return places.map((place) => ({
+    ...place,
+    addressGroupId: groupByPlaceId.get(place.id)?.[0]?.id,
+  }));
 }
 
 export async function findPublishedPlace(

@@ -38,11 +38,7 @@ export async function addSameAddressPlaces<Content extends PlaceContent>(
     const group = groupByPlaceId.get(place.id) ?? [];
     const sameAddressPlaces = group
       .filter(({ id }) => id !== place.id)
-      .map(({ id, title, birthYear, deathYear }) => ({ id,
-        title,
-        birthYear,
-        deathYear,
-      }))
+      .map(({ id, title, birthYear, deathYear }) => ({ id, title, birthYear, deathYear }))
       .sort((first, second) => first.title.localeCompare(second.title, language));
     return { ...place, addressGroupId: group[0]?.id, sameAddressPlaces };
   });

@@ -20,7 +20,9 @@ const personSchema = z
     birthDate: z
       .string()
       .nullable()
-      .describe('YYYY, YYYY-MM or YYYY-MM-DD. Visitors get only the year if the person may be alive.'),
+      .describe(
+        'YYYY, YYYY-MM or YYYY-MM-DD. Visitors get only the year if the person may be alive.',
+      ),
     deathDate: z.string().nullable(),
     fate: z.string().nullable(),
     fateLanguage: z.union([languageSchema, z.null()]),
@@ -60,7 +62,7 @@ export const placeListItemSchema = z
     addressGroupId: z
       .uuid()
       .optional()
-      .describe("Shared by two or more people at one address: the lowest of their IDs."),
+      .describe('Shared by two or more people at one address: the lowest of their IDs.'),
   })
   .meta({ id: 'PlaceListItem' });
 

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import { languageSchema } from '../http/language.js';
 import { revisionFieldSchemas } from '../http/revisions.js';
-import { createOptionalTextSchema, hasUniqueValues, normalizedIdSchema, titleSchema } from '../http/schemas.js';
+import {
+  createOptionalTextSchema,
+  hasUniqueValues,
+  normalizedIdSchema,
+  titleSchema,
+} from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { mediaDescriptionSchema } from '../media/schemas.js';
 import { placeStatusSchema } from '../place-editing/schemas.js';

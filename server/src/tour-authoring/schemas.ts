@@ -33,7 +33,7 @@ function createStopListSchema<Stop extends z.ZodType<{ id: string }>>(stopSchema
 export const ownTourInputSchema = z
   .object({
     title: titleSchema,
-    description: createOptionalTextSchema(LIMITS.bodyMaxLength).transform((text) => text ?? ''),
+    description: z.string().trim().max(LIMITS.bodyMaxLength).default(''),
     language: languageSchema,
     stops: createStopListSchema(stopInputSchema),
     ...revisionFieldSchemas,

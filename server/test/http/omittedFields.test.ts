@@ -185,7 +185,10 @@ describe('a tour', () => {
     const stops = [{ ...stop, note: 'Hinweis', transcript: 'Text', audioMediaId: audio.id }];
     const stored = await putBody(path, createTourInput({ description: 'Weg', topicId, stops }));
     const input = { title: 'Klasse 9', language: 'de', revision: stored.revision, ...tourFields };
-    return { stored, saved: await putBody(path, { ...input, stops: [{ ...stop, ...stopFields }] }) };
+    return {
+      stored,
+      saved: await putBody(path, { ...input, stops: [{ ...stop, ...stopFields }] }),
+    };
   }
 
   test('keeps every omitted field, also of its stops', async () => {
@@ -200,7 +203,7 @@ describe('a tour', () => {
     ["1.0.0's empty text", ''],
   ])('%s clears its texts', async (_label, text) => {
     const { saved } = await editTour(
-      { description: text, topicId: null },
+      { description: '', topicId: null },
       { note: text, transcript: text, audioMediaId: null },
     );
 

@@ -31,7 +31,10 @@ test.each([
 
 describe('a then-and-now pair', () => {
   async function createPair() {
-    const [thenMediaId, nowMediaId] = [(await storeMedia(server)).id, (await storeMedia(server)).id];
+    const [thenMediaId, nowMediaId] = [
+      (await storeMedia(server)).id,
+      (await storeMedia(server)).id,
+    ];
     const media = [{ id: thenMediaId }, { id: nowMediaId }];
     const thenAndNow = { thenMediaId, nowMediaId };
     const place = await createCompletePlace(server, editor, { media, thenAndNow });
@@ -82,7 +85,10 @@ describe("a place's features", () => {
   test('are the same in the list and on the place', async () => {
     const texts = { body_de: 'Worte '.repeat(500), easy_language_body: 'Ein Satz.' };
     const { id } = await insertPlace(server.pool, texts);
-    await attachMedia(server, id, [await storeMedia(server), await storeMedia(server, createMp3(1))]);
+    await attachMedia(server, id, [
+      await storeMedia(server),
+      await storeMedia(server, createMp3(1)),
+    ]);
     const expectedFeatures = {
       readingTimeMin: 3,
       imageCount: 1,
