@@ -32,5 +32,8 @@ function selectMessageKey(error: unknown, isSignedIn: boolean) {
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   const { isSignedIn } = useSession();
-  return (error) => t(selectMessageKey(error, isSignedIn));
+  return (error) => {
+    const codec = error instanceof ApiError ? error.details?.codec : undefined;
+    return codec ? t('errors.unsupportedCodec', { codec }) : t(selectMessageKey(error, isSignedIn));
+  };
 }

@@ -43,7 +43,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'Wenn Sie ein Konto haben',
     paragraphs: [
       'Wir speichern Ihre E-Mail-Adresse, Ihren Anzeigenamen, falls Sie einen angeben, Ihre Rollen und das Datum der Kontoeröffnung. An die Adresse senden wir Ihre Anmeldecodes. Ein Code gilt 10 Minuten, eine Anmeldung 30 Tage; beide speichern wir nur als Hashwert. Außer Ihnen sieht nur die Redaktion des Museums Ihre Adresse und, bei Ihren Vorschlägen, Ihren Anzeigenamen. Gibt die Redaktion Ihrer Adresse vor der ersten Anmeldung eine Rolle, entsteht dadurch Ihr Konto.',
-      'Außerdem speichern wir Ihre Touren und Vorschläge samt Bildern. Standort- und Kameradaten werden aus Bildern entfernt, ungenutzte Uploads nach einer Woche gelöscht. Eine veröffentlichte Tour ist nach Ihrer Wahl für alle oder nur mit ihrem Code zugänglich. Ein Vorschlag wird öffentlich, sobald die Redaktion ihn annimmt. Die Redaktion sieht, wer Inhalte des Museums geändert hat. Rechtsgrundlage ist Art. 6 Abs. 1 lit. b DSGVO.',
+      'Außerdem speichern wir Ihre Touren und Vorschläge samt Bildern. Standort-, Autoren- und Kameradaten werden aus Bildern, Audio und Video entfernt. Ungenutzte Uploads löschen wir nach einer Woche, die Bilder eines abgelehnten Vorschlags 12 Monate nach der Ablehnung. Eine veröffentlichte Tour ist nach Ihrer Wahl für alle oder nur mit ihrem Code zugänglich. Ein Vorschlag wird öffentlich, sobald die Redaktion ihn annimmt. Die Redaktion sieht, wer Inhalte des Museums geändert hat. Rechtsgrundlage ist Art. 6 Abs. 1 lit. b DSGVO.',
     ],
   },
   {
@@ -55,7 +55,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Ihre Rechte',
     paragraphs: [
-      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen und Touren sofort; Ihre Vorschläge und Uploads bleiben ohne Bezug zu Ihnen erhalten. In den Sicherungen des Servers bleiben gelöschte Daten höchstens 30 Tage. Sie können das Konto auch ohne die App löschen, auf einer Seite des Museumsservers.',
+      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen, Touren und die Bilder Ihrer abgelehnten Vorschläge sofort; Ihre Vorschläge und übrigen Uploads bleiben ohne Bezug zu Ihnen erhalten. In den Sicherungen des Servers bleiben gelöschte Daten höchstens 30 Tage. Sie können das Konto auch ohne die App löschen, auf einer Seite des Museumsservers.',
       'Sie haben das Recht auf Auskunft, Berichtigung, Löschung, Übertragung und Einschränkung der Verarbeitung, auf Widerspruch und auf den Widerruf einer Einwilligung für die Zukunft. Schreiben Sie an die oben genannte Adresse. Sie können sich auch bei einer Aufsichtsbehörde beschweren, etwa beim Hessischen Beauftragten für Datenschutz und Informationsfreiheit.',
     ],
   },

@@ -43,7 +43,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'If you have an account',
     paragraphs: [
       'We store your email address, your display name if you give one, your roles and the date on which the account was created. We use the address to send you sign-in codes. A code lasts 10 minutes and a sign-in 30 days; both are stored only as hashes. Of other users, only the museum’s editors can see your address, and your display name beside your proposals. If an editor grants your address a role before you have signed in, that creates your account.',
-      'We also store your tours and proposals with their pictures. Location and camera data are removed from pictures, and unused uploads are deleted after a week. A published tour is open to everyone, or to everyone with its code, as you choose. A proposal becomes public when an editor approves it. Editors can see who changed the museum’s content. The legal basis is Art. 6(1)(b) GDPR.',
+      'We also store your tours and proposals with their pictures. Location, author and camera data are removed from pictures, audio and video. Unused uploads are deleted after a week, and the pictures of a rejected proposal 12 months after the rejection. A published tour is open to everyone, or to everyone with its code, as you choose. A proposal becomes public when an editor approves it. Editors can see who changed the museum’s content. The legal basis is Art. 6(1)(b) GDPR.',
     ],
   },
   {
@@ -55,7 +55,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Your rights',
     paragraphs: [
-      'Under Account, “Export my data” gives you a copy. “Delete my account and data” removes your account, sign-ins and tours at once; your proposals and uploads stay, with no link to you. Deleted data stays in the server’s backups for at most 30 days. You can also delete the account without the app, on a page of the museum’s server.',
+      'Under Account, “Export my data” gives you a copy. “Delete my account and data” removes your account, sign-ins, tours and the pictures of your rejected proposals at once; your proposals and other uploads stay, with no link to you. Deleted data stays in the server’s backups for at most 30 days. You can also delete the account without the app, on a page of the museum’s server.',
       'You have the right to access, correct, erase and transfer your data, to restrict or object to its processing, and to withdraw a consent for the future. Write to the address above. You can also complain to a data protection authority, for example the Hessian Commissioner for Data Protection and Freedom of Information.',
     ],
   },

@@ -10,6 +10,8 @@ export const errors: typeof english = {
   notFound: 'Dieser Inhalt ist nicht mehr verfügbar.',
   conflict: 'Das wurde inzwischen geändert. Laden Sie es neu und versuchen Sie es erneut.',
   tooLarge: 'Das ist zu groß zum Senden.',
+  unsupportedCodec:
+    'Diese Datei verwendet {{codec}}, was nicht jedes Telefon abspielt. Exportieren Sie sie neu, mit H.264 für das Bild und AAC für den Ton.',
   unsupportedType: 'Diese Dateiart wird nicht unterstützt.',
   rateLimited: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
   invalidInput: 'Einige Angaben wurden nicht angenommen. Bitte prüfen Sie sie.',

@@ -8,6 +8,8 @@ export const errors = {
   notFound: 'This is no longer available.',
   conflict: 'This was changed in the meantime. Reload it and try again.',
   tooLarge: 'This is too large to send.',
+  unsupportedCodec:
+    'This file uses {{codec}}, which not every phone can play. Export it again, with H.264 for video and AAC for sound.',
   unsupportedType: 'This kind of file is not supported.',
   rateLimited: 'Too many attempts. Please wait a few minutes and try again.',
   invalidInput: 'Some details were not accepted. Please check them and try again.',

@@ -84,6 +84,17 @@ async function assertCreatedByDevServer({ databaseUrl, storageDirectory }: DataL
   }
 }
 
+/** Lets the dev server use an existing database, and a storage directory that it creates. */
+export async function markAsDevData({ databaseUrl, storageDirectory }: DataLocation) {
+  await mkdir(storageDirectory, { recursive: true });
+  await writeFile(path.join(storageDirectory, MARKER_FILE_NAME), '');
+  await runAdministrativeStatement(
+    databaseUrl,
+    `COMMENT ON DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}
+     IS ${pg.escapeLiteral(DATABASE_MARKER)}`,
+  );
+}
+
 /** Creates and marks the database and the storage directory. Throws if either is somebody else's. */
 export async function prepareDevData(location: DataLocation, { reset = false } = {}) {
   const { databaseUrl, storageDirectory } = location;
@@ -92,12 +103,6 @@ export async function prepareDevData(location: DataLocation, { reset = false } =
     await rm(storageDirectory, { recursive: true, force: true });
     await dropDatabase(databaseUrl);
   }
-  await mkdir(storageDirectory, { recursive: true });
-  await writeFile(path.join(storageDirectory, MARKER_FILE_NAME), '');
   await createDatabaseIfMissing(databaseUrl);
-  await runAdministrativeStatement(
-    databaseUrl,
-    `COMMENT ON DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}
-     IS ${pg.escapeLiteral(DATABASE_MARKER)}`,
-  );
+  await markAsDevData(location);
 }

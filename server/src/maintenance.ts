@@ -4,8 +4,9 @@ import { deleteExpiredEmailCodes } from './auth/queries.js';
 import { deleteStaleBundles } from './bundles/storage.js';
 import type { ServiceContext } from './context.js';
 import { deleteExpiredRateLimits } from './http/rateLimit.js';
-import { deleteUnattachedMedia } from './media/cleanup.js';
+import { deleteRejectedProposalMedia, deleteUnattachedMedia } from './media/cleanup.js';
 import { deleteOrphanedMediaFiles } from './media/orphans.js';
+import { stripStoredMedia } from './media/stripStoredMedia.js';
 import { getTemporaryDirectory, listDirectory, removePathIfAbandoned } from './storage/files.js';
 import { scheduleTourRouteRefresh } from './tours/routeRefresh.js';
 import { deleteExpiredSessions } from './users/sessions.js';
@@ -25,11 +26,13 @@ const TASKS: Record<string, (context: ServiceContext) => Promise<unknown>> = {
   deleteExpiredEmailCodes: ({ pool }) => deleteExpiredEmailCodes(pool),
   deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
   deleteAbandonedTemporaryFiles,
+  deleteRejectedProposalMedia,
   deleteUnattachedMedia,
   deleteOrphanedMediaFiles,
   // Covers an upgrade, a command's edits, and a process that exited before it had finished.
   refreshStaleTourRoutes: async (context) => scheduleTourRouteRefresh(context),
   deleteStaleBundles,
+  stripStoredMedia,
 };
 
 export async function runMaintenance(context: ServiceContext): Promise<void> {

@@ -12,6 +12,7 @@ import {
   runInTransaction,
 } from '../database/queries.js';
 import { deleteRateLimits } from '../http/rateLimit.js';
+import { purgeRejectedProposalMedia } from '../media/cleanup.js';
 import { assertNotLastEditor } from '../users/lastEditor.js';
 
 /** Returns the IDs of the deleted tours, or null when `email` has no account. */
@@ -42,18 +43,21 @@ async function deleteAccountRows(
   return tourIds;
 }
 
-/** The account is already gone, so a failure here is left to `deleteStaleBundles`. */
-async function deleteBundles({ config, logger }: ServiceContext, tourIds: string[] | null) {
-  await deleteTourBundles(config.storageDirectory, tourIds ?? []).catch((error: unknown) => {
-    logger.error({ err: error }, 'Deleting the bundles of a deleted account failed');
-  });
+/** The account is already gone, so a failure here is left to the maintenance tasks. */
+async function deleteFiles(context: ServiceContext, tourIds: string[] | null) {
+  try {
+    await deleteTourBundles(context.config.storageDirectory, tourIds ?? []);
+    await purgeRejectedProposalMedia(context);
+  } catch (error) {
+    context.logger.error({ err: error }, 'Deleting the files of a deleted account failed');
+  }
 }
 
 export async function deleteAccount(context: ServiceContext, email: string): Promise<void> {
   const tourIds = await runInTransaction(context.pool, (transaction) =>
     deleteAccountRows(transaction, email),
   );
-  await deleteBundles(context, tourIds);
+  await deleteFiles(context, tourIds);
 }
 
 /** Returns false when the code is right but the address has no account. */
@@ -64,6 +68,6 @@ export async function deleteAccountByCode(
   const tourIds = await redeemEmailCode(context.pool, attempt, 'deletion', (transaction) =>
     deleteAccountRows(transaction, attempt.email),
   );
-  await deleteBundles(context, tourIds);
+  await deleteFiles(context, tourIds);
   return tourIds !== null;
 }

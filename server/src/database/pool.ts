@@ -17,11 +17,9 @@ export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
   return { connectionString: url.href, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS };
 }
 
-async function prepareConnection(client: pg.ClientBase): Promise<void> {
-  // The pool listens to idle connections only. The running or next query rejects with the cause.
-  client.on('error', () => undefined);
-  // pg parses timestamps in no other style, and the server, database or role may set one.
-  await client.query('SET DateStyle = ISO');
+/** pg parses timestamps in no other style, and the server, database or role may set one. */
+function setIsoDateStyle(client: pg.PoolClient, done: (error?: Error) => void): void {
+  client.query('SET DateStyle = ISO').then(() => done(), done);
 }
 
 /** Rows carry `bigint` as a number and `timestamptz` as an ISO 8601 string, as responses do. */
@@ -38,9 +36,11 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     types,
-    onConnect: prepareConnection,
+    verify: setIsoDateStyle,
   });
-  // Without a listener, a database restart would end the process.
+  // Without these listeners a database restart would end the process. The first covers idle
+  // connections; on a checked-out one, the running or next query rejects with the cause.
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection failed'));
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
 }

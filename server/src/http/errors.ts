@@ -51,6 +51,7 @@ export const errorDetailsSchema = z
     fields: z.array(z.object({ field: z.string(), message: z.string() })),
     limit: z.number().describe('The limit that the request exceeded.'),
     durationMin: z.int().describe('The duration of a curated tour that is out of range.'),
+    codec: z.string().describe('The codec for which a recording was refused.'),
     currentRevision: z.int(),
     placeIds: z.array(z.uuid()),
     retryAfterSec: z.int(),

@@ -1,10 +1,10 @@
 import { stat } from 'node:fs/promises';
 
 import { fileTypeFromFile } from 'file-type';
-import { parseFile } from 'music-metadata';
 
 import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
+import { inspectRecording } from './recordings.js';
 import type { MediaKind } from './schemas.js';
 
 export const MAX_BYTES_BY_KIND: Record<MediaKind, number> = {
@@ -16,8 +16,10 @@ export const MAX_BYTES_BY_KIND: Record<MediaKind, number> = {
 const FORMAT_NAMES_BY_KIND: Record<MediaKind, string> = {
   image: 'JPEG, PNG',
   audio: 'MP3, M4A',
-  video: 'MP4',
+  video: 'MP4, MOV',
 };
+
+const RECORDING_EXTENSIONS = ['mp3', 'm4a', 'm4b', 'mp4', 'm4v', 'mov', '3gp', '3g2'];
 
 interface MediaFormat {
   kind: MediaKind;
@@ -26,25 +28,23 @@ interface MediaFormat {
   durationSec: number | null;
 }
 
-async function detectFormat(filePath: string): Promise<MediaFormat | null> {
-  const extension = (await fileTypeFromFile(filePath))?.ext ?? '';
+async function detectFormat(
+  filePath: string,
+  allowedKinds: MediaKind[],
+): Promise<MediaFormat | null> {
+  // The parser throws on truncated content.
+  const extension = (await fileTypeFromFile(filePath).catch(() => null))?.ext ?? '';
   if (['jpg', 'png'].includes(extension))
     return { kind: 'image', extension: 'jpg', durationSec: null };
-  if (!['mp3', 'm4a', 'mp4', 'm4v'].includes(extension)) return null;
-
-  const { format } = await parseFile(filePath, { duration: true, skipCovers: true });
-  const durationSec = format.duration ? Math.max(1, Math.round(format.duration)) : null;
-  // The tracks decide, since recorders write audio under MP4's general brands.
-  if (format.hasVideo) return { kind: 'video', extension: 'mp4', durationSec };
-  if (durationSec === null) return null;
-  return { kind: 'audio', extension: extension === 'mp3' ? 'mp3' : 'm4a', durationSec };
+  const allowsRecording = allowedKinds.some((kind) => kind !== 'image');
+  if (!allowsRecording || !RECORDING_EXTENSIONS.includes(extension)) return null;
+  return inspectRecording(filePath);
 }
 
 /** Detects the format by content. Throws unless it is in `allowedKinds` and within its size limit. */
 export async function inspectMediaFile(filePath: string, allowedKinds: MediaKind[]) {
   const { size: byteCount } = await stat(filePath);
-  // Both parsers throw on damaged content.
-  const format = await detectFormat(filePath).catch(() => null);
+  const format = await detectFormat(filePath, allowedKinds);
   if (!format || !allowedKinds.includes(format.kind)) {
     const formatNames = allowedKinds.map((kind) => FORMAT_NAMES_BY_KIND[kind]).join(', ');
     throw new ApiError('unsupported_media_type', `The file must be one of: ${formatNames}`);
@@ -53,5 +53,5 @@ export async function inspectMediaFile(filePath: string, allowedKinds: MediaKind
   if (byteCount > limit) {
     throw new ApiError('payload_too_large', `The ${format.kind} exceeds ${limit} bytes`, { limit });
   }
-  return { ...format, byteCount };
+  return format;
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { copyFile, writeFile } from 'node:fs/promises';
+import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { writeFileAtomically } from '../storage/files.js';
 import { renderImageVariants } from './images.js';
 import { inspectMediaFile } from './inspect.js';
+import { remuxRecording } from './recordings.js';
 import type { MediaKind } from './schemas.js';
 
 interface MediaFile {
@@ -41,7 +42,8 @@ export async function prepareMedia(
   if (format.kind !== 'image') {
     return {
       ...format,
-      files: [createFile((temporaryPath) => copyFile(sourcePath, temporaryPath))],
+      byteCount: (await stat(sourcePath)).size,
+      files: [createFile((temporaryPath) => remuxRecording(sourcePath, temporaryPath, extension))],
     };
   }
   const { image, thumbnail, width, height } = await renderImageVariants(sourcePath);
@@ -51,9 +53,16 @@ export async function prepareMedia(
   return { ...format, files, byteCount: image.length + thumbnail.length, width, height };
 }
 
-export async function storeMediaFiles(storageDirectory: string, files: MediaFile[]): Promise<void> {
+/** Returns the size of all `files` together, in bytes. */
+export async function storeMediaFiles(
+  storageDirectory: string,
+  files: MediaFile[],
+): Promise<number> {
+  let byteCount = 0;
   for (const { name, write } of files) {
     const destinationPath = path.join(getMediaDirectory(storageDirectory), name);
     await writeFileAtomically(storageDirectory, destinationPath, write);
+    byteCount += (await stat(destinationPath)).size;
   }
+  return byteCount;
 }
