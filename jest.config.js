@@ -20,6 +20,8 @@ const createProject = (platform, testMatch) => ({
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // p-queue starts its next task in a microtask, which must not wait for a fake clock.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
   resolver: 'react-native-worklets/jest/resolver',
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),

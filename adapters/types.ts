@@ -124,9 +124,15 @@ export interface PickedFile {
   sizeBytes: number;
 }
 
+export interface PickedImage {
+  name: string;
+  /** Returns a JPEG or PNG file, and rejects when the original cannot be decoded. */
+  convert(): Promise<PickedFile>;
+}
+
 export interface PickerAdapter {
-  /** Returns JPEG or PNG files, or an empty array when the user cancels. */
-  pickImages(maxCount: number): Promise<PickedFile[]>;
+  /** Empty when the user cancels. Some Android pickers return more than `maxCount`. */
+  pickImages(maxCount: number): Promise<PickedImage[]>;
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
 }
 

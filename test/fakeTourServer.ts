@@ -76,19 +76,27 @@ export function createFakeTourServer(initialTours: AuthoredTour[] = []) {
     return [200, tour];
   }
 
+  function publishTour(
+    id: string,
+    { isListed, revision }: Schemas['PublishInput'] & { revision: number },
+  ): [number, unknown] {
+    if (tours.get(id)?.revision !== revision) return [409, createErrorBody('revision_conflict')];
+    return [200, updateTour(id, { ...PUBLISHED_FIELDS, isListed })];
+  }
+
   function mockApi(api: MockAdapter): void {
     api.onGet('/me/tours').reply(() => [200, [...tours.values()]]);
-    api.onGet(/^\/me\/tours\/.+/).reply(({ url }) => [200, tours.get(getTourId(url))]);
+    api.onGet(/^\/me\/tours\/.+/).reply(({ url }) => {
+      const tour = tours.get(getTourId(url));
+      return tour ? [200, tour] : [404, createErrorBody('tour_not_found')];
+    });
     api.onPut(/^\/tours\//).reply(({ url, data }) => {
       const response = saveTour(getTourId(url), JSON.parse(data));
       return state.losesResponses ? [504, 'Gateway Timeout'] : response;
     });
     api
       .onPost(/\/publish$/)
-      .reply(({ url, data }) => [
-        200,
-        updateTour(getTourId(url), { ...PUBLISHED_FIELDS, ...JSON.parse(data) }),
-      ]);
+      .reply(({ url, data }) => publishTour(getTourId(url), JSON.parse(data)));
     api
       .onPost(/\/unpublish$/)
       .reply(({ url }) => [200, updateTour(getTourId(url), { status: 'draft' })]);

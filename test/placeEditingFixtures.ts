@@ -1,4 +1,4 @@
-import type { PickedFile } from '@/adapters/types';
+import type { PickedFile, PickedImage } from '@/adapters/types';
 import type { EditablePlace, Proposal } from '@/types/placeEditing';
 
 import { createPlace, PAULSKIRCHE } from './fixtures';
@@ -44,4 +44,8 @@ export function createPickedFile(name: string, overrides: Partial<PickedFile> = 
     sizeBytes: 1000,
     ...overrides,
   };
+}
+
+export function createPickedImage(name: string, overrides: Partial<PickedFile> = {}): PickedImage {
+  return { name, convert: async () => createPickedFile(name, overrides) };
 }

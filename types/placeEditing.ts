@@ -2,6 +2,7 @@ import type { Schemas } from './api';
 import type { MediaItem, TranslatedText } from './forms';
 import type { Coordinate } from './geo';
 import type { Language } from './language';
+import type { SaveAttempt, StoredVersion } from './saving';
 
 export type EditablePlace = Schemas['EditablePlace'];
 export type PlaceStatus = Schemas['PlaceStatus'];
@@ -29,15 +30,14 @@ export interface PlaceFormValues {
 }
 
 /** A place as the server holds it. A new one has revision 0 and no status. */
-export interface PlaceVersion {
+export interface PlaceVersion extends StoredVersion<PlaceFormValues> {
   placeId: string;
-  revision: number;
-  lastMutationId: string | null;
   status: PlaceStatus | null;
   rejectReason: string | null;
   isGeocoded: boolean;
   tourCount: number;
-  values: PlaceFormValues;
+  /** True when an editor has translated the proposal, which fixes its language. */
+  isTranslated?: boolean;
 }
 
 export interface PlaceDraft {
@@ -46,8 +46,7 @@ export interface PlaceDraft {
   values: PlaceFormValues;
   /** The media IDs of the files uploaded so far, by `MediaItem.key`. */
   uploadedIds: Record<string, string>;
-  /** The latest save that was sent. The server may have applied it even if no answer arrived. */
-  lastAttempt: { mutationId: string; revision: number; contentJson: string } | null;
+  lastAttempt: SaveAttempt | null;
 }
 
 export interface TopicOption {

@@ -38,10 +38,10 @@ export const pickerAdapter: PickerAdapter = {
       selectionLimit: maxCount,
       orderedSelection: true,
     });
-    const files: PickedFile[] = [];
-    // Sequential, to hold one decoded bitmap at a time. Some Android pickers ignore selectionLimit.
-    for (const asset of (assets ?? []).slice(0, maxCount)) files.push(await convertImage(asset));
-    return files;
+    return (assets ?? []).map((asset) => ({
+      name: asset.fileName ?? new File(asset.uri).name,
+      convert: () => convertImage(asset),
+    }));
   },
 
   async pickDocument(mimeTypes) {

@@ -1,63 +1,77 @@
 import type { Href } from 'expo-router';
-import { useEffect, type PropsWithChildren } from 'react';
-import { FormProvider, useForm, type DefaultValues } from 'react-hook-form';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { FormProvider, useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { ConflictSheet, type MergeRules } from '@/components/forms/ConflictSheet';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesGuard } from '@/components/ui/DiscardChangesGuard';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useRevisionedSave, type SaveValues } from '@/hooks/admin/useRevisionedSave';
+import { useRevisionedSave, type RecordEndpoint } from '@/hooks/admin/useRevisionedSave';
+import { useFormSubmit } from '@/hooks/forms/useFormSubmit';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
-
-import { ConflictSheet } from './ConflictSheet';
+import type { StoredVersion } from '@/types/saving';
 
 interface EditorFormProps<Values> extends PropsWithChildren {
   title: string;
   fallbackHref: Href;
-  /** What the server holds now. The form starts from it, and loads it again only on request. */
-  storedValues: Values & DefaultValues<Values>;
-  saveValues: SaveValues<Values>;
+  /** The form starts from it, and ignores later values. */
+  storedVersion: StoredVersion<Values>;
+  endpoint: RecordEndpoint<Values>;
+  mergeRules: MergeRules<Values>;
   /** Returns the message for an error code that is specific to this form. */
   describeError?(error: unknown): string | undefined;
 }
 
 /** A form for one record with a revision: saves it, resolves conflicts and closes afterwards. */
-export function EditorForm<Values extends { revision: number }>({
+export function EditorForm<Values extends FieldValues>({
   title,
   fallbackHref,
-  storedValues,
-  saveValues,
+  storedVersion,
+  endpoint,
+  mergeRules,
   describeError,
   children,
 }: EditorFormProps<Values>) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const goBack = useGoBack(fallbackHref);
-  const form = useForm<Values>({ defaultValues: storedValues });
+  const [base, setBase] = useState(storedVersion);
+  const form = useForm<Values>({ defaultValues: base.values as DefaultValues<Values> });
   const { isDirty, errors } = form.formState;
-  const { mutate, reset, error, isPending, isSuccess, conflictingRevision } =
-    useRevisionedSave(saveValues);
+  const {
+    mutate,
+    reset,
+    error,
+    isPending,
+    data: result,
+  } = useRevisionedSave(endpoint, base.revision);
+  const isSaved = result?.hasConflict === false;
 
   // An effect, because the guard lets the screen close only after it has rendered the success.
   useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess, goBack]);
+    if (isSaved) goBack();
+  }, [isSaved, goBack]);
 
-  function saveRecord(values: Values): void {
-    mutate(values, { onSuccess: () => toast.success(t('admin.form.saved')) });
-  }
+  const { submitForm, isWaitingForMedia } = useFormSubmit(form, (values) =>
+    mutate(values, {
+      onSuccess: ({ hasConflict }) => hasConflict || toast.success(t('admin.form.saved')),
+    }),
+  );
 
-  function loadStoredValues(): void {
-    form.reset(storedValues);
+  function restartFrom(version: StoredVersion<Values>, values: Values): void {
+    setBase(version);
+    form.reset(version.values);
+    form.reset(values, { keepDefaultValues: true });
     reset();
   }
 
   function getFooterError(): string | null {
     if (Object.keys(errors).length > 0) return t('admin.form.invalid');
-    if (!error || conflictingRevision !== undefined) return null;
+    if (!error) return null;
     return describeError?.(error) ?? getErrorMessage(error);
   }
 
@@ -65,8 +79,8 @@ export function EditorForm<Values extends { revision: number }>({
     <FormFooter error={getFooterError()}>
       <Button
         label={t('common.save')}
-        isLoading={isPending || isSuccess}
-        onPress={() => void form.handleSubmit(saveRecord)()}
+        isLoading={isPending || isSaved || isWaitingForMedia}
+        onPress={() => void submitForm()}
       />
     </FormFooter>
   );
@@ -76,14 +90,16 @@ export function EditorForm<Values extends { revision: number }>({
       <FormScreen title={title} backKind="close" fallbackHref={fallbackHref} footer={footer}>
         {children}
       </FormScreen>
-      <DiscardChangesGuard isDirty={isDirty && !isSuccess} />
-      <ConflictSheet
-        isVisible={conflictingRevision !== undefined}
-        isFetchingStored={storedValues.revision < (conflictingRevision ?? 0)}
-        onLoadStored={loadStoredValues}
-        onOverwrite={() => saveRecord({ ...form.getValues(), revision: conflictingRevision })}
-        onClose={reset}
-      />
+      <DiscardChangesGuard isDirty={isDirty && !isSaved} />
+      {result?.hasConflict && (
+        <ConflictSheet
+          versions={{ base: base.values, local: form.getValues(), remote: result.stored.values }}
+          rules={mergeRules}
+          onMerge={(values) => restartFrom(result.stored, values)}
+          onDiscard={() => restartFrom(result.stored, result.stored.values)}
+          onClose={reset}
+        />
+      )}
     </FormProvider>
   );
 }

@@ -41,13 +41,12 @@ export function MediaListField({
   const { t } = useTranslation();
   const { files } = useServices().adapters;
   const { fields, append, move, remove } = useFieldArray<Record<string, MediaItem[]>>({ name });
-  const { pickItems, pendingKind, error } = useMediaPicker(limits, directoryPath);
+  const { pickItems, pendingKind, errors } = useMediaPicker({
+    limits,
+    directoryPath,
+    onItemReady: (item) => append(item, { shouldFocus: false }),
+  });
   const freeCount = maxCount - fields.length;
-
-  async function addItems(kind: MediaItem['kind']): Promise<void> {
-    const items = await pickItems(kind, freeCount);
-    if (items.length > 0) append(items, { shouldFocus: false });
-  }
 
   function removeItem({ storedPath }: MediaItem, index: number): void {
     remove(index);
@@ -70,7 +69,7 @@ export function MediaListField({
           onRemove={() => removeItem(item, index)}
         />
       ))}
-      <FieldError message={error} />
+      <FieldError message={errors.join('\n')} />
       {freeCount > 0 &&
         kinds.map((kind) => (
           <Button
@@ -80,7 +79,7 @@ export function MediaListField({
             label={t(`forms.media.add.${kind}`)}
             isLoading={pendingKind === kind}
             disabled={pendingKind !== null}
-            onPress={() => void addItems(kind)}
+            onPress={() => pickItems(kind, freeCount)}
           />
         ))}
       {freeCount <= 0 && maxCount > 1 && (

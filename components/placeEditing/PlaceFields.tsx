@@ -23,6 +23,7 @@ interface PlaceFieldsProps {
   city: City;
   topics: TopicOption[];
   isGeocoded: boolean;
+  isTranslated?: boolean;
   directoryPath: string;
 }
 
@@ -31,6 +32,7 @@ export const PlaceFields = memo(function PlaceFields({
   city: { bounds, limits },
   topics,
   isGeocoded,
+  isTranslated,
   directoryPath,
 }: PlaceFieldsProps) {
   const { t } = useTranslation();
@@ -43,7 +45,8 @@ export const PlaceFields = memo(function PlaceFields({
   return (
     <>
       <Section title={t('placeEditing.sections.basics')}>
-        {language && <ProposalLanguageField language={language} />}
+        {isTranslated && <Notice message={t('placeEditing.languageFixed')} />}
+        {language && !isTranslated && <ProposalLanguageField language={language} />}
         <TranslatedTextField
           name="title"
           label={t('placeEditing.labels.title')}

@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -7,18 +7,23 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SPACING } from '@/config/theme';
-import { usePlaceVersionFetch } from '@/hooks/placeEditing/useEditablePlaces';
+import { useFormSubmit } from '@/hooks/forms/useFormSubmit';
 import { useHasPlaceDraft, usePlaceDraftHandle } from '@/hooks/placeEditing/usePlaceDraft';
 import { usePlaceForm } from '@/hooks/placeEditing/usePlaceForm';
 import { useSubmitErrorMessage } from '@/hooks/placeEditing/useSubmitErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
-import { hasErrorCode } from '@/services/api/ApiError';
 import type { City } from '@/types/api';
-import type { PlaceFormMode, PlaceVersion, TopicOption } from '@/types/placeEditing';
-import { mergeValues } from '@/utils/placeEditing/placeValues';
+import type {
+  PlaceFormMode,
+  PlaceFormValues,
+  PlaceVersion,
+  TopicOption,
+} from '@/types/placeEditing';
+import { mergePlaceValues } from '@/utils/placeEditing/placeValues';
+import { isBaseIncomplete } from '@/utils/placeEditing/placeVersions';
 
 import { DiscardDraftButton } from './DiscardDraftButton';
-import { MergeConflictSheet, type ConflictResolution } from './MergeConflictSheet';
+import { PlaceConflictSheet } from './PlaceConflictSheet';
 import { PlaceFields } from './PlaceFields';
 import { PlaceNotices } from './PlaceNotices';
 import { SubmitBar } from './SubmitBar';
@@ -54,38 +59,46 @@ export function PlaceForm({
   const goBack = useGoBack(header.fallbackHref);
   const getErrorMessage = useSubmitErrorMessage(city.limits);
   const draft = usePlaceDraftHandle(mode, placeId);
-  const fetchVersion = usePlaceVersionFetch(mode);
   const hasDraft = useHasPlaceDraft(mode, placeId);
   const { form, base, submission, upload, isLocked, isRestored } = usePlaceForm(
     mode,
     draft,
     latest,
   );
-  const hasConflict = hasErrorCode(submission.error, 'revision_conflict');
+  const conflictingVersion = submission.data?.hasConflict ? submission.data.stored : null;
 
-  const submitForm = form.handleSubmit((values) => {
+  const { submitForm, isWaitingForMedia } = useFormSubmit(form, (values) => {
     Keyboard.dismiss();
-    submission.mutate(values, { onSuccess: goBack });
+    submission.mutate(values, { onSuccess: ({ hasConflict }) => hasConflict || goBack() });
   });
+
+  function restartFrom(version: PlaceVersion, values: PlaceFormValues): void {
+    draft.save(version, values);
+    props.onRestart();
+  }
+
+  const completeDraft = useEffectEvent(() => {
+    const versions = { base: base.values, local: form.getValues(), remote: latest.values };
+    const { values, conflicts } = mergePlaceValues(versions);
+    // Saving brings up any conflict.
+    if (conflicts.length === 0) restartFrom(latest, values);
+  });
+  const isIncomplete = submission.isIdle && isBaseIncomplete(base, latest);
+  useEffect(() => {
+    if (isIncomplete) completeDraft();
+  }, [isIncomplete]);
 
   function discardDraft(): void {
     void draft.discard();
     props.onRestart();
   }
 
-  async function resolveConflict(resolution: ConflictResolution): Promise<void> {
-    const current = await fetchVersion(base.placeId);
-    if (resolution === 'discard') return discardDraft();
-    draft.save(current, mergeValues(base.values, form.getValues(), current.values));
-    props.onRestart();
-  }
-
   const footer = (
     <SubmitBar
       label={t(`placeEditing.actions.${selectSubmitKey(mode, latest)}`)}
-      isSending={isLocked}
+      isSending={isLocked || isWaitingForMedia}
       upload={upload}
-      errorMessage={submission.error && !hasConflict ? getErrorMessage(submission.error) : null}
+      errorMessage={submission.error && getErrorMessage(submission.error)}
       onPress={() => void submitForm()}
     />
   );
@@ -103,6 +116,7 @@ export function PlaceForm({
             city={city}
             topics={topics}
             isGeocoded={latest.isGeocoded}
+            isTranslated={latest.isTranslated}
             directoryPath={draft.directoryPath}
           />
           {props.children}
@@ -111,11 +125,19 @@ export function PlaceForm({
           {t(`placeEditing.draft.footnote.${mode}`)}
         </AppText>
       </FormScreen>
-      <MergeConflictSheet
-        isVisible={hasConflict}
-        onResolve={resolveConflict}
-        onClose={submission.reset}
-      />
+      {conflictingVersion && (
+        <PlaceConflictSheet
+          topics={topics}
+          versions={{
+            base: base.values,
+            local: form.getValues(),
+            remote: conflictingVersion.values,
+          }}
+          onMerge={(values) => restartFrom(conflictingVersion, values)}
+          onDiscard={discardDraft}
+          onClose={submission.reset}
+        />
+      )}
     </FormProvider>
   );
 }

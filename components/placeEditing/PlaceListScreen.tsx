@@ -21,6 +21,7 @@ import type { PlaceStatus } from '@/types/placeEditing';
 
 import { EditablePlaceRow } from './EditablePlaceRow';
 import { FilterChip } from './FilterChip';
+import { UnsentDraftList } from './UnsentDraftList';
 
 const DEBOUNCE_MS = 200;
 const STATUSES = ['published', 'archived', 'pending', 'rejected'] as const;
@@ -83,7 +84,12 @@ export function PlaceListScreen() {
       <QueryView
         query={query}
         shape="rows"
-        renderFrame={(state) => <ScrollContent>{state}</ScrollContent>}
+        renderFrame={(state) => (
+          <ScrollContent>
+            {query.isError && <UnsentDraftList mode="editor" />}
+            {state}
+          </ScrollContent>
+        )}
       >
         {(places) => (
           <FlashList

@@ -5,23 +5,9 @@ import { FormFooter } from '@/components/forms/FormFooter';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { usePlaceFieldLabels } from '@/hooks/placeEditing/usePlaceFieldLabels';
 import type { UploadProgress } from '@/services/placeEditing/sendDraft';
 import type { PlaceFormValues } from '@/types/placeEditing';
-
-const FIELD_NAMES = [
-  'title',
-  'topicId',
-  'category',
-  'periodStart',
-  'periodEnd',
-  'position',
-  'address',
-  'summary',
-  'body',
-  'media',
-  'credit',
-  'sourceUrl',
-] as const;
 
 interface SubmitBarProps {
   label: string;
@@ -35,8 +21,8 @@ interface SubmitBarProps {
 export function SubmitBar({ label, isSending, upload, errorMessage, onPress }: SubmitBarProps) {
   const { t } = useTranslation();
   const { errors, isSubmitted } = useFormState<PlaceFormValues>();
-  const invalidLabels = FIELD_NAMES.filter((name) => errors[name]).map((name) =>
-    t(`placeEditing.labels.${name}`),
+  const invalidLabels = Object.entries(usePlaceFieldLabels()).flatMap(([name, fieldLabel]) =>
+    name in errors ? fieldLabel : [],
   );
   const fileNumbers = upload && { number: upload.index + 1, total: upload.itemCount };
 

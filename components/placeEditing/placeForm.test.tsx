@@ -5,7 +5,12 @@ import { flushPromises } from '@/test/createTestServices';
 import type { FakeAdapters } from '@/test/fakeAdapters';
 import { CITY, CITY_CENTER, PAULSKIRCHE, REVOLUTION_TOPIC } from '@/test/fixtures';
 import { getMapProps } from '@/test/mapView';
-import { createEditablePlace, createPickedFile, createProposal } from '@/test/placeEditingFixtures';
+import {
+  createEditablePlace,
+  createPickedFile,
+  createPickedImage,
+  createProposal,
+} from '@/test/placeEditingFixtures';
 import { pressButton, typeText } from '@/test/renderApp';
 import { renderAsRole, renderSignedIn } from '@/test/renderSignedIn';
 import { listRequestBodies } from '@/test/requestBodies';
@@ -21,7 +26,11 @@ async function chooseOption(name: string): Promise<void> {
 
 async function renderProposalForm(path = '/proposals/new', adapters?: FakeAdapters) {
   const rejectedProposal = createProposal({ status: 'rejected', rejectReason: 'Name a source.' });
-  const translatedProposal = createProposal({ submittedLanguage: 'de', contentLanguage: 'en' });
+  const translatedProposal = createProposal({
+    id: 'proposal-2',
+    submittedLanguage: 'de',
+    contentLanguage: 'en',
+  });
   const mockApi = (api: MockAdapter) => {
     api.onGet('/me/proposals').reply(200, []).onPut().reply(200, {});
     api.onGet('/proposals/proposal-1').reply(200, rejectedProposal);
@@ -56,7 +65,7 @@ describe('a proposal', () => {
   test('is sent in the chosen language, with a pin and reordered pictures', async () => {
     const { adapters, api } = await renderProposalForm();
     adapters.pickers.pickImages.mockResolvedValue(
-      ['a.jpg', 'b.jpg'].map((name) => createPickedFile(name)),
+      ['a.jpg', 'b.jpg'].map((name) => createPickedImage(name)),
     );
     await typeText('Title', 'Steinernes Haus');
     await pressButton(/^Topic/);
@@ -103,8 +112,8 @@ describe('a proposal', () => {
   test('refuses a picture over the size limit, and keeps the others', async () => {
     const { adapters } = await renderProposalForm();
     adapters.pickers.pickImages.mockResolvedValue([
-      createPickedFile('huge.jpg', { sizeBytes: CITY.limits.imageMaxBytes + 1 }),
-      createPickedFile('small.jpg'),
+      createPickedImage('huge.jpg', { sizeBytes: CITY.limits.imageMaxBytes + 1 }),
+      createPickedImage('small.jpg'),
     ]);
 
     await pressButton('Add a picture');
@@ -117,7 +126,7 @@ describe('a proposal', () => {
 
   test('is restored with its pictures after a restart, and can be discarded', async () => {
     const { adapters } = await renderProposalForm();
-    adapters.pickers.pickImages.mockResolvedValue([createPickedFile('a.jpg')]);
+    adapters.pickers.pickImages.mockResolvedValue([createPickedImage('a.jpg')]);
     await typeText('Title', 'Steinernes Haus');
     await pressButton('Add a picture');
     screen.unmount();

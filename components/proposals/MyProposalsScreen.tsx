@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { UnsentDraftList } from '@/components/placeEditing/UnsentDraftList';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyList } from '@/components/ui/EmptyList';
@@ -46,7 +47,12 @@ export function MyProposalsScreen() {
       <QueryView
         query={query}
         shape="rows"
-        renderFrame={(state) => <ScrollContent hasFooter>{state}</ScrollContent>}
+        renderFrame={(state) => (
+          <ScrollContent hasFooter>
+            {query.isError && <UnsentDraftList mode="proposal" />}
+            {state}
+          </ScrollContent>
+        )}
       >
         {(proposals) => (
           <FlashList

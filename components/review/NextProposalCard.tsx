@@ -15,6 +15,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { Proposal } from '@/types/placeEditing';
 
 import { NearbyCountLabel } from './NearbyCountLabel';
+import { ProposerLabel } from './ProposerLabel';
 import { ReviewActions } from './ReviewActions';
 
 /** The oldest proposal, with what a decision needs. */
@@ -46,6 +47,7 @@ export function NextProposalCard({ proposal }: { proposal: Proposal }) {
         </Touchable>
         <PositionMap place={proposal} otherPlaces={proposal.nearbyPlaces} style={styles.map} />
         <View style={styles.decision}>
+          <ProposerLabel proposal={proposal} />
           <NearbyCountLabel placeCount={proposal.nearbyPlaces.length} />
           <ReviewActions proposal={proposal} />
         </View>

@@ -7,24 +7,21 @@ import { PlaceRow } from '@/components/places/PlaceRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconLabel } from '@/components/ui/IconLabel';
 import { Section } from '@/components/ui/Section';
-import { useProposedLabel } from '@/hooks/proposals/useProposedLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Proposal } from '@/types/placeEditing';
-import { joinLabels } from '@/utils/joinLabels';
 
 import { NearbyCountLabel } from './NearbyCountLabel';
+import { ProposerLabel } from './ProposerLabel';
 
 /** The proposer, the position and possible duplicates, shown below the visitor's view. */
 export function ReviewDetails({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDistance } = useFormatters();
-  const proposedLabel = useProposedLabel(proposal.submittedAt);
   return (
     <Section title={t('review.detailsTitle')}>
-      <IconLabel icon="person-outline" label={joinLabels(proposedLabel, proposal.proposerName)} />
+      <ProposerLabel proposal={proposal} />
       <Card isPadded={false}>
         <PositionMap place={proposal} otherPlaces={proposal.nearbyPlaces} style={styles.map} />
       </Card>

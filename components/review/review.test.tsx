@@ -1,11 +1,13 @@
 import type MockAdapter from 'axios-mock-adapter';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { flushPromises } from '@/test/createTestServices';
 import { KAISERSAAL } from '@/test/fixtures';
 import { createEditablePlace, createProposal } from '@/test/placeEditingFixtures';
 import { pressButton } from '@/test/renderApp';
 import { renderAsRole } from '@/test/renderSignedIn';
 import { listRequestBodies } from '@/test/requestBodies';
+import { tapButton } from '@/test/tap';
 import type { Proposal } from '@/types/placeEditing';
 
 const OLDEST = createProposal({ revision: 3, nearbyPlaces: [{ ...KAISERSAAL, distanceM: 20 }] });
@@ -35,6 +37,19 @@ describe('the review queue', () => {
     expect(await screen.findByText('1 proposal')).toBeOnTheScreen();
     expect(listRequestBodies(api.history.post)).toEqual([{ revision: 3 }]);
     expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  });
+
+  test('a double tap on Approve leaves the next proposal pending', async () => {
+    const { api } = await renderQueue();
+    api.onPost().reply(200, {});
+    mockQueue(api, [NEWEST]);
+    tapButton('Approve', { timestamp: 1000 });
+    await screen.findByText('1 proposal');
+
+    tapButton('Approve', { timestamp: 1200 });
+    await act(flushPromises);
+
+    expect(api.history.post.map(({ url }) => url)).toEqual(['/proposals/proposal-1/approve']);
   });
 
   test('blocks a rejection until it has a reason', async () => {

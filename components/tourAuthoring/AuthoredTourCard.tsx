@@ -18,7 +18,11 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { AuthoredTour, TourScope } from '@/types/tourAuthoring';
 import { toTourContent } from '@/utils/tourAuthoring/tourContent';
 import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
-import { countHiddenStops, selectOfflineFigures } from '@/utils/tourAuthoring/tourFigures';
+import {
+  countHiddenStops,
+  isTourUnreachable,
+  selectOfflineFigures,
+} from '@/utils/tourAuthoring/tourFigures';
 
 import { TourFiguresRow } from './TourFiguresRow';
 import { getEditorPath } from './tourPaths';
@@ -86,7 +90,11 @@ export function AuthoredTourCard({ id, scope, tour, draft }: TourListEntry & { s
           <IconLabel
             icon="eye-off-outline"
             color="danger"
-            label={t('tourAuthoring.list.warnings.hiddenStops', { count: hiddenStopCount })}
+            label={
+              isTourUnreachable(tour)
+                ? t('tourAuthoring.notices.unreachable')
+                : t('tourAuthoring.list.warnings.hiddenStops', { count: hiddenStopCount })
+            }
           />
         )}
         {saveState !== 'saved' && (

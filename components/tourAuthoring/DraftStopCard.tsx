@@ -74,7 +74,7 @@ export function DraftStopCard({
           {upload.isUploading && (
             <IconLabel icon="cloud-upload-outline" label={t('tourAuthoring.audio.uploading')} />
           )}
-          {upload.error && (
+          {upload.hasFailed && (
             <IconLabel
               icon="alert-circle-outline"
               color="danger"

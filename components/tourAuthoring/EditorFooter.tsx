@@ -1,18 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { useHasPendingRecording } from '@/hooks/tourAuthoring/useAudioUpload';
 import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourErrorMessage } from '@/hooks/tourAuthoring/useTourErrorMessage';
-import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
+import { useTourSave } from '@/hooks/tourAuthoring/useTourSave';
 import { toApiError } from '@/services/tourAuthoring/draftError';
-import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
 import { countHiddenStops, type TourFigures } from '@/utils/tourAuthoring/tourFigures';
 import { findTourProblem, type TourAction } from '@/utils/tourAuthoring/validateTour';
 
@@ -27,24 +25,16 @@ interface EditorFooterProps {
 export function EditorFooter({ editedTour, figures, onInvalidFields }: EditorFooterProps) {
   const { t } = useTranslation();
   const { getErrorMessage } = useTourErrorMessage();
-  const workspace = useTourWorkspace();
   const { id, content, draft, tour } = editedTour;
   const { limits } = editedTour.city;
   const [blockedAction, setBlockedAction] = useState<TourAction | null>(null);
   const [isPublishing, setIsPublishing] = useState(false);
+  const save = useTourSave();
+  const hasPendingRecording = useHasPendingRecording(content.stops);
   const findProblem = (action: TourAction) =>
-    findTourProblem(action, content, countHiddenStops(figures), limits);
-
-  const save = useMutation({
-    mutationFn: () => workspace.saveDraft(id),
-    onSuccess: () => toast.success(t('tourAuthoring.saved')),
-    onError() {
-      // A save error shows below, and a conflict replaces the editor.
-      const { findDraft, findTour } = workspace.store;
-      if (getSaveState(findDraft(id), findTour(id)) === 'queued')
-        toast.info(t('tourAuthoring.savedOnDevice'));
-    },
-  });
+    action !== 'save-draft' && hasPendingRecording
+      ? 'recordingPending'
+      : findTourProblem(action, content, countHiddenStops(figures), limits);
 
   function startAction(action: TourAction): void {
     Keyboard.dismiss();
@@ -53,7 +43,7 @@ export function EditorFooter({ editedTour, figures, onInvalidFields }: EditorFoo
     if (problem === 'invalidFields') onInvalidFields();
     if (problem) return;
     if (action === 'publish') setIsPublishing(true);
-    else save.mutate();
+    else save.mutate(editedTour);
   }
 
   function getFooterError(): string | null {

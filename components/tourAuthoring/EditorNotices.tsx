@@ -5,7 +5,11 @@ import { useStore } from 'zustand';
 import { Notice } from '@/components/ui/Notice';
 import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
-import { countHiddenStops, type TourFigures } from '@/utils/tourAuthoring/tourFigures';
+import {
+  countHiddenStops,
+  isTourUnreachable,
+  type TourFigures,
+} from '@/utils/tourAuthoring/tourFigures';
 
 import { getEditorPath } from './tourPaths';
 
@@ -21,6 +25,7 @@ export function EditorNotices({
   const workspace = useTourWorkspace();
   const hasStorageError = useStore(workspace.store, (state) => state.hasStorageError);
   const hiddenStopCount = countHiddenStops(figures);
+  const isUnreachable = isTourUnreachable(tour);
 
   return (
     <>
@@ -42,7 +47,8 @@ export function EditorNotices({
           message={tour.takedownReason}
         />
       ) : null}
-      {hiddenStopCount > 0 && (
+      {isUnreachable && <Notice tone="error" message={t('tourAuthoring.notices.unreachable')} />}
+      {hiddenStopCount > 0 && !isUnreachable && (
         <Notice
           tone="warning"
           message={t('tourAuthoring.notices.hiddenStops', { count: hiddenStopCount })}

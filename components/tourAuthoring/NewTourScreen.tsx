@@ -29,7 +29,10 @@ function DraftCreator({ scope, sourceTour }: { scope: TourScope; sourceTour?: To
     const content = sourceTour
       ? copyPublishedTour(sourceTour, () => system.createUuid())
       : createEmptyContent(language);
-    const tourId = workspace.createDraft({ scope, content, isValid: sourceTour !== undefined });
+    const tourId = workspace.createDraft(
+      { scope, content, isValid: sourceTour !== undefined },
+      content,
+    );
     router.replace(getEditorPath(scope, tourId));
   }, [isHydrated, isFocused, language, scope, sourceTour, system, workspace]);
 

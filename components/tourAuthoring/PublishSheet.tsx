@@ -18,16 +18,20 @@ export function PublishSheet({ editedTour, onClose }: { editedTour: EditedTour; 
   const workspace = useTourWorkspace();
   const { id, scope, tour } = editedTour;
   const isCurated = scope === 'curated';
-  // Fixed on opening: the tour's status changes while the sheet is still visible.
-  const [wasPublished] = useState(tour?.status === 'published');
+  // Fixed on opening: a refresh may change the tour behind the sheet.
+  const [shownTour] = useState(tour);
+  const wasPublished = shownTour?.status === 'published';
   const [isListed, setIsListed] = useState(wasPublished ? tour?.isListed : undefined);
   const [isChoiceMissing, setIsChoiceMissing] = useState(false);
 
   const publish = useMutation({
-    mutationFn: () =>
-      workspace.publishTour(editedTour, isListed === undefined ? undefined : { isListed }),
-    // The sign-in prompt lies under this modal.
-    onError: (error) => hasErrorCode(error, 'unauthenticated') && onClose(),
+    mutationFn: () => workspace.publishTour(editedTour, shownTour, isListed),
+    onError(error) {
+      if (hasErrorCode(error, 'revision_conflict'))
+        toast.warning(t('tourAuthoring.publish.outdated'));
+      // The sign-in prompt and the tour's newer version lie under this modal.
+      if (hasErrorCode(error, 'unauthenticated', 'revision_conflict')) onClose();
+    },
   });
 
   function showResult(): void {

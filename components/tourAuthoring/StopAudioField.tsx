@@ -19,19 +19,20 @@ import type { Media } from '@/types/api';
 import type { Language } from '@/types/language';
 
 interface StopAudioFieldProps {
+  tourId: string;
   stopId: string;
   audio: Media | null;
   title: string;
   language: Language;
   maxBytes: number;
-  onChange(audio: Media | null): void;
+  onRemove(): void;
 }
 
 function AudioPreview({
   audio,
   title,
   language,
-  onChange,
+  onRemove,
 }: StopAudioFieldProps & { audio: Media }) {
   const { t } = useTranslation();
   const { resolveUrl } = useServices();
@@ -65,7 +66,7 @@ function AudioPreview({
         icon="trash-outline"
         color="danger"
         label={t('tourAuthoring.audio.remove')}
-        onPress={() => onChange(null)}
+        onPress={onRemove}
       />
     </Card>
   );
@@ -73,19 +74,19 @@ function AudioPreview({
 
 export function StopAudioField(props: StopAudioFieldProps) {
   const { t } = useTranslation();
-  const { stopId, audio, maxBytes, onChange } = props;
+  const { tourId, stopId, audio, maxBytes } = props;
   const getErrorMessage = useErrorMessage();
-  const upload = useAudioUpload(stopId, maxBytes, onChange);
+  const upload = useAudioUpload(tourId, stopId, maxBytes);
   const megabytes = maxBytes / BYTES_PER_MB;
   const error = hasErrorCode(upload.error, 'payload_too_large', 'unsupported_media_type')
     ? t('tourAuthoring.audio.refused', { megabytes })
-    : upload.error && getErrorMessage(upload.error);
+    : getErrorMessage(upload.error);
 
   return (
     <Field
       label={t('tourAuthoring.audio.label')}
       hint={t('tourAuthoring.audio.hint', { megabytes })}
-      error={error}
+      error={upload.hasFailed ? error : null}
     >
       {audio && <AudioPreview {...props} audio={audio} />}
       <Button
@@ -95,8 +96,15 @@ export function StopAudioField(props: StopAudioFieldProps) {
         isLoading={upload.isUploading}
         onPress={upload.startUpload}
       />
-      {upload.progress !== null && (
+      {upload.progress !== undefined && (
         <ProgressBar label={t('tourAuthoring.audio.uploading')} progress={upload.progress} />
+      )}
+      {(upload.hasFailed || upload.isUploading) && (
+        <Button
+          variant="text"
+          label={t('tourAuthoring.audio.discardUpload')}
+          onPress={upload.discardUpload}
+        />
       )}
     </Field>
   );

@@ -42,12 +42,13 @@ export function StopSheet({ editedTour, stop, edits, onClose }: StopSheetProps) 
       {editedTour.scope === 'curated' && (
         <>
           <StopAudioField
+            tourId={editedTour.id}
             stopId={stop.id}
             audio={stop.audio}
             title={title}
             language={editedTour.content.language}
             maxBytes={limits.audioMaxBytes}
-            onChange={(audio) => edits.updateStop(stop.id, { audio })}
+            onRemove={() => edits.updateStop(stop.id, { audio: null })}
           />
           <LongTextField
             label={t('tourAuthoring.stop.transcript')}

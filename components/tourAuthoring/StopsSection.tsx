@@ -13,6 +13,7 @@ import { SPACING } from '@/config/theme';
 import type { EditedTour, TourEdits } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourErrorMessage } from '@/hooks/tourAuthoring/useTourErrorMessage';
 import type { SearchHit } from '@/types/api';
+import type { StopPlace } from '@/utils/tourAuthoring/tourContent';
 import type { TourFigures } from '@/utils/tourAuthoring/tourFigures';
 import { findMissedDurationLimit } from '@/utils/tourAuthoring/validateTour';
 
@@ -42,13 +43,24 @@ export function StopsSection({
   const { limits } = editedTour.city;
   const [openStopId, setOpenStopId] = useState<string | null>(null);
   const [isSearching, setIsSearching] = useState(false);
+  const [repeatedPlace, setRepeatedPlace] = useState<StopPlace | null>(null);
+  const repeatedIndex = stops.findIndex(({ placeId }) => placeId === repeatedPlace?.id);
   const openStop = stops.find((stop) => stop.id === openStopId);
   const hasDurationRule = scope === 'curated' && stops.length >= limits.tourMinStops;
   const missedLimit = hasDurationRule ? findMissedDurationLimit(figures.durationMin, limits) : null;
 
   function addSearchHit(hit: SearchHit): void {
     setIsSearching(false);
-    if (hit.placeId) edits.addStop({ ...hit, id: hit.placeId });
+    if (!hit.placeId) return;
+    const place = { ...hit, id: hit.placeId };
+    const isRepeated = stops.some(({ placeId }) => placeId === place.id);
+    setRepeatedPlace(isRepeated ? place : null);
+    if (!isRepeated) edits.addStop(place);
+  }
+
+  function addRepeatedPlace(place: StopPlace): void {
+    setRepeatedPlace(null);
+    edits.addStop(place);
   }
 
   return (
@@ -72,6 +84,19 @@ export function StopsSection({
           scrollRef={scrollRef}
           onOpen={setOpenStopId}
           onMove={edits.moveStop}
+        />
+      )}
+      {repeatedPlace && repeatedIndex !== -1 && (
+        <Notice
+          tone="warning"
+          message={t('tourAuthoring.stops.repeated', {
+            title: repeatedPlace.title,
+            number: repeatedIndex + 1,
+          })}
+          action={{
+            label: t('tourAuthoring.picker.addAgain'),
+            onPress: () => addRepeatedPlace(repeatedPlace),
+          }}
         />
       )}
       {stops.length < limits.tourMaxStops ? (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { Notice } from '@/components/ui/Notice';
 import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourErrorMessage } from '@/hooks/tourAuthoring/useTourErrorMessage';
 import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
@@ -49,7 +50,11 @@ function ActionSheet({ action, editedTour, onClose }: ActionSheetProps) {
       error={mutation.error && getErrorMessage(mutation.error)}
       onConfirm={() => mutation.mutate()}
       onClose={onClose}
-    />
+    >
+      {action === 'unpublish' && editedTour.draft && hasLocalChanges(editedTour.draft) && (
+        <Notice tone="warning" message={t('tourAuthoring.unpublish.savesChanges')} />
+      )}
+    </ConfirmSheet>
   );
 }
 

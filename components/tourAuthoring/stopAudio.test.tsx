@@ -1,12 +1,14 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 
 import { deferReply } from '@/test/deferReply';
 import { createAuthoredTour } from '@/test/fakeTourServer';
+import { createMedia } from '@/test/fixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
 import { createPickedFile } from '@/test/placeEditingFixtures';
 import { pressButton } from '@/test/renderApp';
 import { renderSignedIn } from '@/test/renderSignedIn';
+import { listRequestBodies } from '@/test/requestBodies';
 import { createUser } from '@/test/signedIn';
 
 const CURATED_TOUR = createAuthoredTour({ curated: true });
@@ -15,7 +17,7 @@ const RECORDING = createPickedFile('a.mp3', { mimeType: 'audio/mpeg' });
 // The mocked ScrollView has no native tag, which dragging needs for its automatic scrolling.
 jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
-/** Starts an upload and closes its sheet. Returns a function that makes the server refuse it. */
+/** Starts an upload and closes its sheet. */
 async function startUploadAndCloseSheet() {
   const { adapters, api } = await renderSignedIn(
     `/admin/tours/${CURATED_TOUR.id}`,
@@ -27,7 +29,10 @@ async function startUploadAndCloseSheet() {
   await pressButton(/Kaisersaal/);
   await pressButton('Add audio');
   await pressButton('Done');
-  return () => answerUpload(415, createErrorBody('unsupported_media_type'));
+  return {
+    adapters,
+    refuseUpload: () => answerUpload(415, createErrorBody('unsupported_media_type')),
+  };
 }
 
 test('a stop shows its running upload after its sheet has closed', async () => {
@@ -37,10 +42,56 @@ test('a stop shows its running upload after its sheet has closed', async () => {
 });
 
 test('an upload that fails after its sheet has closed marks the stop, which says why', async () => {
-  const refuseUpload = await startUploadAndCloseSheet();
+  const { refuseUpload } = await startUploadAndCloseSheet();
   await refuseUpload();
 
   await pressButton(/The audio could not be uploaded/);
 
   expect(screen.getByText(/Choose an MP3 or M4A file/)).toBeOnTheScreen();
+});
+
+test('a failed upload can be dismissed', async () => {
+  const { refuseUpload } = await startUploadAndCloseSheet();
+  await refuseUpload();
+  await pressButton(/The audio could not be uploaded/);
+
+  await pressButton('Discard this upload');
+
+  expect(screen.queryByRole('button', { name: /could not be uploaded/ })).toBeNull();
+});
+
+test('a tour is not published while a recording is uploading', async () => {
+  await startUploadAndCloseSheet();
+
+  await pressButton(/^Publish$/);
+
+  expect(screen.getByText(/A recording is not uploaded yet/)).toBeOnTheScreen();
+});
+
+describe('after a restart during an upload', () => {
+  async function restartDuringUpload() {
+    const { adapters } = await startUploadAndCloseSheet();
+    screen.unmount();
+    const environment = await renderSignedIn('/account', createUser('editor'), {
+      adapters,
+      mockApi(api) {
+        api.onPost('/media').reply(201, createMedia({ id: 'recording', kind: 'audio' }));
+        api.onPut().reply(200, { ...CURATED_TOUR, revision: 2 });
+      },
+    });
+    await waitFor(() => expect(environment.api.history.put).toHaveLength(1));
+    return environment;
+  }
+
+  test('the recording is uploaded and saved with its stop', async () => {
+    const { api } = await restartDuringUpload();
+
+    expect(listRequestBodies(api.history.put)[0].stops[0].audioMediaId).toBe('recording');
+  });
+
+  test('no copy of the recording remains', async () => {
+    const { adapters } = await restartDuringUpload();
+
+    expect(await adapters.files.listDirectory('recording-uploads')).toEqual([]);
+  });
 });

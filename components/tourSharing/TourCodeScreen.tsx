@@ -8,12 +8,14 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { Overline } from '@/components/ui/Overline';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { RADIUS, SPACING } from '@/config/theme';
 import { useTourSharing } from '@/hooks/tourSharing/useTourSharing';
 import type { AuthoredTour } from '@/types/tourAuthoring';
 import { joinLabels } from '@/utils/joinLabels';
+import { isTourUnreachable } from '@/utils/tourAuthoring/tourFigures';
 
 const MAX_QR_CODE_SIZE = 260;
 const QR_CODE_WIDTH_FRACTION = 0.56;
@@ -57,6 +59,9 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
           {tour.title}
         </AppText>
       </View>
+      {isTourUnreachable(tour) && (
+        <Notice tone="error" message={t('tourAuthoring.notices.unreachable')} />
+      )}
       <Card style={styles.card}>
         <AppText variant="secondary">{t('tourCode.label')}</AppText>
         <AppText

@@ -26,8 +26,10 @@ function toPickedFile(file: File): PickedFile {
 export const pickerAdapter: PickerAdapter = {
   async pickImages(maxCount) {
     const files = await chooseFiles('image/*', maxCount > 1);
-    const jpegFiles = await Promise.all(files.slice(0, maxCount).map(convertToJpeg));
-    return jpegFiles.map(toPickedFile);
+    return files.map((file) => ({
+      name: file.name,
+      convert: async () => toPickedFile(await convertToJpeg(file)),
+    }));
   },
   async pickDocument(mimeTypes) {
     const [file] = await chooseFiles(mimeTypes.join(','), false);

@@ -2,32 +2,38 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { hasErrorCode } from '@/services/api/ApiError';
+import { saveRevision } from '@/services/saving/saveRevision';
+import type { SaveAttempt, SaveMetadata, StoredVersion } from '@/types/saving';
 
 import { useContentInvalidation } from './useContentInvalidation';
 
-export type SaveValues<Values> = (values: Values, mutationId: string) => Promise<unknown>;
+export interface RecordEndpoint<Values> {
+  save(values: Values, metadata: SaveMetadata): Promise<unknown>;
+  fetchStored(): Promise<StoredVersion<Values>>;
+}
 
-/** Repeats the mutation ID while the values are the same, so that a retry is no conflict. */
-export function useRevisionedSave<Values>(saveValues: SaveValues<Values>) {
+/** `saveRevision` for a form that keeps no draft. */
+export function useRevisionedSave<Values>(endpoint: RecordEndpoint<Values>, baseRevision: number) {
   const { system } = useServices().adapters;
   const invalidateContent = useContentInvalidation();
-  const lastAttempt = useRef({ json: '', mutationId: '' });
+  const lastAttempt = useRef<SaveAttempt | null>(null);
 
-  const mutation = useMutation({
-    mutationFn(values: Values) {
-      const json = JSON.stringify(values);
-      if (json !== lastAttempt.current.json) {
-        lastAttempt.current = { json, mutationId: system.createUuid() };
-      }
-      return saveValues(values, lastAttempt.current.mutationId);
+  return useMutation({
+    mutationFn: (values: Values) =>
+      saveRevision({
+        content: values,
+        baseRevision,
+        lastAttempt: lastAttempt.current,
+        createUuid: () => system.createUuid(),
+        storeAttempt(attempt) {
+          lastAttempt.current = attempt;
+        },
+        send: (metadata) => endpoint.save(values, metadata),
+        fetchStored: endpoint.fetchStored,
+      }),
+    onSuccess() {
+      lastAttempt.current = null;
     },
-    // A failure may be a conflict, whose other version the form then offers.
     onSettled: invalidateContent,
   });
-
-  const conflictingRevision = hasErrorCode(mutation.error, 'revision_conflict')
-    ? mutation.error.details?.currentRevision
-    : undefined;
-  return { ...mutation, conflictingRevision };
 }

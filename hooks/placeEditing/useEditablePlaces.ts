@@ -16,7 +16,7 @@ import {
 } from '@/services/api/editablePlaces';
 import { PLACE_ENDPOINTS } from '@/services/placeEditing/placeEndpoints';
 import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
-import type { PlaceFormMode } from '@/types/placeEditing';
+import type { PlaceFormMode, PlaceVersion } from '@/types/placeEditing';
 import { toPlaceVersion } from '@/utils/placeEditing/placeVersions';
 
 const toVersionKey = (mode: PlaceFormMode, placeId: string | null) => [
@@ -50,14 +50,11 @@ export function usePlaceVersion(mode: PlaceFormMode, placeId: string | null) {
   });
 }
 
-/** Returns a function that reads the current version, and updates `usePlaceVersion` with it. */
-export function usePlaceVersionFetch(mode: PlaceFormMode) {
-  const { apiClient, queryClient } = useServices();
-  return async (placeId: string) => {
-    const version = await PLACE_ENDPOINTS[mode].fetchVersion(apiClient, placeId);
-    queryClient.setQueryData(toVersionKey(mode, placeId), version);
-    return version;
-  };
+/** Returns a function that updates `usePlaceVersion`. */
+export function usePlaceVersionUpdate(mode: PlaceFormMode) {
+  const { queryClient } = useServices();
+  return (version: PlaceVersion) =>
+    queryClient.setQueryData(toVersionKey(mode, version.placeId), version);
 }
 
 export function usePlaceArchiving(placeId: string) {

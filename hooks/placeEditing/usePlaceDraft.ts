@@ -22,6 +22,16 @@ export function useHasPlaceDraft(mode: PlaceFormMode, placeId: string | null): b
   return useStore(useServices().placeDrafts.store, ({ drafts }) => key in drafts);
 }
 
+export function usePlaceDrafts(mode: PlaceFormMode) {
+  const userId = useSession().user?.id ?? '';
+  const drafts = useStore(useServices().placeDrafts.store, (state) => state.drafts);
+  return Object.entries(drafts).flatMap(([key, draft]) =>
+    [null, draft.base.placeId]
+      .filter((placeId) => key === toDraftKey({ userId, mode, placeId }))
+      .map((placeId) => ({ placeId, draft })),
+  );
+}
+
 export function useHasDraftStorageError(): boolean {
   return useStore(useServices().placeDrafts.storageStatus, ({ hasError }) => hasError);
 }

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import type { PlaceDraftHandle } from '@/services/placeEditing/createPlaceDraftService';
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
-import { isEqualValue } from '@/utils/placeEditing/placeValues';
+import { isEqualValue } from '@/utils/saving/isEqualValue';
 
 import { usePlaceSubmission } from './usePlaceSubmission';
 
@@ -20,7 +20,7 @@ export function usePlaceForm(mode: PlaceFormMode, draft: PlaceDraftHandle, lates
   const base = latest.revision > initialBase.revision && hasSameContent ? latest : initialBase;
 
   const { submission, upload } = usePlaceSubmission(mode, draft, base);
-  const isLocked = submission.isPending || submission.isSuccess;
+  const isLocked = submission.isPending || submission.data?.hasConflict === false;
 
   useEffect(() => {
     if (isLocked) return;

@@ -1,13 +1,16 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
+import { useIsMounted } from '@/hooks/useIsMounted';
 import { hasErrorCode } from '@/services/api/ApiError';
 import type { PlaceDraftHandle } from '@/services/placeEditing/createPlaceDraftService';
 import type { UploadProgress } from '@/services/placeEditing/sendDraft';
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
+
+import { usePlaceVersionUpdate } from './useEditablePlaces';
 
 const toMutationKey = (draft: PlaceDraftHandle) => ['place-submission', draft.key];
 
@@ -19,27 +22,26 @@ export function usePlaceSubmission(
 ) {
   const { t } = useTranslation();
   const invalidateContent = useContentInvalidation();
+  const setLatestVersion = usePlaceVersionUpdate(mode);
   const [upload, setUpload] = useState<UploadProgress | null>(null);
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   const submission = useMutation({
     mutationKey: toMutationKey(draft),
     mutationFn: (values: PlaceFormValues) => draft.submit(base, values, setUpload),
-    onSuccess() {
+    onSuccess(result) {
+      if (result.hasConflict) {
+        setLatestVersion(result.stored);
+        if (!isMounted()) toast.error(t('placeEditing.sendFailed'));
+        return;
+      }
       toast.success(t(`placeEditing.done.${mode}`));
       invalidateContent();
     },
     onError(error) {
       // The list of proposals must show the approval, and then offers the draft as text.
       if (hasErrorCode(error, 'already_reviewed')) invalidateContent();
-      if (!isMounted.current) toast.error(t('placeEditing.sendFailed'));
+      if (!isMounted()) toast.error(t('placeEditing.sendFailed'));
     },
   });
   return { submission, upload };

@@ -1,60 +1,39 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
+import { useStore } from 'zustand';
 
 import { DOCUMENT_MIME_TYPES } from '@/config/media';
 import { useServices } from '@/context/ServicesContext';
-import { ApiError } from '@/services/api/ApiError';
-import { uploadMedia } from '@/services/api/media';
-import type { Media } from '@/types/api';
-
-const getMutationKey = (stopId: string) => ['stop-audio', stopId];
+import { useSession } from '@/hooks/account/useSession';
+import type { DraftStop } from '@/types/tourAuthoring';
 
 /** The stop's latest upload, which outlives the sheet that started it. */
 export function useAudioUploadState(stopId: string) {
-  const state = useMutationState({ filters: { mutationKey: getMutationKey(stopId) } }).at(-1);
-  return { isUploading: state?.status === 'pending', error: state?.error ?? null };
+  const { statusStore } = useServices().tourAuthoring.recordings;
+  const { progress, error } = useStore(statusStore, (statuses) => statuses[stopId]) ?? {};
+  return { progress, error, isUploading: progress !== undefined, hasFailed: error !== undefined };
 }
 
-/** Lets the user pick a recording. `onUploaded` is called even after the caller has unmounted. */
-export function useAudioUpload(
-  stopId: string,
-  maxBytes: number,
-  onUploaded: (audio: Media) => void,
-) {
+export function useHasPendingRecording(stops: DraftStop[]): boolean {
+  const { store } = useServices().tourAuthoring.recordings;
+  return useStore(store, ({ uploads }) => stops.some(({ id }) => id in uploads));
+}
+
+/** Lets the user pick a recording for the stop. */
+export function useAudioUpload(tourId: string, stopId: string, maxBytes: number) {
   const { t } = useTranslation();
-  const { adapters, apiClient } = useServices();
-  const [progress, setProgress] = useState(0);
+  const { adapters, tourAuthoring } = useServices();
+  const userId = useSession().user?.id ?? '';
 
   async function uploadAudio(): Promise<void> {
-    setProgress(0);
     const file = await adapters.pickers.pickDocument(DOCUMENT_MIME_TYPES.audio);
-    if (!file) return;
-    if (file.sizeBytes > maxBytes) {
-      const message = `sizeBytes ${file.sizeBytes} exceeds ${maxBytes}`;
-      throw new ApiError('payload_too_large', message, 413);
-    }
-    const media = await uploadMedia(apiClient, adapters.upload, { file, onProgress: setProgress });
-    if (media.kind !== 'audio') {
-      const message = `Expected audio, but kind is ${media.kind}`;
-      throw new ApiError('unsupported_media_type', message, 415);
-    }
-    onUploaded(media);
+    if (file) await tourAuthoring.recordings.start({ userId, tourId, stopId }, file, maxBytes);
   }
-
-  const { isPending, mutate } = useMutation({
-    mutationKey: getMutationKey(stopId),
-    mutationFn: uploadAudio,
-    gcTime: Infinity,
-    // The user may have left the editor during a long upload.
-    onError: () => toast.error(t('tourAuthoring.audio.failed')),
-  });
 
   return {
     ...useAudioUploadState(stopId),
-    /** Null unless this instance has started an upload that is still running. */
-    progress: isPending ? progress : null,
-    startUpload: () => mutate(),
+    // A toast, since the user may have left the editor during a long upload.
+    startUpload: () => void uploadAudio().catch(() => toast.error(t('tourAuthoring.audio.failed'))),
+    discardUpload: () => void tourAuthoring.recordings.discard(stopId),
   };
 }

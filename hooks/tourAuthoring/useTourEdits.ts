@@ -39,7 +39,7 @@ export function useTourEdits({ id, city: { limits } }: EditedTour) {
       editContent((content) => ({ ...content, stops: update(content.stops) }));
     const insertStop = (stop: DraftStop, index = Infinity) =>
       editStops((stops) =>
-        stops.length < limits.tourMaxStops && !stops.includes(stop)
+        stops.length < limits.tourMaxStops && !stops.some((other) => other.id === stop.id)
           ? [...stops.slice(0, index), stop, ...stops.slice(index)]
           : stops,
       );

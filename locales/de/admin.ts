@@ -14,11 +14,6 @@ export const admin: typeof english = {
     saved: 'Gespeichert',
     invalid: 'Bitte prüfen Sie die markierten Felder.',
     titleMissing: 'Geben Sie einen Titel in mindestens einer Sprache ein.',
-    conflictTitle: 'Inzwischen geändert',
-    conflictMessage:
-      'Seit dem Öffnen wurde eine andere Fassung gespeichert. Wenn Sie sie laden, gehen Ihre Änderungen verloren; wenn Sie Ihre speichern, wird die andere ersetzt.',
-    loadStored: 'Andere Fassung laden',
-    overwrite: 'Meine Fassung speichern',
   },
   topics: {
     title: 'Themen',

@@ -10,6 +10,25 @@ export const forms: typeof english = {
   endBeforeStart: 'Das liegt vor dem ersten Jahr.',
   moveUp: 'Nach oben: {{name}}',
   moveDown: 'Nach unten: {{name}}',
+  conflict: {
+    title: 'Inzwischen geändert',
+    compatible:
+      'Jemand hat eine andere Fassung gespeichert, Ihre ist deshalb noch nicht gespeichert. Die Änderungen passen zusammen: Übernehmen Sie Ihre, prüfen Sie das Ergebnis und speichern Sie.',
+    choose:
+      'Jemand hat eine andere Fassung gespeichert, Ihre ist deshalb noch nicht gespeichert. Wählen Sie, was gilt, wo Sie beide dasselbe geändert haben. Alles andere wird zusammengeführt.',
+    local: 'Ihre Fassung',
+    remote: 'Die andere Fassung',
+    merge: 'Meine Änderungen übernehmen',
+    discard: 'Meine Änderungen verwerfen',
+    language: { de: 'Deutsch', en: 'Englisch' },
+    item: 'Nr. {{number}}',
+    order: 'Reihenfolge',
+    period: 'Zeitraum',
+    removed: '(entfernt)',
+    blank: '(kein Text)',
+    yes: 'Ja',
+    no: 'Nein',
+  },
   media: {
     add: {
       image: 'Bild hinzufügen',
@@ -23,7 +42,11 @@ export const forms: typeof english = {
     remove: 'Entfernen: {{title}}',
     full: 'Mehr als {{max}} sind nicht möglich. Entfernen Sie eine Datei, um eine andere hinzuzufügen.',
     tooLarge: '„{{name}}“ ist größer als {{max}} MB und wurde nicht hinzugefügt.',
-    pickFailed:
-      'Die Datei konnte nicht hinzugefügt werden. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+    unreadable: '„{{name}}“ ließ sich nicht als Bild lesen und wurde nicht hinzugefügt.',
+    noRoom: '„{{name}}“ wurde nicht hinzugefügt, weil die Höchstzahl erreicht ist.',
+    notStored: '„{{name}}“ konnte nicht hinzugefügt werden. Prüfen Sie den freien Speicher.',
+    notSent:
+      'Noch nicht gesendet, weil nicht alle Dateien hinzugefügt wurden. Bitte prüfen Sie das Formular.',
+    pickFailed: 'Die Auswahl ließ sich nicht öffnen. Bitte versuchen Sie es erneut.',
   },
 };

@@ -18,7 +18,7 @@ export const placeEditing: typeof english = {
     address: 'Adresse',
     summary: 'Kurztext',
     body: 'Text',
-    media: 'Beschreibungen und Nachweise',
+    media: 'Bilder und Dateien',
     credit: 'Verfasst von oder Quelle',
     sourceUrl: 'Link zur Quelle',
   },
@@ -33,6 +33,8 @@ export const placeEditing: typeof english = {
     proposal: 'Bis zu {{max}} Bilder, die das Museum zeigen darf. Das erste ist das Titelbild.',
     editor: 'Bis zu {{max}} Dateien. Das erste Bild ist das Titelbild.',
   },
+  languageFixed:
+    'Das Museum hat diesen Vorschlag übersetzt. Seine Sprache lässt sich deshalb nicht mehr ändern.',
   titleRequired: 'Geben Sie einen Titel ein.',
   topicRequired: 'Wählen Sie ein Thema.',
   categoryRequired: 'Wählen Sie eine Kategorie.',
@@ -88,6 +90,7 @@ export const placeEditing: typeof english = {
       '{{max}} Ihrer Vorschläge warten auf die Prüfung. Bitte senden Sie diesen später.',
   },
   draft: {
+    listTitle: 'Noch nicht gesendete Änderungen',
     restored: 'Ihre nicht gesendeten Änderungen wurden wiederhergestellt.',
     storageFailed:
       'Der Entwurf lässt sich auf diesem Gerät nicht speichern. Lassen Sie die App bis zum Senden geöffnet.',
@@ -99,13 +102,6 @@ export const placeEditing: typeof english = {
     discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Alles, was Sie noch nicht gesendet haben, wird von diesem Gerät entfernt.',
     discardConfirm: 'Verwerfen',
-  },
-  conflict: {
-    title: 'Der Ort wurde geändert',
-    message:
-      'Jemand hat ihn geändert, während Sie ihn bearbeitet haben. Deshalb wurde nichts gespeichert. Sie können Ihre Änderungen in die neue Fassung übernehmen und das Ergebnis prüfen. Haben Sie beide dasselbe Feld geändert, gilt Ihre Eingabe.',
-    merge: 'Meine Änderungen übernehmen',
-    discard: 'Meine Änderungen verwerfen',
   },
   archive: {
     button: 'Ort archivieren',

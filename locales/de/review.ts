@@ -19,7 +19,13 @@ export const review: typeof english = {
   approve: 'Freigeben',
   reject: 'Ablehnen',
   correctFirst: 'Zuerst korrigieren',
-  decided: { approve: '„{{title}}“ ist veröffentlicht.', reject: '„{{title}}“ wurde abgelehnt.' },
+  draftTopic: 'Das Thema ist nicht veröffentlicht. Der Ort wird deshalb noch nicht zu sehen sein.',
+  decided: {
+    approveHidden:
+      '„{{title}}“ ist freigegeben und erscheint, sobald das Thema veröffentlicht ist.',
+    approve: '„{{title}}“ ist veröffentlicht.',
+    reject: '„{{title}}“ wurde abgelehnt.',
+  },
   alreadyReviewed: 'Dieser Vorschlag wurde bereits geprüft.',
   withdrawn: 'Dieser Vorschlag wurde zurückgezogen.',
   changed: 'Dieser Vorschlag wurde inzwischen geändert. Bitte lesen Sie ihn noch einmal.',

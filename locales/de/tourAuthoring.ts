@@ -24,6 +24,7 @@ export const tourAuthoring: typeof english = {
     search: 'Suchen',
     searchTitle: 'Station hinzufügen',
     full: 'Eine Tour kann bis zu {{max}} Stationen haben.',
+    repeated: '„{{title}}“ ist schon Station {{number}} und wurde deshalb nicht hinzugefügt.',
     addNote: 'Notiz hinzufügen',
     addAudio: 'Audio und Transkript hinzufügen',
     unknownPlace: 'Ort nicht mehr verfügbar',
@@ -53,6 +54,7 @@ export const tourAuthoring: typeof english = {
     remove: 'Audio entfernen',
     play: 'Aufnahme abspielen',
     pause: 'Aufnahme anhalten',
+    discardUpload: 'Hochladen verwerfen',
     uploading: 'Audio wird hochgeladen',
     failed: 'Das Audio konnte nicht hochgeladen werden',
     refused: 'Wählen Sie eine MP3- oder M4A-Datei mit höchstens {{megabytes}} MB.',
@@ -71,12 +73,22 @@ export const tourAuthoring: typeof english = {
     listing: 'Wer sie findet',
   },
   saved: 'Tour gespeichert',
+  saveWarnings: {
+    takenDown: 'Das Museum hat diese Tour gesperrt. Niemand sonst kann sie öffnen.',
+    unpublished:
+      'Diese Tour wurde auf einem anderen Gerät zurückgezogen. Niemand sonst kann sie öffnen.',
+    changedElsewhere:
+      'Diese Tour wurde auf einem anderen Gerät geändert. Sie sehen jetzt diese Fassung.',
+    deleted: 'Nicht gespeichert: Diese Tour wurde auf einem anderen Gerät gelöscht.',
+  },
   savedOnDevice:
     'Auf diesem Gerät gesichert. Die Tour wird gespeichert, sobald der Server erreichbar ist.',
   publishedToast: 'Tour veröffentlicht',
   notices: {
     storage:
       'Dieses Gerät konnte Ihre Änderungen nicht sichern. Schaffen Sie Speicherplatz und speichern Sie, solange Sie online sind.',
+    unreachable:
+      'Niemand kann diese Tour öffnen, auch nicht mit ihrem Code, weil alle Stationen ausgeblendet sind. Fügen Sie andere Orte hinzu und speichern Sie.',
     takenDownTitle: 'Vom Museum gesperrt',
     hiddenStops_one:
       'Eine Station ist ausgeblendet, weil ihr Ort nicht mehr veröffentlicht ist. Die Route lässt sie aus.',
@@ -90,6 +102,8 @@ export const tourAuthoring: typeof english = {
   errors: {
     tooFewStops: 'Fügen Sie mindestens {{limit}} Stationen hinzu',
     hiddenStops: 'Entfernen Sie zuerst die ausgeblendeten Stationen',
+    recordingPending:
+      'Eine Aufnahme ist noch nicht hochgeladen. Warten Sie, oder verwerfen Sie das Hochladen.',
     invalidFields: 'Prüfen Sie die markierten Felder',
     tooShort_one: 'Eine Minute zu kurz: Eine Museumstour dauert mindestens {{limit}} Minuten.',
     tooShort_other:
@@ -115,6 +129,8 @@ export const tourAuthoring: typeof english = {
     listedHint: 'Alle finden sie unter „Touren“, mitsamt den Notizen.',
     confirm: 'Jetzt veröffentlichen',
     choose: 'Wählen Sie, wer die Tour finden kann.',
+    outdated:
+      'Diese Tour wurde auf einem anderen Gerät geändert. Prüfen Sie sie und versuchen Sie es dann erneut.',
     curatedMessage: 'Alle finden sie unter „Touren“ sowie bei ihrem Thema und ihren Orten.',
   },
   discard: {
@@ -123,6 +139,8 @@ export const tourAuthoring: typeof english = {
     message: 'Die Tour kehrt zum zuletzt gespeicherten Stand zurück.',
   },
   unpublish: {
+    savesChanges:
+      'Ihre ungespeicherten Änderungen werden dann mitgespeichert, weil ein Entwurf sich selbst speichert. Wenn Sie das nicht möchten, verwerfen Sie sie zuerst.',
     label: 'Zurückziehen',
     title: 'Tour zurückziehen?',
     message:

@@ -12,11 +12,6 @@ export const admin = {
     saved: 'Saved',
     invalid: 'Please check the marked fields.',
     titleMissing: 'Enter a title in at least one language.',
-    conflictTitle: 'Changed in the meantime',
-    conflictMessage:
-      'Another version was saved after you opened this one. Loading it discards your changes; saving yours replaces it.',
-    loadStored: 'Load the other version',
-    overwrite: 'Save my version',
   },
   topics: {
     title: 'Topics',

@@ -8,6 +8,25 @@ export const forms = {
   endBeforeStart: 'This is before the first year.',
   moveUp: 'Move up: {{name}}',
   moveDown: 'Move down: {{name}}',
+  conflict: {
+    title: 'Changed in the meantime',
+    compatible:
+      'Someone saved another version, so yours is not saved yet. Your changes and theirs fit together: apply yours, check the result and save.',
+    choose:
+      'Someone saved another version, so yours is not saved yet. Choose what to keep where you both changed the same thing. All other changes are combined.',
+    local: 'Your version',
+    remote: 'The other version',
+    merge: 'Apply my changes',
+    discard: 'Discard my changes',
+    language: { de: 'German', en: 'English' },
+    item: 'No. {{number}}',
+    order: 'Order',
+    period: 'Period',
+    removed: '(removed)',
+    blank: '(no text)',
+    yes: 'Yes',
+    no: 'No',
+  },
   media: {
     add: { image: 'Add a picture', video: 'Add a video (MP4)', audio: 'Add audio (MP3, M4A)' },
     numbered: {
@@ -21,6 +40,10 @@ export const forms = {
     remove: 'Remove: {{title}}',
     full: 'You have added the maximum of {{max}}. Remove one to add another.',
     tooLarge: '“{{name}}” is larger than {{max}} MB and was not added.',
-    pickFailed: 'The file could not be added. Check that the phone has free space, and try again.',
+    unreadable: '“{{name}}” could not be read as a picture and was not added.',
+    noRoom: '“{{name}}” was not added, because the maximum is reached.',
+    notStored: '“{{name}}” could not be added. Check that the phone has free space.',
+    notSent: 'Not sent yet, because not every file was added. Please check the form.',
+    pickFailed: 'The selection could not be opened. Please try again.',
   },
 };

@@ -16,7 +16,7 @@ export const placeEditing = {
     address: 'Address',
     summary: 'Summary',
     body: 'Text',
-    media: 'Captions and credits',
+    media: 'Pictures and files',
     credit: 'Author or source',
     sourceUrl: 'Link to the source',
   },
@@ -31,6 +31,8 @@ export const placeEditing = {
     proposal: 'Up to {{max}} pictures that the museum may publish. The first is the cover.',
     editor: 'Up to {{max}} files. The first picture is the cover.',
   },
+  languageFixed:
+    'The museum has translated this proposal, so its language can no longer be changed.',
   titleRequired: 'Enter a title.',
   topicRequired: 'Choose a topic.',
   categoryRequired: 'Choose a category.',
@@ -75,6 +77,7 @@ export const placeEditing = {
     limitReached: '{{max}} of your proposals are waiting for review. Please send this one later.',
   },
   draft: {
+    listTitle: 'Unsent changes on this phone',
     restored: 'Your unsent changes were restored.',
     storageFailed: 'The draft cannot be stored on this phone. Keep the app open until you send it.',
     footnote: {
@@ -85,13 +88,6 @@ export const placeEditing = {
     discardTitle: 'Discard your changes?',
     discardMessage: 'Everything that you have not sent yet is removed from this phone.',
     discardConfirm: 'Discard',
-  },
-  conflict: {
-    title: 'This place was changed',
-    message:
-      'Someone changed it while you were editing, so nothing was saved. You can apply your changes to the new version and check the result. Where you both changed the same field, yours is kept.',
-    merge: 'Apply my changes',
-    discard: 'Discard my changes',
   },
   archive: {
     button: 'Archive place',

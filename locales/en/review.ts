@@ -16,7 +16,12 @@ export const review = {
   approve: 'Approve',
   reject: 'Reject',
   correctFirst: 'Correct first',
-  decided: { approve: '“{{title}}” is published.', reject: '“{{title}}” was rejected.' },
+  draftTopic: 'Its topic is not published, so visitors will not see this place yet.',
+  decided: {
+    approveHidden: '“{{title}}” is approved. Visitors see it once its topic is published.',
+    approve: '“{{title}}” is published.',
+    reject: '“{{title}}” was rejected.',
+  },
   alreadyReviewed: 'This proposal has already been reviewed.',
   withdrawn: 'This proposal was withdrawn.',
   changed: 'This proposal was changed in the meantime. Please read it again before you decide.',

@@ -22,6 +22,7 @@ export const tourAuthoring = {
     search: 'Search',
     searchTitle: 'Add a stop',
     full: 'A tour can have up to {{max}} stops.',
+    repeated: '“{{title}}” is already stop {{number}}, so it was not added.',
     addNote: 'Add a note',
     addAudio: 'Add audio and a transcript',
     unknownPlace: 'Place no longer available',
@@ -51,6 +52,7 @@ export const tourAuthoring = {
     remove: 'Remove audio',
     play: 'Play the recording',
     pause: 'Pause the recording',
+    discardUpload: 'Discard this upload',
     uploading: 'Uploading audio',
     failed: 'The audio could not be uploaded',
     refused: 'Choose an MP3 or M4A file of up to {{megabytes}} MB.',
@@ -69,11 +71,19 @@ export const tourAuthoring = {
     listing: 'Who can find it',
   },
   saved: 'Tour saved',
+  saveWarnings: {
+    takenDown: 'The museum has taken this tour down. Nobody else can open it.',
+    unpublished: 'This tour was unpublished on another device. Nobody else can open it.',
+    changedElsewhere: 'This tour was changed on another device. You now see that version.',
+    deleted: 'Not saved: this tour was deleted on another device.',
+  },
   savedOnDevice: 'Kept on this phone. It will be saved as soon as the server can be reached.',
   publishedToast: 'Tour published',
   notices: {
     storage:
       'This phone could not store your changes. Free up some space, and save while you are online.',
+    unreachable:
+      'Nobody can open this tour, not even with its code, because all of its stops are hidden. Add other places and save.',
     takenDownTitle: 'Taken down by the museum',
     hiddenStops_one:
       'One stop is hidden, because its place is no longer published. The route leaves it out.',
@@ -86,6 +96,7 @@ export const tourAuthoring = {
   errors: {
     tooFewStops: 'Add at least {{limit}} stops',
     hiddenStops: 'Remove the hidden stops first',
+    recordingPending: 'A recording is not uploaded yet. Wait for it, or discard its upload.',
     invalidFields: 'Check the marked fields',
     tooShort_one: 'One minute too short: a museum tour lasts at least {{limit}} minutes.',
     tooShort_other: '{{count}} minutes too short: a museum tour lasts at least {{limit}} minutes.',
@@ -108,6 +119,7 @@ export const tourAuthoring = {
     listedHint: 'Anyone can find it under Tours, with its notes.',
     confirm: 'Publish now',
     choose: 'Choose who can find the tour.',
+    outdated: 'This tour was changed on another device. Check it, and then try again.',
     curatedMessage: 'Everyone will find it under Tours, and on the pages of its topic and places.',
   },
   discard: {
@@ -116,6 +128,8 @@ export const tourAuthoring = {
     message: 'The tour goes back to how it was last saved.',
   },
   unpublish: {
+    savesChanges:
+      'Your unsaved changes are then saved too, because a draft saves itself. To drop them, discard them first.',
     label: 'Unpublish',
     title: 'Unpublish this tour?',
     message:

@@ -35,11 +35,11 @@ export async function saveTour(
   return (await client.put<AuthoredTour>(getWritePath(tour), input)).data;
 }
 
-/** A curated tour is always listed, and takes no `input`. */
+/** A curated tour is always listed, and takes no `isListed`. */
 export async function publishTour(
   client: ApiClient,
   tour: TourReference,
-  input?: Schemas['PublishInput'],
+  input: Partial<Schemas['PublishInput']> & { revision: number },
 ): Promise<AuthoredTour> {
   return (await client.post<AuthoredTour>(`${getWritePath(tour)}/publish`, input)).data;
 }

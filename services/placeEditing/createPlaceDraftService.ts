@@ -6,10 +6,11 @@ import type {
   PlaceVersion,
 } from '@/types/placeEditing';
 import { ignoreError } from '@/utils/ignoreError';
-import { isEqualValue } from '@/utils/placeEditing/placeValues';
+import { isEqualValue } from '@/utils/saving/isEqualValue';
 
 import type { AccountService } from '../account/createAccountService';
 import type { CoreServices } from '../createCoreServices';
+import type { SaveResult } from '../saving/saveRevision';
 import { PLACE_ENDPOINTS } from './placeEndpoints';
 import { sendDraft, type UploadProgress } from './sendDraft';
 
@@ -74,10 +75,10 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
       base: PlaceVersion,
       values: PlaceFormValues,
       onProgress: (progress: UploadProgress | null) => void,
-    ): Promise<void> {
+    ): Promise<SaveResult<PlaceVersion>> {
       const draft = buildDraft(base, values);
       write(draft);
-      await sendDraft(core, {
+      const result = await sendDraft(core, {
         userId: address.userId,
         endpoint: PLACE_ENDPOINTS[address.mode],
         draft,
@@ -88,7 +89,8 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
         },
       });
       // The form may have been reopened and edited during a long upload.
-      if (isEqualValue(read()?.values, draft.values)) await discard();
+      if (!result.hasConflict && isEqualValue(read()?.values, draft.values)) await discard();
+      return result;
     }
 
     return { key, directoryPath, read, save, discard, submit };

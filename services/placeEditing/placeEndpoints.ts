@@ -1,5 +1,6 @@
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
-import { toPlaceInput, toProposalInput, type SaveMetadata } from '@/utils/placeEditing/placeInputs';
+import type { SaveMetadata } from '@/types/saving';
+import { toPlaceInput, toProposalInput } from '@/utils/placeEditing/placeInputs';
 import { toPlaceVersion, toProposalVersion } from '@/utils/placeEditing/placeVersions';
 
 import type { ApiClient } from '../api/client';

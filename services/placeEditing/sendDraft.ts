@@ -1,8 +1,10 @@
 import type { MediaItem } from '@/types/forms';
-import type { PlaceDraft } from '@/types/placeEditing';
+import type { PlaceDraft, PlaceVersion } from '@/types/placeEditing';
+import { isBaseIncomplete } from '@/utils/placeEditing/placeVersions';
 
-import { hasErrorCode, isNotFoundError } from '../api/ApiError';
+import { hasErrorCode } from '../api/ApiError';
 import type { CoreServices } from '../createCoreServices';
+import { saveRevision, type SaveResult } from '../saving/saveRevision';
 import { uploadMediaItem } from '../uploadMediaItem';
 import type { PlaceEndpoint } from './placeEndpoints';
 
@@ -24,7 +26,10 @@ interface SendOptions {
 }
 
 /** Uploads the draft's remaining files and saves it. It can be repeated after any failure. */
-export async function sendDraft(core: CoreServices, options: SendOptions): Promise<void> {
+export async function sendDraft(
+  core: CoreServices,
+  options: SendOptions,
+): Promise<SaveResult<PlaceVersion>> {
   const { endpoint, onProgress, userId } = options;
   const { base, values } = options.draft;
   let draft = options.draft;
@@ -53,38 +58,36 @@ export async function sendDraft(core: CoreServices, options: SendOptions): Promi
     return [...itemsById.values()];
   }
 
-  /** An attempt that was applied without an answer must not conflict with its successor. */
-  async function findBaseRevision(): Promise<number> {
-    const { lastAttempt } = draft;
-    if (!lastAttempt) return base.revision;
-    const stored = await endpoint.fetchVersion(core.apiClient, base.placeId).catch((error) => {
-      if (isNotFoundError(error)) return null;
-      throw error;
-    });
-    const wasApplied = stored?.lastMutationId === lastAttempt.mutationId;
-    return Math.max(base.revision, lastAttempt.revision + (wasApplied ? 1 : 0));
-  }
+  const fetchStored = () => endpoint.fetchVersion(core.apiClient, base.placeId);
 
-  async function sendContent(): Promise<void> {
+  async function sendContent(): Promise<SaveResult<PlaceVersion>> {
     const content = { ...values, media: await uploadFiles() };
-    const contentJson = JSON.stringify(content);
-    const { lastAttempt } = draft;
-    const isRetry =
-      lastAttempt?.contentJson === contentJson && lastAttempt.revision >= base.revision;
-    const { mutationId, revision } = isRetry
-      ? lastAttempt
-      : { mutationId: core.adapters.system.createUuid(), revision: await findBaseRevision() };
-    updateDraft({ lastAttempt: { mutationId, revision, contentJson } });
-    core.session.assertActiveUser(userId);
-    await endpoint.save(core.apiClient, base.placeId, content, { mutationId, revision });
+    const result = await saveRevision({
+      content,
+      baseRevision: base.revision,
+      lastAttempt: draft.lastAttempt,
+      createUuid: () => core.adapters.system.createUuid(),
+      storeAttempt: (lastAttempt) => updateDraft({ lastAttempt }),
+      fetchStored,
+      send(metadata) {
+        core.session.assertActiveUser(userId);
+        return endpoint.save(core.apiClient, base.placeId, content, metadata);
+      },
+    });
+    if (result.hasConflict) updateDraft({ lastAttempt: null });
+    return result;
   }
 
+  if (base.revision > 0) {
+    const stored = await fetchStored();
+    if (isBaseIncomplete(base, stored)) return { hasConflict: true, stored };
+  }
   try {
-    await sendContent();
+    return await sendContent();
   } catch (error) {
     if (!hasErrorCode(error, 'media_not_found')) throw error;
     // The server removes uploads that stay unattached for a week. The device still has the files.
     updateDraft({ uploadedIds: {} });
-    await sendContent();
+    return sendContent();
   }
 }

@@ -4,10 +4,13 @@ import { createDraftOfTour, createNewDraft, toDraftBase } from '@/utils/tourAuth
 
 /** The changes to drafts that need no server. */
 export function createDraftEditor(store: TourWorkspaceStore, createUuid: () => string) {
-  /** Returns the new tour's ID. */
-  function createDraft(draft: Pick<TourDraft, 'scope' | 'content' | 'isValid'>): string {
+  /** Returns the new tour's ID. Nothing is stored or sent while its content equals `template`. */
+  function createDraft(
+    draft: Pick<TourDraft, 'scope' | 'content' | 'isValid'>,
+    template?: TourContent,
+  ): string {
     const id = createUuid();
-    store.putDraft(createNewDraft({ ...draft, id }));
+    store.putDraft(createNewDraft({ ...draft, id }, template));
     return id;
   }
 
@@ -18,7 +21,7 @@ export function createDraftEditor(store: TourWorkspaceStore, createUuid: () => s
     editContent(
       tourId: string,
       update: (content: TourContent) => TourContent,
-      validate: (content: TourContent) => boolean,
+      validate?: (content: TourContent) => boolean,
     ): void {
       const tour = store.findTour(tourId);
       const draft = store.findDraft(tourId) ?? (tour && createDraftOfTour(tour));
@@ -26,13 +29,21 @@ export function createDraftEditor(store: TourWorkspaceStore, createUuid: () => s
       const content = update(draft.content);
       // An edit may fix any save error, except that the tour is gone.
       const saveError = draft.saveError?.code === 'tour_not_found' ? draft.saveError : null;
-      store.putDraft({ ...draft, content, isValid: validate(content), saveError });
+      const isValid = validate?.(content) ?? draft.isValid;
+      store.putDraft({ ...draft, content, isValid, saveError });
     },
 
-    /** Resolves a conflict in favour of this device. */
+    /** Resolves a conflict in favour of the content shown, which replaces any earlier submission. */
     keepLocalVersion(tourId: string): void {
       const tour = store.findTour(tourId);
-      if (tour) store.updateDraft(tourId, (draft) => ({ ...draft, base: toDraftBase(tour) }));
+      if (!tour) return;
+      store.updateDraft(tourId, (draft) => ({
+        ...draft,
+        base: toDraftBase(tour),
+        submittedContent: draft.isValid ? draft.content : null,
+        pendingSave: null,
+        saveError: null,
+      }));
     },
 
     /** Moves the local edits into a new tour, and returns its ID. */

@@ -1,12 +1,13 @@
-import { hasErrorCode } from '@/services/api/ApiError';
 import type { ApiClient } from '@/services/api/client';
 import { fetchAuthoredTour, saveTour } from '@/services/api/tourAuthoring';
+import { saveRevision } from '@/services/saving/saveRevision';
 import type { TourWorkspaceStore } from '@/store/tourWorkspaceStore';
 import type { AuthoredTour, TourContent, TourDraft } from '@/types/tourAuthoring';
 import { toTourFields } from '@/utils/tourAuthoring/tourContent';
 import {
   acknowledgeSave,
   applySaveError,
+  markConflict,
   selectUploadContent,
 } from '@/utils/tourAuthoring/tourDraft';
 
@@ -29,28 +30,32 @@ export function createDraftUploader({
   storeTour,
 }: UploaderDependencies) {
   async function sendContent(draft: TourDraft, content: TourContent): Promise<void> {
-    const pendingSave = draft.pendingSave ?? { mutationId: createUuid(), content };
-    store.updateDraft(draft.id, (current) => ({ ...current, pendingSave }));
-    // With the mutationId on disk, a retry after a restart is still recognised as a retry.
-    await flushStorage();
-    try {
-      const tour = await saveTour(getClient(), draft, {
-        ...toTourFields(content, draft.scope),
-        revision: draft.base.revision,
+    const { pendingSave, base } = draft;
+    const result = await saveRevision({
+      content,
+      baseRevision: base.revision,
+      lastAttempt: pendingSave && {
         mutationId: pendingSave.mutationId,
-      });
-      store.updateDraft(draft.id, (current) => acknowledgeSave(current, content, tour));
-      storeTour(tour);
-    } catch (error) {
-      if (!hasErrorCode(error, 'revision_conflict')) throw error;
-      const tour = await fetchAuthoredTour(getClient(), draft);
-      // A server that was restored from a backup has an older revision than the draft's base.
-      store.updateDraft(draft.id, (current) => ({
-        ...current,
-        base: { ...current.base, revision: Math.min(current.base.revision, tour.revision - 1) },
-      }));
-      storeTour(tour);
-    }
+        revision: base.revision,
+        contentJson: JSON.stringify(pendingSave.content),
+      },
+      createUuid,
+      async storeAttempt({ mutationId }) {
+        store.updateDraft(draft.id, (current) => ({
+          ...current,
+          pendingSave: { mutationId, content },
+        }));
+        await flushStorage();
+      },
+      send: (metadata) =>
+        saveTour(getClient(), draft, { ...toTourFields(content, draft.scope), ...metadata }),
+      fetchStored: () => fetchAuthoredTour(getClient(), draft),
+    });
+    const tour = result.hasConflict ? result.stored : result.response;
+    store.updateDraft(draft.id, (current) =>
+      result.hasConflict ? markConflict(current, tour) : acknowledgeSave(current, content, tour),
+    );
+    storeTour(tour);
   }
 
   /**

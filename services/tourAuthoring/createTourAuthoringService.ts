@@ -4,6 +4,7 @@ import { ignoreError } from '@/utils/ignoreError';
 import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
 
 import type { AccountService } from '../account/createAccountService';
+import { createRecordingUploader } from './createRecordingUploader';
 import { createTourWorkspace, type TourWorkspace } from './createTourWorkspace';
 
 function hasQueuedDraft({ drafts, tours }: TourWorkspaceState): boolean {
@@ -41,10 +42,17 @@ export function createTourAuthoringService(core: CoreServices, account: AccountS
     return workspace;
   }
 
+  const recordings = createRecordingUploader(core, async ({ userId, tourId, stopId }, audio) => {
+    const workspace = getWorkspace(userId);
+    await workspace.attachRecording(tourId, stopId, audio);
+    workspace.uploadDrafts().catch(ignoreError);
+  });
+
   async function uploadDrafts(): Promise<void> {
     await core.session.store.hydration;
     const userId = core.session.getActiveUserId();
-    if (userId) await getWorkspace(userId).uploadDrafts();
+    if (!userId) return;
+    await Promise.all([recordings.resume(userId), getWorkspace(userId).uploadDrafts()]);
   }
 
   // A failed attempt shows in the workspace's store, and the next event repeats it.
@@ -53,6 +61,7 @@ export function createTourAuthoringService(core: CoreServices, account: AccountS
   core.session.store.subscribe(startUpload);
   core.connectivityStore.subscribe(({ isOffline }) => isOffline || startUpload());
   account.onAccountDeleted((userId) => getWorkspace(userId).clearStore());
+  account.onAccountDeleted(recordings.erase);
 
-  return { getWorkspace, startUpload, uploadDrafts };
+  return { getWorkspace, recordings, startUpload, uploadDrafts };
 }

@@ -1,6 +1,7 @@
-import { ApiError, isNotFoundError } from '@/services/api/ApiError';
+import { ApiError, hasErrorCode, isNotFoundError } from '@/services/api/ApiError';
 import {
   deleteTour,
+  fetchAuthoredTour,
   fetchAuthoredTours,
   publishTour,
   unpublishTour,
@@ -9,10 +10,16 @@ import {
 import type { CoreServices } from '@/services/createCoreServices';
 import { PUBLIC_QUERY_KEY } from '@/services/queryOptions';
 import { createTourWorkspaceStore } from '@/store/tourWorkspaceStore';
-import type { Schemas } from '@/types/api';
+import type { Media } from '@/types/api';
 import type { AuthoredTour, TourScope } from '@/types/tourAuthoring';
 import { createTaskQueue } from '@/utils/createTaskQueue';
-import { getTourScope, hasConflict, hasLocalChanges } from '@/utils/tourAuthoring/tourDraft';
+import {
+  createDraftOfTour,
+  getTourScope,
+  hasConflict,
+  hasLocalChanges,
+  markConflict,
+} from '@/utils/tourAuthoring/tourDraft';
 
 import { createDraftEditor } from './createDraftEditor';
 import { createDraftUploader } from './createDraftUploader';
@@ -52,10 +59,10 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
   });
 
   /** Rejects unless the server has the content as it is now. A failed attempt stays queued. */
-  async function saveDraft(tourId: string): Promise<void> {
+  async function submitDraft(tourId: string): Promise<void> {
     store.updateDraft(tourId, (draft) => {
-      const submittedContent = hasLocalChanges(draft) ? draft.content : null;
-      return { ...draft, submittedContent, saveError: null };
+      const isUnsaved = hasLocalChanges(draft) || draft.base.revision === 0;
+      return { ...draft, submittedContent: isUnsaved ? draft.content : null, saveError: null };
     });
     await enqueue(() => uploadDraft(tourId));
     const draft = store.findDraft(tourId);
@@ -63,6 +70,60 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
     if (draft && hasConflict(draft, store.findTour(tourId))) {
       throw new ApiError('revision_conflict', `Tour ${tourId} has a newer revision`, 409);
     }
+  }
+
+  async function refreshTour(reference: TourReference): Promise<AuthoredTour> {
+    try {
+      const tour = await fetchAuthoredTour(getClient(), reference);
+      replaceTour(tour.id, tour);
+      return tour;
+    } catch (error) {
+      if (hasErrorCode(error, 'tour_not_found')) replaceTour(reference.id, null);
+      throw error;
+    }
+  }
+
+  /** Resolves to the tour as the server holds it, also when there was nothing to send. */
+  async function saveDraft(reference: TourReference): Promise<AuthoredTour> {
+    const draft = store.findDraft(reference.id);
+    const hasChanges = draft !== undefined && hasLocalChanges(draft);
+    await submitDraft(reference.id);
+    const savedTour = hasChanges && store.findTour(reference.id);
+    return savedTour || enqueue(() => refreshTour(reference));
+  }
+
+  /** Sets `shownTour` against the server's newer content, even if this device has not edited it. */
+  async function raiseConflict(reference: TourReference, shownTour?: AuthoredTour): Promise<void> {
+    const tour = await fetchAuthoredTour(getClient(), reference);
+    const draft = store.findDraft(tour.id) ?? (shownTour && createDraftOfTour(shownTour));
+    if (draft && !hasLocalChanges(draft)) {
+      store.putDraft(markConflict({ ...draft, submittedContent: draft.content }, tour));
+    }
+    replaceTour(tour.id, tour);
+  }
+
+  /** Publishes the tour or changes its listing, unless another device has changed `shownTour`. */
+  async function publishShownTour(
+    reference: TourReference,
+    shownTour: AuthoredTour | undefined,
+    isListed?: boolean,
+  ): Promise<void> {
+    // A change of listing must not release the unsaved edits of a published tour.
+    const isDraft = shownTour?.status !== 'published';
+    if (isDraft) await submitDraft(reference.id);
+    await enqueue(async () => {
+      const savedRevision = isDraft ? store.findDraft(reference.id)?.base.revision : undefined;
+      const revision = savedRevision ?? shownTour?.revision ?? 0;
+      try {
+        replaceTour(
+          reference.id,
+          await publishTour(getClient(), reference, { isListed, revision }),
+        );
+      } catch (error) {
+        if (hasErrorCode(error, 'revision_conflict')) await raiseConflict(reference, shownTour);
+        throw error;
+      }
+    });
   }
 
   /** Attempts every draft, so that one that keeps failing does not block the others. */
@@ -77,8 +138,10 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
     if (failure) throw failure.reason;
   }
 
+  const editor = createDraftEditor(store, createUuid);
+
   return {
-    ...createDraftEditor(store, createUuid),
+    ...editor,
     store,
     saveDraft,
     uploadDrafts,
@@ -90,10 +153,16 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
         store.setTours([...tours, ...otherTours]);
       }),
 
-    async publishTour(tour: TourReference, input?: Schemas['PublishInput']): Promise<void> {
-      // A change of listing must not release the unsaved edits of a published tour.
-      if (store.findTour(tour.id)?.status !== 'published') await saveDraft(tour.id);
-      await enqueue(async () => replaceTour(tour.id, await publishTour(getClient(), tour, input)));
+    publishTour: publishShownTour,
+
+    /** Resolves once the draft with the recording is on the device. */
+    async attachRecording(tourId: string, stopId: string, audio: Media): Promise<void> {
+      await storage.hydration;
+      editor.editContent(tourId, (content) => ({
+        ...content,
+        stops: content.stops.map((stop) => (stop.id === stopId ? { ...stop, audio } : stop)),
+      }));
+      await storage.flush();
     },
 
     unpublishTour: (tour: TourReference) =>

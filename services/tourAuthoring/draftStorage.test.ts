@@ -178,7 +178,7 @@ test('an outdated copy of a published tour does not cause an autosave', async ()
   const { adapters, editTitle, getServerTour, restart, workspace } =
     await createWorkspaceEnvironment();
   jest.spyOn(adapters.files, 'writeText').mockRejectedValue(new Error('disk is full'));
-  await workspace.publishTour(OWN_TOUR, { isListed: false });
+  await workspace.publishTour(OWN_TOUR, workspace.store.findTour(OWN_TOUR.id), false);
   editTitle('Half a thought');
 
   const app = await restart();

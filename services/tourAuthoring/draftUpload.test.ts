@@ -3,6 +3,7 @@ import { PUBLISHED_FIELDS } from '@/test/fakeTourServer';
 import { createErrorBody } from '@/test/mockPublicContent';
 import { createUser } from '@/test/signedIn';
 import { createWorkspaceEnvironment, OWN_TOUR } from '@/test/tourWorkspace';
+import { ignoreError } from '@/utils/ignoreError';
 import { createEmptyContent } from '@/utils/tourAuthoring/tourContent';
 
 describe('a draft', () => {
@@ -152,7 +153,7 @@ describe('a published tour', () => {
       await createWorkspaceEnvironment(PUBLISHED_FIELDS);
     await setConnected(false);
     editTitle('Saved');
-    await expect(workspace.saveDraft(OWN_TOUR.id)).rejects.toMatchObject({ code: 'offline' });
+    await expect(workspace.saveDraft(OWN_TOUR)).rejects.toMatchObject({ code: 'offline' });
     editTitle('Half a thought');
 
     await setConnected(true);
@@ -165,7 +166,7 @@ describe('a published tour', () => {
       await createWorkspaceEnvironment(PUBLISHED_FIELDS);
     editTitle('Edited');
 
-    await workspace.publishTour(OWN_TOUR, { isListed: true });
+    await workspace.publishTour(OWN_TOUR, workspace.store.findTour(OWN_TOUR.id), true);
 
     expect(getServerTour()).toMatchObject({ title: 'Year 9', isListed: true });
     expect(getSaveState()).toBe('unsaved');
@@ -195,7 +196,9 @@ describe('a conflict', () => {
   test('keeps both versions and blocks publishing', async () => {
     const { getLocalTitle, getServerTour, workspace } = await createConflict();
 
-    await expect(workspace.publishTour(OWN_TOUR, { isListed: true })).rejects.toMatchObject({
+    await expect(
+      workspace.publishTour(OWN_TOUR, workspace.store.findTour(OWN_TOUR.id), true),
+    ).rejects.toMatchObject({
       code: 'revision_conflict',
     });
 
@@ -212,6 +215,24 @@ describe('a conflict', () => {
     await workspace.uploadDrafts();
 
     expect(getServerTour()?.title).toBe('From the phone');
+  });
+
+  test.each([
+    ['after an earlier Save', true],
+    ['without an earlier Save', false],
+  ])('on a published tour saves the version shown, %s', async (_name, hasSubmitted) => {
+    const { editTitle, getServerTour, server, workspace } =
+      await createWorkspaceEnvironment(PUBLISHED_FIELDS);
+    server.updateTour(OWN_TOUR.id, { title: 'From the tablet' });
+    editTitle('Older');
+    if (hasSubmitted) await workspace.saveDraft(OWN_TOUR).catch(ignoreError);
+    editTitle('Shown');
+    await workspace.refreshTours('own');
+
+    workspace.keepLocalVersion(OWN_TOUR.id);
+    await workspace.uploadDrafts();
+
+    expect(getServerTour()?.title).toBe('Shown');
   });
 
   test('does not arise on a device without changes', async () => {

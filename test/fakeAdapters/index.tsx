@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+
 import { View } from 'react-native';
 
-import type { Adapters, PickedFile, VideoViewProps } from '@/adapters/types';
+import type { Adapters, PickedFile, PickedImage, VideoViewProps } from '@/adapters/types';
 
 import { createListenerSet } from './createListenerSet';
 import { createFakeLocationAdapters } from './location';
@@ -27,7 +28,7 @@ export function createFakeAdapters() {
     keyValue: createFakeKeyValueAdapter(),
     map: createFakeMapAdapter(),
     pickers: {
-      pickImages: jest.fn(async (): Promise<PickedFile[]> => []),
+      pickImages: jest.fn(async (): Promise<PickedImage[]> => []),
       pickDocument: jest.fn(async (): Promise<PickedFile | null> => null),
     },
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

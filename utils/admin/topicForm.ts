@@ -1,13 +1,16 @@
 import type { AdminTopic, PinIcon } from '@/types/admin';
 import type { Schemas } from '@/types/api';
 import type { MediaItem, TranslatedText } from '@/types/forms';
+import type { Exhaustive, MergeInput, SaveMetadata, StoredVersion } from '@/types/saving';
 import {
   parseOptionalYear,
+  toMediaDescription,
   toMediaItem,
   toTranslatedText,
   toTranslations,
   toYearText,
 } from '@/utils/forms/formValues';
+import { mergeValues } from '@/utils/saving/mergeValues';
 
 export interface CategoryValues {
   /** Null until the server has derived it from the name. */
@@ -29,15 +32,14 @@ export interface TopicValues {
   /** Holds at most one picture. */
   cover: MediaItem[];
   isPublished: boolean;
-  revision: number;
 }
 
 export function createBlankCategory(): CategoryValues {
   return { key: null, name: toTranslatedText(), isSensitive: false, placeCount: 0 };
 }
 
-export function createBlankTopic(color: string): TopicValues {
-  return {
+export function createNewTopicVersion(color: string): StoredVersion<TopicValues> {
+  const values: TopicValues = {
     title: toTranslatedText(),
     shortTitle: toTranslatedText(),
     intro: toTranslatedText(),
@@ -48,12 +50,12 @@ export function createBlankTopic(color: string): TopicValues {
     categories: [createBlankCategory()],
     cover: [],
     isPublished: false,
-    revision: 0,
   };
+  return { revision: 0, lastMutationId: null, values };
 }
 
-export function toTopicValues(topic: AdminTopic): TopicValues {
-  return {
+export function toTopicVersion(topic: AdminTopic): StoredVersion<TopicValues> {
+  const values = {
     title: toTranslatedText(topic.title),
     shortTitle: toTranslatedText(topic.shortTitle),
     intro: toTranslatedText(topic.intro),
@@ -67,14 +69,18 @@ export function toTopicValues(topic: AdminTopic): TopicValues {
     })),
     cover: topic.cover ? [toMediaItem(topic.cover)] : [],
     isPublished: topic.status === 'published',
-    revision: topic.revision,
   };
+  return { revision: topic.revision, lastMutationId: null, values };
 }
 
+/** Expects the cover's key to be its media ID. */
 export function toTopicInput(
   values: TopicValues,
-): Omit<Schemas['AdminTopicInput'], 'cover' | 'mutationId'> {
+  metadata: SaveMetadata,
+): Exhaustive<Schemas['AdminTopicInput']> {
+  const [cover] = values.cover;
   return {
+    ...metadata,
     title: toTranslations(values.title),
     shortTitle: toTranslations(values.shortTitle),
     intro: toTranslations(values.intro),
@@ -88,6 +94,12 @@ export function toTopicInput(
       isSensitive,
     })),
     status: values.isPublished ? 'published' : 'draft',
-    revision: values.revision,
+    cover: cover ? { id: cover.key, ...toMediaDescription(cover) } : null,
   };
+}
+
+export function mergeTopicValues(input: MergeInput<TopicValues>) {
+  // Merging two different covers by item would keep both.
+  const hasSameCover = input.local.cover[0]?.key === input.remote.cover[0]?.key;
+  return mergeValues(input, [['periodStart', 'periodEnd'], hasSameCover ? [] : ['cover']]);
 }

@@ -34,5 +34,11 @@ export function toMediaItem(
 }
 
 export function toMediaDescription({ caption, credit, year }: MediaItem) {
-  return { caption: toTranslations(caption), credit, year: parseOptionalYear(year) };
+  return {
+    caption: toTranslations(caption),
+    credit,
+    year: parseOptionalYear(year),
+    altText: undefined,
+    creditEn: undefined,
+  };
 }

@@ -1,11 +1,11 @@
 import type { Schemas } from '@/types/api';
 import type { PlaceFormValues } from '@/types/placeEditing';
+import type { Exhaustive, SaveMetadata } from '@/types/saving';
 
 import { parseOptionalYear, toMediaDescription, toTranslations } from '../forms/formValues';
 
-export type SaveMetadata = Pick<Schemas['PlaceInput'], 'revision' | 'mutationId'>;
-
 // Both inputs expect valid values, in which each media item's key is its media ID.
+// A field that is undefined is not sent, and keeps its stored value.
 
 function toSharedInput({ position, ...values }: PlaceFormValues) {
   if (!position) throw new Error('values.position is null, which validation must prevent');
@@ -17,13 +17,16 @@ function toSharedInput({ position, ...values }: PlaceFormValues) {
     lon: position.lon,
     periodStart: Number(values.periodStart),
     periodEnd: parseOptionalYear(values.periodEnd),
+    kind: undefined,
+    person: undefined,
+    inscription: undefined,
   };
 }
 
 export function toProposalInput(
   values: PlaceFormValues,
   metadata: SaveMetadata,
-): Schemas['ProposalInput'] {
+): Exhaustive<Schemas['ProposalInput']> {
   const { language } = values;
   return {
     ...toSharedInput(values),
@@ -43,7 +46,7 @@ export function toProposalInput(
 export function toPlaceInput(
   values: PlaceFormValues,
   metadata: SaveMetadata,
-): Schemas['PlaceInput'] {
+): Exhaustive<Schemas['PlaceInput']> {
   return {
     ...toSharedInput(values),
     ...metadata,
@@ -52,6 +55,9 @@ export function toPlaceInput(
     body: toTranslations(values.body),
     credit: values.credit,
     sourceUrl: values.sourceUrl,
+    creditEn: undefined,
+    easyLanguageBody: undefined,
+    thenAndNow: undefined,
     media: values.media.map((item) => ({ id: item.key, ...toMediaDescription(item) })),
   };
 }

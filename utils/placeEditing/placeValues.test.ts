@@ -2,7 +2,7 @@ import { createMedia } from '@/test/fixtures';
 import { createEditablePlace } from '@/test/placeEditingFixtures';
 
 import { toMediaItem } from '../forms/formValues';
-import { changeLanguage, mergeValues } from './placeValues';
+import { changeLanguage, mergePlaceValues } from './placeValues';
 import { toPlaceVersion } from './placeVersions';
 
 const createItem = (id: string) => toMediaItem({ ...createMedia({ id }), caption: { de: id } });
@@ -17,7 +17,10 @@ test('changing the language moves the title, text and captions', () => {
   });
 });
 
-describe('mergeValues', () => {
+describe('mergePlaceValues', () => {
+  const mergeValues = (base: typeof BASE, local: typeof BASE, remote: typeof BASE) =>
+    mergePlaceValues({ base, local, remote }).values;
+
   test('combines changes to different fields and languages', () => {
     const local = { ...BASE, title: { ...BASE.title, en: 'St Paul’s' }, credit: 'Archiv' };
     const remote = { ...BASE, title: { de: 'Die Paulskirche', en: '' }, address: 'Paulsplatz 11' };

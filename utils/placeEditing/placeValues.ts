@@ -1,10 +1,9 @@
 import type { TranslatedText } from '@/types/forms';
-import { LANGUAGES, type Language } from '@/types/language';
+import type { Language } from '@/types/language';
 import type { PlaceFormValues } from '@/types/placeEditing';
+import type { MergeInput } from '@/types/saving';
 
-/** Form values are plain JSON with a fixed key order. */
-export const isEqualValue = (left: unknown, right: unknown) =>
-  JSON.stringify(left) === JSON.stringify(right);
+import { mergeValues } from '../saving/mergeValues';
 
 const swapLanguages = ({ de, en }: TranslatedText): TranslatedText => ({ de: en, en: de });
 
@@ -20,45 +19,19 @@ export function changeLanguage(values: PlaceFormValues, language: Language): Pla
   };
 }
 
-/** Applies the changes from `original` to `local` on top of `current`. */
-export function mergeValues(
-  original: PlaceFormValues,
-  local: PlaceFormValues,
-  current: PlaceFormValues,
-): PlaceFormValues {
-  const base = changeLanguage(original, local.language);
-  const remote = changeLanguage(current, local.language);
-  const selectSource = (getField: (values: PlaceFormValues) => unknown) =>
-    isEqualValue(getField(local), getField(base)) ? remote : local;
-  const mergeField = <Name extends keyof PlaceFormValues>(name: Name) =>
-    selectSource((values) => values[name])[name];
-
-  function mergeText(name: 'title' | 'summary' | 'body'): TranslatedText {
-    const text = { ...local[name] };
-    for (const language of LANGUAGES) {
-      text[language] = selectSource((values) => values[name][language])[name][language];
-    }
-    return text;
-  }
-
-  // These pairs are only valid together.
-  const { topicId, category } = selectSource((values) => [values.topicId, values.category]);
-  const period = selectSource((values) => [values.periodStart, values.periodEnd]);
-  const media = mergeField('media');
-  const knownKeys = [...base.media, ...media].map(({ key }) => key);
-  return {
-    ...remote,
-    title: mergeText('title'),
-    summary: mergeText('summary'),
-    body: mergeText('body'),
-    topicId,
-    category,
-    periodStart: period.periodStart,
-    periodEnd: period.periodEnd,
-    position: mergeField('position'),
-    address: mergeField('address'),
-    credit: mergeField('credit'),
-    sourceUrl: mergeField('sourceUrl'),
-    media: [...media, ...remote.media.filter(({ key }) => !knownKeys.includes(key))],
-  };
+export function mergePlaceValues({
+  base,
+  local,
+  remote,
+  remoteChoices,
+}: MergeInput<PlaceFormValues>) {
+  return mergeValues(
+    {
+      base: changeLanguage(base, local.language),
+      local,
+      remote: changeLanguage(remote, local.language),
+      remoteChoices,
+    },
+    [['topicId', 'category'], ['periodStart', 'periodEnd'], ['position']],
+  );
 }

@@ -2,6 +2,7 @@ import type { Language } from '@/types/language';
 import type { EditablePlace, PlaceVersion, Proposal } from '@/types/placeEditing';
 
 import { toMediaItem, toTranslatedText, toYearText } from '../forms/formValues';
+import { isEqualValue } from '../saving/isEqualValue';
 
 export function createNewVersion(placeId: string, language: Language): PlaceVersion {
   return {
@@ -64,4 +65,12 @@ export function toProposalVersion(proposal: Proposal): PlaceVersion {
     tourCount: 0,
   };
   return toPlaceVersion(place, language);
+}
+
+/**
+ * True when `base` differs from the stored values of its own revision. A draft from an earlier
+ * release has blanks for newer fields, and sending those would erase the stored values.
+ */
+export function isBaseIncomplete(base: PlaceVersion, stored: PlaceVersion): boolean {
+  return stored.revision === base.revision && !isEqualValue(stored.values, base.values);
 }

@@ -1,7 +1,10 @@
-import type { Tour } from '@/types/api';
+import type { Schemas, Tour } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 import type { Language } from '@/types/language';
+import type { Exhaustive, SaveMetadata } from '@/types/saving';
 import type { AuthoredTour, DraftStop, TourContent, TourScope } from '@/types/tourAuthoring';
+
+import { isEqualValue } from '../saving/isEqualValue';
 
 export type StopPlace = Coordinate & { id: string; title: string };
 
@@ -40,25 +43,38 @@ export function copyPublishedTour(tour: Tour, createId: () => string): TourConte
   };
 }
 
-/** The fields that the server stores, trimmed as it trims them. */
-export function toTourFields(content: TourContent, scope: TourScope) {
-  const isCurated = scope === 'curated';
+type TourFields<Name extends 'OwnTourInput' | 'CuratedTourInput'> = Exhaustive<
+  Omit<Schemas[Name], keyof SaveMetadata>
+>;
+
+const toStopFields = ({ id, placeId, note }: DraftStop) => ({ id, placeId, note: note.trim() });
+
+function toOwnTourFields(content: TourContent): TourFields<'OwnTourInput'> {
   return {
     title: content.title.trim(),
     description: content.description.trim(),
     language: content.language,
-    ...(isCurated && { topicId: content.topicId }),
-    stops: content.stops.map(({ id, placeId, note, audio, transcript }) => ({
-      id,
-      placeId,
-      note: note.trim(),
-      ...(isCurated && { audioMediaId: audio?.id ?? null, transcript: transcript.trim() }),
+    stops: content.stops.map(toStopFields),
+  };
+}
+
+function toCuratedTourFields(content: TourContent): TourFields<'CuratedTourInput'> {
+  return {
+    ...toOwnTourFields(content),
+    topicId: content.topicId,
+    stops: content.stops.map((stop) => ({
+      ...toStopFields(stop),
+      audioMediaId: stop.audio?.id ?? null,
+      transcript: stop.transcript.trim(),
     })),
   };
 }
 
+/** The fields that the server stores, trimmed as it trims them. */
+export function toTourFields(content: TourContent, scope: TourScope) {
+  return scope === 'curated' ? toCuratedTourFields(content) : toOwnTourFields(content);
+}
+
 export function isSameContent(first: TourContent, second: TourContent): boolean {
-  const serializeContent = (content: TourContent) =>
-    JSON.stringify(toTourFields(content, 'curated'));
-  return first === second || serializeContent(first) === serializeContent(second);
+  return first === second || isEqualValue(toCuratedTourFields(first), toCuratedTourFields(second));
 }

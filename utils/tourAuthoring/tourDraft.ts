@@ -26,10 +26,11 @@ export function createDraftOfTour(tour: AuthoredTour): TourDraft {
   return { id: tour.id, scope, content: base.content, isValid: true, base, ...NO_SAVE_REQUEST };
 }
 
+/** The draft counts as unchanged while it equals `content`. */
 export function createNewDraft(
   draft: Pick<TourDraft, 'id' | 'scope' | 'content' | 'isValid'>,
+  content = createEmptyContent(draft.content.language),
 ): TourDraft {
-  const content = createEmptyContent(draft.content.language);
   return { ...draft, base: { revision: 0, isPublished: false, content }, ...NO_SAVE_REQUEST };
 }
 
@@ -91,6 +92,12 @@ export function reconcileDraft(draft: TourDraft, tour: AuthoredTour | undefined)
   const isKnown = knownContents.some((content) => content && isSameContent(content, base.content));
   // No request from an older revision can still succeed.
   return { ...draft, pendingSave: null, base: isKnown ? base : draft.base };
+}
+
+/** A server that was restored from a backup has an older revision than the draft's base. */
+export function markConflict(draft: TourDraft, tour: AuthoredTour): TourDraft {
+  const revision = Math.min(draft.base.revision, tour.revision - 1);
+  return { ...draft, base: { ...draft.base, revision } };
 }
 
 /** The draft after the server has stored `savedContent` as `tour`. */

@@ -50,3 +50,8 @@ export function selectOfflineFigures(
 export function countHiddenStops({ stops }: Pick<TourFigures, 'stops'>): number {
   return stops.filter((stop) => stop.isHidden).length;
 }
+
+/** The server answers "not found" for a published tour without a visible stop. */
+export function isTourUnreachable(tour: AuthoredTour | undefined): boolean {
+  return tour?.status === 'published' && countHiddenStops(tour) === tour.stops.length;
+}

@@ -8,25 +8,19 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { useServices } from '@/context/ServicesContext';
 import { useAdminHistoricalMaps } from '@/hooks/admin/useAdminHistoricalMaps';
+import type { RecordEndpoint } from '@/hooks/admin/useRevisionedSave';
 import { useFieldRules } from '@/hooks/forms/useFieldRules';
-import { saveHistoricalMap } from '@/services/api/admin';
+import { fetchAdminHistoricalMap, saveHistoricalMap } from '@/services/api/admin';
 import type { AdminHistoricalMap } from '@/types/admin';
 import type { City } from '@/types/api';
-import type { TranslatedText } from '@/types/forms';
-import { toTranslatedText, toTranslations } from '@/utils/forms/formValues';
+import { toMapInput, toMapVersion, type MapValues } from '@/utils/admin/historicalMapForm';
+import { mergeValues } from '@/utils/saving/mergeValues';
 
 import { EditorDataView } from '../EditorDataView';
 import { EditorForm } from '../EditorForm';
 import { MissingRecordScreen } from '../MissingRecordScreen';
 
 const LIST_PATH = '/admin/historical-maps';
-
-interface MapValues {
-  title: TranslatedText;
-  credit: string;
-  isVisible: boolean;
-  revision: number;
-}
 
 export function HistoricalMapFormScreen() {
   const { t } = useTranslation();
@@ -51,27 +45,23 @@ function HistoricalMapForm({ map, limits }: { map: AdminHistoricalMap; limits: C
   const { apiClient } = useServices();
   const { validateLength } = useFieldRules();
 
-  function saveValues({ title, credit, isVisible, revision }: MapValues, mutationId: string) {
-    return saveHistoricalMap(apiClient, map.id, {
-      title: toTranslations(title),
-      credit,
-      isHidden: !isVisible,
-      revision,
-      mutationId,
-    });
-  }
+  const endpoint: RecordEndpoint<MapValues> = {
+    save: (values, metadata) => saveHistoricalMap(apiClient, map.id, toMapInput(values, metadata)),
+    fetchStored: async () => toMapVersion(await fetchAdminHistoricalMap(apiClient, map.id)),
+  };
+  const labels = {
+    title: t('admin.maps.mapTitle'),
+    credit: t('admin.maps.credit'),
+    isVisible: t('admin.maps.visible'),
+  };
 
   return (
     <EditorForm<MapValues>
       title={t('admin.maps.edit')}
       fallbackHref={LIST_PATH}
-      storedValues={{
-        title: toTranslatedText(map.title),
-        credit: map.credit,
-        isVisible: !map.isHidden,
-        revision: map.revision,
-      }}
-      saveValues={saveValues}
+      storedVersion={toMapVersion(map)}
+      endpoint={endpoint}
+      mergeRules={{ merge: mergeValues, labels }}
     >
       <Card isPadded={false}>
         <RemoteImage url={map.thumbnailUrl} style={{ height: 150 }} />

@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
+import type { MergeRules } from '@/components/forms/ConflictSheet';
 import { MediaListField } from '@/components/forms/MediaListField';
 import { PeriodFields } from '@/components/forms/PeriodFields';
 import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
 import { Section } from '@/components/ui/Section';
 import { TOPIC_COLORS } from '@/config/topicStyles';
-import { useTopicSave } from '@/hooks/admin/useTopicSave';
+import { useTopicEndpoint } from '@/hooks/admin/useTopicEndpoint';
 import { hasErrorCode } from '@/services/api/ApiError';
 import type { AdminTopic } from '@/types/admin';
 import type { City } from '@/types/api';
-import { createBlankTopic, toTopicValues, type TopicValues } from '@/utils/admin/topicForm';
+import {
+  createNewTopicVersion,
+  mergeTopicValues,
+  toTopicVersion,
+  type TopicValues,
+} from '@/utils/admin/topicForm';
 
 import { EditorForm } from '../EditorForm';
 import { CategoryListField } from './CategoryListField';
@@ -32,18 +38,44 @@ function selectUnusedColor(topics: AdminTopic[]): string {
 
 export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
   const { t } = useTranslation();
-  const saveValues = useTopicSave(topicId);
+  const endpoint = useTopicEndpoint(topicId);
   const storedTopic = topics.find(({ id }) => id === topicId);
-  const storedValues = storedTopic
-    ? toTopicValues(storedTopic)
-    : createBlankTopic(selectUnusedColor(topics));
+  const storedVersion = storedTopic
+    ? toTopicVersion(storedTopic)
+    : createNewTopicVersion(selectUnusedColor(topics));
+
+  const mergeRules: MergeRules<TopicValues> = {
+    merge: mergeTopicValues,
+    labels: {
+      title: t('admin.topics.texts.title'),
+      shortTitle: t('admin.topics.texts.shortTitle'),
+      intro: t('admin.topics.texts.intro'),
+      periodStart: t('forms.conflict.period'),
+      periodEnd: t('forms.periodEnd'),
+      color: t('admin.topics.pin.color'),
+      icon: t('admin.topics.pin.icon'),
+      categories: t('admin.topics.categories.section'),
+      name: t('admin.topics.categories.name'),
+      isSensitive: t('admin.topics.categories.sensitive'),
+      cover: t('admin.topics.cover'),
+      isPublished: t('admin.topics.published'),
+    },
+    formatters: {
+      icon: ({ icon }) => t(`admin.topics.icons.${icon}`),
+      color({ color }) {
+        const name = TOPIC_COLORS.find(({ value }) => value === color)?.name;
+        return name ? t(`admin.topics.colors.${name}`) : color;
+      },
+    },
+  };
 
   return (
     <EditorForm<TopicValues>
       title={title}
       fallbackHref="/admin/topics"
-      storedValues={storedValues}
-      saveValues={saveValues}
+      storedVersion={storedVersion}
+      endpoint={endpoint}
+      mergeRules={mergeRules}
       describeError={(error) =>
         hasErrorCode(error, 'category_in_use') ? t('admin.topics.categories.inUseError') : undefined
       }
@@ -73,7 +105,7 @@ export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
       </Section>
       <Section title={t('admin.topics.pin.section')}>
         <PinFields
-          storedColor={storedValues.color}
+          storedColor={storedVersion.values.color}
           otherTopics={topics.filter(({ id }) => id !== topicId)}
         />
       </Section>

@@ -1,0 +1,27 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConflictSheet, type MergeRules } from '@/components/forms/ConflictSheet';
+import { usePlaceFieldLabels } from '@/hooks/placeEditing/usePlaceFieldLabels';
+import type { PlaceFormValues, TopicOption } from '@/types/placeEditing';
+import { joinLabels } from '@/utils/joinLabels';
+import { mergePlaceValues } from '@/utils/placeEditing/placeValues';
+
+type SheetProps = Omit<ComponentProps<typeof ConflictSheet<PlaceFormValues>>, 'rules'>;
+
+export function PlaceConflictSheet({ topics, ...props }: SheetProps & { topics: TopicOption[] }) {
+  const { t } = useTranslation();
+  const rules: MergeRules<PlaceFormValues> = {
+    merge: mergePlaceValues,
+    labels: { ...usePlaceFieldLabels(), periodStart: t('forms.conflict.period') },
+    formatters: {
+      topicId({ topicId, category }) {
+        const topic = topics.find(({ id }) => id === topicId);
+        const categoryName = topic?.categories.find(({ key }) => key === category)?.name;
+        return joinLabels(topic?.title, categoryName ?? category);
+      },
+      position: ({ position }) => joinLabels(position?.lat.toFixed(5), position?.lon.toFixed(5)),
+    },
+  };
+  return <ConflictSheet {...props} rules={rules} />;
+}

@@ -1,0 +1,201 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { flushPromises } from '@/test/createTestServices';
+import { deferReply } from '@/test/deferReply';
+import {
+  createAuthoredStop,
+  createAuthoredTour,
+  createFakeTourServer,
+  PUBLISHED_FIELDS,
+} from '@/test/fakeTourServer';
+import { KAISERSAAL, TOUR } from '@/test/fixtures';
+import { pressButton, typeText } from '@/test/renderApp';
+import { renderSignedIn } from '@/test/renderSignedIn';
+import { createUser } from '@/test/signedIn';
+import type { AuthoredTour } from '@/types/tourAuthoring';
+
+const TOUR_ID = createAuthoredTour().id;
+const EDITOR_PATH = `/my-tours/${TOUR_ID}`;
+
+// The mocked ScrollView has no native tag, which dragging needs for its automatic scrolling.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
+
+// Toasts outlive the screen that raised them.
+afterEach(() => act(() => void toast.dismiss()));
+
+async function renderEditor(tourFields: Partial<AuthoredTour> = {}, path = EDITOR_PATH) {
+  const server = createFakeTourServer([createAuthoredTour(tourFields)]);
+  const environment = await renderSignedIn(path, createUser(), { mockApi: server.mockApi });
+  return { ...environment, server, getServerTour: () => server.tours.get(TOUR_ID) };
+}
+
+/** Presses a sheet's button whose label also appears on the screen below. */
+async function pressLastButton(name: string): Promise<void> {
+  const button = screen.getAllByRole('button', { name }).at(-1);
+  if (button) fireEvent.press(button);
+  await act(flushPromises);
+}
+
+async function publishWithCode(): Promise<void> {
+  await pressButton(/^Publish$/);
+  fireEvent.press(screen.getByRole('radio', { name: /Only with the code/ }));
+  await pressButton('Publish now');
+}
+
+describe('publishing', () => {
+  test('from an outdated editor shows the conflict screen instead', async () => {
+    const { getServerTour, server } = await renderEditor();
+    await screen.findByLabelText('Title');
+    server.updateTour(TOUR_ID, { title: 'From the tablet' });
+
+    await publishWithCode();
+
+    expect(screen.getByRole('button', { name: 'Keep the other version' })).toBeOnTheScreen();
+    expect(getServerTour()?.status).toBe('draft');
+  });
+
+  test("includes this device's unsent edit", async () => {
+    const { getServerTour } = await renderEditor();
+    await typeText('Title', 'Year 10');
+
+    await publishWithCode();
+
+    expect(getServerTour()).toMatchObject({ status: 'published', title: 'Year 10' });
+  });
+
+  test('is not a side effect of changing the listing of a withdrawn tour', async () => {
+    const { getServerTour, server } = await renderEditor(PUBLISHED_FIELDS);
+    await pressButton(/Who can find it/);
+    server.updateTour(TOUR_ID, { status: 'draft' });
+    fireEvent.press(screen.getByRole('radio', { name: /Listed for everyone/ }));
+
+    await pressLastButton('Save');
+
+    expect(await screen.findByText(/Check it, and then try again/)).toBeOnTheScreen();
+    expect(getServerTour()?.status).toBe('draft');
+  });
+
+  test('cannot be cancelled once it is sent', async () => {
+    const { api } = await renderEditor();
+    api.resetHandlers();
+    deferReply(api.onPost(/\/publish$/));
+
+    await publishWithCode();
+
+    expect(await screen.findByRole('button', { name: 'Cancel', disabled: true })).toBeOnTheScreen();
+  });
+});
+
+describe('Save without a change', () => {
+  test.each([
+    ['a takedown', { status: 'draft', takedownReason: 'Spam' }, /has taken this tour down/],
+    ['unpublishing elsewhere', { status: 'draft' }, /was unpublished on another device/],
+    ['an edit elsewhere', { title: 'From the tablet' }, /You now see that version/],
+    ['no other change', {}, 'Tour saved'],
+  ] as const)('reports %s', async (_name, fields, expectedMessage) => {
+    const { server } = await renderEditor(PUBLISHED_FIELDS);
+    await screen.findByLabelText('Title');
+    server.updateTour(TOUR_ID, fields);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('reports a deletion', async () => {
+    const { server } = await renderEditor(PUBLISHED_FIELDS);
+    await screen.findByLabelText('Title');
+    server.tours.clear();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Not saved: this tour was deleted/)).toBeOnTheScreen();
+  });
+});
+
+describe('"Use as a starting point"', () => {
+  async function openCopy() {
+    const environment = await renderEditor({}, `/tours/${TOUR.id}`);
+    await pressButton(/Use as a starting point/);
+    await screen.findByDisplayValue(TOUR.title);
+    return environment;
+  }
+
+  test('saves nothing when it is closed unedited', async () => {
+    const { api } = await openCopy();
+
+    await pressButton('Close');
+
+    expect(api.history.put).toEqual([]);
+  });
+
+  test('saves the unedited copy on request', async () => {
+    const { server } = await openCopy();
+
+    await pressButton('Save draft');
+
+    expect([...server.tours.values()].at(-1)?.title).toBe(TOUR.title);
+  });
+});
+
+test('Undo does not repeat a stop that discarding has brought back', async () => {
+  const stops = createAuthoredTour().stops.map((stop) => ({ ...stop, note: 'Look up.' }));
+  await renderEditor({ ...PUBLISHED_FIELDS, stops });
+  await pressButton(/Kaisersaal/);
+  await pressButton('Remove stop');
+  await pressButton('Discard changes');
+  await pressLastButton('Discard changes');
+
+  fireEvent.press(screen.getByText('Undo'));
+
+  expect(screen.getByRole('heading', { name: '3 stops' })).toBeOnTheScreen();
+});
+
+test('Unpublish warns that it saves pending edits', async () => {
+  await renderEditor(PUBLISHED_FIELDS);
+  await typeText('Title', 'Year 10');
+
+  await pressButton('Unpublish');
+
+  expect(screen.getByText(/Your unsaved changes are then saved too/)).toBeOnTheScreen();
+});
+
+describe('a search for a place that is already a stop', () => {
+  async function selectFirstStop(): Promise<void> {
+    const { api } = await renderEditor();
+    api
+      .onGet('/search')
+      .reply(200, [{ ...KAISERSAAL, kind: 'place', placeId: KAISERSAAL.id, title: 'Found place' }]);
+    await pressButton('Search');
+    fireEvent.changeText(screen.getByPlaceholderText(/Search/), 'Kaisersaal');
+    await pressButton(/Found place/);
+  }
+
+  test('warns instead of adding it', async () => {
+    await selectFirstStop();
+
+    expect(screen.getByText(/is already stop 1/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '3 stops' })).toBeOnTheScreen();
+  });
+
+  test('adds it on request', async () => {
+    await selectFirstStop();
+
+    await pressButton('Visit again');
+
+    expect(screen.getByRole('heading', { name: '4 stops' })).toBeOnTheScreen();
+  });
+});
+
+test.each([EDITOR_PATH, `${EDITOR_PATH}/code`, '/my-tours'])(
+  '%s says that a tour with only hidden stops cannot be opened',
+  async (path) => {
+    const stops = [createAuthoredStop({ id: 'hidden-stop', placeId: 'archived-place' })];
+
+    await renderEditor({ ...PUBLISHED_FIELDS, stops }, path);
+
+    expect(await screen.findByText(/Nobody can open this tour/)).toBeOnTheScreen();
+  },
+);
