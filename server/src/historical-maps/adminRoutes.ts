@@ -5,6 +5,7 @@ import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { listAdminHistoricalMaps, updateHistoricalMap } from './adminQueries.js';
 import { adminHistoricalMapSchema, historicalMapInputSchema } from './adminSchemas.js';
+import { embedHiddenThumbnail } from './hiddenThumbnail.js';
 
 export const adminHistoricalMapOperations = [
   defineOperation({
@@ -14,7 +15,10 @@ export const adminHistoricalMapOperations = [
     path: '/admin/historical-maps',
     access: 'editor',
     response: z.array(adminHistoricalMapSchema),
-    handle: (_input, { pool }) => listAdminHistoricalMaps(pool),
+    async handle(_input, context) {
+      const maps = await listAdminHistoricalMaps(context.pool);
+      return Promise.all(maps.map((map) => embedHiddenThumbnail(context, map)));
+    },
   }),
 
   defineOperation({
@@ -26,9 +30,11 @@ export const adminHistoricalMapOperations = [
     params: idParamsSchema,
     body: historicalMapInputSchema,
     response: adminHistoricalMapSchema,
-    handle: ({ params, body, mergeBody, user }, { pool }) =>
-      runInTransaction(pool, (transaction) =>
+    async handle({ params, body, mergeBody, user }, context) {
+      const map = await runInTransaction(context.pool, (transaction) =>
         updateHistoricalMap(transaction, { id: params.id, body, mergeBody, actorId: user.id }),
-      ),
+      );
+      return embedHiddenThumbnail(context, map);
+    },
   }),
 ];

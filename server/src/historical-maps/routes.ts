@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { ApiError } from '../http/errors.js';
 import { IMMUTABLE_CACHE_CONTROL, sendStoredFile } from '../http/files.js';
 import { defineOperation } from '../http/operation.js';
 import { adminHistoricalMapOperations } from './adminRoutes.js';
-import { listHistoricalMaps } from './queries.js';
+import { findPublishedTileSet, listHistoricalMaps } from './queries.js';
 import { getTilePng } from './renderTile.js';
 import {
   historicalMapSchema,
@@ -35,13 +36,13 @@ export const historicalMapOperations = [
     access: 'public',
     params: tileSetParamsSchema,
     responseContentType: 'image/jpeg',
-    handle: ({ params, response }, { config }) =>
-      sendStoredFile(
-        response,
-        getTileSetDirectory(config.storageDirectory, params),
-        THUMBNAIL_FILE_NAME,
-        IMMUTABLE_CACHE_CONTROL,
-      ),
+    async handle({ params, response }, { config, pool }) {
+      if (!(await findPublishedTileSet(pool, params))) {
+        throw new ApiError('not_found', 'No published historical map has this id and version');
+      }
+      const directory = getTileSetDirectory(config.storageDirectory, params);
+      await sendStoredFile(response, directory, THUMBNAIL_FILE_NAME, IMMUTABLE_CACHE_CONTROL);
+    },
   }),
 
   defineOperation({

@@ -1,6 +1,7 @@
 import type { ServiceContext } from '../context.js';
-import { queryRow } from '../database/queries.js';
+import { queryRow, runInTransaction } from '../database/queries.js';
 import type { Language } from '../http/language.js';
+import { lockUser } from '../users/queries.js';
 import { toDescriptionColumns } from './editableMedia.js';
 import { createOrphanMarkers, deleteOrphanMarkers } from './orphans.js';
 import type { Media, MediaDescription, MediaKind } from './schemas.js';
@@ -22,12 +23,12 @@ export async function ingestMedia(
   const { files, ...format } = await prepareMedia(sourcePath, allowedKinds);
   const fileNames = files.map(({ name }) => name);
   await createOrphanMarkers(config.storageDirectory, fileNames);
-  await storeMediaFiles(config.storageDirectory, files);
+  const byteCount = await storeMediaFiles(config.storageDirectory, files);
   const columns = {
     kind: format.kind,
     file_name: fileNames[0],
     thumbnail_file_name: fileNames[1],
-    byte_count: format.byteCount,
+    byte_count: byteCount,
     width: format.width,
     height: format.height,
     duration_sec: format.durationSec,
@@ -36,13 +37,17 @@ export async function ingestMedia(
     ...toDescriptionColumns(description),
   };
   const columnList = Object.keys(columns).join(', ');
-  const { media } = await queryRow<{ media: Media }>(
-    pool,
-    `INSERT INTO media (${columnList})
+  const { media } = await runInTransaction(pool, async (transaction) => {
+    // The account may have been deleted during the upload.
+    if (uploadedBy) await lockUser(transaction, uploadedBy);
+    return queryRow<{ media: Media }>(
+      transaction,
+      `INSERT INTO media (${columnList})
      SELECT ${columnList} FROM json_populate_record(NULL::media, $1)
      RETURNING build_media_json(media, $2) AS media`,
-    [JSON.stringify(columns), language],
-  );
+      [JSON.stringify(columns), language],
+    );
+  });
   await deleteOrphanMarkers(config.storageDirectory, fileNames);
   return media;
 }

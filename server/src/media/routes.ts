@@ -37,7 +37,7 @@ const getMediaFile = defineOperation({
 
 const uploadMedia = defineOperation({
   operationId: 'uploadMedia',
-  summary: 'Upload a JPEG or PNG. Editors may also upload MP3, M4A and MP4',
+  summary: 'Upload a JPEG or PNG. Editors may also upload MP3, M4A, MP4 and MOV',
   method: 'post',
   path: '/media',
   access: 'contributor',

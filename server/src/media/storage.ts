@@ -18,7 +18,6 @@ interface PreparedMedia {
   kind: MediaKind;
   /** The file, followed by its thumbnail if it has one. */
   files: MediaFile[];
-  byteCount: number;
   durationSec: number | null;
   width?: number;
   height?: number;
@@ -42,7 +41,6 @@ export async function prepareMedia(
   if (format.kind !== 'image') {
     return {
       ...format,
-      byteCount: (await stat(sourcePath)).size,
       files: [createFile((temporaryPath) => remuxRecording(sourcePath, temporaryPath, extension))],
     };
   }
@@ -50,7 +48,7 @@ export async function prepareMedia(
   const files = [image, thumbnail].map((bytes) =>
     createFile((temporaryPath) => writeFile(temporaryPath, bytes)),
   );
-  return { ...format, files, byteCount: image.length + thumbnail.length, width, height };
+  return { ...format, files, width, height };
 }
 
 /** Returns the size of all `files` together, in bytes. */

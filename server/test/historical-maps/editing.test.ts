@@ -67,3 +67,15 @@ it('records who changed the map', async () => {
     subjectId: body.id,
   });
 });
+
+it('shows the thumbnail of a hidden map to editors only', async () => {
+  const { thumbnailUrl } = await fetchOnlyMap(server);
+  const { body: jpeg } = await server.api.get(thumbnailUrl).expect(200);
+
+  const { body: savedMap } = await editMap({ isHidden: true });
+
+  await server.api.get(thumbnailUrl).expect(404);
+  expect(savedMap.thumbnailUrl).toBe(`data:image/jpeg;base64,${jpeg.toString('base64')}`);
+  expect((await editor.api.get('/admin/historical-maps')).body).toEqual([savedMap]);
+  await editMap({ isHidden: false });
+});

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { readdir, readFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -147,6 +149,30 @@ describe('POST /media', () => {
       .type('multipart/form-data; boundary=x')
       .send('--x\r\n');
     expect(response.status).toBe(400);
+  });
+
+  it('answers 401 when the account is deleted during the upload', async () => {
+    const { api, token } = await server.signIn('contributor');
+    const form = new FormData();
+    form.set('file', new Blob([new Uint8Array(await createImage().jpeg().toBuffer())]), 'a.jpg');
+    const encodedForm = new Response(form);
+    const content = Buffer.from(await encodedForm.arrayBuffer());
+    const directory = getTemporaryDirectory(server.context.config.storageDirectory);
+    const earlierNames = await listDirectory(directory);
+    const upload = request(`${server.url}/media`, {
+      method: 'POST',
+      headers: { ...Object.fromEntries(encodedForm.headers), Authorization: `Bearer ${token}` },
+    });
+
+    upload.write(content.subarray(0, -100));
+    await vi.waitUntil(
+      async () => (await listDirectory(directory)).some((name) => !earlierNames.includes(name)),
+      5000,
+    );
+    await api.delete('/me').expect(202);
+    const [response] = await once(upload.end(content.subarray(-100)), 'response');
+
+    expect(response.resume().statusCode).toBe(401);
   });
 
   it('leaves no temporary file after a refusal', async () => {
