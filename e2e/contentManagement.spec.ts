@@ -43,7 +43,7 @@ function createPublishedTopic(api: APIRequestContext) {
 
 async function chooseCsv(page: Page): Promise<void> {
   const buffer = Buffer.from(CSV_LINES.join('\r\n'), 'latin1');
-  await chooseFile(page, /Choose a spreadsheet/, {
+  await chooseFile(page, /Choose a file/, {
     name: 'Orte.csv',
     mimeType: 'text/csv',
     buffer,
@@ -93,7 +93,7 @@ test('checking a file reports its missing columns', async ({ openApp, api }) => 
 
   await pressButton(page, 'Check file');
 
-  await expect(page.getByText(/Required columns are missing/)).toBeVisible();
+  await expect(page.getByText(/No column was found for/)).toBeVisible();
 });
 
 test('checking a file reports a problem by row and column', async ({ openApp, api }) => {
@@ -159,7 +159,7 @@ test('an export imports again without a change', async ({ openApp, api }) => {
   const download = page.waitForEvent('download');
   await pressButton(page, /^Export all places/);
 
-  await chooseFile(page, /Choose a spreadsheet/, await (await download).path());
+  await chooseFile(page, /Choose a file/, await (await download).path());
   await pressButton(page, 'Check file');
 
   await expect(page.getByText('This file would change nothing.')).toBeVisible();

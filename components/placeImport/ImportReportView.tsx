@@ -1,42 +1,58 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormFooter } from '@/components/forms/FormFooter';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
+import type { CheckedImport, ImportCheck } from '@/hooks/placeImport/useImportCheck';
+import { useImportErrorMessage } from '@/hooks/placeImport/useImportErrorMessage';
 import { usePlaceImport } from '@/hooks/placeImport/usePlaceImport';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGoBack } from '@/hooks/useGoBack';
-import type { ImportRequest } from '@/services/api/placeImport';
-import type { ImportReport } from '@/types/admin';
+import type { DuplicateChoices } from '@/services/api/placeImport';
 
+import { ReadingSection } from './ReadingSection';
 import { ReportList } from './ReportList';
 
-interface ImportReportViewProps {
-  request: ImportRequest;
-  dryRunReport: ImportReport;
-  /** Returns to the file and its options. */
-  onClose(): void;
+interface ImportReportViewProps extends CheckedImport {
+  importCheck: ImportCheck;
 }
 
 /** Shows a dry run, applies exactly the request that it checked, and then shows that result. */
-export function ImportReportView({ request, dryRunReport, onClose }: ImportReportViewProps) {
+export function ImportReportView({ request, report, importCheck }: ImportReportViewProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const getErrorMessage = useErrorMessage();
+  const getErrorMessage = useImportErrorMessage();
   const goBack = useGoBack('/admin');
-  const { data: appliedReport, error, isPending, mutate } = usePlaceImport();
-  const count = dryRunReport.counts.created + dryRunReport.counts.updated;
+  const { data: appliedReport, error: applyError, isPending, mutate } = usePlaceImport();
+  const [duplicates, setDuplicates] = useState<DuplicateChoices>(request.choices.duplicates ?? {});
+  const hasUncheckedChoices = report.duplicates.some(
+    ({ row, choice }) => (duplicates[row] ?? duplicates.all ?? null) !== choice,
+  );
+  const count = report.counts.created + report.counts.updated;
+  const needsChoice = count === 0 && report.duplicates.some(({ choice }) => choice === null);
+  const isBusy = isPending || importCheck.isPending;
+  const error = importCheck.error ?? applyError;
 
   function closeReport() {
-    if (!isPending) onClose();
+    if (!isPending) importCheck.closeReport();
   }
   usePreventRemove(!appliedReport, closeReport);
 
   function renderAction() {
     if (appliedReport) return <Button label={t('common.done')} onPress={goBack} />;
+    if (hasUncheckedChoices || importCheck.isPending || needsChoice) {
+      return (
+        <Button
+          label={t('placeImport.report.recheck')}
+          isLoading={importCheck.isPending}
+          disabled={needsChoice && !hasUncheckedChoices}
+          onPress={() => importCheck.recheck({ duplicates })}
+        />
+      );
+    }
     if (count === 0)
       return <Button label={t('placeImport.report.changeFile')} onPress={closeReport} />;
     return (
@@ -50,7 +66,7 @@ export function ImportReportView({ request, dryRunReport, onClose }: ImportRepor
   }
 
   const footer = (
-    <FormFooter error={error && getErrorMessage(error)}>
+    <FormFooter error={error && !appliedReport ? getErrorMessage(error) : null}>
       {isPending && <AppText variant="secondary">{t('placeImport.report.applying')}</AppText>}
       {renderAction()}
     </FormFooter>
@@ -66,9 +82,15 @@ export function ImportReportView({ request, dryRunReport, onClose }: ImportRepor
       <ReportList
         // A new list starts at the top, where the result is.
         key={appliedReport ? 'applied' : 'dryRun'}
-        report={appliedReport ?? dryRunReport}
+        report={appliedReport ?? report}
         fileName={request.file.name}
-      />
+        duplicateChoices={duplicates}
+        onChangeDuplicateChoices={(choices) => isBusy || setDuplicates(choices)}
+      >
+        {!appliedReport && (
+          <ReadingSection report={report} importCheck={importCheck} disabled={isBusy} />
+        )}
+      </ReportList>
     </StackScreen>
   );
 }

@@ -12,18 +12,21 @@ import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { BYTES_PER_MB } from '@/config/media';
 import { useAdminTopics } from '@/hooks/admin/useAdminTopics';
-import { usePlaceImport } from '@/hooks/placeImport/usePlaceImport';
-import type { ImportRequest } from '@/services/api/placeImport';
+import { useImportCheck } from '@/hooks/placeImport/useImportCheck';
+import { findImportFileError, type ImportRequest } from '@/services/api/placeImport';
 import type { AdminTopic } from '@/types/admin';
 import type { City } from '@/types/api';
 
+import { ColumnMappingView } from './ColumnMappingView';
 import { ExportSection } from './ExportSection';
 import { ImportDefaultsSection } from './ImportDefaultsSection';
 import { ImportErrorNotice } from './ImportErrorNotice';
 import { ImportReportView } from './ImportReportView';
 import { SpreadsheetField } from './SpreadsheetField';
 
-type ImportValues = Omit<ImportRequest, 'file' | 'dryRun'> & { file: PickedFile | null };
+type ImportValues = Omit<ImportRequest, 'file' | 'choices' | 'dryRun'> & {
+  file: PickedFile | null;
+};
 
 const DEFAULT_VALUES: ImportValues = {
   file: null,
@@ -46,18 +49,15 @@ export function PlaceImportScreen() {
 function ImportForm({ topics, limits }: { topics: AdminTopic[]; limits: City['limits'] }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: DEFAULT_VALUES });
-  const dryRun = usePlaceImport();
+  const importCheck = useImportCheck();
+  const { checked, choices, error } = importCheck;
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
 
-  if (dryRun.isSuccess) {
-    return (
-      <ImportReportView
-        request={dryRun.variables}
-        dryRunReport={dryRun.data}
-        onClose={dryRun.reset}
-      />
-    );
+  if (importCheck.isMapping) {
+    const columns = checked?.report.fileColumns ?? findImportFileError(error)?.fileColumns ?? [];
+    return <ColumnMappingView initialColumns={columns} importCheck={importCheck} />;
   }
+  if (checked) return <ImportReportView {...checked} importCheck={importCheck} />;
 
   function validateFile(file: PickedFile | null) {
     if (!file) return t('placeImport.file.missing');
@@ -72,7 +72,7 @@ function ImportForm({ topics, limits }: { topics: AdminTopic[]; limits: City['li
   function checkFile(): void {
     void form.handleSubmit(
       ({ file, ...options }) => {
-        if (file) dryRun.mutate({ ...options, file, dryRun: true }, { onError: scrollToFile });
+        if (file) importCheck.check({ ...options, file, choices, dryRun: true }, scrollToFile);
       },
       (errors) => errors.file && scrollToFile(),
     )();
@@ -80,7 +80,11 @@ function ImportForm({ topics, limits }: { topics: AdminTopic[]; limits: City['li
 
   const footer = (
     <FormFooter>
-      <Button label={t('placeImport.check')} isLoading={dryRun.isPending} onPress={checkFile} />
+      <Button
+        label={t('placeImport.check')}
+        isLoading={importCheck.isPending}
+        onPress={checkFile}
+      />
     </FormFooter>
   );
 
@@ -92,7 +96,9 @@ function ImportForm({ topics, limits }: { topics: AdminTopic[]; limits: City['li
         footer={footer}
         scrollRef={scrollRef}
       >
-        {dryRun.error && <ImportErrorNotice error={dryRun.error} />}
+        {error && (
+          <ImportErrorNotice error={error} onAssignColumns={() => importCheck.setIsMapping(true)} />
+        )}
         <Controller
           control={form.control}
           name="file"
@@ -102,7 +108,7 @@ function ImportForm({ topics, limits }: { topics: AdminTopic[]; limits: City['li
               file={field.value}
               error={fieldState.error?.message}
               onChange={(file) => {
-                dryRun.reset();
+                importCheck.reset();
                 field.onChange(file);
               }}
             />

@@ -8,6 +8,8 @@ import type { ImportProblem, ImportReport } from '@/types/admin';
 import { formatCoordinate } from '@/utils/formatters';
 import { joinLabels } from '@/utils/joinLabels';
 
+import { ChangedValues } from './ChangedValues';
+
 export type ReportEntry =
   ImportProblem | ImportReport['changes'][number] | ImportReport['geocodedRows'][number];
 
@@ -25,29 +27,27 @@ interface EntryTexts {
   status: string;
   statusColor: ColorName;
   message: string;
-  detail: string | null;
+  detail?: string | null;
 }
 
 function useEntryTexts(entry: ReportEntry): EntryTexts {
   const { t } = useTranslation();
   if ('code' in entry) {
-    const { code, column, outcome, value, min, max, otherRow, acceptedValues } = entry;
+    const { code, column, outcome, value, min, max, otherRow, example, acceptedValues } = entry;
     const accepted = acceptedValues?.join(', ');
     return {
       column,
       status: t(`placeImport.report.outcomes.${outcome}`),
       statusColor: OUTCOME_COLORS[outcome],
-      message: t(`placeImport.problems.${code}`, { min, max, otherRow, accepted }),
+      message: t(`placeImport.problems.${code}`, { min, max, otherRow, example, accepted }),
       detail: value && t('placeImport.report.value', { value }),
     };
   }
   if ('action' in entry) {
-    const names = entry.changedColumns.map((key) => t(`placeImport.columns.${key}`)).join(', ');
     return {
       status: t(`placeImport.report.outcomes.${entry.action}`),
       statusColor: OUTCOME_COLORS[entry.action],
       message: entry.title,
-      detail: names && t('placeImport.report.changedColumns', { names }),
     };
   }
   return {
@@ -58,15 +58,14 @@ function useEntryTexts(entry: ReportEntry): EntryTexts {
   };
 }
 
-export function ReportRow({ entry }: { entry: ReportEntry }) {
-  const { t } = useTranslation();
+export function ReportRow({ entry, rowLabel }: { entry: ReportEntry; rowLabel: string }) {
   const styles = useStyles();
   const { column, status, statusColor, message, detail } = useEntryTexts(entry);
   return (
     <View accessible style={styles.row}>
       <View style={styles.heading}>
         <AppText variant="label" style={styles.location}>
-          {joinLabels(t('placeImport.report.row', { row: entry.row }), column)}
+          {joinLabels(rowLabel, column)}
         </AppText>
         <AppText variant="overline" color={statusColor}>
           {status}
@@ -74,6 +73,7 @@ export function ReportRow({ entry }: { entry: ReportEntry }) {
       </View>
       <AppText>{message}</AppText>
       {detail ? <AppText variant="secondary">{detail}</AppText> : null}
+      {'action' in entry && <ChangedValues change={entry} />}
     </View>
   );
 }

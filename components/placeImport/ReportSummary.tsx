@@ -24,9 +24,7 @@ export function ReportSummary({ report, fileName }: { report: ImportReport; file
   useAnnouncement(status);
 
   const outcomes = [...MAIN_OUTCOMES, ...OTHER_OUTCOMES.filter((outcome) => counts[outcome] > 0)];
-  const ignoredParts = (['ignoredColumns', 'ignoredSheets'] as const)
-    .filter((key) => report[key].length > 0)
-    .map((key) => t(`placeImport.report.${key}`, { names: report[key].join(', ') }));
+  const undecidedCount = report.duplicates.filter(({ choice }) => choice === null).length;
 
   return (
     <>
@@ -53,13 +51,27 @@ export function ReportSummary({ report, fileName }: { report: ImportReport; file
         </View>
       </Card>
       {!dryRun && <Notice tone="success" message={t('placeImport.report.appliedMessage')} />}
-      {dryRun && counts.created + counts.updated === 0 && (
+      {undecidedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t(`placeImport.duplicates.${dryRun ? 'undecided' : 'skipped'}`, {
+            count: undecidedCount,
+          })}
+        />
+      )}
+      {dryRun && undecidedCount === 0 && counts.created + counts.updated === 0 && (
         <Notice message={t('placeImport.report.nothingToImport')} />
       )}
       {counts.refused > 0 && (
         <Notice tone="warning" message={t('placeImport.report.refusedHint')} />
       )}
-      {ignoredParts.length > 0 && <Notice message={ignoredParts.join('\n')} />}
+      {report.ignoredSheets.length > 0 && (
+        <Notice
+          message={t('placeImport.report.ignoredSheets', {
+            names: report.ignoredSheets.join(', '),
+          })}
+        />
+      )}
     </>
   );
 }

@@ -6,22 +6,18 @@ type MissingColumns = NonNullable<ImportFileErrorDetails['missingColumns']>;
 
 const DEFAULTABLE_COLUMN_KEYS = ['topic', 'category', 'period_start'];
 
-/** Returns one paragraph per missing column, and one for latitude and longitude together. */
+/** Names what is missing, with latitude and longitude together as the position. */
 export function describeMissingColumns(t: TFunction, columns: MissingColumns): string[] {
-  const coordinateColumns = columns.filter(({ key }) => key === 'lat' || key === 'lon');
-  const lacksPosition = coordinateColumns.length === 2;
-  const paragraphs: string[] = columns
-    .filter((column) => !lacksPosition || !coordinateColumns.includes(column))
-    .map(({ key, acceptedHeaders }) =>
-      t('placeImport.fileError.missingColumn', {
-        name: t(`placeImport.columns.${key}`),
-        headers: acceptedHeaders
-          .map((value) => t('placeImport.report.value', { value }))
-          .join(', '),
-      }),
-    );
-  if (lacksPosition) paragraphs.push(t('placeImport.fileError.missingPosition'));
-  if (columns.some(({ key }) => DEFAULTABLE_COLUMN_KEYS.includes(key))) {
+  if (columns.length === 0) return [];
+  const keys = columns.map(({ key }) => key);
+  const lacksPosition = keys.includes('lat') && keys.includes('lon');
+  const names: string[] = keys
+    .filter((key) => !lacksPosition || (key !== 'lat' && key !== 'lon'))
+    .map((key) => t(`placeImport.columns.${key === 'period_start' ? 'period' : key}`));
+  if (lacksPosition) names.push(t('placeImport.fileError.position'));
+
+  const paragraphs = [names.map((name) => `• ${name}`).join('\n')];
+  if (keys.some((key) => DEFAULTABLE_COLUMN_KEYS.includes(key))) {
     paragraphs.push(t('placeImport.fileError.defaultsHint'));
   }
   return paragraphs;

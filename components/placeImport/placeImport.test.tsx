@@ -11,6 +11,15 @@ const IMPORT_URL = '/admin/place-imports';
 const REPORT: ImportReport = {
   dryRun: true,
   counts: { created: 1, updated: 0, unchanged: 0, skipped: 0, refused: 2500 },
+  source: { format: 'csv', rowUnit: 'row', encoding: 'windows-1252', encodingSample: 'Bršcke' },
+  languages: ['de'],
+  isLanguageSelectable: true,
+  fileColumns: [
+    { id: '#1', header: 'Titel', field: 'title_de', samples: ['Dr.'] },
+    { id: '#2', header: 'Notes', field: null, samples: ['Alte Brücke'] },
+  ],
+  duplicateCount: 0,
+  duplicates: [],
   columns: [],
   ignoredColumns: ['Notes'],
   ignoredSheets: [],
@@ -26,8 +35,15 @@ const REPORT: ImportReport = {
     max: 120,
   })),
   geocodedCount: 0,
-  changes: [{ row: 2, action: 'created', title: 'Alte Brücke', changedColumns: [] }],
+  changes: [{ row: 2, action: 'created', title: 'Alte Brücke', changedColumns: [], values: [] }],
   geocodedRows: [],
+};
+
+const CLEAN_REPORT: ImportReport = {
+  ...REPORT,
+  counts: { ...REPORT.counts, refused: 0 },
+  problemCount: 0,
+  problems: [],
 };
 
 async function renderWithFile(sizeBytes = 1000) {
@@ -43,10 +59,21 @@ async function renderWithFile(sizeBytes = 1000) {
     mimeType: 'text/csv',
     sizeBytes,
   });
-  await pressButton(/Choose a spreadsheet/);
+  await pressButton(/Choose a file/);
   await screen.findByText('sites.csv');
   return environment;
 }
+
+async function renderReport(report: ImportReport) {
+  const { api } = await renderWithFile();
+  api.onPost(IMPORT_URL).reply(200, report);
+  await pressButton('Check file');
+  await screen.findByText('Nothing has been saved yet');
+  return { api, getLastFields: () => Object.fromEntries(api.history.post.at(-1)?.data) };
+}
+
+const chooseOption = async (name: string) =>
+  fireEvent.press(await screen.findByRole('radio', { name }));
 
 it('names the row, column and cause of a problem', async () => {
   await renderWithFile();
@@ -95,31 +122,95 @@ it('keeps the file and options after going back from the report', async () => {
   expect(screen.getByText('sites.csv')).toBeOnTheScreen();
 });
 
-it('names a missing column with its accepted headers', async () => {
+it('shows the old and the new value of a change', async () => {
+  const values = [{ column: 'credit', oldValue: 'Archiv', newValue: null } as const];
+  await renderReport({
+    ...CLEAN_REPORT,
+    changes: [{ row: 2, action: 'updated', title: 'Dom', changedColumns: ['credit'], values }],
+  });
+
+  expect(screen.getByText('Before: Archiv')).toBeOnTheScreen();
+  expect(screen.getByText('After: (empty)')).toBeOnTheScreen();
+});
+
+it.each([
+  [/^Encoding/, 'Mac Roman', { encoding: 'macintosh' }],
+  [/^Language of the texts/, 'English', { language: 'en' }],
+])('imports with the choice under %s', async (rowName, optionName, expectedFields) => {
+  const { getLastFields } = await renderReport(CLEAN_REPORT);
+  await pressButton(rowName);
+  await chooseOption(optionName);
+  await waitFor(() => expect(getLastFields()).toMatchObject(expectedFields));
+
+  await pressButton('Import 1 place');
+
+  await waitFor(() =>
+    expect(getLastFields()).toMatchObject({ ...expectedFields, dryRun: 'false' }),
+  );
+});
+
+it('keeps the checked reading when checking another one fails', async () => {
+  const { api, getLastFields } = await renderReport(CLEAN_REPORT);
+  api.onPost(IMPORT_URL).networkError();
+  await pressButton(/^Encoding/);
+  await chooseOption('Mac Roman');
+  await screen.findByText('Needs a connection');
+
+  await pressButton('Import 1 place');
+
+  await waitFor(() => expect(getLastFields().dryRun).toBe('false'));
+  expect(getLastFields().encoding).toBeUndefined();
+});
+
+it('moves a field to the column that the editor assigns it to', async () => {
+  const { getLastFields } = await renderReport(CLEAN_REPORT);
+  await pressButton(/^Columns/);
+  await pressButton('Notes: Do not import');
+  await chooseOption('Title');
+
+  await pressButton('Check file');
+
+  await waitFor(() => expect(getLastFields().columns).toBe('{"#1":"ignore","#2":"title_de"}'));
+});
+
+it('checks the choice for a likely duplicate before importing', async () => {
+  const duplicates = [
+    { row: 3, title: 'Dom', placeId: 'a', storedTitle: 'Domm', distanceM: 0, choice: null },
+  ];
+  const { getLastFields } = await renderReport({ ...CLEAN_REPORT, duplicateCount: 1, duplicates });
+  await chooseOption('Same place');
+
+  await pressButton('Check again');
+
+  await waitFor(() =>
+    expect(getLastFields()).toMatchObject({ duplicates: '{"3":"update"}', dryRun: 'true' }),
+  );
+});
+
+async function renderMissingColumns(keys: ('lat' | 'lon' | 'title_de')[]) {
   const { api } = await renderWithFile();
   const importRefusal: ImportFileErrorDetails = {
     code: 'columns_missing',
     message: '',
-    missingColumns: [{ key: 'topic', acceptedHeaders: ['topic', 'Thema'] }],
+    missingColumns: keys.map((key) => ({ key, acceptedHeaders: [key] })),
+    fileColumns: REPORT.fileColumns,
   };
   api.onPost(IMPORT_URL).reply(422, createErrorBody('import_file_invalid', { importRefusal }));
-
   await pressButton('Check file');
+}
 
-  expect(
-    await screen.findByText(/Topic: its column can be named “topic”, “Thema”/),
-  ).toBeOnTheScreen();
+it('offers the columns with sample values when one is missing', async () => {
+  await renderMissingColumns(['title_de']);
+
+  await pressButton('Assign columns');
+
+  expect(await screen.findByText('Alte Brücke')).toBeOnTheScreen();
 });
 
 it('explains a missing position once, not as latitude and as longitude', async () => {
-  const { api } = await renderWithFile();
-  const missingColumns = ['lat', 'lon'].map((key) => ({ key, acceptedHeaders: [key] }));
-  const importRefusal = { code: 'columns_missing', message: '', missingColumns };
-  api.onPost(IMPORT_URL).reply(422, createErrorBody('import_file_invalid', { importRefusal }));
+  await renderMissingColumns(['lat', 'lon']);
 
-  await pressButton('Check file');
-
-  expect(await screen.findByText(/Position: one column/)).not.toHaveTextContent(/Latitude:/);
+  expect(await screen.findByText(/Position: coordinates/)).not.toHaveTextContent(/Latitude/);
 });
 
 it('refuses a file over the limit without uploading it', async () => {

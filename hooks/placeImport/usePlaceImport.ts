@@ -7,18 +7,12 @@ import { useContentInvalidation } from '../admin/useContentInvalidation';
 
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-// Android's file providers label a CSV file with any of the last four.
-const SPREADSHEET_MIME_TYPES = [
-  XLSX_MIME_TYPE,
-  'text/csv',
-  'text/comma-separated-values',
-  'text/plain',
-  'application/vnd.ms-excel',
-];
+// Phones have no type for GeoJSON or KML, and many for CSV. The server tells them by content.
+const IMPORT_MIME_TYPES = ['*/*'];
 
 export function useSpreadsheetPicker() {
   const { adapters } = useServices();
-  return useMutation({ mutationFn: () => adapters.pickers.pickDocument(SPREADSHEET_MIME_TYPES) });
+  return useMutation({ mutationFn: () => adapters.pickers.pickDocument(IMPORT_MIME_TYPES) });
 }
 
 export function usePlaceImport() {

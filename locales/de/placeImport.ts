@@ -3,12 +3,12 @@ import type { placeImport as english } from '../en/placeImport';
 export const placeImport: typeof english = {
   title: 'Import und Export',
   file: {
-    choose: 'Tabelle auswählen',
-    formats: 'CSV oder XLSX, ein Ort pro Zeile',
+    choose: 'Datei auswählen',
+    formats: 'CSV, XLSX, GeoJSON oder KML',
     replace: '{{size}} · Andere Datei wählen',
-    missing: 'Wählen Sie zuerst eine Tabelle aus.',
+    missing: 'Wählen Sie zuerst eine Datei aus.',
     tooLarge: 'Diese Datei ist größer als {{max}} MB. Teilen Sie sie in kleinere Dateien auf.',
-    hint: 'Jede Zeile braucht einen Titel und Koordinaten oder eine Adresse. Bevor etwas gespeichert wird, sehen Sie, was sich ändern würde.',
+    hint: 'Jeder Ort braucht einen Titel und Koordinaten oder eine Adresse. Bevor etwas gespeichert wird, sehen Sie, was sich ändern würde.',
   },
   defaults: {
     title: 'Für die ganze Datei',
@@ -34,18 +34,25 @@ export const placeImport: typeof english = {
     nothingToImport: 'Diese Datei würde nichts ändern.',
     refusedHint:
       'Abgelehnte Zeilen werden ausgelassen. Korrigieren Sie sie und importieren Sie die Datei erneut: Die übrigen Zeilen werden nicht doppelt angelegt.',
-    ignoredColumns: 'Ignorierte Spalten: {{names}}',
     ignoredSheets: 'Ignorierte Blätter: {{names}}',
     truncated: 'Aufgeführt sind die ersten {{shown}} von {{total}}.',
     apply_one: '1 Ort importieren',
     apply_other: '{{number}} Orte importieren',
     applying: 'Der Import läuft. Eine große Datei kann eine Minute dauern.',
     changeFile: 'Andere Datei wählen',
-    row: 'Zeile {{row}}',
-    changedColumns: 'Änderungen: {{names}}',
+    recheck: 'Erneut prüfen',
+    empty: '(leer)',
+    oldValue: 'Bisher: {{value}}',
+    newValue: 'Neu: {{value}}',
+    rowUnits: { row: 'Zeile {{row}}', feature: 'Objekt {{row}}', sheet: 'Blatt {{row}}' },
     value: '„{{value}}“',
     located: 'Verortet',
-    lists: { label: 'Liste', problems: 'Probleme', changes: 'Änderungen', geocoded: 'Per Adresse' },
+    lists: {
+      duplicates: 'Doppelt?',
+      problems: 'Probleme',
+      changes: 'Änderungen',
+      geocoded: 'Per Adresse',
+    },
     outcomes: {
       created: 'Neu',
       updated: 'Aktualisiert',
@@ -55,6 +62,47 @@ export const placeImport: typeof english = {
       accepted: 'Hinweis',
     },
   },
+  reading: {
+    title: 'So wird die Datei gelesen',
+    columns: 'Spalten',
+    columnCount: '{{used}} von {{total}}',
+    ignored: 'Ignoriert: {{names}}',
+    language: 'Sprache der Texte',
+    fromHeaders: 'Laut den Spalten',
+    encoding: 'Zeichensatz',
+    sample: 'Beispiel: {{sample}}',
+  },
+  languages: { de: 'Deutsch', en: 'Englisch' },
+  kinds: { site: 'Ort', person: 'Person' },
+  encodings: {
+    'utf-8': 'UTF-8',
+    'utf-16': 'UTF-16',
+    'windows-1252': 'Windows-1252',
+    macintosh: 'Mac Roman',
+    cp850: 'DOS (850)',
+  },
+  mapping: {
+    title: 'Spalten zuordnen',
+    hint: 'Wählen Sie, was jede Spalte enthält. Vor- und Nachname ergeben den Titel; Straße, Hausnummer und Postleitzahl die Adresse.',
+    untitled: 'Spalte {{number}}',
+    ignore: 'Nicht importieren',
+  },
+  duplicates: {
+    hint: 'Diese Einträge ähneln gespeicherten Orten. „Derselbe Ort“ aktualisiert den gespeicherten, „Neuer Ort“ legt einen weiteren an.',
+    all: 'Für alle',
+    update: 'Derselbe Ort',
+    create: 'Neuer Ort',
+    storedHere: 'Gespeichert, an derselben Stelle',
+    storedAway: 'Gespeichert, {{distance}} entfernt',
+    undecided_one:
+      '1 Ort ist vielleicht schon gespeichert. Er wird übersprungen, bis Sie unten entscheiden.',
+    undecided_other:
+      '{{count}} Orte sind vielleicht schon gespeichert. Sie werden übersprungen, bis Sie unten entscheiden.',
+    skipped_one:
+      '1 mögliche Dublette wurde übersprungen. Prüfen Sie die Datei erneut, um zu entscheiden.',
+    skipped_other:
+      '{{count}} mögliche Dubletten wurden übersprungen. Prüfen Sie die Datei erneut, um zu entscheiden.',
+  },
   problems: {
     value_missing: 'Hier fehlt ein Wert.',
     text_length: 'Der Text muss {{min}} bis {{max}} Zeichen haben.',
@@ -62,12 +110,13 @@ export const placeImport: typeof english = {
       'Der Text enthält unlesbare Zeichen. Korrigieren Sie sie und speichern Sie die Datei als XLSX.',
     url_invalid: 'Der Link muss mit http:// oder https:// beginnen.',
     id_invalid:
-      'Das ist keine ID aus einem Export. Nennen Sie die Spalte für eigene Nummern „Inventarnummer“.',
+      'Das ist keine ID aus einem Export. Ordnen Sie eigene Nummern unter „Spalten“ der Inventarnummer zu.',
     revision_invalid: 'Die Revision muss so bleiben, wie sie exportiert wurde.',
     topic_unknown: 'Dieses Thema gibt es nicht. Möglich sind: {{accepted}}.',
     category_unknown: 'Das Thema hat keine solche Kategorie. Möglich sind: {{accepted}}.',
     name_ambiguous: 'Mehrere Einträge haben diesen Namen. Möglich sind: {{accepted}}.',
-    year_invalid: 'Geben Sie eine vierstellige Jahreszahl bis {{max}} an, etwa 1848.',
+    year_invalid:
+      'Geben Sie ein Jahr bis {{max}}, ein Datum oder einen Zeitraum an, etwa 1848, 15.09.1942 oder 1933–1945.',
     period_reversed: 'Der Zeitraum endet, bevor er beginnt.',
     kind_unknown: 'Unbekannte Art. Möglich sind: {{accepted}}.',
     date_invalid:
@@ -75,8 +124,7 @@ export const placeImport: typeof english = {
     death_before_birth: 'Das Todesdatum liegt vor dem Geburtsdatum.',
     person_values_ignored:
       'Geburtsname, Lebensdaten und Schicksal werden bei einem Ort nicht übernommen. Schreiben Sie dafür „person“ in die Spalte „kind“.',
-    coordinate_invalid:
-      'Geben Sie eine Position in Dezimalgrad an, etwa Breite 50,1106 und Länge 8,6821.',
+    coordinate_invalid: 'Geben Sie Breite und Länge in Grad an, etwa {{example}}.',
     coordinates_swapped: 'Breiten- und Längengrad scheinen vertauscht zu sein.',
     outside_covered_area: 'Der Ort liegt außerhalb des abgedeckten Gebiets.',
     values_conflict: 'Dieser Wert widerspricht den einzelnen Spalten derselben Zeile.',
@@ -95,65 +143,82 @@ export const placeImport: typeof english = {
     edited_since_export:
       'Dieser Ort wurde seit dem Export geändert, daher bleibt er, wie er ist. Exportieren Sie erneut oder schalten Sie „Korrekturen überschreiben“ ein.',
     remark_ignored: 'Die Bemerkung hinter den Koordinaten wird ignoriert.',
+    period_ambiguous:
+      'Das ist mehrdeutig: ein Monat oder ein Zeitraum. Schreiben Sie beide Jahre aus oder nur das eine Jahr.',
+    date_ambiguous:
+      'Diese Zelle ist ein Datum oder eine als Datum formatierte Jahreszahl. Formatieren Sie sie als Text und geben Sie den Wert neu ein.',
+    coordinate_projected:
+      'Das sieht nach einer projizierten Koordinate aus, etwa UTM. Rechnen Sie sie in Grad um (WGS 84), etwa {{example}}.',
+    position_centered: 'Das ist eine Linie oder Fläche. Ihre Mitte wird zur Position.',
+    identifier_repeated:
+      'Zeile {{otherRow}} hat denselben Wert. Leeren oder ändern Sie ihn in der Zeile des neuen Orts.',
+    characters_lost:
+      'Der gespeicherte Text enthält Zeichen, die der Zeichensatz dieser Datei nicht kennt. Exportieren Sie neu und speichern Sie als XLSX oder CSV UTF-8.',
   },
   fileError: {
     title: 'Diese Datei lässt sich nicht importieren',
-    missingColumn: '{{name}}: Die Spalte kann {{headers}} heißen.',
-    missingPosition:
-      'Position: eine Spalte namens „Koordinaten“ oder „Adresse“, oder zwei namens „Breitengrad“ und „Längengrad“.',
     defaultsHint:
       'Thema, Kategorie und Zeitraum können Sie auch unten für die ganze Datei angeben.',
-    unknownHeaders: 'Nicht erkannt: {{names}}',
+    columnsTitle: 'Die Spalten sind noch nicht klar',
+    position: 'Position: Koordinaten oder Adresse',
+    unknown: 'unbekannt',
     causes: {
       file_too_large: 'Sie ist größer als {{max}} MB. Teilen Sie sie in kleinere Dateien auf.',
       content_too_large:
         'Ihre Zellen enthalten mehr als {{max}} MB. Teilen Sie sie in kleinere Dateien auf.',
       too_many_rows: 'Sie hat mehr als {{max}} Zeilen. Teilen Sie sie in kleinere Dateien auf.',
-      file_unsupported: 'Sie ist weder CSV noch XLSX. Speichern Sie sie in einem dieser Formate.',
+      file_unsupported:
+        'Ihr Format ist {{name}}. Speichern Sie sie als CSV, XLSX, GeoJSON oder KML.',
       file_damaged:
-        'Sie ist keine lesbare XLSX-Arbeitsmappe. Speichern Sie sie erneut als XLSX oder CSV.',
+        'Sie lässt sich nicht als {{name}} lesen. Speichern oder exportieren Sie sie erneut.',
       file_empty: 'Sie enthält keine Zeilen mit Orten.',
+      column_unknown: 'Sie hat keine Spalte {{name}}. Wählen Sie die Datei erneut.',
+      projection_unsupported:
+        'Ihre Positionen stehen in einem projizierten Koordinatensystem ({{name}}). Exportieren Sie sie mit WGS 84 (EPSG:4326).',
       quote_unclosed:
         'In Zeile {{row}} beginnt eine Zelle mit einem Anführungszeichen und endet ohne eines. Speichern Sie die Datei erneut aus einem Tabellenprogramm.',
       header_not_found:
         'Kein Blatt hat eine Zeile mit Spaltenüberschriften wie „Titel“. Führen Sie alle Orte auf einem Blatt unter einer Kopfzeile auf, einen pro Zeile.',
       multiple_sheets:
         'Mehrere Blätter enthalten Orte: {{sheets}}. Importieren Sie ein Blatt pro Datei.',
-      columns_duplicate:
-        'Diese Spalten bedeuten dasselbe: {{headers}}. Behalten Sie eine und benennen Sie die anderen um.',
-      columns_missing:
-        'Es fehlen Pflichtspalten. Benennen Sie Spalten in der Kopfzeile um oder ergänzen Sie sie, und wählen Sie die Datei erneut.',
+      columns_duplicate: 'Diese Spalten bedeuten dasselbe: {{headers}}. Wählen Sie, welche gilt.',
+      columns_missing: 'Keine Spalte gefunden für:',
     },
   },
   columns: {
-    id: 'ID',
-    revision: 'Revision',
+    title_de: 'Titel',
+    first_name: 'Vorname',
+    last_name: 'Nachname',
+    summary_de: 'Kurztext',
+    body_de: 'Text',
+    coordinates: 'Koordinaten',
+    lat: 'Breitengrad',
+    lon: 'Längengrad',
+    address: 'Adresse',
+    street: 'Straße',
+    house_number: 'Hausnummer',
+    postcode: 'Postleitzahl',
+    period: 'Zeitraum',
+    period_start: 'Jahr von',
+    period_end: 'Jahr bis',
     external_id: 'Inventarnummer',
     topic: 'Thema',
     category: 'Kategorie',
-    title_de: 'Titel',
-    title_en: 'Titel (Englisch)',
-    summary_de: 'Kurztext',
-    summary_en: 'Kurztext (Englisch)',
-    body_de: 'Text',
-    body_en: 'Text (Englisch)',
-    address: 'Adresse',
-    lat: 'Breitengrad',
-    lon: 'Längengrad',
-    coordinates: 'Koordinaten',
-    period_start: 'Jahr von',
-    period_end: 'Jahr bis',
-    period: 'Zeitraum',
     credit: 'Nachweis',
-    credit_en: 'Nachweis (Englisch)',
     source_url: 'Link',
-    easy_language_body: 'Leichte Sprache',
-    inscription: 'Inschrift',
     kind: 'Ort oder Person',
     birth_name: 'Geburtsname',
     birth_date: 'Geburtsdatum',
     death_date: 'Todesdatum',
     fate_de: 'Schicksal',
+    inscription: 'Inschrift',
+    easy_language_body: 'Leichte Sprache',
+    title_en: 'Titel (Englisch)',
+    summary_en: 'Kurztext (Englisch)',
+    body_en: 'Text (Englisch)',
     fate_en: 'Schicksal (Englisch)',
+    credit_en: 'Nachweis (Englisch)',
+    id: 'ID',
+    revision: 'Revision',
   },
 };

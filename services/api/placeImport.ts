@@ -1,10 +1,26 @@
 import type { PickedFile, UploadAdapter } from '@/adapters/types';
 import { FILE_TRANSFER_TIMEOUT_MS } from '@/config/api';
-import type { ImportFileErrorDetails, ImportReport } from '@/types/admin';
+import type {
+  DuplicateChoice,
+  ImportFileColumn,
+  ImportFileErrorDetails,
+  ImportReport,
+} from '@/types/admin';
 
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
 import { postFile } from './postFile';
+
+/** By row number, or for "all" other rows. */
+export type DuplicateChoices = Partial<Record<number | 'all', DuplicateChoice>>;
+
+/** The editor's corrections of how one file is read. */
+export interface ReadChoices {
+  language?: ImportReport['languages'][number];
+  encoding?: ImportReport['source']['encoding'];
+  columns?: Record<ImportFileColumn['id'], NonNullable<ImportFileColumn['field']> | 'ignore'>;
+  duplicates?: DuplicateChoices;
+}
 
 /** The options are form fields. An empty one is not sent. */
 export interface ImportRequest {
@@ -14,14 +30,22 @@ export interface ImportRequest {
   periodStart: string;
   periodEnd: string;
   overwrite: boolean;
+  choices: ReadChoices;
   dryRun: boolean;
 }
 
 export function importPlaces(
   client: ApiClient,
   uploadAdapter: UploadAdapter,
-  { file, ...fields }: ImportRequest,
+  { file, choices, ...options }: ImportRequest,
 ): Promise<ImportReport> {
+  const fields = {
+    ...options,
+    language: choices.language ?? '',
+    encoding: choices.encoding ?? '',
+    columns: choices.columns ? JSON.stringify(choices.columns) : '',
+    duplicates: choices.duplicates ? JSON.stringify(choices.duplicates) : '',
+  };
   return postFile(client, uploadAdapter, '/admin/place-imports', { file, fields });
 }
 

@@ -1,23 +1,6 @@
+import { IMPORT_SCREEN } from './placeImport';
 import { createListStates, createQueryStates, createRecordStates, EMPTY_PAGE } from './states';
-import type { ActionContext, Screen } from './types';
-
-const IMPORT_ROWS = [
-  'Title;Topic;Category;Year;Latitude;Longitude',
-  'Ferry house;{topic};{category};1848;50.1052;8.6868',
-  'Toll house;{topic};{category};1848;8.6821;50.1106',
-];
-
-async function checkImportFile({ content: { place }, page, press, t }: ActionContext) {
-  const csv = IMPORT_ROWS.join('\n')
-    .replaceAll('{topic}', place.topicId)
-    .replaceAll('{category}', place.category);
-  const fileChooser = page.waitForEvent('filechooser');
-  await press(t('placeImport.file.choose'));
-  const file = { name: 'places.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) };
-  await (await fileChooser).setFiles(file);
-  await page.getByText(file.name).waitFor();
-  await press(t('placeImport.check'));
-}
+import type { Screen } from './types';
 
 const screens: Screen[] = [
   { name: 'admin', route: 'admin/index', states: { denied: { account: 'educator' } } },
@@ -106,7 +89,7 @@ const screens: Screen[] = [
     route: 'admin/historical-maps/[id]',
     getPath: ({ historicalMap }) => `/admin/historical-maps/${historicalMap.id}`,
   },
-  { name: 'import', route: 'admin/import', states: { report: { act: checkImportFile } } },
+  IMPORT_SCREEN,
   {
     name: 'people',
     route: 'admin/people',

@@ -7,6 +7,7 @@ import { executeStatement } from '../database/queries.js';
 import { importHistoricalMap } from '../historical-maps/importHistoricalMap.js';
 import { formatReport } from '../place-import/formatReport.js';
 import { importPlaces } from '../place-import/importPlaces.js';
+import { countRowsToResolve } from '../place-import/report.js';
 import { isExistingPath, listDirectory } from '../storage/files.js';
 import { importStreets } from '../streets/importStreets.js';
 import { refreshStaleTourRoutes } from '../tours/routeRefresh.js';
@@ -17,6 +18,8 @@ import { importTours } from './tours.js';
 
 type ImportPart = (run: ImportRun, fileName: string) => Promise<unknown>;
 
+const PLACE_FILE_PATTERN = /\.(csv|xlsx|geojson|kml|kmz)$/i;
+
 const importStreetFile: ImportPart = (run, fileName) =>
   importStreets(run.context, path.join(run.directory, fileName), run.log);
 
@@ -24,9 +27,13 @@ const importHistoricalMapFile: ImportPart = (run, fileName) =>
   importHistoricalMap(run.context, path.join(run.directory, fileName), run.log);
 
 const importPlaceFile: ImportPart = async (run, fileName) => {
+  if (!PLACE_FILE_PATTERN.test(fileName)) {
+    run.log(`${fileName}: ignored, because it is no CSV, XLSX, GeoJSON or KML file`);
+    return;
+  }
   const file = await readFile(path.join(run.directory, fileName));
   const report = await importPlaces(run.context, file, { overwrite: run.overwrite });
-  run.errorCount += report.counts.refused;
+  run.errorCount += countRowsToResolve(report);
   run.log(formatReport(report));
 };
 
@@ -54,7 +61,7 @@ async function listParts(directory: string): Promise<[string, ImportPart][]> {
     ...(await listFiles('historical-maps', /\.json$/i, importHistoricalMapFile)),
     ...(await listFile('streets.osm.pbf', importStreetFile)),
     ...(await listFile('topics.json', importTopics)),
-    ...(await listFiles('places', /\.(csv|xlsx)$/i, importPlaceFile)),
+    ...(await listFiles('places', /./, importPlaceFile)),
     ...(await listFile('media.csv', importPlaceMedia)),
     ...(await listFile('tours.json', importTours)),
   ];

@@ -41,3 +41,19 @@ export function createTooLargeError(code: keyof typeof SIZE_LIMITS): ImportFileE
 export function createEmptyFileError(): ImportFileError {
   return new ImportFileError({ code: 'file_empty', message: 'The file holds no rows of places.' });
 }
+
+export function createUnsupportedFileError(formatName?: string): ImportFileError {
+  return new ImportFileError({
+    code: 'file_unsupported',
+    message: `The file's format is ${formatName ?? 'unknown'}. Save it as CSV, XLSX, GeoJSON or KML.`,
+    name: formatName,
+  });
+}
+
+export function createDamagedFileError(formatName: string): ImportFileError {
+  return new ImportFileError({
+    code: 'file_damaged',
+    message: `The file is not readable as ${formatName}. Save or export it again.`,
+    name: formatName,
+  });
+}

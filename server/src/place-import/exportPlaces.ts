@@ -1,8 +1,10 @@
-import type { Queryable } from '../database/queries.js';
-import { listExportedPlaces, type ExportedPlace } from './queries.js';
+import type pg from 'pg';
+
+import { runInTransaction, type Queryable } from '../database/queries.js';
+import { streamExportedPlaces, type ExportedPlace } from './queries.js';
 import { PLACE_VALUE_KEYS, toColumnKey } from './rows/types.js';
-import { writeXlsxInWorker } from './spreadsheet/worker.js';
-import type { XlsxValue } from './spreadsheet/writeXlsx.js';
+import { enqueueFileTask } from './spreadsheet/worker.js';
+import { writeXlsx, type XlsxValue } from './spreadsheet/writeXlsx.js';
 
 const EXPORT_COLUMNS = [
   ...PLACE_VALUE_KEYS.map(toColumnKey),
@@ -17,16 +19,19 @@ function formatYear(year: number | null): XlsxValue {
   return (year < 0 ? '-' : '') + String(Math.abs(year)).padStart(4, '0');
 }
 
-async function loadRows(database: Queryable): Promise<XlsxValue[][]> {
-  const places = await listExportedPlaces(database);
-  return places.map((place) =>
-    EXPORT_COLUMNS.map((key) =>
-      key === 'period_start' || key === 'period_end' ? formatYear(place[key]) : place[key],
-    ),
-  );
+async function* streamRows(transaction: Queryable): AsyncGenerator<XlsxValue[][]> {
+  for await (const places of streamExportedPlaces(transaction)) {
+    yield places.map((place) =>
+      EXPORT_COLUMNS.map((key) =>
+        key === 'period_start' || key === 'period_end' ? formatYear(place[key]) : place[key],
+      ),
+    );
+  }
 }
 
 /** Returns an XLSX workbook that imports again without a change. */
-export function exportPlaces(database: Queryable): Promise<Buffer> {
-  return writeXlsxInWorker(EXPORT_COLUMNS, () => loadRows(database));
+export function exportPlaces(pool: pg.Pool): Promise<Buffer> {
+  return enqueueFileTask(() =>
+    runInTransaction(pool, (transaction) => writeXlsx(EXPORT_COLUMNS, streamRows(transaction))),
+  );
 }

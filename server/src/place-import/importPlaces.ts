@@ -5,18 +5,22 @@ import { ApiError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
 import { refreshTourRoutesAfterEdit } from '../tours/routeRefresh.js';
 import { createTooLargeError } from './errors.js';
+import type { ReadOptions } from './fileSchemas.js';
 import { isPlannedWrite, type PlannedWrite } from './importPlanner.js';
 import { planImport } from './planImport.js';
-import { insertPlaces, updatePlaces } from './queries.js';
-import { addRowToReport, createEmptyReport } from './report.js';
-import type { ImportDefaults, PlaceImportReport } from './schemas.js';
+import { insertPlaces, listCatalogTopics, updatePlaces } from './queries.js';
+import { addRowToReport, createEmptyReport, sortReport } from './report.js';
+import type { DuplicateChoices, ImportDefaults, PlaceImportReport } from './schemas.js';
 import { loadPlaceTable } from './spreadsheet/worker.js';
 
-export interface PlaceImportOptions {
+export interface PlaceImportOptions extends ReadOptions {
   dryRun?: boolean;
   /** Also updates the places that an editor has changed. */
   overwrite?: boolean;
   defaults?: ImportDefaults;
+  duplicates?: DuplicateChoices;
+  /** Of each list in the report. */
+  maxListLength?: number;
   /** The importing editor's user ID; null on the command line. */
   actorId?: string | null;
 }
@@ -35,22 +39,34 @@ async function applyWrites(transaction: Queryable, writes: PlannedWrite[]): Prom
   }
 }
 
-/** Imports a CSV or XLSX file in one transaction. Refused rows are reported and left out. */
+/** Imports a file in one transaction. Refused rows are reported and left out. */
 export async function importPlaces(
   context: ServiceContext,
   file: Buffer,
-  { dryRun = false, overwrite = false, defaults = {}, actorId = null }: PlaceImportOptions = {},
+  {
+    dryRun = false,
+    overwrite = false,
+    defaults = {},
+    duplicates = {},
+    maxListLength = Infinity,
+    actorId = null,
+    ...readOptions
+  }: PlaceImportOptions = {},
 ): Promise<PlaceImportReport> {
   if (file.length > LIMITS.importMaxBytes) throw createTooLargeError('file_too_large');
-  const table = await loadPlaceTable(file);
-  const planOptions = { bounds: context.config.city.bounds, defaults, overwrite };
+  const table = await loadPlaceTable(file, readOptions);
+  const { bounds } = context.config.city;
+  const { encoding } = table.source;
   const report = createEmptyReport(table, dryRun);
 
   await runInTransaction(context.pool, async (transaction) => {
     // Two simultaneous imports of one file would each create its places.
     if (!dryRun) await acquireAdvisoryLock(transaction, 'place-import');
-    for await (const plannedRows of planImport(transaction, table, planOptions)) {
-      for (const plannedRow of plannedRows) addRowToReport(report, plannedRow);
+    const topics = await listCatalogTopics(transaction);
+    const rules = { topics, bounds, defaults, overwrite, encoding, duplicates };
+    for await (const plannedRows of planImport(transaction, table, rules)) {
+      for (const plannedRow of plannedRows)
+        addRowToReport(report, plannedRow, { topics, maxListLength });
       if (!dryRun) await applyWrites(transaction, plannedRows.filter(isPlannedWrite));
     }
     if (!dryRun && report.changes.length > 0) {
@@ -63,5 +79,6 @@ export async function importPlaces(
     }
   });
   if (!dryRun) await refreshTourRoutesAfterEdit(context);
+  sortReport(report);
   return report;
 }

@@ -37,9 +37,11 @@ export type PlaceIdentity = Pick<
 
 /** The identities of the stored places as they were before the import. */
 export class PlaceIndex {
+  readonly places: PlaceIdentity[] = [];
   private readonly placesByKey = new Map<string, PlaceIdentity[]>();
 
   add(place: PlaceIdentity): void {
+    this.places.push(place);
     const externalIdKey = createExternalIdKey(place);
     const keys = [place.id, externalIdKey, ...listTitleKeys(place)];
     if (place.import_key && place.import_key !== externalIdKey)

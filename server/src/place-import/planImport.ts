@@ -1,16 +1,24 @@
 import type { Queryable } from '../database/queries.js';
 import { createFieldError } from '../http/errors.js';
-import type { Bounds } from '../http/schemas.js';
 import { geocodeAddresses } from '../streets/geocode.js';
-import { ImportPlanner, type PlannedRow } from './importPlanner.js';
+import {
+  ImportPlanner,
+  type MatchedRow,
+  type PlannedRow,
+  type PlannerRules,
+} from './importPlanner.js';
 import { PlaceIndex } from './placeIndex.js';
-import { listCatalogTopics, listPlaceIdentities, listPlaceRecords } from './queries.js';
+import { listPlaceIdentities, listPlaceRecords } from './queries.js';
 import { createMissingColumnsError, listMissingColumns } from './requiredColumns.js';
 import { ImportRow } from './rows/importRow.js';
 import { hasCoordinates } from './rows/resolvePosition.js';
 import { findEntries, type CatalogTopic } from './rows/topicCatalog.js';
 import type { ImportDefaults } from './schemas.js';
-import { decodeRowBatch, type BatchedPlaceTable } from './spreadsheet/rowBatches.js';
+import {
+  BATCH_ROW_COUNT,
+  decodeRowBatch,
+  type BatchedPlaceTable,
+} from './spreadsheet/rowBatches.js';
 
 const IDENTITY_PAGE_SIZE = 2000;
 
@@ -45,16 +53,23 @@ async function loadPlaceIndex(database: Queryable): Promise<PlaceIndex> {
   return index;
 }
 
-async function planBatch(
+async function matchBatch(
   database: Queryable,
   planner: ImportPlanner,
   rows: ImportRow[],
-): Promise<PlannedRow[]> {
+): Promise<MatchedRow[]> {
   const addresses = rows.flatMap((row) => (!hasCoordinates(row) && row.cells.address) || []);
   const positionsByAddress = await geocodeAddresses(database, addresses);
-  const matches = rows.map((row) =>
+  return rows.map((row) =>
     planner.matchRow(row, positionsByAddress.get(row.cells.address ?? '') ?? []),
   );
+}
+
+async function planBatch(
+  database: Queryable,
+  planner: ImportPlanner,
+  matches: MatchedRow[],
+): Promise<PlannedRow[]> {
   const storedPlaces = await listPlaceRecords(
     database,
     matches.flatMap(({ placeId }) => placeId ?? []),
@@ -67,9 +82,9 @@ async function planBatch(
 export async function* planImport(
   database: Queryable,
   table: BatchedPlaceTable,
-  { bounds, defaults, overwrite }: { bounds: Bounds; defaults: ImportDefaults; overwrite: boolean },
+  rules: PlannerRules,
 ): AsyncGenerator<PlannedRow[]> {
-  const topics = await listCatalogTopics(database);
+  const { topics, defaults } = rules;
   assertValidDefaults(topics, defaults);
 
   // A file that identifies stored places may hold just the columns that it corrects.
@@ -78,19 +93,24 @@ export async function* planImport(
   if (missingColumns.length > 0 && !hasIdentifiers)
     throw createMissingColumnsError(table, missingColumns);
 
-  const planner = new ImportPlanner(
-    await loadPlaceIndex(database),
-    { topics, bounds, defaults },
-    overwrite,
-  );
+  const planner = new ImportPlanner(await loadPlaceIndex(database), rules);
+  // A stored place is no duplicate if a later row matches it, so these rows wait for all others.
+  const deferredMatches: MatchedRow[] = [];
   for (const rowBatch of table.rowBatches) {
+    const rows = decodeRowBatch(rowBatch).map((row) => new ImportRow(row, table.headers));
+    const matches = await matchBatch(database, planner, rows);
+    deferredMatches.push(...matches.filter(({ candidates }) => candidates.length > 0));
     yield planBatch(
       database,
       planner,
-      decodeRowBatch(rowBatch).map((row) => new ImportRow(row, table.headers)),
+      matches.filter(({ candidates }) => candidates.length === 0),
     );
   }
+  planner.assignDuplicates(deferredMatches);
+  while (deferredMatches.length > 0) {
+    yield planBatch(database, planner, deferredMatches.splice(0, BATCH_ROW_COUNT));
+  }
 
-  if (missingColumns.length > 0 && planner.matchCount === 0)
+  if (missingColumns.length > 0 && planner.matchedPlaceIds.size === 0)
     throw createMissingColumnsError(table, missingColumns);
 }

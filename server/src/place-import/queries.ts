@@ -12,6 +12,8 @@ const WRITTEN_COLUMNS = [
 ];
 const COLUMN_LIST = WRITTEN_COLUMNS.join(', ');
 
+const EXPORT_BATCH_SIZE = 250;
+
 // A proposal belongs to its contributor until an editor approves it.
 const IS_MUSEUM_PLACE = `places.status IN ('published', 'archived')`;
 
@@ -68,13 +70,22 @@ export function updatePlaces(database: Queryable, places: PlaceRecord[]): Promis
 
 export type ExportedPlace = PlaceRecord & { topic: string; status: string };
 
-export function listExportedPlaces(database: Queryable): Promise<ExportedPlace[]> {
-  return queryRows(
-    database,
-    `SELECT places.id, ${WRITTEN_COLUMNS.map((column) => `places.${column}`).join(', ')},
+/** Yields the places in batches, all from one snapshot. The cursor ends with `transaction`. */
+export async function* streamExportedPlaces(
+  transaction: Queryable,
+): AsyncGenerator<ExportedPlace[]> {
+  await executeStatement(
+    transaction,
+    `DECLARE exported_places NO SCROLL CURSOR FOR
+     SELECT places.id, ${WRITTEN_COLUMNS.map((column) => `places.${column}`).join(', ')},
        places.status, topics.key AS topic
      FROM places JOIN topics ON topics.id = places.topic_id
      WHERE ${IS_MUSEUM_PLACE}
      ORDER BY topics.sort_index, topics.key, coalesce(places.title_de, places.title_en), places.id`,
   );
+  let places: ExportedPlace[];
+  do {
+    places = await queryRows(transaction, `FETCH ${EXPORT_BATCH_SIZE} FROM exported_places`);
+    yield places;
+  } while (places.length === EXPORT_BATCH_SIZE);
 }

@@ -1,17 +1,27 @@
+import { languageSchema } from '../http/language.js';
 import { COLUMN_KEYS } from './columns.js';
 import { isPlannedWrite, type PlannedRow } from './importPlanner.js';
+import type { CatalogTopic } from './rows/topicCatalog.js';
 import { toColumnKey } from './rows/types.js';
 import type { PlaceImportReport } from './schemas.js';
 import type { BatchedPlaceTable } from './spreadsheet/rowBatches.js';
+import { listValueChanges } from './valueChanges.js';
 
 export function createEmptyReport(table: BatchedPlaceTable, dryRun: boolean): PlaceImportReport {
+  const columns = COLUMN_KEYS.flatMap((key) => {
+    const header = table.headers[key];
+    return header === undefined ? [] : { header, key };
+  });
   return {
     dryRun,
     counts: { created: 0, updated: 0, unchanged: 0, skipped: 0, refused: 0 },
-    columns: COLUMN_KEYS.flatMap((key) => {
-      const header = table.headers[key];
-      return header === undefined ? [] : { header, key };
-    }),
+    source: table.source,
+    languages: languageSchema.options.filter((language) =>
+      columns.some(({ key }) => key.endsWith(`_${language}`)),
+    ),
+    isLanguageSelectable: table.isLanguageSelectable,
+    fileColumns: table.fileColumns,
+    columns,
     ignoredColumns: table.ignoredColumns,
     ignoredSheets: table.ignoredSheets,
     problemCount: 0,
@@ -19,38 +29,57 @@ export function createEmptyReport(table: BatchedPlaceTable, dryRun: boolean): Pl
     changes: [],
     geocodedCount: 0,
     geocodedRows: [],
+    duplicateCount: 0,
+    duplicates: [],
   };
 }
 
-export function addRowToReport(report: PlaceImportReport, plannedRow: PlannedRow): void {
-  const { row } = plannedRow;
+/** Each list stops at `maxListLength` entries. The counts stay complete. */
+export function addRowToReport(
+  report: PlaceImportReport,
+  plannedRow: PlannedRow,
+  { topics, maxListLength }: { topics: CatalogTopic[]; maxListLength: number },
+): void {
+  const { row, duplicate } = plannedRow;
+  const hasRoom = (list: unknown[]) => list.length < maxListLength;
   report.counts[plannedRow.action] += 1;
-  report.problems.push(
-    ...row.problems.filter(({ outcome }) => outcome !== 'accepted' || !row.isRefused),
-  );
-  report.problemCount = report.problems.length;
+  for (const problem of row.problems) {
+    if (problem.outcome === 'accepted' && row.isRefused) continue;
+    report.problemCount += 1;
+    if (hasRoom(report.problems)) report.problems.push(problem);
+  }
+  if (duplicate) {
+    report.duplicateCount += 1;
+    if (hasRoom(report.duplicates)) report.duplicates.push(duplicate);
+  }
   if (!isPlannedWrite(plannedRow)) return;
 
   const { action, place, changedKeys, isGeocoded } = plannedRow;
-  report.changes.push({
-    row: row.rowNumber,
-    action,
-    title: place.title_de ?? place.title_en ?? '',
-    changedColumns: action === 'created' ? [] : changedKeys.map(toColumnKey),
-  });
-  if (isGeocoded) {
+  if (hasRoom(report.changes)) {
+    report.changes.push({
+      row: row.rowNumber,
+      action,
+      title: place.title_de ?? place.title_en ?? '',
+      changedColumns: action === 'created' ? [] : changedKeys.map(toColumnKey),
+      values: listValueChanges(plannedRow, topics),
+    });
+  }
+  if (!isGeocoded) return;
+  report.geocodedCount += 1;
+  if (hasRoom(report.geocodedRows)) {
     const { address, lat, lon } = place;
     report.geocodedRows.push({ row: row.rowNumber, address: address ?? '', lat, lon });
-    report.geocodedCount += 1;
   }
 }
 
-/** Shortens the report's lists to `maxLength` entries each. The counts stay complete. */
-export function truncateReport(report: PlaceImportReport, maxLength: number): PlaceImportReport {
-  return {
-    ...report,
-    problems: report.problems.slice(0, maxLength),
-    changes: report.changes.slice(0, maxLength),
-    geocodedRows: report.geocodedRows.slice(0, maxLength),
-  };
+/** Likely duplicates are planned after all other rows. */
+export function sortReport(report: PlaceImportReport): void {
+  for (const list of [report.problems, report.changes, report.geocodedRows, report.duplicates]) {
+    list.sort((first, second) => first.row - second.row);
+  }
+}
+
+/** Counts the rows that stay out until someone corrects them, or chooses for a likely duplicate. */
+export function countRowsToResolve({ counts, duplicates }: PlaceImportReport): number {
+  return counts.refused + duplicates.filter(({ choice }) => choice === null).length;
 }

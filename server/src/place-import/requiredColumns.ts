@@ -42,12 +42,16 @@ export function createMissingColumnsError(
     lines.push('Topic, category and period can also be given once for the whole file.');
   }
   if (table.ignoredColumns.length > 0) {
-    lines.push(`Unrecognized columns: ${table.ignoredColumns.join(', ')}`);
+    lines.push(
+      `Unrecognized columns: ${table.ignoredColumns.join(', ')}`,
+      'Assign one with import-places --column HEADER=FIELD.',
+    );
   }
   return new ImportFileError({
     code: 'columns_missing',
     message: ['The file lacks required columns.', ...lines].join('\n'),
     missingColumns,
     headers: table.ignoredColumns,
+    fileColumns: table.fileColumns,
   });
 }

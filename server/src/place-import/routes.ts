@@ -11,9 +11,13 @@ import { receiveUpload } from '../http/upload.js';
 import { LIMITS } from '../limits.js';
 import { createTooLargeError } from './errors.js';
 import { exportPlaces } from './exportPlaces.js';
+import { columnMappingSchema, readOptionsSchema } from './fileSchemas.js';
 import { importPlaces } from './importPlaces.js';
-import { truncateReport } from './report.js';
-import { importDefaultsSchema, placeImportReportSchema } from './schemas.js';
+import {
+  duplicateChoicesSchema,
+  importDefaultsSchema,
+  placeImportReportSchema,
+} from './schemas.js';
 
 const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const MAX_REPORT_LIST_LENGTH = 2000;
@@ -32,18 +36,39 @@ async function readImportForm(
 
 const flagSchema = z.enum(['true', 'false']);
 
+function createJsonFieldSchema<Schema extends z.ZodType>(schema: Schema) {
+  return z
+    .string()
+    .transform((text, context): unknown => {
+      try {
+        return JSON.parse(text);
+      } catch {
+        context.addIssue('expected JSON');
+        return z.NEVER;
+      }
+    })
+    .pipe(schema);
+}
+
 const importFormSchema = z
   .object({
-    file: binarySchema.describe('A CSV or XLSX file.'),
+    file: binarySchema.describe('A CSV, XLSX, GeoJSON or KML file.'),
     dryRun: flagSchema.optional().describe('Nothing is saved unless this is "false".'),
     overwrite: flagSchema.optional().describe('Also updates places that an editor has changed.'),
     ...importDefaultsSchema.shape,
+    ...readOptionsSchema.shape,
+    columns: createJsonFieldSchema(columnMappingSchema)
+      .optional()
+      .describe('JSON: a field or "ignore" by header or column ID, such as {"#3":"title_de"}.'),
+    duplicates: createJsonFieldSchema(duplicateChoicesSchema)
+      .optional()
+      .describe('JSON: the choice for likely duplicates, such as {"all":"create","12":"update"}.'),
   })
   .meta({ id: 'PlaceImportForm' });
 
 const createPlaceImport = defineOperation({
   operationId: 'importPlaces',
-  summary: `Import places from a spreadsheet. Each list in the report has up to ${MAX_REPORT_LIST_LENGTH} entries.`,
+  summary: `Import places from a file. Each list in the report has up to ${MAX_REPORT_LIST_LENGTH} entries.`,
   method: 'post',
   path: '/admin/place-imports',
   access: 'editor',
@@ -51,14 +76,19 @@ const createPlaceImport = defineOperation({
   readBody: readImportForm,
   body: importFormSchema,
   response: placeImportReportSchema,
-  async handle({ body: { file, dryRun, overwrite, ...defaults }, user }, context) {
-    const report = await importPlaces(context, await readFile(file), {
+  async handle({ body, user }, context) {
+    const { file, dryRun, overwrite, encoding, language, columns, duplicates, ...defaults } = body;
+    return importPlaces(context, await readFile(file), {
       dryRun: dryRun !== 'false',
       overwrite: overwrite === 'true',
       defaults,
+      encoding,
+      language,
+      columns,
+      duplicates,
       actorId: user.id,
+      maxListLength: MAX_REPORT_LIST_LENGTH,
     });
-    return truncateReport(report, MAX_REPORT_LIST_LENGTH);
   },
 });
 

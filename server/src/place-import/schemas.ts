@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { languageSchema } from '../http/language.js';
 import { yearSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { COLUMN_KEYS } from './columns.js';
+import { fileColumnSchema, fileSourceSchema } from './fileSchemas.js';
 
 const columnKeySchema = z.enum(COLUMN_KEYS).meta({ id: 'PlaceImportColumnKey' });
 
@@ -22,6 +24,16 @@ export const importDefaultsSchema = z.object({
 });
 
 export type ImportDefaults = z.infer<typeof importDefaultsSchema>;
+
+const duplicateChoiceSchema = z.enum(['update', 'create']);
+
+/** By row number, or for "all" other rows. A likely duplicate without a choice is skipped. */
+export const duplicateChoicesSchema = z.record(
+  z.string().regex(/^(all|\d+)$/),
+  duplicateChoiceSchema,
+);
+
+export type DuplicateChoices = z.infer<typeof duplicateChoicesSchema>;
 
 const missingColumnSchema = z.object({
   key: columnKeySchema,
@@ -43,11 +55,15 @@ export const importFileErrorSchema = z
         'multiple_sheets',
         'columns_duplicate',
         'columns_missing',
+        'column_unknown',
+        'projection_unsupported',
       ])
       .meta({ id: 'PlaceImportFileErrorCode' }),
     message: z.string(),
     max: z.int().optional().describe('The exceeded limit, in MB or rows.'),
     row: z.int().optional(),
+    name: z.string().optional().describe('Of the format, coordinate system or column.'),
+    fileColumns: z.array(fileColumnSchema).optional(),
     sheets: z.array(z.string()).optional(),
     headers: z.array(z.string()).optional().describe('The duplicate or unrecognized headers.'),
     missingColumns: z.array(missingColumnSchema).optional(),
@@ -96,6 +112,12 @@ const rowProblemSchema = z
         'edited_since_import',
         'edited_since_export',
         'remark_ignored',
+        'period_ambiguous',
+        'date_ambiguous',
+        'coordinate_projected',
+        'position_centered',
+        'identifier_repeated',
+        'characters_lost',
       ])
       .meta({ id: 'PlaceImportProblemCode' }),
     outcome: z.enum(['refused', 'skipped', 'accepted']).describe('What this means for the row.'),
@@ -104,12 +126,34 @@ const rowProblemSchema = z
     min: z.int().optional(),
     max: z.int().optional(),
     acceptedValues: z.array(z.string()).optional(),
+    example: z.string().optional().describe('A valid value.'),
     otherRow: z.int().optional(),
     placeId: z.uuid().optional(),
   })
   .meta({ id: 'PlaceImportProblem' });
 
 export type RowProblem = z.infer<typeof rowProblemSchema>;
+
+const valueChangeSchema = z
+  .object({
+    column: columnKeySchema,
+    oldValue: z.string().nullable(),
+    newValue: z.string().nullable(),
+  })
+  .describe('A long text is cut to the passage where the two values begin to differ.');
+
+export type ValueChange = z.infer<typeof valueChangeSchema>;
+
+const likelyDuplicateSchema = z.object({
+  row: z.int(),
+  title: z.string(),
+  placeId: z.uuid(),
+  storedTitle: z.string(),
+  distanceM: z.number(),
+  choice: duplicateChoiceSchema.nullable().describe('Without one, the row is skipped.'),
+});
+
+export type LikelyDuplicate = z.infer<typeof likelyDuplicateSchema>;
 
 export const placeImportReportSchema = z
   .object({
@@ -121,6 +165,12 @@ export const placeImportReportSchema = z
       skipped: z.int(),
       refused: z.int(),
     }),
+    source: fileSourceSchema,
+    languages: z.array(languageSchema).describe('The languages in which the texts are stored.'),
+    isLanguageSelectable: z.boolean().describe('False if the headers state the languages.'),
+    fileColumns: z.array(fileColumnSchema),
+    duplicateCount: z.int(),
+    duplicates: z.array(likelyDuplicateSchema),
     columns: z.array(z.object({ header: z.string(), key: columnKeySchema })),
     ignoredColumns: z
       .array(z.string())
@@ -135,6 +185,7 @@ export const placeImportReportSchema = z
         action: z.enum(['created', 'updated']),
         title: z.string(),
         changedColumns: z.array(columnKeySchema).describe('Empty for a created place.'),
+        values: z.array(valueChangeSchema),
       }),
     ),
     geocodedRows: z.array(

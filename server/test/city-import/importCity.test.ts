@@ -193,3 +193,20 @@ describe('tours.json', () => {
 it('refuses a directory that holds no city data', async () => {
   await expect(importFiles({})).rejects.toThrow('holds none of the files');
 });
+
+describe('the directory places/', () => {
+  it('imports a GeoJSON file', async () => {
+    const feature = {
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [8.68, 50.12] },
+      properties: { Titel: 'Westhalle', Thema: 'markets', Kategorie: 'halls', Jahr: 1900 },
+    };
+    const { output } = await importFiles({ 'places/west.geojson': feature });
+    expect(output).toContain('1 created');
+  });
+
+  it('names a file of another type', async () => {
+    const { output } = await importFiles({ 'places/halls.ods': '' });
+    expect(output).toContain('places/halls.ods: ignored');
+  });
+});

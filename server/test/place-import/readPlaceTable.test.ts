@@ -101,8 +101,8 @@ describe('XLSX', () => {
     [
       'header_not_found',
       [
-        ['Titel', 'Römer'],
-        ['Material', 'Glas'],
+        ['Stand', 'Bearbeitung', 'Freigabe'],
+        ['Mai', 'Archiv', 'offen'],
       ],
     ],
   ])('refuses a workbook with %s', async (code, data) => {

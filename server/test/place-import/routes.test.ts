@@ -30,6 +30,17 @@ describe('POST /admin/place-imports', () => {
     ]);
   });
 
+  it('takes a column mapping and a language', async () => {
+    const fields = { columns: '{"Objekt":"title_de"}', language: 'en' };
+    const { body } = await postImport(createCsv(HEADER.replace('title_de', 'Objekt'), ROW), fields);
+    expect(body).toMatchObject({ languages: ['en'], changes: [{ title: 'Römer' }] });
+  });
+
+  it('answers 400 for a mapping that is no JSON', async () => {
+    const { body } = await postImport(createCsv(HEADER, ROW), { columns: 'Objekt=title_de' });
+    expect(body.details.fields).toMatchObject([{ field: 'columns' }]);
+  });
+
   it('records who imported', async () => {
     const { api, user } = await server.signIn('editor');
     await api

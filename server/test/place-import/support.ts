@@ -1,9 +1,11 @@
 import { beforeEach } from 'vitest';
 
 import { queryRows } from '../../src/database/queries.js';
+import type { ReadOptions } from '../../src/place-import/fileSchemas.js';
 import { importPlaces, type PlaceImportOptions } from '../../src/place-import/importPlaces.js';
 import type { PlaceRecord } from '../../src/place-import/rows/types.js';
 import type { PlaceImportReport } from '../../src/place-import/schemas.js';
+import { readPlaceTable } from '../../src/place-import/spreadsheet/readPlaceTable.js';
 import { insertTopic } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -12,6 +14,10 @@ export const ROW = 'a1,history,sites,Römer,50.1106,8.6821,1848';
 
 export function createCsv(...lines: string[]): Buffer {
   return Buffer.from(lines.join('\n'));
+}
+
+export async function readCells(file: Buffer, options?: ReadOptions) {
+  return (await readPlaceTable(file, options)).rows.map(({ cells }) => cells);
 }
 
 export function summarizeProblems({ problems }: PlaceImportReport) {

@@ -5,7 +5,7 @@ import { truncateText } from '../text.js';
 
 type ProblemCode = RowProblem['code'];
 type ProblemDetails = Partial<
-  Pick<RowProblem, 'value' | 'min' | 'max' | 'acceptedValues' | 'otherRow' | 'placeId'>
+  Pick<RowProblem, 'value' | 'min' | 'max' | 'acceptedValues' | 'example' | 'otherRow' | 'placeId'>
 >;
 
 const MESSAGES: Record<ProblemCode, (details: ProblemDetails) => string> = {
@@ -15,7 +15,7 @@ const MESSAGES: Record<ProblemCode, (details: ProblemDetails) => string> = {
     'The text has unreadable characters. Correct them, and save the file as XLSX.',
   url_invalid: () => 'The link must begin with http:// or https://.',
   id_invalid: () =>
-    'This is not an ID from an export. For your own numbers, name the column external_id.',
+    'This is not an ID from an export. For your own numbers, use the column external_id.',
   revision_invalid: () => 'The revision must stay as it was exported.',
   topic_unknown: ({ acceptedValues }) =>
     `Unknown topic. Use one of: ${acceptedValues?.join(', ')}.`,
@@ -23,15 +23,27 @@ const MESSAGES: Record<ProblemCode, (details: ProblemDetails) => string> = {
     `The topic has no such category. Use one of: ${acceptedValues?.join(', ')}.`,
   name_ambiguous: ({ acceptedValues }) =>
     `Several entries have this name. Use one of: ${acceptedValues?.join(', ')}.`,
-  year_invalid: ({ max }) => `Expected a four-digit year up to ${max}, such as 1848.`,
+  year_invalid: ({ max }) =>
+    `Expected a year up to ${max}, a date or a period, such as 1848, 15.09.1942 or 1933–1945.`,
+  period_ambiguous: () =>
+    'This is ambiguous: a month or a range of years. Write both years in full, or the one year alone.',
+  date_ambiguous: () =>
+    'This cell is a date, or a year that is formatted as a date. Format it as text and type it again.',
   period_reversed: () => 'The period ends before it starts.',
   kind_unknown: ({ acceptedValues }) => `Unknown kind. Use one of: ${acceptedValues?.join(', ')}.`,
   date_invalid: () => 'Expected an existing date in the past, such as 17.8.1896, 1896-08 or 1896.',
   death_before_birth: () => 'The date of death is before the date of birth.',
   person_values_ignored: () =>
     'Birth name, dates and fate are ignored for a site. To keep them, write person in the column kind.',
-  coordinate_invalid: () =>
-    'Expected one position in decimal degrees, such as latitude 50.1106 and longitude 8.6821.',
+  coordinate_invalid: ({ example }) =>
+    `Expected one latitude and longitude in degrees, such as ${example}.`,
+  coordinate_projected: ({ example }) =>
+    `This looks like a projected coordinate, such as UTM. Convert it to degrees (WGS 84), such as ${example}.`,
+  position_centered: () => 'This is a line or an area. Its centre becomes the position.',
+  identifier_repeated: ({ otherRow }) =>
+    `Row ${otherRow} has the same value. Clear or change it in the row of the new place.`,
+  characters_lost: () =>
+    "The stored text has characters that this file's encoding cannot hold. Save the file as XLSX or CSV UTF-8, from a new export.",
   coordinates_swapped: () => 'Latitude and longitude look swapped.',
   outside_covered_area: () => 'Place is outside the covered area.',
   values_conflict: () => "This value contradicts the row's separate columns for it.",
@@ -55,6 +67,7 @@ const OUTCOMES: Partial<Record<ProblemCode, RowProblem['outcome']>> = {
   edited_since_import: 'skipped',
   edited_since_export: 'skipped',
   remark_ignored: 'accepted',
+  position_centered: 'accepted',
   person_values_ignored: 'accepted',
 };
 
@@ -62,15 +75,17 @@ const OUTCOMES: Partial<Record<ProblemCode, RowProblem['outcome']>> = {
 export class ImportRow {
   readonly rowNumber: number;
   readonly cells: TableRow['cells'];
+  readonly conflictingRowNumber: number | undefined;
   readonly problems: RowProblem[] = [];
 
   constructor(
-    { rowNumber, cells, surplusCell }: TableRow,
+    { rowNumber, cells, problems, conflictingRowNumber }: TableRow,
     private readonly headers: PlaceTable['headers'],
   ) {
     this.rowNumber = rowNumber;
     this.cells = cells;
-    if (surplusCell) this.addProblem('surplus_cell', null, { value: surplusCell });
+    this.conflictingRowNumber = conflictingRowNumber;
+    for (const { code, key, ...details } of problems) this.addProblem(code, key, details);
   }
 
   get isRefused(): boolean {

@@ -2,36 +2,41 @@ import { yearSchema } from '../../http/schemas.js';
 import { LIMITS } from '../../limits.js';
 import type { ImportDefaults } from '../schemas.js';
 import type { ImportRow } from './importRow.js';
-import { parsePeriod, parseYear } from './parseValues.js';
+import { parsePeriod, type Period } from './parsePeriod.js';
 import type { RowValues } from './types.js';
 
 type PeriodValues = Pick<RowValues, 'period_start' | 'period_end'>;
 
 const YEAR_LIMITS = { min: LIMITS.yearMin, max: LIMITS.yearMax };
 
-function isValidYear(year: number | undefined): boolean {
-  return yearSchema.safeParse(year).success;
+function hasValidYears({ start, end }: Period): boolean {
+  return [start, end ?? start].every((year) => yearSchema.safeParse(year).success);
 }
 
-function parseYearCell(row: ImportRow, key: 'period_start' | 'period_end'): number | undefined {
+function parseCell(
+  row: ImportRow,
+  key: 'period' | 'period_start' | 'period_end',
+): Period | undefined {
   const text = row.cells[key];
   if (!text) return undefined;
-  const year = parseYear(text);
-  if (!isValidYear(year)) row.addProblem('year_invalid', key, YEAR_LIMITS);
-  return year;
+  const period = parsePeriod(text);
+  if (period === 'ambiguous') row.addProblem('period_ambiguous', key);
+  else if (period && hasValidYears(period)) return period;
+  else row.addProblem('year_invalid', key, YEAR_LIMITS);
+  return undefined;
 }
 
 export function parseRowPeriod(row: ImportRow, defaults: ImportDefaults): PeriodValues {
   const { cells } = row;
-  const start = parseYearCell(row, 'period_start');
-  const end = parseYearCell(row, 'period_end');
+  const startPeriod = parseCell(row, 'period_start');
+  const endPeriod = parseCell(row, 'period_end');
+  const start = startPeriod?.start;
+  // A start such as "14. Jh." brings an end of its own.
+  const end = endPeriod?.end ?? endPeriod?.start ?? startPeriod?.end ?? undefined;
 
   if (cells.period) {
-    const period = parsePeriod(cells.period);
-    if (!period || !isValidYear(period.start) || !isValidYear(period.end ?? period.start)) {
-      row.addProblem('year_invalid', 'period', YEAR_LIMITS);
-      return {};
-    }
+    const period = parseCell(row, 'period');
+    if (!period) return {};
     if ((start && start !== period.start) || (end && period.end && end !== period.end)) {
       row.addProblem('values_conflict', 'period');
     }
@@ -45,5 +50,5 @@ export function parseRowPeriod(row: ImportRow, defaults: ImportDefaults): Period
   if (!cells.period_start && (cells.period_start ?? cells.period) === '') {
     row.addProblem('value_missing', row.selectColumn('period_start', 'period'));
   }
-  return { period_start: start, period_end: cells.period_end === '' ? null : end };
+  return { period_start: start, period_end: end ?? (cells.period_end === '' ? null : undefined) };
 }

@@ -1,12 +1,10 @@
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
 import { LIMITS } from '../../limits.js';
 import { ImportFileError, createTooLargeError } from '../errors.js';
+import { MAX_CELL_COUNT } from './createTable.js';
+import { decodeText } from './encoding.js';
 import { HEADER_SEARCH_ROW_COUNT, findHeaderRow } from './findHeaderRow.js';
-
-const ENCODINGS = ['ascii', 'utf-8', 'utf-16', 'cp1252'];
 
 // The empty string selects Papa's own guess, which wins a tie.
 const DELIMITERS = ['', ',', ';', '\t'];
@@ -17,26 +15,25 @@ const MAX_ROW_COUNT_WITH_EMPTY_ROWS = 1_048_576;
 const MAX_FILLED_ROW_COUNT = LIMITS.importMaxRows + HEADER_SEARCH_ROW_COUNT;
 // Excel's own limit.
 const MAX_COLUMN_COUNT = 16_384;
-// 60 columns at the row limit.
-const MAX_CELL_COUNT = 3_000_000;
 // Several times the longest texts of a place in both languages.
-const MAX_LINE_BYTES = 1024 * 1024;
+const MAX_LINE_LENGTH = 1024 * 1024;
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 const EMPTY_ROW: string[] = [];
 
-/** Decoding and parsing allocate per line and per cell before they can apply any limit. */
-function assertLinesWithinLimits(file: Buffer): void {
+/** Parsing allocates per line and per cell before it can apply any limit. */
+function assertLinesWithinLimits(text: string): void {
   let lineCount = 0;
   let lineStartIndex = 0;
-  for (let index = 0; index < file.length; index++) {
-    if (file[index] === LINE_FEED || file[index] === CARRIAGE_RETURN) {
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    if (code === LINE_FEED || code === CARRIAGE_RETURN) {
       lineCount += 1;
       lineStartIndex = index;
     }
     // CRLF counts twice.
     if (lineCount > 2 * MAX_ROW_COUNT_WITH_EMPTY_ROWS) throw createTooLargeError('too_many_rows');
-    if (index - lineStartIndex > MAX_LINE_BYTES) throw createTooLargeError('content_too_large');
+    if (index - lineStartIndex > MAX_LINE_LENGTH) throw createTooLargeError('content_too_large');
   }
 }
 
@@ -51,21 +48,6 @@ function selectDelimiter(text: string): string {
   return results[knownColumnCounts.indexOf(Math.max(...knownColumnCounts))]?.meta.delimiter ?? ',';
 }
 
-function decodeText(file: Buffer): string {
-  const { encoding } = chardet.detect(file, {
-    includeEncodings: ENCODINGS,
-    maxBytes: LIMITS.importMaxBytes,
-  });
-  if (encoding === null) {
-    throw new ImportFileError({
-      code: 'file_unsupported',
-      message: 'The file is neither CSV nor XLSX.',
-    });
-  }
-  // Papa expects one kind of line ending, and concatenated files have several.
-  return iconv.decode(file, encoding).replace(/\r\n?/g, '\n');
-}
-
 function createQuoteError(row: number): ImportFileError {
   return new ImportFileError({
     code: 'quote_unclosed',
@@ -75,9 +57,10 @@ function createQuoteError(row: number): ImportFileError {
 }
 
 /** Stops at the row limit, before an oversized file can fill the memory. */
-export function readCsv(file: Buffer): string[][] {
-  assertLinesWithinLimits(file);
-  const text = decodeText(file);
+export function parseCsv(fileText: string): string[][] {
+  assertLinesWithinLimits(fileText);
+  // Papa expects one kind of line ending, and concatenated files have several.
+  const text = fileText.replace(/\r\n?/g, '\n');
   const rows: string[][] = [];
   let filledRowCount = 0;
   let cellCount = 0;
@@ -102,4 +85,8 @@ export function readCsv(file: Buffer): string[][] {
     },
   });
   return rows;
+}
+
+export function readCsv(file: Buffer): string[][] {
+  return parseCsv(decodeText(file).text);
 }

@@ -1,43 +1,48 @@
-import { promisify } from 'node:util';
-
 import readExcelFile, { type Row } from 'read-excel-file/node';
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
 
-import { ImportFileError, MAX_UNCOMPRESSED_XLSX_BYTES, createTooLargeError } from '../errors.js';
-import type { Sheet } from './types.js';
+import { createDamagedFileError } from '../errors.js';
+import type { Archive } from './archive.js';
+import { getCellText, type Cell, type Sheet } from './types.js';
+import { readRangesBySheetName, type CellRange, type SheetRanges } from './xlsxRanges.js';
 
-const openArchive = promisify<Buffer, Options, ZipFile>(yauzl.fromBuffer);
+const DATE_SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const MS_PER_DAY = 86_400_000;
 
-/** Reads declared sizes only. An archive that understates them meets the process's memory limit. */
-async function sumUncompressedBytes(file: Buffer): Promise<number> {
-  const archive = await openArchive(file, {});
-  return new Promise((resolve, reject) => {
-    let byteCount = 0;
-    archive.on('entry', (entry: Entry) => (byteCount += entry.uncompressedSize));
-    archive.on('end', () => resolve(byteCount));
-    archive.on('error', reject);
-  });
+function convertCell(value: Row[number]): Cell {
+  if (!(value instanceof Date)) return String(value ?? '');
+  return {
+    text: value.toISOString().slice(0, 10),
+    dateSerial: Math.round((value.getTime() - DATE_SERIAL_EPOCH_MS) / MS_PER_DAY),
+  };
 }
 
-function formatCell(cell: Row[number]): string {
-  return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
-}
-
-function throwDamagedError(): never {
-  throw new ImportFileError({
-    code: 'file_damaged',
-    message: 'The file is not a readable XLSX workbook. Save it again as XLSX or CSV.',
-  });
-}
-
-export async function readXlsx(file: Buffer): Promise<Sheet[]> {
-  const uncompressedBytes = await sumUncompressedBytes(file).catch(throwDamagedError);
-  if (uncompressedBytes > MAX_UNCOMPRESSED_XLSX_BYTES) {
-    throw createTooLargeError('content_too_large');
+function applyRanges(rows: Cell[][], { mergedRanges, links }: SheetRanges): void {
+  const listRows = (range: CellRange) => rows.slice(range.firstRowIndex, range.lastRowIndex + 1);
+  for (const { target, ...range } of links) {
+    for (const cells of listRows(range)) {
+      const text = getCellText(cells[range.columnIndex]);
+      if (text) cells[range.columnIndex] = { text, linkTarget: target };
+    }
   }
-  const sheets = await readExcelFile(file).catch(throwDamagedError);
-  return sheets.map(({ sheet, data }) => ({
-    name: sheet,
-    rows: data.map((row) => row.map(formatCell)),
-  }));
+  // A row without a value of its own continues the place above it, and stays empty.
+  const filledRows = new Set(rows.filter((cells) => cells.some((cell) => cell !== '')));
+  for (const range of mergedRanges) {
+    const value = rows[range.firstRowIndex]?.[range.columnIndex];
+    for (const cells of listRows(range)) {
+      if (value && filledRows.has(cells)) cells[range.columnIndex] = value;
+    }
+  }
+}
+
+export async function readXlsx(file: Buffer, archive: Archive): Promise<Sheet[]> {
+  const sheets = await readExcelFile(file, { trim: false }).catch(() => {
+    throw createDamagedFileError('XLSX');
+  });
+  const rangesBySheetName = await readRangesBySheetName(archive);
+  return sheets.map(({ sheet: name, data }) => {
+    const rows = data.map((row) => row.map(convertCell));
+    const ranges = rangesBySheetName.get(name);
+    if (ranges) applyRanges(rows, ranges);
+    return { name, rows };
+  });
 }

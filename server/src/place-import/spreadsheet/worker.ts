@@ -3,28 +3,24 @@ import { extname } from 'node:path';
 
 import { createBoundedQueue } from '../../boundedQueue.js';
 import { ImportFileError, createTooLargeError } from '../errors.js';
-import { isZipArchive } from './fileFormat.js';
+import type { ReadOptions } from '../fileSchemas.js';
+import { isZipArchive } from './fileType.js';
 import { encodeRowBatches, type BatchedPlaceTable } from './rowBatches.js';
 import type { WorkerRequest, WorkerResponse } from './workerMain.js';
-import type { XlsxValue } from './writeXlsx.js';
 
 // The extension is .ts when running from source and .js in the compiled build.
 const WORKER_URL = new URL(`./workerMain${extname(import.meta.url)}`, import.meta.url);
 const WORKER_TIMEOUT_MS = 60_000;
-const MAX_IN_PROCESS_CSV_BYTES = 64 * 1024;
-const READ_HEAP_LIMIT_MB = 256;
-const WRITE_HEAP_LIMIT_MB = 1024;
+const MAX_IN_PROCESS_BYTES = 64 * 1024;
+const HEAP_LIMIT_MB = 256;
 
 /**
  * Spreadsheet libraries block the event loop and allocate whatever a file declares. A child
  * process, unlike a worker thread, can run out of memory without aborting the server.
  */
-function forkWorker(
-  request: WorkerRequest,
-  heapLimitMb: number,
-): Promise<BatchedPlaceTable | Buffer> {
+function forkWorker(request: WorkerRequest): Promise<BatchedPlaceTable> {
   const worker = fork(WORKER_URL, {
-    execArgv: [...process.execArgv, `--max-old-space-size=${heapLimitMb}`],
+    execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     timeout: WORKER_TIMEOUT_MS,
@@ -37,13 +33,13 @@ function forkWorker(
     worker.once('message', (response: WorkerResponse) => {
       worker.kill('SIGKILL');
       if ('fileError' in response) reject(new ImportFileError(response.fileError));
-      else resolve(response.result);
+      else resolve(response.table);
     });
     worker.on('error', reject);
     worker.once('close', (exitCode, signal) => {
       // V8 aborts at the heap limit, and the timeout kills: both end the process by a signal.
       reject(
-        signal && request.kind === 'read'
+        signal
           ? createTooLargeError('content_too_large')
           : new Error(
               `spreadsheet worker ended with ${signal ?? `exit code ${exitCode}`}: ${errorOutput}`,
@@ -54,30 +50,21 @@ function forkWorker(
   });
 }
 
-// One worker at a time, so that simultaneous requests do not add up their memory.
-const enqueueWorker = createBoundedQueue({
+// One file at a time, so that simultaneous imports and exports do not add up their memory.
+export const enqueueFileTask = createBoundedQueue({
   name: 'spreadsheet',
   concurrency: 1,
   maxWaitingCount: 20,
 });
 
-/** Reads a small CSV file in this process, which takes less time than starting a worker. */
-export async function loadPlaceTable(file: Buffer): Promise<BatchedPlaceTable> {
-  if (file.length <= MAX_IN_PROCESS_CSV_BYTES && !isZipArchive(file)) {
+/** Reads a small text file in this process, which takes less time than starting a worker. */
+export async function loadPlaceTable(
+  file: Buffer,
+  options: ReadOptions,
+): Promise<BatchedPlaceTable> {
+  if (file.length <= MAX_IN_PROCESS_BYTES && !(await isZipArchive(file))) {
     const { readPlaceTable } = await import('./readPlaceTable.js');
-    return encodeRowBatches(await readPlaceTable(file));
+    return encodeRowBatches(await readPlaceTable(file, options));
   }
-  const result = await enqueueWorker(() => forkWorker({ kind: 'read', file }, READ_HEAP_LIMIT_MB));
-  return result as BatchedPlaceTable;
-}
-
-/** Calls `loadRows` only when the worker is free, so that waiting requests hold no rows. */
-export async function writeXlsxInWorker(
-  headers: readonly string[],
-  loadRows: () => Promise<XlsxValue[][]>,
-): Promise<Buffer> {
-  const result = await enqueueWorker(async () =>
-    forkWorker({ kind: 'write', headers, rows: await loadRows() }, WRITE_HEAP_LIMIT_MB),
-  );
-  return result as Buffer;
+  return enqueueFileTask(() => forkWorker({ file, options }));
 }

@@ -1,16 +1,16 @@
-// Entry point of the child process that worker.ts starts for one request.
+// Entry point of the child process that worker.ts starts for one file.
 import { ImportFileError, createTooLargeError } from '../errors.js';
+import type { ReadOptions } from '../fileSchemas.js';
 import type { ImportFileErrorDetails } from '../schemas.js';
 import { readPlaceTable } from './readPlaceTable.js';
 import { encodeRowBatches, type BatchedPlaceTable } from './rowBatches.js';
-import { writeXlsx, type XlsxValue } from './writeXlsx.js';
 
-export type WorkerRequest =
-  | { kind: 'read'; file: Buffer }
-  | { kind: 'write'; headers: readonly string[]; rows: XlsxValue[][] };
+export interface WorkerRequest {
+  file: Buffer;
+  options: ReadOptions;
+}
 
-export type WorkerResponse =
-  { result: BatchedPlaceTable | Buffer } | { fileError: ImportFileErrorDetails };
+export type WorkerResponse = { table: BatchedPlaceTable } | { fileError: ImportFileErrorDetails };
 
 const MAX_BUFFER_BYTES = 200 * 1024 * 1024;
 const BUFFER_CHECK_INTERVAL_MS = 20;
@@ -28,13 +28,10 @@ function watchBufferMemory(): void {
   }, BUFFER_CHECK_INTERVAL_MS);
 }
 
-async function handleRequest(request: WorkerRequest): Promise<WorkerResponse> {
-  if (request.kind === 'write') {
-    return { result: await writeXlsx(request.headers, request.rows) };
-  }
+async function handleRequest({ file, options }: WorkerRequest): Promise<WorkerResponse> {
   watchBufferMemory();
   try {
-    return { result: encodeRowBatches(await readPlaceTable(request.file)) };
+    return { table: encodeRowBatches(await readPlaceTable(file, options)) };
   } catch (error) {
     if (error instanceof ImportFileError) return { fileError: error.fileError };
     throw error;

@@ -1,0 +1,93 @@
+import iconv from 'iconv-lite';
+import { describe, expect, it } from 'vitest';
+
+import { importPlaces } from '../../src/place-import/importPlaces.js';
+import { insertPlace } from '../support/fixtures.js';
+import { HEADER, ROW, summarizeProblems, useImportServer } from './support.js';
+
+const { server, topic, importCsv, listPlaces } = useImportServer();
+const defaults = { topic: 'history', category: 'sites', periodStart: 1942 };
+
+describe('a file in Windows-1252', () => {
+  async function importWithBody(body: string) {
+    const { id } = await insertPlace(server.pool, { topic_id: topic.id, body_de: 'ŁODZ, Müller' });
+    const text = `id;revision;title_de;body_de\n${id};1;Römer;${body}`;
+    return importPlaces(server.context, iconv.encode(text, 'windows-1252'));
+  }
+
+  it('keeps the characters that it cannot hold', async () => {
+    await importWithBody('ŁODZ, Müller');
+    expect(await listPlaces()).toMatchObject([{ title_de: 'Römer', body_de: 'ŁODZ, Müller' }]);
+  });
+
+  it('is refused where an edited cell would lose them', async () => {
+    expect(summarizeProblems(await importWithBody('ŁODZ, 1941'))).toEqual([
+      [2, 'body_de', 'characters_lost'],
+    ]);
+  });
+});
+
+describe('a row copied as a template', () => {
+  it('is refused with its original if both have one id', async () => {
+    const { id } = await insertPlace(server.pool, { topic_id: topic.id });
+    const report = await importCsv(['id,revision,title_de', `${id},1,Kopie`, `${id},1,Römer`]);
+    expect(summarizeProblems(report)).toEqual([
+      [2, 'id', 'identifier_repeated'],
+      [3, 'id', 'identifier_repeated'],
+    ]);
+  });
+
+  it('does not replace the place whose external ID it keeps', async () => {
+    await importCsv([HEADER, ROW]);
+    await importCsv([HEADER, ROW.replace('Römer', 'Kopie'), ROW]);
+    expect(await listPlaces()).toMatchObject([{ title_de: 'Römer' }]);
+  });
+});
+
+describe('a file without identifiers', () => {
+  const ORIGINAL = 'Erika Musterman;50.1101 8.6801';
+  const CORRECTED = 'Erika Mustermann;50.1101 8.6801';
+  const importRows = (rows: string[], duplicates = {}) =>
+    importCsv(['Titel;Koordinaten', ...rows], { defaults, duplicates });
+
+  it.each([CORRECTED, 'Erika Musterman;50.1131 8.6801'])('skips and names %s', async (row) => {
+    await importRows([ORIGINAL]);
+    expect(await importRows([row])).toMatchObject({
+      counts: { created: 0, skipped: 1 },
+      duplicates: [{ row: 2, storedTitle: 'Erika Musterman', choice: null }],
+    });
+  });
+
+  it.each([
+    [{ 2: 'update' }, ['Erika Mustermann']],
+    [{ all: 'create' }, ['Erika Musterman', 'Erika Mustermann']],
+  ])('follows the choice %j', async (duplicates, expectedTitles) => {
+    await importRows([ORIGINAL]);
+    await importRows([CORRECTED], duplicates);
+    expect((await listPlaces()).map(({ title_de }) => title_de)).toEqual(expectedTitles);
+  });
+
+  it('creates a relative at the position of a place that a later row matches', async () => {
+    await importRows([ORIGINAL]);
+    const report = await importRows(['Erik Musterman;50.1101 8.6801', ORIGINAL]);
+    expect(report.counts).toMatchObject({ created: 1, unchanged: 1 });
+  });
+});
+
+it('reports the passage in which a long text changes', async () => {
+  const opening = 'Das Rathaus. '.repeat(50);
+  await importCsv([`${HEADER},body_de`, `${ROW},${opening}Erbaut 1504.`]);
+  const { changes } = await importCsv([`${HEADER},body_de`, `${ROW},${opening}Erbaut 1405.`]);
+  expect(changes[0]?.values).toEqual([
+    {
+      column: 'body_de',
+      oldValue: expect.stringMatching(/^….*Erbaut 1504\.$/),
+      newValue: expect.stringMatching(/^….*Erbaut 1405\.$/),
+    },
+  ]);
+});
+
+it('reads a WKT point in the axis order that lies in the city', async () => {
+  await importCsv(['Titel;Koordinaten', 'Römer;POINT (50.1106 8.6821)'], { defaults });
+  expect(await listPlaces()).toMatchObject([{ lat: 50.1106, lon: 8.6821 }]);
+});
