@@ -3,6 +3,7 @@ import path from 'node:path';
 import { deleteExpiredEmailCodes } from './auth/queries.js';
 import { deleteStaleBundles } from './bundles/storage.js';
 import type { ServiceContext } from './context.js';
+import { renewContentVersion } from './database/contentVersion.js';
 import { deleteExpiredRateLimits } from './http/rateLimit.js';
 import { deleteRejectedProposalMedia, deleteUnattachedMedia } from './media/cleanup.js';
 import { deleteOrphanedMediaFiles } from './media/orphans.js';
@@ -25,6 +26,7 @@ const TASKS: Record<string, (context: ServiceContext) => Promise<unknown>> = {
   deleteExpiredSessions: ({ pool }) => deleteExpiredSessions(pool),
   deleteExpiredEmailCodes: ({ pool }) => deleteExpiredEmailCodes(pool),
   deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
+  renewContentVersion: ({ pool }) => renewContentVersion(pool),
   deleteAbandonedTemporaryFiles,
   deleteRejectedProposalMedia,
   deleteUnattachedMedia,

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { runMaintenance } from '../../src/maintenance.js';
 import type { PlaceListItem } from '../../src/places/schemas.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
 import { createCompletePlace, putPlaceFields } from '../support/placeInput.js';
@@ -43,6 +44,17 @@ describe('the date of birth', () => {
       expect(text, path).toContain(id);
       expect(text, path).not.toContain('1999-03');
     }
+  });
+
+  test('is read again on the next day, since cached responses expire', async () => {
+    const readVersion = async () =>
+      (await server.pool.query('TABLE content_version')).rows[0].version;
+    const previousVersion = await readVersion();
+    await server.pool.query('UPDATE content_version SET renewed_on = current_date - 1');
+
+    await runMaintenance(server.context);
+
+    expect(await readVersion()).not.toBe(previousVersion);
   });
 
   test('stays complete for the contributor who proposed it, but not for visitors', async () => {
