@@ -45,7 +45,7 @@ test('a sign-in and a display name survive a restart', async ({ openApp, api }) 
   const device = await openApp('/account');
   const { page } = device;
   await signIn(page, api, createEmail());
-  await pressButton(page, 'Add your name');
+  await pressButton(page, /Add your name/);
   await getTextbox(page, 'Display name').fill('Ms Roth');
   await pressButton(page, 'Save');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -63,10 +63,10 @@ test('the publish sheet preselects no audience', async ({ openApp, api }) => {
   await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toHaveCount(0);
 });
 
-test('the editor leads to the code, whose Share sends the link', async ({ openApp, api }) => {
+test('My tours leads to the code, whose Share sends the link', async ({ openApp, api }) => {
   const session = await createSession(api);
-  const { id, code } = await createPublishedTour(api, session.token, 'Shared walk');
-  const educator = await openApp(`/my-tours/${id}`, { session });
+  const { code } = await createPublishedTour(api, session.token, 'Shared walk');
+  const educator = await openApp('/my-tours', { session });
 
   await pressButton(educator.page, `Tour code ${code}`);
   await pressButton(educator.page, 'Share');

@@ -49,7 +49,7 @@ test('the code of a tour that an editor takes down stops working', async ({ open
 });
 
 test('the owner sees the reason for a takedown', async ({ openApp, api }) => {
-  await sendAsEditor(api, 'POST', `/admin/tours/${tour.id}/takedown`, { reason: REASON });
+  await sendAsEditor(api, 'PUT', `/admin/tours/${tour.id}/takedown`, { reason: REASON });
 
   const owner = await openApp('/my-tours', { session: ownerSession });
 

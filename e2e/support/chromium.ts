@@ -16,6 +16,8 @@ export const LAUNCH_OPTIONS: LaunchOptions = {
     // MapLibre needs WebGL, which SwiftShader provides without a GPU.
     '--use-angle=swiftshader',
     '--enable-unsafe-swiftshader',
+    // Compositing the whole page through SwiftShader takes several times the CPU time.
+    '--disable-gpu-compositing',
     '--autoplay-policy=no-user-gesture-required',
   ],
 };
