@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+import settings from './config/appName.json';
 import englishTexts from './locales/native/en.json';
 
 const APPLICATION_ID = 'de.stadtspur.app';
@@ -7,7 +8,7 @@ const LIGHT_BACKGROUND = '#FAF7F1';
 const DARK_BACKGROUND = '#0B0D11';
 
 const config: ExpoConfig = {
-  name: 'Stadtspur',
+  name: settings.appName,
   slug: 'stadtspur',
   scheme: 'stadtspur',
   version: '1.0.0',

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 import type { LegalSection } from './types';
 import { YANDEX_PRIVACY_URL } from './urls';
 
@@ -5,7 +7,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Kurz gesagt',
     paragraphs: [
-      'Alle Orte und Touren können Sie ohne Konto nutzen. Stadtspur zeigt keine Werbung und führt keine eigene Nutzungsanalyse durch. Die App spricht mit dem Server des Museums und, nur wenn Sie zustimmen, für die Karte mit Yandex.',
+      `Alle Orte und Touren können Sie ohne Konto nutzen. ${APP_NAME} zeigt keine Werbung und führt keine eigene Nutzungsanalyse durch. Die App spricht mit dem Server des Museums und, nur wenn Sie zustimmen, für die Karte mit Yandex.`,
     ],
   },
   {

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 import type { LegalSection } from './types';
 import { YANDEX_PRIVACY_URL } from './urls';
 
@@ -5,7 +7,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'In short',
     paragraphs: [
-      'You can read every place and walk every tour without an account. Stadtspur shows no advertising and has no analytics of its own. The app talks to the museum’s server and, only if you agree, to Yandex for the map.',
+      `You can read every place and walk every tour without an account. ${APP_NAME} shows no advertising and has no analytics of its own. The app talks to the museum’s server and, only if you agree, to Yandex for the map.`,
     ],
   },
   {

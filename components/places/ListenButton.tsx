@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { Button } from '@/components/ui/Button';
+import { APP_NAME } from '@/config/appName';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useScreenNarration } from '@/hooks/useNarration';
 import type { Place } from '@/types/api';
@@ -16,7 +17,7 @@ export function ListenButton({ place }: { place: Place }) {
   const { status, isPlaying, togglePlayback } = useScreenNarration({
     id: `place-${place.id}`,
     title: place.title,
-    albumTitle: 'Stadtspur',
+    albumTitle: APP_NAME,
     language: place.contentLanguage,
     text: isBodyUntranslated ? place.body : getPlaceText(place),
     audioUri: null,

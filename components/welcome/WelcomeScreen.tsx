@@ -11,9 +11,12 @@ import { Chip } from '@/components/ui/Chip';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
+import { APP_NAME } from '@/config/appName';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
+import { useCity } from '@/hooks/content/useCity';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSetPreferences } from '@/hooks/usePreferences';
+import { joinLabels } from '@/utils/joinLabels';
 import { getOtherLanguage } from '@/utils/resolveLanguage';
 
 const POINTS = [
@@ -28,13 +31,18 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const setPreferences = useSetPreferences();
+  const { data: city } = useCity();
   const otherLanguage = getOtherLanguage(useLanguage());
 
   return (
     <Screen isFullBleed>
       {isFocused && <StatusBar style="light" />}
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
-        <Hero overline="Stadtspur" title={t('welcome.title')} style={styles.hero}>
+        <Hero
+          overline={joinLabels(APP_NAME, city?.name)}
+          title={t('welcome.title')}
+          style={styles.hero}
+        >
           <Image
             source={require('@/assets/images/welcome.jpg')}
             accessibilityLabel=""

@@ -1,7 +1,9 @@
+import { APP_NAME } from '@/config/appName';
+
 import type { account as english } from '../en/account';
 
 export const account: typeof english = {
-  overline: 'Ihre Stadtspur',
+  overline: `Ihre ${APP_NAME}`,
   settings: 'Einstellungen',
   language: 'Sprache',
   systemLanguage: 'Automatisch',
@@ -21,6 +23,6 @@ export const account: typeof english = {
       description: 'Yandex erhält IP-Adresse, Gerätedaten und Kartenausschnitt.',
     },
   },
-  about: 'Über Stadtspur',
+  about: `Über ${APP_NAME}`,
   version: 'Version {{version}}',
 };

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
@@ -82,7 +84,6 @@ export const auth: typeof english = {
     confirm: 'Endgültig löschen',
     cancel: 'Konto behalten',
     doneTitle: 'Ihr Konto wurde gelöscht',
-    doneMessage:
-      'Ihre Daten und Ihre Touren sind entfernt. Sie können Stadtspur ohne Konto weiter nutzen.',
+    doneMessage: `Ihre Daten und Ihre Touren sind entfernt. Sie können ${APP_NAME} ohne Konto weiter nutzen.`,
   },
 };

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 import type { navigation as english } from '../en/navigation';
 
 export const navigation: typeof english = {
@@ -25,7 +27,7 @@ export const navigation: typeof english = {
   states: {
     permission: {
       title: 'Für die Route fehlt Ihr Standort',
-      message: 'Erlauben Sie den Standortzugriff, dann führt Stadtspur Sie zu Fuß dorthin.',
+      message: `Erlauben Sie den Standortzugriff, dann führt ${APP_NAME} Sie zu Fuß dorthin.`,
     },
     servicesOff: {
       title: 'Die Ortung ist ausgeschaltet',

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 import type { placeEditing as english } from '../en/placeEditing';
 
 export const placeEditing: typeof english = {
@@ -54,8 +56,7 @@ export const placeEditing: typeof english = {
     geocoded: 'Der Import hat die Lage aus der Adresse ermittelt. Bitte prüfen Sie sie.',
     status: {
       locating: 'Ihr genauer Standort wird gesucht. Im Freien geht das am besten.',
-      denied:
-        'Stadtspur darf Ihren Standort nicht verwenden. Erlauben Sie es oder markieren Sie den Ort auf der Karte.',
+      denied: `${APP_NAME} darf Ihren Standort nicht verwenden. Erlauben Sie es oder markieren Sie den Ort auf der Karte.`,
       'services-off':
         'Die Ortungsdienste sind aus. Schalten Sie sie ein oder markieren Sie den Ort auf der Karte.',
     },

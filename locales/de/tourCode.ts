@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 import type { tourCode as english } from '../en/tourCode';
 
 export const tourCode: typeof english = {
@@ -9,7 +11,6 @@ export const tourCode: typeof english = {
   instructions:
     'Ihre Klasse scannt diesen Code oder tippt ihn unter „Touren“ ein. Ein Konto ist nicht nötig.',
   qrLabel: 'QR-Code, der die Tour öffnet',
-  shareMessage:
-    'Tour „{{title}}“ mit Stadtspur: Code {{code}} unter „Touren“ eingeben oder {{url}} öffnen',
+  shareMessage: `Tour „{{title}}“ mit ${APP_NAME}: Code {{code}} unter „Touren“ eingeben oder {{url}} öffnen`,
   shareFailed: 'Die Tour konnte nicht geteilt werden.',
 };

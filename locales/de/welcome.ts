@@ -1,7 +1,7 @@
 import type { welcome as english } from '../en/welcome';
 
 export const welcome: typeof english = {
-  title: 'Frankfurts Geschichte, wo sie geschah.',
+  title: 'Geschichte, wo sie geschah.',
   points: {
     explore: {
       title: 'Orte, Bilder und Audiotouren',

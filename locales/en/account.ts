@@ -1,5 +1,7 @@
+import { APP_NAME } from '@/config/appName';
+
 export const account = {
-  overline: 'Your Stadtspur',
+  overline: `Your ${APP_NAME}`,
   settings: 'Settings',
   language: 'Language',
   systemLanguage: 'Same as phone',
@@ -16,6 +18,6 @@ export const account = {
       description: 'Yandex receives your IP address, device data and the area you view.',
     },
   },
-  about: 'About Stadtspur',
+  about: `About ${APP_NAME}`,
   version: 'Version {{version}}',
 };

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 export const auth = {
   signIn: 'Sign in',
   signedIn: 'Signed in',
@@ -75,7 +77,6 @@ export const auth = {
     confirm: 'Delete for good',
     cancel: 'Keep my account',
     doneTitle: 'Your account has been deleted',
-    doneMessage:
-      'Your data and your tours are gone. You can keep using Stadtspur without an account.',
+    doneMessage: `Your data and your tours are gone. You can keep using ${APP_NAME} without an account.`,
   },
 };

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 export const navigation = {
   navigate: 'Navigate',
   navigateTo: 'Navigate to {{title}}',
@@ -23,7 +25,7 @@ export const navigation = {
   states: {
     permission: {
       title: 'Directions need your location',
-      message: 'Allow location access, and Stadtspur will guide you there on foot.',
+      message: `Allow location access, and ${APP_NAME} will guide you there on foot.`,
     },
     servicesOff: {
       title: 'Location is switched off',

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 export const placeEditing = {
   sections: {
     basics: 'The place',
@@ -52,7 +54,7 @@ export const placeEditing = {
     geocoded: 'The import took this position from the address. Please check it.',
     status: {
       locating: 'Waiting for an exact position. This works best outdoors.',
-      denied: 'Stadtspur may not use your location. Allow it, or set a pin instead.',
+      denied: `${APP_NAME} may not use your location. Allow it, or set a pin instead.`,
       'services-off': 'Location services are off. Turn them on, or set a pin instead.',
     },
   },

@@ -1,3 +1,5 @@
+import { APP_NAME } from '@/config/appName';
+
 export const tourCode = {
   label: 'Tour code',
   prompt: 'Have a tour code from your teacher?',
@@ -5,7 +7,6 @@ export const tourCode = {
   checkCode: 'Check the code with your teacher. The tour may also no longer be published.',
   instructions: 'Your class scans this, or types the code under Tours. They need no account.',
   qrLabel: 'QR code that opens the tour',
-  shareMessage:
-    'Walk “{{title}}” with Stadtspur. Enter the code {{code}} under Tours, or open {{url}}',
+  shareMessage: `Walk “{{title}}” with ${APP_NAME}. Enter the code {{code}} under Tours, or open {{url}}`,
   shareFailed: 'The tour could not be shared.',
 };

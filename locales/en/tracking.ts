@@ -1,4 +1,6 @@
+import { APP_NAME } from '@/config/appName';
+
 export const tracking = {
-  notificationTitle: 'Stadtspur is guiding you',
+  notificationTitle: `${APP_NAME} is guiding you`,
   notificationBody: 'Your location is used until you end the tour or the directions.',
 };

@@ -1,5 +1,5 @@
 export const welcome = {
-  title: 'Frankfurt’s history, where it happened.',
+  title: 'History, where it happened.',
   points: {
     explore: {
       title: 'Places, pictures and audio tours',

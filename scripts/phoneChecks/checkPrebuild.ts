@@ -4,6 +4,8 @@ import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { APP_NAME } from '@/config/appName';
+
 import { PROJECT_DIRECTORY, resolvePackagePath, runAutolinking, runExpo } from './commands';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales/native', 'plugins'];
@@ -48,7 +50,7 @@ async function checkAndroidProject(directory: string) {
 }
 
 function checkIosProject(directory: string) {
-  const infoPlist = readText(directory, 'Stadtspur/Info.plist');
+  const infoPlist = readText(directory, `${APP_NAME}/Info.plist`);
   const usageKeys = infoPlist.match(/NS\w+UsageDescription/g) ?? [];
   const backgroundModes = /UIBackgroundModes<\/key>(.*?)<\/array>/s.exec(infoPlist)?.[1] ?? '';
 
@@ -60,7 +62,7 @@ function checkIosProject(directory: string) {
     assert.match(backgroundModes, new RegExp(`<string>${mode}</string>`));
   }
   for (const language of ['de', 'en']) {
-    const texts = readText(directory, `Stadtspur/Supporting/${language}.lproj/InfoPlist.strings`);
+    const texts = readText(directory, `${APP_NAME}/Supporting/${language}.lproj/InfoPlist.strings`);
     for (const key of EXPECTED_IOS_USAGE_KEYS) assert.match(texts, new RegExp(key));
   }
   assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);

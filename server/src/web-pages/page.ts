@@ -1,6 +1,7 @@
 import type { Response } from 'express';
 import { z } from 'zod';
 
+import { APP_NAME } from '../appName.js';
 import type { Config } from '../config.js';
 import type { ApiError } from '../http/errors.js';
 import { languageSchema, type Language } from '../http/language.js';
@@ -35,12 +36,12 @@ export function sendPage(response: Response, config: Config, page: Page): void {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
-        <title>${title} · Stadtspur</title>
+        <title>${title} · ${APP_NAME}</title>
         ${STYLESHEET}
       </head>
       <body>
         <header>
-          <strong>Stadtspur</strong>
+          <strong>${APP_NAME}</strong>
           <a href="?language=${otherLanguage}" lang="${otherLanguage}"
             >${PAGE_TEXTS[otherLanguage].languageName}</a
           >

@@ -1,3 +1,4 @@
+import { APP_NAME } from '../appName.js';
 import { CODE_LENGTH, CODE_LIFETIME_MIN } from '../auth/schemas.js';
 
 const english = {
@@ -8,8 +9,8 @@ const english = {
     facts: (stopCount: number, durationMin: number) =>
       `${stopCount} ${stopCount === 1 ? 'stop' : 'stops'} · ${durationMin} min`,
     label: 'Tour code',
-    open: 'Open in Stadtspur',
-    help: 'If nothing opens, install the Stadtspur app and type this code under Tours. You need no account.',
+    open: `Open in ${APP_NAME}`,
+    help: `If nothing opens, install the ${APP_NAME} app and type this code under Tours. You need no account.`,
     notFound: 'Tour not found',
     notFoundHelp:
       'Check the code with the person who gave it to you. The tour may have been withdrawn.',
@@ -17,8 +18,7 @@ const english = {
   },
   deletion: {
     title: 'Delete your account',
-    introduction:
-      'This deletes your Stadtspur account, your name, your email address and all your tours at once. Their codes stop working. Places and pictures that you proposed stay with the museum, with no link to you.',
+    introduction: `This deletes your ${APP_NAME} account, your name, your email address and all your tours at once. Their codes stop working. Places and pictures that you proposed stay with the museum, with no link to you.`,
     emailLabel: 'Email address of the account',
     sendCode: 'Send confirmation code',
     inApp: 'You can also do this in the app, under Account.',
@@ -35,9 +35,9 @@ const english = {
     lastEditor:
       'You are the museum’s only editor. Make someone else an editor in the app, and then delete your account.',
     deletedTitle: 'Your account has been deleted',
-    deleted: 'Your data and your tours are gone. You can keep using Stadtspur without an account.',
+    deleted: `Your data and your tours are gone. You can keep using ${APP_NAME} without an account.`,
     noAccountTitle: 'There was nothing to delete',
-    noAccount: 'No Stadtspur account uses this email address.',
+    noAccount: `No ${APP_NAME} account uses this email address.`,
   },
 };
 
@@ -49,8 +49,8 @@ const german: typeof english = {
     facts: (stopCount, durationMin) =>
       `${stopCount} ${stopCount === 1 ? 'Station' : 'Stationen'} · ${durationMin} Min.`,
     label: 'Tour-Code',
-    open: 'In Stadtspur öffnen',
-    help: 'Falls sich nichts öffnet, installieren Sie die App Stadtspur und geben Sie diesen Code unter „Touren“ ein. Sie brauchen kein Konto.',
+    open: `In ${APP_NAME} öffnen`,
+    help: `Falls sich nichts öffnet, installieren Sie die App ${APP_NAME} und geben Sie diesen Code unter „Touren“ ein. Sie brauchen kein Konto.`,
     notFound: 'Tour nicht gefunden',
     notFoundHelp:
       'Fragen Sie bei der Person nach, von der Sie den Code haben. Vielleicht wurde die Tour zurückgezogen.',
@@ -58,8 +58,7 @@ const german: typeof english = {
   },
   deletion: {
     title: 'Konto löschen',
-    introduction:
-      'Ihr Stadtspur-Konto, Ihr Name, Ihre E-Mail-Adresse und alle Ihre Touren werden sofort gelöscht. Die Tour-Codes gelten dann nicht mehr. Orte und Bilder, die Sie vorgeschlagen haben, bleiben ohne Verbindung zu Ihnen beim Museum.',
+    introduction: `Ihr ${APP_NAME}-Konto, Ihr Name, Ihre E-Mail-Adresse und alle Ihre Touren werden sofort gelöscht. Die Tour-Codes gelten dann nicht mehr. Orte und Bilder, die Sie vorgeschlagen haben, bleiben ohne Verbindung zu Ihnen beim Museum.`,
     emailLabel: 'E-Mail-Adresse des Kontos',
     sendCode: 'Bestätigungscode senden',
     inApp: 'Das geht auch in der App unter „Konto“.',
@@ -77,10 +76,9 @@ const german: typeof english = {
     lastEditor:
       'Sie sind die einzige Person in der Redaktion. Vergeben Sie die Rolle in der App an jemand anderen, und löschen Sie dann Ihr Konto.',
     deletedTitle: 'Ihr Konto wurde gelöscht',
-    deleted:
-      'Ihre Daten und Ihre Touren sind entfernt. Sie können Stadtspur ohne Konto weiter nutzen.',
+    deleted: `Ihre Daten und Ihre Touren sind entfernt. Sie können ${APP_NAME} ohne Konto weiter nutzen.`,
     noAccountTitle: 'Es gab nichts zu löschen',
-    noAccount: 'Zu dieser E-Mail-Adresse gibt es kein Stadtspur-Konto.',
+    noAccount: `Zu dieser E-Mail-Adresse gibt es kein ${APP_NAME}-Konto.`,
   },
 };
 
