@@ -13,7 +13,7 @@ import type { TourRunView } from '@/hooks/tourRun/useTourRun';
 import { StopPositionLabel } from './StopPositionLabel';
 import { TranscriptSheet } from './TranscriptSheet';
 
-export function StopCard({ run }: { run: TourRunView }) {
+export function StopCard({ run, hasThumbnail }: { run: TourRunView; hasThumbnail: boolean }) {
   const { t } = useTranslation();
   const { tourRun } = useServices();
   const { stop } = run;
@@ -28,7 +28,7 @@ export function StopCard({ run }: { run: TourRunView }) {
   return (
     <>
       <Touchable style={styles.card} onPress={() => setTranscript({ stop, isVisible: true })}>
-        <PlaceThumbnail place={stop.place} size={76} />
+        {hasThumbnail && <PlaceThumbnail place={stop.place} size={76} />}
         <View style={styles.text}>
           <StopPositionLabel run={run} />
           <AppText variant="cardTitle" numberOfLines={2}>

@@ -99,7 +99,7 @@ function RunningTour({ run }: { run: TourRunView }) {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
       >
         <StopProgressBar run={run} />
-        <StopCard run={run} />
+        <StopCard run={run} hasThumbnail={!pictures.isVisible} />
         <View>
           <PlaybackPosition run={run} />
           <PlayerControls run={run} />

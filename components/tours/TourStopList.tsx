@@ -31,11 +31,16 @@ export function TourStopList({
   const { t } = useTranslation();
   const { formatClock, formatDistance } = useFormatters();
 
-  function describeLeg(stop: TourStop, index: number): string {
+  /** Null for a stop that was played, or is still ahead. */
+  function describeOpenStop(stop: TourStop): string | null {
     const status = progress && getStopStatus(progress, stop);
-    if (status === 'played') return t('tours.visited');
-    if (status && isFinished) return t(`tours.finishedStatus.${status}`);
-    if (status === 'queued' || status === 'started') return t(`tours.pendingStatus.${status}`);
+    if (!status || status === 'played') return null;
+    if (isFinished) return t(`tours.finishedStatus.${status}`);
+    return status === 'unvisited' ? null : t(`tours.pendingStatus.${status}`);
+  }
+
+  function describeLeg(stop: TourStop, index: number): string {
+    if (progress?.playedStopIds.includes(stop.id)) return t('tours.visited');
     if (index === 0) return t('tours.firstStop');
     const distance = formatDistance(stop.legDistanceM);
     return stop.isStraightLeg ? t('tours.straightLeg', { distance }) : distance;
@@ -63,6 +68,11 @@ export function TourStopList({
               <AppText variant="secondary">
                 {describeLeg(stop, index)} · {describeAudio(stop)}
               </AppText>
+              {describeOpenStop(stop) ? (
+                <AppText variant="secondaryStrong" color="accentText">
+                  {describeOpenStop(stop)}
+                </AppText>
+              ) : null}
               {stop.note ? (
                 <AppText variant="secondary" color="accentText" numberOfLines={3}>
                   {stop.note}

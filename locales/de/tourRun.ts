@@ -29,7 +29,7 @@ export const tourRun: typeof english = {
   finishConfirm: 'Trotzdem abschließen',
   finishCancel: 'Weitergehen',
   end: 'Tour beenden',
-  waiting: 'Bereit zum Anhören',
+  waiting: 'Wartet',
   stopWaiting: 'Station {{number}} wartet',
   lockScreenWaiting: 'Station {{number}} wartet: {{title}}',
   spokenTarget: 'Nächste Station: {{title}}, {{metres}} Meter entfernt.',

@@ -47,7 +47,7 @@ async function arriveAfterExternalPause(context: ActionContext) {
 }
 
 async function finishEarly(context: ActionContext) {
-  await walkTour(context, [1]);
+  await walkTour(context, [0]);
   await context.press(context.t('tourRun.finish'));
 }
 
@@ -122,7 +122,6 @@ export const WALKING_SCREENS: Screen[] = [
     act: startTour,
     states: {
       arrived: { act: (context) => walkTour(context, [0, 1]) },
-      pictures: { act: (context) => walkTour(context, [1]) },
       waiting: { act: arriveAfterExternalPause },
       'weak-signal': {
         async act(context) {
