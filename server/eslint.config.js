@@ -9,7 +9,16 @@ const DIRECTORY_ORDER = [
   // Infrastructure, which imports no resource.
   ...['database', 'storage', 'mail', 'http'],
   ...['changes', 'users', 'auth', 'city', 'markers', 'media', 'streets', 'routing', 'search'],
-  ...['places', 'historical-maps', 'tours', 'topics', 'bundles', 'tour-authoring', 'tour-reports'],
+  ...[
+    'places',
+    'historical-maps',
+    'tours',
+    'topics',
+    'bundles',
+    'walks',
+    'tour-authoring',
+    'tour-reports',
+  ],
   ...['place-editing', 'proposals', 'place-import', 'city-import', 'account', 'web-pages', 'cli'],
 ];
 

@@ -17,6 +17,7 @@ import { tourAuthoringOperations } from './tour-authoring/routes.js';
 import { tourReportOperations } from './tour-reports/routes.js';
 import { tourOperations } from './tours/routes.js';
 import { userOperations } from './users/routes.js';
+import { walkOperations } from './walks/routes.js';
 import { webPageOperations } from './web-pages/routes.js';
 
 /** Every operation of the API. Express tries them in this order. */
@@ -30,6 +31,7 @@ export const operations: Operation[] = [
   ...topicOperations,
   ...tourOperations,
   ...bundleOperations,
+  ...walkOperations,
   ...tourAuthoringOperations,
   ...tourReportOperations,
   ...authOperations,

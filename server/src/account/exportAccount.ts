@@ -3,6 +3,7 @@ import { queryRows } from '../database/queries.js';
 import { MEDIA_DESCRIPTION_JSON } from '../media/editableMedia.js';
 import type { MediaDescription } from '../media/schemas.js';
 import { ALL_PLACE_COLUMNS, expandPlaceColumns, type WithPlaceColumns } from '../places/columns.js';
+import { refreshOwnedTourRoutes } from '../tours/routeRefresh.js';
 import type { User } from '../users/schemas.js';
 import type { AccountExport } from './schemas.js';
 
@@ -47,10 +48,9 @@ type UploadRow = Omit<AccountExport['uploads'][number], keyof MediaDescription> 
   description: MediaDescription;
 };
 
-export async function exportAccount(
-  { config, pool }: ServiceContext,
-  user: User,
-): Promise<AccountExport> {
+export async function exportAccount(context: ServiceContext, user: User): Promise<AccountExport> {
+  const { config, pool } = context;
+  await refreshOwnedTourRoutes(context, user.id);
   const loadList = <Row extends object>(name: keyof typeof LIST_QUERIES) =>
     queryRows<Row>(pool, LIST_QUERIES[name], [user.id]);
   const proposals = await loadList<ProposalRow>('proposals');

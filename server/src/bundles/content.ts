@@ -11,7 +11,7 @@ const MANIFEST_COMPRESSION_RATIO = 0.55;
 
 export type TourContent = Omit<Tour, 'contentRevision' | 'bundleBytes'>;
 
-function listBundledMedia(tour: TourContent): Media[] {
+function listBundledMedia(tour: Pick<Tour, 'stops'>): Media[] {
   return tour.stops
     .flatMap(({ place, audio }) => [...place.media, ...(audio ? [audio] : [])])
     .filter((media) => media.kind !== 'video');
@@ -24,11 +24,11 @@ function mapUrlsToFileNames(mediaList: Media[]): Record<string, string> {
   return Object.fromEntries(urls.map((url) => [url, url.slice(url.lastIndexOf('/') + 1)]));
 }
 
-/** Completes `tour` with its content revision and bundle size, and lists what the bundle holds. */
-export async function createBundleManifest(
+/** Lists the topics and files that a tour or walk needs offline. */
+export async function collectOfflineContent(
   database: Queryable,
-  tour: TourContent,
-): Promise<TourBundleManifest> {
+  tour: Pick<Tour, 'language' | 'topicId' | 'stops'>,
+) {
   const topicIds = new Set([tour.topicId, ...tour.stops.map((stop) => stop.place.topicId)]);
   const topics = (await listPublishedTopics(database, tour.language)).filter((topic) =>
     topicIds.has(topic.id),
@@ -39,7 +39,15 @@ export async function createBundleManifest(
     'SELECT coalesce(sum(byte_count), 0) AS "mediaBytes" FROM media WHERE id = ANY($1)',
     [mediaList.map((media) => media.id)],
   );
+  return { topics, files: mapUrlsToFileNames(mediaList), mediaBytes };
+}
 
+/** Completes `tour` with its content revision and bundle size, and lists what the bundle holds. */
+export async function createBundleManifest(
+  database: Queryable,
+  tour: TourContent,
+): Promise<TourBundleManifest> {
+  const { topics, files, mediaBytes } = await collectOfflineContent(database, tour);
   // A topic's counts are left out, or each new place would offer an update of every download.
   const stableTopics = topics.map(({ placeCount, tourCount, ...topic }) => topic);
   const content = JSON.stringify([BUNDLE_FORMAT_VERSION, tour, stableTopics]);
@@ -50,6 +58,6 @@ export async function createBundleManifest(
     formatVersion: BUNDLE_FORMAT_VERSION,
     tour: { ...tour, contentRevision, bundleBytes },
     topics,
-    files: mapUrlsToFileNames(mediaList),
+    files,
   };
 }

@@ -7,7 +7,7 @@ import { runInTransaction } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import type { SaveRequest } from '../http/mergeOmitted.js';
 import { lockMedia, updateMediaDescriptions, type LockedMedia } from '../media/attachments.js';
-import { refreshTourRoutesAfterEdit } from '../tours/walkingRoute.js';
+import { refreshTourRoutesAfterEdit } from '../tours/routeRefresh.js';
 import { getEditablePlace } from './queries.js';
 import type { EditablePlace, PlaceInput } from './schemas.js';
 import {

@@ -30,7 +30,7 @@ export const routeStepSchema = z
   })
   .meta({ id: 'RouteStep' });
 
-const routeLegSchema = z
+export const routeLegSchema = z
   .object({
     distanceM: z.int(),
     polylineIndex: z.int().describe('The polyline point at which the leg starts.'),

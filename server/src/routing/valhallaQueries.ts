@@ -1,3 +1,5 @@
+import { getPathLength } from 'geolib';
+
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
@@ -8,8 +10,12 @@ import { joinValhallaLegs, listPossibleEscalators, type ValhallaLeg } from './va
 
 const MAX_SNAP_DISTANCE_M = 500;
 // A route may start and end on any path this close, because the nearest one can be a courtyard or
-// the wrong pavement. It is below the app's arrival radius of 30 m.
-const SEARCH_RADIUS_M = 20;
+// the wrong pavement.
+const SEARCH_RADIUS_M = 15;
+// Replaces it for a route over MAX_DETOUR_RATIO times the straight line. It stays below the app's
+// arrival radius of 30 m.
+const WIDE_SEARCH_RADIUS_M = 29;
+const MAX_DETOUR_RATIO = 2;
 // Keeps a point from snapping to a path that is cut off from the street network.
 const MIN_REACHABLE_NODE_COUNT = 100;
 // Valhalla's default for the wheelchair type is 10 km, less than the city's width.
@@ -28,13 +34,14 @@ export interface RouteOptions {
   isContinuation?: boolean;
 }
 
-function createLocation({ lat, lon }: Coordinate, hasSearchRadius: boolean) {
+function createLocation({ lat, lon }: Coordinate, radiusM: number) {
   return {
     lat,
     lon,
     search_cutoff: MAX_SNAP_DISTANCE_M,
     minimum_reachability: MIN_REACHABLE_NODE_COUNT,
-    ...(hasSearchRadius && { radius: SEARCH_RADIUS_M, rank_candidates: false }),
+    radius: radiusM,
+    rank_candidates: radiusM === 0,
   };
 }
 
@@ -61,11 +68,15 @@ function createCosting(avoidStairs = false) {
 export function createRouteQuery(
   points: Coordinate[],
   { language = 'de', avoidStairs, isContinuation }: RouteOptions,
+  radiusM = SEARCH_RADIUS_M,
 ) {
   return {
     // With a radius at an intermediate point, two legs could use different paths there.
     locations: points.map((point, index) =>
-      createLocation(point, index === points.length - 1 || (index === 0 && !isContinuation)),
+      createLocation(
+        point,
+        index === points.length - 1 || (index === 0 && !isContinuation) ? radiusM : 0,
+      ),
     ),
     ...createCosting(avoidStairs),
     language: VALHALLA_LOCALES[language],
@@ -95,15 +106,16 @@ async function locateEscalators(call: CallValhalla, legs: ValhallaLeg[]): Promis
 }
 
 /** Valhalla's wheelchair type avoids steps but not escalators, so each one found is excluded. */
-export async function queryRoute(
+async function queryRouteWithinRadius(
   call: CallValhalla,
   points: Coordinate[],
   options: RouteOptions,
+  radiusM: number,
 ): Promise<Route> {
   const excludedPoints: Coordinate[] = [];
   while (excludedPoints.length <= MAX_EXCLUDED_POINT_COUNT) {
     const { trip } = await call<{ trip: { legs: ValhallaLeg[] } }>('route', {
-      ...createRouteQuery(points, options),
+      ...createRouteQuery(points, options, radiusM),
       exclude_locations: excludedPoints.map(createEdgeLocation),
     }).catch(throwRouteError);
     const escalatorPoints = options.avoidStairs ? await locateEscalators(call, trip.legs) : [];
@@ -113,12 +125,23 @@ export async function queryRoute(
   throw createNoRouteError();
 }
 
+export async function queryRoute(
+  call: CallValhalla,
+  points: Coordinate[],
+  options: RouteOptions,
+): Promise<Route> {
+  const route = await queryRouteWithinRadius(call, points, options, SEARCH_RADIUS_M);
+  return route.distanceM > MAX_DETOUR_RATIO * getPathLength(points)
+    ? queryRouteWithinRadius(call, points, options, WIDE_SEARCH_RADIUS_M)
+    : route;
+}
+
 /** Returns the walking distance from each point to each other, or null where there is no route. */
 export async function queryDistancesM(
   call: CallValhalla,
   points: Coordinate[],
 ): Promise<(number | null)[][]> {
-  const locations = points.map((point) => createLocation(point, true));
+  const locations = points.map((point) => createLocation(point, SEARCH_RADIUS_M));
   const response = await call<{ sources_to_targets: { distances: (number | null)[][] } }>(
     'matrix',
     { sources: locations, targets: locations, ...createCosting(), verbose: false },

@@ -129,6 +129,24 @@ export function listVisibleStopRows(
   );
 }
 
+export type MuseumTrack = Pick<TourStop, 'audio' | 'transcript'>;
+
+/** Lists, for each place that has one, the track that an educator's tour in `language` plays. */
+export function listMuseumTracks(database: Queryable, language: Language) {
+  return queryRows<MuseumTrack & { placeId: string }>(
+    database,
+    `SELECT stop.place_id AS "placeId", build_media_json(audio, $1) AS audio, track.transcript
+     FROM (VALUES (false, $1::text)) AS tour (curated, language)
+     CROSS JOIN (
+       SELECT DISTINCT place_id, NULL::uuid AS audio_media_id, NULL AS transcript
+       FROM tour_stops WHERE audio_media_id IS NOT NULL
+     ) AS stop
+     ${TRACK_JOIN}
+     WHERE audio.id IS NOT NULL`,
+    [language],
+  );
+}
+
 export async function findPublishedTourIdByCode(
   database: Queryable,
   code: string,

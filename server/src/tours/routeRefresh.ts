@@ -105,8 +105,16 @@ export function scheduleTourRouteRefresh(context: ServiceContext): void {
     .catch((error: unknown) => logRefreshError(context, error));
 }
 
-async function refreshCuratedTourRoutes(context: RouteContext): Promise<void> {
-  const tours = await queryRows<{ id: string }>(context.pool, 'SELECT id FROM tours WHERE curated');
+/** `ownerId` is null for the curated tours. */
+export async function refreshOwnedTourRoutes(
+  context: RouteContext,
+  ownerId: string | null,
+): Promise<void> {
+  const tours = await queryRows<{ id: string }>(
+    context.pool,
+    'SELECT id FROM tours WHERE owner_id = $1 OR ($1 IS NULL AND owner_id IS NULL)',
+    [ownerId],
+  );
   await refreshTourRoutes(
     context,
     tours.map(({ id }) => id),
@@ -118,7 +126,7 @@ async function refreshCuratedTourRoutes(context: RouteContext): Promise<void> {
  * whose durations a place shows. The edit is already saved, so a failure is only logged.
  */
 export async function refreshTourRoutesAfterEdit(context: ServiceContext): Promise<void> {
-  const curatedRefresh = refreshCuratedTourRoutes(context)
+  const curatedRefresh = refreshOwnedTourRoutes(context, null)
     .then(() => scheduleTourRouteRefresh(context))
     .catch((error: unknown) => logRefreshError(context, error));
   await Promise.race([curatedRefresh, setTimeout(MAX_EDIT_DELAY_MS)]);

@@ -4,7 +4,7 @@ import { executeStatement } from '../database/queries.js';
 import type { Coordinate } from '../http/schemas.js';
 import { MINUTES_PER_STOP, WALKING_SPEED_KMH } from '../limits.js';
 import type { RoutingEngine } from '../routing/engine.js';
-import { computeTourRoute, type TourRouteOptions } from '../routing/tourRoute.js';
+import { computeTourRoute, type TourRoute, type TourRouteOptions } from '../routing/tourRoute.js';
 
 export const METERS_PER_MINUTE = (WALKING_SPEED_KMH * 1000) / 60;
 
@@ -15,17 +15,23 @@ export function calculateTourDurationMin(distanceM: number, stopCount: number): 
   return Math.round(distanceM / METERS_PER_MINUTE) + stopCount * MINUTES_PER_STOP;
 }
 
+/** The fields of a TourStop that describe the way to the route's point `index`. */
+export function getStopRoute({ polyline, legs }: TourRoute, index: number) {
+  return {
+    polylineIndex: legs[index]?.polylineIndex ?? Math.max(0, polyline.length - 1),
+    legDistanceM: legs[index - 1]?.distanceM ?? 0,
+    isStraightLeg: legs[index - 1]?.isStraightLine ?? false,
+    legSteps: legs[index - 1]?.steps ?? [],
+  };
+}
+
 export async function planWalkingRoute(
   routingEngine: RoutingEngine,
   inputs: RouteInput[],
   options: TourRouteOptions,
 ) {
-  const points = inputs.map(({ lat, lon }) => ({ lat, lon }));
-  const { polyline, distanceM, legs, routePoints, isProvisional } = await computeTourRoute(
-    routingEngine,
-    points,
-    options,
-  );
+  const route = await computeTourRoute(routingEngine, inputs, options);
+  const { polyline, distanceM, routePoints, isProvisional } = route;
   return {
     inputs,
     polyline,
@@ -35,10 +41,7 @@ export async function planWalkingRoute(
     stops: inputs.map(({ id }, index) => ({
       id,
       ...routePoints[index],
-      polylineIndex: legs[index]?.polylineIndex ?? Math.max(0, polyline.length - 1),
-      legDistanceM: legs[index - 1]?.distanceM ?? 0,
-      isStraightLeg: legs[index - 1]?.isStraightLine ?? false,
-      legSteps: legs[index - 1]?.steps ?? [],
+      ...getStopRoute(route, index),
     })),
   };
 }

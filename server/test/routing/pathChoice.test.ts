@@ -22,6 +22,12 @@ test('a route ends on the street when the nearest path is a detour', async () =>
   expect(route.distanceM).toBeCloseTo(121, -1);
 });
 
+test('a route ends within the arrival radius when only that avoids a detour', async () => {
+  const southOfCourtyard = { lat: 50.11078, lon: 8.686 };
+  const route = await requestRoute({ points: [ON_ZEIL, southOfCourtyard] });
+  expect(route.distanceM).toBeCloseTo(121, -1);
+});
+
 test('a route takes an escalator by default', async () => {
   const route = await requestRoute({ points: [BELOW_ESCALATORS, ABOVE_ESCALATORS] });
   expect(route.steps.map((step) => step.maneuver)).toContain('stairs');

@@ -1,0 +1,121 @@
+import { getDistance } from 'geolib';
+import type pg from 'pg';
+
+import type { Coordinate } from '../http/schemas.js';
+import { LIMITS, MINUTES_PER_STOP } from '../limits.js';
+import { createSeededRandom } from '../seededRandom.js';
+import { METERS_PER_MINUTE } from '../tours/walkingRoute.js';
+import type { WalkArea, WalkSuggestion, WalkSuggestionRequest } from './schemas.js';
+import { DETOUR_FACTOR, selectStops, type SelectionOptions } from './stopSelection.js';
+import { loadWalkContent } from './walkContent.js';
+import {
+  getStopKey,
+  listWalkPlaces,
+  matchesFilter,
+  mergeAddressGroups,
+  type WalkPlace,
+} from './walkPlaces.js';
+import type { RoutedWalk, WalkOptions } from './walkRoute.js';
+
+const MAX_CANDIDATE_COUNT = 150;
+const MAX_SENSITIVE_ATTEMPT_COUNT = 5;
+const MAX_AREA_ATTEMPT_COUNT = 20;
+// A weight grows by a random share of up to this, so that seeds give different walks.
+const WEIGHT_VARIATION = 0.6;
+const PREVIOUS_STOP_WEIGHT_FACTOR = 0.1;
+
+/** The longest straight line to a stop of a walk with the least number of stops. */
+function calculateReachM({ durationMin, isRoundTrip }: SelectionOptions): number {
+  const walkingMin = durationMin - LIMITS.tourMinStops * MINUTES_PER_STOP;
+  return (walkingMin * METERS_PER_MINUTE) / (isRoundTrip ? 2 : 1);
+}
+
+const sortByDistance = (places: WalkPlace[], origin: Coordinate) =>
+  places
+    .map((place) => ({ place, distanceM: getDistance(origin, place) }))
+    .sort((first, second) => first.distanceM - second.distanceM);
+
+/** Returns the places in reach, the most promising first, with their weights for this request. */
+function listCandidates(
+  places: WalkPlace[],
+  { randomSeed = 0, previousPlaceIds }: WalkSuggestionRequest,
+  options: SelectionOptions,
+): WalkPlace[] {
+  const getRandom = createSeededRandom(randomSeed);
+  const previousIds = new Set(previousPlaceIds);
+  const previousStopKeys = new Set(places.filter(({ id }) => previousIds.has(id)).map(getStopKey));
+  const reachM = calculateReachM(options);
+  return sortByDistance(places, options.startPosition)
+    .filter(({ distanceM }) => distanceM <= reachM)
+    .map(({ place, distanceM }) => {
+      const factor = previousStopKeys.has(getStopKey(place)) ? PREVIOUS_STOP_WEIGHT_FACTOR : 1;
+      const weight = place.weight * factor * (1 + getRandom() * WEIGHT_VARIATION);
+      const score = weight / (MINUTES_PER_STOP + distanceM / METERS_PER_MINUTE);
+      return { place: { ...place, weight }, score };
+    })
+    .sort((first, second) => second.score - first.score)
+    .map(({ place }) => place);
+}
+
+const hasEnoughStops = (walk: RoutedWalk | null): walk is RoutedWalk =>
+  walk !== null && walk.places.length >= LIMITS.tourMinStops;
+
+/** A walk through a topic with sensitive categories includes such a place if one is in reach. */
+async function planWalk(candidates: WalkPlace[], options: SelectionOptions) {
+  const shortlist = candidates.slice(0, MAX_CANDIDATE_COUNT);
+  const walk = await selectStops(shortlist, options);
+  const stops = walk?.places ?? [];
+  const hasSensitiveStop = (topicId: string) =>
+    stops.some((stop) => stop.topicId === topicId && stop.isSensitive);
+  const topicIds = stops
+    .filter(({ hasSensitiveTopic, topicId }) => hasSensitiveTopic && !hasSensitiveStop(topicId))
+    .map(({ topicId }) => topicId);
+  const sensitivePlaces = candidates.filter(
+    ({ isSensitive, topicId }) => isSensitive && topicIds.includes(topicId),
+  );
+  const nearestPlaces = sortByDistance(sensitivePlaces, options.startPosition)
+    .slice(0, MAX_SENSITIVE_ATTEMPT_COUNT)
+    .map(({ place }) => place);
+  for (const requiredStop of new Set([...sensitivePlaces.slice(0, 1), ...nearestPlaces])) {
+    const otherWalk = await selectStops(shortlist, options, requiredStop);
+    if (hasEnoughStops(otherWalk)) return otherWalk;
+  }
+  return hasEnoughStops(walk) ? walk : null;
+}
+
+/** Finds the nearest place from which the same request gives a walk. */
+async function findNearestArea(
+  places: WalkPlace[],
+  request: WalkSuggestionRequest,
+  options: SelectionOptions,
+): Promise<WalkArea | null> {
+  const neighborRadiusM = calculateReachM(options) / DETOUR_FACTOR;
+  let attemptCount = 0;
+  for (const { place, distanceM } of sortByDistance(places, options.startPosition)) {
+    const isNeighbor = (other: WalkPlace) =>
+      other !== place && getDistance(place, other) <= neighborRadiusM;
+    if (!places.some(isNeighbor)) continue;
+    const position = { lat: place.lat, lon: place.lon };
+    const areaOptions = { ...options, startPosition: position };
+    if (await planWalk(listCandidates(places, request, areaOptions), areaOptions)) {
+      return { position, distanceM, placeId: place.id, title: place.title, address: place.address };
+    }
+    if (++attemptCount === MAX_AREA_ATTEMPT_COUNT) break;
+  }
+  return null;
+}
+
+export async function suggestWalk(
+  pool: pg.Pool,
+  request: WalkSuggestionRequest,
+  walkOptions: WalkOptions,
+): Promise<WalkSuggestion> {
+  const { startPosition, durationMin, filter = {} } = request;
+  const options = { ...walkOptions, startPosition, durationMin };
+  const allPlaces = await listWalkPlaces(pool, options.language);
+  const places = mergeAddressGroups(allPlaces.filter((place) => matchesFilter(place, filter)));
+  const walk = await planWalk(listCandidates(places, request, options), options);
+  return walk
+    ? { walk: await loadWalkContent(pool, walk, options), nearestArea: null }
+    : { walk: null, nearestArea: await findNearestArea(places, request, options) };
+}
