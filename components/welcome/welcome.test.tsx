@@ -18,6 +18,11 @@ test.each([
   });
 });
 
+test("the city's name comes from the server", async () => {
+  await renderFirstStart();
+  expect(await screen.findByText('Stadtspur · Frankfurt am Main')).toBeOnTheScreen();
+});
+
 test('the privacy notice opens before any consent', async () => {
   await renderFirstStart();
   fireEvent.press(screen.getByRole('link', { name: 'Privacy notice' }));

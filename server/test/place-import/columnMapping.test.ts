@@ -92,3 +92,8 @@ it('learns from another date that the day comes first', async () => {
   const file = createCsv('Titel,Geburtsdatum', 'Erika,10/1/1861', 'Max,22/5/1895');
   expect((await readCells(file))[0]?.birth_date).toBe('10.1.1861');
 });
+
+it('reads a month and a year with a slash', async () => {
+  const file = createCsv('Titel,Todesdatum', 'Erika,1/1945');
+  expect((await readCells(file))[0]?.death_date).toBe('1.1945');
+});

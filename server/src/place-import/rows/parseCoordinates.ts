@@ -24,6 +24,7 @@ const WKT_POINT_PATTERN = new RegExp(
   String.raw`^(?:SRID=4326;)?POINT ?Z? ?\((?<lon>${DECIMAL}) (?<lat>${DECIMAL})(?: [\d.-]+)?\)$`,
   'i',
 );
+const SCIENTIFIC_PATTERN = /^-?\d[.,]\d+e[+-]?0?[01]$/i;
 // UTM and Gauss-Kr√ºger coordinates are metres, with six or seven digits.
 const PROJECTED_PATTERN = /(?<![\d.,])\d{6,7}(?!\d)/;
 
@@ -32,6 +33,7 @@ const collapseSpaces = (text: string) => text.replace(/\s+/g, ' ').replaceAll('‚
 
 /** Parses decimal degrees, or degrees with minutes and optional seconds. */
 export function parseDegrees(text: string, axis: Axis): number | undefined {
+  if (SCIENTIFIC_PATTERN.test(text)) return parseDecimal(text);
   const match = DEGREES_PATTERNS[axis].exec(collapseSpaces(text));
   if (!match) return undefined;
   const [, prefix = '', degrees, minutesText, secondsText, decimal, suffix = ''] = match;
