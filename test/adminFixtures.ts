@@ -23,6 +23,7 @@ export function createAdminTopic(
     ],
     placeCount: 12,
     revision: 3,
+    lastMutationId: null,
     ...overrides,
   };
 }

@@ -78,7 +78,7 @@ export function createFakeTourServer(initialTours: AuthoredTour[] = []) {
 
   function publishTour(
     id: string,
-    { isListed, revision }: Schemas['PublishInput'] & { revision: number },
+    { isListed, revision }: Schemas['PublishInput'],
   ): [number, unknown] {
     if (tours.get(id)?.revision !== revision) return [409, createErrorBody('revision_conflict')];
     return [200, updateTour(id, { ...PUBLISHED_FIELDS, isListed })];

@@ -13,7 +13,10 @@ export function createProposal(overrides: Partial<Proposal> = {}): Proposal {
     submittedAt: '2020-03-01T12:00:00.000Z',
     submittedLanguage: 'en',
     hasUncheckedTexts: false,
+    isTranslated: false,
+    isTopicPublished: true,
     proposerName: null,
+    proposerEmail: 'partner@example.org',
     nearbyPlaces: [],
     ...overrides,
   };

@@ -23,6 +23,7 @@ const MAP: AdminHistoricalMap = {
   maxZoom: 18,
   isHidden: false,
   revision: 1,
+  lastMutationId: null,
 };
 
 function renderAdmin(path: string) {
@@ -106,6 +107,21 @@ describe('the topic form', () => {
     await pressButton('Discard changes');
 
     expect(getPathname()).toBe('/admin/topics');
+  });
+
+  it('saves an edit after a lost response without a conflict', async () => {
+    const { api } = await renderAdmin('/admin/topics/revolution');
+    api.onPut().timeoutOnce().onPut().reply(200, REVOLUTION);
+    await pressButton('Save');
+    const [{ mutationId }] = listRequestBodies(api.history.put);
+    api
+      .onGet('/admin/topics')
+      .reply(200, [{ ...REVOLUTION, revision: 4, lastMutationId: mutationId }]);
+    await typeText('Title (English)', 'My title');
+
+    await pressButton('Save');
+
+    expect(listRequestBodies(api.history.put)[1]).toMatchObject({ revision: 4 });
   });
 
   describe('after a conflict', () => {

@@ -8,6 +8,7 @@ import {
   createEditablePlace,
   createPickedFile,
   createPickedImage,
+  createProposal,
 } from '@/test/placeEditingFixtures';
 import { pressButton, typeText } from '@/test/renderApp';
 import { renderAsRole, renderSignedIn } from '@/test/renderSignedIn';
@@ -190,4 +191,13 @@ describe('a stored draft', () => {
 
     expect(await screen.findByDisplayValue('St Paul’s')).toBeOnTheScreen();
   });
+});
+
+test('a translated proposal offers no change of language', async () => {
+  await renderAsRole('contributor', '/proposals/proposal-1', (api) =>
+    api.onGet('/proposals/proposal-1').reply(200, createProposal({ isTranslated: true })),
+  );
+
+  expect(await screen.findByText(/its language can no longer be changed/)).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Deutsch' })).toBeNull();
 });

@@ -4,7 +4,7 @@ import type { Proposal } from '@/types/placeEditing';
 import { joinLabels } from '@/utils/joinLabels';
 
 export function ProposerLabel({ proposal }: { proposal: Proposal }) {
-  const { proposerName, submittedAt } = proposal;
-  const label = joinLabels(useProposedLabel(submittedAt), proposerName);
+  const { proposerName, proposerEmail, submittedAt } = proposal;
+  const label = joinLabels(useProposedLabel(submittedAt), proposerName, proposerEmail);
   return <IconLabel icon="person-outline" label={label} />;
 }

@@ -38,6 +38,7 @@ export function ReviewActions({ proposal, onDecided }: ReviewActionsProps) {
     <View style={styles.actions}>
       {hasUnsavedCorrections && <Notice tone="warning" message={t('review.unsavedCorrections')} />}
       {proposal.hasUncheckedTexts && <Notice tone="warning" message={t('review.uncheckedTexts')} />}
+      {!proposal.isTopicPublished && <Notice message={t('review.draftTopic')} />}
       {!isRejecting && <FieldError message={errorMessage} />}
       <View style={styles.buttons}>
         <Button

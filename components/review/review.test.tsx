@@ -52,6 +52,23 @@ describe('the review queue', () => {
     expect(api.history.post.map(({ url }) => url)).toEqual(['/proposals/proposal-1/approve']);
   });
 
+  test('does not call a place in a draft topic published', async () => {
+    const { api } = await renderAsRole('editor', '/admin/review', (mock) =>
+      mockQueue(mock, [createProposal({ isTopicPublished: false })]),
+    );
+    api.onPost().reply(200, {});
+
+    await pressButton('Approve');
+
+    expect(await screen.findByText(/is approved. Visitors see it once/)).toBeOnTheScreen();
+  });
+
+  test('names a proposer without a display name by email address', async () => {
+    await renderQueue();
+
+    expect(screen.getByText(/partner@example.org/)).toBeOnTheScreen();
+  });
+
   test('blocks a rejection until it has a reason', async () => {
     const { api } = await renderQueue();
     api.onPost('/proposals/proposal-1/reject').reply(200, {});

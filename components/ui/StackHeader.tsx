@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   right: { justifyContent: 'flex-end' },
   // At least as wide as the back button, which keeps the title centred.
   actions: {
+    flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     justifyContent: 'flex-end',

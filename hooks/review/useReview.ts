@@ -31,7 +31,8 @@ export function useReview(proposal: Proposal) {
         ? approveProposal(apiClient, proposal)
         : rejectProposal(apiClient, proposal, decision.reason),
     onSuccess(_result, { kind }) {
-      toast.success(t(`review.decided.${kind}`, { title: proposal.title }));
+      const result = kind === 'approve' && !proposal.isTopicPublished ? 'approveHidden' : kind;
+      toast.success(t(`review.decided.${result}`, { title: proposal.title }));
       invalidateContent();
     },
     onError(error) {

@@ -39,7 +39,7 @@ export async function saveTour(
 export async function publishTour(
   client: ApiClient,
   tour: TourReference,
-  input: Partial<Schemas['PublishInput']> & { revision: number },
+  input: Partial<Schemas['PublishInput']>,
 ): Promise<AuthoredTour> {
   return (await client.post<AuthoredTour>(`${getWritePath(tour)}/publish`, input)).data;
 }

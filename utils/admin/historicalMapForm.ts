@@ -16,7 +16,7 @@ export function toMapVersion(map: AdminHistoricalMap): StoredVersion<MapValues> 
     credit: map.credit,
     isVisible: !map.isHidden,
   };
-  return { revision: map.revision, lastMutationId: null, values };
+  return { revision: map.revision, lastMutationId: map.lastMutationId, values };
 }
 
 export function toMapInput(

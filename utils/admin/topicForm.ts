@@ -70,7 +70,7 @@ export function toTopicVersion(topic: AdminTopic): StoredVersion<TopicValues> {
     cover: topic.cover ? [toMediaItem(topic.cover)] : [],
     isPublished: topic.status === 'published',
   };
-  return { revision: topic.revision, lastMutationId: null, values };
+  return { revision: topic.revision, lastMutationId: topic.lastMutationId, values };
 }
 
 /** Expects the cover's key to be its media ID. */

@@ -64,7 +64,7 @@ export function toProposalVersion(proposal: Proposal): PlaceVersion {
     isGeocoded: false,
     tourCount: 0,
   };
-  return toPlaceVersion(place, language);
+  return { ...toPlaceVersion(place, language), isTranslated: proposal.isTranslated };
 }
 
 /**

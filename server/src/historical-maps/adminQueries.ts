@@ -9,6 +9,7 @@ import type { AdminHistoricalMap, HistoricalMapInput } from './adminSchemas.js';
 import { HISTORICAL_MAP_COLUMNS } from './queries.js';
 
 const ADMIN_COLUMNS = `${HISTORICAL_MAP_COLUMNS}, is_hidden AS "isHidden", revision,
+  last_mutation_id AS "lastMutationId",
   json_build_object('de', title_de, 'en', title_en) AS title`;
 
 export function listAdminHistoricalMaps(database: Queryable): Promise<AdminHistoricalMap[]> {
@@ -32,15 +33,13 @@ export async function updateHistoricalMap(
     actorId,
   }: SaveRequest<HistoricalMapInput> & { id: string; actorId: string },
 ): Promise<AdminHistoricalMap> {
-  const row = await queryOptionalRow<AdminHistoricalMap & { lastMutationId: string | null }>(
+  const stored = await queryOptionalRow<AdminHistoricalMap>(
     transaction,
-    `SELECT ${ADMIN_COLUMNS}, last_mutation_id AS "lastMutationId"
-     FROM historical_maps WHERE id = $1 FOR UPDATE`,
+    `SELECT ${ADMIN_COLUMNS} FROM historical_maps WHERE id = $1 FOR UPDATE`,
     [id],
   );
-  if (!row) throw new ApiError('not_found', `No historical map has the id ${id}`);
-  const { lastMutationId, ...stored } = row;
-  if (lastMutationId === body.mutationId) return stored;
+  if (!stored) throw new ApiError('not_found', `No historical map has the id ${id}`);
+  if (stored.lastMutationId === body.mutationId) return stored;
   assertCurrentRevision(stored, body.revision);
   const input = mergeBody(stored);
 

@@ -12,6 +12,7 @@ export const adminHistoricalMapSchema = z
     title: storedTranslationsSchema,
     isHidden: z.boolean(),
     revision: z.int(),
+    lastMutationId: z.uuid().nullable(),
   })
   .meta({ id: 'AdminHistoricalMap' });
 

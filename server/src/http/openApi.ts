@@ -36,7 +36,10 @@ function describeRoute(operation: OperationDescription, errorSchema: z.ZodType):
     request: {
       params,
       query,
-      body: body && { required: true, content: { [bodyContentType]: { schema: body } } },
+      body: body && {
+        required: !body.safeParse(undefined).success,
+        content: { [bodyContentType]: { schema: body } },
+      },
     },
     responses: {
       [getSuccessStatus(operation)]: {

@@ -40,11 +40,21 @@ const UNCHECKED_TEXTS_COLUMN = `
           ELSE coalesce(caption_de, alt_text_de) END IS NOT NULL)
   ) AS "hasUncheckedTexts"`;
 
+const IS_TRANSLATED = `(
+  2 IN (num_nonnulls(title_de, title_en), num_nonnulls(body_de, body_en), num_nonnulls(fate_de, fate_en))
+  OR EXISTS (
+    SELECT FROM place_media JOIN media ON media.id = media_id
+    WHERE place_id = proposal.id
+      AND 2 IN (num_nonnulls(caption_de, caption_en), num_nonnulls(alt_text_de, alt_text_en))))`;
+
 // Expects the language as $1. At this range a flat projection equals the haversine distance.
 const SELECT_REVIEWS = `
   SELECT id, ${REVIEW_STATE_COLUMNS}, last_mutation_id AS "lastMutationId",
     submitted_language AS "submittedLanguage", birth_date AS "birthDate", ${UNCHECKED_TEXTS_COLUMN},
     (SELECT display_name FROM users WHERE id = proposal.created_by) AS "proposerName",
+    (SELECT email FROM users WHERE id = proposal.created_by) AS "proposerEmail",
+    ${IS_TRANSLATED} AS "isTranslated",
+    topic_id IN (SELECT id FROM published_topics) AS "isTopicPublished",
     array(
       SELECT to_json(nearby) FROM (
         SELECT ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN},
@@ -135,6 +145,14 @@ export function countPendingProposals(database: Queryable, userId: string): Prom
     database,
     `SELECT count(*) FROM places WHERE created_by = $1 AND status = 'pending'`,
     [userId],
+  );
+}
+
+export function isProposalTranslated(database: Queryable, placeId: string): Promise<boolean> {
+  return queryExists(
+    database,
+    `SELECT FROM places AS proposal WHERE id = $1 AND ${IS_TRANSLATED}`,
+    [placeId],
   );
 }
 

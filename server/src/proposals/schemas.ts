@@ -41,7 +41,9 @@ export const proposalInputSchema = z
       .default(null),
     language: languageSchema
       .optional()
-      .describe('The language of title, body, fate and descriptions. Defaults to Accept-Language.'),
+      .describe(
+        'The language of title, body, fate and descriptions. Defaults to Accept-Language. Fixed once isTranslated.',
+      ),
     mediaIds: z
       .array(normalizedIdSchema)
       .max(LIMITS.placeMaxMedia)
@@ -84,6 +86,9 @@ export const proposalSchema = z
     hasUncheckedTexts: z
       .boolean()
       .describe('True when a summary or translation is older than the latest submission.'),
+    isTranslated: z.boolean().describe('True once an editor has translated a text.'),
+    isTopicPublished: z.boolean().describe('While false, an approved place stays hidden.'),
+    proposerEmail: z.string().nullable().describe('Null once the account is deleted.'),
     proposerName: z.string().nullable().describe('Null without a display name or an account.'),
     nearbyPlaces: z
       .array(z.object({ ...placeListItemSchema.shape, distanceM: z.int() }))

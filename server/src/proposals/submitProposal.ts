@@ -21,7 +21,7 @@ import { assertPersonMatchesKind, writePlace } from '../place-editing/writePlace
 import type { User } from '../users/schemas.js';
 import { applyProposal, toProposalFields } from './proposalFields.js';
 import { prepareProposalMedia, toProposalDescription } from './proposalMedia.js';
-import { countPendingProposals, recordSubmission } from './queries.js';
+import { countPendingProposals, isProposalTranslated, recordSubmission } from './queries.js';
 import type { ProposalInput } from './schemas.js';
 
 interface Submitter {
@@ -107,8 +107,11 @@ export function submitProposal(
     if (stored?.status !== 'pending') await assertBelowPendingLimit(transaction, user.id);
     if (stored?.topicId !== body.topicId) await assertTopicIsPublished(transaction, body.topicId);
 
-    await writeProposal(transaction, submitter, stored, saveRequest);
-    await recordSubmission(transaction, placeId, submitter.language);
+    // The other language holds an editor's translation, which a change of language would replace.
+    const isLanguageFixed = stored && (await isProposalTranslated(transaction, placeId));
+    const language = isLanguageFixed ? stored.submittedLanguage : submitter.language;
+    await writeProposal(transaction, { ...submitter, language }, stored, saveRequest);
+    await recordSubmission(transaction, placeId, language);
     await recordPlaceChange(transaction, request, 'submitted');
   });
 }

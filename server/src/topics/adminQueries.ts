@@ -3,7 +3,7 @@ import { EDITABLE_MEDIA_JSON } from '../media/editableMedia.js';
 import type { AdminTopic } from './adminSchemas.js';
 
 const SELECT_ADMIN_TOPICS = `SELECT
-    id, key, color, icon, status, revision,
+    id, key, color, icon, status, revision, last_mutation_id AS "lastMutationId",
     json_build_object('de', title_de, 'en', title_en) AS title,
     json_build_object('de', short_title_de, 'en', short_title_en) AS "shortTitle",
     json_build_object('de', intro_de, 'en', intro_en) AS intro,

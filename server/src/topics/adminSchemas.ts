@@ -32,6 +32,7 @@ export const adminTopicSchema = z
     ),
     placeCount: z.int().describe('The places that visitors see while the topic is published.'),
     revision: z.int(),
+    lastMutationId: z.uuid().nullable(),
   })
   .meta({ id: 'AdminTopic' });
 

@@ -118,10 +118,11 @@ export function reorderTopics(
         `topicIds must name each of the ${topics.length} stored topics once`,
       );
     }
+    // The order is no part of a topic's form, so the revision stays. An import must still keep it.
     const movedCount = await executeStatement(
       transaction,
       `UPDATE topics
-       SET sort_index = array_position($1::uuid[], id) - 1, revision = revision + 1,
+       SET sort_index = array_position($1::uuid[], id) - 1, imported_revision = NULL,
          updated_at = now()
        WHERE sort_index <> array_position($1::uuid[], id) - 1`,
       [topicIds],

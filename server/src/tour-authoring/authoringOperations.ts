@@ -8,7 +8,7 @@ import type { User } from '../users/schemas.js';
 import { getAuthoredTour, listAuthoredTours } from './queries.js';
 import { saveTour } from './saveTour.js';
 import { authoredTourSchema, type TourInput } from './schemas.js';
-import { deleteTour, publishTour, unpublishTour } from './tourStatus.js';
+import { deleteTour, publishTour, unpublishTour, type PublishOptions } from './tourStatus.js';
 
 interface AuthoringScope {
   /** Completes the operation IDs, as in `saveOwnTour`. */
@@ -19,8 +19,7 @@ interface AuthoringScope {
   readPath: string;
   writePath: string;
   inputSchema: z.ZodType<TourInput>;
-  /** Omitted when tours are always listed. */
-  publishInputSchema?: z.ZodType<{ isListed: boolean }>;
+  publishInputSchema: z.ZodType<PublishOptions | undefined>;
   toAuthor: (user: User) => Author;
 }
 
@@ -75,8 +74,7 @@ export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
       path: `${writePath}/{id}/publish`,
       body: scope.publishInputSchema,
       response: authoredTourSchema,
-      handle: (input, context) =>
-        publishTour(context, toRequest(input), input.body?.isListed ?? true),
+      handle: (input, context) => publishTour(context, toRequest(input), input.body),
     }),
     defineOperation({
       ...common,

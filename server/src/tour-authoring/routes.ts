@@ -4,6 +4,7 @@ import { toEducatorAuthor, toMuseumAuthor } from './author.js';
 import { createAuthoringOperations } from './authoringOperations.js';
 import { previewTourRoute } from './routePreview.js';
 import {
+  curatedPublishInputSchema,
   curatedTourInputSchema,
   ownTourInputSchema,
   publishInputSchema,
@@ -42,6 +43,7 @@ export const tourAuthoringOperations: Operation[] = [
     readPath: '/admin/tours',
     writePath: '/admin/tours',
     inputSchema: curatedTourInputSchema,
+    publishInputSchema: curatedPublishInputSchema,
     toAuthor: toMuseumAuthor,
   }),
 ];

@@ -53,8 +53,19 @@ export const curatedTourInputSchema = z
   })
   .meta({ id: 'CuratedTourInput' });
 
+const publishedRevisionSchema = z
+  .int32()
+  .min(0)
+  .optional()
+  .describe('The revision that the author has seen. Any other stored revision is a conflict.');
+
+export const curatedPublishInputSchema = z.object({ revision: publishedRevisionSchema }).optional();
+
 export const publishInputSchema = z
-  .object({ isListed: z.boolean().describe('False keeps the tour out of the public list.') })
+  .object({
+    revision: publishedRevisionSchema,
+    isListed: z.boolean().describe('False keeps the tour out of the public list.'),
+  })
   .meta({ id: 'PublishInput' });
 
 const authoredStopSchema = z

@@ -2,6 +2,7 @@ import { deleteTourBundles } from '../bundles/storage.js';
 import type { ServiceContext } from '../context.js';
 import { executeStatement, runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
+import { assertCurrentRevision } from '../http/revisions.js';
 import { assertPublishable } from '../tours/rules.js';
 import { recordCuratedChange } from './audit.js';
 import { lockAuthorAndTour, type TourRequest } from './author.js';
@@ -10,16 +11,25 @@ import { getAuthoredTour } from './queries.js';
 import { assertBelowListedTourLimit, assertNoHiddenStops, assertNotBanned } from './rules.js';
 import type { AuthoredTour } from './schemas.js';
 
+export interface PublishOptions {
+  /** Omitted for curated tours, which are always listed. */
+  isListed?: boolean;
+  revision?: number;
+}
+
 /** Publishes a draft, or changes whether a published tour is listed. A retry changes nothing. */
 export function publishTour(
   { pool }: ServiceContext,
   request: TourRequest,
-  isListed: boolean,
+  { isListed = true, revision }: PublishOptions = {},
 ): Promise<AuthoredTour> {
   return runInTransaction(pool, async (transaction) => {
     const { isPublishingBarred } = await lockAuthorAndTour(transaction, request);
     const tour = await getAuthoredTour(transaction, request);
-    if (tour.status === 'published' && tour.isListed === isListed) return tour;
+    const isApplied = tour.status === 'published' && tour.isListed === isListed;
+    const isRetry = isApplied && revision === tour.revision - 1;
+    if (revision !== undefined && !isRetry) assertCurrentRevision(tour, revision);
+    if (isApplied) return tour;
 
     assertNotBanned(isPublishingBarred);
     if (tour.takedownReason) throw new ApiError('tour_taken_down', 'An editor took the tour down');

@@ -121,5 +121,20 @@ test("a proposal stays in the queue, without a name, after its creator's account
 
   await contributor.api.delete('/me').expect(202);
 
-  expect((await fetchQueue()).items).toMatchObject([{ proposerName: null }]);
+  expect((await fetchQueue()).items).toMatchObject([{ proposerName: null, proposerEmail: null }]);
+});
+
+test('the review identifies a proposer without a display name', async () => {
+  await createProposal(server, contributor);
+  const { email } = (await contributor.api.get('/me')).body;
+
+  expect((await fetchQueue()).items).toMatchObject([{ proposerName: null, proposerEmail: email }]);
+});
+
+test("the review says that a proposal's topic is no longer published", async () => {
+  const { topicId } = await createProposal(server, contributor);
+
+  await server.pool.query(`UPDATE topics SET status = 'draft' WHERE id = $1`, [topicId]);
+
+  expect((await fetchQueue()).items).toMatchObject([{ isTopicPublished: false }]);
 });

@@ -86,6 +86,28 @@ test('a change of language leaves no text in the previous one', async () => {
   });
 });
 
+test("a change of language keeps an editor's translation", async () => {
+  await translateProposal();
+
+  await resubmitProposal({
+    language: 'en',
+    body: 'Neuer Text.',
+    mediaDescriptions: [{ id: mediaId, caption: 'Portal' }],
+  });
+
+  expect(await fetchPlace()).toMatchObject({
+    title: { de: 'Steinernes Haus', en: 'Stone House' },
+    body: { de: 'Neuer Text.', en: 'A club met here.' },
+    media: [{ caption: { de: 'Portal', en: 'Façade' } }],
+  });
+});
+
+test('the creator learns that the proposal is translated', async () => {
+  await translateProposal();
+
+  expect((await contributor.api.get(`/proposals/${placeId}`)).body.isTranslated).toBe(true);
+});
+
 test('the creator reads their own text, even when they ask for the translated language', async () => {
   await translateProposal();
 

@@ -219,6 +219,15 @@ describe('ordering topics', () => {
     expect((await fetchPublicTopics())[0]?.id).toBe(id);
   });
 
+  it('causes no conflict for an edit that began before it', async () => {
+    await createTopic();
+    const topic = await createTopic();
+    const topicIds = (await fetchTopicIds()).toReversed();
+    await editor.api.put('/admin/topic-order').send({ topicIds }).expect(200);
+
+    expect((await editTopic(topic, { color: '#456488' })).status).toBe(200);
+  });
+
   it('answers a conflict when a topic was added in the meantime', async () => {
     const topicIds = await fetchTopicIds();
     await createTopic();

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, test } from 'vitest';
 
 import { generateTourCode, issueTourCode } from '../../src/tour-authoring/codes.js';
-import { useServerWithStreets } from '../support/testServer.js';
+import { useServerWithStreets, type Account } from '../support/testServer.js';
 import { createDraftTour, createPublishedTour, createTourEditInput } from '../support/tours.js';
 
 const server = useServerWithStreets();
@@ -102,5 +104,54 @@ describe('the tour code', () => {
 
     expect(code).toBe('K7M2QX');
     await server.api.get(`/tours/code/${tour.code}`).expect(404);
+  });
+});
+
+describe('a publish that names a revision', () => {
+  const publish = (owner: Account, tourId: string, revision: number) =>
+    owner.api.post(`/tours/${tourId}/publish`).send({ isListed: true, revision });
+
+  test('is a conflict after an edit on another device', async () => {
+    const owner = await server.signIn();
+    const tour = await createDraftTour(server, owner);
+    await owner.api
+      .put(`/tours/${tour.id}`)
+      .send(createTourEditInput(tour, { title: 'Unseen' }))
+      .expect(200);
+
+    expect((await publish(owner, tour.id, tour.revision)).body.code).toBe('revision_conflict');
+  });
+
+  test('does not bring back a tour that was unpublished on another device', async () => {
+    const owner = await server.signIn();
+    const tour = await createPublishedTour(server, owner);
+    await owner.api.post(`/tours/${tour.id}/unpublish`).expect(200);
+
+    expect((await publish(owner, tour.id, tour.revision)).body.code).toBe('revision_conflict');
+  });
+
+  test('can be retried', async () => {
+    const owner = await server.signIn();
+    const tour = await createDraftTour(server, owner);
+    const { body } = await publish(owner, tour.id, tour.revision).expect(200);
+
+    expect((await publish(owner, tour.id, tour.revision)).body).toEqual(body);
+  });
+
+  test('is checked for a curated tour too', async () => {
+    const editor = await server.signIn('editor');
+    const url = `/admin/tours/${randomUUID()}`;
+    const input = {
+      title: 'Museum tour',
+      language: 'en',
+      stops: [],
+      revision: 0,
+      mutationId: randomUUID(),
+    };
+    await editor.api.put(url).send(input).expect(200);
+
+    const response = await editor.api.post(`${url}/publish`).send({ revision: 0 });
+
+    expect(response.body.code).toBe('revision_conflict');
   });
 });
