@@ -54,7 +54,7 @@ export async function selectStops(
 ): Promise<RoutedWalk | null> {
   const { startPosition, isRoundTrip, durationMin } = options;
   const { recordDistance, estimateDistanceM } = createLegEstimator();
-  const unusedCandidates = new Set(candidates.filter((place) => place !== requiredStop));
+  const unusedCandidates = new Set(candidates.filter(({ id }) => id !== requiredStop?.id));
   let stops = requiredStop ? [requiredStop] : [];
 
   const listPoints = () => [startPosition, ...stops, ...(isRoundTrip ? [startPosition] : [])];

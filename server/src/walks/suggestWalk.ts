@@ -15,7 +15,7 @@ import {
   mergeAddressGroups,
   type WalkPlace,
 } from './walkPlaces.js';
-import type { RoutedWalk, WalkOptions } from './walkRoute.js';
+import type { WalkOptions } from './walkRoute.js';
 
 const MAX_CANDIDATE_COUNT = 150;
 const MAX_SENSITIVE_ATTEMPT_COUNT = 5;
@@ -57,13 +57,24 @@ function listCandidates(
     .map(({ place }) => place);
 }
 
-const hasEnoughStops = (walk: RoutedWalk | null): walk is RoutedWalk =>
-  walk !== null && walk.places.length >= LIMITS.tourMinStops;
+/** One distant place with much weight can use up a short walk. Distance alone then decides. */
+async function selectEnoughStops(
+  candidates: WalkPlace[],
+  options: SelectionOptions,
+  requiredStop?: WalkPlace,
+) {
+  const unweightedCandidates = candidates.map((place) => ({ ...place, weight: 1 }));
+  for (const places of [candidates, unweightedCandidates]) {
+    const walk = await selectStops(places, options, requiredStop);
+    if (walk && walk.places.length >= LIMITS.tourMinStops) return walk;
+  }
+  return null;
+}
 
 /** A walk through a topic with sensitive categories includes such a place if one is in reach. */
 async function planWalk(candidates: WalkPlace[], options: SelectionOptions) {
   const shortlist = candidates.slice(0, MAX_CANDIDATE_COUNT);
-  const walk = await selectStops(shortlist, options);
+  const walk = await selectEnoughStops(shortlist, options);
   const stops = walk?.places ?? [];
   const hasSensitiveStop = (topicId: string) =>
     stops.some((stop) => stop.topicId === topicId && stop.isSensitive);
@@ -77,10 +88,10 @@ async function planWalk(candidates: WalkPlace[], options: SelectionOptions) {
     .slice(0, MAX_SENSITIVE_ATTEMPT_COUNT)
     .map(({ place }) => place);
   for (const requiredStop of new Set([...sensitivePlaces.slice(0, 1), ...nearestPlaces])) {
-    const otherWalk = await selectStops(shortlist, options, requiredStop);
-    if (hasEnoughStops(otherWalk)) return otherWalk;
+    const otherWalk = await selectEnoughStops(shortlist, options, requiredStop);
+    if (otherWalk) return otherWalk;
   }
-  return hasEnoughStops(walk) ? walk : null;
+  return walk;
 }
 
 /** Finds the nearest place from which the same request gives a walk. */

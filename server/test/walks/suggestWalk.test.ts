@@ -56,6 +56,19 @@ it('prefers places with a story', async () => {
   );
 });
 
+it('gives two near stops when a preferred place would leave no time for a second', async () => {
+  const { topicId, placeIds } = await insertStreetPlaces(server, [60, 120]);
+  const distant = await insertStreetPlaces(server, [560], { ...STORY_COLUMNS, topic_id: topicId });
+  const overrides = {
+    isRoundTrip: true,
+    startPosition: getStreetPoint(200),
+    previousPlaceIds: placeIds,
+  };
+  const { stopIds } = await requestSuggestion(topicId, overrides);
+  expect(stopIds).toHaveLength(2);
+  expect(stopIds).not.toContain(distant.placeIds[0]);
+});
+
 it('includes a sensitive place of its topic, although others have more to show', async () => {
   const { topicId } = await insertStreetPlaces(server, [60, 120, 180, 240], STORY_COLUMNS);
   const people = await insertStreetPlaces(server, [500], { ...PERSON_COLUMNS, topic_id: topicId });
