@@ -1,3 +1,4 @@
+import type { SliderProps } from '@react-native-community/slider';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -164,6 +165,9 @@ export interface SystemAdapter {
 export interface VideoViewProps {
   uri: string;
   style: StyleProp<ViewStyle>;
+  /** Pauses the clip on becoming true. Only the native controls continue it. */
+  isInterrupted: boolean;
+  onPlayingChange(isPlaying: boolean): void;
   onError(): void;
 }
 
@@ -181,6 +185,7 @@ export interface Adapters {
   system: SystemAdapter;
   token: TokenAdapter;
   upload: UploadAdapter;
+  Slider: ComponentType<SliderProps>;
   /** Shows native controls and plays once mounted, so mount it only after the user taps Play. */
   VideoView: ComponentType<VideoViewProps>;
 }

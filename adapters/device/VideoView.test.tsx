@@ -1,23 +1,54 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
+import type { VideoViewProps } from '../types';
 import { VideoView } from './VideoView';
 
-const mockPlayer = { play: jest.fn(), addListener: jest.fn() };
+const mockListeners = new Map<string, (event: object) => void>();
+const mockPlayer = {
+  playing: false,
+  play: () => void (mockPlayer.playing = true),
+  pause: () => void (mockPlayer.playing = false),
+  addListener(eventName: string, listener: (event: object) => void) {
+    mockListeners.set(eventName, listener);
+    return { remove: () => mockListeners.delete(eventName) };
+  },
+};
 
-jest.mock('expo-video', () => ({
-  VideoView: () => null,
-  useVideoPlayer: () => mockPlayer,
-}));
+jest.mock('expo-video', () => ({ VideoView: () => null, useVideoPlayer: () => mockPlayer }));
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  mockPlayer.addListener.mockReturnValue({ remove: jest.fn() });
-});
+const createVideo = (props: Partial<VideoViewProps> = {}) => (
+  <VideoView
+    uri="file:///a.mp4"
+    style={null}
+    isInterrupted={false}
+    onPlayingChange={jest.fn()}
+    onError={jest.fn()}
+    {...props}
+  />
+);
+
+beforeEach(mockPlayer.pause);
 
 it('plays once mounted', () => {
-  render(<VideoView uri="file:///a.mp4" style={null} onError={jest.fn()} />);
+  render(createVideo());
 
-  expect(mockPlayer.play).toHaveBeenCalled();
+  expect(mockPlayer.playing).toBe(true);
+});
+
+it('stays paused after an interruption', () => {
+  render(createVideo());
+  screen.rerender(createVideo({ isInterrupted: true }));
+  screen.rerender(createVideo());
+
+  expect(mockPlayer.playing).toBe(false);
+});
+
+it('reports a start through the native controls', () => {
+  const onPlayingChange = jest.fn();
+  render(createVideo({ onPlayingChange }));
+  mockListeners.get('playingChange')?.({ isPlaying: true });
+
+  expect(onPlayingChange).toHaveBeenCalledWith(true);
 });
 
 it.each([
@@ -25,8 +56,8 @@ it.each([
   ['readyToPlay', 0],
 ])('calls onError for the status %s %i times', (status, expectedCallCount) => {
   const onError = jest.fn();
-  render(<VideoView uri="file:///a.mp4" style={null} onError={onError} />);
-  mockPlayer.addListener.mock.lastCall[1]({ status });
+  render(createVideo({ onError }));
+  mockListeners.get('statusChange')?.({ status });
 
   expect(onError).toHaveBeenCalledTimes(expectedCallCount);
 });

@@ -1,3 +1,5 @@
+import Slider from '@react-native-community/slider';
+
 import type { Adapters } from '../types';
 import { createAudioAdapter } from './audio';
 import { createAudioSession } from './audioSession';
@@ -31,5 +33,6 @@ export const deviceAdapters: Adapters = {
   system: systemAdapter,
   token: tokenAdapter,
   upload: uploadAdapter,
+  Slider,
   VideoView,
 };

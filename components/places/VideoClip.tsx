@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,14 +12,39 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { OVERLAY_COLORS, RADIUS, SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { isAudible } from '@/store/narrationStore';
 import type { Media } from '@/types/api';
 import { formatMediaCaption } from '@/utils/formatMediaCaption';
 import { joinLabels } from '@/utils/joinLabels';
 
+/** Of a clip and a voice, the one that started last is heard. */
+function ClipPlayer({ video, onError }: { video: Media; onError(): void }) {
+  const { adapters, narration, resolveUrl } = useServices();
+  const { clips } = narration;
+  const isNarrating = useStore(narration.store, ({ status }) => isAudible(status));
+  const playingClipId = useStore(clips.store, (state) => state.playingClipId);
+
+  useEffect(() => () => clips.setClipPlaying(video.id, false), [clips, video.id]);
+  // A clip that is still loading reports no change when it is paused.
+  useEffect(() => {
+    if (isNarrating) clips.setClipPlaying(video.id, false);
+  }, [clips, video.id, isNarrating]);
+
+  return (
+    <adapters.VideoView
+      uri={resolveUrl(video.url)}
+      style={styles.player}
+      isInterrupted={isNarrating || (playingClipId !== null && playingClipId !== video.id)}
+      onPlayingChange={(isPlaying) => clips.setClipPlaying(video.id, isPlaying)}
+      onError={onError}
+    />
+  );
+}
+
 /** Loads nothing and plays nothing until the visitor presses Play. */
 export function VideoClip({ video, posterUrl }: { video: Media; posterUrl: string | undefined }) {
   const { t } = useTranslation();
-  const { adapters, narration, resolveUrl } = useServices();
+  const { clips } = useServices().narration;
   const { formatClock } = useFormatters();
   const [state, setState] = useState<'idle' | 'playing' | 'failed'>('idle');
   const duration = video.durationSec ? formatClock(video.durationSec) : null;
@@ -27,7 +53,7 @@ export function VideoClip({ video, posterUrl }: { video: Media; posterUrl: strin
   useFocusEffect(useCallback(() => () => setState('idle'), []));
 
   function playVideo() {
-    narration.pause();
+    clips.setClipPlaying(video.id, true);
     setState('playing');
   }
 
@@ -49,13 +75,7 @@ export function VideoClip({ video, posterUrl }: { video: Media; posterUrl: strin
             />
           </>
         )}
-        {state === 'playing' && (
-          <adapters.VideoView
-            uri={resolveUrl(video.url)}
-            style={styles.player}
-            onError={() => setState('failed')}
-          />
-        )}
+        {state === 'playing' && <ClipPlayer video={video} onError={() => setState('failed')} />}
         {state === 'failed' && <MediaError message={t('places.videoFailed')} onRetry={playVideo} />}
       </View>
       <AppText variant="secondary">{joinLabels(duration, formatMediaCaption(video))}</AppText>

@@ -74,6 +74,37 @@ describe('playback', () => {
     expect(screen.getByTestId('video')).toHaveProp('uri', `${API_BASE_URL}${video.url}`);
   });
 
+  test('a voice that starts interrupts a clip', async () => {
+    await renderPlace({ media: [video] });
+    await pressButton('Play the clip');
+    await pressButton('Listen');
+    expect(screen.getByTestId('video')).toHaveProp('isInterrupted', true);
+  });
+
+  test('a clip that continues through its own controls stops the voice', async () => {
+    const { adapters } = await renderPlace({ media: [video] });
+    await pressButton('Play the clip');
+    await pressButton('Listen');
+    fireEvent(screen.getByTestId('video'), 'playingChange', true);
+    expect(adapters.speech.isSpeaking()).toBe(false);
+  });
+
+  test('a second clip interrupts the first', async () => {
+    await renderPlace({ media: [video, createMedia({ id: 'video-2', kind: 'video' })] });
+    for (const button of screen.getAllByRole('button', { name: 'Play the clip' })) {
+      fireEvent.press(button);
+    }
+    const views = screen.getAllByTestId('video');
+    expect(views.map(({ props }) => props.isInterrupted)).toEqual([true, false]);
+  });
+
+  test('a clip no longer blocks directions once the visitor has left the place', async () => {
+    const { services } = await renderPlace({ media: [video] });
+    await pressButton('Play the clip');
+    await pressButton('Back');
+    expect(services.narration.clips.store.getState().playingClipId).toBeNull();
+  });
+
   test('a recording plays through the audio adapter', async () => {
     const audio = createMedia({ id: 'audio-1', kind: 'audio', caption: 'The bells' });
     const { adapters } = await renderPlace({ media: [audio] });

@@ -1,9 +1,8 @@
-import NativeSlider, {
-  type SliderProps as NativeSliderProps,
-} from '@react-native-community/slider';
+import type { SliderProps as NativeSliderProps } from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
+import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 
 import { AppText } from './AppText';
@@ -23,18 +22,15 @@ interface SliderProps extends Pick<
 }
 
 export function Slider({ label, valueText, minimumLabel, maximumLabel, ...props }: SliderProps) {
+  const { adapters } = useServices();
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
       {minimumLabel ? <AppText variant="secondary">{minimumLabel}</AppText> : null}
-      <NativeSlider
+      <adapters.Slider
         // The native slider is not a View, which is what translates the aria props on a phone.
         accessibilityLabel={label}
         accessibilityValue={{ text: valueText }}
-        aria-valuetext={valueText}
-        aria-valuenow={Math.round(props.value)}
-        aria-valuemin={Math.floor(props.minimumValue)}
-        aria-valuemax={Math.ceil(props.maximumValue)}
         tapToSeek
         minimumTrackTintColor={colors.accentFill}
         maximumTrackTintColor={colors.divider}

@@ -9,6 +9,7 @@ import { createFileAdapter, readBlob } from './files';
 import { createLocationAdapters } from './location';
 import { PreviewMapView } from './map/PreviewMapView';
 import { pickerAdapter } from './pickers';
+import { PreviewSlider } from './PreviewSlider';
 import { createSpeechAdapter } from './speech';
 
 const TOKEN_KEY = 'token';
@@ -58,6 +59,7 @@ export async function createPreviewAdapters(
         formData.append(fieldName, await readBlob(file.uri), file.name);
       },
     },
+    Slider: PreviewSlider,
     VideoView,
   };
 }

@@ -9,6 +9,7 @@ import {
 import { splitSentences } from '@/utils/splitSentences';
 
 import { createAudioSession } from './createAudioSession';
+import { createClipTracker } from './createClipTracker';
 import { createSpeechReader } from './createSpeechReader';
 
 /** A recording that has not started after this time has failed. The player reports no error. */
@@ -182,7 +183,9 @@ export function createNarrationService(adapters: Adapters) {
     }
   }
 
-  return { store, pause, play, poll, resume, retainSession, seekTo, stop };
+  const clips = createClipTracker(pause);
+
+  return { store, clips, pause, play, poll, resume, retainSession, seekTo, stop };
 }
 
 export type NarrationService = ReturnType<typeof createNarrationService>;

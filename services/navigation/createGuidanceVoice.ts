@@ -3,7 +3,7 @@ import { isAudible } from '@/store/narrationStore';
 import type { CoreServices } from '../createCoreServices';
 import type { NarrationService } from '../narration/createNarrationService';
 
-/** Speaks directions. Narration, a call and the mute button all take precedence. */
+/** Speaks directions. Narration, a clip, a call and the mute button all take precedence. */
 export function createGuidanceVoice(core: CoreServices, narration: NarrationService) {
   const { audio, speech } = core.adapters;
   let isEnabled = false;
@@ -14,7 +14,8 @@ export function createGuidanceVoice(core: CoreServices, narration: NarrationServ
 
   const isMuted = () => core.preferencesStore.getState().isGuidanceMuted;
   const isNarrating = () => isAudible(narration.store.getState().status);
-  const isBlocked = () => isNarrating() || audio.isCallActive();
+  const isClipPlaying = () => narration.clips.store.getState().playingClipId !== null;
+  const isBlocked = () => isNarrating() || isClipPlaying() || audio.isCallActive();
 
   /** iOS speaks with the screen locked only through a session that was activated while visible. */
   function syncSession() {
@@ -50,6 +51,9 @@ export function createGuidanceVoice(core: CoreServices, narration: NarrationServ
 
   narration.store.subscribe(() => {
     if (isNarrating()) interrupt();
+  });
+  narration.clips.store.subscribe(() => {
+    if (isClipPlaying()) interrupt();
   });
   core.preferencesStore.subscribe(() => {
     if (isMuted()) interrupt();

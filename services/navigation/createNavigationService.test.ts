@@ -161,6 +161,22 @@ describe('spoken directions', () => {
     expect(getSpokenTexts().slice(1)).toHaveLength(expectedCount);
   });
 
+  it('stops speaking when a clip starts', async () => {
+    const { adapters, services } = await startNavigation();
+    services.narration.clips.setClipPlaying('clip-1', true);
+
+    expect(adapters.speech.isSpeaking()).toBe(false);
+  });
+
+  it('is silent during a clip', async () => {
+    const { services, moveTo, finishUtterance, getSpokenTexts } = await startNavigation();
+    await finishUtterance();
+    services.narration.clips.setClipPlaying('clip-1', true);
+    await moveTo(80, 0);
+
+    expect(getSpokenTexts()).toHaveLength(1);
+  });
+
   it('stops speaking when a call begins', async () => {
     const { adapters, moveTo } = await startNavigation();
     adapters.audio.isCallActive.mockReturnValue(true);

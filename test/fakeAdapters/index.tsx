@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { randomUUID } from 'node:crypto';
 
 import { View } from 'react-native';
@@ -45,6 +46,7 @@ export function createFakeAdapters() {
       appendFile: async (formData: FormData, fieldName: string, file: PickedFile) =>
         formData.append(fieldName, file.uri),
     },
+    Slider,
     VideoView: FakeVideoView,
   };
   return adapters satisfies Adapters;
