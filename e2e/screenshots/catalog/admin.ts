@@ -1,6 +1,26 @@
+import { API_URL } from '../../support/settings';
 import { IMPORT_SCREEN } from './placeImport';
 import { createListStates, createQueryStates, createRecordStates, EMPTY_PAGE } from './states';
-import type { Screen } from './types';
+import type { ActionContext, Screen } from './types';
+
+/** Answers the save with a conflict, and the next read with another editor's title and year. */
+async function saveConflictingEdit({ content, page, press, t }: ActionContext) {
+  const label = t('forms.inLanguage.de', { label: t('placeEditing.labels.title') });
+  await page.getByRole('textbox', { name: label }).fill('Paulskirche am Paulsplatz');
+  await page.getByRole('textbox', { name: t('forms.periodStart') }).fill('1833');
+  await page.route(`${API_URL}/admin/places/${content.place.id}`, async (route) => {
+    const response = await route.fetch({ method: 'GET', postData: '' });
+    if (route.request().method() === 'PUT') {
+      return route.fulfill({ response, status: 409, json: { code: 'revision_conflict' } });
+    }
+    const place = await response.json();
+    const title = { ...place.title, de: 'Frankfurter Paulskirche' };
+    const json = { ...place, title, periodStart: 1789, revision: place.revision + 1 };
+    return route.fulfill({ response, json });
+  });
+  await press(t('common.save'));
+  await page.getByText(t('forms.conflict.title')).waitFor();
+}
 
 const screens: Screen[] = [
   { name: 'admin', route: 'admin/index', states: { denied: { account: 'educator' } } },
@@ -63,6 +83,7 @@ const screens: Screen[] = [
     getPath: ({ place }) => `/admin/places/${place.id}`,
     states: {
       ...createRecordStates('/admin/places/*'),
+      conflict: { act: saveConflictingEdit },
       archive: { act: ({ press, t }) => press(t('placeEditing.archive.button')) },
     },
   },

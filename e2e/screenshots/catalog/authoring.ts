@@ -51,6 +51,12 @@ const screens: Screen[] = [
       publish: { act: ({ press, t }) => press(t('tourAuthoring.actions.publish')) },
       delete: { act: ({ press, t }) => press(t('tourAuthoring.delete.label')) },
       conflict: { act: editOnTwoDevices },
+      'on-device': {
+        async act({ device, page, t }) {
+          await device.goOffline();
+          await page.getByRole('textbox', { name: t('tourAuthoring.fields.title') }).fill('Year 9');
+        },
+      },
     },
   },
   {
@@ -70,6 +76,17 @@ const screens: Screen[] = [
     states: {
       ...createListStates('/me/proposals'),
       denied: { account: 'educator' },
+      'unsent-draft': {
+        getPath: ({ pendingProposal }) => `/proposals/${pendingProposal.id}`,
+        stubs: { '/me/proposals': 503 },
+        async act({ page, t }) {
+          await page
+            .getByRole('textbox', { name: t('placeEditing.labels.title') })
+            .fill('Print shop');
+          await page.evaluate(() => window.router.replace('/proposals'));
+          await page.getByText(t('placeEditing.draft.listTitle')).waitFor();
+        },
+      },
       'closed-draft': {
         getPath: ({ pendingProposal }) => `/proposals/${pendingProposal.id}`,
         stubs: { '/me/proposals': [] },
