@@ -65,13 +65,17 @@ export function createFakeTourServer(initialTours: AuthoredTour[] = []) {
 
   function saveTour(
     id: string,
-    { revision, mutationId, stops, ...fields }: Schemas['OwnTourInput'],
+    { revision, mutationId, stops, description, ...fields }: Schemas['OwnTourInput'],
   ): [number, unknown] {
     const stored = tours.get(id);
     if (mutationId === state.lastMutationId) return [200, stored];
     if (!stored && revision > 0) return [404, createErrorBody('tour_not_found')];
     if (stored && stored.revision !== revision) return [409, createErrorBody('revision_conflict')];
-    const tour = updateTour(id, { ...fields, stops: stops.map(createAuthoredStop) });
+    const tour = updateTour(id, {
+      ...fields,
+      ...(description !== undefined && { description: description ?? '' }),
+      stops: stops.map(createAuthoredStop),
+    });
     state.lastMutationId = mutationId;
     return [200, tour];
   }

@@ -69,6 +69,7 @@ export function createMedia(overrides: Pick<Media, 'id'> & Partial<Media>): Medi
     url: `/media/${overrides.id}`,
     thumbnailUrl: null,
     caption: null,
+    altText: null,
     credit: null,
     year: null,
     durationSec: null,

@@ -28,6 +28,8 @@ export function createEditablePlace(overrides: Partial<EditablePlace> = {}): Edi
     title: { de: 'Paulskirche', en: null },
     summary: { de: null, en: null },
     body: { de: 'Hier tagte das Parlament.', en: null },
+    person: null,
+    creditEn: null,
     media: [],
     status: 'published',
     rejectReason: null,

@@ -19,6 +19,8 @@ import type { EditablePlace } from '@/types/placeEditing';
 const PLACE_URL = `/admin/places/${PAULSKIRCHE.id}`;
 const createPicture = (id: string) => ({
   ...createMedia({ id }),
+  altText: { de: null, en: null },
+  creditEn: null,
   caption: { de: `Caption ${id}`, en: null },
 });
 const UNREADABLE_IMAGE = {

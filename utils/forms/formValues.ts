@@ -19,7 +19,7 @@ export const toYearText = (year: number | null) => (year === null ? '' : String(
 export const parseOptionalYear = (text: string) => (text.trim() === '' ? null : Number(text));
 
 export function toMediaItem(
-  media: Omit<Media, 'caption'> & { caption: Partial<Translations> },
+  media: Omit<Media, 'caption' | 'altText'> & { caption: Partial<Translations> },
 ): MediaItem {
   return {
     key: media.id,

@@ -60,7 +60,14 @@ export function toProposalVersion(proposal: Proposal): PlaceVersion {
     title: toSingleLanguage(proposal.title),
     summary: toSingleLanguage(null),
     body: toSingleLanguage(proposal.body),
-    media: proposal.media.map((media) => ({ ...media, caption: toSingleLanguage(media.caption) })),
+    person: proposal.person && { ...proposal.person, fate: toSingleLanguage(proposal.person.fate) },
+    creditEn: null,
+    media: proposal.media.map((media) => ({
+      ...media,
+      caption: toSingleLanguage(media.caption),
+      altText: toSingleLanguage(media.altText),
+      creditEn: null,
+    })),
     isGeocoded: false,
     tourCount: 0,
   };

@@ -23,7 +23,6 @@ export const storedDescriptionSchemas = {
 
 export const editableMediaSchema = z
   .object({ ...mediaSchema.shape, ...storedDescriptionSchemas })
-  .partial({ altText: true, creditEn: true })
   .meta({ id: 'EditableMedia' });
 
 /** Returns the values of the table `media`. */

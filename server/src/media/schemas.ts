@@ -16,6 +16,7 @@ export const mediaSchema = z
     url: z.string().describe('Root-relative. An image is a JPEG sized for a phone.'),
     thumbnailUrl: z.string().nullable().describe('Set for images.'),
     caption: z.string().nullable(),
+    altText: z.string().nullable().describe('Describes a picture for screen readers.'),
     credit: z.string().nullable(),
     year: z.int().nullable(),
     durationSec: z.int().nullable(),

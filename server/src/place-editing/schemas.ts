@@ -7,7 +7,7 @@ import { hasUniqueValues, normalizedIdSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
 import { editableMediaSchema } from '../media/editableMedia.js';
 import { mediaDescriptionSchema } from '../media/schemas.js';
-import { placeFieldSchemas, storedPlaceFieldSchemas, type PlaceFields } from '../places/fields.js';
+import { placeFieldSchemas, storedPlaceFieldSchemas } from '../places/fields.js';
 import { placeListItemSchema, thenAndNowSchema } from '../places/schemas.js';
 
 export const placeStatusSchema = z
@@ -45,7 +45,6 @@ export const editablePlaceSchema = z
     revision: z.int(),
     lastMutationId: z.uuid().nullable(),
   })
-  .omit({ person: true, creditEn: true })
   .meta({ id: 'EditablePlace' });
 
 const editablePlaceListItemSchema = z
@@ -71,6 +70,6 @@ export const placeListQuerySchema = z.object({
 
 export type PlaceStatus = z.infer<typeof placeStatusSchema>;
 export type PlaceInput = z.infer<typeof placeInputSchema>;
-export type EditablePlace = z.infer<typeof editablePlaceSchema> & PlaceFields;
+export type EditablePlace = z.infer<typeof editablePlaceSchema>;
 export type EditablePlacePage = z.infer<typeof editablePlacePageSchema>;
 export type PlaceListQuery = z.infer<typeof placeListQuerySchema>;

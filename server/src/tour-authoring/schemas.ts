@@ -33,7 +33,7 @@ function createStopListSchema<Stop extends z.ZodType<{ id: string }>>(stopSchema
 export const ownTourInputSchema = z
   .object({
     title: titleSchema,
-    description: z.string().trim().max(LIMITS.bodyMaxLength).default(''),
+    description: createOptionalTextSchema(LIMITS.bodyMaxLength).transform((text) => text ?? ''),
     language: languageSchema,
     stops: createStopListSchema(stopInputSchema),
     ...revisionFieldSchemas,

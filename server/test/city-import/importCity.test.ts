@@ -1,9 +1,11 @@
+import { createHash } from 'node:crypto';
 import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
 import { importCity } from '../../src/city-import/importCity.js';
+import { calculateImportHash } from '../../src/city-import/importRun.js';
 import { createTemporaryPath } from '../../src/storage/files.js';
 import { attachMedia, createImage, createMp3, storeMedia } from '../support/mediaFixtures.js';
 import { startTestServer, type TestServer } from '../support/testServer.js';
@@ -128,6 +130,35 @@ describe('media.csv', () => {
       { id: attachedMedia.id },
       { kind: 'audio' },
     ]);
+  });
+
+  it('reads descriptions and a then-and-now pair', async () => {
+    await importFiles({
+      'media.csv': `place_external_id,file_name,alt_text_de,pair
+        north,wide.jpg,Die Halle,now
+        north,tall.png,,then`,
+    });
+    const { media, thenAndNow } = await getNorthHall();
+    expect(media[0].altText).toBe('Die Halle');
+    expect(thenAndNow).toEqual({ nowMediaId: media[0].id, thenMediaId: media[1].id });
+  });
+
+  it('refuses half a pair', async () => {
+    const { output } = await importFiles({
+      'media.csv': 'place_external_id,file_name,pair\nnorth,wide.jpg,then',
+    });
+    expect(output).toContain('pair: expected one picture marked then');
+  });
+
+  it('gives a file the import hash that 1.0.0 stored, so that it is not stored again', async () => {
+    await importFiles({ 'media.csv': formatMediaCsv('north,wide.jpg') });
+    const { id, media } = await getNorthHall();
+    const fileHash = createHash('sha256').update(MEDIA_FILES['media/wide.jpg']).digest('hex');
+    const description = { caption: { de: null, en: null }, credit: null, year: null };
+    const { rows } = await server.pool.query('SELECT id FROM media WHERE import_hash = $1', [
+      calculateImportHash([id, fileHash, description]),
+    ]);
+    expect(rows).toEqual([{ id: media[0].id }]);
   });
 
   it("leaves the gallery alone when one of a place's files is missing", async () => {

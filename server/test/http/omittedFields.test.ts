@@ -203,7 +203,7 @@ describe('a tour', () => {
     ["1.0.0's empty text", ''],
   ])('%s clears its texts', async (_label, text) => {
     const { saved } = await editTour(
-      { description: '', topicId: null },
+      { description: text, topicId: null },
       { note: text, transcript: text, audioMediaId: null },
     );
 
