@@ -12,7 +12,7 @@ import {
   lockMedia,
   updateMediaDescriptions,
 } from '../media/attachments.js';
-import { refreshTourRoutesAfterEdit } from '../tours/walkingRoute.js';
+import { refreshTourRoutesAfterEdit } from '../tours/routeRefresh.js';
 import {
   getAdminTopic,
   listAdminTopics,

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
+import type { ServiceContext } from '../context.js';
 import type { Language } from '../http/language.js';
 import { defineOperation, type Operation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import type { Author, TourRequest } from './author.js';
+import { refreshOwnedTourRoutes, refreshTourRoutes } from '../tours/routeRefresh.js';
 import type { User } from '../users/schemas.js';
 import { getAuthoredTour, listAuthoredTours } from './queries.js';
 import { saveTour } from './saveTour.js';
@@ -37,6 +39,12 @@ export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
     language: input.language,
   });
 
+  /** For an operation that returns or checks the stored route. */
+  async function prepareRequest(input: Parameters<typeof toRequest>[0], context: ServiceContext) {
+    await refreshTourRoutes(context, [input.params.id]);
+    return toRequest(input);
+  }
+
   return [
     defineOperation({
       operationId: `list${resourceName}s`,
@@ -45,7 +53,11 @@ export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
       path: readPath,
       access,
       response: z.array(authoredTourSchema),
-      handle: ({ user, language }, { pool }) => listAuthoredTours(pool, toAuthor(user), language),
+      async handle({ user, language }, context) {
+        const author = toAuthor(user);
+        await refreshOwnedTourRoutes(context, author.ownerId);
+        return listAuthoredTours(context.pool, author, language);
+      },
     }),
     defineOperation({
       ...common,
@@ -54,7 +66,8 @@ export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
       method: 'get',
       path: `${readPath}/{id}`,
       response: authoredTourSchema,
-      handle: (input, { pool }) => getAuthoredTour(pool, toRequest(input)),
+      handle: async (input, context) =>
+        getAuthoredTour(context.pool, await prepareRequest(input, context)),
     }),
     defineOperation({
       ...common,
@@ -74,7 +87,8 @@ export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
       path: `${writePath}/{id}/publish`,
       body: scope.publishInputSchema,
       response: authoredTourSchema,
-      handle: (input, context) => publishTour(context, toRequest(input), input.body),
+      handle: async (input, context) =>
+        publishTour(context, await prepareRequest(input, context), input.body),
     }),
     defineOperation({
       ...common,
@@ -83,7 +97,8 @@ export function createAuthoringOperations(scope: AuthoringScope): Operation[] {
       method: 'post',
       path: `${writePath}/{id}/unpublish`,
       response: authoredTourSchema,
-      handle: (input, context) => unpublishTour(context, toRequest(input)),
+      handle: async (input, context) =>
+        unpublishTour(context, await prepareRequest(input, context)),
     }),
     defineOperation({
       ...common,

@@ -82,5 +82,3 @@ export async function storeWalkingRoute(
     [tourId, JSON.stringify(route.stops)],
   );
 }
-
-export { refreshTourRoutesAfterEdit } from './routeRefresh.js';

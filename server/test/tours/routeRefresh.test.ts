@@ -25,12 +25,12 @@ describe('a place that is archived', () => {
     return { id, api: owner.api };
   }
 
-  it.each(['/tours'])('has left the route in GET %s/{id}', async (path) => {
+  it.each(['/tours', '/me/tours'])('has left the route in GET %s/{id}', async (path) => {
     const { id, api } = await createStaleTour();
     expect((await api.get(`${path}/${id}`)).body.distanceM).toBe(35);
   });
 
-  it.each(['/tours'])('has left the route in GET %s', async (path) => {
+  it.each(['/tours', '/me/tours'])('has left the route in GET %s', async (path) => {
     const { id, api } = await createStaleTour();
     const { body } = await api.get(path);
     expect(body.items ?? body).toContainEqual(expect.objectContaining({ id, distanceM: 35 }));
