@@ -11,6 +11,7 @@ export { legal } from './legal';
 export { map } from './map';
 export { navigation } from './navigation';
 export { nearby } from './nearby';
+export { people } from './people';
 export { placeEditing } from './placeEditing';
 export { placeImport } from './placeImport';
 export { places } from './places';

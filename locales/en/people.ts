@@ -1,0 +1,23 @@
+export const people = {
+  months:
+    'January February March April May June July August September October November December'.split(
+      ' ',
+    ),
+  date: { day: '{{day}} {{month}} {{year}}', month: '{{month}} {{year}}', year: '{{year}}' },
+  born: { day: 'born {{date}}', month: 'born {{date}}', year: 'born {{date}}' },
+  deathDate: 'date of death {{date}}',
+  deathYear: 'died {{year}}',
+  birthName: 'née {{name}}',
+  names: '{{names}} and {{lastName}}',
+  truncatedNames: '{{names}} and {{number}} more',
+  fate: 'Fate',
+  fateIn: { de: 'Fate · in German', en: 'Fate · in English' },
+  inscription: 'The original inscription',
+  sameAddress: 'Also remembered at this address',
+  sameAddressNames: 'Also remembered here: {{names}}',
+  spoken: {
+    birthName: 'birth name {{name}}',
+    years: '{{birthYear}} to {{deathYear}}',
+    inscription: 'The inscription reads',
+  },
+};
