@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import { LRUCache } from 'lru-cache';
 
 import { createBoundedQueue, type TaskOptions } from '../boundedQueue.js';
@@ -5,7 +7,6 @@ import type { ServiceContext } from '../context.js';
 import { createSharedReader } from '../database/sharedReader.js';
 import { ApiError } from '../http/errors.js';
 import type { Coordinate } from '../http/schemas.js';
-import { isExistingPath } from '../storage/files.js';
 import { STREET_VERSION_STATEMENT } from '../streets/queries.js';
 import { getGraphDirectory, getVersionDirectory } from '../streets/storage.js';
 import type { Route } from './schemas.js';
@@ -80,7 +81,8 @@ export function createRoutingEngine({
     const [row] = await readStreetVersion();
     if (!row) return null;
     const directory = getGraphDirectory(getVersionDirectory(config.storageDirectory, row.version));
-    return (await isExistingPath(directory)) ? directory : null;
+    // An asynchronous check would wait in libuv's thread pool behind the writing of bundles.
+    return existsSync(directory) ? directory : null;
   }
 
   async function requireGraphDirectory(): Promise<string> {
