@@ -92,6 +92,7 @@ export interface KeyValueAdapter {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  listKeys(): Promise<readonly string[]>;
 }
 
 export interface DownloadRequest {
@@ -144,6 +145,8 @@ export interface UploadAdapter {
 export interface SharingAdapter {
   shareText(message: string): Promise<void>;
   shareFile(file: { name: string; mimeType: string; bytes: Uint8Array }): Promise<void>;
+  /** Removes the copy that `shareFile` left on the phone, if there is one. */
+  removeSharedFile(name: string): Promise<void>;
 }
 
 export interface ConnectivityAdapter {

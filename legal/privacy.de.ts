@@ -37,7 +37,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Auf Ihrem Gerät',
     paragraphs: [
-      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie das Konto auf diesem Gerät löschen oder die App entfernen. Ein Export Ihrer Daten bleibt im Zwischenspeicher der App, bis das System ihn leert. Die Datensicherung Ihres Geräts kann diese Daten enthalten, nicht aber Ihre Anmeldung.',
+      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie die App entfernen oder das Konto löschen, während Sie auf diesem Gerät angemeldet sind. Ein Export Ihrer Daten bleibt im Zwischenspeicher der App, bis Sie sich abmelden oder das System ihn leert. Die Datensicherung Ihres Geräts kann diese Daten enthalten, nicht aber Ihre Anmeldung.',
       'Texte liest der Sprachdienst Ihres Geräts vor. Je nach Einstellung kann dessen Hersteller sie online verarbeiten. Die App sieht nur die Fotos und Dateien, die Sie auswählen. Sie erkennt, ob gerade ein Anruf läuft, damit währenddessen kein Ton startet, aber nicht, wer anruft.',
     ],
   },
@@ -57,7 +57,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Ihre Rechte',
     paragraphs: [
-      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen, Touren und die Bilder Ihrer abgelehnten Vorschläge sofort; Ihre Vorschläge und übrigen Uploads bleiben ohne Bezug zu Ihnen erhalten. In den Sicherungen des Servers bleiben gelöschte Daten höchstens 30 Tage. Sie können das Konto auch ohne die App löschen, auf einer Seite des Museumsservers.',
+      'Unter Konto können Sie eine Kopie Ihrer Daten exportieren oder Ihr Konto löschen. Das Löschen entfernt Konto, Anmeldungen, Touren und die Bilder Ihrer abgelehnten Vorschläge sofort; Ihre Vorschläge und übrigen Uploads bleiben ohne Bezug zu Ihnen erhalten. Damit auch Ihre anderen Geräte ihre Daten löschen, bleiben Hashwerte Ihrer Anmeldeschlüssel höchstens 30 Tage ohne Bezug zu Ihnen gespeichert. In den Sicherungen des Servers bleiben gelöschte Daten höchstens 30 Tage. Sie können das Konto auch ohne die App löschen, auf einer Seite des Museumsservers.',
       'Sie haben das Recht auf Auskunft, Berichtigung, Löschung, Übertragung und Einschränkung der Verarbeitung, auf Widerspruch und auf den Widerruf einer Einwilligung für die Zukunft. Schreiben Sie an die oben genannte Adresse. Sie können sich auch bei einer Aufsichtsbehörde beschweren, etwa beim Hessischen Beauftragten für Datenschutz und Informationsfreiheit.',
     ],
   },

@@ -37,7 +37,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'On your phone',
     paragraphs: [
-      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you delete the account on this phone or remove the app. An export of your data stays in the app’s cache until the system clears it. Your phone’s own backup may include this data, but not your sign-in.',
+      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you remove the app or delete the account while signed in on this phone. An export of your data stays in the app’s cache until you sign out or the system clears it. Your phone’s own backup may include this data, but not your sign-in.',
       'Texts are read aloud by your phone’s speech service. Depending on its settings, its maker may process them online. The app sees only the photos and files that you pick. It notices whether a call is in progress, so that no audio starts during one, but not who is calling.',
     ],
   },
@@ -57,7 +57,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Your rights',
     paragraphs: [
-      'Under Account, “Export my data” gives you a copy. “Delete my account and data” removes your account, sign-ins, tours and the pictures of your rejected proposals at once; your proposals and other uploads stay, with no link to you. Deleted data stays in the server’s backups for at most 30 days. You can also delete the account without the app, on a page of the museum’s server.',
+      'Under Account, “Export my data” gives you a copy. “Delete my account and data” removes your account, sign-ins, tours and the pictures of your rejected proposals at once; your proposals and other uploads stay, with no link to you. So that your other phones erase their data too, hashes of your sign-in tokens stay for at most 30 days, with no link to you. Deleted data stays in the server’s backups for at most 30 days. You can also delete the account without the app, on a page of the museum’s server.',
       'You have the right to access, correct, erase and transfer your data, to restrict or object to its processing, and to withdraw a consent for the future. Write to the address above. You can also complain to a data protection authority, for example the Hessian Commissioner for Data Protection and Freedom of Information.',
     ],
   },

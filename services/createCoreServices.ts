@@ -4,8 +4,10 @@ import { createPreferencesStore } from '@/store/preferencesStore';
 
 import { createSessionService } from './account/createSessionService';
 import { createApiClient } from './api/client';
+import { createContentCache } from './content/createContentCache';
+import { createWithdrawalService } from './content/createWithdrawalService';
 import { createI18n } from './createI18n';
-import { createQueryCache } from './createQueryCache';
+import { createQueryClient } from './createQueryClient';
 import { createDownloadLibrary } from './downloads/createDownloadLibrary';
 import { createLocationService } from './location/createLocationService';
 
@@ -20,7 +22,7 @@ export function createCoreServices({ adapters, apiBaseUrl }: ServiceOptions) {
   const connectivityStore = createConnectivityStore(adapters.connectivity);
   const { i18n, getLanguage, syncLanguage } = createI18n(preferencesStore, adapters.system);
   const session = createSessionService(adapters);
-
+  const queryClient = createQueryClient(connectivityStore);
   const downloadLibrary = createDownloadLibrary(adapters);
 
   /** Resolves the API's root-relative URLs, to a downloaded file if there is one. */
@@ -41,15 +43,17 @@ export function createCoreServices({ adapters, apiBaseUrl }: ServiceOptions) {
     adapters,
     apiClient,
     connectivityStore,
+    contentCache: createContentCache(adapters.files, queryClient),
     downloadLibrary,
     getLanguage,
     i18n,
     location: createLocationService(adapters.location, i18n),
     preferencesStore,
+    queryClient,
     resolveUrl,
     session,
     syncLanguage,
-    ...createQueryCache(adapters.files, connectivityStore),
+    withdrawals: createWithdrawalService(adapters.keyValue, queryClient),
   };
 }
 

@@ -6,6 +6,7 @@ import { createNavigationService } from './navigation/createNavigationService';
 import { createPlaceDraftService } from './placeEditing/createPlaceDraftService';
 import { createTourAuthoringService } from './tourAuthoring/createTourAuthoringService';
 import { createTourRunService } from './tourRun/createTourRunService';
+import { createTourLibrary } from './tours/createTourLibrary';
 
 /** Each entry point calls this once, at module scope: background tasks run without React. */
 export function createServices(options: ServiceOptions) {
@@ -16,13 +17,16 @@ export function createServices(options: ServiceOptions) {
   const isNavigating = () => navigation.store.getState().navigation?.hasArrived === false;
   const tourRun = createTourRunService(core, narration, isNavigating);
   const downloads = createDownloadService(core);
-  const tourAuthoring = createTourAuthoringService(core, account);
+  const tourLibrary = createTourLibrary(core, { account, downloads, tourRun });
+  const tourAuthoring = createTourAuthoringService(core, account, tourLibrary);
   const placeDrafts = createPlaceDraftService(core, account);
 
   const hydration = Promise.all([
     core.preferencesStore.hydration,
     core.session.store.hydration,
     core.downloadLibrary.hydration,
+    core.withdrawals.store.hydration,
+    tourLibrary.hydration,
     tourRun.progressStore.hydration,
     placeDrafts.store.hydration,
   ]);
@@ -36,6 +40,7 @@ export function createServices(options: ServiceOptions) {
     navigation,
     placeDrafts,
     tourAuthoring,
+    tourLibrary,
     tourRun,
   };
 }

@@ -6,4 +6,5 @@ export const keyValueAdapter: KeyValueAdapter = {
   getItem: (key) => AsyncStorage.getItem(key),
   setItem: (key, value) => AsyncStorage.setItem(key, value),
   removeItem: (key) => AsyncStorage.removeItem(key),
+  listKeys: () => AsyncStorage.getAllKeys(),
 };

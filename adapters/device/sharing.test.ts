@@ -21,3 +21,15 @@ it('shares the bytes as a named file', async () => {
   expect(shareAsync).toHaveBeenCalledWith(expectedFile.uri, { mimeType: 'text/csv' });
   expect(await expectedFile.text()).toBe('a,b');
 });
+
+it('removes the copy of a shared file', async () => {
+  await sharingAdapter.shareFile({
+    name: 'a.csv',
+    mimeType: 'text/csv',
+    bytes: new Uint8Array([97]),
+  });
+
+  await sharingAdapter.removeSharedFile('a.csv');
+
+  expect(new File(Paths.cache, 'a.csv').exists).toBe(false);
+});

@@ -16,4 +16,9 @@ export const sharingAdapter: SharingAdapter = {
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },
+
+  async removeSharedFile(name) {
+    const file = new File(Paths.cache, name);
+    if (file.exists) file.delete();
+  },
 };

@@ -1,6 +1,7 @@
 import type MockAdapter from 'axios-mock-adapter';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { failEveryRequest, settleQueries } from '@/test/connectivity';
 import { flushPromises } from '@/test/createTestServices';
 import { createServicesWithDownload, serveBundle } from '@/test/downloadFixtures';
 import { PAULSKIRCHE, REVOLUTION_TOPIC, TOUR } from '@/test/fixtures';
@@ -9,11 +10,6 @@ import { pressButton, renderApp } from '@/test/renderApp';
 import { getPosition } from '@/test/routeFixtures';
 
 const TOUR_PATH = `/tours/${TOUR.id}`;
-
-function failEveryRequest(api: MockAdapter) {
-  api.resetHandlers();
-  api.onAny().networkError();
-}
 
 function hangEveryRequest(api: MockAdapter) {
   api.resetHandlers();
@@ -107,6 +103,7 @@ describe('connectivity', () => {
     const placePath = `/places/${PAULSKIRCHE.id}`;
     const { adapters } = await renderApp(placePath);
     await screen.findByText(PAULSKIRCHE.body);
+    await settleQueries();
     screen.unmount();
     await renderApp(placePath, { adapters, mockApi: hangEveryRequest });
 

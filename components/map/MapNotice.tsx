@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/context/ServicesContext';
 import { useCity } from '@/hooks/content/useCity';
+import { useLanguageFallbackMessage } from '@/hooks/content/useLanguageFallback';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { useTopics } from '@/hooks/content/useTopics';
 import { useAreTopicsHidden } from '@/hooks/map/useAreTopicsHidden';
@@ -31,6 +32,7 @@ function useContentNotice(): NoticeProps | null {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
+  const fallbackMessage = useLanguageFallbackMessage();
   const places = usePlaces();
   const topics = useTopics();
   const areAllTopicsHidden = useAreTopicsHidden(topics.data?.map(({ id }) => id) ?? []);
@@ -48,6 +50,7 @@ function useContentNotice(): NoticeProps | null {
   }
   if (missingQueries.length > 0)
     return { icon: 'hourglass-outline', message: t('map.loadingPlaces') };
+  if (fallbackMessage) return { icon: 'language-outline', message: fallbackMessage };
   if (isOffline) return { icon: 'cloud-offline-outline', message: t('map.offline') };
   if (places.data?.length === 0) return { message: t('map.noPlaces') };
   if (areAllTopicsHidden) return { message: t('map.allTopicsHidden') };

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { AccountDeletedSheet } from '@/components/account/AccountDeletedSheet';
 import { RunningTourRefresh } from '@/components/tourRun/RunningTourRefresh';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
@@ -20,6 +21,7 @@ export function RootLayout() {
         )}
       />
       <RunningTourRefresh />
+      <AccountDeletedSheet />
       <ToastHost />
     </TopicsProvider>
   );

@@ -15,7 +15,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { useTourProgress } from '@/hooks/tourRun/useTourRun';
+import { useTourProgress, useTourRun } from '@/hooks/tourRun/useTourRun';
 import type { Tour } from '@/types/api';
 import { listVisitedStops, type TourProgress } from '@/utils/tourRun/tourProgress';
 
@@ -60,19 +60,19 @@ export function TourEndScreen() {
   const { tourRun } = useServices();
   // Finishing clears the stored progress, so the screen keeps what it was opened with.
   const [progress] = useState(useTourProgress(id));
+  // The tour may have been withdrawn during the walk.
+  const [walkedTour] = useState(useTourRun()?.tour);
 
   // Finishing only now keeps the run screen intact until this one has replaced it.
   useEffect(() => void tourRun.finish(id), [id, tourRun]);
 
-  return (
-    <TourQueryView tourId={id}>
-      {(tour) => (
-        <RemembranceScope isActive={tour.isSensitive}>
-          <TourEnd tour={tour} progress={progress} />
-        </RemembranceScope>
-      )}
-    </TourQueryView>
+  const renderEnd = (tour: Tour) => (
+    <RemembranceScope isActive={tour.isSensitive}>
+      <TourEnd tour={tour} progress={progress} />
+    </RemembranceScope>
   );
+  if (walkedTour?.id === id) return renderEnd(walkedTour);
+  return <TourQueryView tourId={id}>{renderEnd}</TourQueryView>;
 }
 
 const styles = StyleSheet.create({

@@ -8,16 +8,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CodeField } from '@/components/ui/CodeField';
-import { TOUR_CODE_LENGTH, useTourCodeLookup } from '@/hooks/tourAuthoring/useTourCode';
+import { useServices } from '@/context/ServicesContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { isNotFoundError } from '@/services/api/ApiError';
+import { findTourCode, TOUR_CODE_LENGTH } from '@/utils/tourSharing/tourCode';
 
 /** Opens a tour as soon as its code is complete. */
 export function TourCodeCard() {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [code, setCode] = useState('');
-  const lookup = useMutation({ mutationFn: useTourCodeLookup() });
+  const lookup = useMutation({ mutationFn: useServices().tourLibrary.findTourIdByCode });
   const isNotFound = isNotFoundError(lookup.error);
   const error = isNotFound
     ? t('tours.notFoundTitle')
@@ -43,6 +44,7 @@ export function TourCodeCard() {
         kind="alphanumeric"
         length={TOUR_CODE_LENGTH}
         value={code}
+        findCode={findTourCode}
         error={error}
         onChangeText={(text) => {
           lookup.reset();

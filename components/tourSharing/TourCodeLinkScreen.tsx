@@ -4,14 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useTourCodeLookup } from '@/hooks/tourAuthoring/useTourCode';
+import { useServices } from '@/context/ServicesContext';
+import { normalizeTourCode } from '@/utils/tourSharing/tourCode';
 
 /** The target of a scanned QR code or a shared link. */
 export function TourCodeLinkScreen() {
   const { t } = useTranslation();
   const { code } = useLocalSearchParams<{ code: string }>();
-  const findTourId = useTourCodeLookup();
-  const query = useQuery({ queryKey: ['tour-code', code], queryFn: () => findTourId(code) });
+  const { tourLibrary } = useServices();
+  const query = useQuery({
+    queryKey: ['tour-code', code],
+    queryFn: () => tourLibrary.findTourIdByCode(normalizeTourCode(code)),
+  });
 
   return (
     <QueryView

@@ -10,6 +10,7 @@ import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { useTopic } from '@/hooks/content/useTopics';
 import { useDownload } from '@/hooks/downloads/useDownloads';
+import { useIsDownloadOutdated } from '@/hooks/downloads/useTourDownload';
 import { useTourProgress } from '@/hooks/tourRun/useTourRun';
 import { useTourKindLabel } from '@/hooks/tours/useTourKindLabel';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -24,6 +25,8 @@ function TourOverline({ tour }: { tour: TourSummary }) {
   const kindLabel = useTourKindLabel(tour);
   const progress = useTourProgress(tour.id);
   const download = useDownload(tour.id);
+  const isOutdated = useIsDownloadOutdated(tour);
+  if (isOutdated) return <Overline>{t('downloads.updateAvailable')}</Overline>;
   if (progress) return <Overline>{t('tours.inProgress')}</Overline>;
   if (download) return <Overline color="success">{t('downloads.downloaded')}</Overline>;
   return (

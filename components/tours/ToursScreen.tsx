@@ -9,9 +9,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { StatusView } from '@/components/ui/StatusView';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { useTours } from '@/hooks/content/useTours';
+import { useLocalTourRevalidation, useStartedTours, useTours } from '@/hooks/content/useTours';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLanguage } from '@/hooks/useLanguage';
+import type { TourSummary } from '@/types/api';
 import { getOtherLanguage } from '@/utils/resolveLanguage';
 
 import { TourSection } from './TourSection';
@@ -39,7 +40,10 @@ export function ToursScreen() {
   const otherLanguage = getOtherLanguage(language);
   const query = useTours({ language });
   const otherLanguageQuery = useTours({ language: otherLanguage });
-  const otherLanguageTours = otherLanguageQuery.data ?? [];
+  const startedTours = useStartedTours();
+  const omitStarted = (tours: TourSummary[] = []) =>
+    tours.filter((tour) => !startedTours.some(({ id }) => id === tour.id));
+  useLocalTourRevalidation();
 
   return (
     <TabScreen
@@ -54,17 +58,18 @@ export function ToursScreen() {
         />
       }
     >
+      <TourSection title={t('tours.resume')} tours={startedTours} />
       <TourCodeCard />
       <QueryView query={query} shape="cards">
         {(tours) => (
           <>
             <TourSection
               title={t('tours.fromMuseum')}
-              tours={tours.filter((tour) => tour.curated)}
+              tours={omitStarted(tours).filter((tour) => tour.curated)}
             />
             <TourSection
               title={t('tours.fromEducators')}
-              tours={tours.filter((tour) => !tour.curated)}
+              tours={omitStarted(tours).filter((tour) => !tour.curated)}
             />
             <ShowMoreButton query={query} />
             {tours.length === 0 && otherLanguageQuery.data?.length === 0 && (
@@ -82,7 +87,10 @@ export function ToursScreen() {
         )}
       </QueryView>
       <CreateTourCard />
-      <TourSection title={t(`tours.inLanguage.${otherLanguage}`)} tours={otherLanguageTours} />
+      <TourSection
+        title={t(`tours.inLanguage.${otherLanguage}`)}
+        tours={omitStarted(otherLanguageQuery.data)}
+      />
       <ShowMoreButton query={otherLanguageQuery} />
     </TabScreen>
   );

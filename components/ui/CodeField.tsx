@@ -18,6 +18,8 @@ interface CodeFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEdi
   value: string;
   onChangeText: (code: string) => void;
   onComplete?: (code: string) => void;
+  /** Finds the code in a pasted text that holds more than the code. */
+  findCode?: (text: string) => string | undefined;
   error?: string | null;
   ref?: Ref<TextInput>;
 }
@@ -40,6 +42,7 @@ export function CodeField({
   value,
   onChangeText,
   onComplete,
+  findCode,
   error,
   ...inputProps
 }: CodeFieldProps) {
@@ -54,7 +57,9 @@ export function CodeField({
     // A paste is appended to the hidden text, but a whole code should replace it.
     const isWholeCodeAppended =
       characters.length === value.length + length && characters.startsWith(value);
-    const code = isWholeCodeAppended ? characters.slice(-length) : characters.slice(0, length);
+    const typedCode = isWholeCodeAppended ? characters.slice(-length) : characters.slice(0, length);
+    const pastedText = text.startsWith(value) ? text.slice(value.length) : text;
+    const code = findCode?.(pastedText) ?? typedCode;
     if (code === value) return;
     onChangeText(code);
     if (code.length === length) onComplete?.(code);

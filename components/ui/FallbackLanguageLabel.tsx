@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLanguageFallbackMessage } from '@/hooks/content/useLanguageFallback';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Language } from '@/types/language';
 
@@ -9,6 +10,12 @@ import { IconLabel } from './IconLabel';
 export function FallbackLanguageLabel({ contentLanguage }: { contentLanguage: Language }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const fallbackMessage = useLanguageFallbackMessage();
   if (contentLanguage === language) return null;
-  return <IconLabel icon="language-outline" label={t(`common.onlyIn.${contentLanguage}`)} />;
+  return (
+    <IconLabel
+      icon="language-outline"
+      label={fallbackMessage ?? t(`common.onlyIn.${contentLanguage}`)}
+    />
+  );
 }

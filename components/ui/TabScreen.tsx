@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 
+import { LanguageFallbackNotice } from './LanguageFallbackNotice';
 import { Screen } from './Screen';
 import { ScreenTitle, type ScreenTitleProps } from './ScreenTitle';
 import { ScrollContent } from './ScrollContent';
@@ -18,6 +19,7 @@ export function TabScreen({ isScrollable = true, children, ...titleProps }: TabS
       <Screen>
         <ScrollContent>
           <ScreenTitle {...titleProps} />
+          <LanguageFallbackNotice />
           {children}
         </ScrollContent>
       </Screen>
@@ -27,6 +29,7 @@ export function TabScreen({ isScrollable = true, children, ...titleProps }: TabS
     <Screen>
       <View style={styles.fixedTitle}>
         <ScreenTitle {...titleProps} />
+        <LanguageFallbackNotice />
       </View>
       {children}
     </Screen>
@@ -34,5 +37,5 @@ export function TabScreen({ isScrollable = true, children, ...titleProps }: TabS
 }
 
 const styles = StyleSheet.create({
-  fixedTitle: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
+  fixedTitle: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
 });

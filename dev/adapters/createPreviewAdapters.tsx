@@ -41,6 +41,8 @@ export async function createPreviewAdapters(
       async shareText(message) {
         simulator.setState(({ sharedTexts }) => ({ sharedTexts: [...sharedTexts, message] }));
       },
+      // A browser keeps no copy of a shared file.
+      async removeSharedFile() {},
       async shareFile({ name, mimeType, bytes }) {
         const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
         Object.assign(document.createElement('a'), { href, download: name }).click();

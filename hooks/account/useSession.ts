@@ -28,8 +28,7 @@ export function useSignInAction() {
   return { label: t('auth.signIn'), onPress: () => router.push('/sign-in') };
 }
 
-/** Rereads the user when the screen or the app gains focus, since editors can change the roles. */
-export function useUserRefresh(): void {
+function useUserQuery(isEnabled: boolean): void {
   const { apiClient, session } = useServices();
   const { user, isSignedIn } = useSession();
   useQuery({
@@ -39,7 +38,25 @@ export function useUserRefresh(): void {
       session.updateUser(currentUser);
       return currentUser;
     },
-    enabled: useIsFocused() && isSignedIn,
+    enabled: isEnabled && isSignedIn,
     staleTime: 0,
   });
+}
+
+/** Rereads the user when the screen or the app gains focus, since editors can change the roles. */
+export function useUserRefresh(): void {
+  useUserQuery(useIsFocused());
+}
+
+/**
+ * Rereads the user when the app starts, reconnects or returns, so that the phone learns of a
+ * deletion. Returns whether it has erased an account that the user has not been told about.
+ */
+export function useRemoteDeletion() {
+  const { store } = useServices().account;
+  useUserQuery(true);
+  return {
+    isUnconfirmed: useStore(store, ({ hasUnconfirmedDeletion }) => hasUnconfirmedDeletion),
+    confirm: () => store.setState({ hasUnconfirmedDeletion: false }),
+  };
 }

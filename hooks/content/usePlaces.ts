@@ -1,31 +1,66 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
+import { useServices } from '@/context/ServicesContext';
 import { fetchPlace, fetchPlaceList, type PlaceList } from '@/services/api/content';
-import type { PlaceListItem } from '@/types/api';
-import { findDownloadedPlace } from '@/utils/downloadedContent';
+import { PUBLIC_QUERY_KEY } from '@/services/queryOptions';
+import type { Place, PlaceListItem } from '@/types/api';
+import { LANGUAGES } from '@/types/language';
 import { createPlaceFilter, type PlaceFilter } from '@/utils/filterPlaces';
+import { selectNewestPlace } from '@/utils/offlineContent';
+import { omitWithdrawn } from '@/utils/omitWithdrawn';
 
-import { useDownloads } from '../downloads/useDownloads';
 import { useLanguage } from '../useLanguage';
 import { usePublicQuery } from './usePublicQuery';
-
-const selectPlaces = ({ places }: PlaceList) => places;
+import { useTourCopies } from './useTours';
+import { useWithdrawnIds } from './useWithdrawnIds';
 
 export function usePlaces(options?: { refetchOnMount: boolean }) {
-  return usePublicQuery(['places'], fetchPlaceList, {
-    ...options,
-    select: selectPlaces,
+  const { withdrawals } = useServices();
+  const withdrawnIds = useWithdrawnIds();
+  const select = useCallback(
+    ({ places }: PlaceList) => omitWithdrawn(places, withdrawnIds),
+    [withdrawnIds],
+  );
+  return usePublicQuery(
+    ['places'],
+    async (client, cachedList?: PlaceList) => {
+      const list = await fetchPlaceList(client, cachedList);
+      withdrawals.reinstate(list.places);
+      return list;
+    },
     // The ETag identifies an unchanged list, without a comparison of every place.
-    structuralSharing: false,
-  });
+    { ...options, select, structuralSharing: false },
+  );
 }
 
+/** The newest text of the place, from the server, the cache or a tour on the phone. */
 export function usePlace(placeId: string) {
-  const manifests = useDownloads().map(({ manifest }) => manifest);
+  const { contentCache, tourLibrary, withdrawals } = useServices();
   const language = useLanguage();
-  return usePublicQuery(['place', placeId], (client) => fetchPlace(client, placeId), {
-    initialData: () => findDownloadedPlace(manifests, placeId, language),
-  });
+  const copies = useTourCopies();
+  const withdrawnIds = useWithdrawnIds();
+
+  function removeCopies() {
+    tourLibrary.revalidateToursAtPlace(placeId);
+    const keys = LANGUAGES.map((item) => [...PUBLIC_QUERY_KEY, item, 'place', placeId]);
+    return Promise.allSettled(keys.map(contentCache.removeEntries));
+  }
+
+  const { data, dataUpdatedAt, error, refetch } = usePublicQuery(['place', placeId], (client) =>
+    withdrawals.revalidateItem({
+      id: placeId,
+      notFoundCode: 'place_not_found',
+      fetchItem: () => fetchPlace(client, placeId),
+      onWithdrawn: removeCopies,
+    }),
+  );
+  const place = useMemo((): Place | undefined => {
+    if (withdrawnIds.includes(placeId)) return undefined;
+    const cached = data && { place: data, receivedAtMs: dataUpdatedAt };
+    const newest = selectNewestPlace({ placeId, language, cached, copies });
+    return newest && { ...newest, tours: omitWithdrawn(newest.tours, withdrawnIds) };
+  }, [copies, data, dataUpdatedAt, language, placeId, withdrawnIds]);
+  return { data: place, error, refetch };
 }
 
 const NO_PLACES: PlaceListItem[] = [];

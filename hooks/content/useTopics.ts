@@ -4,7 +4,7 @@ import { TopicsContext } from '@/context/TopicsContext';
 import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { fetchTopics } from '@/services/api/content';
 import type { PlaceListItem, Topic } from '@/types/api';
-import { listDownloadedTopics } from '@/utils/downloadedContent';
+import { listDownloadedTopics } from '@/utils/offlineContent';
 
 import { usePublicQuery } from './usePublicQuery';
 

@@ -1,56 +1,90 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueries, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/context/ServicesContext';
-import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { fetchTourPage, type TourFilter } from '@/services/api/tours';
-import { CURSOR_PAGING, PUBLIC_QUERY_KEY } from '@/services/queryOptions';
-import type { TourSummary } from '@/types/api';
+import { CURSOR_PAGING, getRetryIntervalMs, TOUR_LIST_QUERY_KEY } from '@/services/queryOptions';
+import type { Tour, TourSummary } from '@/types/api';
+import type { TourCopy } from '@/types/tours';
+import { omitWithdrawn } from '@/utils/omitWithdrawn';
 
-import { useDownload } from '../downloads/useDownloads';
-import { useIsOffline } from '../useIsOffline';
-import { usePublicQuery } from './usePublicQuery';
+import { useWithdrawnIds } from './useWithdrawnIds';
+
+/** The tours that are downloaded, started or opened by code, each in its newest revision. */
+export function useTourCopies(): TourCopy[] {
+  return useStore(useServices().tourLibrary.store, ({ copies }) => copies);
+}
+
+export function useLocalTour(tourId: string): Tour | undefined {
+  return useStore(
+    useServices().tourLibrary.store,
+    ({ copies }) => copies.find(({ tour }) => tour.id === tourId)?.tour,
+  );
+}
+
+function useStartedTourIds(): string[] {
+  return useStore(
+    useServices().tourRun.progressStore,
+    useShallow(({ progressByTourId }) => Object.keys(progressByTourId)),
+  );
+}
+
+export function useStartedTours(): Tour[] {
+  const startedIds = useStartedTourIds();
+  return useTourCopies().flatMap(({ tour }) => (startedIds.includes(tour.id) ? [tour] : []));
+}
+
+/** Asks the server about the tours on the phone, and about started ones that may have returned. */
+export function useLocalTourRevalidation(): void {
+  const { tourLibrary } = useServices();
+  const tourIds = new Set([...useStartedTourIds(), ...useTourCopies().map(({ tour }) => tour.id)]);
+  useQueries({ queries: [...tourIds].map(tourLibrary.getQueryOptions), combine: () => null });
+}
 
 function matchesFilter(tour: TourSummary, { language, topicId }: TourFilter): boolean {
   return (!language || tour.language === language) && (!topicId || tour.topicId === topicId);
 }
 
 /**
- * `data` holds the tours of all pages loaded so far, curated tours first. Downloaded tours that
+ * `data` holds the tours of all pages loaded so far, curated tours first. The phone's tours that
  * those pages lack follow them, so that they are listed without a connection.
  */
 export function useTours(filter: TourFilter) {
-  const { apiClient, publicQueryPersister } = useServices();
-  const downloads = useDownloads();
+  const { apiClient, contentCache, withdrawals } = useServices();
+  const localTours = useTourCopies().map(({ tour }) => tour);
+  const withdrawnIds = useWithdrawnIds();
   const query = useInfiniteQuery({
-    queryKey: [...PUBLIC_QUERY_KEY, 'tours', filter],
-    queryFn: ({ pageParam }) => fetchTourPage(apiClient, { ...filter, cursor: pageParam }),
+    queryKey: [...TOUR_LIST_QUERY_KEY, filter],
+    queryFn: ({ queryKey, pageParam }) =>
+      contentCache.fetchWithCache(queryKey, async () => {
+        const page = await fetchTourPage(apiClient, { ...filter, cursor: pageParam });
+        withdrawals.reinstate(page.items);
+        return page;
+      }),
     ...CURSOR_PAGING,
+    refetchInterval: getRetryIntervalMs,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    // The persister's type omits the paging context, which an infinite query's queryFn requires.
-    persister: (queryFn, context, cachedQuery) =>
-      publicQueryPersister(
-        () => queryFn({ ...context, pageParam: undefined, direction: 'forward' }),
-        context,
-        cachedQuery,
-      ),
   });
 
-  const unlistedTours = downloads
-    .map(({ manifest }) => manifest.tour)
-    .filter((tour) => matchesFilter(tour, filter) && !query.data?.some(({ id }) => id === tour.id));
-  if (unlistedTours.length === 0) return query;
-  return { ...query, data: [...(query.data ?? []), ...unlistedTours] };
+  const listedTours = (query.data ?? []).map(
+    (item) =>
+      localTours.find(({ id, revision }) => id === item.id && revision > item.revision) ?? item,
+  );
+  const unlistedTours = localTours.filter((tour) => !listedTours.some(({ id }) => id === tour.id));
+  const tours = omitWithdrawn([...listedTours, ...unlistedTours], withdrawnIds).filter((tour) =>
+    matchesFilter(tour, filter),
+  );
+  return { ...query, data: query.data || tours.length > 0 ? tours : undefined };
 }
 
 export function useTour(tourId: string) {
-  const { downloads } = useServices();
-  const downloadedTour = useDownload(tourId)?.manifest.tour;
-  const isOffline = useIsOffline();
-  return usePublicQuery(['tour', tourId], () => downloads.revalidateTour(tourId), {
-    initialData: downloadedTour,
-    // A newer revision may refer to media that is not on the phone.
-    select: (tour) => (isOffline && downloadedTour) || tour,
+  const localTour = useLocalTour(tourId);
+  const isWithdrawn = useWithdrawnIds().includes(tourId);
+  const { data, error, refetch } = useQuery({
+    ...useServices().tourLibrary.getQueryOptions(tourId),
     // Always revalidated on opening: a teacher may have edited or deleted the tour a moment ago.
     staleTime: 0,
   });
+  return { data: isWithdrawn ? undefined : (localTour ?? data), error, refetch };
 }

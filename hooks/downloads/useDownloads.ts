@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Download } from '@/store/downloadStore';
 
+import { useWithdrawnIds } from '../content/useWithdrawnIds';
 import { useFormatters } from '../useFormatters';
 
 /** The newest download comes first. */
 export function useDownloads(): Download[] {
-  return useStore(useServices().downloads.store, (state) => state.downloads);
+  const withdrawnIds = useWithdrawnIds();
+  return useStore(
+    useServices().downloads.store,
+    useShallow(({ downloads }) => downloads.filter(({ tourId }) => !withdrawnIds.includes(tourId))),
+  );
 }
 
 export function useDownload(tourId: string): Download | undefined {

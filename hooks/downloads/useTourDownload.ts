@@ -4,8 +4,9 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { DownloadError } from '@/services/downloads/bundleFiles';
-import type { Tour } from '@/types/api';
+import type { Tour, TourSummary } from '@/types/api';
 
+import { useLocalTour } from '../content/useTours';
 import { useDownload } from './useDownloads';
 
 const ERROR_TOAST_DURATION_MS = 8000;
@@ -17,11 +18,23 @@ function selectErrorKey(error: unknown, isOffline: boolean) {
   return isOffline ? 'errors.offline' : 'downloads.failed';
 }
 
+/** True when the phone has seen newer content than the tour's download holds. */
+export function useIsDownloadOutdated({ id, revision }: TourSummary): boolean {
+  const downloadedTour = useDownload(id)?.manifest.tour;
+  const latestTour = useLocalTour(id);
+  if (!downloadedTour) return false;
+  return (
+    revision > downloadedTour.revision ||
+    latestTour?.contentRevision !== downloadedTour.contentRevision
+  );
+}
+
 /** `tour` is the latest known revision. Results are toasts, as a download outlives its screen. */
 export function useTourDownload(tour: Tour) {
   const { t } = useTranslation();
   const { connectivityStore, downloads } = useServices();
   const download = useDownload(tour.id);
+  const isOutdated = useIsDownloadOutdated(tour);
   const percent = useStore(downloads.transferStore, ({ progressByTourId }) => {
     const progress = progressByTourId[tour.id];
     return progress === undefined ? null : Math.round(progress * 100);
@@ -38,9 +51,7 @@ export function useTourDownload(tour: Tour) {
 
   return {
     isDownloaded: download !== undefined,
-    isOutdated:
-      download !== undefined && download.manifest.tour.contentRevision !== tour.contentRevision,
-    /** Null unless a download is running. */
+    isOutdated,
     percent,
     start: () => void startDownload(),
     cancel: () => downloads.cancel(tour.id),

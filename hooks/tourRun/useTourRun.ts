@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
-import { isNotFoundError } from '@/services/api/ApiError';
 import type { Tour, TourStop } from '@/types/api';
 import { calculateDistanceM } from '@/utils/geometry';
 import { isAtStop } from '@/utils/tourRun/arrivalPolicy';
@@ -72,13 +71,11 @@ export function useRunningTourPoll(): void {
   }, [tourRun]);
 }
 
-/** Passes the owner's edits to the running tour `tourId`, and stops it once it is withdrawn. */
+/** Passes the owner's edits to the running tour `tourId`. A withdrawn tour keeps running. */
 export function useRunningTourRefresh(tourId: string): void {
   const { tourRun } = useServices();
-  const { data: latestTour, error } = useTour(tourId);
-  const isWithdrawn = isNotFoundError(error);
+  const latestTour = useTour(tourId).data;
   useEffect(() => {
-    if (isWithdrawn) void tourRun.stop();
-    else if (latestTour) tourRun.updateTour(latestTour);
-  }, [isWithdrawn, latestTour, tourRun]);
+    if (latestTour) tourRun.updateTour(latestTour);
+  }, [latestTour, tourRun]);
 }

@@ -29,6 +29,10 @@ export const common: typeof english = {
   crashDetail: 'Technisches Detail: {{detail}}',
   linkFailed: 'Der Link konnte nicht geöffnet werden.',
   onlyIn: { de: 'Volltext nur auf Deutsch', en: 'Volltext nur auf Englisch' },
+  savedIn: {
+    de: 'Gespeicherte Inhalte auf Deutsch. Englisch wird geladen, sobald Sie verbunden sind.',
+    en: 'Gespeicherte Inhalte auf Englisch. Deutsch wird geladen, sobald Sie verbunden sind.',
+  },
   languageNames: { de: 'Deutsch', en: 'English' },
   tabs: { map: 'Karte', nearby: 'Umgebung', topics: 'Themen', tours: 'Touren', account: 'Konto' },
 };

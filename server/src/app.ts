@@ -9,7 +9,7 @@ import { ApiError } from './http/errors.js';
 import { createRequestLog } from './http/requestLog.js';
 import { LIMITS } from './limits.js';
 import { operations } from './operations.js';
-import { findUserByToken } from './users/sessions.js';
+import { authenticateToken } from './users/sessions.js';
 
 const convertToExpressPath = (openApiPath: string) => openApiPath.replace(/\{(\w+)\}/g, ':$1');
 
@@ -19,7 +19,7 @@ export function createApp(dependencies: AppDependencies): Express {
     ...dependencies,
     contentCache: createContentCache(pool),
     manifestCache: createManifestCache(dependencies),
-    findCaller: (token) => findUserByToken(pool, token),
+    findCaller: (token) => authenticateToken(pool, token),
   };
   const parseJsonBody = express.json({ limit: LIMITS.jsonBodyMaxBytes });
 

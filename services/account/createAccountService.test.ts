@@ -94,6 +94,15 @@ describe('deleting the account', () => {
     expect(onDeleted.mock.calls).toEqual([[USER.id]]);
   });
 
+  it('removes the export from the device', async () => {
+    const { account, adapters, api } = await createEnvironment();
+    api.onDelete('/me').reply(202);
+
+    await account.deleteAccount();
+
+    expect(adapters.sharing.removeSharedFile).toHaveBeenCalledWith('stadtspur-account.json');
+  });
+
   it('removes nothing when the request fails', async () => {
     const { account, api, session, onDeleted } = await createEnvironment();
     api.onDelete('/me').networkError();

@@ -10,6 +10,7 @@ export function createSessionService({ keyValue, token: keychain }: Adapters) {
   const store = createSessionStore(keyValue);
   // Shared by concurrent requests, and replaced whenever the session changes.
   let tokenRead: Promise<string | null> | null = null;
+  let handleDeletedAccount: () => Promise<void> = expireSession;
 
   /** The ID of the account on whose behalf requests are sent now. */
   function getActiveUserId(): string | null {
@@ -57,8 +58,14 @@ export function createSessionService({ keyValue, token: keychain }: Adapters) {
     },
 
     /** A late 401 for an earlier token must not end the current session. */
-    async handleUnauthorized(refusedToken: string): Promise<void> {
-      if (refusedToken === (await getToken())) await expireSession();
+    async handleUnauthorized(refusedToken: string, isAccountDeleted = false): Promise<void> {
+      if (refusedToken !== (await getToken())) return;
+      await (isAccountDeleted ? handleDeletedAccount() : expireSession());
+    },
+
+    /** `handler` runs in place of the expiry when a 401 says that the account was deleted. */
+    setDeletedAccountHandler(handler: () => Promise<void>): void {
+      handleDeletedAccount = handler;
     },
 
     async start(token: string, user: User): Promise<void> {

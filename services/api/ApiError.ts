@@ -19,6 +19,10 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+export function isAccountDeletedError(error: unknown): boolean {
+  return hasErrorCode(error, 'unauthenticated') && error.details?.isAccountDeleted === true;
+}
+
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }

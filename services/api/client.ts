@@ -3,7 +3,7 @@ import { create, isCancel, type AxiosError, type AxiosInstance } from 'axios';
 import { REQUEST_TIMEOUT_MS } from '@/config/api';
 import type { Language } from '@/types/language';
 
-import { ApiError, type ApiErrorCode } from './ApiError';
+import { ApiError, isAccountDeletedError, type ApiErrorCode } from './ApiError';
 
 export type ApiClient = AxiosInstance;
 
@@ -13,7 +13,7 @@ interface ApiClientOptions {
   getToken(): Promise<string | null>;
   isOffline(): boolean;
   /** Called when the server refuses `token`. */
-  onUnauthorized(token: string): void;
+  onUnauthorized(token: string, isAccountDeleted: boolean): void;
 }
 
 interface ErrorBody {
@@ -65,7 +65,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const authorization = error.config?.headers.Authorization;
     const apiError = toApiError(error, options.isOffline());
     if (apiError.status === 401 && typeof authorization === 'string') {
-      options.onUnauthorized(authorization.slice(BEARER_PREFIX.length));
+      options.onUnauthorized(
+        authorization.slice(BEARER_PREFIX.length),
+        isAccountDeletedError(apiError),
+      );
     }
     throw isCancel(error) ? error : apiError;
   });

@@ -210,11 +210,13 @@ describe('a complete download', () => {
   it.each([
     ['the server fails', 500, createErrorBody('internal_error')],
     ['a Wi-Fi login page answers 404', 404, undefined],
+    ['a gateway answers 404 with a code of its own', 404, { code: 'NoSuchKey' }],
+    ['the API does not know the path', 404, createErrorBody('not_found')],
   ])('stays when %s', async (_situation, status, body) => {
     const { api, services } = await createServicesWithDownload();
     api.onGet(`/tours/${TOUR.id}`).reply(status, body);
 
-    await expect(services.downloads.revalidateTour(TOUR.id)).rejects.toThrow();
+    await expect(services.tourLibrary.revalidateTour(TOUR.id)).rejects.toThrow();
     expect(listDownloads(services)).toHaveLength(1);
   });
 });

@@ -2,8 +2,6 @@ import { createTransferStore, type Download } from '@/store/downloadStore';
 import type { Tour } from '@/types/api';
 import { ignoreError } from '@/utils/ignoreError';
 
-import { isNotFoundError } from '../api/ApiError';
-import { fetchTour } from '../api/tours';
 import type { CoreServices } from '../createCoreServices';
 import { DownloadError, DOWNLOADS_DIRECTORY, readBundle } from './bundleFiles';
 
@@ -86,15 +84,5 @@ export function createDownloadService(core: CoreServices) {
     return library.replaceDownload(tourId, null);
   }
 
-  /** Fetches the tour, and removes its download when the server says that it no longer exists. */
-  async function revalidateTour(tourId: string): Promise<Tour> {
-    try {
-      return await fetchTour(core.apiClient, tourId);
-    } catch (error) {
-      if (isNotFoundError(error)) await remove(tourId);
-      throw error;
-    }
-  }
-
-  return { store: library.store, transferStore, cancel, download, remove, revalidateTour };
+  return { store: library.store, transferStore, cancel, download, remove };
 }

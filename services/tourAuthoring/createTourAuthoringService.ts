@@ -4,6 +4,7 @@ import { ignoreError } from '@/utils/ignoreError';
 import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
 
 import type { AccountService } from '../account/createAccountService';
+import type { TourLibrary } from '../tours/createTourLibrary';
 import { createRecordingUploader } from './createRecordingUploader';
 import { createTourWorkspace, type TourWorkspace } from './createTourWorkspace';
 
@@ -18,7 +19,11 @@ function hasQueuedDraft({ drafts, tours }: TourWorkspaceState): boolean {
 }
 
 /** Keeps a workspace per account, and uploads the signed-in account's drafts when it can. */
-export function createTourAuthoringService(core: CoreServices, account: AccountService) {
+export function createTourAuthoringService(
+  core: CoreServices,
+  account: AccountService,
+  tourLibrary: TourLibrary,
+) {
   const workspaces = new Map<string, TourWorkspace>();
   let isSyncScheduled: boolean | null = null;
 
@@ -60,7 +65,10 @@ export function createTourAuthoringService(core: CoreServices, account: AccountS
 
   core.session.store.subscribe(startUpload);
   core.connectivityStore.subscribe(({ isOffline }) => isOffline || startUpload());
-  account.onAccountDeleted((userId) => getWorkspace(userId).clearStore());
+  account.onAccountDeleted(async (userId) => {
+    const tourIds = await getWorkspace(userId).clearStore();
+    await Promise.all(tourIds.map(tourLibrary.eraseTour));
+  });
   account.onAccountDeleted(recordings.erase);
 
   return { getWorkspace, recordings, startUpload, uploadDrafts };

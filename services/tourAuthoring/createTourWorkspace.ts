@@ -1,3 +1,5 @@
+import PQueue from 'p-queue';
+
 import { ApiError, hasErrorCode, isNotFoundError } from '@/services/api/ApiError';
 import {
   deleteTour,
@@ -12,7 +14,6 @@ import { PUBLIC_QUERY_KEY } from '@/services/queryOptions';
 import { createTourWorkspaceStore } from '@/store/tourWorkspaceStore';
 import type { Media } from '@/types/api';
 import type { AuthoredTour, TourScope } from '@/types/tourAuthoring';
-import { createTaskQueue } from '@/utils/createTaskQueue';
 import {
   createDraftOfTour,
   getTourScope,
@@ -32,8 +33,8 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
   const store = createTourWorkspaceStore();
   const storage = createWorkspaceStorage(core.adapters, userId, store);
   // One request at a time, so that an older response never replaces a newer one.
-  const enqueue = createTaskQueue();
-  void enqueue(() => storage.hydration);
+  const queue = new PQueue({ concurrency: 1 });
+  void queue.add(() => storage.hydration);
 
   function getClient() {
     core.session.assertActiveUser(userId);
@@ -64,7 +65,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
       const isUnsaved = hasLocalChanges(draft) || draft.base.revision === 0;
       return { ...draft, submittedContent: isUnsaved ? draft.content : null, saveError: null };
     });
-    await enqueue(() => uploadDraft(tourId));
+    await queue.add(() => uploadDraft(tourId));
     const draft = store.findDraft(tourId);
     if (draft?.saveError) throw toApiError(draft.saveError);
     if (draft && hasConflict(draft, store.findTour(tourId))) {
@@ -89,7 +90,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
     const hasChanges = draft !== undefined && hasLocalChanges(draft);
     await submitDraft(reference.id);
     const savedTour = hasChanges && store.findTour(reference.id);
-    return savedTour || enqueue(() => refreshTour(reference));
+    return savedTour || queue.add(() => refreshTour(reference));
   }
 
   /** Sets `shownTour` against the server's newer content, even if this device has not edited it. */
@@ -111,7 +112,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
     // A change of listing must not release the unsaved edits of a published tour.
     const isDraft = shownTour?.status !== 'published';
     if (isDraft) await submitDraft(reference.id);
-    await enqueue(async () => {
+    await queue.add(async () => {
       const savedRevision = isDraft ? store.findDraft(reference.id)?.base.revision : undefined;
       const revision = savedRevision ?? shownTour?.revision ?? 0;
       try {
@@ -130,7 +131,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
   async function uploadDrafts(): Promise<void> {
     await storage.hydration;
     const results = await Promise.allSettled(
-      store.getState().drafts.map(({ id }) => enqueue(() => uploadDraft(id))),
+      store.getState().drafts.map(({ id }) => queue.add(() => uploadDraft(id))),
     );
     const failure = results.find((result) => result.status === 'rejected');
     store.setState({ hasUploadError: failure !== undefined });
@@ -147,7 +148,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
     uploadDrafts,
 
     refreshTours: (scope: TourScope) =>
-      enqueue(async () => {
+      queue.add(async () => {
         const tours = await fetchAuthoredTours(getClient(), scope);
         const otherTours = store.getState().tours.filter((tour) => getTourScope(tour) !== scope);
         store.setTours([...tours, ...otherTours]);
@@ -166,11 +167,11 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
     },
 
     unpublishTour: (tour: TourReference) =>
-      enqueue(async () => replaceTour(tour.id, await unpublishTour(getClient(), tour))),
+      queue.add(async () => replaceTour(tour.id, await unpublishTour(getClient(), tour))),
 
     /** Needs a connection unless the server cannot have the tour. */
     deleteTour: (tour: TourReference) =>
-      enqueue(async () => {
+      queue.add(async () => {
         const draft = store.findDraft(tour.id);
         const isLocalOnly =
           draft?.base.revision === 0 && !draft.pendingSave && !store.findTour(tour.id);
@@ -183,7 +184,7 @@ export function createTourWorkspace(core: CoreServices, userId: string) {
         replaceTour(tour.id, null);
       }),
 
-    clearStore: () => enqueue(storage.erase),
+    clearStore: () => queue.add(storage.erase),
   };
 }
 

@@ -48,8 +48,15 @@ export function createWorkspaceStorage(
   let storedDrafts: TourDraft[] = [];
   let storedTours: AuthoredTour[] = [];
 
+  async function listDraftIdsFromKeys(): Promise<string[]> {
+    const prefix = getDraftEntry('').key;
+    const keys = await keyValue.listKeys();
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
   async function loadDrafts(): Promise<void> {
-    storedIds = (await loadValue(indexEntry)).value ?? [];
+    const index = await loadValue(indexEntry);
+    storedIds = index.isDamaged ? await listDraftIdsFromKeys() : (index.value ?? []);
     isIndexLoaded = true;
     // In sequence, because the drafts share one quarantine.
     for (const tourId of storedIds) {
@@ -123,14 +130,20 @@ export function createWorkspaceStorage(
   /** Resolves once every change so far has been written, or has failed. */
   const flush = () => queue.add(async () => {});
 
-  /** Empties the store, and removes the account's entries, also the unreadable ones. */
-  async function erase(): Promise<void> {
+  /** Empties the store, and removes the account's entries, also the unreadable ones. Returns its own tours' IDs. */
+  async function erase(): Promise<string[]> {
+    const tourIds = store.getState().tours.flatMap(({ id, curated }) => (curated ? [] : [id]));
     unreadIds.clear();
     store.setState({ tours: [], drafts: [] });
     await flush();
+    await keyValue.removeItem(indexEntry.key);
+    for (const tourId of await listDraftIdsFromKeys()) {
+      await keyValue.removeItem(getDraftEntry(tourId).key);
+    }
     for (const { storage, key } of [indexEntry, toursEntry]) {
       await eraseFromQuarantine(storage, key);
     }
+    return tourIds;
   }
 
   return { hydration: hydrateStore(), erase, flush };

@@ -85,6 +85,15 @@ describe('with two stored drafts', () => {
     expect(app.workspace.store.getState().drafts.map(({ id }) => id)).toEqual([ideaId]);
   });
 
+  test('a damaged index hides no draft', async () => {
+    const { restart, values } = await createEnvironment();
+    values.set(INDEX_KEY, '{"vers');
+
+    const app = await restart();
+
+    expect(app.workspace.store.getState().drafts).toHaveLength(2);
+  });
+
   test('a damaged draft does not block a new one', async () => {
     const { restart, values } = await createEnvironment();
     values.set(DRAFT_KEY, '{"vers');

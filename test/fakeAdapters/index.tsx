@@ -1,6 +1,6 @@
-import Slider from '@react-native-community/slider';
 import { randomUUID } from 'node:crypto';
 
+import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 
 import type { Adapters, PickedFile, PickedImage, VideoViewProps } from '@/adapters/types';
@@ -32,7 +32,11 @@ export function createFakeAdapters() {
       pickImages: jest.fn(async (): Promise<PickedImage[]> => []),
       pickDocument: jest.fn(async (): Promise<PickedFile | null> => null),
     },
-    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      removeSharedFile: jest.fn(async () => {}),
+    },
     system: {
       createUuid: () => randomUUID(),
       getLanguageCodes: jest.fn(() => ['en']),

@@ -7,6 +7,7 @@ export function createFakeKeyValueAdapter() {
     getItem: async (key: string) => values.get(key) ?? null,
     setItem: async (key: string, value: string) => void values.set(key, value),
     removeItem: async (key: string) => void values.delete(key),
+    listKeys: async () => [...values.keys()],
   } satisfies KeyValueAdapter & Record<string, unknown>;
 }
 

@@ -38,7 +38,7 @@ async function deleteAccountRows(
   const tourIds = tours.map(({ id }) => id);
   await anonymizeChangeSubjects(transaction, [user.id, ...tourIds]);
   await deleteRateLimits(transaction, [user.id, email]);
-  // Foreign keys delete the sessions, and clear the author of proposals, uploads and changes.
+  // Foreign keys unlink the sessions, and clear the author of proposals, uploads and changes.
   await executeStatement(transaction, 'DELETE FROM users WHERE id = $1', [user.id]);
   return tourIds;
 }

@@ -55,6 +55,7 @@ export const errorDetailsSchema = z
     currentRevision: z.int(),
     placeIds: z.array(z.uuid()),
     retryAfterSec: z.int(),
+    isAccountDeleted: z.boolean().describe("True when the token's account has been deleted."),
   })
   .partial();
 

@@ -1,4 +1,6 @@
 import { ApiError } from '../http/errors.js';
 
 export const createDeletedAccountError = () =>
-  new ApiError('unauthenticated', 'The account was deleted during the request');
+  new ApiError('unauthenticated', "The bearer token's account has been deleted", {
+    isAccountDeleted: true,
+  });

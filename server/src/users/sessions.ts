@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 
 import { executeStatement, queryOptionalRow, type Queryable } from '../database/queries.js';
+import { createDeletedAccountError } from './errors.js';
 import { USER_COLUMNS } from './queries.js';
 import type { User } from './schemas.js';
 
@@ -28,6 +29,19 @@ export function findUserByToken(database: Queryable, token: string): Promise<Use
      WHERE sessions.token_hash = $1 AND sessions.expires_at > now()`,
     [hashToken(token)],
   );
+}
+
+/** Null for an unknown or expired token. Rejects when the token's account has been deleted. */
+export async function authenticateToken(database: Queryable, token: string): Promise<User | null> {
+  const user = await findUserByToken(database, token);
+  if (user) return user;
+  const unlinkedSession = await queryOptionalRow(
+    database,
+    'SELECT FROM sessions WHERE token_hash = $1 AND user_id IS NULL AND expires_at > now()',
+    [hashToken(token)],
+  );
+  if (unlinkedSession) throw createDeletedAccountError();
+  return null;
 }
 
 export async function deleteSession(database: Queryable, token: string): Promise<void> {

@@ -47,6 +47,29 @@ test('ends every session and the pending sign-in code', async () => {
   await verifyCode(server, user.email, pendingCode).expect(400);
 });
 
+test("tells another device's session that the account was deleted", async () => {
+  const { api, user } = await server.signIn();
+  const secondDevice = await server.signIn('educator', user.email);
+  await api.delete('/me').expect(202);
+
+  const { body } = await secondDevice.api.get('/me').expect(401);
+
+  expect(body).toMatchObject({ code: 'unauthenticated', details: { isAccountDeleted: true } });
+});
+
+test("forgets a deleted account's token when it would have expired", async () => {
+  const { api } = await server.signIn();
+  await api.delete('/me').expect(202);
+  await executeStatement(
+    server.pool,
+    'UPDATE sessions SET expires_at = now() WHERE user_id IS NULL',
+  );
+
+  const { body } = await api.get('/me').expect(401);
+
+  expect(body.details?.isAccountDeleted).toBeUndefined();
+});
+
 test('removes the tours with their bundles, and keeps only their codes and IDs reserved', async () => {
   const { api, tour } = await createActiveAccount(server);
   const bundlesDirectory = path.join(server.context.config.storageDirectory, 'bundles');

@@ -23,7 +23,11 @@ const FIXTURE_DIRECTORY = fileURLToPath(new URL('../fixtures/release-1.0.0', imp
 const SESSION_TOKEN = 'lo5GtneNbzkPS2OlVMyW-Ypl81nobJOzx-A9lA-aiF8';
 
 const responsesText = await readFile(path.join(FIXTURE_DIRECTORY, 'responses.json'), 'utf8');
-const RESPONSES: Record<string, object> = JSON.parse(responsesText);
+/** The server may calculate a stored tour's route again. */
+const ROUTE_FIELDS = ['distanceM', 'legDistanceM', 'routePoint', 'polylineIndex'];
+const RESPONSES: Record<string, object> = JSON.parse(responsesText, (field, value) =>
+  ROUTE_FIELDS.includes(field) ? undefined : value,
+);
 const FILE_URLS = [...new Set(responsesText.match(/\/(media|historical-maps)\/[^"{]+\.\w+/g))];
 const TOUR_PATHS = Object.keys(RESPONSES).filter((urlPath) => urlPath.startsWith('/tours/'));
 

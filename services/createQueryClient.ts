@@ -1,0 +1,25 @@
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+
+import type { ConnectivityStore } from '@/store/connectivityStore';
+
+const STALE_TIME_MS = 60_000;
+
+export function createQueryClient(connectivityStore: ConnectivityStore): QueryClient {
+  const syncOnlineState = () => onlineManager.setOnline(!connectivityStore.getState().isOffline);
+  // Also at once: after a start without a connection, connecting would otherwise be no change.
+  syncOnlineState();
+  connectivityStore.subscribe(syncOnlineState);
+
+  return new QueryClient({
+    defaultOptions: {
+      // Requests fail instead of pausing while offline, so that each screen can say why.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: STALE_TIME_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
