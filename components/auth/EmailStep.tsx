@@ -31,7 +31,8 @@ export function EmailStep({ initialEmail, onContinue }: EmailStepProps) {
     codeRequest.mutate(email.trim(), {
       onSuccess: () => onContinue(email.trim()),
       onError(error) {
-        if (isAddressRefused(error)) setError('email', { message: t('auth.email.invalid') });
+        if (isAddressRefused(error))
+          setError('email', { message: t('auth.errors.addressRefused') });
       },
     });
   });

@@ -187,6 +187,21 @@ describe("an editor's form", () => {
     expect(getLastInput(api).media).toMatchObject([{ id: 'video-1', caption: { en: 'A walk' } }]);
   });
 
+  test('offers QuickTime clips, and names the codec of one that is refused', async () => {
+    const { adapters, api } = await renderEditorForm();
+    const video = createPickedFile('walk.mov', { mimeType: 'video/quicktime' });
+    adapters.pickers.pickDocument.mockResolvedValue(video);
+    api
+      .onPost('/media')
+      .reply(415, { code: 'unsupported_media_type', details: { codec: 'ProRes' } });
+    await pressButton(/^Add a video/);
+
+    await pressButton('Save');
+
+    expect(adapters.pickers.pickDocument).toHaveBeenCalledWith(['video/mp4', 'video/quicktime']);
+    expect(await screen.findByText(/This file uses ProRes/)).toBeOnTheScreen();
+  });
+
   test("after a conflict, combines the changes with the other editor's", async () => {
     const { api } = await renderEditorForm();
     await typeText('Title (English)', 'St Paul’s');

@@ -78,7 +78,11 @@ export function StopAudioField(props: StopAudioFieldProps) {
   const getErrorMessage = useErrorMessage();
   const upload = useAudioUpload(tourId, stopId, maxBytes);
   const megabytes = maxBytes / BYTES_PER_MB;
-  const error = hasErrorCode(upload.error, 'payload_too_large', 'unsupported_media_type')
+  // The general message names a refused codec.
+  const isWrongTypeOrSize =
+    hasErrorCode(upload.error, 'payload_too_large', 'unsupported_media_type') &&
+    !upload.error.details?.codec;
+  const error = isWrongTypeOrSize
     ? t('tourAuthoring.audio.refused', { megabytes })
     : getErrorMessage(upload.error);
 

@@ -31,7 +31,8 @@ async function startUploadAndCloseSheet() {
   await pressButton('Done');
   return {
     adapters,
-    refuseUpload: () => answerUpload(415, createErrorBody('unsupported_media_type')),
+    refuseUpload: (details?: object) =>
+      answerUpload(415, createErrorBody('unsupported_media_type', details)),
   };
 }
 
@@ -48,6 +49,15 @@ test('an upload that fails after its sheet has closed marks the stop, which says
   await pressButton(/The audio could not be uploaded/);
 
   expect(screen.getByText(/Choose an MP3 or M4A file/)).toBeOnTheScreen();
+});
+
+test('a recording that is refused for its codec names the codec', async () => {
+  const { refuseUpload } = await startUploadAndCloseSheet();
+  await refuseUpload({ codec: 'Apple Lossless' });
+
+  await pressButton(/The audio could not be uploaded/);
+
+  expect(screen.getByText(/This file uses Apple Lossless/)).toBeOnTheScreen();
 });
 
 test('a failed upload can be dismissed', async () => {

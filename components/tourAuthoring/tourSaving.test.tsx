@@ -77,6 +77,20 @@ describe('publishing', () => {
     expect(getServerTour()?.status).toBe('draft');
   });
 
+  test('says what to do when the account has too many listed tours', async () => {
+    const { api } = await renderEditor();
+    await pressButton(/^Publish$/);
+    fireEvent.press(screen.getByRole('radio', { name: /Listed for everyone/ }));
+    api.resetHandlers();
+    api
+      .onPost(/\/publish$/)
+      .reply(422, { code: 'listed_tour_limit_reached', details: { limit: 10 } });
+
+    await pressButton('Publish now');
+
+    expect(await screen.findByText(/An account can list 10 tours/)).toBeOnTheScreen();
+  });
+
   test('cannot be cancelled once it is sent', async () => {
     const { api } = await renderEditor();
     api.resetHandlers();

@@ -12,7 +12,6 @@ export function useSignInErrorMessage(): (error: unknown) => string {
       return t('auth.errors.rateLimited', { count: Math.ceil(retryAfterSec / 60) });
     }
     if (hasErrorCode(error, 'mail_unavailable')) return t('auth.errors.mailUnavailable');
-    if (hasErrorCode(error, 'validation_failed')) return t('auth.errors.addressRefused');
     if (hasErrorCode(error, 'invalid_sign_in_code')) return t('auth.code.wrong');
     if (hasErrorCode(error, 'sign_in_code_expired')) return t('auth.code.expired');
     return getErrorMessage(error);

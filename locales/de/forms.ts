@@ -32,7 +32,7 @@ export const forms: typeof english = {
   media: {
     add: {
       image: 'Bild hinzufügen',
-      video: 'Film hinzufügen (MP4)',
+      video: 'Film hinzufügen (MP4, MOV)',
       audio: 'Audio hinzufügen (MP3, M4A)',
     },
     numbered: { image: '{{number}}. Bild', video: '{{number}}. Film', audio: '{{number}}. Audio' },

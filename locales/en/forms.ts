@@ -28,7 +28,7 @@ export const forms = {
     no: 'No',
   },
   media: {
-    add: { image: 'Add a picture', video: 'Add a video (MP4)', audio: 'Add audio (MP3, M4A)' },
+    add: { image: 'Add a picture', video: 'Add a video (MP4, MOV)', audio: 'Add audio (MP3, M4A)' },
     numbered: {
       image: '{{number}}. Picture',
       video: '{{number}}. Video',

@@ -28,6 +28,12 @@ interface MediaFormat {
   durationSec: number | null;
 }
 
+async function assertWithinSizeLimit(filePath: string, kind: MediaKind): Promise<void> {
+  const limit = MAX_BYTES_BY_KIND[kind];
+  if ((await stat(filePath)).size <= limit) return;
+  throw new ApiError('payload_too_large', `The ${kind} exceeds ${limit} bytes`, { limit });
+}
+
 async function detectFormat(
   filePath: string,
   allowedKinds: MediaKind[],
@@ -38,20 +44,18 @@ async function detectFormat(
     return { kind: 'image', extension: 'jpg', durationSec: null };
   const allowsRecording = allowedKinds.some((kind) => kind !== 'image');
   if (!allowsRecording || !RECORDING_EXTENSIONS.includes(extension)) return null;
+  // An MP3 has no index, so inspecting it reads the whole file.
+  if (extension === 'mp3') await assertWithinSizeLimit(filePath, 'audio');
   return inspectRecording(filePath);
 }
 
 /** Detects the format by content. Throws unless it is in `allowedKinds` and within its size limit. */
 export async function inspectMediaFile(filePath: string, allowedKinds: MediaKind[]) {
-  const { size: byteCount } = await stat(filePath);
   const format = await detectFormat(filePath, allowedKinds);
   if (!format || !allowedKinds.includes(format.kind)) {
     const formatNames = allowedKinds.map((kind) => FORMAT_NAMES_BY_KIND[kind]).join(', ');
     throw new ApiError('unsupported_media_type', `The file must be one of: ${formatNames}`);
   }
-  const limit = MAX_BYTES_BY_KIND[format.kind];
-  if (byteCount > limit) {
-    throw new ApiError('payload_too_large', `The ${format.kind} exceeds ${limit} bytes`, { limit });
-  }
+  await assertWithinSizeLimit(filePath, format.kind);
   return format;
 }
