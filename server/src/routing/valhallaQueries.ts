@@ -1,4 +1,4 @@
-import { getPathLength } from 'geolib';
+import { getDistance, getPathLength } from 'geolib';
 
 import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
@@ -16,6 +16,9 @@ const SEARCH_RADIUS_M = 15;
 // arrival radius of 30 m.
 const WIDE_SEARCH_RADIUS_M = 29;
 const MAX_DETOUR_RATIO = 2;
+// For a point without a path within SEARCH_RADIUS_M, the wide radius reaches this far beyond the
+// nearest one. The app also counts the end of the route as an arrival.
+const OFF_PATH_MARGIN_M = 20;
 // Keeps a point from snapping to a path that is cut off from the street network.
 const MIN_REACHABLE_NODE_COUNT = 100;
 // Valhalla's default for the wheelchair type is 10 km, less than the city's width.
@@ -33,6 +36,8 @@ export interface RouteOptions {
   /** The first point is the end of an earlier route, and this one must start exactly there. */
   isContinuation?: boolean;
 }
+
+type GetRadiusM = (point: Coordinate) => number;
 
 function createLocation({ lat, lon }: Coordinate, radiusM: number) {
   return {
@@ -68,16 +73,14 @@ function createCosting(avoidStairs = false) {
 export function createRouteQuery(
   points: Coordinate[],
   { language = 'de', avoidStairs, isContinuation }: RouteOptions,
-  radiusM = SEARCH_RADIUS_M,
+  getRadiusM: GetRadiusM = () => SEARCH_RADIUS_M,
 ) {
   return {
     // With a radius at an intermediate point, two legs could use different paths there.
-    locations: points.map((point, index) =>
-      createLocation(
-        point,
-        index === points.length - 1 || (index === 0 && !isContinuation) ? radiusM : 0,
-      ),
-    ),
+    locations: points.map((point, index) => {
+      const isEnd = index === points.length - 1 || (index === 0 && !isContinuation);
+      return createLocation(point, isEnd ? getRadiusM(point) : 0);
+    }),
     ...createCosting(avoidStairs),
     language: VALHALLA_LOCALES[language],
   };
@@ -110,12 +113,12 @@ async function queryRouteWithinRadius(
   call: CallValhalla,
   points: Coordinate[],
   options: RouteOptions,
-  radiusM: number,
+  getRadiusM: GetRadiusM,
 ): Promise<Route> {
   const excludedPoints: Coordinate[] = [];
   while (excludedPoints.length <= MAX_EXCLUDED_POINT_COUNT) {
     const { trip } = await call<{ trip: { legs: ValhallaLeg[] } }>('route', {
-      ...createRouteQuery(points, options, radiusM),
+      ...createRouteQuery(points, options, getRadiusM),
       exclude_locations: excludedPoints.map(createEdgeLocation),
     }).catch(throwRouteError);
     const escalatorPoints = options.avoidStairs ? await locateEscalators(call, trip.legs) : [];
@@ -130,10 +133,12 @@ export async function queryRoute(
   points: Coordinate[],
   options: RouteOptions,
 ): Promise<Route> {
-  const route = await queryRouteWithinRadius(call, points, options, SEARCH_RADIUS_M);
-  return route.distanceM > MAX_DETOUR_RATIO * getPathLength(points)
-    ? queryRouteWithinRadius(call, points, options, WIDE_SEARCH_RADIUS_M)
-    : route;
+  const route = await queryRouteWithinRadius(call, points, options, () => SEARCH_RADIUS_M);
+  if (route.distanceM <= MAX_DETOUR_RATIO * getPathLength(points)) return route;
+  return queryRouteWithinRadius(call, points, options, (point) => {
+    const gapM = getDistance(point, route.polyline.at(point === points[0] ? 0 : -1) ?? point);
+    return gapM > SEARCH_RADIUS_M ? gapM + OFF_PATH_MARGIN_M : WIDE_SEARCH_RADIUS_M;
+  });
 }
 
 /** Returns the walking distance from each point to each other, or null where there is no route. */
