@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
-import type { Tour, TourStop } from '@/types/api';
+import type { TourStop } from '@/types/api';
 import { calculateDistanceM } from '@/utils/geometry';
 import { isAtStop } from '@/utils/tourRun/arrivalPolicy';
 import { findCurrentStop, type TourProgress } from '@/utils/tourRun/tourProgress';
