@@ -22,7 +22,7 @@ export function ImportErrorNotice({ error, onAssignColumns }: ImportErrorNoticeP
     <Notice
       tone="error"
       title={t(fileColumns ? 'placeImport.fileError.columnsTitle' : 'placeImport.fileError.title')}
-      message={[message, ...describeMissingColumns(t, missingColumns)].join('\n\n')}
+      message={[message, ...describeMissingColumns(t, missingColumns)].join('\n')}
       action={fileColumns && { label: t('placeImport.mapping.title'), onPress: onAssignColumns }}
     />
   );

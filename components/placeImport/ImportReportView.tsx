@@ -49,7 +49,7 @@ export function ImportReportView({ request, report, importCheck }: ImportReportV
           label={t('placeImport.report.recheck')}
           isLoading={importCheck.isPending}
           disabled={needsChoice && !hasUncheckedChoices}
-          onPress={() => importCheck.recheck({ duplicates })}
+          onPress={() => importCheck.check({ duplicates })}
         />
       );
     }

@@ -49,8 +49,11 @@ export function PlaceImportScreen() {
 function ImportForm({ topics, limits }: { topics: AdminTopic[]; limits: City['limits'] }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: DEFAULT_VALUES });
-  const importCheck = useImportCheck();
-  const { checked, choices, error } = importCheck;
+  const importCheck = useImportCheck(() => {
+    const { file, ...options } = form.getValues();
+    return file && { ...options, file };
+  });
+  const { checked, error } = importCheck;
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
 
   if (importCheck.isMapping) {
@@ -71,9 +74,7 @@ function ImportForm({ topics, limits }: { topics: AdminTopic[]; limits: City['li
 
   function checkFile(): void {
     void form.handleSubmit(
-      ({ file, ...options }) => {
-        if (file) importCheck.check({ ...options, file, choices, dryRun: true }, scrollToFile);
-      },
+      () => importCheck.check({}, scrollToFile),
       (errors) => errors.file && scrollToFile(),
     )();
   }

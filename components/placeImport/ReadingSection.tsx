@@ -70,7 +70,7 @@ export function ReadingSection({ report, importCheck, disabled }: ReadingSection
         label={t('placeImport.reading.language')}
         options={LANGUAGES.map((value) => ({ value, label: t(`placeImport.languages.${value}`) }))}
         value={languages[0]}
-        onChange={(language) => importCheck.recheck({ language })}
+        onChange={(language) => importCheck.check({ language })}
         onClose={() => setOpenSheet(null)}
       />
       <OptionSheet
@@ -78,7 +78,7 @@ export function ReadingSection({ report, importCheck, disabled }: ReadingSection
         label={t('placeImport.reading.encoding')}
         options={ENCODINGS.map((value) => ({ value, label: t(`placeImport.encodings.${value}`) }))}
         value={source.encoding}
-        onChange={(encoding) => importCheck.recheck({ encoding })}
+        onChange={(encoding) => importCheck.check({ encoding })}
         onClose={() => setOpenSheet(null)}
       />
     </>

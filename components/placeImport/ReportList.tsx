@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Chip } from '@/components/ui/Chip';
 import { Overline } from '@/components/ui/Overline';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/config/theme';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -17,7 +17,7 @@ import { ReportRow, type ReportEntry } from './ReportRow';
 import { ReportSummary } from './ReportSummary';
 
 interface EntryList {
-  name: 'duplicates' | 'problems' | 'changes' | 'geocoded';
+  name: 'problems' | 'changes' | 'geocoded';
   entries: (ReportEntry | ImportDuplicate)[];
   /** Exceeds the number of entries when the server has truncated the list. */
   totalCount: number;
@@ -25,13 +25,13 @@ interface EntryList {
 
 function getNonEmptyLists(report: ImportReport): EntryList[] {
   const { created, updated } = report.counts;
+  const duplicates = report.dryRun ? report.duplicates : [];
   const lists: EntryList[] = [
     {
-      name: 'duplicates',
-      entries: report.dryRun ? report.duplicates : [],
-      totalCount: report.duplicateCount,
+      name: 'problems',
+      entries: [...duplicates, ...report.problems],
+      totalCount: (report.dryRun ? report.duplicateCount : 0) + report.problemCount,
     },
-    { name: 'problems', entries: report.problems, totalCount: report.problemCount },
     { name: 'changes', entries: report.changes, totalCount: created + updated },
     { name: 'geocoded', entries: report.geocodedRows, totalCount: report.geocodedCount },
   ];
@@ -59,6 +59,7 @@ export function ReportList({
   const [selectedName, setSelectedName] = useState<EntryList['name']>();
   const lists = getNonEmptyLists(report);
   const list = lists.find(({ name }) => name === selectedName) ?? lists[0];
+  const duplicateCount = report.dryRun && list?.name === 'problems' ? report.duplicateCount : 0;
 
   function renderEntry({ item }: { item: ReportEntry | ImportDuplicate }) {
     const rowLabel = t(`placeImport.report.rowUnits.${report.source.rowUnit}`, { row: item.row });
@@ -81,21 +82,20 @@ export function ReportList({
         <Overline role="heading">{t(`placeImport.report.lists.${list.name}`)}</Overline>
       )}
       {list && lists.length > 1 && (
-        <View style={styles.tabs}>
-          {lists.map(({ name }) => (
-            <Chip
-              key={name}
-              label={t(`placeImport.report.lists.${name}`)}
-              isSelected={name === list.name}
-              onPress={() => setSelectedName(name)}
-            />
-          ))}
-        </View>
+        <SegmentedControl
+          label={t('placeImport.report.lists.label')}
+          options={lists.map(({ name }) => ({
+            value: name,
+            label: t(`placeImport.report.lists.${name}`),
+          }))}
+          value={list.name}
+          onChange={setSelectedName}
+        />
       )}
-      {list?.name === 'duplicates' && (
+      {duplicateCount > 0 && (
         <AppText variant="secondary">{t('placeImport.duplicates.hint')}</AppText>
       )}
-      {list?.name === 'duplicates' && list.totalCount > 1 && (
+      {duplicateCount > 1 && (
         <View style={styles.allChoices}>
           <AppText variant="label">{t('placeImport.duplicates.all')}</AppText>
           <DuplicateChoiceControl
@@ -120,7 +120,7 @@ export function ReportList({
     <FlashList
       data={list?.entries}
       renderItem={renderEntry}
-      getItemType={() => list?.name}
+      getItemType={(item) => ('storedTitle' in item ? 'duplicate' : 'row')}
       ListHeaderComponent={header}
       contentContainerStyle={contentStyle}
     />
@@ -129,6 +129,5 @@ export function ReportList({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   allChoices: { gap: SPACING.sm },
 });

@@ -16,9 +16,9 @@ export function describeMissingColumns(t: TFunction, columns: MissingColumns): s
     .map((key) => t(`placeImport.columns.${key === 'period_start' ? 'period' : key}`));
   if (lacksPosition) names.push(t('placeImport.fileError.position'));
 
-  const paragraphs = [names.map((name) => `• ${name}`).join('\n')];
+  const lines = names.map((name) => `• ${name}`);
   if (keys.some((key) => DEFAULTABLE_COLUMN_KEYS.includes(key))) {
-    paragraphs.push(t('placeImport.fileError.defaultsHint'));
+    lines.push('', t('placeImport.fileError.defaultsHint'));
   }
-  return paragraphs;
+  return lines;
 }

@@ -197,6 +197,7 @@ async function renderMissingColumns(keys: ('lat' | 'lon' | 'title_de')[]) {
   };
   api.onPost(IMPORT_URL).reply(422, createErrorBody('import_file_invalid', { importRefusal }));
   await pressButton('Check file');
+  return api;
 }
 
 it('offers the columns with sample values when one is missing', async () => {
@@ -205,6 +206,18 @@ it('offers the columns with sample values when one is missing', async () => {
   await pressButton('Assign columns');
 
   expect(await screen.findByText('Alte Brücke')).toBeOnTheScreen();
+});
+
+it('checks assigned columns with the values that were entered meanwhile', async () => {
+  const api = await renderMissingColumns(['title_de']);
+  await screen.findByText('Assign columns');
+  fireEvent.changeText(screen.getByLabelText('From year'), '1848');
+  await pressButton('Assign columns');
+
+  await pressButton('Check file');
+
+  await waitFor(() => expect(api.history.post).toHaveLength(2));
+  expect(Object.fromEntries(api.history.post[1]?.data)).toMatchObject({ periodStart: '1848' });
 });
 
 it('explains a missing position once, not as latitude and as longitude', async () => {

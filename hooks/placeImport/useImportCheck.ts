@@ -9,20 +9,25 @@ import type { ImportReport } from '@/types/admin';
 
 import { usePlaceImport } from './usePlaceImport';
 
+type FormOptions = Omit<ImportRequest, 'choices' | 'dryRun'>;
+
 export interface CheckedImport {
   request: ImportRequest;
   report: ImportReport;
 }
 
 /** Runs dry runs, and keeps the last report on screen while the editor tries another reading. */
-export function useImportCheck() {
+export function useImportCheck(getFormOptions: () => FormOptions | null) {
   const dryRun = usePlaceImport();
   const [checked, setChecked] = useState<CheckedImport | null>(null);
   const [choices, setChoices] = useState<ReadChoices>({});
   const [isMapping, setIsMapping] = useState(false);
-  const lastRequest = checked?.request ?? dryRun.variables;
 
-  function check(request: ImportRequest, onError?: (error: Error) => void): void {
+  /** Checks the form's file, with `changes` to the choices made so far. */
+  function check(changes: ReadChoices, onError?: (error: Error) => void): void {
+    const options = getFormOptions();
+    if (!options || dryRun.isPending) return;
+    const request = { ...options, choices: { ...choices, ...changes }, dryRun: true };
     dryRun.mutate(request, {
       onSuccess(report) {
         setChecked({ request, report });
@@ -33,15 +38,10 @@ export function useImportCheck() {
     });
   }
 
-  function recheck(changes: ReadChoices, onError?: (error: Error) => void): void {
-    if (!lastRequest || dryRun.isPending) return;
-    check({ ...lastRequest, choices: { ...lastRequest.choices, ...changes } }, onError);
-  }
-
   function checkColumns(columns: ReadChoices['columns']): void {
     // Other columns make other rows resemble stored places.
     const changes = { columns, duplicates: undefined };
-    recheck(changes, (error) => {
+    check(changes, (error) => {
       if (!findImportFileError(error)) return;
       // The form names what is still missing, and offers values for the whole file.
       setChoices({ ...choices, ...changes });
@@ -62,7 +62,6 @@ export function useImportCheck() {
     isPending: dryRun.isPending,
     error: dryRun.error,
     check,
-    recheck,
     checkColumns,
     closeReport,
     setIsMapping,

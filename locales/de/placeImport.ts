@@ -48,7 +48,7 @@ export const placeImport: typeof english = {
     value: '„{{value}}“',
     located: 'Verortet',
     lists: {
-      duplicates: 'Doppelt?',
+      label: 'Liste',
       problems: 'Probleme',
       changes: 'Änderungen',
       geocoded: 'Per Adresse',
@@ -88,7 +88,7 @@ export const placeImport: typeof english = {
     ignore: 'Nicht importieren',
   },
   duplicates: {
-    hint: 'Diese Einträge ähneln gespeicherten Orten. „Derselbe Ort“ aktualisiert den gespeicherten, „Neuer Ort“ legt einen weiteren an.',
+    hint: '„Derselbe Ort“ aktualisiert den gespeicherten Ort, „Neuer Ort“ legt einen weiteren an.',
     all: 'Für alle',
     update: 'Derselbe Ort',
     create: 'Neuer Ort',

@@ -46,7 +46,7 @@ export const placeImport = {
     value: '“{{value}}”',
     located: 'Located',
     lists: {
-      duplicates: 'Duplicates?',
+      label: 'List',
       problems: 'Problems',
       changes: 'Changes',
       geocoded: 'By address',
@@ -86,7 +86,7 @@ export const placeImport = {
     ignore: 'Do not import',
   },
   duplicates: {
-    hint: 'These entries resemble stored places. “Same place” updates the stored one, and “New place” adds another.',
+    hint: '“Same place” updates the stored place, and “New place” adds another.',
     all: 'For all',
     update: 'Same place',
     create: 'New place',

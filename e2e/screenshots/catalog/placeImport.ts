@@ -62,7 +62,7 @@ export const IMPORT_SCREEN: Screen = {
     'mapping-field': {
       async act(context) {
         await openMapping(context);
-        await context.press('Nummer');
+        await context.press('Strasse');
       },
     },
   },
