@@ -3,13 +3,7 @@ import type { ColumnField } from '../columnFields.js';
 import type { ColumnKey } from '../columns.js';
 import { normalizeText } from '../text.js';
 import { convertHtml } from './convertHtml.js';
-import {
-  getCellText,
-  type AnnotatedCell,
-  type Cell,
-  type CellProblem,
-  type TableRow,
-} from './types.js';
+import { type AnnotatedCell, type Cell, type CellProblem, type TableRow } from './types.js';
 
 /** Where a table holds one column of the import. */
 export interface ColumnSource {
@@ -49,22 +43,25 @@ function readAnnotatedCell(cell: AnnotatedCell, key: ColumnKey, problems: CellPr
 
 export function readRow(cells: Cell[], rowNumber: number, sources: ColumnSource[]): TableRow {
   const row: TableRow = { rowNumber, cells: {}, problems: [] };
-  for (const { key, columnIndexes } of sources) {
-    const readField = (field: ColumnField) => {
-      const cell = cells[columnIndexes[field] ?? -1];
-      return normalizeText(
-        typeof cell === 'object' ? readAnnotatedCell(cell, key, row.problems) : getCellText(cell),
-      );
-    };
-    let text = readField(key);
+  function readField({ key, columnIndexes }: ColumnSource, field: ColumnField): string {
+    const columnIndex = columnIndexes[field];
+    const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
+    return normalizeText(
+      typeof cell === 'string' ? cell : readAnnotatedCell(cell, key, row.problems),
+    );
+  }
+
+  for (const source of sources) {
+    const { key } = source;
+    let text = readField(source, key);
     if (key === 'address') {
       text = joinAddress(
-        text || readField('street'),
-        readField('house_number'),
-        readField('postcode'),
+        text || readField(source, 'street'),
+        readField(source, 'house_number'),
+        readField(source, 'postcode'),
       );
     } else if (!text && key.startsWith('title_')) {
-      text = joinName(readField('first_name'), readField('last_name'));
+      text = joinName(readField(source, 'first_name'), readField(source, 'last_name'));
       // A later column `kind` replaces this.
       if (text) row.cells.kind = 'person';
     }
