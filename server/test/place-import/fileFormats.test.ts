@@ -7,7 +7,7 @@ import writeExcelFile from 'write-excel-file/node';
 import yazl from 'yazl';
 
 import { readPlaceTable } from '../../src/place-import/spreadsheet/readPlaceTable.js';
-import { createCsv, readCells } from './support.js';
+import { readCells } from './support.js';
 
 const POINT = { type: 'Point', coordinates: [8.6808, 50.1112] };
 const EXPECTED_FEATURE = { title_de: 'Römer', coordinates: '50.1112000, 8.6808000' };
