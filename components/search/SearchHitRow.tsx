@@ -15,6 +15,7 @@ const ICONS = {
   place: 'book-outline',
   address: 'location-outline',
   street: 'trail-sign-outline',
+  district: 'map-outline',
 } as const;
 
 interface SearchHitRowProps {

@@ -14,4 +14,5 @@ export const search: typeof english = {
   place: 'Ort',
   address: 'Adresse',
   street: 'Straße',
+  district: 'Stadtteil',
 };

@@ -12,4 +12,5 @@ export const search = {
   place: 'Place',
   address: 'Address',
   street: 'Street',
+  district: 'District',
 };

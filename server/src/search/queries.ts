@@ -1,161 +1,171 @@
 import { queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
-import { expandHouseNumber, parseAddress } from '../streets/houseNumbers.js';
-import type { SearchHit } from './schemas.js';
+import { expandHouseNumber } from '../streets/houseNumbers.js';
+import type { SearchText } from './parseSearchText.js';
+import type { MatchMode, SearchHit } from './schemas.js';
 
-const MAX_PLACE_HIT_COUNT = 12;
-const MAX_STREET_HIT_COUNT = 3;
-const MAX_ADDRESS_HIT_COUNT = 4;
-const MAX_RANKED_TEXT_COUNT = 40;
-
-/** With this many hits, a further stage would only add hits below them. */
-export const SUFFICIENT_HIT_COUNT = 5;
-
-/** From the strictest and fastest to the most tolerant. */
-export type MatchMode = 'prefix' | 'typo' | 'trigram';
-
-interface Matcher {
-  condition: string;
-  score: string;
-}
-
-// Subqueries hide the values from the planner, so PostgreSQL reuses one plan for every input.
-// Planning takes several times as long as a search.
-const TEXT = '$1';
-const LANGUAGE = '$2';
-const STREET_NAME = '(SELECT $3::text)';
-const HOUSE_NUMBER = '(SELECT $4::text)';
-const COVERED_NUMBERS = '(SELECT $5::text[])';
-const selectKey = (input: string) => `(SELECT to_search_key(${input}))`;
-const selectNameQuery = (input: string, mode: 'word' | 'prefix' | 'typo') =>
-  `(SELECT to_name_query(${input}, '${mode}'))`;
-
-// Prefix matches score 4 for the whole name, 3 for whole words, 2 for the start of a title, 1 for the
-// start of words and 0 for a place's address, plus a fraction that puts shorter names first.
-function createPlaceMatcher(mode: MatchMode): Matcher {
-  const key = selectKey(TEXT);
-  const condition =
-    mode === 'trigram'
-      ? `title_key_de % ${key} OR title_key_en % ${key}`
-      : `name_vector @@ ${selectNameQuery(TEXT, mode)}`;
-  const score =
-    mode === 'prefix'
-      ? `CASE
-          WHEN ${key} IN (title_key_de, title_key_en) THEN 4
-          WHEN title_vector @@ ${selectNameQuery(TEXT, 'word')} THEN 3
-          WHEN starts_with(localize(title_key_de, title_key_en, ${LANGUAGE}), ${key}) THEN 2
-          WHEN title_vector @@ ${selectNameQuery(TEXT, 'prefix')} THEN 1
-          ELSE 0
-        END + 1::real / (2 + length(coalesce(title_key_de, title_key_en)))`
-      : `greatest(similarity(title_key_de, ${key}), similarity(nullif(title_key_en, title_key_de), ${key}))`;
-  return { condition, score };
-}
-
-function selectBestStreets(mode: MatchMode, input: string): string {
-  const key = selectKey(input);
-  const condition =
-    mode === 'trigram' ? `name_key % ${key}` : `name_vector @@ ${selectNameQuery(input, mode)}`;
-  const score =
-    mode === 'prefix'
-      ? `CASE
-          WHEN name_key = ${key} THEN 4
-          WHEN name_vector @@ ${selectNameQuery(input, 'word')} THEN 3
-          WHEN starts_with(name_key, ${key}) THEN 2
-          ELSE 1
-        END + 1::real / (3 + length(name_key))`
-      : `similarity(name_key, ${key})`;
-  return `SELECT id, name, locality, lat, lon, ${score} AS score FROM streets WHERE ${condition}
-    ORDER BY score DESC, address_count DESC, id`;
-}
-
-// The LIMIT keeps this a lookup per candidate, which ends as soon as there are enough hits.
-const PUBLISHED_PLACE_HIT = `LATERAL (
-  SELECT 'place' AS kind, localize(title_de, title_en, ${LANGUAGE}) AS title, address AS subtitle,
-    lat, lon, id AS "placeId"
-  FROM published_places WHERE id = place_id LIMIT 1
-) AS hit`;
-
-/** The house on the best-matching streets. `27` also finds `27a` and `25-29`. */
-function selectAddressHits(mode: MatchMode): string {
-  const houseOrder = `house_number_key <> ${HOUSE_NUMBER}, house_number_key`;
-  return `
-    SELECT 'address' AS kind, name || ' ' || house_number AS title,
-      nullif(concat_ws(' ', postcode, city), '') AS subtitle, house.lat, house.lon,
-      NULL::uuid AS "placeId",
-      -row_number() OVER (ORDER BY street.score DESC, street.id, ${houseOrder}) AS score
-    FROM (${selectBestStreets(mode, STREET_NAME)} LIMIT 20) AS street, LATERAL (
-      SELECT * FROM addresses
-      WHERE street_id = street.id AND (covered_numbers && ${COVERED_NUMBERS}
-        OR rtrim(house_number_key, 'abcdefghijklmnopqrstuvwxyz') = ${HOUSE_NUMBER})
-      ORDER BY ${houseOrder} LIMIT ${MAX_ADDRESS_HIT_COUNT}
-    ) AS house
-    WHERE ${STREET_NAME} IS NOT NULL
-    ORDER BY score DESC LIMIT ${MAX_ADDRESS_HIT_COUNT}`;
-}
-
-/** Places by title and address, and streets by name. */
-function selectNameHits(mode: MatchMode): string {
-  const { condition, score } = createPlaceMatcher(mode);
-  return `
-    (SELECT hit.*, score FROM (
-       SELECT place_id, ${score} AS score FROM place_search WHERE ${condition}
-       ORDER BY score DESC, place_id
-     ) AS candidate, ${PUBLISHED_PLACE_HIT}
-     ORDER BY score DESC LIMIT ${MAX_PLACE_HIT_COUNT})
+// `input` is materialised to hide its values from the planner, which then reuses one plan for every
+// search. Planning takes several times as long as searching.
+//
+// Places and streets share one scale of scores:
+//    5  the whole name             1  the start of words
+//    4  whole words                0  a place's address
+//    3  a birth name              -1  a place's texts, plus their rank
+//    2  the start of the name     -3  a typo, plus the similarity
+const WITH_PLACE_MATCHES = `
+  WITH input AS MATERIALIZED (
+    SELECT $1::text AS language,
+      $2::text = 'trigram' AS matches_trigrams,
+      to_search_key($3) AS key,
+      to_name_query($4, 'word') AS word_query,
+      to_name_query($4, 'prefix') AS prefix_query,
+      to_name_query($4, $2) AS name_query,
+      plainto_tsquery('german', text_words) || plainto_tsquery('english', text_words) AS text_query
+    FROM normalize_search_text($5) AS text_words
+  ),
+  candidates AS (
+    SELECT place_id, CASE
+        WHEN key IN (title_key_de, title_key_en) THEN 5
+        WHEN title_vector @@ word_query THEN 4
+        WHEN full_name_vector @@ word_query THEN 3
+        WHEN starts_with(localize(title_key_de, title_key_en, language), key)
+          THEN 2 + 1::real / (1 + length(localize(title_key_de, title_key_en, language)))
+        WHEN full_name_vector @@ prefix_query THEN 1
+        WHEN name_vector @@ word_query THEN 0.5
+        WHEN name_vector @@ prefix_query THEN 0
+        ELSE -3 + greatest(similarity(title_key_de, key), similarity(title_key_en, key))
+      END AS score
+    FROM input JOIN place_search ON name_vector @@ name_query
     UNION ALL
-    SELECT 'street', name, locality, lat, lon, NULL, score
-    FROM (${selectBestStreets(mode, TEXT)} LIMIT ${MAX_STREET_HIT_COUNT}) AS street`;
-}
+    SELECT place_id, -1 + ts_rank(text_vector, text_query, 32)
+    FROM input JOIN place_text_search ON text_vector @@ text_query
+    UNION ALL
+    SELECT place_id, -3 + greatest(similarity(title_key_de, key), similarity(title_key_en, key))
+    FROM input JOIN place_search ON title_key_de % key OR title_key_en % key
+    WHERE matches_trigrams
+  ),
+  place_matches AS (
+    SELECT place_id, score, place.title
+    FROM input, (SELECT place_id, max(score) AS score FROM candidates GROUP BY place_id) AS best,
+      -- The LIMIT keeps this a lookup per candidate instead of a scan of all places.
+      LATERAL (
+        SELECT localize(title_de, title_en, language) AS title
+        FROM published_places WHERE id = place_id LIMIT 1
+      ) AS place
+  )`;
 
-const TEXT_QUERY = `(SELECT plainto_tsquery('german', words) || plainto_tsquery('english', words)
-  FROM normalize_search_text(${TEXT}) AS words)`;
+const FIND_PLACE_IDS = `${WITH_PLACE_MATCHES} SELECT place_id AS id FROM place_matches`;
 
-/** Places by the words of their summary and body. It runs only if names found too little. */
-const SELECT_TEXT_HITS = `
-  SELECT * FROM (
-    SELECT hit.*, ts_rank(text_vector, ${TEXT_QUERY}) AS score
-    FROM (SELECT * FROM place_text_search WHERE text_vector @@ ${TEXT_QUERY} OFFSET 0) AS candidate,
-      ${PUBLISHED_PLACE_HIT}
-    LIMIT ${MAX_RANKED_TEXT_COUNT}
-  ) AS hits
-  WHERE NOT EXISTS (SELECT FROM address_hits)
-    AND (SELECT count(*) FROM name_hits) < ${SUFFICIENT_HIT_COUNT}
-  ORDER BY score DESC, title LIMIT ${MAX_PLACE_HIT_COUNT}`;
-
-function createStatement(mode: MatchMode) {
-  const text = `
-    WITH address_hits AS (${selectAddressHits(mode)}), name_hits AS (${selectNameHits(mode)})
-    SELECT kind, title, subtitle, lat, lon, "placeId", group_index = 3 AS "isTextHit" FROM (
-      SELECT 1 AS group_index, * FROM address_hits
-      UNION ALL SELECT 2, * FROM name_hits
-      ${mode === 'prefix' ? `UNION ALL SELECT 3, * FROM (${SELECT_TEXT_HITS}) AS text_hits` : ''}
-    ) AS hits
-    ORDER BY group_index, score DESC, title`;
-  return { name: `search_${mode}`, text };
-}
-
-const STATEMENTS = {
-  prefix: createStatement('prefix'),
-  typo: createStatement('typo'),
-  trigram: createStatement('trigram'),
+const FIND_HITS = {
+  name: 'find_search_hits',
+  text: `${WITH_PLACE_MATCHES},
+  place_page AS (
+    SELECT *, count(*) OVER () AS total_count,
+      row_number() OVER (ORDER BY score DESC, title COLLATE "und-x-icu", place_id) AS sort_index
+    FROM place_matches
+    ORDER BY sort_index OFFSET (SELECT $6::integer) LIMIT (SELECT $7::integer)
+  ),
+  street_input AS MATERIALIZED (
+    SELECT to_search_key($8) AS key,
+      to_name_query($8, 'word') AS word_query,
+      to_name_query($8, 'prefix') AS prefix_query,
+      to_name_query($8, $2) AS name_query,
+      $9::text AS house_number,
+      $10::text[] AS covered_numbers
+  ),
+  street_candidates AS (
+    SELECT streets.* FROM street_input JOIN streets ON name_vector @@ name_query
+    UNION ALL
+    SELECT streets.* FROM street_input JOIN streets ON name_key % key
+    WHERE (SELECT matches_trigrams FROM input) AND NOT name_vector @@ name_query
+  ),
+  street_scores AS (
+    SELECT street_candidates.*, CASE
+        WHEN name_key = key THEN 5
+        WHEN name_vector @@ word_query THEN 4
+        WHEN starts_with(name_key, key) THEN 2 + 1::real / (2 + length(name_key))
+        WHEN name_vector @@ prefix_query THEN 1
+        ELSE -3 + similarity(name_key, key)
+      END AS score
+    FROM street_input, street_candidates
+  ),
+  best_streets AS (
+    SELECT id, kind, name, locality, lat, lon, score, row_number() OVER (
+        ORDER BY score DESC, kind <> 'district', length(name_key), address_count DESC, id
+      ) AS sort_index
+    FROM street_scores ORDER BY sort_index LIMIT 20
+  ),
+  -- 27 also finds 27a and 25-29.
+  houses AS (
+    SELECT street.name, street.score, house.*, row_number() OVER (
+        ORDER BY street.sort_index, house_number_key <> street_input.house_number, house_number_key
+      ) AS sort_index
+    FROM street_input, best_streets AS street, LATERAL (
+      SELECT * FROM addresses
+      WHERE street_input.house_number IS NOT NULL AND street_id = street.id
+        AND (covered_numbers && street_input.covered_numbers
+          OR rtrim(house_number_key, 'abcdefghijklmnopqrstuvwxyz') = street_input.house_number)
+      OFFSET 0
+    ) AS house
+    ORDER BY sort_index LIMIT 4
+  )
+  SELECT 'place' AS kind, title, address AS subtitle, lat, lon, place_id AS "placeId",
+    birth_name AS "birthName", score, sort_index, total_count AS "totalCount",
+    CASE WHEN score >= -1 AND score < 0 THEN json_build_object(
+      'query', text_query,
+      'texts', array_remove(CASE language
+        WHEN 'de' THEN ARRAY[fate_de, inscription, body_de, summary_de, fate_en, body_en, summary_en]
+        ELSE ARRAY[fate_en, body_en, summary_en, fate_de, inscription, body_de, summary_de]
+      END, NULL)
+    ) END AS "textMatch"
+  FROM input, place_page, LATERAL (SELECT * FROM places WHERE id = place_id LIMIT 1) AS place
+  UNION ALL
+  SELECT 'address', name || ' ' || house_number, nullif(concat_ws(' ', postcode, city), ''),
+    lat, lon, NULL, NULL, score, sort_index, NULL, NULL
+  FROM houses
+  UNION ALL
+  SELECT kind, name, locality, lat, lon, NULL, NULL, score, sort_index, NULL, NULL
+  FROM best_streets WHERE sort_index <= 4 AND NOT EXISTS (SELECT FROM houses)
+  ORDER BY sort_index`,
 };
 
-/** One round trip. `nameHits` lists addresses first, and only `prefix` has `textHits`. */
-export async function findHits(
+export interface MatchRequest extends SearchText {
+  language: Language;
+  mode: MatchMode;
+}
+
+export interface HitRow extends Omit<SearchHit, 'birthName' | 'passage'> {
+  birthName: string | null;
+  /** At least 0 for a name or an address that matches without a typo. */
+  score: number;
+  /** The number of all matching places. Null in the rows of other kinds. */
+  totalCount: number | null;
+  /** For a place that only its texts match. `query` is a tsquery. */
+  textMatch: { query: string; texts: string[] } | null;
+}
+
+function listMatchValues({ language, mode, text, nameWords, textWords }: MatchRequest) {
+  return [language, mode, text, nameWords, textWords];
+}
+
+/** One page of places, and the best houses or else streets and districts. Each kind is best first. */
+export function findHitRows(
   database: Queryable,
-  text: string,
-  language: Language,
-  mode: MatchMode,
-): Promise<{ nameHits: SearchHit[]; textHits: SearchHit[] }> {
-  const { streetName = null, houseNumber = '' } = parseAddress(text) ?? {};
-  const values = [text, language, streetName, houseNumber, expandHouseNumber(houseNumber)];
-  const rows = await queryRows<SearchHit & { isTextHit: boolean }>(
-    database,
-    STATEMENTS[mode],
-    values,
-  );
-  const nameHits: SearchHit[] = [];
-  const textHits: SearchHit[] = [];
-  for (const { isTextHit, ...hit } of rows) (isTextHit ? textHits : nameHits).push(hit);
-  return { nameHits, textHits };
+  request: MatchRequest,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<HitRow[]> {
+  const { streetWords, houseNumber } = request;
+  return queryRows(database, FIND_HITS, [
+    ...listMatchValues(request),
+    offset,
+    limit,
+    streetWords,
+    houseNumber,
+    houseNumber ? expandHouseNumber(houseNumber) : [],
+  ]);
+}
+
+export async function findPlaceIds(database: Queryable, request: MatchRequest): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(database, FIND_PLACE_IDS, listMatchValues(request));
+  return rows.map(({ id }) => id);
 }

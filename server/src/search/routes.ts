@@ -1,20 +1,59 @@
 import { z } from 'zod';
 
-import { runOnConnection } from '../database/queries.js';
+import type { ServiceContext } from '../context.js';
+import { runOnConnection, type Queryable } from '../database/queries.js';
+import type { Language } from '../http/language.js';
 import { defineOperation } from '../http/operation.js';
-import { searchHitSchema, searchQuerySchema } from './schemas.js';
-import { searchCity } from './service.js';
+import { parseSearchText } from './parseSearchText.js';
+import {
+  placeSearchPageSchema,
+  placeSearchQuerySchema,
+  searchHitSchema,
+  searchQuerySchema,
+} from './schemas.js';
+import { searchCity, searchPlaceIds, searchPlaces, type SearchRequest } from './service.js';
+
+function runSearch<Result>(
+  { query, language }: { query: { q: string }; language: Language },
+  { pool, config }: ServiceContext,
+  search: (database: Queryable, request: SearchRequest) => Promise<Result>,
+): Promise<Result> {
+  const request = { ...parseSearchText(query.q, config.city.name), language };
+  return runOnConnection(pool, (connection) => search(connection, request));
+}
 
 export const searchOperations = [
   defineOperation({
     operationId: 'search',
-    summary: 'Find published places, streets and addresses, best match first',
+    summary: 'Find the best 12 published places, and addresses, streets and districts',
     method: 'get',
     path: '/search',
     access: 'public',
     query: searchQuerySchema,
     response: z.array(searchHitSchema),
-    handle: ({ query, language }, { pool }) =>
-      runOnConnection(pool, (connection) => searchCity(connection, query.q, language)),
+    handle: (request, context) => runSearch(request, context, searchCity),
+  }),
+  defineOperation({
+    operationId: 'searchPlaces',
+    summary: 'Page through all published places that a search finds, best match first',
+    method: 'get',
+    path: '/search/places',
+    access: 'public',
+    query: placeSearchQuerySchema,
+    response: placeSearchPageSchema,
+    handle: (request, context) =>
+      runSearch(request, context, (database, searchRequest) =>
+        searchPlaces(database, searchRequest, request.query.cursor),
+      ),
+  }),
+  defineOperation({
+    operationId: 'searchPlaceIds',
+    summary: 'List the IDs of all published places that a search finds',
+    method: 'get',
+    path: '/search/place-ids',
+    access: 'public',
+    query: searchQuerySchema,
+    response: z.array(z.uuid()),
+    handle: (request, context) => runSearch(request, context, searchPlaceIds),
   }),
 ];

@@ -7,6 +7,7 @@ import { resolveNodes, type OsmExtract, type OsmTags } from './osmExtract.js';
 // Parts with one name that lie farther apart than this are different streets.
 const MAX_STREET_GAP_M = 1000;
 const EXCLUDED_HIGHWAY_PATTERN = /^(motorway.*|bus_stop|platform|elevator|proposed|construction)$/;
+const DISTRICT_PLACE_PATTERN = /^(borough|suburb|quarter|neighbourhood)$/;
 
 export interface Address extends Coordinate {
   houseNumber: string;
@@ -16,6 +17,7 @@ export interface Address extends Coordinate {
 }
 
 export interface Street extends Coordinate {
+  kind: 'street' | 'district';
   name: string;
   locality: string | null;
   addresses: Address[];
@@ -73,6 +75,16 @@ export function collectStreets(extract: OsmExtract): Street[] {
   );
 }
 
+/** A district is the node at which OpenStreetMap puts its name. */
+export function collectDistricts(extract: OsmExtract): Street[] {
+  const districts: Street[] = [];
+  for (const { lat, lon, tags } of extract.nodes.values()) {
+    if (!tags?.name || !DISTRICT_PLACE_PATTERN.test(tags.place ?? '')) continue;
+    districts.push({ kind: 'district', name: tags.name, lat, lon, locality: null, addresses: [] });
+  }
+  return districts;
+}
+
 function isStreetOrSquare({ highway, place }: OsmTags): boolean {
   return highway ? !EXCLUDED_HIGHWAY_PATTERN.test(highway) : place === 'square';
 }
@@ -106,7 +118,14 @@ function toStreet(name: string, { wayPoints, addresses }: StreetPart): Street {
   const locality = [middleAddress?.postcode, middleAddress?.city].filter(Boolean).join(' ');
   // A building and the shops inside it often carry the same number.
   const uniqueAddresses = new Map(addresses.map((address) => [address.houseNumberKey, address]));
-  return { name, lat, lon, locality: locality || null, addresses: [...uniqueAddresses.values()] };
+  return {
+    kind: 'street',
+    name,
+    lat,
+    lon,
+    locality: locality || null,
+    addresses: [...uniqueAddresses.values()],
+  };
 }
 
 function calculateCentroid(points: Coordinate[]): Coordinate {

@@ -8,7 +8,7 @@ import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
 import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage/directories.js';
 import { isExistingPath } from '../storage/files.js';
-import { collectStreets, type Street } from './collectStreets.js';
+import { collectDistricts, collectStreets, type Street } from './collectStreets.js';
 import { buildGraph } from './graph.js';
 import { readOsmExtract } from './osmExtract.js';
 import { findStreetVersion, replaceStreets } from './queries.js';
@@ -19,6 +19,9 @@ import {
   getVersionDirectory,
 } from './storage.js';
 
+// Part of an import's version, so that an unchanged file is read again once more of it is used.
+const IMPORTED_FEATURES = 'streets, addresses, districts';
+
 /** Replaces the routing graph, streets and addresses together, or leaves all of them as they are. */
 export async function importStreets(
   { pool, config: { storageDirectory } }: Pick<ServiceContext, 'pool' | 'config'>,
@@ -27,7 +30,9 @@ export async function importStreets(
 ): Promise<{ isChanged: boolean }> {
   const extractBytes = await readFile(extractPath);
   // A graph is readable only by the Valhalla version that built it.
-  const hash = createHash('sha256').update(VALHALLA_VERSION).update(extractBytes);
+  const hash = createHash('sha256')
+    .update(VALHALLA_VERSION + IMPORTED_FEATURES)
+    .update(extractBytes);
   const version = hash.digest('hex').slice(0, 16);
   const versionDirectory = getVersionDirectory(storageDirectory, version);
 
@@ -40,7 +45,7 @@ export async function importStreets(
       return { isChanged: false };
     }
 
-    const streets = await readStreets(extractPath);
+    const { streets, districts } = await readStreets(extractPath);
     if (!isBuilt) {
       log('Streets: building the routing graph');
       await writeDirectoryAtomically(storageDirectory, versionDirectory, async (directory) => {
@@ -48,22 +53,26 @@ export async function importStreets(
         await buildGraph(getExtractPath(directory), getGraphDirectory(directory));
       });
     }
-    await replaceStreets(transaction, version, streets);
+    await replaceStreets(transaction, version, [...streets, ...districts]);
     // The previous graph stays for the requests that still use it.
     const keptVersions = [version, previousVersion];
     await removeSubdirectoriesExcept(getStreetsDirectory(storageDirectory), keptVersions);
 
     const addressCount = streets.reduce((count, street) => count + street.addresses.length, 0);
-    log(`Streets: ${streets.length} streets and ${addressCount} addresses`);
+    log(
+      `Streets: ${streets.length} streets, ${addressCount} addresses and ${districts.length} districts`,
+    );
     return { isChanged: true };
   });
 }
 
-async function readStreets(extractPath: string): Promise<Street[]> {
+async function readStreets(
+  extractPath: string,
+): Promise<{ streets: Street[]; districts: Street[] }> {
   const extract = await readOsmExtract(extractPath).catch((cause) => {
     throw new OperatorError(`${extractPath}: expected a complete OSM PBF file`, { cause });
   });
   const streets = collectStreets(extract);
   if (streets.length === 0) throw new OperatorError(`${extractPath}: contains no named street`);
-  return streets;
+  return { streets, districts: collectDistricts(extract) };
 }

@@ -37,13 +37,16 @@ export async function replaceStreets(
   await executeStatement(transaction, 'DELETE FROM streets');
   await executeStatement(
     transaction,
-    `INSERT INTO streets (id, name, name_key, locality, lat, lon, address_count, name_vector)
-     SELECT id, name, to_search_key(name), locality, lat, lon, "addressCount", to_name_vector(name)
+    `INSERT INTO streets (id, kind, name, name_key, locality, lat, lon, address_count, name_vector)
+     SELECT id, kind, name, to_search_key(name), locality, lat, lon, "addressCount",
+       to_name_vector(name)
      FROM json_to_recordset($1) AS street (
-       id integer, name text, locality text, lat float8, lon float8, "addressCount" integer
+       id integer, kind text, name text, locality text, lat float8, lon float8,
+       "addressCount" integer
      )`,
     [JSON.stringify(streetRows)],
   );
+  await executeStatement(transaction, 'SELECT add_search_words(array(SELECT name FROM streets))');
   await executeStatement(
     transaction,
     `INSERT INTO addresses
@@ -60,5 +63,5 @@ export async function replaceStreets(
      ON CONFLICT (is_singleton) DO UPDATE SET version = excluded.version`,
     [version],
   );
-  await executeStatement(transaction, 'ANALYZE streets, addresses');
+  await executeStatement(transaction, 'ANALYZE streets, addresses, search_words');
 }

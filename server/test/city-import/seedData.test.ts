@@ -6,6 +6,7 @@ import { SEED_DATA_DIRECTORY } from '../../dev/seed.js';
 import { importCity } from '../../src/city-import/importCity.js';
 import type { Place, PlaceListItem } from '../../src/places/schemas.js';
 import { tourPageSchema, tourSchema, type Tour } from '../../src/tours/schemas.js';
+import { findUnreachablePeople, type NamedPerson } from '../support/personSearch.js';
 import { useTestServer } from '../support/testServer.js';
 
 const IMPORT_TIMEOUT_MS = 240_000;
@@ -33,6 +34,23 @@ describe('the seed data', () => {
       placeCount: 75,
       tourCount: 8,
     });
+  });
+
+  it('has each person found by surname and by birth name', async () => {
+    const { rows: people } = await server.pool.query<NamedPerson>(
+      `SELECT id, title_de AS title, birth_name AS "birthName" FROM places WHERE kind = 'person'`,
+    );
+    const failures = await findUnreachablePeople(
+      people,
+      async (query) => (await server.api.get('/search/places').query(query)).body,
+    );
+    expect(people.filter(({ birthName }) => birthName)).not.toEqual([]);
+    expect(failures).toEqual([]);
+  });
+
+  it('has the district Ostend', async () => {
+    const { body } = await server.api.get('/search?q=Ostend');
+    expect(body[0]).toMatchObject({ kind: 'district', title: 'Ostend' });
   });
 
   it('names everyone else at the address on the page of each of its 15 people', async () => {

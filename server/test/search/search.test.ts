@@ -3,6 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { searchHitSchema } from '../../src/search/schemas.js';
 import { insertPlace, insertTopic } from '../support/fixtures.js';
 import { importStreetFixture } from '../support/streets.js';
+import { findTablesContaining } from '../support/tableSearch.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -71,6 +72,41 @@ test.each([
   expect(await fetchTitles(q)).toEqual(expectedTitles);
 });
 
+test.each([
+  'berliner str. 27 frankfurt',
+  'berliner str. 27 frankfurt am main',
+  'Berliner Straße 27 Frankfurt a. M.',
+  'Berliner Straße 27 60311 Frankfurt/Main',
+  'Berliner Straße 27 Frankf',
+  'Frankfurt, Berliner Straße 27',
+  '27 Berliner Straße',
+  '27 Berliner Straße, Frankfurt',
+  'Berliner Straße 27, 2. OG',
+  'Berliner Straße 27, Etage 2',
+])('"%s" finds the house first', async (q) => {
+  expect((await fetchHits(q))[0]).toMatchObject({ kind: 'address', title: 'Berliner Straße 27' });
+});
+
+test.each([
+  'Familie Mustermann',
+  'Mustermann family',
+  'Mustermann in Frankfurt',
+  'Fischerfeldstraße 16, 2. OG',
+])('"%s" finds the person', async (q) => {
+  expect(await fetchTitles(q)).toEqual(['Erika Mustermann']);
+});
+
+test.each(['Frankfurt', 'Familie', 'Saal 17. Juni'])('the title "%s" is found', async (title) => {
+  await insertPlace(server.pool, { title_de: title });
+  expect((await fetchTitles(title))[0]).toBe(title);
+});
+
+test.each(['Ostend', 'Frankfurt-Ostend', 'Ostned'])('"%s" finds the district', async (q) => {
+  expect(await fetchHits(q)).toMatchObject([
+    { kind: 'district', title: 'Ostend', lat: 50.1124, lon: 8.7 },
+  ]);
+});
+
 test('a title that starts with the text precedes a shorter one that repeats its start', async () => {
   await insertPlace(server.pool, { title_de: 'Selma Bär' });
   await insertPlace(server.pool, { title_de: 'Selma Seligmann' });
@@ -120,6 +156,21 @@ test('an edit shows in the next search', async () => {
   await server.pool.query(`UPDATE places SET title_de = 'Leinwandhaus' WHERE id = $1`, [id]);
   expect(await fetchHits('Leinwandhaus')).toMatchObject([{ placeId: id }]);
   expect(await fetchHits('Stadtwaage')).toEqual([]);
+});
+
+test('a place is found with a typo once it is published', async () => {
+  const { id } = await insertPlace(server.pool, {
+    title_de: 'Das alte Karmeliterkloster am Ufer',
+    status: 'pending',
+  });
+  await server.pool.query(`UPDATE places SET status = 'published' WHERE id = $1`, [id]);
+  expect(await fetchHits('Ufre')).toMatchObject([{ placeId: id }]);
+});
+
+test('a deleted proposal leaves none of its words behind', async () => {
+  const { id } = await insertPlace(server.pool, { title_de: 'Gartenlaube', status: 'pending' });
+  await server.pool.query('DELETE FROM places WHERE id = $1', [id]);
+  expect(await findTablesContaining(server.pool, ['gartenlaub'])).toEqual([]);
 });
 
 test.each([

@@ -33,6 +33,8 @@ export const rows: PermissionRows = {
   listPlaces: createPublicRow(() => '/places'),
   getPlace: createPublicRow(({ placeId }) => `/places/${placeId}`),
   search: createPublicRow(() => '/search?q=Rathaus'),
+  searchPlaces: createPublicRow(() => '/search/places?q=Rathaus'),
+  searchPlaceIds: createPublicRow(() => '/search/place-ids?q=Rathaus'),
   listTours: createPublicRow(() => '/tours'),
   getTour: createPublicRow(({ id }) => `/tours/${id}`),
   getTourByCode: createPublicRow(({ code }) => `/tours/code/${code}`),
