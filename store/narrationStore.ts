@@ -1,16 +1,14 @@
 import { createStore } from 'zustand';
 
 import type { AudioStatus } from '@/adapters/types';
-import type { Language } from '@/types/language';
+import type { SpokenPassage } from '@/types/speech';
 
 export interface NarrationItem {
   id: string;
   title: string;
   albumTitle: string;
-  /** The language of `text`, which selects the voice. */
-  language: Language;
   /** Read aloud when `audioUri` is null. */
-  text: string;
+  passages: SpokenPassage[];
   audioUri: string | null;
   artworkUri: string | null;
 }

@@ -20,6 +20,8 @@ export interface PlaceDraftState {
 }
 
 const TranslatedTextSchema = v.looseObject({ de: v.string(), en: v.string() });
+const OptionalTextSchema = v.optional(v.string(), '');
+const OptionalTranslatedTextSchema = v.optional(TranslatedTextSchema, () => ({ de: '', en: '' }));
 
 const MediaItemSchema = v.looseObject({
   key: v.string(),
@@ -39,10 +41,16 @@ const MediaItemSchema = v.looseObject({
   year: v.string(),
 });
 
-/** Stored drafts lack a new field, so give it a default, as in `v.optional(v.string(), '')`. */
+/** Stored drafts lack a new field, so give it a default, as OptionalTextSchema does. */
 const FormValuesSchema: v.GenericSchema<unknown, PlaceFormValues> = v.looseObject({
   language: LanguageSchema,
+  kind: v.optional(openEnum<PlaceFormValues['kind']>(), 'site'),
   title: TranslatedTextSchema,
+  birthName: OptionalTextSchema,
+  birthDate: OptionalTextSchema,
+  deathDate: OptionalTextSchema,
+  fate: OptionalTranslatedTextSchema,
+  inscription: OptionalTextSchema,
   summary: TranslatedTextSchema,
   body: TranslatedTextSchema,
   topicId: v.string(),

@@ -36,6 +36,11 @@ export const DEFAULT_PREFERENCES: Preferences = {
   historicalMapOpacity: 70,
 };
 
+/** An opacity of 0 is not carried over to another map or start, where it would look broken. */
+export function toVisibleOpacity(opacity: number): number {
+  return opacity === 0 ? DEFAULT_PREFERENCES.historicalMapOpacity : opacity;
+}
+
 /** A preference that is not stored has its default, so a new one needs no migration. */
 const PreferencesSchema = v.pipe(
   v.looseObject({}),
@@ -51,7 +56,7 @@ const PreferencesSchema = v.pipe(
     nearbyRadiusM: v.number(),
     hiddenTopicIds: v.array(v.string()),
     historicalMapId: v.nullable(v.string()),
-    historicalMapOpacity: v.number(),
+    historicalMapOpacity: v.pipe(v.number(), v.transform(toVisibleOpacity)),
   }),
 );
 

@@ -15,7 +15,14 @@ export type PlaceFormMode = 'proposal' | 'editor';
 export interface PlaceFormValues {
   /** The language whose texts a proposal uses. */
   language: Language;
+  kind: Schemas['PlaceKind'];
   title: TranslatedText;
+  /** This and the next three fields are sent for the kind `person` only. */
+  birthName: string;
+  birthDate: string;
+  deathDate: string;
+  fate: TranslatedText;
+  inscription: string;
   summary: TranslatedText;
   body: TranslatedText;
   topicId: string;

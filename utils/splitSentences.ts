@@ -1,3 +1,5 @@
+import type { SpokenPassage } from '@/types/speech';
+
 /** Abbreviations of three or more letters that a name or a number follows. */
 const ABBREVIATIONS = `
   abb abs apr aug bspw bzw dec dez dipl ehem evtl fabr fam feb febr frl geb gebr gegr gen gesch gest
@@ -35,4 +37,11 @@ export function splitSentences(text: string): string[] {
     .flatMap((sentence) => sentence.match(UTTERANCE) ?? [])
     .map((sentence) => sentence.trim())
     .filter((sentence) => sentence !== '');
+}
+
+/** One passage for each sentence. */
+export function splitPassages(passages: SpokenPassage[]): SpokenPassage[] {
+  return passages.flatMap(({ text, language }) =>
+    splitSentences(text).map((sentence) => ({ text: sentence, language })),
+  );
 }

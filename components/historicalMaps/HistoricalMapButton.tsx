@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSelectedHistoricalMap } from '@/hooks/historicalMaps/useHistoricalMaps';
-import { useSetPreferences } from '@/hooks/usePreferences';
+import { usePreference, useSetPreferences } from '@/hooks/usePreferences';
+import { toVisibleOpacity } from '@/store/preferencesStore';
 
 import { HistoricalMapPicker } from './HistoricalMapPicker';
 import { OpacityControl } from './OpacityControl';
@@ -14,10 +15,11 @@ export function HistoricalMapButton({ hasOpacityControl }: { hasOpacityControl: 
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedMap = useSelectedHistoricalMap();
+  const opacity = usePreference('historicalMapOpacity');
   const setPreferences = useSetPreferences();
 
   function selectMap(historicalMapId: string | null): void {
-    setPreferences({ historicalMapId });
+    setPreferences({ historicalMapId, historicalMapOpacity: toVisibleOpacity(opacity) });
     setIsOpen(false);
   }
 

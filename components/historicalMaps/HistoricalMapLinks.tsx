@@ -1,32 +1,47 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { useHistoricalMaps } from '@/hooks/historicalMaps/useHistoricalMaps';
+import { Overline } from '@/components/ui/Overline';
+import { SPACING } from '@/config/theme';
+import { useCoveringMaps } from '@/hooks/historicalMaps/useHistoricalMaps';
 import type { PlaceListItem } from '@/types/api';
-import { isInsideBounds } from '@/utils/geometry';
+import { joinLabels } from '@/utils/joinLabels';
 
-/** One button for each historical map that covers `place`. */
+/** One row with the historical maps that draw `place`. */
 export function HistoricalMapLinks({
   place,
 }: {
   place: Pick<PlaceListItem, 'id' | 'lat' | 'lon'>;
 }) {
   const { t } = useTranslation();
-  const historicalMaps = useHistoricalMaps().data ?? [];
-  const coveringMaps = historicalMaps.filter(({ bounds }) => isInsideBounds(place, bounds));
+  const coveringMaps = useCoveringMaps(place).data ?? [];
+  if (coveringMaps.length === 0) return null;
   const areYearsUnique = new Set(coveringMaps.map(({ year }) => year)).size === coveringMaps.length;
-  const labelKey = areYearsUnique ? 'historicalMaps.seePlace' : 'historicalMaps.seePlaceByTitle';
 
-  return coveringMaps.map(({ id, year, title }) => (
-    <Button
-      key={id}
-      variant="secondary"
-      icon="layers-outline"
-      label={t(labelKey, { year, title })}
-      onPress={() =>
-        router.dismissTo({ pathname: '/', params: { placeId: place.id, historicalMapId: id } })
-      }
-    />
-  ));
+  return (
+    <View style={styles.section}>
+      <Overline role="heading">{t('historicalMaps.placeLinks')}</Overline>
+      <ScrollView horizontal contentContainerStyle={styles.row}>
+        {coveringMaps.map(({ id, year, title }) => (
+          <Button
+            key={id}
+            variant="secondary"
+            icon="layers-outline"
+            label={joinLabels(String(year), !areYearsUnique && title)}
+            aria-label={t('historicalMaps.seePlace', { year, title })}
+            onPress={() =>
+              router.dismissTo({
+                pathname: '/',
+                params: { placeId: place.id, historicalMapId: id },
+              })
+            }
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ section: { gap: SPACING.md }, row: { gap: SPACING.sm } });

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import type { Preferences } from '@/store/preferencesStore';
-import { API_BASE_URL } from '@/test/createTestServices';
+import { createPreferencesStore, type Preferences } from '@/store/preferencesStore';
+import { API_BASE_URL, flushPromises } from '@/test/createTestServices';
+import { createFakeAdapters } from '@/test/fakeAdapters';
 import { CITY_CENTER, PLACES } from '@/test/fixtures';
 import { getMapProps, panMapTo } from '@/test/mapView';
 import { pressButton, renderApp } from '@/test/renderApp';
@@ -42,6 +43,27 @@ it('draws the picked map at 70%', async () => {
   expect(getMapProps().tileOverlay?.urlTemplate).toBe(`${TILE_URL}?opacity=70`);
 });
 
+it('does not carry an opacity of 0% over to a picked map', async () => {
+  const { services } = await renderWithPlan('/');
+  act(() => services.preferencesStore.setState({ historicalMapOpacity: 0 }));
+  await pressButton('Historical maps');
+  fireEvent.press(await screen.findByRole('radio', { name: /City plan/ }));
+  expect(getMapProps().tileOverlay?.urlTemplate).toBe(`${TILE_URL}?opacity=70`);
+});
+
+it('does not carry an opacity of 0% over a restart', async () => {
+  const adapters = createFakeAdapters();
+  const previousStore = createPreferencesStore(adapters.keyValue);
+  await previousStore.hydration;
+  previousStore.setState({ historicalMapOpacity: 0 });
+  await flushPromises();
+
+  const store = createPreferencesStore(adapters.keyValue);
+  await store.hydration;
+
+  expect(store.getState().historicalMapOpacity).toBe(70);
+});
+
 it('changes the opacity with the step buttons', async () => {
   await renderActiveLayer();
   await pressButton('More opaque');
@@ -76,7 +98,7 @@ it('ignores a remembered map that the server no longer lists', async () => {
 
 it('opens from a place', async () => {
   await renderWithPlan(`/places/${PLACES[0]?.id}`);
-  await pressButton('See it on the 1770 map');
+  await pressButton('See it on: City plan (1770)');
   await screen.findByTestId('map');
   expect(getMapProps().tileOverlay?.urlTemplate).toBe(`${TILE_URL}?opacity=70`);
 });

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { SPACING } from '@/config/theme';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
-import { useFormatters } from '@/hooks/useFormatters';
+import { usePlaceYears } from '@/hooks/usePlaceYears';
 import type { Schemas } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 
@@ -21,14 +21,14 @@ interface EditablePlaceRowProps {
 export function EditablePlaceRow({ place, isInDraftTopic }: EditablePlaceRowProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatPeriod } = useFormatters();
+  const years = usePlaceYears(place);
   const hasDraft = useHasPlaceDraft('editor', place.id);
   const section = place.status === 'pending' ? 'review' : 'places';
   return (
     <Card isPadded={false} style={styles.card}>
       <PlaceCardRow place={place} onPress={() => router.push(`/admin/${section}/${place.id}`)}>
         <AppText variant="secondary" numberOfLines={2}>
-          {joinLabels(formatPeriod(place.periodStart, place.periodEnd), place.address)}
+          {joinLabels(years, place.address)}
         </AppText>
         {place.status !== 'published' && <PlaceStatusLabel status={place.status} />}
         {isInDraftTopic && (

@@ -20,6 +20,7 @@ export function PlaceConflictSheet({ topics, ...props }: SheetProps & { topics: 
         const categoryName = topic?.categories.find(({ key }) => key === category)?.name;
         return joinLabels(topic?.title, categoryName ?? category);
       },
+      kind: ({ kind }) => t(`placeEditing.kinds.${kind}`),
       position: ({ position }) => joinLabels(position?.lat.toFixed(5), position?.lon.toFixed(5)),
     },
   };

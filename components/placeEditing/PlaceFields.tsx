@@ -14,6 +14,8 @@ import type { City } from '@/types/api';
 import type { PlaceFormMode, PlaceFormValues, TopicOption } from '@/types/placeEditing';
 
 import { CategoryFields } from './CategoryFields';
+import { KindField } from './KindField';
+import { PersonFields } from './PersonFields';
 import { PositionField } from './PositionField';
 import { ProposalLanguageField } from './ProposalLanguageField';
 import { SourceFields } from './SourceFields';
@@ -39,6 +41,7 @@ export const PlaceFields = memo(function PlaceFields({
   const { validateLength } = useFieldRules();
   const isEditor = mode === 'editor';
   const proposalLanguage = useWatch<PlaceFormValues, 'language'>({ name: 'language' });
+  const isPerson = useWatch<PlaceFormValues, 'kind'>({ name: 'kind' }) === 'person';
   const language = isEditor ? undefined : proposalLanguage;
   const maxMediaCount = isEditor ? limits.placeMaxMedia : limits.proposalMaxImages;
 
@@ -47,6 +50,7 @@ export const PlaceFields = memo(function PlaceFields({
       <Section title={t('placeEditing.sections.basics')}>
         {isTranslated && <Notice message={t('placeEditing.languageFixed')} />}
         {language && !isTranslated && <ProposalLanguageField language={language} />}
+        <KindField />
         <TranslatedTextField
           name="title"
           label={t('placeEditing.labels.title')}
@@ -59,6 +63,7 @@ export const PlaceFields = memo(function PlaceFields({
         <CategoryFields topics={topics} />
         <PeriodFields limits={limits} isRequired />
       </Section>
+      {isPerson && <PersonFields limits={limits} language={language} />}
       <Section title={t('placeEditing.labels.position')}>
         {isGeocoded && <Notice message={t('placeEditing.position.geocoded')} />}
         <PositionField bounds={bounds} />
@@ -87,6 +92,15 @@ export const PlaceFields = memo(function PlaceFields({
           language={language}
           maxLength={limits.bodyMaxLength}
           style={styles.body}
+        />
+        <FormTextField<PlaceFormValues>
+          multiline
+          name="inscription"
+          label={t('placeEditing.labels.inscription')}
+          hint={t('placeEditing.inscriptionHint')}
+          autoCorrect={false}
+          characterLimit={limits.inscriptionMaxLength}
+          rules={{ validate: (text) => validateLength(text, limits.inscriptionMaxLength) }}
         />
       </Section>
       <Section title={t(`placeEditing.sections.media.${mode}`)}>

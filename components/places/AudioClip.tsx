@@ -21,8 +21,7 @@ export function AudioClip({ audio, place }: { audio: Media; place: Schemas['Plac
     id: `media-${audio.id}`,
     title,
     albumTitle: place.title,
-    language: place.contentLanguage,
-    text: '',
+    passages: [],
     audioUri: resolveUrl(audio.url),
     artworkUri: place.thumbnailUrl && resolveUrl(place.thumbnailUrl),
   });

@@ -7,19 +7,18 @@ import { APP_NAME } from '@/config/appName';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useScreenNarration } from '@/hooks/useNarration';
 import type { Place } from '@/types/api';
-import { getPlaceText } from '@/utils/getPlaceText';
+import { listPlacePassages } from '@/utils/placeSpeech';
 
-/** Reads the place's text aloud, with a voice for the language that it is written in. */
+/** Reads the place aloud, each passage with a voice for the language that it is written in. */
 export function ListenButton({ place }: { place: Place }) {
   const { t } = useTranslation();
-  // An untranslated body can have a translated summary, which its voice would mispronounce.
-  const isBodyUntranslated = place.contentLanguage !== useLanguage() && place.body !== '';
+  const language = useLanguage();
+  const passages = listPlacePassages(place, { language, t });
   const { status, isPlaying, togglePlayback } = useScreenNarration({
     id: `place-${place.id}`,
     title: place.title,
     albumTitle: APP_NAME,
-    language: place.contentLanguage,
-    text: isBodyUntranslated ? place.body : getPlaceText(place),
+    passages,
     audioUri: null,
     artworkUri: null,
   });
@@ -28,6 +27,7 @@ export function ListenButton({ place }: { place: Place }) {
     if (status === 'failed') toast.error(t('places.audioFailed'));
   }, [status, t]);
 
+  if (passages.length === 0) return null;
   const startLabel = status === 'paused' ? t('places.resume') : t('places.listen');
   return (
     <Button

@@ -1,15 +1,15 @@
+import { useRouter } from 'expo-router';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
-import { ProseText } from '@/components/ui/ProseText';
 import { Section } from '@/components/ui/Section';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import type { Schemas } from '@/types/api';
-import { getPlaceText } from '@/utils/getPlaceText';
 
 import { AudioClip } from './AudioClip';
 import { GalleryCaption } from './GalleryCaption';
@@ -17,21 +17,23 @@ import { GalleryPager } from './GalleryPager';
 import { GalleryViewer } from './GalleryViewer';
 import { PlaceFacts } from './PlaceFacts';
 import { PlaceHero } from './PlaceHero';
-import { PlaceSource } from './PlaceSource';
+import { PlaceText } from './PlaceText';
+import { SameAddressList } from './SameAddressList';
+import { SourceLink } from './SourceLink';
 import { VideoClip } from './VideoClip';
 
-/** A place as visitors read it, for a scroll view. `children` are placed before the source. */
+/** A place as visitors read it, for a scroll view. `children` follow it. */
 export function PlaceArticle({
   place,
   children,
 }: PropsWithChildren<{ place: Schemas['PlaceContent'] }>) {
   const { t } = useTranslation();
+  const router = useRouter();
   const [imageIndex, setImageIndex] = useState(0);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const images = place.media.filter(({ kind }) => kind === 'image');
   const videos = place.media.filter(({ kind }) => kind === 'video');
   const recordings = place.media.filter(({ kind }) => kind === 'audio');
-  const text = getPlaceText(place);
   // A refresh can remove the picture that is being shown.
   const index = imageIndex < images.length ? imageIndex : 0;
   const gallery = { images, index, onIndexChange: setImageIndex };
@@ -45,10 +47,9 @@ export function PlaceArticle({
         <View style={styles.details}>
           <GalleryCaption {...gallery} />
           <PlaceFacts place={place} />
-          <Divider />
+          {!(place.person && place.inscription) && <Divider />}
         </View>
-        {text ? <ProseText text={text} language={place.contentLanguage} /> : null}
-        {place.isSensitive && <Notice icon="leaf-outline" message={t('places.remembrance')} />}
+        <PlaceText place={place} />
         {videos.length > 0 && (
           <Section title={t('places.videos', { count: videos.length })}>
             {videos.map((video) => (
@@ -63,8 +64,18 @@ export function PlaceArticle({
             ))}
           </Section>
         )}
+        {place.sourceUrl ? <SourceLink url={place.sourceUrl} /> : null}
+        <SameAddressList
+          people={place.sameAddressPlaces}
+          onSelect={(placeId) => router.push(`/places/${placeId}`)}
+        />
+        {place.isSensitive && <Notice icon="leaf-outline" message={t('places.remembrance')} />}
+        {place.credit ? (
+          <Section title={t('places.source')}>
+            <AppText variant="secondary">{place.credit}</AppText>
+          </Section>
+        ) : null}
         {children}
-        <PlaceSource credit={place.credit} sourceUrl={place.sourceUrl} />
       </View>
       {isViewerOpen && <GalleryViewer {...gallery} onClose={() => setIsViewerOpen(false)} />}
     </RemembranceScope>

@@ -23,7 +23,7 @@ export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
       {distanceM <= MAX_WALKING_DISTANCE_M && (
         <IconLabel icon="walk-outline" label={formatDistance(distanceM)} />
       )}
-      {(place.isSensitive || !place.address) && (
+      {place.kind === 'site' && (place.isSensitive || !place.address) && (
         <IconLabel
           icon="time-outline"
           label={t('places.period', { period: formatPeriod(place.periodStart, place.periodEnd) })}

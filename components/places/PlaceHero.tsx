@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +10,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/types/api';
+import { formatLifeDates, splitBirthName } from '@/utils/formatPerson';
 import { joinLabels } from '@/utils/joinLabels';
 
 /** `children` is the gallery. Without it the hero is typographic, in the topic's colour. */
@@ -16,10 +18,29 @@ export function PlaceHero({
   place,
   children,
 }: PropsWithChildren<{ place: Schemas['PlaceContent'] }>) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatPeriod } = useFormatters();
   const { topic, categoryName } = useCategoryLookup()(place);
-  // Above the name of a persecuted person, a period reads as life dates. PlaceFacts labels it.
+  const tintColor = topic?.color ?? colors.inputBorder;
+
+  if (place.person) {
+    const { name, birthName } = splitBirthName(place.title, place.person.birthName);
+    const birthNameLabel = birthName && t('people.birthName', { name: birthName });
+    return (
+      <Hero
+        overline={joinLabels(topic?.shortTitle, categoryName)}
+        title={name}
+        subtitle={[birthNameLabel, formatLifeDates(t, place.person)].filter(Boolean).join('\n')}
+        tintColor={tintColor}
+        style={!children && styles.personHero}
+      >
+        {children}
+      </Hero>
+    );
+  }
+
+  // A site of remembrance may bear a name, beside which a period reads as life dates.
   const period = place.isSensitive ? null : formatPeriod(place.periodStart, place.periodEnd);
 
   if (children) {
@@ -47,7 +68,7 @@ export function PlaceHero({
     <Hero
       overline={joinLabels(topic?.shortTitle, categoryName)}
       title={place.title}
-      tintColor={topic?.color ?? colors.inputBorder}
+      tintColor={tintColor}
       lead={lead}
       style={styles.typographicHero}
     />
@@ -55,6 +76,7 @@ export function PlaceHero({
 }
 
 const styles = StyleSheet.create({
+  personHero: { minHeight: 260 },
   typographicHero: { minHeight: 340 },
   lead: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, marginBottom: SPACING.lg },
   period: { color: OVERLAY_COLORS.text },

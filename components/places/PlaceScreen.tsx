@@ -16,9 +16,9 @@ import { RemembranceScope } from '@/context/ThemeContext';
 import { usePlace } from '@/hooks/content/usePlaces';
 import { useLocationWatch } from '@/hooks/location/useLocation';
 import type { Place } from '@/types/api';
-import { getPlaceText } from '@/utils/getPlaceText';
 
 import { ListenButton } from './ListenButton';
+import { NearbyStories } from './NearbyStories';
 import { PlaceArticle } from './PlaceArticle';
 import { PlaceTours } from './PlaceTours';
 
@@ -45,7 +45,7 @@ function PlaceDetail({ place }: { place: Place }) {
     <ActionBar>
       <DockedMiniPlayer />
       <NavigateButton place={place} style={{ flexGrow: 5 }} />
-      {getPlaceText(place) !== '' && <ListenButton place={place} />}
+      <ListenButton place={place} />
     </ActionBar>
   );
   return (
@@ -55,6 +55,7 @@ function PlaceDetail({ place }: { place: Place }) {
           <ScrollView {...scrollProps}>
             <PlaceArticle place={place}>
               <PlaceTours tours={place.tours} />
+              <HistoricalMapLinks place={place} />
               <View style={{ gap: SPACING.sm }}>
                 <Button
                   variant="secondary"
@@ -62,9 +63,9 @@ function PlaceDetail({ place }: { place: Place }) {
                   label={t('places.showOnMap')}
                   onPress={() => router.dismissTo({ pathname: '/', params: { placeId: place.id } })}
                 />
-                <HistoricalMapLinks place={place} />
                 <EditPlaceButton placeId={place.id} />
               </View>
+              <NearbyStories place={place} />
             </PlaceArticle>
           </ScrollView>
         )}

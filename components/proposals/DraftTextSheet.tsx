@@ -27,9 +27,14 @@ function useFieldTexts(values: PlaceFormValues): { label: string; text: string }
     ['topicId', joinLabels(topic?.title, categoryName)],
     ['periodStart', values.periodStart],
     ['periodEnd', values.periodEnd],
+    ['birthName', values.birthName],
+    ['birthDate', values.birthDate],
+    ['deathDate', values.deathDate],
+    ['fate', values.fate[language]],
     ['position', position ? formatCoordinate(position) : ''],
     ['address', values.address],
     ['body', values.body[language]],
+    ['inscription', values.inscription],
     ['media', captions.filter(Boolean).join('\n')],
   ] as const;
   return texts

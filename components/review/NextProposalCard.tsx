@@ -11,7 +11,7 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { useFormatters } from '@/hooks/useFormatters';
+import { usePlaceYears } from '@/hooks/usePlaceYears';
 import type { Proposal } from '@/types/placeEditing';
 
 import { NearbyCountLabel } from './NearbyCountLabel';
@@ -22,7 +22,7 @@ import { ReviewActions } from './ReviewActions';
 export function NextProposalCard({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatPeriod } = useFormatters();
+  const years = usePlaceYears(proposal);
   const imageUrl = proposal.media.find(({ kind }) => kind === 'image')?.url;
   return (
     <RemembranceScope isActive={proposal.isSensitive}>
@@ -30,10 +30,7 @@ export function NextProposalCard({ proposal }: { proposal: Proposal }) {
         <Touchable onPress={() => router.push(`/admin/review/${proposal.id}`)}>
           {imageUrl ? <RemoteImage url={imageUrl} fallback={null} style={styles.picture} /> : null}
           <View style={styles.texts}>
-            <PlaceOverline
-              place={proposal}
-              prefix={formatPeriod(proposal.periodStart, proposal.periodEnd)}
-            />
+            <PlaceOverline place={proposal} prefix={years ?? undefined} />
             <AppText variant="cardTitle" numberOfLines={3}>
               {proposal.title}
             </AppText>

@@ -28,12 +28,7 @@ interface StopAudioFieldProps {
   onRemove(): void;
 }
 
-function AudioPreview({
-  audio,
-  title,
-  language,
-  onRemove,
-}: StopAudioFieldProps & { audio: Media }) {
+function AudioPreview({ audio, title, onRemove }: StopAudioFieldProps & { audio: Media }) {
   const { t } = useTranslation();
   const { resolveUrl } = useServices();
   const { formatClock } = useFormatters();
@@ -41,8 +36,7 @@ function AudioPreview({
     id: `media-${audio.id}`,
     title,
     albumTitle: title,
-    language,
-    text: '',
+    passages: [],
     audioUri: resolveUrl(audio.url),
     artworkUri: null,
   });

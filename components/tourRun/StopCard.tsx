@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
+import { SameAddressNames } from '@/components/places/SameAddressNames';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
@@ -34,6 +35,7 @@ export function StopCard({ run, hasThumbnail }: { run: TourRunView; hasThumbnail
           <AppText variant="cardTitle" numberOfLines={2}>
             {stop.place.title}
           </AppText>
+          <SameAddressNames place={stop.place} />
           <AppText variant="secondary" style={styles.link}>
             {stop.transcript ? t('tourRun.readTranscript') : t('tourRun.readText')}
           </AppText>

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { PlaceText } from '@/components/places/PlaceText';
+import { SameAddressList } from '@/components/places/SameAddressList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ProseText } from '@/components/ui/ProseText';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import type { TourStop } from '@/types/api';
-import { getStopText } from '@/utils/tourRun/stopContent';
+import { formatLifeDates } from '@/utils/formatPerson';
 
 interface TranscriptSheetProps extends Omit<SheetProps, 'title'> {
   stop: TourStop;
@@ -14,23 +16,31 @@ interface TranscriptSheetProps extends Omit<SheetProps, 'title'> {
 
 export function TranscriptSheet({ stop, isVisible, onClose }: TranscriptSheetProps) {
   const { t } = useTranslation();
+  const { place } = stop;
+  const lifeDates = place.person && formatLifeDates(t, place.person);
 
-  function openPlace() {
+  function openPlace(placeId: string) {
     onClose();
-    router.push(`/places/${stop.place.id}`);
+    router.push(`/places/${placeId}`);
   }
 
   return (
     <Sheet
-      title={stop.place.title}
+      title={place.title}
       isVisible={isVisible}
       onClose={onClose}
       footer={
-        <Button label={t('tourRun.moreAboutPlace')} variant="secondary" onPress={openPlace} />
+        <Button
+          label={t('tourRun.moreAboutPlace')}
+          variant="secondary"
+          onPress={() => openPlace(place.id)}
+        />
       }
     >
-      <ProseText text={getStopText(stop)} />
+      {lifeDates ? <AppText color="textSecondary">{lifeDates}</AppText> : null}
+      {stop.transcript ? <ProseText text={stop.transcript} /> : <PlaceText place={place} />}
       {stop.audio?.credit ? <AppText variant="secondary">{stop.audio.credit}</AppText> : null}
+      <SameAddressList people={place.sameAddressPlaces} onSelect={openPlace} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
+import { SameAddressNames } from '@/components/places/SameAddressNames';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
@@ -62,6 +63,7 @@ export function TourStopList({
             />
             <View style={styles.text}>
               <AppText variant="rowTitle">{stop.place.title}</AppText>
+              <SameAddressNames place={stop.place} />
               {stop.place.address ? (
                 <AppText variant="secondary">{stop.place.address}</AppText>
               ) : null}

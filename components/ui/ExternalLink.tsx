@@ -4,7 +4,13 @@ import { toast } from 'sonner-native';
 
 import { Button } from './Button';
 
-export function ExternalLink({ label, url }: { label: string; url: string }) {
+interface ExternalLinkProps {
+  label: string;
+  url: string;
+  variant?: 'text' | 'secondary';
+}
+
+export function ExternalLink({ label, url, variant = 'text' }: ExternalLinkProps) {
   const { t } = useTranslation();
   function openUrl() {
     Linking.openURL(url).catch(() => toast.error(t('common.linkFailed')));
@@ -12,11 +18,11 @@ export function ExternalLink({ label, url }: { label: string; url: string }) {
   return (
     <Button
       role="link"
-      variant="text"
+      variant={variant}
       icon="open-outline"
       label={label}
       onPress={openUrl}
-      style={styles.link}
+      style={variant === 'text' && styles.link}
     />
   );
 }

@@ -19,6 +19,7 @@ import { TintedBackdrop } from './TintedBackdrop';
 interface HeroProps extends PropsWithChildren {
   overline: string;
   title: string;
+  subtitle?: string;
   /** Fills the hero when there are no `children`. */
   tintColor?: string;
   /** Drawn above the overline. */
@@ -47,7 +48,7 @@ function selectTitleVariant(title: string, width: number) {
 }
 
 /** A title over `children`, the pictures, and the rounded edge of the page below. */
-export function Hero({ overline, title, tintColor, lead, style, children }: HeroProps) {
+export function Hero({ overline, title, subtitle, tintColor, lead, style, children }: HeroProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -64,6 +65,11 @@ export function Hero({ overline, title, tintColor, lead, style, children }: Hero
           <AppText role="heading" variant={selectTitleVariant(title, width)} style={styles.title}>
             {title}
           </AppText>
+          {subtitle ? (
+            <AppText variant="prose" style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+          ) : null}
         </View>
       </DarkScope>
       <View style={[styles.pageEdge, { backgroundColor: colors.background }]} />
@@ -81,6 +87,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   title: { color: OVERLAY_COLORS.text },
+  subtitle: { color: OVERLAY_COLORS.text, lineHeight: 24 },
   pageEdge: {
     position: 'absolute',
     left: 0,

@@ -12,8 +12,8 @@ export const historicalMaps: typeof english = {
   increaseOpacity: 'Mehr Deckkraft',
   outOfView: 'Die Karte von {{year}} deckt diesen Ausschnitt nicht ab.',
   showCoveredArea: 'Zum abgedeckten Gebiet',
-  seePlaceByTitle: 'Ansehen auf: {{title}} ({{year}})',
-  seePlace: 'Auf der Karte von {{year}} ansehen',
+  seePlace: 'Ansehen auf: {{title}} ({{year}})',
+  placeLinks: 'Auf historischen Karten',
   empty: 'Das Museum hat noch keine historische Karte hinzugefügt.',
   offline: 'Historische Karten brauchen eine Verbindung.',
 };

@@ -25,5 +25,6 @@ export const places: typeof english = {
   stopPosition: 'Station {{number}} von {{total}}',
   showOnMap: 'Auf der Karte anzeigen',
   source: 'Quelle',
-  openSource: 'Quelle öffnen',
+  readMoreOn: 'Weiterlesen auf {{host}}',
+  nearbyStories: 'Geschichten in der Nähe',
 };

@@ -10,8 +10,8 @@ export const historicalMaps = {
   increaseOpacity: 'More opaque',
   outOfView: 'The {{year}} map does not cover this view.',
   showCoveredArea: 'Go to the covered area',
-  seePlaceByTitle: 'See it on: {{title}} ({{year}})',
-  seePlace: 'See it on the {{year}} map',
+  seePlace: 'See it on: {{title}} ({{year}})',
+  placeLinks: 'On historical maps',
   empty: 'The museum has not added a historical map yet.',
   offline: 'Historical maps need a connection.',
 };

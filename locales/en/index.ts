@@ -6,6 +6,7 @@ export { common } from './common';
 export { downloads } from './downloads';
 export { errors } from './errors';
 export { forms } from './forms';
+export { glossary } from './glossary';
 export { historicalMaps } from './historicalMaps';
 export { legal } from './legal';
 export { map } from './map';

@@ -23,5 +23,6 @@ export const places = {
   stopPosition: 'Stop {{number}} of {{total}}',
   showOnMap: 'Show on the map',
   source: 'Source',
-  openSource: 'Open the source',
+  readMoreOn: 'Read more on {{host}}',
+  nearbyStories: 'Stories nearby',
 };

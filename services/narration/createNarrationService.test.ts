@@ -8,8 +8,7 @@ const SPOKEN_ITEM: NarrationItem = {
   id: 'item',
   title: 'Title',
   albumTitle: 'Tour',
-  language: 'de',
-  text: 'Erster Satz. Zweiter Satz.',
+  passages: [{ language: 'de', text: 'Erster Satz. Zweiter Satz.' }],
   audioUri: null,
   artworkUri: null,
 };

@@ -6,7 +6,7 @@ import {
   type NarrationItem,
   type NarrationState,
 } from '@/store/narrationStore';
-import { splitSentences } from '@/utils/splitSentences';
+import { splitPassages } from '@/utils/splitSentences';
 
 import { createAudioSession } from './createAudioSession';
 import { createClipTracker } from './createClipTracker';
@@ -27,7 +27,7 @@ export const CALL_DETECTION_DELAY_MS = 8000;
 function hasTimedOut({ item, status, position }: NarrationState, elapsedMs: number): boolean {
   if (!item || !isAudible(status) || elapsedMs < START_TIMEOUT_MS) return false;
   if (item.audioUri) return status === 'loading';
-  const characterCount = splitSentences(item.text)[position]?.length ?? 0;
+  const characterCount = splitPassages(item.passages)[position]?.text.length ?? 0;
   return elapsedMs >= START_TIMEOUT_MS + characterCount * MAX_MS_PER_CHARACTER;
 }
 

@@ -1,6 +1,6 @@
 import type { SpeechAdapter } from '@/adapters/types';
 import type { NarrationItem, NarrationStore } from '@/store/narrationStore';
-import { splitSentences } from '@/utils/splitSentences';
+import { splitPassages } from '@/utils/splitSentences';
 
 /** Speaks sentence by sentence, because Android's engine cannot pause. */
 export function createSpeechReader(
@@ -17,19 +17,19 @@ export function createSpeechReader(
   }
 
   async function readFrom(item: NarrationItem, startIndex: number): Promise<void> {
-    const sentences = splitSentences(item.text);
+    const sentences = splitPassages(item.passages);
     const interruption = interrupt();
     const generation = currentGeneration;
     store.setState({ status: 'playing', position: startIndex, length: sentences.length });
     await interruption;
 
-    for (const [index, sentence] of sentences.entries()) {
+    for (const [index, { text, language }] of sentences.entries()) {
       if (index < startIndex) continue;
       if (generation !== currentGeneration) return;
       store.setState({ position: index });
       onSentenceStart();
       if (generation !== currentGeneration) return;
-      const result = await speech.speak(sentence, item.language).catch(() => 'failed' as const);
+      const result = await speech.speak(text, language).catch(() => 'failed' as const);
       if (generation !== currentGeneration) return;
       if (result !== 'done') {
         store.setState({ status: result === 'failed' ? 'failed' : 'paused' });

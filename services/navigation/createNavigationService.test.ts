@@ -14,8 +14,7 @@ const RECORDING: NarrationItem = {
   id: 'stop-1',
   title: 'Kaisersaal',
   albumTitle: 'Tour',
-  language: 'en',
-  text: 'Narrated sentence.',
+  passages: [{ language: 'en', text: 'Narrated sentence.' }],
   audioUri: 'file:///stop-1.m4a',
   artworkUri: null,
 };

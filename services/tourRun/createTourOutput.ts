@@ -40,14 +40,14 @@ export function createTourOutput(core: CoreServices, narration: NarrationService
   }
 
   function showQueuedStop(tour: Tour, stop: TourStop): void {
-    const item = createStopNarration(tour, stop, core.resolveUrl);
+    const item = createStopNarration(tour, stop, core);
     const number = tour.stops.indexOf(stop) + 1;
     const title = core.i18n.t('tourRun.lockScreenWaiting', { number, title: item.title });
     showPlayPrompt({ ...item, title });
   }
 
   function playStop(tour: Tour, stop: TourStop, { source, position }: ResumePoint): void {
-    const item = createStopNarration(tour, stop, core.resolveUrl);
+    const item = createStopNarration(tour, stop, core);
     // Only a recording replaces the prompt, which would go on saying that the stop is waiting.
     if (source === 'recording') hasPlayPrompt = false;
     else if (hasPlayPrompt) showPlayPrompt(item);

@@ -21,8 +21,7 @@ const PLACE_READING = {
   id: SYNAGOGUE.id,
   title: SYNAGOGUE.title,
   albumTitle: '',
-  language: 'en' as const,
-  text: SYNAGOGUE.body,
+  passages: [{ language: 'en' as const, text: SYNAGOGUE.body }],
   audioUri: null,
   artworkUri: null,
 };

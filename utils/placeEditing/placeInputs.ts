@@ -3,6 +3,7 @@ import type { PlaceFormValues } from '@/types/placeEditing';
 import type { Exhaustive, SaveMetadata } from '@/types/saving';
 
 import { parseOptionalYear, toMediaDescription, toTranslations } from '../forms/formValues';
+import { parseLifeDate } from './lifeDates';
 
 // Both inputs expect valid values, in which each media item's key is its media ID.
 // A field that is undefined is not sent, and keeps its stored value.
@@ -17,9 +18,18 @@ function toSharedInput({ position, ...values }: PlaceFormValues) {
     lon: position.lon,
     periodStart: Number(values.periodStart),
     periodEnd: parseOptionalYear(values.periodEnd),
-    kind: undefined,
-    person: undefined,
-    inscription: undefined,
+    kind: values.kind,
+    inscription: values.inscription,
+  };
+}
+
+function toPersonInput<Fate>(values: PlaceFormValues, fate: Fate) {
+  if (values.kind !== 'person') return null;
+  return {
+    birthName: values.birthName,
+    birthDate: parseLifeDate(values.birthDate),
+    deathDate: parseLifeDate(values.deathDate),
+    fate,
   };
 }
 
@@ -34,6 +44,7 @@ export function toProposalInput(
     language,
     title: values.title[language],
     body: values.body[language],
+    person: toPersonInput(values, values.fate[language]),
     mediaIds: values.media.map(({ key }) => key),
     mediaDescriptions: values.media.map((item) => ({
       id: item.key,
@@ -53,6 +64,7 @@ export function toPlaceInput(
     title: toTranslations(values.title),
     summary: toTranslations(values.summary),
     body: toTranslations(values.body),
+    person: toPersonInput(values, toTranslations(values.fate)),
     credit: values.credit,
     sourceUrl: values.sourceUrl,
     creditEn: undefined,

@@ -15,6 +15,7 @@ export function changeLanguage(values: PlaceFormValues, language: Language): Pla
     language,
     title: swapLanguages(values.title),
     body: swapLanguages(values.body),
+    fate: swapLanguages(values.fate),
     media: values.media.map((item) => ({ ...item, caption: swapLanguages(item.caption) })),
   };
 }

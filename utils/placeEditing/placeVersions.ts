@@ -3,6 +3,7 @@ import type { EditablePlace, PlaceVersion, Proposal } from '@/types/placeEditing
 
 import { toMediaItem, toTranslatedText, toYearText } from '../forms/formValues';
 import { isEqualValue } from '../saving/isEqualValue';
+import { toLifeDateText } from './lifeDates';
 
 export function createNewVersion(placeId: string, language: Language): PlaceVersion {
   return {
@@ -15,7 +16,13 @@ export function createNewVersion(placeId: string, language: Language): PlaceVers
     tourCount: 0,
     values: {
       language,
+      kind: 'site',
       title: toTranslatedText(),
+      birthName: '',
+      birthDate: '',
+      deathDate: '',
+      fate: toTranslatedText(),
+      inscription: '',
       summary: toTranslatedText(),
       body: toTranslatedText(),
       topicId: '',
@@ -35,7 +42,13 @@ export function toPlaceVersion(place: EditablePlace, language: Language = 'de'):
   const { revision, lastMutationId, status, rejectReason, isGeocoded, tourCount } = place;
   const values = {
     language,
+    kind: place.kind,
     title: toTranslatedText(place.title),
+    birthName: place.person?.birthName ?? '',
+    birthDate: toLifeDateText(place.person?.birthDate),
+    deathDate: toLifeDateText(place.person?.deathDate),
+    fate: toTranslatedText(place.person?.fate),
+    inscription: place.inscription ?? '',
     summary: toTranslatedText(place.summary),
     body: toTranslatedText(place.body),
     topicId: place.topicId,

@@ -1,11 +1,24 @@
 import type { Media, TourStop } from '@/types/api';
-import { getPlaceText } from '@/utils/getPlaceText';
+import type { SpokenPassage } from '@/types/speech';
+import {
+  listPlacePassages,
+  listSameAddressPassages,
+  type SpeechOptions,
+} from '@/utils/placeSpeech';
 
 export function findStopImage(stop: TourStop): Media | undefined {
   return stop.place.media.find((media) => media.kind === 'image');
 }
 
-/** The words of the stop's recording, or the text that is read aloud when it has none. */
-export function getStopText(stop: TourStop): string {
-  return stop.transcript || getPlaceText(stop.place) || stop.place.title;
+/** What is read aloud at a stop without a recording. It names everyone at the address. */
+export function listStopPassages(
+  { place, transcript }: TourStop,
+  options: SpeechOptions,
+): SpokenPassage[] {
+  const { language } = options;
+  const passages = transcript
+    ? [{ text: transcript, language }]
+    : listPlacePassages(place, options);
+  if (passages.length === 0) return [{ text: place.title, language: place.contentLanguage }];
+  return [...passages, ...listSameAddressPassages(place, options)];
 }

@@ -38,6 +38,10 @@ export function listHistoricalMaps(
   );
 }
 
+export function listPublishedTileSets(database: Queryable): Promise<TileSet[]> {
+  return queryRows(database, `SELECT ${TILE_SET_COLUMNS} FROM published_historical_maps`);
+}
+
 export function findPublishedTileSet(
   database: Queryable,
   key: TileSetKey,

@@ -4,9 +4,11 @@ import { ApiError } from '../http/errors.js';
 import { IMMUTABLE_CACHE_CONTROL, sendStoredFile } from '../http/files.js';
 import { defineOperation } from '../http/operation.js';
 import { adminHistoricalMapOperations } from './adminRoutes.js';
+import { listCoveringMapIds } from './coverage.js';
 import { findPublishedTileSet, listHistoricalMaps } from './queries.js';
 import { getTilePng } from './renderTile.js';
 import {
+  historicalMapQuerySchema,
   historicalMapSchema,
   tileParamsSchema,
   tileQuerySchema,
@@ -19,13 +21,19 @@ const OPACITY_STEP_PERCENT = 10;
 export const historicalMapOperations = [
   defineOperation({
     operationId: 'listHistoricalMaps',
-    summary: 'List the historical maps, oldest first',
+    summary: 'List the historical maps, oldest first, or only those that draw lat and lon',
     method: 'get',
     path: '/historical-maps',
     access: 'public',
+    query: historicalMapQuerySchema,
     response: z.array(historicalMapSchema),
     isCached: true,
-    handle: ({ language }, { pool }) => listHistoricalMaps(pool, language),
+    async handle({ language, query: { lat, lon } }, context) {
+      const historicalMaps = await listHistoricalMaps(context.pool, language);
+      if (lat === undefined || lon === undefined) return historicalMaps;
+      const mapIds = await listCoveringMapIds(context, { lat, lon });
+      return historicalMaps.filter(({ id }) => mapIds.includes(id));
+    },
   }),
 
   defineOperation({

@@ -19,6 +19,15 @@ export const historicalMapSchema = z
   })
   .meta({ id: 'HistoricalMap' });
 
+export const historicalMapQuerySchema = z
+  .object({
+    lat: z.coerce.number().min(-90).max(90).optional(),
+    lon: z.coerce.number().min(-180).max(180).optional(),
+  })
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    error: 'expected both lat and lon, or neither',
+  });
+
 export const tileSetParamsSchema = z.object({
   id: normalizedIdSchema,
   version: z.string().regex(/^[0-9a-f]{16}$/),
