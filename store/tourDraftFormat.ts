@@ -23,6 +23,7 @@ const TourContentSchema: v.GenericSchema<unknown, TourContent> = v.looseObject({
       title: NullableStringSchema,
       position: v.nullable(CoordinateSchema),
       note: v.string(),
+      question: v.optional(v.string(), ''),
       audio: v.nullable(MediaSchema),
       transcript: v.string(),
     }),

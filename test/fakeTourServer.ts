@@ -8,7 +8,12 @@ import { createErrorBody } from './mockPublicContent';
 
 type StopInput = Schemas['OwnTourInput']['stops'][number];
 
-export function createAuthoredStop({ id, placeId, note }: StopInput): Schemas['AuthoredStop'] {
+export function createAuthoredStop({
+  id,
+  placeId,
+  note,
+  question,
+}: StopInput): Schemas['AuthoredStop'] {
   const place = PLACES.find((candidate) => candidate.id === placeId);
   return {
     id,
@@ -17,6 +22,7 @@ export function createAuthoredStop({ id, placeId, note }: StopInput): Schemas['A
     title: place?.title ?? null,
     position: place ? { lat: place.lat, lon: place.lon } : null,
     note: note || null,
+    question: question || null,
     audio: null,
     transcript: null,
     isStraightLeg: false,

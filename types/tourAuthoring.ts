@@ -14,6 +14,7 @@ export interface DraftStop {
   title: string | null;
   position: Coordinate | null;
   note: string;
+  question: string;
   audio: Media | null;
   transcript: string;
 }

@@ -40,7 +40,8 @@ export function DraftStopCard({
   const upload = useAudioUploadState(stop.id);
   const prompt =
     scope === 'curated' ? t('tourAuthoring.stops.addAudio') : t('tourAuthoring.stops.addNote');
-  const subtitle = stop.note.trim() || (stop.audio ? null : prompt);
+  const question = stop.question.trim();
+  const subtitle = stop.note.trim() || (stop.audio || question ? null : prompt);
 
   return (
     <View style={[styles.card, (isHidden || !isValid) && styles.flagged]}>
@@ -65,6 +66,11 @@ export function DraftStopCard({
               {subtitle}
             </AppText>
           )}
+          {question ? (
+            <AppText variant="secondaryStrong" numberOfLines={2}>
+              {question}
+            </AppText>
+          ) : null}
           {stop.audio && (
             <IconLabel
               icon="headset-outline"

@@ -66,6 +66,13 @@ export function StopSheet({ editedTour, stop, edits, onClose }: StopSheetProps) 
         characterLimit={limits.noteMaxLength}
         onChangeText={(note) => edits.updateStop(stop.id, { note })}
       />
+      <LongTextField
+        label={t('tourAuthoring.stop.question')}
+        hint={t('tourAuthoring.stop.questionHint')}
+        value={stop.question}
+        characterLimit={limits.noteMaxLength}
+        onChangeText={(question) => edits.updateStop(stop.id, { question })}
+      />
       <View style={styles.buttons}>
         <Button
           variant="secondary"

@@ -48,9 +48,11 @@ function ComparedStop({
     stop.placeId !== otherStop?.placeId ||
     stop.audio?.id !== otherStop.audio?.id ||
     isDifferentText(stop.note, otherStop.note) ||
+    isDifferentText(stop.question, otherStop.question) ||
     hasOtherTranscript;
   const details = [
     stop.note,
+    stop.question,
     stop.audio && t('tours.audioLength', { length: formatClock(stop.audio.durationSec ?? 0) }),
     hasOtherTranscript && stop.transcript,
   ].filter(Boolean);

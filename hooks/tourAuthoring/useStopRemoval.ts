@@ -7,12 +7,12 @@ import type { TourEdits } from './useTourEdits';
 
 const UNDO_DURATION_MS = 8000;
 
-/** Removes a stop and offers Undo, since its note and recording go with it. */
+/** Removes a stop and offers Undo, since its texts and recording go with it. */
 export function useStopRemoval(stops: DraftStop[], edits: TourEdits): (stop: DraftStop) => void {
   const { t } = useTranslation();
   return (stop) => {
     edits.removeStop(stop.id);
-    if (!stop.note && !stop.audio && !stop.transcript) return;
+    if (!stop.note && !stop.question && !stop.audio && !stop.transcript) return;
     const toastId = toast(t('tourAuthoring.stop.removed'), {
       duration: UNDO_DURATION_MS,
       action: {

@@ -25,7 +25,7 @@ export const tourAuthoring: typeof english = {
     searchTitle: 'Station hinzufügen',
     full: 'Eine Tour kann bis zu {{max}} Stationen haben.',
     repeated: '„{{title}}“ ist schon Station {{number}} und wurde deshalb nicht hinzugefügt.',
-    addNote: 'Notiz hinzufügen',
+    addNote: 'Notiz oder Frage hinzufügen',
     addAudio: 'Audio und Transkript hinzufügen',
     unknownPlace: 'Ort nicht mehr verfügbar',
     hidden: 'Ausgeblendet: Dieser Ort ist nicht mehr veröffentlicht',
@@ -37,7 +37,10 @@ export const tourAuthoring: typeof english = {
   stop: {
     position: 'Station {{number}} von {{stopCount}}',
     note: 'Notiz',
-    noteHint: 'Eine Frage oder Aufgabe. Alle auf der Tour sehen sie an dieser Station.',
+    noteHint: 'Ein Hinweis oder eine Aufgabe, für alle an dieser Station sichtbar.',
+    question: 'Frage',
+    questionHint:
+      'Die Klasse antwortet auf dem Telefon oder dem Arbeitsblatt und kann Ihnen die Antworten am Ende senden.',
     transcript: 'Transkript',
     transcriptHint: 'Der Wortlaut der Aufnahme, für alle, die nicht zuhören können.',
     moveUp: 'Nach oben',

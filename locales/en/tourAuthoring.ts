@@ -23,7 +23,7 @@ export const tourAuthoring = {
     searchTitle: 'Add a stop',
     full: 'A tour can have up to {{max}} stops.',
     repeated: '“{{title}}” is already stop {{number}}, so it was not added.',
-    addNote: 'Add a note',
+    addNote: 'Add a note or a question',
     addAudio: 'Add audio and a transcript',
     unknownPlace: 'Place no longer available',
     hidden: 'Hidden: this place is no longer published',
@@ -35,7 +35,10 @@ export const tourAuthoring = {
   stop: {
     position: 'Stop {{number}} of {{stopCount}}',
     note: 'Note',
-    noteHint: 'A question or a task. Everyone on the tour sees it at this stop.',
+    noteHint: 'A hint or a task. Everyone on the tour sees it at this stop.',
+    question: 'Question',
+    questionHint:
+      'Pupils answer on their phone or on the worksheet, and can send you their answers at the end.',
     transcript: 'Transcript',
     transcriptHint: 'The words of the recording, for those who cannot listen.',
     moveUp: 'Move up',

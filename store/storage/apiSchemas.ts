@@ -130,6 +130,7 @@ export const TourSchema: StoredSchema<Tour> = v.looseObject({
   stops: v.array(
     v.looseObject({
       ...STOP_ENTRIES,
+      question: v.optional(NullableStringSchema),
       place: PlaceContentSchema,
       routePoint: CoordinateSchema,
       polylineIndex: v.number(),
@@ -147,6 +148,7 @@ export const AuthoredTourSchema: StoredSchema<AuthoredTour> = v.looseObject({
   stops: v.array(
     v.looseObject({
       ...STOP_ENTRIES,
+      question: v.optional(NullableStringSchema, null),
       placeId: v.string(),
       isHidden: v.boolean(),
       title: NullableStringSchema,

@@ -13,7 +13,16 @@ export function createEmptyContent(language: Language): TourContent {
 }
 
 export function createStop(id: string, { id: placeId, title, lat, lon }: StopPlace): DraftStop {
-  return { id, placeId, title, position: { lat, lon }, note: '', audio: null, transcript: '' };
+  return {
+    id,
+    placeId,
+    title,
+    position: { lat, lon },
+    note: '',
+    question: '',
+    audio: null,
+    transcript: '',
+  };
 }
 
 export function toTourContent(tour: AuthoredTour): TourContent {
@@ -24,6 +33,7 @@ export function toTourContent(tour: AuthoredTour): TourContent {
     title: stop.title,
     position: stop.position,
     note: stop.note ?? '',
+    question: stop.question ?? '',
     audio: stop.audio,
     transcript: stop.transcript ?? '',
   }));
@@ -39,6 +49,7 @@ export function copyPublishedTour(tour: Tour, createId: () => string): TourConte
     stops: tour.stops.map((stop) => ({
       ...createStop(createId(), stop.place),
       note: stop.note ?? '',
+      question: stop.question ?? '',
     })),
   };
 }
@@ -47,7 +58,12 @@ type TourFields<Name extends 'OwnTourInput' | 'CuratedTourInput'> = Exhaustive<
   Omit<Schemas[Name], keyof SaveMetadata>
 >;
 
-const toStopFields = ({ id, placeId, note }: DraftStop) => ({ id, placeId, note: note.trim() });
+const toStopFields = ({ id, placeId, note, question }: DraftStop) => ({
+  id,
+  placeId,
+  note: note.trim(),
+  question: question.trim(),
+});
 
 function toOwnTourFields(content: TourContent): TourFields<'OwnTourInput'> {
   return {

@@ -14,7 +14,9 @@ export const isTooLong = (text: string, maxLength: number) => text.trim().length
 
 export function isStopValid(stop: DraftStop, limits: Limits): boolean {
   return (
-    !isTooLong(stop.note, limits.noteMaxLength) && !isTooLong(stop.transcript, limits.bodyMaxLength)
+    !isTooLong(stop.note, limits.noteMaxLength) &&
+    !isTooLong(stop.question, limits.noteMaxLength) &&
+    !isTooLong(stop.transcript, limits.bodyMaxLength)
   );
 }
 

@@ -20,7 +20,8 @@ const LIST_QUERIES = {
         SELECT json_build_object(
           'placeId', place_id,
           'placeTitle', localize(title_de, title_en, tours.language),
-          'note', note
+          'note', note,
+          'question', question
         )
         FROM tour_stops LEFT JOIN published_places ON published_places.id = place_id
         WHERE tour_id = tours.id ORDER BY sort_index

@@ -34,7 +34,12 @@ const exportedTourSchema = z.object({
   distanceM: z.int(),
   durationMin: z.int(),
   stops: z.array(
-    z.object({ placeId: z.uuid(), placeTitle: optionalTextSchema, note: optionalTextSchema }),
+    z.object({
+      placeId: z.uuid(),
+      placeTitle: optionalTextSchema,
+      note: optionalTextSchema,
+      question: optionalTextSchema,
+    }),
   ),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -16,6 +16,7 @@ const STOPS_COLUMN = `
       'position', CASE WHEN visible.id IS NOT NULL
         THEN json_build_object('lat', visible.lat, 'lon', visible.lon) END,
       'note', stop.note,
+      'question', stop.question,
       'audio', build_media_json(audio, $1),
       'transcript', stop.transcript,
       'isStraightLeg', stop.is_straight_leg)

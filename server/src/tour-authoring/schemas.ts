@@ -18,6 +18,7 @@ const stopInputSchema = z.object({
   id: normalizedIdSchema,
   placeId: normalizedIdSchema,
   note: createOptionalTextSchema(LIMITS.noteMaxLength),
+  question: createOptionalTextSchema(LIMITS.noteMaxLength),
 });
 
 function createStopListSchema<Stop extends z.ZodType<{ id: string }>>(stopSchema: Stop) {
@@ -76,6 +77,7 @@ const authoredStopSchema = z
     title: z.string().nullable().describe('Null while the place is pending or rejected.'),
     position: z.union([coordinateSchema, z.null()]).describe('Null for a hidden stop.'),
     note: z.string().nullable(),
+    question: z.string().nullable(),
     audio: nullableMediaSchema,
     transcript: z.string().nullable(),
     isStraightLeg: tourStopSchema.shape.isStraightLeg,

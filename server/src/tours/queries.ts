@@ -110,7 +110,7 @@ export function listVisibleStopRows(
     {
       name: 'list_visible_stop_rows',
       text: `SELECT
-               stop.id, stop.place_id AS "placeId", stop.note,
+               stop.id, stop.place_id AS "placeId", stop.note, stop.question,
                build_media_json(audio, $2) AS audio, track.transcript,
                json_build_object(
                  'lat', coalesce(stop.route_lat, place.lat), 'lon', coalesce(stop.route_lon, place.lon)

@@ -33,6 +33,11 @@ export const tourStopSchema = z
   .object({
     id: z.uuid(),
     note: z.string().nullable(),
+    question: z
+      .string()
+      .nullable()
+      .optional()
+      .describe('Answers stay on the phone. Absent from walks, and from bundles of release 1.0.0.'),
     place: placeContentSchema,
     audio: nullableMediaSchema,
     transcript: z.string().nullable(),

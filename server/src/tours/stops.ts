@@ -10,6 +10,7 @@ export interface StopInput {
   id: string;
   placeId: string;
   note?: string | null;
+  question?: string | null;
   audioMediaId?: string | null;
   transcript?: string | null;
 }
@@ -54,9 +55,11 @@ export async function replaceTourStops(
   await executeStatement(transaction, 'DELETE FROM tour_stops WHERE tour_id = $1', [tourId]);
   await executeStatement(
     transaction,
-    `INSERT INTO tour_stops (tour_id, id, place_id, note, audio_media_id, transcript, sort_index)
+    `INSERT INTO tour_stops (
+       tour_id, id, place_id, note, question, audio_media_id, transcript, sort_index)
      SELECT $1, * FROM jsonb_to_recordset($2) AS stop (
-       id uuid, "placeId" uuid, note text, "audioMediaId" uuid, transcript text, "sortIndex" integer)`,
+       id uuid, "placeId" uuid, note text, question text, "audioMediaId" uuid, transcript text,
+       "sortIndex" integer)`,
     [tourId, JSON.stringify(plan.stops.map((stop, sortIndex) => ({ ...stop, sortIndex })))],
   );
   await storeWalkingRoute(transaction, tourId, plan.route);

@@ -182,7 +182,9 @@ describe('a tour', () => {
     const [stop] = await createStops(server, 1);
     const audio = await storeMedia(server, createMp3(1));
     const topicId = (await insertTopic(server.pool)).id;
-    const stops = [{ ...stop, note: 'Hinweis', transcript: 'Text', audioMediaId: audio.id }];
+    const stops = [
+      { ...stop, note: 'Hinweis', question: 'Wer?', transcript: 'Text', audioMediaId: audio.id },
+    ];
     const stored = await putBody(path, createTourInput({ description: 'Weg', topicId, stops }));
     const input = { title: 'Klasse 9', language: 'de', revision: stored.revision, ...tourFields };
     return {
@@ -204,13 +206,13 @@ describe('a tour', () => {
   ])('%s clears its texts', async (_label, text) => {
     const { saved } = await editTour(
       { description: text, topicId: null },
-      { note: text, transcript: text, audioMediaId: null },
+      { note: text, question: text, transcript: text, audioMediaId: null },
     );
 
     expect(saved).toMatchObject({
       description: '',
       topicId: null,
-      stops: [{ note: null, transcript: null, audio: null }],
+      stops: [{ note: null, question: null, transcript: null, audio: null }],
     });
   });
 });

@@ -20,6 +20,21 @@ test('a new tour is a draft without a code', async () => {
   expect(tour).toMatchObject({ status: 'draft', code: null, revision: 1, curated: false });
 });
 
+test("a stop's question reaches the published tour", async () => {
+  const { api } = await server.signIn();
+  const path = `/tours/${randomUUID()}`;
+  const [firstStop, secondStop] = await createStops(server, 2);
+  const stops = [{ ...firstStop, question: ' Wer durfte wählen? ' }, secondStop];
+
+  await api.put(path).send(createTourInput({ stops })).expect(200);
+  await api.post(`${path}/publish`).send({ isListed: false }).expect(200);
+
+  expect((await server.api.get(path)).body.stops).toMatchObject([
+    { question: 'Wer durfte wählen?' },
+    { question: null },
+  ]);
+});
+
 test('only its owner can read a draft', async () => {
   const owner = await server.signIn();
 
@@ -156,6 +171,10 @@ test.each([
   ['a title of two characters', { title: 'ab' }],
   ['31 stops', { stops: Array.from({ length: 31 }, createUnknownStop) }],
   ['a repeated stop ID', { stops: Array(2).fill(createUnknownStop()) }],
+  [
+    'a question over the limit',
+    { stops: [{ ...createUnknownStop(), question: 'a'.repeat(2001) }] },
+  ],
   ['a note over the limit', { stops: [{ ...createUnknownStop(), note: 'a'.repeat(2001) }] }],
 ])('%s is refused', async (_name, overrides) => {
   const { api } = await server.signIn();
