@@ -36,16 +36,25 @@ function createRow(
 
 export const rows: PermissionRows = {
   listOwnProposals: createRow(SIGNED_IN, '/me/proposals'),
-  getProposal: createRow({ ...OWNER_ONLY, editor: 'allowed' }, '/proposals/{id}'),
+  getProposal: {
+    ...createRow({ ...OWNER_ONLY, editor: 'allowed' }, '/proposals/{id}'),
+    showsEmails: true,
+  },
   submitProposal: createRow({ ...OWNER_ONLY, educator: 403 }, '/proposals/{id}', {
     input: { revision: 1 },
   }),
   withdrawProposal: createRow(OWNER_ONLY, '/proposals/{id}'),
-  listPendingProposals: createRow(EDITORS, '/proposals'),
-  approveProposal: createRow(EDITORS, '/proposals/{id}/approve', { json: { revision: 1 } }),
-  rejectProposal: createRow(EDITORS, '/proposals/{id}/reject', {
-    json: { revision: 1, reason: 'Duplikat' },
-  }),
+  listPendingProposals: { ...createRow(EDITORS, '/proposals'), showsEmails: true },
+  approveProposal: {
+    ...createRow(EDITORS, '/proposals/{id}/approve', { json: { revision: 1 } }),
+    showsEmails: true,
+  },
+  rejectProposal: {
+    ...createRow(EDITORS, '/proposals/{id}/reject', {
+      json: { revision: 1, reason: 'Duplikat' },
+    }),
+    showsEmails: true,
+  },
 
   listEditablePlaces: createRow(EDITORS, '/admin/places'),
   getEditablePlace: createRow(EDITORS, '/admin/places/{id}'),

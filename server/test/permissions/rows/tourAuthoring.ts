@@ -13,10 +13,15 @@ import {
   type PermissionRows,
 } from '../table.js';
 
+// Five minutes a stop make the 30 minutes that a curated tour needs.
+const MIN_CURATED_STOP_COUNT = 6;
+
 /** A draft that can be published. Without `owner` it is curated. */
 async function insertDraft(server: TestServer, owner?: User): Promise<string> {
-  const stops = (await createStops(server, 2)).map((stop) => ({ place_id: stop.placeId }));
-  const columns = { owner_id: owner?.id ?? null, status: 'draft', duration_min: 45 };
+  const stops = (await createStops(server, owner ? 2 : MIN_CURATED_STOP_COUNT)).map((stop) => ({
+    place_id: stop.placeId,
+  }));
+  const columns = { owner_id: owner?.id ?? null, status: 'draft' };
   return (await insertTour(server.pool, stops, columns)).id;
 }
 
