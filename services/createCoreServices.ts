@@ -10,6 +10,7 @@ import { createI18n } from './createI18n';
 import { createQueryClient } from './createQueryClient';
 import { createDownloadLibrary } from './downloads/createDownloadLibrary';
 import { createLocationService } from './location/createLocationService';
+import { createWalkMedia } from './walks/createWalkMedia';
 
 export interface ServiceOptions {
   adapters: Adapters;
@@ -24,11 +25,14 @@ export function createCoreServices({ adapters, apiBaseUrl }: ServiceOptions) {
   const session = createSessionService(adapters);
   const queryClient = createQueryClient(connectivityStore);
   const downloadLibrary = createDownloadLibrary(adapters);
+  const walkMedia = createWalkMedia(adapters, apiBaseUrl);
 
   /** Resolves the API's root-relative URLs, to a downloaded file if there is one. */
   function resolveUrl(url: string): string {
     if (!url.startsWith('/')) return url;
-    return downloadLibrary.findLocalUri(url) ?? `${apiBaseUrl}${url}`;
+    return (
+      downloadLibrary.findLocalUri(url) ?? walkMedia.findLocalUri(url) ?? `${apiBaseUrl}${url}`
+    );
   }
 
   const apiClient = createApiClient({
@@ -53,6 +57,7 @@ export function createCoreServices({ adapters, apiBaseUrl }: ServiceOptions) {
     resolveUrl,
     session,
     syncLanguage,
+    walkMedia,
     withdrawals: createWithdrawalService(adapters.keyValue, queryClient),
   };
 }

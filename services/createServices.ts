@@ -1,3 +1,5 @@
+import { createSavedPlaceStore } from '@/store/savedPlaceStore';
+
 import { createAccountService } from './account/createAccountService';
 import { createCoreServices, type ServiceOptions } from './createCoreServices';
 import { createDownloadService } from './downloads/createDownloadService';
@@ -7,6 +9,7 @@ import { createPlaceDraftService } from './placeEditing/createPlaceDraftService'
 import { createTourAuthoringService } from './tourAuthoring/createTourAuthoringService';
 import { createTourRunService } from './tourRun/createTourRunService';
 import { createTourLibrary } from './tours/createTourLibrary';
+import { createWalkService } from './walks/createWalkService';
 
 /** Each entry point calls this once, at module scope: background tasks run without React. */
 export function createServices(options: ServiceOptions) {
@@ -17,7 +20,9 @@ export function createServices(options: ServiceOptions) {
   const isNavigating = () => navigation.store.getState().navigation?.hasArrived === false;
   const tourRun = createTourRunService(core, narration, isNavigating);
   const downloads = createDownloadService(core);
-  const tourLibrary = createTourLibrary(core, { account, downloads, tourRun });
+  const walks = createWalkService(core, tourRun);
+  const savedPlaceStore = createSavedPlaceStore(core.adapters.keyValue);
+  const tourLibrary = createTourLibrary(core, { account, downloads, tourRun, walks });
   const tourAuthoring = createTourAuthoringService(core, account, tourLibrary);
   const placeDrafts = createPlaceDraftService(core, account);
 
@@ -29,6 +34,9 @@ export function createServices(options: ServiceOptions) {
     tourLibrary.hydration,
     tourRun.progressStore.hydration,
     placeDrafts.store.hydration,
+    core.walkMedia.store.hydration,
+    savedPlaceStore.hydration,
+    walks.hydration,
   ]);
 
   return {
@@ -39,9 +47,11 @@ export function createServices(options: ServiceOptions) {
     narration,
     navigation,
     placeDrafts,
+    savedPlaceStore,
     tourAuthoring,
     tourLibrary,
     tourRun,
+    walks,
   };
 }
 

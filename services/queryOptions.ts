@@ -11,6 +11,9 @@ export const getTourQueryKey = (tourId: string) => [...TOUR_QUERY_KEY, tourId] a
 /** Starts the key of every query that needs a token. Signing out removes these queries. */
 export const PRIVATE_QUERY_KEY = ['private'] as const;
 
+/** For a query that creates a walk: once for each screen that mounts it, and again after a failure. */
+export const WALK_CREATION_OPTIONS = { gcTime: 0, staleTime: Infinity };
+
 const RETRY_INTERVAL_MS = 15_000;
 
 /** A `refetchInterval`: the phone reports a network before it carries requests, as at a Wi-Fi login. */

@@ -14,6 +14,7 @@ import type { Bounds, Coordinate } from '@/types/geo';
 import { isInsideBounds } from '@/utils/geometry';
 
 interface PositionPickerSheetProps {
+  title?: string;
   pin: Omit<MapPlace, 'lat' | 'lon'>;
   initialPosition: Coordinate | null;
   bounds: Bounds;
@@ -53,7 +54,7 @@ export function PositionPickerSheet({
     <Sheet
       isVisible
       isScrollable={false}
-      title={t('placeEditing.position.pickerTitle')}
+      title={props.title ?? t('placeEditing.position.pickerTitle')}
       footer={footer}
       onClose={props.onClose}
     >

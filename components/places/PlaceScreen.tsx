@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { BookmarkButton } from '@/components/walks/BookmarkButton';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { usePlace } from '@/hooks/content/usePlaces';
@@ -50,7 +51,7 @@ function PlaceDetail({ place }: { place: Place }) {
   );
   return (
     <RemembranceScope isActive={place.isSensitive}>
-      <HeroScreen title={place.title} footer={footer}>
+      <HeroScreen title={place.title} right={<BookmarkButton place={place} />} footer={footer}>
         {(scrollProps) => (
           <ScrollView {...scrollProps}>
             <PlaceArticle place={place}>

@@ -17,6 +17,7 @@ import type { StopPlace } from '@/utils/tourAuthoring/tourContent';
 import type { TourFigures } from '@/utils/tourAuthoring/tourFigures';
 import { findMissedDurationLimit } from '@/utils/tourAuthoring/validateTour';
 
+import { ShortestOrderButton } from './ShortestOrderButton';
 import { SortableStops, type SortableStopsProps } from './SortableStops';
 import { StopSheet } from './StopSheet';
 import { TourFiguresRow } from './TourFiguresRow';
@@ -121,6 +122,7 @@ export function StopsSection({
           {t('tourAuthoring.stops.full', { max: limits.tourMaxStops })}
         </AppText>
       )}
+      <ShortestOrderButton stops={stops} distanceM={figures.distanceM} edits={edits} />
       {figures.isEstimate && !isRouting && (
         <AppText variant="secondary">{t('tourAuthoring.stops.estimateHint')}</AppText>
       )}

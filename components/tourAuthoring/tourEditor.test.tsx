@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, ScrollView } from 'react-native';
 
 import { flushPromises } from '@/test/createTestServices';
+import { deferReply } from '@/test/deferReply';
 import {
   createAuthoredStop,
   createAuthoredTour,
@@ -134,5 +135,43 @@ describe('My tours', () => {
     });
 
     expect(await screen.findByRole('button', { name: /Retry/ })).toBeOnTheScreen();
+  });
+});
+
+describe('Shortest order', () => {
+  const listStopTitles = () =>
+    screen.getAllByText(/^(Kaisersaal|Paulskirche|Hauptwache)$/).map(({ props }) => props.children);
+
+  async function requestOrder() {
+    const { api } = await renderWithTour(EDITOR_PATH);
+    const sendReply = deferReply(api.onPost('/tours/stop-order'));
+    await pressButton(/Shortest order/);
+    return (indexes: number[]) => sendReply(200, { indexes });
+  }
+
+  test('reorders the stops', async () => {
+    const sendOrder = await requestOrder();
+
+    await sendOrder([1, 0, 2]);
+
+    await screen.findByText(/now in the shortest order/);
+    expect(listStopTitles()).toEqual(['Paulskirche', 'Kaisersaal', 'Hauptwache']);
+  });
+
+  test('Undo restores the previous order', async () => {
+    const sendOrder = await requestOrder();
+    await sendOrder([1, 0, 2]);
+
+    await pressButton('Undo');
+
+    expect(listStopTitles()).toEqual(['Kaisersaal', 'Paulskirche', 'Hauptwache']);
+  });
+
+  test('says when the order is already the shortest', async () => {
+    const sendOrder = await requestOrder();
+
+    await sendOrder([0, 1, 2]);
+
+    expect(await screen.findByText(/already in the shortest order/)).toBeOnTheScreen();
   });
 });

@@ -8,6 +8,7 @@ import { MuteButton } from '@/components/navigation/MuteButton';
 import { TourMap } from '@/components/tours/TourMap';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { WalkRunNotices } from '@/components/walks/WalkRunNotices';
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
@@ -31,11 +32,10 @@ function RunMap({ run: { tour, progress, stop, stopIndex } }: { run: TourRunView
   const insets = useSafeAreaInsets();
   const adjacentLegPoints = useMemo(() => {
     const stops = tour.stops.slice(Math.max(0, stopIndex - 1), stopIndex + 2);
-    const endIndex = stops.at(-1)?.polylineIndex ?? 0;
-    return [
-      ...stops.map(({ place }) => place),
-      ...tour.polyline.slice(stops[0]?.polylineIndex, endIndex + 1),
-    ];
+    // A walk's route can begin before its first stop and continue after its last.
+    const startIndex = tour.stops[stopIndex - 1]?.polylineIndex ?? 0;
+    const endIndex = tour.stops[stopIndex + 1]?.polylineIndex ?? tour.polyline.length;
+    return [...stops.map(({ place }) => place), ...tour.polyline.slice(startIndex, endIndex + 1)];
   }, [tour.stops, tour.polyline, stopIndex]);
 
   function selectStopById(stopId: string) {
@@ -106,6 +106,7 @@ function RunningTour({ run }: { run: TourRunView }) {
         </View>
         <TrackingNotice run={run} />
         <NextStopCard run={run} />
+        <WalkRunNotices run={run} />
         <FinishButton run={run} />
       </ScrollView>
     </Screen>

@@ -16,27 +16,41 @@ import { useTourKindLabel } from '@/hooks/tours/useTourKindLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { TourSummary } from '@/types/api';
+import { joinLabels } from '@/utils/joinLabels';
 
 import { TourCover } from './TourCover';
 
-function TourOverline({ tour }: { tour: TourSummary }) {
+interface TourCardProps {
+  tour: TourSummary;
+  /** From the visitor to the first stop. */
+  startDistanceM?: number;
+}
+
+function TourOverline({ tour, startDistanceM }: TourCardProps) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   const topic = useTopic(tour.topicId);
   const kindLabel = useTourKindLabel(tour);
   const progress = useTourProgress(tour.id);
   const download = useDownload(tour.id);
   const isOutdated = useIsDownloadOutdated(tour);
-  if (isOutdated) return <Overline>{t('downloads.updateAvailable')}</Overline>;
+  const startLabel =
+    startDistanceM === undefined
+      ? null
+      : t('tours.startsAway', { distance: formatDistance(startDistanceM) });
+  if (isOutdated)
+    return <Overline>{joinLabels(t('downloads.updateAvailable'), startLabel)}</Overline>;
   if (progress) return <Overline>{t('tours.inProgress')}</Overline>;
-  if (download) return <Overline color="success">{t('downloads.downloaded')}</Overline>;
+  if (download)
+    return <Overline color="success">{joinLabels(t('downloads.downloaded'), startLabel)}</Overline>;
   return (
     <Overline dotColor={topic?.color} color="textSecondary">
-      {kindLabel}
+      {startLabel ?? kindLabel}
     </Overline>
   );
 }
 
-export function TourCard({ tour }: { tour: TourSummary }) {
+export function TourCard({ tour, startDistanceM }: TourCardProps) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatters();
   const hasLargeText = useHasLargeText();
@@ -46,7 +60,7 @@ export function TourCard({ tour }: { tour: TourSummary }) {
         {!hasLargeText && <TourCover tour={tour} />}
         <View style={styles.details}>
           <View style={styles.heading}>
-            <TourOverline tour={tour} />
+            <TourOverline tour={tour} startDistanceM={startDistanceM} />
             <AppText variant="rowTitle" numberOfLines={3}>
               {tour.title}
             </AppText>
@@ -66,7 +80,7 @@ export function TourCard({ tour }: { tour: TourSummary }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', minHeight: 132 },
+  card: { flexDirection: 'row', minHeight: 120 },
   details: { flex: 1, justifyContent: 'space-between', gap: SPACING.md, padding: SPACING.md },
   heading: { gap: SPACING.xs },
   stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },

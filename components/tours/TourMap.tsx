@@ -8,7 +8,7 @@ import { CityMap } from '@/components/map/CityMap';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
-import { getStopImage, type StopAppearance } from '@/hooks/map/markerImages';
+import { getStopImage, SEARCH_PIN_IMAGE, type StopAppearance } from '@/hooks/map/markerImages';
 import { useRouteColors } from '@/hooks/map/useRouteColors';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -27,38 +27,49 @@ function getStopAppearance(tour: Tour, stop: TourStop, state: StopState): StopAp
   return state === 'current' && isSensitive ? 'remembrance' : state;
 }
 
+/** The leg to each stop that has one, and the leg that completes a round trip. */
+function listLegs({ polyline, stops }: Tour) {
+  const legs = stops.map((stop, index) => ({
+    id: stop.id,
+    points: polyline.slice(stops[index - 1]?.polylineIndex, stop.polylineIndex + 1),
+    isDashed: stop.isStraightLeg,
+  }));
+  const returnLeg = {
+    id: 'return',
+    points: polyline.slice(stops.at(-1)?.polylineIndex ?? Infinity),
+    isDashed: false,
+  };
+  return [...legs, returnLeg].filter(({ points }) => points.length > 1);
+}
+
 function TourRouteMap({ tour, currentStopId, visitedStopIds, ...mapProps }: TourMapProps) {
   const { t } = useTranslation();
   const { color, outlineColor } = useRouteColors();
 
-  const markers = useMemo(
-    () =>
-      tour.stops.map((stop, index): MapMarker => ({
-        id: stop.id,
-        lat: stop.place.lat,
-        lon: stop.place.lon,
-        image: getStopImage(
-          index + 1,
-          getStopAppearance(tour, stop, getStopState(stop.id, currentStopId, visitedStopIds)),
-        ),
-        accessibilityLabel: t('tours.stopLabel', { number: index + 1, title: stop.place.title }),
-        zIndex: stop.id === currentStopId ? 2 : 1,
-      })),
-    [tour, currentStopId, visitedStopIds, t],
-  );
+  const markers = useMemo(() => {
+    const stopMarkers = tour.stops.map((stop, index): MapMarker => ({
+      id: stop.id,
+      lat: stop.place.lat,
+      lon: stop.place.lon,
+      image: getStopImage(
+        index + 1,
+        getStopAppearance(tour, stop, getStopState(stop.id, currentStopId, visitedStopIds)),
+      ),
+      accessibilityLabel: t('tours.stopLabel', { number: index + 1, title: stop.place.title }),
+      zIndex: stop.id === currentStopId ? 2 : 1,
+    }));
+    const [start] = tour.polyline;
+    // Only a walk begins before its first stop.
+    if (!start || !tour.stops[0]?.legDistanceM) return stopMarkers;
+    const accessibilityLabel = t('tours.firstStop');
+    return [
+      { ...start, id: 'start', image: SEARCH_PIN_IMAGE, accessibilityLabel, zIndex: 0 },
+      ...stopMarkers,
+    ];
+  }, [tour, currentStopId, visitedStopIds, t]);
 
   const polylines = useMemo(
-    () =>
-      tour.stops.slice(1).map((stop, previousIndex): MapPolyline => ({
-        id: stop.id,
-        points: tour.polyline.slice(
-          tour.stops[previousIndex]?.polylineIndex,
-          stop.polylineIndex + 1,
-        ),
-        color,
-        outlineColor,
-        isDashed: stop.isStraightLeg,
-      })),
+    () => listLegs(tour).map((leg): MapPolyline => ({ ...leg, color, outlineColor })),
     [tour, color, outlineColor],
   );
 

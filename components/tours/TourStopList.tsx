@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +20,8 @@ interface TourStopListProps {
   progress?: TourProgress;
   /** The tour is over, so an open stop was missed. */
   isFinished?: boolean;
+  /** A control beside each row. */
+  renderStopAction?(stop: TourStop): ReactNode;
   onStopPress(stop: TourStop): void;
 }
 
@@ -27,6 +30,7 @@ export function TourStopList({
   currentStopId,
   progress,
   isFinished = false,
+  renderStopAction,
   onStopPress,
 }: TourStopListProps) {
   const { t } = useTranslation();
@@ -42,7 +46,7 @@ export function TourStopList({
 
   function describeLeg(stop: TourStop, index: number): string {
     if (progress?.playedStopIds.includes(stop.id)) return t('tours.visited');
-    if (index === 0) return t('tours.firstStop');
+    if (index === 0 && stop.legDistanceM === 0) return t('tours.firstStop');
     const distance = formatDistance(stop.legDistanceM);
     return stop.isStraightLeg ? t('tours.straightLeg', { distance }) : distance;
   }
@@ -56,33 +60,36 @@ export function TourStopList({
     <View>
       {stops.map((stop, index) => (
         <RemembranceScope key={stop.id} isActive={stop.place.isSensitive}>
-          <Touchable style={styles.row} onPress={() => onStopPress(stop)}>
-            <StopNumber
-              number={index + 1}
-              state={getStopState(stop.id, currentStopId, progress?.playedStopIds)}
-            />
-            <View style={styles.text}>
-              <AppText variant="rowTitle">{stop.place.title}</AppText>
-              <SameAddressNames place={stop.place} />
-              {stop.place.address ? (
-                <AppText variant="secondary">{stop.place.address}</AppText>
-              ) : null}
-              <AppText variant="secondary">
-                {describeLeg(stop, index)} · {describeAudio(stop)}
-              </AppText>
-              {describeOpenStop(stop) ? (
-                <AppText variant="secondaryStrong" color="accentText">
-                  {describeOpenStop(stop)}
+          <View style={styles.item}>
+            <Touchable style={styles.row} onPress={() => onStopPress(stop)}>
+              <StopNumber
+                number={index + 1}
+                state={getStopState(stop.id, currentStopId, progress?.playedStopIds)}
+              />
+              <View style={styles.text}>
+                <AppText variant="rowTitle">{stop.place.title}</AppText>
+                <SameAddressNames place={stop.place} />
+                {stop.place.address ? (
+                  <AppText variant="secondary">{stop.place.address}</AppText>
+                ) : null}
+                <AppText variant="secondary">
+                  {describeLeg(stop, index)} · {describeAudio(stop)}
                 </AppText>
-              ) : null}
-              {stop.note ? (
-                <AppText variant="secondary" color="accentText" numberOfLines={3}>
-                  {stop.note}
-                </AppText>
-              ) : null}
-            </View>
-            <PlaceThumbnail place={stop.place} size={52} />
-          </Touchable>
+                {describeOpenStop(stop) ? (
+                  <AppText variant="secondaryStrong" color="accentText">
+                    {describeOpenStop(stop)}
+                  </AppText>
+                ) : null}
+                {stop.note ? (
+                  <AppText variant="secondary" color="accentText" numberOfLines={3}>
+                    {stop.note}
+                  </AppText>
+                ) : null}
+              </View>
+              <PlaceThumbnail place={stop.place} size={52} />
+            </Touchable>
+            {renderStopAction?.(stop)}
+          </View>
         </RemembranceScope>
       ))}
     </View>
@@ -90,6 +97,13 @@ export function TourStopList({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  item: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   text: { flex: 1 },
 });

@@ -2,20 +2,26 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { CreateTourCard } from '@/components/tourAuthoring/CreateTourCard';
-import { TourCodeCard } from '@/components/tourSharing/TourCodeCard';
+import { TourCodeField } from '@/components/tourSharing/TourCodeField';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { StatusView } from '@/components/ui/StatusView';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { SavedPlacesButton } from '@/components/walks/SavedPlacesButton';
+import { SuggestionCard } from '@/components/walks/SuggestionCard';
 import { useLocalTourRevalidation, useStartedTours, useTours } from '@/hooks/content/useTours';
+import { useLocationFix, useLocationWatch } from '@/hooks/location/useLocation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useWalks } from '@/hooks/walks/useWalks';
 import type { TourSummary } from '@/types/api';
 import { getOtherLanguage } from '@/utils/resolveLanguage';
 
 import { TourSection } from './TourSection';
+
+const MIN_MOVEMENT_M = 20;
 
 function ShowMoreButton({ query }: { query: ReturnType<typeof useTours> }) {
   const { t } = useTranslation();
@@ -43,7 +49,10 @@ export function ToursScreen() {
   const startedTours = useStartedTours();
   const omitStarted = (tours: TourSummary[] = []) =>
     tours.filter((tour) => !startedTours.some(({ id }) => id === tour.id));
+  const unstartedWalks = omitStarted(useWalks().map(({ tour }) => tour));
+  const origin = useLocationFix(MIN_MOVEMENT_M);
   useLocalTourRevalidation();
+  useLocationWatch();
 
   return (
     <TabScreen
@@ -59,17 +68,21 @@ export function ToursScreen() {
       }
     >
       <TourSection title={t('tours.resume')} tours={startedTours} />
-      <TourCodeCard />
+      <SuggestionCard />
+      <TourCodeField trailing={<SavedPlacesButton />} />
+      <TourSection title={t('walks.lastWalk')} tours={unstartedWalks} />
       <QueryView query={query} shape="cards">
         {(tours) => (
           <>
             <TourSection
               title={t('tours.fromMuseum')}
               tours={omitStarted(tours).filter((tour) => tour.curated)}
+              origin={origin}
             />
             <TourSection
               title={t('tours.fromEducators')}
               tours={omitStarted(tours).filter((tour) => !tour.curated)}
+              origin={origin}
             />
             <ShowMoreButton query={query} />
             {tours.length === 0 && otherLanguageQuery.data?.length === 0 && (
@@ -86,12 +99,13 @@ export function ToursScreen() {
           </>
         )}
       </QueryView>
-      <CreateTourCard />
       <TourSection
         title={t(`tours.inLanguage.${otherLanguage}`)}
         tours={omitStarted(otherLanguageQuery.data)}
+        origin={origin}
       />
       <ShowMoreButton query={otherLanguageQuery} />
+      <CreateTourCard />
     </TabScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { createFakeAdapters } from '@/test/fakeAdapters';
-import { TOUR } from '@/test/fixtures';
+import { HAUPTWACHE, KAISERSAAL, TOUR } from '@/test/fixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
 import { pressButton, renderApp } from '@/test/renderApp';
 
@@ -10,6 +10,24 @@ describe('Tours', () => {
     await renderApp('/tours');
     const card = await screen.findByRole('button', { name: /Theatres of the revolution/ });
     expect(card).toHaveTextContent(/45 min.*400 m.*3 stops/);
+  });
+
+  test('tours are sorted by the distance to their starts', async () => {
+    const items = [KAISERSAAL, HAUPTWACHE].map(({ id, title, lat, lon }) => ({
+      ...TOUR,
+      id,
+      title,
+      startPosition: { lat, lon },
+    }));
+    const { adapters } = await renderApp('/tours', {
+      mockApi: (api) => api.onGet('/tours').reply(200, { items, nextCursor: null }),
+    });
+
+    await act(() => adapters.location.emitFix(HAUPTWACHE));
+
+    const cards = await screen.findAllByRole('button', { name: /from you/ });
+    expect(cards[0]).toHaveTextContent(/Hauptwache/);
+    expect(cards[1]).toHaveTextContent(/Starts 400.m from you.*Kaisersaal/);
   });
 
   test('tours in the other language are listed under their own heading', async () => {

@@ -7,6 +7,7 @@ import { useInputStyles } from '@/hooks/ui/useInputStyles';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { Icon } from './Icon';
 
 type CodeKind = 'digits' | 'alphanumeric';
 
@@ -21,6 +22,8 @@ interface CodeFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEdi
   /** Finds the code in a pasted text that holds more than the code. */
   findCode?: (text: string) => string | undefined;
   error?: string | null;
+  /** A plain field that shows `label` while it is empty, for a row with another control. */
+  isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -44,9 +47,10 @@ export function CodeField({
   onComplete,
   findCode,
   error,
+  isCompact = false,
   ...inputProps
 }: CodeFieldProps) {
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused && !error ? Math.min(value.length, length - 1) : null;
@@ -65,6 +69,45 @@ export function CodeField({
     if (code.length === length) onComplete?.(code);
   }
 
+  const sharedProps: TextInputProps = {
+    'aria-label': label,
+    value,
+    onChangeText: handleChangeText,
+    onFocus: () => setIsFocused(true),
+    onBlur: () => setIsFocused(false),
+    autoCorrect: false,
+    keyboardAppearance: scheme,
+    ...KEYBOARD_PROPS[kind],
+    ...inputProps,
+  };
+
+  if (isCompact) {
+    return (
+      <View style={styles.field}>
+        <View>
+          <TextInput
+            {...sharedProps}
+            placeholder={label}
+            placeholderTextColor={colors.textSecondary}
+            selectionColor={colors.accentFill}
+            style={[
+              inputStyles.box,
+              inputStyles.padded,
+              inputStyles.text,
+              styles.compactInput,
+              value !== '' && styles.compactCode,
+              activeIndex !== null && inputStyles.focused,
+              Boolean(error) && inputStyles.invalid,
+            ]}
+          />
+          <View style={styles.compactIcon}>
+            <Icon name="keypad-outline" size={18} color="textSecondary" />
+          </View>
+        </View>
+        <FieldError message={error} />
+      </View>
+    );
+  }
   return (
     <View style={styles.field}>
       <View>
@@ -86,17 +129,9 @@ export function CodeField({
           ))}
         </View>
         <TextInput
-          aria-label={label}
-          value={value}
-          onChangeText={handleChangeText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          autoCorrect={false}
+          {...sharedProps}
           caretHidden
-          keyboardAppearance={scheme}
           style={[StyleSheet.absoluteFill, inputStyles.text, styles.input]}
-          {...KEYBOARD_PROPS[kind]}
-          {...inputProps}
         />
       </View>
       <FieldError message={error} />
@@ -110,6 +145,16 @@ const styles = StyleSheet.create({
   narrowBoxes: { gap: SPACING.xs },
   box: { flex: 1, minHeight: 52, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
   character: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  compactInput: { paddingLeft: 42 },
+  compactCode: { fontWeight: '700', letterSpacing: 2 },
+  compactIcon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 14,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },
 });

@@ -3,15 +3,17 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/context/ServicesContext';
+import { ApiError } from '@/services/api/ApiError';
 import { fetchTourPage, type TourFilter } from '@/services/api/tours';
 import { CURSOR_PAGING, getRetryIntervalMs, TOUR_LIST_QUERY_KEY } from '@/services/queryOptions';
 import type { Tour, TourSummary } from '@/types/api';
 import type { TourCopy } from '@/types/tours';
 import { omitWithdrawn } from '@/utils/omitWithdrawn';
+import { isWalkId } from '@/utils/walks/walkId';
 
 import { useWithdrawnIds } from './useWithdrawnIds';
 
-/** The tours that are downloaded, started or opened by code, each in its newest revision. */
+/** Walks, and the tours that are downloaded, started or opened by code, each in its newest revision. */
 export function useTourCopies(): TourCopy[] {
   return useStore(useServices().tourLibrary.store, ({ copies }) => copies);
 }
@@ -71,12 +73,16 @@ export function useTours(filter: TourFilter) {
     (item) =>
       localTours.find(({ id, revision }) => id === item.id && revision > item.revision) ?? item,
   );
-  const unlistedTours = localTours.filter((tour) => !listedTours.some(({ id }) => id === tour.id));
+  const unlistedTours = localTours.filter(
+    (tour) => !isWalkId(tour.id) && !listedTours.some(({ id }) => id === tour.id),
+  );
   const tours = omitWithdrawn([...listedTours, ...unlistedTours], withdrawnIds).filter((tour) =>
     matchesFilter(tour, filter),
   );
   return { ...query, data: query.data || tours.length > 0 ? tours : undefined };
 }
+
+const WALK_NOT_FOUND_ERROR = new ApiError('tour_not_found', 'The walk is not on this phone', 404);
 
 export function useTour(tourId: string) {
   const localTour = useLocalTour(tourId);
@@ -86,5 +92,7 @@ export function useTour(tourId: string) {
     // Always revalidated on opening: a teacher may have edited or deleted the tour a moment ago.
     staleTime: 0,
   });
+  if (isWalkId(tourId) && !localTour)
+    return { data: undefined, error: WALK_NOT_FOUND_ERROR, refetch };
   return { data: isWithdrawn ? undefined : (localTour ?? data), error, refetch };
 }

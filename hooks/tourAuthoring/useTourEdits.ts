@@ -10,6 +10,7 @@ import type {
   TourScope,
 } from '@/types/tourAuthoring';
 import { moveItem } from '@/utils/moveItem';
+import { isEqualValue } from '@/utils/saving/isEqualValue';
 import { createStop, type StopPlace } from '@/utils/tourAuthoring/tourContent';
 import { isContentValid } from '@/utils/tourAuthoring/validateTour';
 
@@ -58,6 +59,16 @@ export function useTourEdits({ id, city: { limits } }: EditedTour) {
         ),
       removeStop: (stopId: string) =>
         editStops((stops) => stops.filter((stop) => stop.id !== stopId)),
+      /** Does nothing when the stops are no longer those of `expectedIds`, in that order. */
+      reorderStops: (expectedIds: string[], stopIds: string[]) =>
+        editStops((stops) =>
+          isEqualValue(
+            expectedIds,
+            stops.map((stop) => stop.id),
+          )
+            ? stopIds.flatMap((stopId) => stops.find((stop) => stop.id === stopId) ?? [])
+            : stops,
+        ),
       moveStop: (fromIndex: number, toIndex: number) =>
         editStops((stops) => moveItem(stops, fromIndex, toIndex)),
     };

@@ -3,15 +3,13 @@ import { toast } from 'sonner-native';
 
 import { useServices } from '@/context/ServicesContext';
 
-import { useCity } from '../content/useCity';
+import { usePublicUrl } from '../content/usePublicUrl';
 
 /** The address of the server's page for `code`, and a function that shares it. */
 export function useTourSharing(title: string, code: string) {
   const { t } = useTranslation();
-  const { adapters, resolveUrl } = useServices();
-  const path = `/t/${code}`;
-  const publicUrl = useCity().data?.publicUrl;
-  const url = publicUrl ? `${publicUrl.replace(/\/$/, '')}${path}` : resolveUrl(path);
+  const { adapters } = useServices();
+  const url = usePublicUrl(`/t/${code}`);
 
   function shareTour(): void {
     adapters.sharing

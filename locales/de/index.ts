@@ -27,4 +27,5 @@ export { tourRun } from './tourRun';
 export { tours } from './tours';
 export { tracking } from './tracking';
 export { users } from './users';
+export { walks } from './walks';
 export { welcome } from './welcome';

@@ -4,7 +4,6 @@ import type { tourCode as english } from '../en/tourCode';
 
 export const tourCode: typeof english = {
   label: 'Tour-Code',
-  prompt: 'Haben Sie einen Tour-Code erhalten?',
   searching: 'Die Tour wird gesucht …',
   checkCode:
     'Prüfen Sie den Code mit Ihrer Lehrkraft. Vielleicht ist die Tour auch nicht mehr veröffentlicht.',

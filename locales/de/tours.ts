@@ -5,6 +5,8 @@ export const tours: typeof english = {
   title: 'Touren',
   fromMuseum: 'Vom Museum',
   fromEducators: 'Von Lehrkräften und Gruppen',
+  nearestFirst: 'Nach Entfernung',
+  startsAway: '{{distance}} bis zum Start',
   inLanguage: { de: 'Auf Deutsch', en: 'Auf Englisch' },
   showMore: 'Weitere Touren anzeigen',
   emptyTitle: 'Noch keine Touren',

@@ -2,7 +2,6 @@ import { APP_NAME } from '@/config/appName';
 
 export const tourCode = {
   label: 'Tour code',
-  prompt: 'Have a tour code from your teacher?',
   searching: 'Looking for the tour…',
   checkCode: 'Check the code with your teacher. The tour may also no longer be published.',
   instructions: 'Your class scans this, or types the code under Tours. They need no account.',

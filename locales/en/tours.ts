@@ -3,6 +3,8 @@ export const tours = {
   title: 'Tours',
   fromMuseum: 'From the museum',
   fromEducators: 'From teachers and groups',
+  nearestFirst: 'Nearest first',
+  startsAway: 'Starts {{distance}} from you',
   inLanguage: { de: 'In German', en: 'In English' },
   showMore: 'Show more tours',
   emptyTitle: 'No tours yet',

@@ -10,6 +10,7 @@ import {
 } from '@/store/tourLibraryStore';
 import type { Tour } from '@/types/api';
 import type { TourCopy } from '@/types/tours';
+import { isWalkId } from '@/utils/walks/walkId';
 
 import { getTourQueryKey } from '../queryOptions';
 
@@ -21,6 +22,7 @@ interface TourCopyDependencies {
   queryClient: QueryClient;
   downloadStore: StoreApi<{ downloads: Download[] }>;
   progressStore: StoreApi<{ progressByTourId: Record<string, unknown> }>;
+  walkStore: StoreApi<{ walks: TourCopy[] }>;
   withdrawalStore: StoreApi<{ withdrawnIds: string[] }>;
   /** Resolves once the state behind the other dependencies has been read. */
   sourceHydration: Promise<unknown>;
@@ -33,12 +35,14 @@ const toDownloadedCopy = ({ manifest, downloadedAt }: Download): TourCopy => ({
 
 /** Decides which copy of a tour the phone shows, and keeps the tours that must open offline. */
 export function createTourCopies(dependencies: TourCopyDependencies) {
-  const { files, queryClient, downloadStore, progressStore, withdrawalStore } = dependencies;
+  const { files, queryClient, downloadStore, progressStore, walkStore, withdrawalStore } =
+    dependencies;
   const savedStore = createSavedTourStore(files);
   const store = createTourLibraryStore();
 
   /** In order of precedence. A saved tour is never older than its download. */
   const sources = [
+    { store: walkStore, listCopies: () => walkStore.getState().walks },
     { store: savedStore, listCopies: (): TourCopy[] => savedStore.getState().savedTours },
     {
       store: downloadStore,
@@ -101,7 +105,7 @@ export function createTourCopies(dependencies: TourCopyDependencies) {
 
   function saveStartedTours(): void {
     for (const tourId of Object.keys(progressStore.getState().progressByTourId)) {
-      if (findSaved(tourId)) continue;
+      if (isWalkId(tourId) || findSaved(tourId)) continue;
 
       const tour =
         findCopy(tourId)?.tour ?? queryClient.getQueryData<Tour>(getTourQueryKey(tourId));

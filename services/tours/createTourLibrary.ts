@@ -2,6 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import type { Tour } from '@/types/api';
 import { ignoreError } from '@/utils/ignoreError';
+import { isWalkId } from '@/utils/walks/walkId';
 
 import type { AccountService } from '../account/createAccountService';
 import { fetchTourByCode } from '../api/tourAuthoring';
@@ -15,18 +16,20 @@ import {
   TOUR_QUERY_KEY,
 } from '../queryOptions';
 import type { createTourRunService } from '../tourRun/createTourRunService';
+import type { WalkService } from '../walks/createWalkService';
 import { createTourCopies } from './createTourCopies';
 
 interface TourLibraryDependencies {
   account: AccountService;
   downloads: ReturnType<typeof createDownloadService>;
   tourRun: ReturnType<typeof createTourRunService>;
+  walks: WalkService;
 }
 
 /** The tours on this phone. Every response for a single tour passes through it. */
 export function createTourLibrary(
   core: CoreServices,
-  { account, downloads, tourRun }: TourLibraryDependencies,
+  { account, downloads, tourRun, walks }: TourLibraryDependencies,
 ) {
   const { apiClient, contentCache, queryClient, withdrawals } = core;
   const copies = createTourCopies({
@@ -34,6 +37,7 @@ export function createTourLibrary(
     queryClient,
     downloadStore: downloads.store,
     progressStore: tourRun.progressStore,
+    walkStore: walks.store,
     withdrawalStore: withdrawals.store,
     sourceHydration: Promise.all([
       core.downloadLibrary.hydration,
@@ -41,7 +45,8 @@ export function createTourLibrary(
       withdrawals.store.hydration,
     ]),
   });
-  const listTours = () => copies.store.getState().copies.map(({ tour }) => tour);
+  const listServerTours = () =>
+    copies.store.getState().copies.flatMap(({ tour }) => (isWalkId(tour.id) ? [] : tour));
 
   /** A running tour keeps its files until it ends, so that it can be finished offline. */
   async function removeWithdrawnDownloads(): Promise<void> {
@@ -83,11 +88,12 @@ export function createTourLibrary(
       queryFn: ({ queryKey }) =>
         contentCache.fetchWithCache(queryKey, () => revalidateTour(tourId)),
       refetchInterval: getRetryIntervalMs,
+      enabled: !isWalkId(tourId),
     });
 
   /** A tour on the phone needs no request, since a code is never reused. */
   async function findTourIdByCode(code: string): Promise<string> {
-    const localTour = listTours().find((tour) => tour.code === code);
+    const localTour = listServerTours().find((tour) => tour.code === code);
     const tour = localTour ?? (await fetchTourByCode(apiClient, code));
     withdrawals.reinstate([tour]);
     copies.saveCodeTour(tour);
@@ -104,7 +110,7 @@ export function createTourLibrary(
   account.onAccountDeleted(async () => {
     await copies.hydration;
     // The phone may not know that a tour was this account's, so it asks the server about each.
-    for (const { id, curated } of listTours()) {
+    for (const { id, curated } of listServerTours()) {
       if (curated) continue;
       void revalidateTour(id).catch(async () => {
         if (withdrawals.isWithdrawn(id)) await eraseTour(id);
@@ -124,9 +130,10 @@ export function createTourLibrary(
     getQueryOptions,
     revalidateTour,
 
-    /** Fetches the tours on the phone that stop at `placeId`, whose stops may have changed. */
+    /** Fetches the tours on the phone that stop at the withdrawn `placeId`, and reroutes such walks. */
     revalidateToursAtPlace(placeId: string): void {
-      for (const { id, stops } of listTours()) {
+      walks.removePlace(placeId);
+      for (const { id, stops } of listServerTours()) {
         if (stops.some(({ place }) => place.id === placeId)) revalidateTour(id).catch(ignoreError);
       }
     },

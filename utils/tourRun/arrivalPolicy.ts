@@ -19,8 +19,12 @@ export function isAtStop(position: Coordinate, stop: TourStop): boolean {
 
 /** The stored route between `stop` and the stop before it in `direction`, which is 1 or -1. */
 function getLegPolyline(tour: Tour, stop: TourStop, direction: number): Coordinate[] {
-  const originStop = tour.stops[tour.stops.indexOf(stop) - direction] ?? stop;
-  const indexes = [originStop.polylineIndex, stop.polylineIndex];
+  const originStop = tour.stops[tour.stops.indexOf(stop) - direction];
+  // A walk's first leg begins at the polyline's first point.
+  const indexes = [
+    originStop?.polylineIndex ?? (direction > 0 ? 0 : stop.polylineIndex),
+    stop.polylineIndex,
+  ];
   const points = tour.polyline.slice(Math.min(...indexes), Math.max(...indexes) + 1);
   return direction > 0 ? [...points, stop.place] : [stop.place, ...points];
 }

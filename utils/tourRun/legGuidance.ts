@@ -33,15 +33,16 @@ export interface Direction {
 
 function measureLeg(tour: Tour, stop: TourStop): MeasuredRoute | null {
   const originStop = tour.stops[tour.stops.indexOf(stop) - 1];
-  if (!originStop || !stop.legSteps?.length) return null;
-  const startIndex = originStop.polylineIndex;
+  const startIndex = originStop?.polylineIndex ?? 0;
+  const origin = originStop?.place ?? tour.polyline[0];
+  if (!origin || !stop.legSteps?.length) return null;
   const polyline = tour.polyline.slice(startIndex, stop.polylineIndex + 1);
   const steps = stop.legSteps.map((step) => ({
     ...step,
     polylineIndex: step.polylineIndex - startIndex,
   }));
   const route = { polyline, steps, legs: [], distanceM: stop.legDistanceM, durationMin: 0 };
-  return measureRoute(route, originStop.place);
+  return measureRoute(route, origin);
 }
 
 export function createLegGuidance(
@@ -49,7 +50,9 @@ export function createLegGuidance(
   targetStop: TourStop,
   latestStop: TourStop | undefined,
 ): LegGuidance {
-  const isForward = latestStop && tour.stops.indexOf(latestStop) < tour.stops.indexOf(targetStop);
+  const isForward = latestStop
+    ? tour.stops.indexOf(latestStop) < tour.stops.indexOf(targetStop)
+    : targetStop === tour.stops[0];
   return {
     targetStopId: targetStop.id,
     leg: isForward ? measureLeg(tour, targetStop) : null,

@@ -32,6 +32,9 @@ const TOUR_SUMMARY_JOIN = `
       format_media_url((array_remove(array_agg(
         (SELECT file_name FROM place_covers WHERE place_id = place.id) ORDER BY stop.sort_index
       ), NULL))[1]) AS "coverUrl",
+      (array_agg(
+        json_build_object('lat', place.lat, 'lon', place.lon) ORDER BY stop.sort_index
+      ))[1] AS "startPosition",
       mode() WITHIN GROUP (ORDER BY place.period_start) AS year,
       coalesce(bool_or(category.is_sensitive), false) AS "isSensitive"
     FROM tour_stops AS stop

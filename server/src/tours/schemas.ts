@@ -26,6 +26,10 @@ export const tourSummarySchema = z
     year: z.int().nullable().describe("The year in which most of the stops' periods start."),
     isSensitive: z.boolean().describe('True when any stop is in a sensitive category.'),
     revision: z.int(),
+    startPosition: z
+      .union([coordinateSchema, z.null()])
+      .optional()
+      .describe('The first stop. Null without a stop; absent from bundles of release 1.0.0.'),
   })
   .meta({ id: 'TourSummary' });
 

@@ -62,6 +62,13 @@ describe('GET /tours', () => {
     ]);
   });
 
+  it('names the position of the first stop as the start', async () => {
+    const position = { lat: 50.1123, lon: 8.6811 };
+    const place = await insertPlace(server.pool, position);
+    await insertTour(server.pool, [{ place_id: place.id }, ...stops]);
+    expect((await listTours()).items).toMatchObject([{ startPosition: position }]);
+  });
+
   it('refuses a malformed cursor', async () => {
     const response = await server.api.get('/tours?cursor=x').expect(400);
     expect(response.body.details.fields).toMatchObject([{ field: 'cursor' }]);

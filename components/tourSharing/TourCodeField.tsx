@@ -1,20 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { CodeField } from '@/components/ui/CodeField';
+import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { isNotFoundError } from '@/services/api/ApiError';
 import { findTourCode, TOUR_CODE_LENGTH } from '@/utils/tourSharing/tourCode';
 
-/** Opens a tour as soon as its code is complete. */
-export function TourCodeCard() {
+/** Opens a tour as soon as its code is complete. `trailing` shares the field's row. */
+export function TourCodeField({ trailing }: { trailing: ReactNode }) {
+  const hasLargeText = useHasLargeText();
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [code, setCode] = useState('');
@@ -35,27 +37,37 @@ export function TourCodeCard() {
   }
 
   return (
-    <Card>
-      <AppText variant="secondary">
-        {t(lookup.isPending ? 'tourCode.searching' : 'tourCode.prompt')}
-      </AppText>
-      <CodeField
-        label={t('tourCode.label')}
-        kind="alphanumeric"
-        length={TOUR_CODE_LENGTH}
-        value={code}
-        findCode={findTourCode}
-        error={error}
-        onChangeText={(text) => {
-          lookup.reset();
-          setCode(text);
-        }}
-        onComplete={openTour}
-      />
+    <View style={styles.container}>
+      <View style={hasLargeText ? styles.container : styles.row}>
+        <View style={!hasLargeText && styles.field}>
+          <CodeField
+            isCompact
+            label={t('tourCode.label')}
+            kind="alphanumeric"
+            length={TOUR_CODE_LENGTH}
+            value={code}
+            findCode={findTourCode}
+            error={error}
+            onChangeText={(text) => {
+              lookup.reset();
+              setCode(text);
+            }}
+            onComplete={openTour}
+          />
+        </View>
+        {trailing}
+      </View>
+      {lookup.isPending && <AppText variant="secondary">{t('tourCode.searching')}</AppText>}
       {isNotFound && <AppText variant="secondary">{t('tourCode.checkCode')}</AppText>}
       {lookup.isError && (
         <Button variant="secondary" label={t('common.retry')} onPress={() => openTour(code)} />
       )}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
+  field: { flexGrow: 100, flexBasis: 136, minWidth: 136 },
+});

@@ -1,0 +1,1 @@
+export { SavedPlacesScreen as default } from '@/components/walks/SavedPlacesScreen';

@@ -1,0 +1,1 @@
+export { WalkLinkScreen as default } from '@/components/walks/WalkLinkScreen';

@@ -1,0 +1,1 @@
+export { NewWalkScreen as default } from '@/components/walks/NewWalkScreen';
