@@ -43,6 +43,18 @@ const centerSchema = z
   .pipe(z.tuple([latitudeSchema, longitudeSchema]))
   .transform(([lat, lon]) => ({ lat, lon }));
 
+const fingerprintListSchema = z
+  .string()
+  .toUpperCase()
+  .transform(splitList)
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'expected SHA-256 fingerprints as AB:CD:…'),
+    ),
+  );
+
 export const settingsSchema = z
   .object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// URL' }),
@@ -58,6 +70,14 @@ export const settingsSchema = z
     OPERATOR_NAME: z.string().optional(),
     OPERATOR_ADDRESS: z.string().optional(),
     OPERATOR_EMAIL: z.email().optional(),
+    APPLICATION_ID: z.string().default('de.stadtspur.app'),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[0-9A-Z]{10}$/, 'expected 10 capitals or digits')
+      .optional(),
+    ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
+    APP_STORE_URL: publicUrlSchema.optional(),
+    PLAY_STORE_URL: publicUrlSchema.optional(),
   })
   .refine(({ CITY_CENTER, CITY_BOUNDS }) => isWithinBounds(CITY_CENTER, CITY_BOUNDS), {
     path: ['CITY_CENTER'],
@@ -95,6 +115,13 @@ export function loadConfig(environment: NodeJS.ProcessEnv) {
       name: settings.OPERATOR_NAME ?? null,
       address: settings.OPERATOR_ADDRESS ?? null,
       email: settings.OPERATOR_EMAIL ?? null,
+    },
+    app: {
+      applicationId: settings.APPLICATION_ID,
+      appleTeamId: settings.APPLE_TEAM_ID,
+      androidFingerprints: settings.ANDROID_CERTIFICATE_FINGERPRINTS,
+      appStoreUrl: settings.APP_STORE_URL,
+      playStoreUrl: settings.PLAY_STORE_URL,
     },
   };
 }

@@ -19,7 +19,11 @@ import {
 import { suggestWalk } from './suggestWalk.js';
 import type { WalkOptions } from './walkRoute.js';
 
-const enqueueWalk = createBoundedQueue({ name: 'walk', concurrency: 3, maxWaitingCount: 300 });
+export const enqueueWalk = createBoundedQueue({
+  name: 'walk',
+  concurrency: 3,
+  maxWaitingCount: 300,
+});
 
 interface WalkInput {
   body: Pick<WalkRequest, 'startPosition' | 'isRoundTrip'>;

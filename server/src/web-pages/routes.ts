@@ -1,37 +1,11 @@
-import { promisify } from 'node:util';
-
-import express from 'express';
-import { z } from 'zod';
-
 import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
-import { LIMITS } from '../limits.js';
+import { appLinkOperations } from './appLinks.js';
+import { contentPageOperations } from './contentRoutes.js';
 import { createEmailFormPage } from './deletionForms.js';
 import { deletionFormSchema, submitDeletionForm } from './deletionPage.js';
-import { HTML_CONTENT_TYPE, pageQuerySchema, sendPage } from './page.js';
-import { loadTourCodePage } from './tourCodePage.js';
-
-const parseFormBody = promisify(express.urlencoded({ limit: LIMITS.jsonBodyMaxBytes }));
-
-const getTourCodePage = defineOperation({
-  operationId: 'getTourCodePage',
-  summary: "The page behind a tour's QR code. It shows the code and links to the app",
-  method: 'get',
-  path: '/t/{code}',
-  access: 'public',
-  params: z.object({ code: z.string() }),
-  query: pageQuerySchema,
-  responseContentType: HTML_CONTENT_TYPE,
-  async handle({ params, query, language, request, response }, context) {
-    const page = await loadTourCodePage(
-      context,
-      params.code,
-      getClientAddress(request),
-      query.language ?? language,
-    );
-    sendPage(response, context.config, page);
-  },
-});
+import { getFontFile } from './fonts.js';
+import { HTML_CONTENT_TYPE, pageQuerySchema, parseFormBody, sendPage } from './page.js';
 
 const getDeletionPage = defineOperation({
   operationId: 'getDeletionPage',
@@ -67,4 +41,10 @@ const submitDeletionPage = defineOperation({
   },
 });
 
-export const webPageOperations = [getTourCodePage, getDeletionPage, submitDeletionPage];
+export const webPageOperations = [
+  ...contentPageOperations,
+  ...appLinkOperations,
+  getFontFile,
+  getDeletionPage,
+  submitDeletionPage,
+];

@@ -4,17 +4,73 @@ import { CODE_LENGTH, CODE_LIFETIME_MIN } from '../auth/schemas.js';
 const english = {
   languageName: 'English',
   rateLimited: (minutes: number) => `Too many attempts. Please try again in ${minutes} min.`,
-  tourCode: {
-    overline: 'A tour has been shared with you',
-    facts: (stopCount: number, durationMin: number) =>
-      `${stopCount} ${stopCount === 1 ? 'stop' : 'stops'} · ${durationMin} min`,
-    label: 'Tour code',
+  unavailableTitle: 'Please wait a moment',
+  unavailable: 'This page cannot be shown right now. Please try again shortly.',
+  app: {
     open: `Open in ${APP_NAME}`,
-    help: `If nothing opens, install the ${APP_NAME} app and type this code under Tours. You need no account.`,
+    help: `If nothing opens, install the ${APP_NAME} app. You need no account.`,
+  },
+  place: {
+    born: (date: string) => `born ${date}`,
+    deathDate: (date: string) => `date of death ${date}`,
+    birthName: (name: string) => `née ${name}`,
+    inscription: 'The original inscription',
+    fate: 'Fate',
+    otherLanguage: 'This text is available in German only.',
+    sameAddress: 'Also remembered at this address',
+    tours: 'Tours that stop here',
+    remembrance: 'This is a place of remembrance.',
+    source: 'Source',
+    openSource: 'Open the source',
+    notFound: 'Place not found',
+    notFoundHelp: 'The address may be incomplete, or the place is no longer published.',
+  },
+  tour: {
+    curatedOverline: 'A tour from the museum',
+    educatorOverline: 'A tour has been shared with you',
+    duration: (durationMin: number) => `${durationMin} min`,
+    stopCount: (count: number) => `${count} ${count === 1 ? 'stop' : 'stops'}`,
+    leg: (distance: string, isStraight: boolean) =>
+      `${distance} ${isStraight ? 'in a straight line' : 'on foot'}`,
+    codeLabel: 'Tour code, to type under Tours',
+    sketch: 'Sketch of the route, with numbered stops',
+    picture: 'Picture',
+    sources: 'Sources',
+    routeCredit: 'Route: © OpenStreetMap contributors, ODbL',
+    remembrance: 'This route visits places of remembrance.',
+    worksheet: 'Worksheet',
+    names: 'Names:',
+    printHelp:
+      'To print this sheet or save it as a PDF, choose Print in your browser’s menu or share sheet.',
     notFound: 'Tour not found',
     notFoundHelp:
       'Check the code with the person who gave it to you. The tour may have been withdrawn.',
-    unavailable: 'Please wait a moment',
+  },
+  walk: {
+    overline: 'A walk has been shared with you',
+    title: (cityName: string) => `A walk through ${cityName}`,
+    missingPlaces: (count: number) =>
+      `${count} of this walk’s places ${count === 1 ? 'is' : 'are'} no longer published.`,
+    notFound: 'Walk not found',
+    notFoundHelp: 'The link may be incomplete, or its places are no longer published.',
+  },
+  report: {
+    title: 'Report this tour',
+    introduction: 'The museum’s team will look at it. Your report is anonymous.',
+    question: 'What is wrong?',
+    categories: {
+      offensive: 'Offensive or disrespectful',
+      inaccurate: 'False or distorted history',
+      personal_data: 'Shows personal data',
+      other: 'Something else',
+    },
+    comment: 'Details (optional)',
+    chooseCategory: 'Choose what is wrong.',
+    tooLong: (maxLength: number) =>
+      `The details may be plain text of up to ${maxLength} characters.`,
+    send: 'Send report',
+    sentTitle: 'Thank you',
+    sent: 'The museum will look at this tour.',
   },
   deletion: {
     title: 'Delete your account',
@@ -44,17 +100,73 @@ const english = {
 const german: typeof english = {
   languageName: 'Deutsch',
   rateLimited: (minutes) => `Zu viele Versuche. Bitte versuchen Sie es in ${minutes} Min. erneut.`,
-  tourCode: {
-    overline: 'Eine Tour wurde mit Ihnen geteilt',
-    facts: (stopCount, durationMin) =>
-      `${stopCount} ${stopCount === 1 ? 'Station' : 'Stationen'} · ${durationMin} Min.`,
-    label: 'Tour-Code',
+  unavailableTitle: 'Bitte warten Sie einen Moment',
+  unavailable:
+    'Diese Seite lässt sich gerade nicht anzeigen. Bitte versuchen Sie es gleich erneut.',
+  app: {
     open: `In ${APP_NAME} öffnen`,
-    help: `Falls sich nichts öffnet, installieren Sie die App ${APP_NAME} und geben Sie diesen Code unter „Touren“ ein. Sie brauchen kein Konto.`,
+    help: `Falls sich nichts öffnet, installieren Sie die App ${APP_NAME}. Sie brauchen kein Konto.`,
+  },
+  place: {
+    born: (date) => `geboren ${date}`,
+    deathDate: (date) => `Todesdatum ${date}`,
+    birthName: (name) => `geb. ${name}`,
+    inscription: 'Die Inschrift',
+    fate: 'Schicksal',
+    otherLanguage: 'Diesen Text gibt es nur auf Englisch.',
+    sameAddress: 'An dieser Adresse wird auch erinnert an',
+    tours: 'Touren, die hierher führen',
+    remembrance: 'Dies ist ein Ort des Gedenkens.',
+    source: 'Quelle',
+    openSource: 'Quelle öffnen',
+    notFound: 'Ort nicht gefunden',
+    notFoundHelp: 'Die Adresse ist unvollständig, oder der Ort ist nicht mehr veröffentlicht.',
+  },
+  tour: {
+    curatedOverline: 'Eine Tour des Museums',
+    educatorOverline: 'Eine Tour wurde mit Ihnen geteilt',
+    duration: (durationMin) => `${durationMin} Min.`,
+    stopCount: (count) => `${count} ${count === 1 ? 'Station' : 'Stationen'}`,
+    leg: (distance, isStraight) => `${distance} ${isStraight ? 'Luftlinie' : 'Fußweg'}`,
+    codeLabel: 'Tour-Code, einzugeben unter „Touren“',
+    sketch: 'Skizze des Weges mit nummerierten Stationen',
+    picture: 'Bild',
+    sources: 'Quellen',
+    routeCredit: 'Weg: © OpenStreetMap-Mitwirkende, ODbL',
+    remembrance: 'Dieser Weg führt zu Orten des Gedenkens.',
+    worksheet: 'Arbeitsblatt',
+    names: 'Namen:',
+    printHelp:
+      'Zum Drucken oder Speichern als PDF wählen Sie „Drucken“ im Menü Ihres Browsers oder unter „Teilen“.',
     notFound: 'Tour nicht gefunden',
     notFoundHelp:
       'Fragen Sie bei der Person nach, von der Sie den Code haben. Vielleicht wurde die Tour zurückgezogen.',
-    unavailable: 'Bitte warten Sie einen Moment',
+  },
+  walk: {
+    overline: 'Ein Spaziergang wurde mit Ihnen geteilt',
+    title: (cityName) => `Ein Spaziergang durch ${cityName}`,
+    missingPlaces: (count) =>
+      `${count} ${count === 1 ? 'Ort' : 'Orte'} dieses Spaziergangs ${count === 1 ? 'ist' : 'sind'} nicht mehr veröffentlicht.`,
+    notFound: 'Spaziergang nicht gefunden',
+    notFoundHelp: 'Der Link ist unvollständig, oder seine Orte sind nicht mehr veröffentlicht.',
+  },
+  report: {
+    title: 'Diese Tour melden',
+    introduction: 'Das Team des Museums sieht sie sich an. Ihre Meldung ist anonym.',
+    question: 'Was stimmt nicht?',
+    categories: {
+      offensive: 'Beleidigend oder respektlos',
+      inaccurate: 'Falsche oder verzerrte Geschichte',
+      personal_data: 'Zeigt persönliche Daten',
+      other: 'Etwas anderes',
+    },
+    comment: 'Einzelheiten (optional)',
+    chooseCategory: 'Wählen Sie, was nicht stimmt.',
+    tooLong: (maxLength) =>
+      `Die Einzelheiten dürfen einfacher Text mit bis zu ${maxLength} Zeichen sein.`,
+    send: 'Meldung senden',
+    sentTitle: 'Danke',
+    sent: 'Das Museum sieht sich diese Tour an.',
   },
   deletion: {
     title: 'Konto löschen',

@@ -69,6 +69,8 @@ export async function startTestServer(overrides?: Partial<AppDependencies>): Pro
     STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'stadtspur-test-')),
     PUBLIC_URL: 'https://stadtspur.example.org',
     LOG_LEVEL: 'error',
+    APPLE_TEAM_ID: 'ABCDE12345',
+    ANDROID_CERTIFICATE_FINGERPRINTS: Array(32).fill('ab').join(':'),
   });
   const instance = await startInstance(config, overrides);
   return {

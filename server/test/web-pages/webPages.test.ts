@@ -12,13 +12,11 @@ import {
 } from '../support/emailCodes.js';
 import { insertOwnedTour } from '../support/ownedTour.js';
 import { useTestServer } from '../support/testServer.js';
-
-const MARKUP = `"><script>alert('x')</script>`;
+import { fetchPage, MARKUP } from './support.js';
 
 const server = useTestServer();
 
-const getPage = (url: string) =>
-  server.api.get(url).set('Accept-Language', 'en').expect('Content-Type', /html/);
+const getPage = (url: string) => fetchPage(server, url);
 const submitForm = (fields: object) =>
   server.api
     .post('/delete-account?language=en')
