@@ -25,4 +25,10 @@ export const PIN_ICONS: PinIcon[] = [
   'musical-notes',
   'boat',
   'hammer',
+  'leaf',
+  'megaphone',
+  'people',
+  'home',
+  'school',
+  'storefront',
 ];

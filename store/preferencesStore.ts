@@ -2,11 +2,12 @@ import * as v from 'valibot';
 
 import type { KeyValueAdapter } from '@/adapters/types';
 import { LANGUAGES, type Language } from '@/types/language';
+import { EMPTY_FILTER, PLACE_FEATURES, type PlaceFilter } from '@/types/placeFilter';
 
 import { createPersistedStore } from './createPersistedStore';
 import { defineFormat } from './storage/storageFormat';
 
-export interface Preferences {
+export interface Preferences extends PlaceFilter {
   hasSeenWelcome: boolean;
   hasMapConsent: boolean;
   language: Language | 'system';
@@ -15,8 +16,6 @@ export interface Preferences {
   avoidStairs: boolean;
   isGuidanceMuted: boolean;
   nearbyRadiusM: number;
-  /** Stored as exclusions, so that a topic published later is visible by default. */
-  hiddenTopicIds: string[];
   historicalMapId: string | null;
   /** In percent. */
   historicalMapOpacity: number;
@@ -31,7 +30,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   avoidStairs: false,
   isGuidanceMuted: false,
   nearbyRadiusM: 1000,
-  hiddenTopicIds: [],
+  ...EMPTY_FILTER,
   historicalMapId: null,
   historicalMapOpacity: 70,
 };
@@ -55,6 +54,8 @@ const PreferencesSchema = v.pipe(
     isGuidanceMuted: v.boolean(),
     nearbyRadiusM: v.number(),
     hiddenTopicIds: v.array(v.string()),
+    hiddenCategories: v.array(v.looseObject({ topicId: v.string(), key: v.string() })),
+    requiredFeatures: v.array(v.picklist(PLACE_FEATURES)),
     historicalMapId: v.nullable(v.string()),
     historicalMapOpacity: v.pipe(v.number(), v.transform(toVisibleOpacity)),
   }),

@@ -18,8 +18,20 @@ export function createAdminTopic(
     status: 'published',
     cover: null,
     categories: [
-      { key: 'sites', name: { de: null, en: 'Sites' }, isSensitive: false, placeCount: 12 },
-      { key: 'clubs', name: { de: null, en: 'Clubs' }, isSensitive: false, placeCount: 0 },
+      {
+        key: 'sites',
+        name: { de: null, en: 'Sites' },
+        isSensitive: false,
+        icon: null,
+        placeCount: 12,
+      },
+      {
+        key: 'clubs',
+        name: { de: null, en: 'Clubs' },
+        isSensitive: false,
+        icon: null,
+        placeCount: 0,
+      },
     ],
     placeCount: 12,
     revision: 3,

@@ -12,6 +12,7 @@ export function mockPublicContent(api: MockAdapter): void {
   api.onGet('/city').reply(200, CITY);
   api.onGet('/topics').reply(200, TOPICS);
   api.onGet('/places').reply(200, PLACES.map(toPlaceListItem));
+  api.onGet('/recent-additions').reply(200, []);
   api.onGet('/historical-maps').reply(200, []);
   api.onGet(`/tours/${TOUR.id}`).reply(200, TOUR);
   api.onGet('/tours').reply(({ params }) => {

@@ -8,6 +8,7 @@ export type HistoricalMap = Schemas['HistoricalMap'];
 export type Media = Schemas['Media'];
 export type Place = Schemas['Place'];
 export type PlaceListItem = Schemas['PlaceListItem'];
+export type RecentAddition = Schemas['RecentAddition'];
 export type Route = Schemas['Route'];
 export type RouteStep = Schemas['RouteStep'];
 export type SearchHit = Schemas['SearchHit'];

@@ -51,6 +51,13 @@ export function createFormatters(language: Language) {
       : joinUnit(decimalFormat.format(byteCount / 1_000_000), 'MB');
   }
 
+  /** A topic without an end year continues. For a place, that is a single year. */
+  function formatTopicPeriod(startYear: number | null, endYear: number | null): string | null {
+    if (startYear === null) return null;
+    if (endYear !== null) return formatPeriod(startYear, endYear);
+    return `${language === 'de' ? 'seit' : 'since'} ${startYear}`;
+  }
+
   return {
     formatBytes,
     formatClock,
@@ -60,6 +67,7 @@ export function createFormatters(language: Language) {
     formatDuration,
     formatNumber: (value: number) => integerFormat.format(value),
     formatPeriod,
+    formatTopicPeriod,
   };
 }
 

@@ -1,30 +1,40 @@
 import type { PlaceListItem } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 
+import type { AddressGroup } from './addressGroups';
 import { calculateDistanceM } from './geometry';
 
 export const MIN_RADIUS_M = 500;
 export const MAX_RADIUS_M = 5000;
 export const RADIUS_STEP_M = 500;
 
-interface NearbyPlace {
+export interface NearbyAddress {
+  /** The nearest of `group`. */
   place: PlaceListItem;
+  group: AddressGroup;
   distanceM: number;
 }
 
-/** The places within `radiusM` of `origin`, nearest first. */
-export function findNearbyPlaces(
-  places: PlaceListItem[],
+/** The groups whose nearest place is within `radiusM` of `origin`, nearest first. */
+export function findNearbyAddresses(
+  groups: AddressGroup[],
   origin: Coordinate,
   radiusM: number,
-): PlaceListItem[] {
-  const nearbyPlaces: NearbyPlace[] = [];
-  for (const place of places) {
-    const distanceM = calculateDistanceM(origin, place);
-    if (distanceM <= radiusM) nearbyPlaces.push({ place, distanceM });
+): NearbyAddress[] {
+  const addresses: NearbyAddress[] = [];
+  for (const group of groups) {
+    let place = group[0];
+    let distanceM = Infinity;
+    for (const member of group) {
+      const memberDistanceM = calculateDistanceM(origin, member);
+      if (memberDistanceM < distanceM) {
+        place = member;
+        distanceM = memberDistanceM;
+      }
+    }
+    if (distanceM <= radiusM) addresses.push({ place, group, distanceM });
   }
-  nearbyPlaces.sort((first, second) => first.distanceM - second.distanceM);
-  return nearbyPlaces.map(({ place }) => place);
+  return addresses.sort((first, second) => first.distanceM - second.distanceM);
 }
 
 /** Infinity when `places` is empty. */

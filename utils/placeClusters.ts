@@ -2,8 +2,11 @@ import Supercluster from 'supercluster';
 
 import type { PlaceListItem } from '@/types/api';
 import type { Bounds, Coordinate } from '@/types/geo';
+import type { PlaceFilter } from '@/types/placeFilter';
 
+import { groupByAddress, type AddressGroup } from './addressGroups';
 import { padBounds, type Viewport } from './mapViewport';
+import { matchesFilter } from './placeFilter/matchFilter';
 
 const MIN_CLUSTER_ZOOM = 8;
 /** Places that still overlap at this zoom, about 11 m apart, open as a list. */
@@ -15,6 +18,8 @@ const CLUSTER_RADIUS = 30;
 /** Markers just outside the viewport are mounted, so that a short pan shows no gap. */
 const OVERSCAN_RATIO = 0.2;
 const LABEL_THRESHOLDS = [500, 250, 100, 50, 25, 10];
+/** An index of 27,000 places takes tens of megabytes. */
+const MAX_CACHED_INDEX_COUNT = 4;
 
 export interface PlaceCluster extends Coordinate {
   kind: 'cluster';
@@ -24,14 +29,25 @@ export interface PlaceCluster extends Coordinate {
   topicId: string | null;
 }
 
-export type MapItem = PlaceCluster | { kind: 'place'; place: PlaceListItem };
+export interface PlacePin extends Coordinate {
+  kind: 'pin';
+  group: AddressGroup;
+}
 
-type ClusterProperties = Pick<PlaceCluster, 'topicId'>;
+export type MapItem = PlaceCluster | PlacePin;
 
-export type ClusterIndex = Supercluster<PlaceListItem, ClusterProperties>;
+type PinProperties = Pick<PlacePin, 'group'>;
+type ClusterProperties = Pick<PlaceCluster, 'topicId' | 'placeCount'>;
 
-function createClusterIndex(places: PlaceListItem[]): ClusterIndex {
-  const index = new Supercluster<PlaceListItem, ClusterProperties>({
+export type ClusterIndex = Supercluster<PinProperties, ClusterProperties>;
+
+function getCommonTopicId(group: AddressGroup): string | null {
+  const { topicId } = group[0];
+  return group.every((place) => place.topicId === topicId) ? topicId : null;
+}
+
+export function createClusterIndex(places: PlaceListItem[]): ClusterIndex {
+  const index = new Supercluster<PinProperties, ClusterProperties>({
     // With an extent of one tile's 256 points, the radius is in points.
     extent: 256,
     radius: CLUSTER_RADIUS,
@@ -39,38 +55,46 @@ function createClusterIndex(places: PlaceListItem[]): ClusterIndex {
     nodeSize: 16,
     minZoom: MIN_CLUSTER_ZOOM,
     maxZoom: MAX_CLUSTER_ZOOM,
-    map: ({ topicId }) => ({ topicId }),
-    reduce(cluster, { topicId }) {
+    map: ({ group }) => ({ topicId: getCommonTopicId(group), placeCount: group.length }),
+    reduce(cluster, { topicId, placeCount }) {
+      cluster.placeCount += placeCount;
       if (cluster.topicId !== topicId) cluster.topicId = null;
     },
   });
   return index.load(
-    places.map((place) => ({
+    groupByAddress(places).map((group) => ({
       type: 'Feature',
-      properties: place,
-      geometry: { type: 'Point', coordinates: [place.lon, place.lat] },
+      properties: { group },
+      geometry: { type: 'Point', coordinates: [group[0].lon, group[0].lat] },
     })),
   );
 }
 
-/** Returns a function that builds the index of each topic filter once. */
+/** Returns a function that builds the index of a filter, and keeps the most recently used. */
 export function createClusterIndexCache(places: PlaceListItem[]) {
   const indexesByFilter = new Map<string, ClusterIndex>();
-  return function getClusterIndex(hiddenTopicIds: string[]): ClusterIndex {
-    const filterKey = [...hiddenTopicIds].sort().join();
+  return function getClusterIndex(filter: PlaceFilter): ClusterIndex {
+    const categoryIds = filter.hiddenCategories.map(({ topicId, key }) => `${topicId}/${key}`);
+    const filterKey = [...filter.hiddenTopicIds, ...categoryIds, ...filter.requiredFeatures]
+      .sort()
+      .join();
     const index =
       indexesByFilter.get(filterKey) ??
-      createClusterIndex(places.filter(({ topicId }) => !hiddenTopicIds.includes(topicId)));
+      createClusterIndex(places.filter((place) => matchesFilter(place, filter)));
+    indexesByFilter.delete(filterKey);
     indexesByFilter.set(filterKey, index);
+    for (const key of [...indexesByFilter.keys()].slice(0, -MAX_CACHED_INDEX_COUNT)) {
+      indexesByFilter.delete(key);
+    }
     return index;
   };
 }
 
 function queryMapItems(index: ClusterIndex, bounds: Bounds, zoom: number): MapItem[] {
   return index.getClusters(bounds, zoom).map(({ properties, geometry }) => {
-    if (!('cluster' in properties)) return { kind: 'place', place: properties };
     const [lon = 0, lat = 0] = geometry.coordinates;
-    const { cluster_id: clusterId, point_count: placeCount, topicId } = properties;
+    if (!('cluster' in properties)) return { kind: 'pin', group: properties.group, lat, lon };
+    const { cluster_id: clusterId, placeCount, topicId } = properties;
     return { kind: 'cluster', clusterId, placeCount, topicId, lat, lon };
   });
 }
@@ -97,19 +121,9 @@ export function expandCluster(
 ): { zoom: number } | { places: PlaceListItem[] } {
   const zoom = index.getClusterExpansionZoom(clusterId);
   if (zoom <= MAX_CLUSTER_ZOOM) return { zoom };
-  return { places: index.getLeaves(clusterId, Infinity).map(({ properties }) => properties) };
-}
-
-/** The places of the cluster in `items` that never splits and holds `placeId`, if there is one. */
-export function findPlaceList(
-  index: ClusterIndex,
-  items: MapItem[],
-  placeId: string,
-): PlaceListItem[] | undefined {
-  return items
-    .flatMap((item) => (item.kind === 'cluster' ? [expandCluster(index, item.clusterId)] : []))
-    .map((expansion) => ('places' in expansion ? expansion.places : []))
-    .find((places) => places.some(({ id }) => id === placeId));
+  return {
+    places: index.getLeaves(clusterId, Infinity).flatMap(({ properties }) => properties.group),
+  };
 }
 
 /** One of the labels that the marker images exist for: 2 to 9, 10+, 25+ and so on. */

@@ -7,10 +7,13 @@ import { useCity } from '@/hooks/content/useCity';
 import { useLanguageFallbackMessage } from '@/hooks/content/useLanguageFallback';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { useTopics } from '@/hooks/content/useTopics';
-import { useAreTopicsHidden } from '@/hooks/map/useAreTopicsHidden';
 import type { NearMeNotice } from '@/hooks/map/useNearMe';
+import { usePlaceFilter } from '@/hooks/placeFilter/usePlaceFilter';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useSetPreferences } from '@/hooks/usePreferences';
+import { EMPTY_FILTER } from '@/types/placeFilter';
+import { matchesFilter } from '@/utils/placeFilter/matchFilter';
 
 type NoticeProps = ComponentProps<typeof Notice>;
 
@@ -35,7 +38,8 @@ function useContentNotice(): NoticeProps | null {
   const fallbackMessage = useLanguageFallbackMessage();
   const places = usePlaces();
   const topics = useTopics();
-  const areAllTopicsHidden = useAreTopicsHidden(topics.data?.map(({ id }) => id) ?? []);
+  const filter = usePlaceFilter();
+  const setPreferences = useSetPreferences();
   const missingQueries = [useCity(), topics, places].filter(({ data }) => !data);
   const error = missingQueries.find(({ isError }) => isError)?.error;
 
@@ -53,8 +57,12 @@ function useContentNotice(): NoticeProps | null {
   if (fallbackMessage) return { icon: 'language-outline', message: fallbackMessage };
   if (isOffline) return { icon: 'cloud-offline-outline', message: t('map.offline') };
   if (places.data?.length === 0) return { message: t('map.noPlaces') };
-  if (areAllTopicsHidden) return { message: t('map.allTopicsHidden') };
-  return null;
+  if (places.data?.some((place) => matchesFilter(place, filter))) return null;
+  return {
+    icon: 'options-outline',
+    message: t('placeFilter.noMatch'),
+    action: { label: t('placeFilter.resetFilter'), onPress: () => setPreferences(EMPTY_FILTER) },
+  };
 }
 
 /** The one most relevant message about the user's position or the map's content. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FilterButton } from '@/components/placeFilter/FilterButton';
 import { SearchBar } from '@/components/search/SearchBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -17,6 +18,8 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { SearchHit } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
+import type { PlaceFilter } from '@/types/placeFilter';
+import { matchesFilter } from '@/utils/placeFilter/matchFilter';
 
 import { AddressPreviewCard } from './AddressPreviewCard';
 import type { CityMapHandle } from './CityMap';
@@ -82,6 +85,10 @@ export function MapScreen() {
     else selectAndCenter({ placeId, hit: selectedHit }, selectedHit, SELECTION_ZOOM);
   }
 
+  function handleFilterChange(filter: PlaceFilter): void {
+    if (place && !matchesFilter(place, filter)) select(null);
+  }
+
   useBackButton(Boolean(place ?? hit), () => select(null));
   useMapLink((linked) => selectAndCenter({ placeId: linked.id }, linked, SELECTION_ZOOM));
 
@@ -114,12 +121,15 @@ export function MapScreen() {
         onViewportChange={(_viewport, isGesture) => isGesture && nearMe.cancel()}
       />
       <View style={[styles.header, { top: topInset + SPACING.sm }]}>
-        <View style={styles.inset}>
-          <SearchBar scope={hasMap ? 'all' : 'places'} onSelect={handleSearchHit} />
+        <View style={[styles.inset, styles.searchRow]}>
+          <View style={styles.search}>
+            <SearchBar scope={hasMap ? 'all' : 'places'} onSelect={handleSearchHit} />
+          </View>
+          {hasMap && <FilterButton onChange={handleFilterChange} />}
         </View>
         {hasMap && (
           <>
-            <TopicFilter onTopicHidden={(topicId) => topicId === place?.topicId && select(null)} />
+            <TopicFilter onChange={handleFilterChange} />
             <View style={styles.inset}>
               <MapNotice nearMeNotice={nearMe.notice} />
             </View>
@@ -133,4 +143,6 @@ export function MapScreen() {
 const styles = StyleSheet.create({
   header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   inset: { marginHorizontal: SPACING.lg },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  search: { flex: 1 },
 });

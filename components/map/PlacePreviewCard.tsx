@@ -14,8 +14,9 @@ import { RemembranceScope } from '@/context/ThemeContext';
 import { usePlace } from '@/hooks/content/usePlaces';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem } from '@/types/api';
+import { formatLifeYears } from '@/utils/formatPerson';
+import { joinLabels } from '@/utils/joinLabels';
 
 import { DistanceButton } from './DistanceButton';
 
@@ -31,10 +32,12 @@ interface PlacePreviewCardProps {
 
 export function PlacePreviewCard({ place, actions, onClose }: PlacePreviewCardProps) {
   const { t } = useTranslation();
-  const { formatPeriod } = useFormatters();
   const { isSensitive } = useCategoryLookup()(place);
   // The list has no summaries. This request also lets the detail screen open at once.
-  const summary = usePlace(place.id).data?.summary;
+  const content = usePlace(place.id).data;
+  const summary = content?.summary || content?.person?.fate;
+  const isPerson = place.kind === 'person';
+  const facts = joinLabels(formatLifeYears(t, place), place.address);
   const titleVariant = place.title.length > MAX_LARGE_TITLE_LENGTH ? 'rowTitle' : 'cardTitle';
   useAnnouncement(place.title);
 
@@ -45,17 +48,14 @@ export function PlacePreviewCard({ place, actions, onClose }: PlacePreviewCardPr
           <PlaceThumbnail place={place} size={72} />
           <View style={styles.texts}>
             <View style={styles.titles}>
-              <PlaceOverline
-                place={place}
-                prefix={formatPeriod(place.periodStart, place.periodEnd)}
-              />
+              <PlaceOverline place={place} showsPeriod />
               <AppText role="heading" variant={titleVariant} numberOfLines={2}>
                 {place.title}
               </AppText>
             </View>
-            {place.address ? (
-              <AppText variant="secondaryStrong" color="textSecondary" numberOfLines={1}>
-                {place.address}
+            {facts ? (
+              <AppText variant="secondaryStrong" color="textSecondary" numberOfLines={2}>
+                {facts}
               </AppText>
             ) : null}
             <AppText variant="secondary" numberOfLines={2} style={styles.summary}>
@@ -66,7 +66,7 @@ export function PlacePreviewCard({ place, actions, onClose }: PlacePreviewCardPr
         {actions ?? (
           <View style={styles.actions}>
             <Button
-              label={t('map.readStory')}
+              label={t(isPerson ? 'map.readMore' : 'map.readStory')}
               style={styles.mainAction}
               onPress={() => router.push(`/places/${place.id}`)}
             />

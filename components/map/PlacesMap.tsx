@@ -10,13 +10,15 @@ import {
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { getMarkerId, usePlaceMarkers } from '@/hooks/map/usePlaceMarkers';
 import type { PlaceListItem } from '@/types/api';
+import type { PlaceFilter } from '@/types/placeFilter';
 import type { Viewport } from '@/utils/mapViewport';
 import {
+  createClusterIndex,
   createClusterIndexCache,
   expandCluster,
-  findPlaceList,
   selectMapItems,
 } from '@/utils/placeClusters';
+import { uncoverMapItems } from '@/utils/uncoverMapItems';
 
 import { CityMap, type CityMapHandle, type CityMapProps } from './CityMap';
 import { PlaceListSheet } from './PlaceListSheet';
@@ -26,17 +28,20 @@ const MAX_MARKER_COUNT = 150;
 const NO_ITEMS: never[] = [];
 
 export interface PlacesMapProps extends CityMapProps {
-  hiddenTopicIds?: string[];
+  filter: PlaceFilter;
+  /** When set, exactly these places are drawn, whatever the filter. Memoise it. */
+  shownPlaceIds?: ReadonlySet<string>;
   /** Drawn with large pins. Memoise it. */
   selectedPlaces?: PlaceListItem[];
-  /** Called for a pin, and for a row in the list of places that share a position. */
+  /** Called for a pin, and for a row in the list of places that share a position or an address. */
   onPlacePress(place: PlaceListItem): void;
 }
 
-/** A CityMap with all published places, clustered and culled to the viewport. */
+/** A CityMap with the published places, clustered and culled to the viewport. */
 export function PlacesMap({
   ref,
-  hiddenTopicIds = NO_ITEMS,
+  filter,
+  shownPlaceIds,
   selectedPlaces = NO_ITEMS,
   markers: extraMarkers = NO_ITEMS,
   onPlacePress,
@@ -56,13 +61,24 @@ export function PlacesMap({
   }));
 
   const getClusterIndex = useMemo(() => createClusterIndexCache(places), [places]);
-  const index = useMemo(() => getClusterIndex(hiddenTopicIds), [getClusterIndex, hiddenTopicIds]);
+  const index = useMemo(
+    () =>
+      shownPlaceIds
+        ? createClusterIndex(places.filter(({ id }) => shownPlaceIds.has(id)))
+        : getClusterIndex(filter),
+    [places, shownPlaceIds, getClusterIndex, filter],
+  );
   const maxItemCount = MAX_MARKER_COUNT - selectedPlaces.length - extraMarkers.length - 1;
   const items = useMemo(
     () => (viewport ? selectMapItems(index, viewport, maxItemCount) : NO_ITEMS),
     [index, viewport, maxItemCount],
   );
-  const placeMarkers = usePlaceMarkers(items, selectedPlaces);
+  const zoom = viewport?.camera.zoom ?? 0;
+  const drawnItems = useMemo(
+    () => selectedPlaces.reduce((result, place) => uncoverMapItems(result, place, zoom), items),
+    [items, selectedPlaces, zoom],
+  );
+  const placeMarkers = usePlaceMarkers(drawnItems, selectedPlaces);
   const markers = useMemo(() => [...placeMarkers, ...extraMarkers], [placeMarkers, extraMarkers]);
 
   function handleMarkerPress(markerId: string): void {
@@ -71,16 +87,13 @@ export function PlacesMap({
       const expansion = expandCluster(index, item.clusterId);
       if ('places' in expansion) setListedPlaces(expansion.places);
       // At least one level, since a dense viewport shows the clusters of a lower zoom.
-      else
-        mapRef.current?.centerOn(item, Math.max(expansion.zoom, (viewport?.camera.zoom ?? 0) + 1));
+      else mapRef.current?.centerOn(item, Math.max(expansion.zoom, zoom + 1));
       return;
     }
-    const place = item?.place ?? selectedPlaces.find(({ id }) => id === markerId);
-    if (!place) return onMarkerPress?.(markerId);
-    // A selected pin covers the cluster that it belongs to, whose list must stay reachable.
-    const siblingPlaces = item ? undefined : findPlaceList(index, items, place.id);
-    if (siblingPlaces) setListedPlaces(siblingPlaces);
-    else onPlacePress(place);
+    if (item && item.group.length > 1) return setListedPlaces(item.group);
+    const place = item?.group[0] ?? selectedPlaces.find(({ id }) => id === markerId);
+    if (place) onPlacePress(place);
+    else onMarkerPress?.(markerId);
   }
 
   return (

@@ -5,57 +5,51 @@ import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useTopics } from '@/hooks/content/useTopics';
-import { useAreTopicsHidden } from '@/hooks/map/useAreTopicsHidden';
+import { usePlaceFilter } from '@/hooks/placeFilter/usePlaceFilter';
 import type { Topic } from '@/types/api';
+import type { PlaceFilter } from '@/types/placeFilter';
+import { toggleTopic } from '@/utils/placeFilter/editFilter';
+import { listShownCategoryKeys } from '@/utils/placeFilter/matchFilter';
 
-interface TopicFilterProps {
-  onTopicHidden?(topicId: string): void;
-}
-
-function TopicChip({ topic, onTopicHidden }: TopicFilterProps & { topic: Topic }) {
+export function TopicFilter({ onChange }: { onChange(filter: PlaceFilter): void }) {
+  const { t } = useTranslation();
   const { adapters, preferencesStore } = useServices();
-  const isHidden = useAreTopicsHidden([topic.id]);
+  const topics = useTopics().data ?? [];
+  const filter = usePlaceFilter();
 
-  function toggleTopic(): void {
+  function handlePress(topic: Topic): void {
     adapters.system.triggerHaptic('selection');
-    if (!isHidden) onTopicHidden?.(topic.id);
-    preferencesStore.setState(({ hiddenTopicIds }) => ({
-      hiddenTopicIds: isHidden
-        ? hiddenTopicIds.filter((id) => id !== topic.id)
-        : [...hiddenTopicIds, topic.id],
-    }));
+    const nextFilter = toggleTopic(filter, topic);
+    preferencesStore.setState(nextFilter);
+    onChange(nextFilter);
   }
 
-  return (
-    <Chip
-      isFloating
-      label={topic.shortTitle}
-      dotColor={topic.color}
-      isSelected={!isHidden}
-      onPress={toggleTopic}
-    />
-  );
-}
-
-export function TopicFilter({ onTopicHidden }: TopicFilterProps) {
-  const { t } = useTranslation();
-  const topics = useTopics().data ?? [];
   return (
     <ScrollView
       horizontal
       role="group"
       aria-label={t('map.topicFilter')}
       showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
       {topics.map((topic) => (
-        <TopicChip key={topic.id} topic={topic} onTopicHidden={onTopicHidden} />
+        <Chip
+          key={topic.id}
+          isFloating
+          label={topic.shortTitle}
+          dotColor={topic.color}
+          isSelected={listShownCategoryKeys(filter, topic).length > 0}
+          onPress={() => handlePress(topic)}
+        />
       ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // As wide as its chips, so that touches beside them reach the map.
+  scroller: { alignSelf: 'flex-start', maxWidth: '100%' },
   // The bottom padding holds the chips' shadow, which the scroll view would clip.
   chips: {
     gap: SPACING.sm,

@@ -6,7 +6,7 @@ import { CityMap, type CityMapHandle } from '@/components/map/CityMap';
 import { IconButton } from '@/components/ui/IconButton';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
-import { useTopic } from '@/hooks/content/useTopics';
+import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { getPinImage } from '@/hooks/map/markerImages';
 import { useRouteColors } from '@/hooks/map/useRouteColors';
 import type { Place } from '@/types/api';
@@ -43,7 +43,7 @@ export function NavigationMap({ place, route, insets }: NavigationMapProps) {
   const { t } = useTranslation();
   const locationStore = useServices().location.store;
   const { color, outlineColor } = useRouteColors();
-  const topic = useTopic(place.topicId);
+  const pinImages = useCategoryLookup()(place).markers;
   const mapRef = useRef<CityMapHandle>(null);
   const [cameraMode, setCameraMode] = useState<CameraMode>('overview');
   const [{ origin, overviewPoints }] = useState({
@@ -67,9 +67,9 @@ export function NavigationMap({ place, route, insets }: NavigationMapProps) {
 
   const markers = useMemo(() => {
     const { id, lat, lon, title, isSensitive } = place;
-    const image = getPinImage(topic, { isSelected: true, isSensitive });
+    const image = getPinImage({ markers: pinImages, isSensitive }, true);
     return [{ id, lat, lon, image, accessibilityLabel: title }];
-  }, [place, topic]);
+  }, [place, pinImages]);
 
   const polylines = useMemo(() => {
     const { polyline } = route;

@@ -2,15 +2,20 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterButton } from '@/components/placeFilter/FilterButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useRadiusFormatter } from '@/hooks/nearby/useRadiusFormatter';
+import { usePlaceFilter } from '@/hooks/placeFilter/usePlaceFilter';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePreference } from '@/hooks/usePreferences';
 import type { PlaceListItem } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
-import { findNearbyPlaces } from '@/utils/nearbyPlaces';
+import { groupByAddress } from '@/utils/addressGroups';
+import { findNearbyAddresses, type NearbyAddress } from '@/utils/nearbyPlaces';
+import { matchesFilter } from '@/utils/placeFilter/matchFilter';
 
+import { FixNotice } from './FixNotice';
 import { NearbyRow } from './NearbyRow';
 import { NothingInRange } from './NothingInRange';
 import { RadiusSlider } from './RadiusSlider';
@@ -21,8 +26,10 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 /** About two rows. Each movement of the user updates and measures every mounted row. */
 const DRAW_DISTANCE = 200;
 
-const renderRow = ({ item }: { item: PlaceListItem }) => <NearbyRow place={item} />;
-const getRowKey = ({ id }: PlaceListItem) => id;
+const renderRow = ({ item }: { item: NearbyAddress }) => (
+  <NearbyRow place={item.place} group={item.group} />
+);
+const getRowKey = ({ group }: NearbyAddress) => group[0].id;
 
 interface NearbyListProps {
   places: PlaceListItem[];
@@ -36,27 +43,47 @@ export const NearbyList = memo(function NearbyList({ places, origin }: NearbyLis
   const contentStyle = useContentStyle();
   // The slider stays responsive while a long list is sorted.
   const radiusM = useDeferredValue(usePreference('nearbyRadiusM'));
-  const nearbyPlaces = useMemo(
-    () => findNearbyPlaces(places, origin, radiusM),
-    [places, origin, radiusM],
+  const filter = useDeferredValue(usePlaceFilter());
+  const matches = useMemo(
+    () => places.filter((place) => matchesFilter(place, filter)),
+    [places, filter],
   );
+  const groups = useMemo(() => groupByAddress(matches), [matches]);
+  const addresses = useMemo(
+    () => findNearbyAddresses(groups, origin, radiusM),
+    [groups, origin, radiusM],
+  );
+  const count = addresses.reduce((sum, { group }) => sum + group.length, 0);
   const summary = t('nearby.summary', {
-    count: nearbyPlaces.length,
-    placeCount: formatNumber(nearbyPlaces.length),
+    count,
+    placeCount: formatNumber(count),
     radius: formatRadius(radiusM),
   });
 
   return (
-    <TabScreen isScrollable={false} overline={summary} title={t('nearby.title')}>
+    <TabScreen
+      isScrollable={false}
+      overline={summary}
+      title={t('nearby.title')}
+      right={<FilterButton />}
+    >
       <RadiusSlider />
       <FlashList
-        data={nearbyPlaces}
+        data={addresses}
         renderItem={renderRow}
         drawDistance={DRAW_DISTANCE}
         keyExtractor={getRowKey}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         contentContainerStyle={contentStyle}
-        ListEmptyComponent={<NothingInRange places={places} origin={origin} radiusM={radiusM} />}
+        ListHeaderComponent={FixNotice}
+        ListEmptyComponent={
+          <NothingInRange
+            places={matches}
+            isFiltered={matches.length < places.length}
+            origin={origin}
+            radiusM={radiusM}
+          />
+        }
       />
     </TabScreen>
   );

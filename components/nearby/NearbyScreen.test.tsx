@@ -14,6 +14,8 @@ const PLACES = [1400, 300, 80].map((northM) =>
   }),
 );
 
+const listTitles = () => screen.getAllByText(/^Site/).map(({ props }) => props.children);
+
 async function renderNearby(state: Partial<FakeAdapters['location']['state']> = {}) {
   const adapters = createFakeAdapters();
   Object.assign(adapters.location.state, state);
@@ -29,17 +31,39 @@ async function renderNearby(state: Partial<FakeAdapters['location']['state']> = 
 it('lists the places within 1 km, nearest first', async () => {
   const { moveNorth } = await renderNearby();
   await moveNorth(0);
-  const titles = await screen.findAllByText(/^Site/);
-  expect(titles.map(({ props }) => props.children)).toEqual(['Site 80', 'Site 300']);
+  await screen.findByText('Site 80');
+  expect(listTitles()).toEqual(['Site 80', 'Site 300']);
 });
 
-it('updates only after more than 25 m of movement', async () => {
+it('reorders only after more than 25 m of movement', async () => {
+  const { moveNorth } = await renderNearby();
+  await moveNorth(180);
+  await screen.findByText('Site 80');
+  await moveNorth(200);
+  expect(listTitles()).toEqual(['Site 80', 'Site 300']);
+  await moveNorth(210);
+  expect(listTitles()).toEqual(['Site 300', 'Site 80']);
+});
+
+it('has the right distance after a shorter movement', async () => {
   const { moveNorth } = await renderNearby();
   await moveNorth(0);
   await moveNorth(20);
-  expect(await screen.findByText('80 m')).toBeOnTheScreen();
-  await moveNorth(30);
-  expect(screen.getByText('50 m')).toBeOnTheScreen();
+  expect(await screen.findByText('60 m')).toBeOnTheScreen();
+});
+
+it('says when the fix is approximate', async () => {
+  const { adapters } = await renderNearby();
+  await act(() => adapters.location.emitFix({ ...CITY_CENTER, accuracyM: 400 }));
+  expect(await screen.findByText(/position is approximate/)).toBeOnTheScreen();
+});
+
+it('says when no fix has arrived for minutes', async () => {
+  const { moveNorth } = await renderNearby();
+  await moveNorth(0);
+  await screen.findByText('Site 80');
+  await act(() => jest.advanceTimersByTimeAsync(3 * 60_000));
+  expect(screen.getByText(/some minutes ago/)).toBeOnTheScreen();
 });
 
 it('does not update behind another tab, and catches up on return', async () => {

@@ -8,14 +8,14 @@ import { useLocationFix, useLocationWatch } from '@/hooks/location/useLocation';
 
 import { LocationPrompt } from './LocationPrompt';
 import { NearbyList } from './NearbyList';
-import { OriginContext } from './NearbyRow';
+import { OriginProvider } from './NearbyRow';
 
-const UPDATE_DISTANCE_M = 25;
+const REORDER_DISTANCE_M = 25;
 
 export function NearbyScreen() {
   const { t } = useTranslation();
   const placesQuery = usePlaces();
-  const fix = useLocationFix(UPDATE_DISTANCE_M);
+  const fix = useLocationFix(REORDER_DISTANCE_M);
   // The distances follow a movement at once, and the rows are sorted in a later render.
   const sortOrigin = useDeferredValue(fix);
   useLocationWatch();
@@ -34,9 +34,9 @@ export function NearbyScreen() {
       renderFrame={(state) => <TabScreen {...titleProps}>{state}</TabScreen>}
     >
       {(places) => (
-        <OriginContext value={fix}>
+        <OriginProvider>
           <NearbyList places={places} origin={sortOrigin ?? fix} />
-        </OriginContext>
+        </OriginProvider>
       )}
     </QueryView>
   );

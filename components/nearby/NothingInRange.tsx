@@ -7,15 +7,18 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSetPreferences } from '@/hooks/usePreferences';
 import type { PlaceListItem } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
+import { EMPTY_FILTER } from '@/types/placeFilter';
 import { findNearestDistanceM, selectCoveringRadiusM } from '@/utils/nearbyPlaces';
 
 interface NothingInRangeProps {
+  /** Those that match the filter. */
   places: PlaceListItem[];
+  isFiltered: boolean;
   origin: Coordinate;
   radiusM: number;
 }
 
-export function NothingInRange({ places, origin, radiusM }: NothingInRangeProps) {
+export function NothingInRange({ places, isFiltered, origin, radiusM }: NothingInRangeProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const formatRadius = useRadiusFormatter();
@@ -29,8 +32,10 @@ export function NothingInRange({ places, origin, radiusM }: NothingInRangeProps)
       title={t('nearby.emptyTitle', { radius: formatRadius(radiusM) })}
       message={
         places.length > 0
-          ? t('nearby.emptyMessage', { distance: formatDistance(nearestDistanceM) })
-          : t('map.noPlaces')
+          ? t(isFiltered ? 'nearby.emptyFilteredMessage' : 'nearby.emptyMessage', {
+              distance: formatDistance(nearestDistanceM),
+            })
+          : t(isFiltered ? 'placeFilter.noMatch' : 'map.noPlaces')
       }
       action={
         coveringRadiusM === null
@@ -40,10 +45,14 @@ export function NothingInRange({ places, origin, radiusM }: NothingInRangeProps)
               onPress: () => setPreferences({ nearbyRadiusM: coveringRadiusM }),
             }
       }
-      secondaryAction={{
-        label: t('nearby.browseTopics'),
-        onPress: () => router.navigate('/topics'),
-      }}
+      secondaryAction={
+        isFiltered
+          ? { label: t('placeFilter.resetFilter'), onPress: () => setPreferences(EMPTY_FILTER) }
+          : {
+              label: t('nearby.browseTopics'),
+              onPress: () => router.navigate('/topics'),
+            }
+      }
     />
   );
 }

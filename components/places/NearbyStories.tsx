@@ -6,8 +6,7 @@ import { Overline } from '@/components/ui/Overline';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Place } from '@/types/api';
-import { calculateDistanceM } from '@/utils/geometry';
-import { findNearbyPlaces, MAX_RADIUS_M } from '@/utils/nearbyPlaces';
+import { findNearbyAddresses, MAX_RADIUS_M } from '@/utils/nearbyPlaces';
 
 import { PlaceRow } from './PlaceRow';
 
@@ -21,20 +20,20 @@ export function NearbyStories({ place }: { place: Place }) {
   const stories = (usePlaces({ refetchOnMount: false }).data ?? []).filter(
     ({ id, features }) => features?.readingTimeMin && !listedIds.includes(id),
   );
-  const nearestStories = findNearbyPlaces(stories, place, MAX_RADIUS_M).slice(0, STORY_COUNT);
+  const nearestStories = findNearbyAddresses(
+    stories.map((story) => [story]),
+    place,
+    MAX_RADIUS_M,
+  ).slice(0, STORY_COUNT);
   if (nearestStories.length === 0) return null;
   return (
     <View>
       <Overline role="heading">{t('places.nearbyStories')}</Overline>
-      {nearestStories.map((story) => (
+      {nearestStories.map(({ place: story, distanceM }) => (
         <PlaceRow
           key={story.id}
           place={story}
-          trailing={
-            <AppText variant="secondaryStrong">
-              {formatDistance(calculateDistanceM(place, story))}
-            </AppText>
-          }
+          trailing={<AppText variant="secondaryStrong">{formatDistance(distanceM)}</AppText>}
         />
       ))}
     </View>

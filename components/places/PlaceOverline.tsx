@@ -1,19 +1,25 @@
 import { Overline } from '@/components/ui/Overline';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 
 interface PlaceOverlineProps {
-  place: Pick<PlaceListItem, 'topicId' | 'category'>;
-  /** Replaces the topic's short title. */
-  prefix?: string;
+  place: Pick<PlaceListItem, 'topicId' | 'category' | 'kind' | 'periodStart' | 'periodEnd'>;
+  /** Replaces the topic's short title, except beside a name, where it would read as a lifespan. */
+  showsPeriod?: boolean;
 }
 
-export function PlaceOverline({ place, prefix }: PlaceOverlineProps) {
+export function PlaceOverline({ place, showsPeriod }: PlaceOverlineProps) {
   const { topic, categoryName, isSensitive } = useCategoryLookup()(place);
+  const { formatPeriod } = useFormatters();
+  const prefix =
+    showsPeriod && place.kind !== 'person'
+      ? formatPeriod(place.periodStart, place.periodEnd)
+      : topic?.shortTitle;
   return (
     <Overline dotColor={topic?.color} color={isSensitive ? 'remembrance' : 'textSecondary'}>
-      {joinLabels(prefix ?? topic?.shortTitle, categoryName)}
+      {joinLabels(prefix, categoryName)}
     </Overline>
   );
 }

@@ -1,5 +1,7 @@
 import { useRouter } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,22 +10,48 @@ import { SPACING } from '@/config/theme';
 import { createThemedStyles, RemembranceScope } from '@/context/ThemeContext';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
 import type { PlaceListItem } from '@/types/api';
+import { formatLifeYears, formatNames, splitBirthName } from '@/utils/formatPerson';
+import { joinLabels } from '@/utils/joinLabels';
 
+import { PlaceOffers } from './PlaceOffers';
 import { PlaceOverline } from './PlaceOverline';
 import { PlaceThumbnail } from './PlaceThumbnail';
 
+const MAX_NAME_COUNT = 3;
+
 interface PlaceRowProps {
   place: PlaceListItem;
+  /** The people at the address of `place`, including it. The row names them, `place` first. */
+  addressGroup?: PlaceListItem[];
   /** Follows the address, so that the overline and the title keep the row's full width. */
   trailing?: ReactNode;
   /** Replaces the default action, which opens the place. */
   onPress?: (place: PlaceListItem) => void;
 }
 
-export const PlaceRow = memo(function PlaceRow({ place, trailing, onPress }: PlaceRowProps) {
+function describePlace(t: TFunction, place: PlaceListItem, addressGroup: PlaceListItem[] = []) {
+  const others = addressGroup.filter(({ id }) => id !== place.id);
+  if (others.length === 0) {
+    return { title: place.title, facts: joinLabels(formatLifeYears(t, place), place.address) };
+  }
+  const names = [place, ...others].map(({ title }) => splitBirthName(title, null).name);
+  return {
+    title: formatNames(t, names, MAX_NAME_COUNT),
+    facts: joinLabels(place.address, t('placeRow.personCount', { count: names.length })),
+  };
+}
+
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  addressGroup,
+  trailing,
+  onPress,
+}: PlaceRowProps) {
+  const { t } = useTranslation();
   const router = useRouter();
   const styles = useStyles();
   const { isSensitive } = useCategoryLookup()(place);
+  const { title, facts } = describePlace(t, place, addressGroup);
   return (
     <RemembranceScope isActive={isSensitive}>
       <Touchable
@@ -34,12 +62,17 @@ export const PlaceRow = memo(function PlaceRow({ place, trailing, onPress }: Pla
         <View style={styles.texts}>
           <PlaceOverline place={place} />
           <AppText variant="rowTitle" numberOfLines={3}>
-            {place.title}
+            {title}
           </AppText>
           <View style={styles.details}>
-            <AppText variant="secondary" numberOfLines={2} style={styles.address}>
-              {place.address}
-            </AppText>
+            <View style={styles.facts}>
+              {facts ? (
+                <AppText variant="secondary" numberOfLines={2}>
+                  {facts}
+                </AppText>
+              ) : null}
+              {place.features && <PlaceOffers features={place.features} />}
+            </View>
             {trailing}
           </View>
         </View>
@@ -58,6 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.divider,
   },
   texts: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  address: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  facts: { flex: 1, gap: 2 },
 }));

@@ -12,12 +12,13 @@ import { applyOpacity } from '@/utils/color';
 interface PlaceThumbnailProps {
   place: Pick<PlaceListItem, 'topicId' | 'category' | 'thumbnailUrl'>;
   size?: number;
+  isRound?: boolean;
 }
 
 /** Decorative, and left out beside large text. */
-export function PlaceThumbnail({ place, size = 64 }: PlaceThumbnailProps) {
+export function PlaceThumbnail({ place, size = 64, isRound }: PlaceThumbnailProps) {
   const { colors, scheme } = useTheme();
-  const { topic, isSensitive } = useCategoryLookup()(place);
+  const { topic, isSensitive, icon } = useCategoryLookup()(place);
   const hasLargeText = useHasLargeText();
   if (hasLargeText) return null;
 
@@ -26,11 +27,13 @@ export function PlaceThumbnail({ place, size = 64 }: PlaceThumbnailProps) {
   const frameStyle = {
     width: size,
     height: size,
+    borderRadius: isRound ? RADIUS.pill : RADIUS.input,
     backgroundColor: applyOpacity(topicColor, isDark ? 0.3 : 0.14),
   };
+  const defaultIcon = isSensitive ? 'leaf' : (topic?.icon ?? 'location');
   const symbol = (
     <Icon
-      name={isSensitive ? 'leaf-outline' : `${topic?.icon ?? 'location'}-outline`}
+      name={`${icon ?? defaultIcon}-outline`}
       size={Math.round(size * 0.36)}
       tintColor={isDark ? colors.remembrance : topicColor}
     />
@@ -42,5 +45,5 @@ export function PlaceThumbnail({ place, size = 64 }: PlaceThumbnailProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.input },
+  frame: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -11,7 +11,6 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { usePlaceYears } from '@/hooks/usePlaceYears';
 import type { Proposal } from '@/types/placeEditing';
 
 import { NearbyCountLabel } from './NearbyCountLabel';
@@ -22,7 +21,6 @@ import { ReviewActions } from './ReviewActions';
 export function NextProposalCard({ proposal }: { proposal: Proposal }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const years = usePlaceYears(proposal);
   const imageUrl = proposal.media.find(({ kind }) => kind === 'image')?.url;
   return (
     <RemembranceScope isActive={proposal.isSensitive}>
@@ -30,7 +28,7 @@ export function NextProposalCard({ proposal }: { proposal: Proposal }) {
         <Touchable onPress={() => router.push(`/admin/review/${proposal.id}`)}>
           {imageUrl ? <RemoteImage url={imageUrl} fallback={null} style={styles.picture} /> : null}
           <View style={styles.texts}>
-            <PlaceOverline place={proposal} prefix={years ?? undefined} />
+            <PlaceOverline place={proposal} showsPeriod />
             <AppText variant="cardTitle" numberOfLines={3}>
               {proposal.title}
             </AppText>

@@ -10,11 +10,14 @@ import { useTopics } from '@/hooks/content/useTopics';
 import { useTopicLabels } from '@/hooks/topics/useTopicLabels';
 import type { Topic } from '@/types/api';
 
+import { RecentAdditions } from './RecentAdditions';
+
 export function TopicsScreen() {
   const { t } = useTranslation();
   const cityName = useCity().data?.name;
   return (
     <TabScreen overline={cityName ?? t('topics.overline')} title={t('common.tabs.topics')}>
+      <RecentAdditions />
       <QueryView query={useTopics()} shape="heroes">
         {(topics) =>
           topics.length === 0 ? (

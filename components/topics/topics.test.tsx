@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { settleQueries } from '@/test/connectivity';
 import { createPlace, KAISERSAAL, REVOLUTION_TOPIC, SYNAGOGUE, TOUR } from '@/test/fixtures';
 import { pressButton, renderApp } from '@/test/renderApp';
 
@@ -20,9 +21,48 @@ describe('Topics', () => {
     expect(getPathname()).toBe(TOPIC_PATH);
   });
 
+  test('an open period reads "since"', async () => {
+    const topic = { ...REVOLUTION_TOPIC, periodStart: 1945, periodEnd: null };
+    await renderApp('/topics', { mockApi: (api) => api.onGet('/topics').reply(200, [topic]) });
+    expect(await screen.findByText('since 1945')).toBeOnTheScreen();
+  });
+
   test('an empty list says so', async () => {
     await renderApp('/topics', { mockApi: (api) => api.onGet('/topics').reply(200, []) });
     expect(await screen.findByText('No topics yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Recently added', () => {
+  function renderAddition(placeIds: string[], publishedAt = new Date().toISOString()) {
+    const addition = {
+      publishedAt,
+      tour: null,
+      placeCount: placeIds.length,
+      placeIds,
+      topicIds: [],
+    };
+    return renderApp('/topics', {
+      mockApi: (api) => api.onGet('/recent-additions').reply(200, [addition]),
+    });
+  }
+
+  test('a single place opens', async () => {
+    const { getPathname } = await renderAddition([KAISERSAAL.id]);
+    await pressButton(/Kaisersaal/);
+    expect(getPathname()).toBe(`/places/${KAISERSAAL.id}`);
+  });
+
+  test('an import lists its places', async () => {
+    await renderAddition([KAISERSAAL.id, SYNAGOGUE.id]);
+    await pressButton(/2 new places/);
+    expect(screen.getByText(SYNAGOGUE.title)).toBeOnTheScreen();
+  });
+
+  test('an old cached entry is left out', async () => {
+    await renderAddition([KAISERSAAL.id], '2020-01-01T00:00:00Z');
+    await settleQueries();
+    expect(screen.queryByText('Recently added')).toBeNull();
   });
 });
 

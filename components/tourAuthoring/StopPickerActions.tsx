@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -55,6 +56,12 @@ export function StopPickerActions({ editedTour, edits, place, onDone }: StopPick
           {t('tourAuthoring.stops.full', { max: maxStopCount })}
         </AppText>
       )}
+      <Button
+        variant="secondary"
+        label={t('map.readMore')}
+        style={styles.button}
+        onPress={() => router.push(`/places/${place.id}`)}
+      />
     </View>
   );
 }

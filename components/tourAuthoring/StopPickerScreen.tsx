@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CityMapHandle } from '@/components/map/CityMap';
+import { FilteredPlacesMap } from '@/components/map/FilteredPlacesMap';
 import { PlaceListSheet } from '@/components/map/PlaceListSheet';
 import { PlacePreviewCard } from '@/components/map/PlacePreviewCard';
-import { PlacesMap } from '@/components/map/PlacesMap';
+import { FilterButton } from '@/components/placeFilter/FilterButton';
 import { SearchBar } from '@/components/search/SearchBar';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
@@ -23,6 +24,7 @@ import { useTourFigures } from '@/hooks/tourAuthoring/useTourFigures';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { PlaceListItem, SearchHit } from '@/types/api';
 import type { TourScope } from '@/types/tourAuthoring';
+import { isOneAddress } from '@/utils/addressGroups';
 import { calculateDistanceM } from '@/utils/geometry';
 
 import { EditedTourView } from './EditedTourView';
@@ -63,12 +65,14 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
     mapRef.current?.centerOn(pressedPlace);
   }
 
-  /** A stop's number covers the pins of the other places at its position. */
+  /** A stop's number covers the pins of the other places at its position or address. */
   function handleStopPress(stopId: string): void {
     const stopPlace = placesById.get(stops.find(({ id }) => id === stopId)?.placeId ?? '');
     if (!stopPlace) return;
     const coveredPlaces = [...placesById.values()].filter(
-      (other) => calculateDistanceM(other, stopPlace) <= COVERED_RADIUS_M,
+      (other) =>
+        calculateDistanceM(other, stopPlace) <= COVERED_RADIUS_M ||
+        isOneAddress([stopPlace, other]),
     );
     if (coveredPlaces.length > 1) setListedPlaces(coveredPlaces);
     else selectPlace(stopPlace);
@@ -82,7 +86,7 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
 
   return (
     <Screen isFullBleed>
-      <PlacesMap
+      <FilteredPlacesMap
         {...layers}
         ref={mapRef}
         showsUser
@@ -114,6 +118,7 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
         <View style={styles.expanded}>
           <SearchBar scope={hasMap ? 'all' : 'places'} onSelect={handleSearchHit} />
         </View>
+        {hasMap && <FilterButton />}
       </View>
       <ActionBar>
         <View style={styles.summary}>

@@ -3,7 +3,7 @@ import { use, useCallback, useEffect, useMemo } from 'react';
 import { TopicsContext } from '@/context/TopicsContext';
 import { useDownloads } from '@/hooks/downloads/useDownloads';
 import { fetchTopics } from '@/services/api/content';
-import type { PlaceListItem, Topic } from '@/types/api';
+import type { Category, PlaceListItem, Topic } from '@/types/api';
 import { listDownloadedTopics } from '@/utils/offlineContent';
 
 import { usePublicQuery } from './usePublicQuery';
@@ -29,6 +29,10 @@ export interface PlaceCategory {
   topic: Topic | undefined;
   categoryName: string | undefined;
   isSensitive: boolean;
+  /** The category's own symbol, if it has one. */
+  icon: Category['icon'];
+  /** The category's pins, or else the topic's. */
+  markers: Category['markers'];
 }
 
 type CategoryReference = Pick<PlaceListItem, 'topicId' | 'category'>;
@@ -44,7 +48,13 @@ export function useCategoryLookup(): (place: CategoryReference) => PlaceCategory
     (place) => {
       const topic = topics?.find(({ id }) => id === place.topicId);
       const category = topic?.categories.find(({ key }) => key === place.category);
-      return { topic, categoryName: category?.name, isSensitive: category?.isSensitive ?? false };
+      return {
+        topic,
+        categoryName: category?.name,
+        isSensitive: category?.isSensitive ?? false,
+        icon: category?.icon,
+        markers: category?.markers ?? topic?.markers,
+      };
     },
     [topics],
   );

@@ -8,6 +8,8 @@ import {
 import type { Topic } from '@/types/api';
 import { getClusterLabel } from '@/utils/placeClusters';
 
+import type { PlaceCategory } from '../content/useTopics';
+
 type MarkerImage = MapMarker['image'];
 
 export type StopAppearance = 'default' | 'current' | 'remembrance' | 'visited';
@@ -32,11 +34,11 @@ export function getStopImage(
 }
 
 export function getPinImage(
-  topic: Topic | undefined,
-  { isSelected = false, isSensitive = false } = {},
+  { markers, isSensitive }: Pick<PlaceCategory, 'markers' | 'isSensitive'>,
+  isSelected: boolean,
 ): MarkerImage {
-  if (!topic) return SEARCH_PIN_IMAGE;
-  const { pin, selectedPin, selectedSensitivePin } = topic.markers;
+  if (!markers) return SEARCH_PIN_IMAGE;
+  const { pin, selectedPin, selectedSensitivePin } = markers;
   if (!isSelected) return { uri: pin };
   return { uri: isSensitive ? selectedSensitivePin : selectedPin };
 }

@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { MapMarker } from '@/adapters/mapTypes';
 import type { PlaceListItem } from '@/types/api';
-import type { MapItem, PlaceCluster } from '@/utils/placeClusters';
+import { formatNames } from '@/utils/formatPerson';
+import type { MapItem, PlaceCluster, PlacePin } from '@/utils/placeClusters';
 
 import { useCategoryLookup, useTopics } from '../content/useTopics';
 import { getClusterImage, getPinImage } from './markerImages';
 
+const MAX_LABEL_NAME_COUNT = 2;
+
 export function getMarkerId(item: MapItem): string {
-  return item.kind === 'place' ? item.place.id : `cluster-${item.clusterId}`;
+  if (item.kind === 'cluster') return `cluster-${item.clusterId}`;
+  return item.group.length > 1 ? `address-${item.group[0].id}` : item.group[0].id;
 }
 
 /** Translating is the slowest step of a pan, and most clusters share a few counts. */
@@ -23,7 +27,7 @@ function createCountFormatter(t: TFunction) {
   };
 }
 
-/** The markers of `items`. Each selected place gets a large pin, also while it is in a cluster. */
+/** The markers of `items`, and a large pin for each selected place. */
 export function usePlaceMarkers(items: MapItem[], selectedPlaces: PlaceListItem[]): MapMarker[] {
   const { t } = useTranslation();
   const formatCount = useMemo(() => createCountFormatter(t), [t]);
@@ -34,14 +38,30 @@ export function usePlaceMarkers(items: MapItem[], selectedPlaces: PlaceListItem[
     if (!topics) return [];
 
     function createPinMarker(place: PlaceListItem, isSelected: boolean): MapMarker {
-      const { topic, isSensitive } = getCategory(place);
+      const category = getCategory(place);
       return {
         id: place.id,
         lat: place.lat,
         lon: place.lon,
-        image: getPinImage(topic, { isSelected, isSensitive }),
-        accessibilityLabel: [place.title, topic?.shortTitle].filter(Boolean).join(', '),
+        image: getPinImage(category, isSelected),
+        accessibilityLabel: [place.title, category.topic?.shortTitle].filter(Boolean).join(', '),
         zIndex: isSelected ? 3 : 1,
+      };
+    }
+
+    function createGroupMarker(pin: PlacePin): MapMarker {
+      const { group, lat, lon } = pin;
+      const marker = { ...createPinMarker(group[0], false), id: getMarkerId(pin), lat, lon };
+      if (group.length === 1) return marker;
+      const { topic } = getCategory(group[0]);
+      const titles = group.map(({ title }) => title);
+      const names = formatNames(t, titles, MAX_LABEL_NAME_COUNT);
+      // Beside a selected person, the count tells that others share the address.
+      const hasSelection = selectedPlaces.some(({ id }) => group.some((place) => place.id === id));
+      return {
+        ...marker,
+        image: hasSelection ? getClusterImage(topic, group.length) : marker.image,
+        accessibilityLabel: [names, topic?.shortTitle].filter(Boolean).join(', '),
       };
     }
 
@@ -59,14 +79,11 @@ export function usePlaceMarkers(items: MapItem[], selectedPlaces: PlaceListItem[
       };
     }
 
-    const selectedIds = new Set(selectedPlaces.map(({ id }) => id));
     return [
-      ...items
-        .filter((item) => !selectedIds.has(getMarkerId(item)))
-        .map((item) =>
-          item.kind === 'place' ? createPinMarker(item.place, false) : createClusterMarker(item),
-        ),
+      ...items.map((item) =>
+        item.kind === 'pin' ? createGroupMarker(item) : createClusterMarker(item),
+      ),
       ...selectedPlaces.map((place) => createPinMarker(place, true)),
     ];
-  }, [items, selectedPlaces, topics, getCategory, formatCount]);
+  }, [items, selectedPlaces, topics, getCategory, formatCount, t]);
 }

@@ -15,13 +15,12 @@ export function usePositionMarkers(place: MapPlace | null, otherPlaces: MapPlace
   return useMemo(
     () =>
       (place ? [place, ...otherPlaces] : []).map((item, index) => {
-        const { topic, isSensitive } = getCategory(item);
         const isSelected = index === 0;
         return {
           id: `position-${index}`,
           lat: item.lat,
           lon: item.lon,
-          image: getPinImage(topic, { isSelected, isSensitive }),
+          image: getPinImage(getCategory(item), isSelected),
           accessibilityLabel: item.title,
           zIndex: isSelected ? 1 : 0,
         };

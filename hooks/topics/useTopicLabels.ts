@@ -7,12 +7,12 @@ import { useFormatters } from '../useFormatters';
 
 export function useTopicLabels({ placeCount, tourCount, periodStart, periodEnd }: Topic) {
   const { t } = useTranslation();
-  const { formatNumber, formatPeriod } = useFormatters();
+  const { formatNumber, formatTopicPeriod } = useFormatters();
   return {
     counts: joinLabels(
       t('topics.placeCount', { count: placeCount, formattedCount: formatNumber(placeCount) }),
       tourCount > 0 ? t('topics.tourCount', { count: tourCount }) : null,
     ),
-    period: periodStart === null ? null : formatPeriod(periodStart, periodEnd),
+    period: formatTopicPeriod(periodStart, periodEnd),
   };
 }

@@ -19,5 +19,10 @@ export const nearby: typeof english = {
   noFixMessage: 'Das kann einen Moment dauern, vor allem in Gebäuden und engen Gassen.',
   emptyTitle: 'Nichts im Umkreis von {{radius}}',
   emptyMessage: 'Der nächste Ort ist {{distance}} entfernt.',
+  emptyFilteredMessage: 'Der nächste Ort, der zum Filter passt, ist {{distance}} entfernt.',
+  fix: {
+    approximate: 'Ihr Standort ist nur ungefähr bekannt. Die Entfernungen können abweichen.',
+    old: 'Ihr Standort wurde zuletzt vor einigen Minuten bestimmt. Die Entfernungen gelten von dort.',
+  },
   widenRadius: 'Auf {{radius}} erweitern',
 };

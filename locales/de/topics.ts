@@ -6,6 +6,12 @@ export const topics: typeof english = {
   placeCount_other: '{{formattedCount}}\u00a0Orte',
   tourCount_one: '{{count}}\u00a0Tour',
   tourCount_other: '{{count}}\u00a0Touren',
+  recent: {
+    title: 'Neu hinzugekommen',
+    places: '{{formattedCount}} neue Orte',
+    tour: 'Audiotour',
+    showMore: '{{number}} weitere anzeigen',
+  },
   tours: 'Audiotouren',
   filterLabel: 'Nach Name oder Straße filtern',
   resetFilter: 'Alle Orte anzeigen',

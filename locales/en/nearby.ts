@@ -17,5 +17,10 @@ export const nearby = {
   noFixMessage: 'This can take a moment, especially indoors and in narrow streets.',
   emptyTitle: 'Nothing within {{radius}}',
   emptyMessage: 'The nearest place is {{distance}} away.',
+  emptyFilteredMessage: 'The nearest place that matches the filter is {{distance}} away.',
+  fix: {
+    approximate: 'Your position is approximate, so these distances may be off.',
+    old: 'Your position was last found some minutes ago. These distances are from there.',
+  },
   widenRadius: 'Widen to {{radius}}',
 };

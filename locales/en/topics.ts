@@ -4,6 +4,12 @@ export const topics = {
   placeCount_other: '{{formattedCount}}\u00a0places',
   tourCount_one: '{{count}}\u00a0tour',
   tourCount_other: '{{count}}\u00a0tours',
+  recent: {
+    title: 'Recently added',
+    places: '{{formattedCount}} new places',
+    tour: 'Audio tour',
+    showMore: 'Show {{number}} more',
+  },
   tours: 'Audio tours',
   filterLabel: 'Filter by name or street',
   resetFilter: 'Show all places',

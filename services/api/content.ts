@@ -1,6 +1,6 @@
 import { HttpStatusCode } from 'axios';
 
-import type { City, Place, PlaceListItem, Topic } from '@/types/api';
+import type { City, Place, PlaceListItem, RecentAddition, Topic } from '@/types/api';
 
 import type { ApiClient } from './client';
 
@@ -10,6 +10,10 @@ export async function fetchCity(client: ApiClient): Promise<City> {
 
 export async function fetchTopics(client: ApiClient): Promise<Topic[]> {
   return (await client.get<Topic[]>('/topics')).data;
+}
+
+export async function fetchRecentAdditions(client: ApiClient): Promise<RecentAddition[]> {
+  return (await client.get<RecentAddition[]>('/recent-additions')).data;
 }
 
 export interface PlaceList {

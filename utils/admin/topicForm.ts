@@ -17,6 +17,8 @@ export interface CategoryValues {
   key: string | null;
   name: TranslatedText;
   isSensitive: boolean;
+  /** Null for the topic's icon. */
+  icon: PinIcon | null;
   placeCount: number;
 }
 
@@ -35,7 +37,7 @@ export interface TopicValues {
 }
 
 export function createBlankCategory(): CategoryValues {
-  return { key: null, name: toTranslatedText(), isSensitive: false, placeCount: 0 };
+  return { key: null, name: toTranslatedText(), isSensitive: false, icon: null, placeCount: 0 };
 }
 
 export function createNewTopicVersion(color: string): StoredVersion<TopicValues> {
@@ -88,10 +90,11 @@ export function toTopicInput(
     periodEnd: parseOptionalYear(values.periodEnd),
     color: values.color,
     icon: values.icon,
-    categories: values.categories.map(({ key, name, isSensitive }) => ({
+    categories: values.categories.map(({ key, name, isSensitive, icon }) => ({
       key,
       name: toTranslations(name),
       isSensitive,
+      icon,
     })),
     status: values.isPublished ? 'published' : 'draft',
     cover: cover ? { id: cover.key, ...toMediaDescription(cover) } : null,

@@ -10,6 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
 import { usePlaceCountLabel } from '@/hooks/admin/usePlaceCountLabel';
 
+import { CategoryIconField } from './CategoryIconField';
+
 interface CategoryCardProps extends MoveButtonsProps {
   placeCount: number;
   nameMaxLength: number;
@@ -52,6 +54,7 @@ export function CategoryCard({
           maxLength={nameMaxLength}
           requiredMessage={t('admin.topics.categories.nameMissing')}
         />
+        <CategoryIconField index={index} />
       </View>
       <FormSwitchRow
         name={`categories.${index}.isSensitive`}

@@ -13,7 +13,7 @@ import type { AdminTopic } from '@/types/admin';
 import type { TopicValues } from '@/utils/admin/topicForm';
 
 import { SwatchGroup } from './SwatchGroup';
-import { TopicPin } from './TopicPin';
+import { TopicPin } from '@/components/map/TopicPin';
 
 interface PinFieldsProps {
   /** A city data import may have set a colour outside the palette. It stays selectable. */

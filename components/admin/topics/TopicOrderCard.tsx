@@ -18,17 +18,16 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { AdminTopic } from '@/types/admin';
 import { joinLabels } from '@/utils/joinLabels';
 
-import { TopicPin } from './TopicPin';
+import { TopicPin } from '@/components/map/TopicPin';
 
 export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { topic: AdminTopic }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatPeriod } = useFormatters();
+  const { formatTopicPeriod } = useFormatters();
   const hasLargeText = useHasLargeText();
   const title = useTranslationSelector()(topic.title);
   const placeCountLabel = usePlaceCountLabel(topic.placeCount);
-  const period =
-    topic.periodStart === null ? null : formatPeriod(topic.periodStart, topic.periodEnd);
+  const period = formatTopicPeriod(topic.periodStart, topic.periodEnd);
   const isPublished = topic.status === 'published';
 
   return (

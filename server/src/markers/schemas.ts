@@ -10,6 +10,12 @@ export const PIN_ICONS = [
   'musical-notes',
   'boat',
   'hammer',
+  'leaf',
+  'megaphone',
+  'people',
+  'home',
+  'school',
+  'storefront',
 ] as const;
 
 export const CLUSTER_LABELS = [
@@ -19,16 +25,21 @@ export const CLUSTER_LABELS = [
 
 export const pinIconSchema = z.enum(PIN_ICONS).meta({ id: 'PinIcon' });
 
+const IMAGE_DESCRIPTION = 'Square PNG data URIs, 3 pixels per point';
+
+export const pinMarkersSchema = z
+  .object({ pin: z.string(), selectedPin: z.string(), selectedSensitivePin: z.string() })
+  .describe(IMAGE_DESCRIPTION);
+
 export const topicMarkersSchema = z
   .object({
-    pin: z.string(),
-    selectedPin: z.string(),
-    selectedSensitivePin: z.string(),
+    ...pinMarkersSchema.shape,
     clusters: z.record(z.string(), z.string()).meta({
       description: `By label: ${CLUSTER_LABELS.join(', ')}`,
     }),
   })
-  .meta({ id: 'TopicMarkers', description: 'Square PNG data URIs, 3 pixels per point' });
+  .meta({ id: 'TopicMarkers', description: IMAGE_DESCRIPTION });
 
 export type PinIcon = z.infer<typeof pinIconSchema>;
+export type PinMarkers = z.infer<typeof pinMarkersSchema>;
 export type TopicMarkers = z.infer<typeof topicMarkersSchema>;

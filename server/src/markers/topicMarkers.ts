@@ -10,7 +10,7 @@ import {
   MARKER_SIZES,
   renderMarker,
 } from './drawing.js';
-import { CLUSTER_LABELS, type PinIcon, type TopicMarkers } from './schemas.js';
+import { CLUSTER_LABELS, type PinIcon, type PinMarkers, type TopicMarkers } from './schemas.js';
 
 interface TopicStyle {
   /** `#RRGGBB` */
@@ -24,21 +24,38 @@ const markerCache = new LRUCache<string, TopicMarkers, TopicStyle>({
   fetchMethod: (_key, _staleValue, { context }) => renderAllMarkers(context),
 });
 
+const pinCache = new LRUCache<string, PinMarkers, TopicStyle>({
+  max: 500,
+  ignoreFetchAbort: true,
+  fetchMethod: (_key, _staleValue, { context }) => renderAllPins(context),
+});
+
+export function renderPinMarkers({ color, icon }: TopicStyle): Promise<PinMarkers> {
+  return pinCache.forceFetch(`${color} ${icon}`, { context: { color, icon } });
+}
+
 export function renderTopicMarkers({ color, icon }: TopicStyle): Promise<TopicMarkers> {
   return markerCache.forceFetch(`${color} ${icon}`, { context: { color, icon } });
 }
 
-async function renderAllMarkers(style: TopicStyle): Promise<TopicMarkers> {
-  const [pin, selectedPin, selectedSensitivePin, ...clusterEntries] = await Promise.all([
+async function renderAllPins(style: TopicStyle): Promise<PinMarkers> {
+  const [pin, selectedPin, selectedSensitivePin] = await Promise.all([
     renderPin(style),
     renderSelectedPin(style, MARKER_COLORS.gold),
     renderSelectedPin(style, MARKER_COLORS.remembrance),
+  ]);
+  return { pin, selectedPin, selectedSensitivePin };
+}
+
+async function renderAllMarkers(style: TopicStyle): Promise<TopicMarkers> {
+  const [pins, ...clusterEntries] = await Promise.all([
+    renderPinMarkers(style),
     ...CLUSTER_LABELS.map(async (label) => {
       const dataUri = await renderDataUri(MARKER_SIZES.medium, drawCluster(label, style.color));
       return [label, dataUri] as const;
     }),
   ]);
-  return { pin, selectedPin, selectedSensitivePin, clusters: Object.fromEntries(clusterEntries) };
+  return { ...pins, clusters: Object.fromEntries(clusterEntries) };
 }
 
 function renderPin({ color, icon }: TopicStyle): Promise<string> {

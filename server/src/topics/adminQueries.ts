@@ -13,7 +13,7 @@ const SELECT_ADMIN_TOPICS = `SELECT
     array(
       SELECT json_build_object(
         'key', key, 'name', json_build_object('de', name_de, 'en', name_en),
-        'isSensitive', is_sensitive,
+        'isSensitive', is_sensitive, 'icon', categories.icon,
         'placeCount',
           (SELECT count(*) FROM places WHERE topic_id = topics.id AND category = categories.key))
       FROM categories WHERE topic_id = topics.id ORDER BY sort_index, key

@@ -27,6 +27,7 @@ export const adminTopicSchema = z
         key: z.string(),
         name: storedTranslationsSchema,
         isSensitive: z.boolean(),
+        icon: z.union([pinIconSchema, z.null()]),
         placeCount: z.int().describe('Places of any status. Each prevents the removal.'),
       }),
     ),

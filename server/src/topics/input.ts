@@ -19,6 +19,7 @@ export const categoryInputSchema = z.object({
     error: 'expected de or en',
   }),
   isSensitive: z.boolean().default(false),
+  icon: pinIconSchema.nullish().describe("Null for the topic's icon."),
 });
 
 /** The fields that editors and topics.json write alike. */

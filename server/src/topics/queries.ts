@@ -1,7 +1,18 @@
 import { queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
-import { renderTopicMarkers } from '../markers/topicMarkers.js';
+import { renderPinMarkers, renderTopicMarkers } from '../markers/topicMarkers.js';
 import type { Topic } from './schemas.js';
+
+async function addMarkers(topic: Omit<Topic, 'markers'>): Promise<Topic> {
+  const categories = await Promise.all(
+    topic.categories.map(async (category) => ({
+      ...category,
+      markers:
+        category.icon && (await renderPinMarkers({ color: topic.color, icon: category.icon })),
+    })),
+  );
+  return { ...topic, categories, markers: await renderTopicMarkers(topic) };
+}
 
 export async function listPublishedTopics(
   database: Queryable,
@@ -20,8 +31,9 @@ export async function listPublishedTopics(
        color, icon, period_start AS "periodStart", period_end AS "periodEnd",
        (SELECT build_media_json(media, $1) FROM media WHERE id = topic.cover_media_id) AS cover,
        array(
-         SELECT json_build_object(
-           'key', key, 'name', localize(name_de, name_en, $1), 'isSensitive', is_sensitive)
+         SELECT json_strip_nulls(json_build_object(
+           'key', key, 'name', localize(name_de, name_en, $1), 'isSensitive', is_sensitive,
+           'icon', categories.icon))
          FROM categories WHERE topic_id = topic.id ORDER BY sort_index, key
        ) AS categories,
        (SELECT count(*) FROM published_places WHERE topic_id = topic.id) AS "placeCount",
@@ -33,7 +45,5 @@ export async function listPublishedTopics(
      ORDER BY sort_index, key`,
     [language],
   );
-  return Promise.all(
-    topics.map(async (topic) => ({ ...topic, markers: await renderTopicMarkers(topic) })),
-  );
+  return Promise.all(topics.map(addMarkers));
 }

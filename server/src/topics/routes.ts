@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineOperation } from '../http/operation.js';
 import { adminTopicOperations } from './adminRoutes.js';
 import { listPublishedTopics } from './queries.js';
+import { listRecentAdditions, recentAdditionSchema } from './recentAdditions.js';
 import { topicSchema } from './schemas.js';
 
 const listTopics = defineOperation({
@@ -16,4 +17,15 @@ const listTopics = defineOperation({
   handle: ({ language }, { pool }) => listPublishedTopics(pool, language),
 });
 
-export const topicOperations = [listTopics, ...adminTopicOperations];
+const listRecent = defineOperation({
+  operationId: 'listRecentAdditions',
+  summary: 'List the places and curated tours of the last 30 days, newest first',
+  method: 'get',
+  path: '/recent-additions',
+  access: 'public',
+  response: z.array(recentAdditionSchema),
+  isCached: true,
+  handle: ({ language }, { pool }) => listRecentAdditions(pool, language),
+});
+
+export const topicOperations = [listTopics, listRecent, ...adminTopicOperations];

@@ -27,14 +27,14 @@ async function replaceCategories(transaction: pg.PoolClient, { id, categories }:
     'DELETE FROM categories WHERE topic_id = $1 AND key <> ALL($2)',
     [id, keys],
   );
-  for (const [index, { key, name, isSensitive }] of categories.entries()) {
+  for (const [index, { key, name, isSensitive, icon }] of categories.entries()) {
     await executeStatement(
       transaction,
-      `INSERT INTO categories (topic_id, key, name_de, name_en, is_sensitive, sort_index)
-       VALUES ($1, $2, $3, $4, $5, $6)
+      `INSERT INTO categories (topic_id, key, name_de, name_en, is_sensitive, sort_index, icon)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)
        ON CONFLICT (topic_id, key) DO UPDATE
-       SET name_de = $3, name_en = $4, is_sensitive = $5, sort_index = $6`,
-      [id, key, name.de, name.en, isSensitive, index],
+       SET name_de = $3, name_en = $4, is_sensitive = $5, sort_index = $6, icon = $7`,
+      [id, key, name.de, name.en, isSensitive, index, icon ?? null],
     );
   }
 }

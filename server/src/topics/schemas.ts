@@ -1,11 +1,17 @@
 import { z } from 'zod';
 
 import { languageSchema } from '../http/language.js';
-import { pinIconSchema, topicMarkersSchema } from '../markers/schemas.js';
+import { pinIconSchema, pinMarkersSchema, topicMarkersSchema } from '../markers/schemas.js';
 import { nullableMediaSchema } from '../media/schemas.js';
 
 const categorySchema = z
-  .object({ key: z.string(), name: z.string(), isSensitive: z.boolean() })
+  .object({
+    key: z.string(),
+    name: z.string(),
+    isSensitive: z.boolean(),
+    icon: pinIconSchema.optional().describe("Absent when the topic's icon applies."),
+    markers: pinMarkersSchema.optional().describe('Present with icon.'),
+  })
   .meta({ id: 'Category' });
 
 export const topicSchema = z

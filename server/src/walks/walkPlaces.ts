@@ -25,6 +25,8 @@ const FEATURE_PREDICATES: Record<Feature, (place: PlaceListItem) => boolean> = {
   pictures: ({ features }) => Boolean(features?.imageCount),
   audio: ({ features }) => Boolean(features?.hasAudio),
   video: ({ features }) => Boolean(features?.hasVideo),
+  audioOrVideo: ({ features }) => Boolean(features?.hasAudio || features?.hasVideo),
+  easyLanguage: ({ features }) => Boolean(features?.hasEasyLanguage),
 };
 
 /** The length of a story does not count, since the longest are often about the perpetrators. */

@@ -30,6 +30,7 @@ export const rows: PermissionRows = {
   getHealth: createPublicRow(() => '/health'),
   getCity: createPublicRow(() => '/city'),
   listTopics: createPublicRow(() => '/topics'),
+  listRecentAdditions: createPublicRow(() => '/recent-additions'),
   listPlaces: createPublicRow(() => '/places'),
   getPlace: createPublicRow(({ placeId }) => `/places/${placeId}`),
   search: createPublicRow(() => '/search?q=Rathaus'),

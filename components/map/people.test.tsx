@@ -1,0 +1,66 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { CITY_CENTER, createPlace, NATIONAL_SOCIALISM_TOPIC } from '@/test/fixtures';
+import { getMapProps, panMapTo } from '@/test/mapView';
+import { pressButton, renderApp } from '@/test/renderApp';
+import { offsetCoordinate } from '@/utils/geometry';
+
+const PEOPLE = ['Anna', 'Bert', 'Cora'].map((name, index) =>
+  createPlace({
+    id: name,
+    title: `${name} Example`,
+    kind: 'person',
+    topicId: NATIONAL_SOCIALISM_TOPIC.id,
+    category: 'persecuted',
+    periodStart: 1933,
+    periodEnd: 1945,
+    birthYear: 1890,
+    addressGroupId: 'Anna',
+    ...offsetCoordinate(CITY_CENTER, 0, index * 14),
+  }),
+);
+const LEAF_PINS = { pin: 'leaf', selectedPin: 'large-leaf', selectedSensitivePin: 'grey-leaf' };
+const TOPIC = {
+  ...NATIONAL_SOCIALISM_TOPIC,
+  categories: NATIONAL_SOCIALISM_TOPIC.categories.map((category) => ({
+    ...category,
+    icon: 'leaf',
+    markers: LEAF_PINS,
+  })),
+};
+
+const renderPeople = (path: string) =>
+  renderApp(path, {
+    mockApi(api) {
+      api.onGet('/places').reply(200, PEOPLE);
+      api.onGet('/topics').reply(200, [TOPIC]);
+      for (const person of PEOPLE) api.onGet(`/places/${person.id}`).reply(200, person);
+    },
+  });
+
+it('draws one pin for an address, with the symbol of its category', async () => {
+  await renderPeople('/');
+  await screen.findByRole('button', { name: /^Anna Example/ });
+  panMapTo({ center: CITY_CENTER, zoom: 19 });
+  expect(getMapProps().markers).toMatchObject([{ image: { uri: LEAF_PINS.pin } }]);
+});
+
+it('lists the people of a pin', async () => {
+  await renderPeople('/');
+  await pressButton('Anna Example, Bert Example and Cora Example, NS era');
+  expect(screen.getByText('3 people at this address')).toBeOnTheScreen();
+});
+
+it('shows a person’s own years on the card, and not the period', async () => {
+  await renderPeople('/?placeId=Bert');
+  expect(await screen.findByText('born 1890 · Example Street 1')).toBeOnTheScreen();
+  expect(screen.queryByText(/1933/)).toBeNull();
+});
+
+it('lists an address as one row in Nearby, led by the nearest person', async () => {
+  const { adapters } = await renderPeople('/nearby');
+  await act(() => adapters.location.emitFix(offsetCoordinate(CITY_CENTER, 0, 78)));
+  expect(await screen.findByRole('button', { name: /The persecuted/ })).toHaveTextContent(
+    /NS era · The persecuted.*Cora Example, Anna Example and Bert Example.*3\speople.*50\sm/,
+  );
+});

@@ -1,0 +1,96 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TopicPin } from '@/components/map/TopicPin';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/config/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Topic } from '@/types/api';
+import type { PlaceFilter } from '@/types/placeFilter';
+import type { MatchCounts } from '@/utils/placeFilter/countMatches';
+import { showCategories, toggleCategory } from '@/utils/placeFilter/editFilter';
+import { listShownCategoryKeys } from '@/utils/placeFilter/matchFilter';
+
+interface CheckRowProps extends PropsWithChildren {
+  label: string;
+  isChecked: boolean | 'mixed';
+  onPress(): void;
+}
+
+function CheckRow({ label, isChecked, onPress, children }: CheckRowProps) {
+  const styles = useStyles();
+  const checkedIcon = isChecked === 'mixed' ? 'remove-circle' : 'checkbox';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      style={styles.row}
+      onPress={onPress}
+    >
+      {children}
+      <Icon
+        name={isChecked ? checkedIcon : 'square-outline'}
+        color={isChecked ? 'text' : 'inputBorder'}
+        size={24}
+      />
+    </Touchable>
+  );
+}
+
+interface TopicOptionsProps {
+  topic: Topic;
+  filter: PlaceFilter;
+  /** Undefined until the places have loaded. */
+  counts: MatchCounts | undefined;
+  onChange(filter: PlaceFilter): void;
+}
+
+export function TopicOptions({ topic, filter, counts, onChange }: TopicOptionsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const allKeys = topic.categories.map(({ key }) => key);
+  const shownKeys = listShownCategoryKeys(filter, topic);
+  const isComplete = shownKeys.length === allKeys.length;
+
+  return (
+    <View style={styles.topic}>
+      <CheckRow
+        label={topic.title}
+        isChecked={isComplete || (shownKeys.length > 0 && 'mixed')}
+        onPress={() => onChange(showCategories(filter, topic, isComplete ? [] : allKeys))}
+      >
+        <AppText variant="rowTitle" style={styles.name}>
+          {topic.title}
+        </AppText>
+      </CheckRow>
+      {topic.categories.map(({ key, name, icon }) => {
+        const count = counts?.byCategory.get(topic.id)?.get(key) ?? 0;
+        const formattedCount = formatNumber(count);
+        return (
+          <CheckRow
+            key={key}
+            label={counts ? `${name}, ${t('topics.placeCount', { count, formattedCount })}` : name}
+            isChecked={shownKeys.includes(key)}
+            onPress={() => onChange(toggleCategory(filter, topic, key))}
+          >
+            <TopicPin color={topic.color} icon={icon ?? topic.icon} size={32} />
+            <AppText style={styles.name}>{name}</AppText>
+            {counts && <AppText variant="secondary">{formattedCount}</AppText>}
+          </CheckRow>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  topic: { marginBottom: -SPACING.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceListSheet } from '@/components/map/PlaceListSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { usePlacesById } from '@/hooks/content/usePlaces';
+import { useTopics } from '@/hooks/content/useTopics';
+import { useRecentAdditions } from '@/hooks/topics/useRecentAdditions';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { RecentAddition } from '@/types/api';
+import { joinLabels } from '@/utils/joinLabels';
+
+const INITIAL_ROW_COUNT = 2;
+
+function AdditionRow({ addition }: { addition: RecentAddition }) {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber } = useFormatters();
+  const { tour, placeCount, placeIds, topicIds, publishedAt } = addition;
+  const placesById = usePlacesById();
+  const places = placeIds.flatMap((id) => placesById.get(id) ?? []);
+  const topics = useTopics().data?.filter(({ id }) => topicIds.includes(id)) ?? [];
+  const [isListOpen, setIsListOpen] = useState(false);
+  const date = formatDate(publishedAt);
+
+  if (tour) {
+    return (
+      <ListRow
+        icon="headset-outline"
+        title={tour.title}
+        subtitle={joinLabels(t('topics.recent.tour'), date)}
+        onPress={() => router.push(`/tours/${tour.id}`)}
+      />
+    );
+  }
+  const [place] = places;
+  if (place && placeCount === 1) {
+    return (
+      <ListRow
+        icon="location-outline"
+        title={place.title}
+        subtitle={joinLabels(place.address, date)}
+        onPress={() => router.push(`/places/${place.id}`)}
+      />
+    );
+  }
+
+  function showPlaces(): void {
+    if (places.length > 0) setIsListOpen(true);
+    else if (topicIds.length === 1) router.push(`/topics/${topicIds[0]}`);
+    else router.navigate('/');
+  }
+
+  const title = t('topics.recent.places', { formattedCount: formatNumber(placeCount) });
+  return (
+    <>
+      <ListRow
+        icon="albums-outline"
+        title={title}
+        subtitle={joinLabels(topics.map(({ shortTitle }) => shortTitle).join(', '), date)}
+        onPress={showPlaces}
+      />
+      {isListOpen && (
+        <PlaceListSheet
+          places={places}
+          title={title}
+          onClose={() => setIsListOpen(false)}
+          onPlacePress={({ id }) => {
+            setIsListOpen(false);
+            router.push(`/places/${id}`);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function RecentAdditions() {
+  const { t } = useTranslation();
+  const additions = useRecentAdditions();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (additions.length === 0) return null;
+
+  const isComplete = isExpanded || additions.length <= INITIAL_ROW_COUNT + 1;
+  return (
+    <ListSection title={t('topics.recent.title')}>
+      {(isComplete ? additions : additions.slice(0, INITIAL_ROW_COUNT)).map((addition) => (
+        <AdditionRow key={addition.tour?.id ?? addition.publishedAt} addition={addition} />
+      ))}
+      {!isComplete && (
+        <ListRow
+          icon="ellipsis-horizontal"
+          title={t('topics.recent.showMore', { number: additions.length - INITIAL_ROW_COUNT })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </ListSection>
+  );
+}
