@@ -65,6 +65,8 @@ export interface AudioAdapter {
   showPlayPrompt(metadata: LockScreenMetadata): Promise<void>;
   /** Calls `listener` when the lock screen or headphones request playback during a play prompt. */
   subscribeToPlayRequests(listener: () => void): Unsubscribe;
+  /** Calls `listener` when headphones disconnect, also while nothing plays. */
+  subscribeToDisconnection(listener: () => void): Unsubscribe;
   resume(): Promise<void>;
   pause(): void;
   seekTo(positionSec: number): Promise<void>;

@@ -18,8 +18,8 @@ export type NarrationStatus = 'idle' | AudioStatus['state'];
 export interface NarrationState {
   item: NarrationItem | null;
   status: NarrationStatus;
-  /** Null for a pause from outside the app: the lock screen, or disconnected headphones. */
-  pausedBy: 'user' | 'call' | null;
+  /** Null for any other pause from outside the app, such as the lock screen's. */
+  pausedBy: 'user' | 'call' | 'headphones' | null;
   /** Seconds for a recording, sentences for speech. */
   position: number;
   length: number;

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import MockAdapter from 'axios-mock-adapter';
 
 import { createServices } from '@/services/createServices';
@@ -45,8 +47,6 @@ export async function createTestServices(options: TestServiceOptions = {}) {
 }
 
 /** Lets every pending promise callback run. */
-export async function flushPromises(): Promise<void> {
-  const { setImmediate } =
-    jest.requireActual<typeof import('node:timers/promises')>('node:timers/promises');
-  await setImmediate();
+export function flushPromises(): Promise<void> {
+  return setImmediate();
 }

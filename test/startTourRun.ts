@@ -1,7 +1,9 @@
+import type { Services } from '@/services/createServices';
 import type { Tour } from '@/types/api';
 import { findTargetStop, listPendingStops } from '@/utils/tourRun/tourProgress';
 
 import { createTestServices, flushPromises, type TestServiceOptions } from './createTestServices';
+import type { FakeAdapters } from './fakeAdapters';
 import { createPlace, createTour, TOUR } from './fixtures';
 import { getPosition } from './routeFixtures';
 
@@ -20,7 +22,13 @@ export function createTourAt(...offsets: [eastM: number, northM: number][]): Tou
 
 /** No screen is mounted: every fix arrives through the background location task. */
 export async function startTourRun(tour: Tour = TOUR, options?: TestServiceOptions) {
-  const { adapters, services } = await createTestServices(options);
+  return startTourOn(await createTestServices(options), tour);
+}
+
+export async function startTourOn<TourServices extends Pick<Services, 'narration' | 'tourRun'>>(
+  { adapters, services }: { adapters: FakeAdapters; services: TourServices },
+  tour: Tour,
+) {
   const { narration, tourRun } = services;
   await tourRun.start(tour);
 

@@ -5,8 +5,9 @@ import type { Tour } from '@/types/api';
 import { findCurrentStop, findQueuedStop, findTargetStop } from '@/utils/tourRun/tourProgress';
 
 import { flushPromises } from './createTestServices';
-import { createFakeAdapters } from './fakeAdapters';
-import { startTourRun } from './startTourRun';
+import { createTourRunServices, type SharedCore } from './createTourRunServices';
+import { createFakeKeyValueAdapter } from './fakeAdapters/storage';
+import { startTourOn } from './startTourRun';
 
 const MAX_COMPLETION_STEP_COUNT = 50;
 
@@ -14,7 +15,8 @@ const MAX_COMPLETION_STEP_COUNT = 50;
  * Drives the real services, and records what a visitor would have heard and chosen, apart from the
  * app's own progress. Every transcript of `initialTour` must be one sentence, unlike the others.
  */
-export async function createTourRunDriver(initialTour: Tour) {
+export async function createTourRunDriver(initialTour: Tour, sharedCore: SharedCore) {
+  const keyValue = createFakeKeyValueAdapter();
   /** Stops that sounded to their end, or that the visitor skipped or read. */
   const completedStopIds = new Set<string>();
   const autoplayedStopIds = new Set<string>();
@@ -41,8 +43,8 @@ export async function createTourRunDriver(initialTour: Tour) {
     autoplayedStopIds.add(item.id);
   }
 
-  async function launchApp(tour: Tour, adapters = createFakeAdapters()) {
-    const harness = await startTourRun(tour, { adapters });
+  async function launchApp(tour: Tour) {
+    const harness = await startTourOn(await createTourRunServices(sharedCore, keyValue), tour);
     latestNarration = IDLE_NARRATION;
     harness.narration.store.subscribe(recordStart);
     return harness;
@@ -52,9 +54,8 @@ export async function createTourRunDriver(initialTour: Tour) {
 
   async function restartApp() {
     const { tour } = app.getRun();
-    const adapters = { ...createFakeAdapters(), keyValue: app.keyValue };
     isPausedExternally = false;
-    app = await launchApp(tour, adapters);
+    app = await launchApp(tour);
   }
 
   /** Runs an action by which the visitor asks for sound or chooses a stop. */
@@ -75,6 +76,11 @@ export async function createTourRunDriver(initialTour: Tour) {
   async function pauseExternally() {
     isPausedExternally ||= app.narration.store.getState().status === 'playing' && isSounding();
     await app.audio.pauseExternally();
+  }
+
+  async function disconnectHeadphones() {
+    isPausedExternally = true;
+    await app.audio.disconnectHeadphones();
   }
 
   const isSounding = () => app.audio.getStatus().state === 'playing' || app.speech.isSpeaking();
@@ -148,6 +154,7 @@ export async function createTourRunDriver(initialTour: Tour) {
     assertInvariants,
     completeCurrentStop,
     completeTour,
+    disconnectHeadphones,
     finishSound,
     pauseExternally,
     restartApp,

@@ -113,6 +113,11 @@ export function createAudioAdapter(session: AudioSession): AudioAdapter {
       return () => void playRequestListeners.delete(listener);
     },
 
+    subscribeToDisconnection(listener) {
+      const subscription = callState.addListener('onHeadphonesDisconnect', listener);
+      return () => subscription.remove();
+    },
+
     async resume() {
       if (status.state === 'ended') await seekTo(0);
       if (loadedTrack) await startPlayback(loadedTrack);

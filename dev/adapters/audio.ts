@@ -68,6 +68,10 @@ export function createAudioAdapter(simulator: Simulator): AudioAdapter {
       playRequestListeners.add(listener);
       return () => playRequestListeners.delete(listener);
     },
+    subscribeToDisconnection: (listener) =>
+      simulator.subscribe((state, previous) => {
+        if (state.externalPauseCount !== previous.externalPauseCount) listener();
+      }),
     playTrack(nextTrack) {
       simulator.setState({ playPrompt: null });
       track = nextTrack;

@@ -32,7 +32,7 @@ export interface SimulatorState extends SimulatorSettings {
   route: Coordinate[];
   audio: (AudioTrack & AudioStatus) | null;
   playPrompt: LockScreenMetadata | null;
-  /** Incremented for a pause by the lock screen, or by headphones that disconnect. */
+  /** Incremented when headphones disconnect, which pauses playback. */
   externalPauseCount: number;
   /** Incremented for Play on the lock screen. */
   externalPlayCount: number;

@@ -47,7 +47,7 @@ test('paused speech resumes at the interrupted sentence', async () => {
 
 test('speech pauses at the next sentence during a call', async () => {
   const { audio, narration, finishSentence } = await playItem(SPOKEN_ITEM);
-  audio.isCallActive.mockReturnValue(true);
+  audio.state.isCallActive = true;
   await finishSentence();
   expect(narration.store.getState()).toMatchObject({ status: 'paused', position: 1 });
 });
@@ -89,7 +89,7 @@ test('the end of a call does not resume an item that the user had paused', async
   const { audio, narration } = await playItem(RECORDED_ITEM);
   narration.pause();
   for (const isCallActive of [true, false]) {
-    audio.isCallActive.mockReturnValue(isCallActive);
+    audio.state.isCallActive = isCallActive;
     narration.poll();
   }
   expect(narration.store.getState().status).toBe('paused');

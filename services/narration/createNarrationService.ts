@@ -9,26 +9,21 @@ import {
 import { splitPassages } from '@/utils/splitSentences';
 
 import { createAudioSession } from './createAudioSession';
+import { CALL_DETECTION_DELAY_MS, createCallResumeGuard } from './createCallResumeGuard';
 import { createClipTracker } from './createClipTracker';
 import { createSpeechReader } from './createSpeechReader';
 
-/** A recording that has not started after this time has failed. The player reports no error. */
-export const START_TIMEOUT_MS = 15_000;
+/** A recording that has not advanced for this time has failed. The player reports no error. */
+export const STALL_TIMEOUT_MS = 15_000;
 
 /** Slower than any voice. An engine that was shut down never reports the end of its sentence. */
 const MAX_MS_PER_CHARACTER = 200;
 
-/**
- * The system pauses the player before it lists the call, and a locked Android phone polls only every
- * 5 seconds. A call that is detected within this time caused the pause.
- */
-export const CALL_DETECTION_DELAY_MS = 8000;
-
 function hasTimedOut({ item, status, position }: NarrationState, elapsedMs: number): boolean {
-  if (!item || !isAudible(status) || elapsedMs < START_TIMEOUT_MS) return false;
-  if (item.audioUri) return status === 'loading';
+  if (!item || !isAudible(status) || elapsedMs < STALL_TIMEOUT_MS) return false;
+  if (item.audioUri) return true;
   const characterCount = splitPassages(item.passages)[position]?.text.length ?? 0;
-  return elapsedMs >= START_TIMEOUT_MS + characterCount * MAX_MS_PER_CHARACTER;
+  return elapsedMs >= STALL_TIMEOUT_MS + characterCount * MAX_MS_PER_CHARACTER;
 }
 
 /** Plays one item at a time: its recording if it has one, otherwise its text through speech. */
@@ -37,11 +32,13 @@ export function createNarrationService(adapters: Adapters) {
   const store = createNarrationStore();
   const reader = createSpeechReader(adapters.speech, store, poll);
   const retainSession = createAudioSession(audio);
+  const callResumeGuard = createCallResumeGuard(audio);
   let releaseSession: (() => void) | null = null;
   let playerState: AudioStatus['state'] = 'paused';
   let statusChangeMs = 0;
   let pendingSeekSec = 0;
   let wasCallActive = false;
+  let isInterrupting = false;
 
   function applyPlayerStatus(
     { state, positionSec, durationSec }: AudioStatus,
@@ -63,8 +60,11 @@ export function createNarrationService(adapters: Adapters) {
   audio.subscribe((playerStatus) => {
     const hasStarted = playerStatus.state === 'playing' && playerState !== 'playing';
     playerState = playerStatus.state;
+    if (isInterrupting) return;
     const { item, status } = store.getState();
-    if (item?.audioUri) {
+    if (hasStarted && callResumeGuard.consumeRejection()) {
+      audio.pause();
+    } else if (item?.audioUri) {
       applyPlayerStatus(playerStatus, hasStarted);
     } else if (playerState === 'playing') {
       // The player keeps its last track, which Play on the lock screen restarts.
@@ -87,6 +87,7 @@ export function createNarrationService(adapters: Adapters) {
   /** Playback that the user starts during a call is not paused for that call. */
   function beginLoading(changes?: Partial<NarrationState>) {
     wasCallActive = audio.isCallActive();
+    callResumeGuard.disable();
     statusChangeMs = Date.now();
     store.setState({ ...changes, status: 'loading', pausedBy: null });
   }
@@ -112,12 +113,14 @@ export function createNarrationService(adapters: Adapters) {
   }
 
   function interruptOutput(nextState: Partial<NarrationState>) {
-    const { item } = store.getState();
+    const { item, pausedBy } = store.getState();
     if (!item) return;
-    // Set first, or the player's report of this pause would count as one from outside the app.
-    store.setState({ pausedBy: nextState.pausedBy ?? 'user' });
+    if (pausedBy === 'call' && item.audioUri) callResumeGuard.enable();
+    // The player's report of this pause would count as one from outside the app.
+    isInterrupting = true;
     if (item.audioUri) audio.pause();
     else void reader.interrupt();
+    isInterrupting = false;
     store.setState(nextState);
   }
 
@@ -127,6 +130,20 @@ export function createNarrationService(adapters: Adapters) {
     if (isAudible(status) || (status === 'paused' && pausedBy === 'call')) {
       interruptOutput({ status: 'paused', pausedBy: 'user' });
     }
+  }
+
+  // The system pauses only a player that is playing: not one that loads, or waits for a call's end.
+  audio.subscribeToDisconnection(() => {
+    const { status, pausedBy } = store.getState();
+    if (isAudible(status) || (status === 'paused' && pausedBy !== 'user')) {
+      interruptOutput({ status: 'paused', pausedBy: 'headphones' });
+    }
+  });
+
+  function subscribeToPlayRequests(listener: () => void) {
+    return audio.subscribeToPlayRequests(() => {
+      if (!callResumeGuard.consumeRejection()) listener();
+    });
   }
 
   function stop(): void {
@@ -169,6 +186,7 @@ export function createNarrationService(adapters: Adapters) {
     const isCallActive = audio.isCallActive();
     const hasCallBegun = isCallActive && !wasCallActive;
     wasCallActive = isCallActive;
+    callResumeGuard.poll();
     const { status, pausedBy } = store.getState();
     const elapsedMs = Date.now() - statusChangeMs;
 
@@ -185,7 +203,18 @@ export function createNarrationService(adapters: Adapters) {
 
   const clips = createClipTracker(pause);
 
-  return { store, clips, pause, play, poll, resume, retainSession, seekTo, stop };
+  return {
+    store,
+    clips,
+    pause,
+    play,
+    poll,
+    resume,
+    retainSession,
+    seekTo,
+    stop,
+    subscribeToPlayRequests,
+  };
 }
 
 export type NarrationService = ReturnType<typeof createNarrationService>;

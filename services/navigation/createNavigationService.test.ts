@@ -178,7 +178,7 @@ describe('spoken directions', () => {
 
   it('stops speaking when a call begins', async () => {
     const { adapters, moveTo } = await startNavigation();
-    adapters.audio.isCallActive.mockReturnValue(true);
+    adapters.audio.state.isCallActive = true;
     await moveTo(5, 0);
 
     expect(adapters.speech.isSpeaking()).toBe(false);
@@ -208,7 +208,7 @@ describe('spoken directions', () => {
   it('stays silent during a call', async () => {
     const { adapters, moveTo, finishUtterance, getSpokenTexts } = await startNavigation();
     await finishUtterance();
-    adapters.audio.isCallActive.mockReturnValue(true);
+    adapters.audio.state.isCallActive = true;
     await moveTo(80, 0);
 
     expect(getSpokenTexts()).toHaveLength(1);

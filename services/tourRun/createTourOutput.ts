@@ -13,8 +13,8 @@ import { createStopNarration } from './createStopNarration';
 function convertStatus({ status, pausedBy }: NarrationState): Playback['status'] {
   if (status === 'loading' || status === 'playing') return 'audible';
   if (status !== 'paused') return status;
-  if (pausedBy === null) return 'pausedExternally';
-  return pausedBy === 'call' ? 'pausedByCall' : 'pausedByUser';
+  if (pausedBy === 'user') return 'pausedByUser';
+  return pausedBy === 'call' ? 'pausedByCall' : 'pausedExternally';
 }
 
 /** The sound, the vibration and the lock screen of a running tour. */

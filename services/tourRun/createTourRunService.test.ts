@@ -127,7 +127,7 @@ describe('interruptions', () => {
     const { audio, location, speech } = await startTourRun(SPOKEN_TOUR);
     await location.emitFix(KAISERSAAL);
     await flushPromises();
-    audio.isCallActive.mockReturnValue(true);
+    audio.state.isCallActive = true;
     await location.emitFix(KAISERSAAL);
     expect(speech.isSpeaking()).toBe(false);
   });
@@ -135,7 +135,7 @@ describe('interruptions', () => {
   test('read-aloud continues after a call', async () => {
     const { audio, location, speech } = await startTourRun(SPOKEN_TOUR);
     for (const isCallActive of [false, true, false]) {
-      audio.isCallActive.mockReturnValue(isCallActive);
+      audio.state.isCallActive = isCallActive;
       await location.emitFix(KAISERSAAL);
       await flushPromises();
     }

@@ -109,7 +109,8 @@ export function createTourRunService(
       state.pausedBy !== previous.pausedBy;
     if (hasChanged) dispatch({ type: 'environmentChanged' });
   });
-  core.adapters.audio.subscribeToPlayRequests(() => dispatch({ type: 'playRequested' }));
+  narration.subscribeToPlayRequests(() => dispatch({ type: 'playRequested' }));
+  core.adapters.audio.subscribeToDisconnection(() => dispatch({ type: 'headphonesDisconnected' }));
 
   /** Ends the running tour and its sound. The progress stays, so that the tour can be resumed. */
   function unloadRun(): void {

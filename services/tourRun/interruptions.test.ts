@@ -1,7 +1,6 @@
-import {
-  CALL_DETECTION_DELAY_MS,
-  START_TIMEOUT_MS,
-} from '@/services/narration/createNarrationService';
+import { CALL_DETECTION_DELAY_MS } from '@/services/narration/createCallResumeGuard';
+import { STALL_TIMEOUT_MS } from '@/services/narration/createNarrationService';
+import { advanceClock } from '@/test/advanceClock';
 import { flushPromises } from '@/test/createTestServices';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { createTour, KAISERSAAL, SYNAGOGUE } from '@/test/fixtures';
@@ -10,11 +9,6 @@ import { SIGNAL_TIMEOUT_MS } from '@/utils/tourRun/reduceTourRun';
 
 const TOUR = createTourAt([0, 0], [0, 200], [0, 400], [0, 600]);
 const SPOKEN_TOUR = { ...TOUR, stops: TOUR.stops.map((stop) => ({ ...stop, audio: null })) };
-
-function advanceClock(durationMs: number) {
-  const nowMs = Date.now() + durationMs;
-  jest.spyOn(Date, 'now').mockReturnValue(nowMs);
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -63,7 +57,7 @@ describe('a call', () => {
     expect(getPlayedTitles()).toEqual(['Place 1', 'Place 2']);
   });
 
-  test('long after the headphones were removed does not resume the stop', async () => {
+  test('long after a pause on the lock screen does not resume the stop', async () => {
     const { audio, tourRun, walkTo } = await startTourRun(TOUR);
     await walkTo(1);
     await audio.pauseExternally();
@@ -105,6 +99,16 @@ describe('a pause in the app', () => {
     audio.finishTrack();
     await walkTo(3);
     expect(getPlayedTitles()).toEqual(['Place 1', 'Place 2', 'Place 3']);
+  });
+
+  test('during a call outlasts a restart of the player by the system', async () => {
+    const { audio, narration, tourRun, walkTo } = await startTourRun(TOUR);
+    await walkTo(1);
+    await audio.startCall();
+    tourRun.poll();
+    narration.pause();
+    audio.endCall({ resumesPlayer: true });
+    expect(audio.getStatus().state).toBe('paused');
   });
 
   test('does not start a queued stop', async () => {
@@ -163,6 +167,25 @@ describe('an arrival after a pause from outside the app', () => {
 });
 
 describe('a failure', () => {
+  test('to advance midway is retried at the same position after the timeout', async () => {
+    const { audio, walkTo, getPlayedTitles } = await startTourRun(TOUR);
+    await walkTo(1);
+    audio.emitStatus({ positionSec: 42 });
+    advanceClock(STALL_TIMEOUT_MS);
+    await walkTo(1);
+    expect(getPlayedTitles()).toEqual(['Place 1', 'Place 1']);
+    expect(audio.getStatus()).toMatchObject({ state: 'playing', positionSec: 42 });
+  });
+
+  test('is not assumed for a recording that advances', async () => {
+    const { audio, walkTo, getPlayedTitles } = await startTourRun(TOUR);
+    await walkTo(1);
+    advanceClock(STALL_TIMEOUT_MS);
+    audio.emitStatus({ positionSec: 15 });
+    await walkTo(1);
+    expect(getPlayedTitles()).toEqual(['Place 1']);
+  });
+
   test('of a recording is retried', async () => {
     const { audio, walkTo, getPlayedTitles } = await startTourRun(TOUR);
     audio.state.trackOutcomes.push('fails');
@@ -181,7 +204,7 @@ describe('a failure', () => {
     const { audio, walkTo, getPlayedTitles } = await startTourRun(TOUR);
     audio.state.trackOutcomes.push('stalls');
     await walkTo(1);
-    advanceClock(START_TIMEOUT_MS);
+    advanceClock(STALL_TIMEOUT_MS);
     await walkTo(1);
     expect(getPlayedTitles()).toEqual(['Place 1']);
   });

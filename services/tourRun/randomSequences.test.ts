@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { CALL_DETECTION_DELAY_MS } from '@/services/narration/createNarrationService';
-import { flushPromises } from '@/test/createTestServices';
+import { CALL_DETECTION_DELAY_MS } from '@/services/narration/createCallResumeGuard';
+import { createTestServices, flushPromises } from '@/test/createTestServices';
 import { getPosition } from '@/test/routeFixtures';
 import { createTourAt } from '@/test/startTourRun';
 import { createTourRunDriver, type TourRunDriver } from '@/test/tourRunDriver';
@@ -17,10 +17,8 @@ const TOUR = {
   stops: LOOP.stops.map((stop, index) => (index % 3 === 1 ? { ...stop, audio: null } : stop)),
 };
 
-let nowMs = 0;
-
 function advanceClock({ getApp }: TourRunDriver, durationMs: number) {
-  nowMs += durationMs;
+  jest.setSystemTime(Date.now() + durationMs);
   getApp().tourRun.poll();
 }
 
@@ -57,6 +55,7 @@ const ACTIONS = {
     await flushPromises();
     advanceClock(driver, CALL_DETECTION_DELAY_MS + 1);
   },
+  disconnectHeadphones: (driver) => driver.disconnectHeadphones(),
   playExternally: (driver) => driver.actAsVisitor(driver.getApp().audio.playExternally),
 
   togglePlayback: (driver) => driver.actAsVisitor(driver.getApp().tourRun.togglePlayback),
@@ -103,16 +102,20 @@ const sequenceArbitrary = fc.array(fc.tuple(actionNameArbitrary, fc.nat(TOUR.sto
   size: 'max',
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('no sequence loses a stop, starts one twice, or leaves the tour unfinishable', async () => {
-  nowMs = Date.now();
-  jest.spyOn(Date, 'now').mockImplementation(() => nowMs);
+  const { adapters, services } = await createTestServices();
+  const sharedCore = { ...services, adapters };
+  jest.useFakeTimers();
   // A blocked audio session is logged.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 
   const property = fc.asyncProperty(sequenceArbitrary, async (sequence) => {
-    const driver = await createTourRunDriver(TOUR);
+    const driver = await createTourRunDriver(TOUR, sharedCore);
     for (const [actionName, index] of sequence) {
       await ACTIONS[actionName](driver, index);
       await flushPromises();

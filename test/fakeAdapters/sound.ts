@@ -10,6 +10,7 @@ type TrackOutcome = 'plays' | 'fails' | 'stalls';
 export function createFakeSoundAdapters() {
   const statusListeners = createListenerSet<AudioStatus>();
   const playRequestListeners = createListenerSet<void>();
+  const disconnectionListeners = createListenerSet<void>();
   /** The tracks that started. */
   const playedTracks: AudioTrack[] = [];
   const state = {
@@ -43,7 +44,7 @@ export function createFakeSoundAdapters() {
     if (loadedTrack && trackOutcome === 'plays') emitStatus({ state: 'playing' });
   }
 
-  /** Headphones disconnect, the user pauses on the lock screen, or another app plays. */
+  /** The user pauses on the lock screen, or another app plays. */
   async function pauseExternally() {
     pause();
     await speech.stop();
@@ -68,6 +69,11 @@ export function createFakeSoundAdapters() {
     getStatus: () => status,
     getPlayPrompt: () => playPrompt,
     pauseExternally,
+    async disconnectHeadphones() {
+      const interruption = pauseExternally();
+      disconnectionListeners.emit();
+      await interruption;
+    },
     interruptForCall,
     async startCall() {
       await interruptForCall();
@@ -90,9 +96,10 @@ export function createFakeSoundAdapters() {
       playPrompt = null;
       if (status.state === 'playing') status = { ...status, state: 'paused' };
     }),
-    isCallActive: jest.fn(() => state.isCallActive),
+    isCallActive: () => state.isCallActive,
     subscribe: statusListeners.subscribe,
     subscribeToPlayRequests: playRequestListeners.subscribe,
+    subscribeToDisconnection: disconnectionListeners.subscribe,
     async showPlayPrompt(metadata: LockScreenMetadata) {
       loadedTrack = null;
       playPrompt = metadata;

@@ -172,6 +172,8 @@ function applyEvent(
       return togglePlayback(transition, environment.isManual);
     case 'playRequested':
       return playCurrentStop(transition, environment.isManual);
+    case 'headphonesDisconnected':
+      return extendTransition(transition, { autoplayBlockedUntil: 'play', retrySource: null });
     case 'transcriptRead':
       return stop ? completeStop(transition, stop, environment.isManual) : transition;
     case 'tourUpdated':

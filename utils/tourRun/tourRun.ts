@@ -57,6 +57,7 @@ export type TourRunEvent =
   | { type: 'nextPressed' }
   | { type: 'playbackToggled' }
   | { type: 'playRequested' }
+  | { type: 'headphonesDisconnected' }
   | { type: 'transcriptRead'; stopId: string }
   | { type: 'tourUpdated'; tour: Tour }
   | { type: 'trackingResumed' }
