@@ -1,3 +1,4 @@
+import { API_URL } from '../../support/settings';
 import { createEmail } from '../../support/signIn';
 import type { ActionContext, Screen } from './types';
 
@@ -5,6 +6,14 @@ async function requestCode({ page, press, t }: ActionContext) {
   await page.getByRole('textbox').fill(createEmail());
   await press(t('auth.email.submit'));
   await page.getByRole('heading', { name: t('auth.code.title') }).waitFor();
+}
+
+/** The response is replaced, because other scenes still need the account. */
+async function restartAfterRemoteDeletion({ device, page, t }: ActionContext) {
+  const json = { code: 'unauthenticated', details: { isAccountDeleted: true } };
+  await page.route(`${API_URL}/me`, (route) => route.fulfill({ status: 401, json }));
+  await device.launch('/account');
+  await page.getByText(t('auth.deletion.doneTitle')).waitFor();
 }
 
 export const ACCOUNT_SCREENS: Screen[] = [
@@ -15,6 +24,7 @@ export const ACCOUNT_SCREENS: Screen[] = [
       editor: { account: 'editor' },
       longest: { account: 'contributor', hasLongestContent: true },
       offline: { account: 'editor', isOffline: true },
+      deleted: { account: 'contributor', act: restartAfterRemoteDeletion },
       language: { act: ({ press, t }) => press(t('account.language')) },
       'display-name': {
         account: 'contributor',

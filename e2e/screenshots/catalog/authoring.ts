@@ -24,6 +24,17 @@ async function editOnTwoDevices({ content, device, page, t }: ActionContext) {
   await page.getByText(t('tourAuthoring.conflict.title')).waitFor();
 }
 
+async function changeListingOfUnpublishedTour({ content, page, press, t }: ActionContext) {
+  const url = `${API_URL}/tours/${content.ownTour.id}`;
+  const authorization = createAuthorization(content.sessions.contributor.token);
+  await press(t('tourAuthoring.actions.listing'));
+  await page.request.post(`${url}/unpublish`, authorization);
+  await press(t('common.save'));
+  await page.getByText(t('tourAuthoring.statusConflict.titles.draft')).waitFor();
+  // Other scenes need the published tour.
+  await page.request.post(`${url}/publish`, { data: { isListed: false }, ...authorization });
+}
+
 const screens: Screen[] = [
   {
     name: 'my-tours',
@@ -51,6 +62,10 @@ const screens: Screen[] = [
       publish: { act: ({ press, t }) => press(t('tourAuthoring.actions.publish')) },
       delete: { act: ({ press, t }) => press(t('tourAuthoring.delete.label')) },
       conflict: { act: editOnTwoDevices },
+      'status-conflict': {
+        getPath: ({ ownTour }) => `/my-tours/${ownTour.id}`,
+        act: changeListingOfUnpublishedTour,
+      },
       'on-device': {
         async act({ device, page, t }) {
           await device.goOffline();

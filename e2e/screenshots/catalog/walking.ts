@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { getOtherLanguage } from '@/utils/resolveLanguage';
+
+import { API_URL } from '../../support/settings';
 import type { SampleContent } from '../sampleContent';
 import { createListStates, createRecordStates, EMPTY_PAGE } from './states';
 import type { ActionContext, Screen } from './types';
@@ -20,6 +23,28 @@ async function openDownloadedTourOffline(context: ActionContext) {
   await downloadTour(context);
   await context.device.goOffline();
   await context.device.launch(getTourPath(context.content));
+}
+
+async function listOutdatedDownload(context: ActionContext) {
+  const { content, device, page, t } = context;
+  await downloadTour(context);
+  await page.route(`${API_URL}/tours/${content.tour.id}`, async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), contentRevision: 'newer' };
+    await route.fulfill({ response, json });
+  });
+  await device.launch('/tours');
+  await page.getByText(t('downloads.updateAvailable')).scrollIntoViewIfNeeded();
+}
+
+async function switchLanguageOffline({ content, device, page, press, t }: ActionContext) {
+  const otherLanguage = getOtherLanguage(content.tour.language);
+  await device.goOffline();
+  await page.evaluate(() => window.router.replace('/account'));
+  await press(t('account.language'));
+  await page.getByRole('radio', { name: t(`common.languageNames.${otherLanguage}`) }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.evaluate(() => window.router.replace('/tours'));
 }
 
 /** Starts the tour and arrives at the stops with these indexes, which play or wait in turn. */
@@ -73,6 +98,15 @@ export const WALKING_SCREENS: Screen[] = [
     states: {
       ...createListStates('/tours', EMPTY_PAGE),
       'unknown-code': { act: ({ page }) => page.getByRole('textbox').fill('ZZZZZZ') },
+      'other-language': { act: switchLanguageOffline },
+      resume: {
+        getPath: getTourPath,
+        async act(context) {
+          await startTour(context);
+          await context.device.launch('/tours');
+        },
+      },
+      'update-available': { getPath: getTourPath, act: listOutdatedDownload },
       'mini-player': {
         getPath: getTourPath,
         async act(context) {
