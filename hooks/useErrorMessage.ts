@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/services/api/ApiError';
+import { ApiError, isAccountDeletedError } from '@/services/api/ApiError';
 
 import { useSession } from './account/useSession';
 
@@ -22,6 +22,7 @@ function selectMessageKey(error: unknown, isSignedIn: boolean) {
   if (error.status === null) {
     return error.code === 'offline' ? 'errors.offline' : 'errors.unreachable';
   }
+  if (isAccountDeletedError(error)) return 'auth.deletion.doneTitle';
   // The error is still on screen when the user returns from signing in.
   if (error.status === 401 && isSignedIn) return 'errors.signedInAgain';
   if (hasMessageKey(error.status)) return MESSAGE_KEYS_BY_STATUS[error.status];

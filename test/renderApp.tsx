@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { toast } from 'sonner-native';
 
 import { AppProviders } from '@/context/AppProviders';
 
@@ -6,6 +7,8 @@ import { createTestServices, flushPromises, type TestServiceOptions } from './cr
 
 /** Renders the real route tree at `path`. */
 export async function renderApp(path: string, options: TestServiceOptions = {}) {
+  // Toasts are module state, so an earlier test's would show again and satisfy an assertion.
+  toast.dismiss();
   const environment = await createTestServices(options);
   const view = renderRouter('./app', {
     initialUrl: path,

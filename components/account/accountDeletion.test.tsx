@@ -1,12 +1,13 @@
 import type MockAdapter from 'axios-mock-adapter';
 import { act, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import { restartOffline, settleQueries } from '@/test/connectivity';
 import { serveBundle } from '@/test/downloadFixtures';
-import { createAuthoredTour, createFakeTourServer } from '@/test/fakeTourServer';
+import { createAuthoredTour, createFakeTourServer, PUBLISHED_FIELDS } from '@/test/fakeTourServer';
 import { TOUR } from '@/test/fixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
-import { pressButton, renderApp } from '@/test/renderApp';
+import { pressButton, renderApp, typeText } from '@/test/renderApp';
 import { renderSignedIn } from '@/test/renderSignedIn';
 import { createUser } from '@/test/signedIn';
 
@@ -21,6 +22,9 @@ const OWN_TOUR = {
 const OWN_TOUR_PATH = `/tours/${OWN_TOUR.id}`;
 const DELETED_BODY = createErrorBody('unauthenticated', { isAccountDeleted: true });
 const CONFIRMATION = 'Your account has been deleted';
+
+// The mocked ScrollView has no native tag, which dragging needs for its automatic scrolling.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 /** A phone on which the user has opened and downloaded OWN_TOUR. */
 async function downloadOwnTour() {
@@ -74,6 +78,20 @@ describe('deleting the account on this phone', () => {
 
     expect(await screen.findAllByText(CONFIRMATION)).toHaveLength(1);
   });
+});
+
+test('a save that reveals the deletion promises no later attempt', async () => {
+  const tour = createAuthoredTour(PUBLISHED_FIELDS);
+  const { mockApi } = createFakeTourServer([tour]);
+  const { api } = await renderSignedIn(`/my-tours/${tour.id}`, USER, { mockApi });
+  await typeText('Title', 'Year 10');
+  api.resetHandlers();
+  api.onAny().reply(401, DELETED_BODY);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(CONFIRMATION)).toBeOnTheScreen();
+  expect(screen.queryByText(/Please try again|Kept on this phone/)).toBeNull();
 });
 
 describe('at the next start', () => {

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { useDraftFork } from '@/hooks/tourAuthoring/useDraftFork';
 import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -17,6 +19,7 @@ export function ConflictScreen({ draft, tour }: { draft: TourDraft; tour: Author
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const workspace = useTourWorkspace();
+  const forkDraft = useDraftFork();
   const serverContent = toTourContent(tour);
   useAnnouncement(t('tourAuthoring.conflict.title'));
 
@@ -30,6 +33,12 @@ export function ConflictScreen({ draft, tour }: { draft: TourDraft; tour: Author
         {t('tourAuthoring.conflict.title')}
       </AppText>
       <AppText color="textSecondary">{t('tourAuthoring.conflict.message')}</AppText>
+      {draft.base.isPublished && tour.status === 'draft' && (
+        <Notice
+          tone="warning"
+          message={t(`tourAuthoring.saveWarnings.${tour.takedownReason ? 'takenDown' : 'unpublished'}`)}
+        />
+      )}
       <VersionCard
         heading={t('tourAuthoring.conflict.local')}
         content={draft.content}
@@ -47,7 +56,7 @@ export function ConflictScreen({ draft, tour }: { draft: TourDraft; tour: Author
       <Button
         variant="text"
         label={t('tourAuthoring.conflict.keepBoth')}
-        onPress={() => router.replace(getEditorPath(draft.scope, workspace.forkDraft(draft)))}
+        onPress={() => router.replace(getEditorPath(draft.scope, forkDraft(draft)))}
       />
     </StackScreen>
   );

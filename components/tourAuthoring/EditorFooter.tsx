@@ -20,9 +20,10 @@ interface EditorFooterProps {
   editedTour: EditedTour;
   figures: TourFigures;
   onInvalidFields(): void;
+  onStatusConflict(): void;
 }
 
-export function EditorFooter({ editedTour, figures, onInvalidFields }: EditorFooterProps) {
+export function EditorFooter({ editedTour, figures, onInvalidFields, onStatusConflict }: EditorFooterProps) {
   const { t } = useTranslation();
   const { getErrorMessage } = useTourErrorMessage();
   const { id, content, draft, tour } = editedTour;
@@ -93,7 +94,7 @@ export function EditorFooter({ editedTour, figures, onInvalidFields }: EditorFoo
         </>
       )}
       {isPublishing && (
-        <PublishSheet editedTour={editedTour} onClose={() => setIsPublishing(false)} />
+        <PublishSheet editedTour={editedTour} onClose={() => setIsPublishing(false)} onStatusConflict={onStatusConflict} />
       )}
     </ActionBar>
   );

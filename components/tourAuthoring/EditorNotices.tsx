@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
+import { useDraftFork } from '@/hooks/tourAuthoring/useDraftFork';
 import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
 import {
@@ -23,6 +24,7 @@ export function EditorNotices({
   const { t } = useTranslation();
   const { tour, draft, scope } = editedTour;
   const workspace = useTourWorkspace();
+  const forkDraft = useDraftFork();
   const hasStorageError = useStore(workspace.store, (state) => state.hasStorageError);
   const hiddenStopCount = countHiddenStops(figures);
   const isUnreachable = isTourUnreachable(tour);
@@ -36,7 +38,7 @@ export function EditorNotices({
           message={t('tourAuthoring.notices.deleted')}
           action={{
             label: t('tourAuthoring.notices.saveAsNew'),
-            onPress: () => router.replace(getEditorPath(scope, workspace.forkDraft(draft))),
+            onPress: () => router.replace(getEditorPath(scope, forkDraft(draft))),
           }}
         />
       )}

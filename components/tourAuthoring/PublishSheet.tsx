@@ -10,9 +10,17 @@ import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourErrorMessage } from '@/hooks/tourAuthoring/useTourErrorMessage';
 import { useTourWorkspace } from '@/hooks/tourAuthoring/useTourWorkspace';
 import { hasErrorCode } from '@/services/api/ApiError';
+import { hasConflict } from '@/utils/tourAuthoring/tourDraft';
+
+interface PublishSheetProps {
+  editedTour: EditedTour;
+  onClose(): void;
+  /** Called after `onClose` when the server's newer revision has the same content. */
+  onStatusConflict(): void;
+}
 
 /** Publishes a draft, or changes who can find a published tour. */
-export function PublishSheet({ editedTour, onClose }: { editedTour: EditedTour; onClose(): void }) {
+export function PublishSheet({ editedTour, onClose, onStatusConflict }: PublishSheetProps) {
   const { t } = useTranslation();
   const { getErrorMessage } = useTourErrorMessage();
   const workspace = useTourWorkspace();
@@ -24,13 +32,19 @@ export function PublishSheet({ editedTour, onClose }: { editedTour: EditedTour; 
   const [isListed, setIsListed] = useState(wasPublished ? tour?.isListed : undefined);
   const [isChoiceMissing, setIsChoiceMissing] = useState(false);
 
+  function reportConflict(): void {
+    const draft = workspace.store.findDraft(id);
+    if (draft && hasConflict(draft, workspace.store.findTour(id))) {
+      toast.warning(t('tourAuthoring.publish.outdated'));
+    } else onStatusConflict();
+  }
+
   const publish = useMutation({
     mutationFn: () => workspace.publishTour(editedTour, shownTour, isListed),
     onError(error) {
-      if (hasErrorCode(error, 'revision_conflict'))
-        toast.warning(t('tourAuthoring.publish.outdated'));
       // The sign-in prompt and the tour's newer version lie under this modal.
       if (hasErrorCode(error, 'unauthenticated', 'revision_conflict')) onClose();
+      if (hasErrorCode(error, 'revision_conflict')) reportConflict();
     },
   });
 

@@ -14,6 +14,7 @@ import { EditedTourView } from './EditedTourView';
 import { EditorFooter } from './EditorFooter';
 import { EditorNotices } from './EditorNotices';
 import { SaveStatus } from './SaveStatus';
+import { StatusConflictScreen } from './StatusConflictScreen';
 import { StopsSection } from './StopsSection';
 import { TourFields } from './TourFields';
 import { TourManagement } from './TourManagement';
@@ -25,6 +26,8 @@ function TourEditor({ editedTour }: { editedTour: EditedTour }) {
   const edits = useTourEdits(editedTour);
   const { figures, isRouting } = useTourFigures(editedTour);
   const [showsAllErrors, setShowsAllErrors] = useState(false);
+  const [hasStatusConflict, setHasStatusConflict] = useState(false);
+  const showStatusConflict = () => setHasStatusConflict(true);
   useAutosave(editedTour.content);
 
   function revealFieldErrors(): void {
@@ -32,6 +35,11 @@ function TourEditor({ editedTour }: { editedTour: EditedTour }) {
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
+  if (hasStatusConflict && editedTour.tour) {
+    return (
+      <StatusConflictScreen tour={editedTour.tour} onConfirm={() => setHasStatusConflict(false)} />
+    );
+  }
   return (
     <FormScreen
       title={t(editedTour.tour ? 'tourAuthoring.editTitle' : 'tourAuthoring.newTitle')}
@@ -44,6 +52,7 @@ function TourEditor({ editedTour }: { editedTour: EditedTour }) {
           editedTour={editedTour}
           figures={figures}
           onInvalidFields={revealFieldErrors}
+          onStatusConflict={showStatusConflict}
         />
       }
     >
@@ -60,7 +69,7 @@ function TourEditor({ editedTour }: { editedTour: EditedTour }) {
         isRouting={isRouting}
         scrollRef={scrollRef}
       />
-      <TourManagement editedTour={editedTour} />
+      <TourManagement editedTour={editedTour} onStatusConflict={showStatusConflict} />
     </FormScreen>
   );
 }

@@ -58,8 +58,13 @@ function ActionSheet({ action, editedTour, onClose }: ActionSheetProps) {
   );
 }
 
+interface TourManagementProps {
+  editedTour: EditedTour;
+  onStatusConflict(): void;
+}
+
 /** Lists, unpublishes or deletes the tour, or discards its draft. */
-export function TourManagement({ editedTour }: { editedTour: EditedTour }) {
+export function TourManagement({ editedTour, onStatusConflict }: TourManagementProps) {
   const { t } = useTranslation();
   const { id, draft, tour } = editedTour;
   const [openSheet, setOpenSheet] = useState<ConfirmedAction | 'listing' | null>(null);
@@ -106,7 +111,7 @@ export function TourManagement({ editedTour }: { editedTour: EditedTour }) {
         {isPublished && renderActionRow('unpublish', 'eye-off-outline')}
         {renderActionRow('delete', 'trash-outline')}
       </ListSection>
-      {openSheet === 'listing' && <PublishSheet editedTour={editedTour} onClose={closeSheet} />}
+      {openSheet === 'listing' && <PublishSheet editedTour={editedTour} onClose={closeSheet} onStatusConflict={onStatusConflict} />}
       {openSheet && openSheet !== 'listing' && (
         <ActionSheet action={openSheet} editedTour={editedTour} onClose={closeSheet} />
       )}

@@ -6,7 +6,7 @@ import { createAuthoredTour } from '@/test/fakeTourServer';
 import { createMedia } from '@/test/fixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
 import { createPickedFile } from '@/test/placeEditingFixtures';
-import { pressButton } from '@/test/renderApp';
+import { pressButton, typeText } from '@/test/renderApp';
 import { renderSignedIn } from '@/test/renderSignedIn';
 import { listRequestBodies } from '@/test/requestBodies';
 import { createUser } from '@/test/signedIn';
@@ -19,7 +19,7 @@ jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 /** Starts an upload and closes its sheet. */
 async function startUploadAndCloseSheet() {
-  const { adapters, api } = await renderSignedIn(
+  const { adapters, api, services } = await renderSignedIn(
     `/admin/tours/${CURATED_TOUR.id}`,
     createUser('editor'),
     { mockApi: (mock) => mock.onGet('/admin/tours').reply(200, [CURATED_TOUR]) },
@@ -31,6 +31,9 @@ async function startUploadAndCloseSheet() {
   await pressButton('Done');
   return {
     adapters,
+    api,
+    services,
+    answerUpload,
     refuseUpload: (details?: object) =>
       answerUpload(415, createErrorBody('unsupported_media_type', details)),
   };
@@ -76,6 +79,20 @@ test('a tour is not published while a recording is uploading', async () => {
   await pressButton(/^Publish$/);
 
   expect(screen.getByText(/A recording is not uploaded yet/)).toBeOnTheScreen();
+});
+
+test('a running upload follows its stop into "Save as a new tour"', async () => {
+  const { answerUpload, api, services } = await startUploadAndCloseSheet();
+  api.onPut(`/admin/tours/${CURATED_TOUR.id}`).reply(404, createErrorBody('tour_not_found'));
+  api.onPut(/^\/admin\/tours\//).networkError();
+  await typeText('Title', 'Edited here');
+  await pressButton('Save draft');
+  await pressButton('Save as a new tour');
+
+  await answerUpload(201, createMedia({ id: 'recording', kind: 'audio' }));
+
+  const { store } = services.tourAuthoring.getWorkspace(createUser('editor').id);
+  expect(store.getState().drafts.map(({ content }) => content.stops[0]?.audio?.id)).toEqual(['recording']);
 });
 
 describe('after a restart during an upload', () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 
 import { flushPromises } from '@/test/createTestServices';
@@ -28,9 +28,9 @@ async function renderEditor(tourFields: Partial<AuthoredTour> = {}, path = EDITO
 }
 
 /** Presses a sheet's button whose label also appears on the screen below. */
-async function pressLastButton(name: string | RegExp): Promise<void> {
-  const button = screen.getAllByRole('button', { name }).at(-1);
-  if (button) fireEvent.press(button);
+async function pressSheetButton(name: string | RegExp): Promise<void> {
+  const sheet = screen.UNSAFE_getByProps({ visible: true, transparent: true });
+  fireEvent.press(within(sheet).getByRole('button', { name }));
   await act(flushPromises);
 }
 
@@ -67,10 +67,22 @@ describe('publishing', () => {
     server.updateTour(TOUR_ID, { status: 'draft' });
     fireEvent.press(screen.getByRole('radio', { name: /Listed for everyone/ }));
 
-    await pressLastButton('Save');
+    await pressSheetButton('Save');
 
-    expect(await screen.findByText(/Check it, and then try again/)).toBeOnTheScreen();
+    expect(await screen.findByText(/was unpublished in the meantime/)).toBeOnTheScreen();
     expect(getServerTour()?.status).toBe('draft');
+  });
+
+  test('succeeds after the author has confirmed the newer status', async () => {
+    const { getServerTour, server } = await renderEditor();
+    await screen.findByLabelText('Title');
+    server.updateTour(TOUR_ID, { status: 'draft' });
+    await publishWithCode();
+    await pressButton('Back to the tour');
+
+    await publishWithCode();
+
+    expect(getServerTour()?.status).toBe('published');
   });
 
   test('says what to do when the account has too many listed tours', async () => {
@@ -96,6 +108,16 @@ describe('publishing', () => {
 
     expect(await screen.findByRole('button', { name: 'Cancel', disabled: true })).toBeOnTheScreen();
   });
+});
+
+test('the conflict screen reports that the other version is unpublished', async () => {
+  const { server } = await renderEditor(PUBLISHED_FIELDS);
+  await typeText('Title', 'Year 10');
+  server.updateTour(TOUR_ID, { title: 'From the tablet', status: 'draft' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/was unpublished on another device/)).toBeOnTheScreen();
 });
 
 describe('Save without a change', () => {
@@ -156,7 +178,7 @@ test('Undo does not repeat a stop that discarding has brought back', async () =>
   await pressButton(/Kaisersaal/);
   await pressButton('Remove stop');
   await pressButton('Discard changes');
-  await pressLastButton('Discard changes');
+  await pressSheetButton('Discard changes');
 
   fireEvent.press(screen.getByText('Undo'));
 
@@ -183,7 +205,7 @@ describe('a search for a place that is already a stop', () => {
     await waitFor(() =>
       expect(screen.getAllByRole('button', { name: /Kaisersaal/ })).toHaveLength(2),
     );
-    await pressLastButton(/Kaisersaal/);
+    await pressSheetButton(/Kaisersaal/);
   }
 
   test('warns instead of adding it', async () => {

@@ -5,7 +5,7 @@ import { toast } from 'sonner-native';
 
 import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
 import { useIsMounted } from '@/hooks/useIsMounted';
-import { hasErrorCode } from '@/services/api/ApiError';
+import { hasErrorCode, isAccountDeletedError } from '@/services/api/ApiError';
 import type { PlaceDraftHandle } from '@/services/placeEditing/createPlaceDraftService';
 import type { UploadProgress } from '@/services/placeEditing/sendDraft';
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
@@ -41,7 +41,8 @@ export function usePlaceSubmission(
     onError(error) {
       // The list of proposals must show the approval, and then offers the draft as text.
       if (hasErrorCode(error, 'already_reviewed')) invalidateContent();
-      if (!isMounted()) toast.error(t('placeEditing.sendFailed'));
+      // A deleted account's draft is erased, which AccountDeletedSheet reports.
+      if (!isMounted() && !isAccountDeletedError(error)) toast.error(t('placeEditing.sendFailed'));
     },
   });
   return { submission, upload };

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { hasErrorCode } from '@/services/api/ApiError';
+import { hasErrorCode, isAccountDeletedError } from '@/services/api/ApiError';
 import type { AuthoredTour } from '@/types/tourAuthoring';
 import { isSameContent, toTourContent } from '@/utils/tourAuthoring/tourContent';
 import { getSaveState } from '@/utils/tourAuthoring/tourDraft';
@@ -35,6 +35,8 @@ export function useTourSave() {
       else toast.success(t('tourAuthoring.saved'));
     },
     onError(error, { id }) {
+      // The draft is being erased, which AccountDeletedSheet reports.
+      if (isAccountDeletedError(error)) return;
       // The footer shows a save error, and a conflict replaces the editor.
       const saveState = getSaveState(findDraft(id), findTour(id));
       if (saveState === 'queued') toast.info(t('tourAuthoring.savedOnDevice'));

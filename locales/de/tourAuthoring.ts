@@ -166,6 +166,17 @@ export const tourAuthoring: typeof english = {
     keepServer: 'Andere Fassung behalten',
     keepBoth: 'Beide als eigene Touren behalten',
   },
+  statusConflict: {
+    header: 'Nicht geändert',
+    titles: {
+      draft: 'Diese Tour wurde inzwischen zurückgezogen',
+      listed: 'Diese Tour ist inzwischen für alle gelistet',
+      unlisted: 'Diese Tour ist inzwischen nur mit Code zu öffnen',
+    },
+    message:
+      'Ihre Auswahl wurde nicht übernommen. Wenn sie weiter gelten soll, treffen Sie sie in der Tour noch einmal.',
+    confirm: 'Zurück zur Tour',
+  },
   list: {
     title: { own: 'Meine Touren', curated: 'Museumstouren' },
     create: 'Tour erstellen',

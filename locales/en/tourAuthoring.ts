@@ -154,6 +154,16 @@ export const tourAuthoring = {
     keepServer: 'Keep the other version',
     keepBoth: 'Keep both as separate tours',
   },
+  statusConflict: {
+    header: 'Not changed',
+    titles: {
+      draft: 'This tour was unpublished in the meantime',
+      listed: 'This tour was listed for everyone in the meantime',
+      unlisted: 'This tour was set to open only with its code in the meantime',
+    },
+    message: 'Your choice was not applied. If you still want it, choose it again in the tour.',
+    confirm: 'Back to the tour',
+  },
   list: {
     title: { own: 'My tours', curated: 'Museum tours' },
     create: 'Create a tour',

@@ -43,7 +43,8 @@ export function createRecordingUploader(
   }
 
   async function send(stopId: string, upload: RecordingUpload): Promise<void> {
-    const isCurrent = () => store.getState().uploads[stopId] === upload;
+    const findUpload = () => store.getState().uploads[stopId];
+    const isCurrent = () => findUpload()?.storedPath === upload.storedPath;
     setStatus(stopId, { progress: 0 });
     try {
       session.assertActiveUser(upload.userId);
@@ -58,7 +59,7 @@ export function createRecordingUploader(
           415,
         );
       }
-      if (isCurrent()) await attach({ ...upload, stopId }, media);
+      if (isCurrent()) await attach({ ...upload, ...findUpload(), stopId }, media);
       if (isCurrent()) await discard(stopId);
     } catch (error) {
       if (!isCurrent()) return;
@@ -91,6 +92,15 @@ export function createRecordingUploader(
     await send(stopId, upload);
   }
 
+  /** Also applies to the uploads that are running. */
+  function reassign(oldTourId: string, newTourId: string): void {
+    const entries = Object.entries(store.getState().uploads).map(([stopId, upload]) => [
+      stopId,
+      upload.tourId === oldTourId ? { ...upload, tourId: newTourId } : upload,
+    ]);
+    store.setState({ uploads: Object.fromEntries(entries) });
+  }
+
   async function listUploads(userId: string) {
     await store.ensureLoaded();
     return Object.entries(store.getState().uploads).filter(
@@ -112,5 +122,5 @@ export function createRecordingUploader(
     await store.eraseFromQuarantine(userId);
   }
 
-  return { store, statusStore, start, resume, discard, erase };
+  return { store, statusStore, start, resume, reassign, discard, erase };
 }
