@@ -36,7 +36,7 @@ export function ProfileSection() {
           action={signInAction}
         />
       )}
-      {user.isPublishingBarred && <Notice tone="warning" message={t('auth.profile.barred')} />}
+      {user.isPublishingBarred && <Notice tone="warning" message={t('auth.profile.banned')} />}
     </>
   );
 }

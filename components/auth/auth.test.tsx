@@ -142,7 +142,7 @@ describe('the role gate', () => {
     expect(screen.getByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
   });
 
-  it('lets the user put off the new sign-in, and keeps offering it', async () => {
+  it('allows postponing the new sign-in, and keeps offering it', async () => {
     const { services } = await renderSignedIn('/admin/people', EDITOR, { mockApi: mockSignIn });
     await act(() => services.session.handleUnauthorized(TEST_TOKEN));
     await pressButton('Not now');
@@ -161,7 +161,7 @@ describe('account deletion', () => {
     expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
   });
 
-  it('tells the last editor to appoint another', async () => {
+  it('prompts the last editor to appoint another', async () => {
     const { api } = await renderSignedIn('/delete-account', EDITOR);
     api.onDelete('/me').reply(409, { code: 'last_editor' });
     await pressButton('Delete for good');

@@ -76,7 +76,7 @@ describe('with every request failing', () => {
     expect(await screen.findByTestId('map')).toBeOnTheScreen();
   });
 
-  it('says that Navigate needs a connection', async () => {
+  it('reports that Navigate needs a connection', async () => {
     const { getPathname } = await renderOfflineTour();
     await pressButton(/^Navigate/);
 
@@ -112,7 +112,7 @@ describe('connectivity', () => {
 });
 
 describe('revalidation', () => {
-  it('says "Tour not found" and removes the download of a deleted tour', async () => {
+  it('shows "Tour not found" and removes the download of a deleted tour', async () => {
     const { adapters } = await renderWithDownload(TOUR_PATH, (api) =>
       api.onGet(TOUR_PATH).reply(404, createErrorBody('tour_not_found')),
     );

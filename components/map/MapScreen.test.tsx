@@ -142,7 +142,7 @@ describe('position', () => {
     expect(adapters.map.moveCamera).not.toHaveBeenCalled();
   });
 
-  it('shows a visitor outside the city the centre and says why', async () => {
+  it('shows a visitor outside the city the centre with the reason', async () => {
     const { adapters, getLastCenter } = await renderMap();
     await screen.findByTestId('map');
     await act(() => adapters.location.emitFix(MAINZ));
@@ -170,7 +170,7 @@ describe('search', () => {
     );
   });
 
-  it('says when nothing matches', async () => {
+  it('shows an empty state when nothing matches', async () => {
     await renderMap();
     await searchFor('xyz');
     expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
@@ -199,7 +199,7 @@ describe('without a map or places', () => {
     expect(await screen.findByTestId('map')).toBeOnTheScreen();
   });
 
-  it('says that the MapKit key is missing', async () => {
+  it('reports that the MapKit key is missing', async () => {
     const adapters = createFakeAdapters();
     adapters.map.initialize.mockResolvedValue('missing-key');
     await renderMap({ adapters });

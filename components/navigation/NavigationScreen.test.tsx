@@ -81,7 +81,7 @@ it.each([
   [400, 'outside_covered_area', 'You are too far from the city'],
   [422, 'no_street_nearby', 'No street nearby'],
   [422, 'no_route', 'No walking route found'],
-] as const)('explains the refusal %i %s', async (status, code, expectedTitle) => {
+] as const)('explains the error %i %s', async (status, code, expectedTitle) => {
   await renderNavigation({
     mockApi: (api) => api.onPost('/route').reply(status, createErrorBody(code)),
   });

@@ -110,7 +110,7 @@ it('opens the settings when permission is denied', async () => {
   expect(adapters.location.openSettings).toHaveBeenCalled();
 });
 
-it('says when location services are off', async () => {
+it('reports that location services are off', async () => {
   await renderNearby({ hasServicesEnabled: false });
   expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
 });

@@ -48,7 +48,7 @@ test.each([
   expect(screen.getByText('Please check: Date of death')).toBeOnTheScreen();
 });
 
-test('changing a person to a site says what will be lost', async () => {
+test('changing a person to a site warns of the fields that it clears', async () => {
   await renderEditorForm();
   await chooseOption('A site');
   expect(screen.getByText(/saved without the birth name/)).toBeOnTheScreen();

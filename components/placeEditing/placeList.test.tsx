@@ -16,7 +16,7 @@ test("the editor's list marks a place whose topic is a draft", async () => {
   expect(await screen.findByText('Topic not published')).toBeOnTheScreen();
 });
 
-test("the editor's list searches on the server, and says when nothing matches", async () => {
+test("the editor's list searches on the server, and shows an empty state", async () => {
   await renderAsRole('editor', '/admin/places', (api) =>
     api.onGet('/admin/places').reply(({ params }) => {
       const items = params.q === 'none' ? [] : [{ ...KAISERSAAL, status: 'archived' }];

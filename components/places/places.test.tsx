@@ -159,7 +159,7 @@ describe('states', () => {
     expect(await screen.findByText('Place not found')).toBeOnTheScreen();
   });
 
-  test('a link with a malformed ID says "Place not found"', async () => {
+  test('a link with a malformed ID shows "Place not found"', async () => {
     await renderApp('/places/x', {
       mockApi: (api) => api.onGet('/places/x').reply(400, createErrorBody('validation_failed')),
     });

@@ -115,7 +115,7 @@ describe('the review queue', () => {
     expect(await screen.findByText(/corrections are not saved yet/)).toBeOnTheScreen();
   });
 
-  test('says when it is empty', async () => {
+  test('shows an empty state', async () => {
     await renderAsRole('editor', '/admin/review', (api) => mockQueue(api, []));
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();

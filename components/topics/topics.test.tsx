@@ -27,7 +27,7 @@ describe('Topics', () => {
     expect(await screen.findByText('since 1945')).toBeOnTheScreen();
   });
 
-  test('an empty list says so', async () => {
+  test('an empty list shows the empty state', async () => {
     await renderApp('/topics', { mockApi: (api) => api.onGet('/topics').reply(200, []) });
     expect(await screen.findByText('No topics yet')).toBeOnTheScreen();
   });
@@ -96,7 +96,7 @@ describe('Topic', () => {
     expect(screen.getByText(KAISERSAAL.title)).toBeOnTheScreen();
   });
 
-  test('an unknown topic says so', async () => {
+  test('an unknown topic shows "Topic not found"', async () => {
     await renderApp('/topics/unknown');
     expect(await screen.findByText('Topic not found')).toBeOnTheScreen();
   });

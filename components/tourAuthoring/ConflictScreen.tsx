@@ -36,7 +36,9 @@ export function ConflictScreen({ draft, tour }: { draft: TourDraft; tour: Author
       {draft.base.isPublished && tour.status === 'draft' && (
         <Notice
           tone="warning"
-          message={t(`tourAuthoring.saveWarnings.${tour.takedownReason ? 'takenDown' : 'unpublished'}`)}
+          message={t(
+            `tourAuthoring.saveWarnings.${tour.takedownReason ? 'takenDown' : 'unpublished'}`,
+          )}
         />
       )}
       <VersionCard

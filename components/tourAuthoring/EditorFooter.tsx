@@ -23,7 +23,12 @@ interface EditorFooterProps {
   onStatusConflict(): void;
 }
 
-export function EditorFooter({ editedTour, figures, onInvalidFields, onStatusConflict }: EditorFooterProps) {
+export function EditorFooter({
+  editedTour,
+  figures,
+  onInvalidFields,
+  onStatusConflict,
+}: EditorFooterProps) {
   const { t } = useTranslation();
   const { getErrorMessage } = useTourErrorMessage();
   const { id, content, draft, tour } = editedTour;
@@ -94,7 +99,11 @@ export function EditorFooter({ editedTour, figures, onInvalidFields, onStatusCon
         </>
       )}
       {isPublishing && (
-        <PublishSheet editedTour={editedTour} onClose={() => setIsPublishing(false)} onStatusConflict={onStatusConflict} />
+        <PublishSheet
+          editedTour={editedTour}
+          onClose={() => setIsPublishing(false)}
+          onStatusConflict={onStatusConflict}
+        />
       )}
     </ActionBar>
   );

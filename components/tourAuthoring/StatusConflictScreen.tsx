@@ -8,10 +8,20 @@ import { getTourScope } from '@/utils/tourAuthoring/tourDraft';
 
 import { LIST_PATHS } from './tourPaths';
 
-const ICONS = { draft: 'eye-off-outline', listed: 'earth-outline', unlisted: 'key-outline' } as const;
+const ICONS = {
+  draft: 'eye-off-outline',
+  listed: 'earth-outline',
+  unlisted: 'key-outline',
+} as const;
 
 /** Replaces the editor when publishing met a newer revision that differs only in its status. */
-export function StatusConflictScreen({ tour, onConfirm }: { tour: AuthoredTour; onConfirm(): void }) {
+export function StatusConflictScreen({
+  tour,
+  onConfirm,
+}: {
+  tour: AuthoredTour;
+  onConfirm(): void;
+}) {
   const { t } = useTranslation();
   const publishedStatus = tour.isListed ? 'listed' : 'unlisted';
   const status = tour.status === 'published' ? publishedStatus : 'draft';

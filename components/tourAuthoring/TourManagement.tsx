@@ -111,7 +111,13 @@ export function TourManagement({ editedTour, onStatusConflict }: TourManagementP
         {isPublished && renderActionRow('unpublish', 'eye-off-outline')}
         {renderActionRow('delete', 'trash-outline')}
       </ListSection>
-      {openSheet === 'listing' && <PublishSheet editedTour={editedTour} onClose={closeSheet} onStatusConflict={onStatusConflict} />}
+      {openSheet === 'listing' && (
+        <PublishSheet
+          editedTour={editedTour}
+          onClose={closeSheet}
+          onStatusConflict={onStatusConflict}
+        />
+      )}
       {openSheet && openSheet !== 'listing' && (
         <ActionSheet action={openSheet} editedTour={editedTour} onClose={closeSheet} />
       )}

@@ -45,7 +45,7 @@ test('a stop shows its running upload after its sheet has closed', async () => {
   expect(await screen.findByRole('button', { name: /Uploading audio/ })).toBeOnTheScreen();
 });
 
-test('an upload that fails after its sheet has closed marks the stop, which says why', async () => {
+test('an upload that fails after its sheet has closed marks the stop, which shows the cause', async () => {
   const { refuseUpload } = await startUploadAndCloseSheet();
   await refuseUpload();
 
@@ -92,7 +92,9 @@ test('a running upload follows its stop into "Save as a new tour"', async () => 
   await answerUpload(201, createMedia({ id: 'recording', kind: 'audio' }));
 
   const { store } = services.tourAuthoring.getWorkspace(createUser('editor').id);
-  expect(store.getState().drafts.map(({ content }) => content.stops[0]?.audio?.id)).toEqual(['recording']);
+  expect(store.getState().drafts.map(({ content }) => content.stops[0]?.audio?.id)).toEqual([
+    'recording',
+  ]);
 });
 
 describe('after a restart during an upload', () => {

@@ -66,7 +66,7 @@ describe('Tour editor', () => {
     expect(server.tours.get(TOUR_ID)?.title).toBe('Year 10');
   });
 
-  test('signing out says that unsaved edits stay on the phone', async () => {
+  test('signing out reports that unsaved edits stay on the phone', async () => {
     await renderWithTour(EDITOR_PATH, PUBLISHED_FIELDS);
     await typeTitle('Year 10');
     act(() => router.replace('/account'));

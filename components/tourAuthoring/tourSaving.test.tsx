@@ -85,7 +85,7 @@ describe('publishing', () => {
     expect(getServerTour()?.status).toBe('published');
   });
 
-  test('says what to do when the account has too many listed tours', async () => {
+  test('explains the limit of listed tours', async () => {
     const { api } = await renderEditor();
     await pressButton(/^Publish$/);
     fireEvent.press(screen.getByRole('radio', { name: /Listed for everyone/ }));
@@ -225,7 +225,7 @@ describe('a search for a place that is already a stop', () => {
 });
 
 test.each([EDITOR_PATH, `${EDITOR_PATH}/code`, '/my-tours'])(
-  '%s says that a tour with only hidden stops cannot be opened',
+  '%s warns that a tour with only hidden stops cannot be opened',
   async (path) => {
     const stops = [createAuthoredStop({ id: 'hidden-stop', placeId: 'archived-place' })];
 

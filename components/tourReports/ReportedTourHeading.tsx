@@ -15,7 +15,7 @@ export function ReportedTourHeading({ tour }: { tour: Schemas['ReportedTour'] })
         <AppText variant="secondary">{t('tourReports.owner', { name: tour.ownerName })}</AppText>
       ) : null}
       {tour.isOwnerBarred && (
-        <IconLabel icon="ban-outline" color="danger" label={t('tourReports.ownerBarred')} />
+        <IconLabel icon="ban-outline" color="danger" label={t('tourReports.ownerBanned')} />
       )}
     </>
   );

@@ -61,8 +61,8 @@ export function TakedownSheet({ tour, isVisible, onClose }: TakedownSheetProps) 
       />
       <ListSection>
         <SwitchRow
-          title={t('tourReports.bar')}
-          subtitle={t('tourReports.barHint')}
+          title={t('tourReports.ban')}
+          subtitle={t('tourReports.banHint')}
           value={barsOwner}
           onChange={setBarsOwner}
         />

@@ -209,7 +209,7 @@ describe('the mini player', () => {
     expect(screen.getByLabelText('Open the running tour: Kaisersaal')).toBeOnTheScreen();
   });
 
-  test('says which stop waits after a pause from outside the app', async () => {
+  test('names the stop that waits after a pause from outside the app', async () => {
     const { audio, location } = await startTourOnAnotherTab();
     await act(() => location.emitFix(KAISERSAAL));
     await act(audio.pauseExternally);
@@ -217,7 +217,7 @@ describe('the mini player', () => {
     expect(screen.getByText('Stop 2 is waiting')).toBeOnTheScreen();
   });
 
-  test('says when GPS has stopped', async () => {
+  test('reports that GPS has stopped', async () => {
     const { location } = await startTourOnAnotherTab();
     for (const timestampMs of [Date.now(), Date.now() + IDLE_TIMEOUT_MS]) {
       await act(() => location.emitFix({ ...KAISERSAAL, timestampMs }));

@@ -37,7 +37,7 @@ describe('Tours', () => {
     expect(await screen.findByText('Auf Englisch')).toBeOnTheScreen();
   });
 
-  test('an empty list says so', async () => {
+  test('an empty list shows the empty state', async () => {
     await renderApp('/tours', {
       mockApi: (api) => api.onGet('/tours').reply(200, { items: [], nextCursor: null }),
     });
@@ -51,7 +51,7 @@ describe('Tour detail', () => {
     expect(await screen.findByLabelText('Stop 2: Paulskirche')).toBeOnTheScreen();
   });
 
-  test('a deleted tour says "Tour not found"', async () => {
+  test('a deleted tour shows "Tour not found"', async () => {
     await renderApp('/tours/deleted', {
       mockApi: (api) => api.onGet('/tours/deleted').reply(404, createErrorBody('tour_not_found')),
     });

@@ -65,7 +65,7 @@ export function UserSheet({ user, onClose }: { user: User; onClose: () => void }
       {user.isPublishingBarred && (
         <Notice
           tone="warning"
-          message={t('users.barred')}
+          message={t('users.banned')}
           action={{
             label: t('users.removeBan'),
             isLoading: banRemoval.isPending,

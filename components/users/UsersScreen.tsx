@@ -26,7 +26,7 @@ const GROUPS = [
     icon: 'create-outline',
     includes: (user: User) => user.roles.includes('contributor'),
   },
-  { name: 'barred', icon: 'ban-outline', includes: (user: User) => user.isPublishingBarred },
+  { name: 'banned', icon: 'ban-outline', includes: (user: User) => user.isPublishingBarred },
 ] as const;
 
 function UserGroups({ users, onSelect }: { users: User[]; onSelect: (id: string) => void }) {

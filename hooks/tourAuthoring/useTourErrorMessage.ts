@@ -8,7 +8,7 @@ const MESSAGE_KEYS = {
   place_not_published: 'tourAuthoring.errors.hiddenStops',
   tour_limit_reached: 'tourAuthoring.errors.tourLimit',
   listed_tour_limit_reached: 'tourAuthoring.errors.listedTourLimit',
-  publishing_barred: 'tourAuthoring.errors.barred',
+  publishing_barred: 'tourAuthoring.errors.banned',
   tour_taken_down: 'tourAuthoring.errors.takenDown',
   media_not_found: 'tourAuthoring.errors.audioMissing',
   payload_too_large: 'tourAuthoring.errors.tooMuchText',

@@ -66,7 +66,7 @@ export const auth: typeof english = {
     name: 'Anzeigename',
     nameHint: 'Nur Sie und die Redaktion des Museums sehen ihn.',
     nameTooLong: 'Verwenden Sie höchstens {{limit}} Zeichen.',
-    barred: 'Das Museum hat dieses Konto für das Veröffentlichen von Touren gesperrt.',
+    banned: 'Das Museum hat dieses Konto für das Veröffentlichen von Touren gesperrt.',
   },
   sections: { yours: 'Ihre Inhalte', museum: 'Museum', account: 'Ihr Konto' },
   export: 'Meine Daten exportieren',

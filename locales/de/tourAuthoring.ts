@@ -118,7 +118,7 @@ export const tourAuthoring: typeof english = {
       'Ein Konto kann {{limit}} Touren enthalten. Löschen Sie eine, um diese zu speichern.',
     listedTourLimit:
       'Ein Konto kann {{limit}} Touren für alle anzeigen. Teilen Sie diese per Code oder nehmen Sie eine andere aus der Liste.',
-    barred: 'Das Museum hat Ihr Konto für das Veröffentlichen von Touren gesperrt.',
+    banned: 'Das Museum hat Ihr Konto für das Veröffentlichen von Touren gesperrt.',
     takenDown: 'Das Museum hat diese Tour gesperrt. Sie kann nicht veröffentlicht werden.',
     audioMissing: 'Eine Aufnahme ist nicht mehr auf dem Server. Fügen Sie sie erneut hinzu.',
     tooMuchText: 'Diese Tour enthält zu viel Text. Kürzen Sie die längsten Texte.',

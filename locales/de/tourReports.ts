@@ -22,7 +22,7 @@ export const tourReports: typeof english = {
   reportCount_one: 'Eine Meldung',
   reportCount_other: '{{count}} Meldungen',
   owner: 'Von {{name}}',
-  ownerBarred: 'Das Konto darf nicht veröffentlichen',
+  ownerBanned: 'Das Konto darf nicht veröffentlichen',
   dismiss: 'Verwerfen',
   dismissed: 'Meldungen verworfen',
   takeDown: 'Sperren',
@@ -33,8 +33,8 @@ export const tourReports: typeof english = {
   reason: 'Begründung',
   reasonHint: 'Die Person, der die Tour gehört, sieht diesen Text.',
   reasonRequired: 'Geben Sie eine Begründung ein.',
-  bar: 'Konto für das Veröffentlichen sperren',
-  barHint:
+  ban: 'Konto für das Veröffentlichen sperren',
+  banHint:
     'Seine anderen Touren werden nicht mehr gelistet. Die Sperre heben Sie unter „Personen“ auf.',
   takenDown: 'Tour gesperrt',
   revertTakedown: 'Veröffentlichen wieder erlauben',

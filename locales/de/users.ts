@@ -13,7 +13,7 @@ export const users: typeof english = {
   groups: {
     editors: 'Redaktion',
     contributors: 'Partner',
-    barred: 'Für das Veröffentlichen gesperrt',
+    banned: 'Für das Veröffentlichen gesperrt',
   },
   roleDescriptions: {
     contributor: 'Schlägt Orte mit Text und Bildern vor.',
@@ -21,7 +21,7 @@ export const users: typeof english = {
   },
   lastEditor:
     'Das Museum braucht mindestens eine Person in der Redaktion. Vergeben Sie die Rolle zuerst an jemand anderen.',
-  barred: 'Dieses Konto kann keine Touren veröffentlichen.',
+  banned: 'Dieses Konto kann keine Touren veröffentlichen.',
   removeBan: 'Veröffentlichen wieder erlauben',
   resign: {
     title: 'Redaktionsrolle abgeben?',

@@ -60,7 +60,7 @@ export const auth = {
     name: 'Display name',
     nameHint: 'Only you and the museum’s editors see it.',
     nameTooLong: 'Use at most {{limit}} characters.',
-    barred: 'The museum has barred this account from publishing tours.',
+    banned: 'The museum has barred this account from publishing tours.',
   },
   sections: { yours: 'Yours', museum: 'Museum', account: 'Your account' },
   export: 'Export my data',

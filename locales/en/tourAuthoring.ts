@@ -108,7 +108,7 @@ export const tourAuthoring = {
     tourLimit: 'An account can hold {{limit}} tours. Delete one to save this one.',
     listedTourLimit:
       'An account can list {{limit}} tours for everyone. Share this one by code, or take another off the list.',
-    barred: 'The museum has barred your account from publishing tours.',
+    banned: 'The museum has barred your account from publishing tours.',
     takenDown: 'The museum has taken this tour down, so it cannot be published.',
     audioMissing: 'A recording is no longer on the server. Add it again.',
     tooMuchText: 'This tour has too much text to save. Shorten the longest texts.',

@@ -8,13 +8,13 @@ export const users = {
   role: 'Role',
   grant: 'Grant role',
   you: 'You',
-  groups: { editors: 'Editors', contributors: 'Contributors', barred: 'Barred from publishing' },
+  groups: { editors: 'Editors', contributors: 'Contributors', banned: 'Barred from publishing' },
   roleDescriptions: {
     contributor: 'Proposes places with text and pictures.',
     editor: 'Reviews proposals, edits all content and manages people.',
   },
   lastEditor: 'The museum needs at least one editor. Make someone else an editor first.',
-  barred: 'This account cannot publish tours.',
+  banned: 'This account cannot publish tours.',
   removeBan: 'Allow publishing again',
   resign: {
     title: 'Give up your editor role?',

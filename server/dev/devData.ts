@@ -62,7 +62,7 @@ async function holdsOnlyOwnMedia(client: pg.Client, storageDirectory: string): P
   return rowCount === 0;
 }
 
-const createRefusal = (subject: string, settingName: string) =>
+const createForeignDataError = (subject: string, settingName: string) =>
   new OperatorError(
     `The dev server did not create ${subject}, and would overwrite its content. ` +
       `Set ${settingName} to one that does not exist yet, or unset it, also in server/.env.`,
@@ -73,12 +73,12 @@ async function assertCreatedByDevServer({ databaseUrl, storageDirectory }: DataL
   try {
     const isUnmarked = client !== null && !(await hasDatabaseMarker(client));
     if (isUnmarked && !(await isUnmarkedDevDatabase(client))) {
-      throw createRefusal(`the database ${getDatabaseName(databaseUrl)}`, 'DATABASE_URL');
+      throw createForeignDataError(`the database ${getDatabaseName(databaseUrl)}`, 'DATABASE_URL');
     }
     if (!(await isExistingPath(storageDirectory))) return;
     if (await isExistingPath(path.join(storageDirectory, MARKER_FILE_NAME))) return;
     if (isUnmarked && (await holdsOnlyOwnMedia(client, storageDirectory))) return;
-    throw createRefusal(`the directory ${storageDirectory}`, 'STORAGE_DIRECTORY');
+    throw createForeignDataError(`the directory ${storageDirectory}`, 'STORAGE_DIRECTORY');
   } finally {
     await client?.end();
   }

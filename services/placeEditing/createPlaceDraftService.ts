@@ -43,8 +43,8 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
     await store.eraseFromQuarantine(userId);
   });
 
-  function openDraft(address: DraftIdentifier) {
-    const key = toDraftKey(address);
+  function openDraft(identifier: DraftIdentifier) {
+    const key = toDraftKey(identifier);
     const directoryPath = `${DIRECTORY}/${key}`;
     const read = (): PlaceDraft | undefined => store.getState().drafts[key];
     const write = (draft: PlaceDraft) =>
@@ -79,8 +79,8 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
       const draft = buildDraft(base, values);
       write(draft);
       const result = await sendDraft(core, {
-        userId: address.userId,
-        endpoint: PLACE_ENDPOINTS[address.mode],
+        userId: identifier.userId,
+        endpoint: PLACE_ENDPOINTS[identifier.mode],
         draft,
         onProgress,
         onDraftChange(changes) {

@@ -11,9 +11,9 @@ const MAX_CONNECTION_COUNT = 3;
 const TOO_MANY_CONNECTIONS_CODE = 421;
 const RETRY_DELAY_MS = 500;
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
-const MAILBOX_REFUSAL_CODES = [501, 550, 551, 553, 556];
-// The enhanced status class 5.7 is a policy refusal, such as "Relay access denied".
-const POLICY_REFUSAL_PATTERN = /^\d{3}[ -]5\.7\.|relay|authenticat|sender/i;
+const MAILBOX_ERROR_CODES = [501, 550, 551, 553, 556];
+// The enhanced status class 5.7 is a policy error, such as "Relay access denied".
+const POLICY_ERROR_PATTERN = /^\d{3}[ -]5\.7\.|relay|authenticat|sender/i;
 
 interface SmtpOptions {
   smtpUrl: string;
@@ -34,12 +34,12 @@ function createTlsOptions(smtpUrl: string) {
   return isExempt ? {} : { requireTLS: true };
 }
 
-function isRecipientRefusal(error: unknown): boolean {
+function isRecipientError(error: unknown): boolean {
   const { command, responseCode, response = '' } = Object(error);
   return (
     command === 'RCPT TO' &&
-    MAILBOX_REFUSAL_CODES.includes(responseCode) &&
-    !POLICY_REFUSAL_PATTERN.test(response)
+    MAILBOX_ERROR_CODES.includes(responseCode) &&
+    !POLICY_ERROR_PATTERN.test(response)
   );
 }
 
@@ -63,7 +63,7 @@ export function createSmtpMailer({
     try {
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text, signal });
     } catch (error) {
-      if (isRecipientRefusal(error)) throw new RecipientRefusedError('RCPT TO was refused');
+      if (isRecipientError(error)) throw new RecipientRefusedError('RCPT TO was refused');
       // The SMTP server may allow fewer connections, or share its limit between instances.
       if (Object(error).responseCode !== TOO_MANY_CONNECTIONS_CODE) throw error;
       await setTimeout(RETRY_DELAY_MS, undefined, { signal });

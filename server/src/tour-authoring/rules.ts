@@ -10,7 +10,7 @@ export const MAX_LISTED_TOUR_COUNT = 10;
 
 export function assertNotBanned(isPublishingBarred: boolean): void {
   if (!isPublishingBarred) return;
-  throw new ApiError('publishing_barred', 'An editor has barred this account from publishing');
+  throw new ApiError('publishing_barred', 'An editor has banned this account from publishing');
 }
 
 export function assertNoHiddenStops(hiddenStops: { placeId: string }[]): void {

@@ -40,7 +40,7 @@ export const tourReportOperations = [
   }),
   defineOperation({
     operationId: 'takeDownTour',
-    summary: "Take an educator's tour down, and optionally bar its owner from publishing",
+    summary: "Take an educator's tour down, and optionally ban its owner from publishing",
     method: 'put',
     path: '/admin/tours/{id}/takedown',
     access: 'editor',

@@ -17,7 +17,7 @@ export const reportInputSchema = z
 export const takedownInputSchema = z
   .object({
     reason: z.string().trim().min(1).max(LIMITS.reasonMaxLength).describe('The owner sees it.'),
-    barsOwner: z.boolean().default(false).describe('Also bars the owner from publishing.'),
+    barsOwner: z.boolean().default(false).describe('Also bans the owner from publishing.'),
   })
   .meta({ id: 'TourTakedownInput' });
 

@@ -66,7 +66,7 @@ export function removeRole(database: Queryable, userId: string, role: Role): Pro
   );
 }
 
-/** Returns false when the account was not barred. */
+/** Returns false when the account was not banned. */
 export async function clearPublishingBan(database: Queryable, userId: string): Promise<boolean> {
   const rowCount = await executeStatement(
     database,

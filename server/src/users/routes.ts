@@ -8,7 +8,7 @@ import { assignRole, removePublishingBan, revokeRole } from './service.js';
 
 const listUsers = defineOperation({
   operationId: 'listUsers',
-  summary: 'List contributors, editors and the accounts that are barred from publishing',
+  summary: 'List contributors, editors and the accounts that are banned from publishing',
   method: 'get',
   path: '/admin/people',
   access: 'editor',

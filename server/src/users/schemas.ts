@@ -38,7 +38,7 @@ export const userListQuerySchema = z.object({
   includeFormer: z
     .enum(['true', 'false'])
     .optional()
-    .describe('Adds the accounts that once had a role or a publishing bar.'),
+    .describe('Adds the accounts that once had a role or a publishing ban.'),
 });
 
 export type RoleAssignment = z.infer<typeof roleAssignmentSchema>;

@@ -47,7 +47,7 @@ test('ends every session and the pending sign-in code', async () => {
   await verifyCode(server, user.email, pendingCode).expect(400);
 });
 
-test("tells another device's session that the account was deleted", async () => {
+test("answers another device's session with isAccountDeleted", async () => {
   const { api, user } = await server.signIn();
   const secondDevice = await server.signIn('educator', user.email);
   await api.delete('/me').expect(202);
@@ -57,7 +57,7 @@ test("tells another device's session that the account was deleted", async () => 
   expect(body).toMatchObject({ code: 'unauthenticated', details: { isAccountDeleted: true } });
 });
 
-test("forgets a deleted account's token when it would have expired", async () => {
+test("deletes a deleted account's token hash when it would have expired", async () => {
   const { api } = await server.signIn();
   await api.delete('/me').expect(202);
   await executeStatement(

@@ -67,16 +67,16 @@ test('a new code does not reset the hourly count of failures', async () => {
   await server.api.post('/auth/request').send({ email }).expect(429);
 });
 
-test('requests per address are limited, and the refusal says for how long', async () => {
+test('requests per address are limited, and the 429 has Retry-After', async () => {
   const email = createEmail();
 
   const responses = await runInParallel(EMAIL_REQUEST_LIMITS.perClient.maxCount + 3, () =>
     server.api.post('/auth/request').send({ email }),
   );
 
-  const refusals = responses.filter(({ status }) => status === 429);
-  expect(refusals).toHaveLength(3);
-  expect(Number(refusals[0]?.headers['retry-after'])).toBeGreaterThan(0);
+  const limitedResponses = responses.filter(({ status }) => status === 429);
+  expect(limitedResponses).toHaveLength(3);
+  expect(Number(limitedResponses[0]?.headers['retry-after'])).toBeGreaterThan(0);
   expect(server.mailer.listMessages(email)).toHaveLength(EMAIL_REQUEST_LIMITS.perClient.maxCount);
 });
 

@@ -112,7 +112,7 @@ test('answers 400 for a recipient that does not exist', async () => {
   expect(body.details.fields).toMatchObject([{ field: 'email' }]);
 });
 
-test('does not blame the address when the server refuses to relay', async () => {
+test('does not report an invalid address when the server refuses to relay', async () => {
   const { postRequest } = await startWithSmtp(createRefusingHandlers(550, 'Relaying denied for'));
 
   await postRequest(createEmail()).expect(503);

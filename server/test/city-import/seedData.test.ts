@@ -27,7 +27,7 @@ beforeAll(async () => {
 }, IMPORT_TIMEOUT_MS);
 
 describe('the seed data', () => {
-  it('imports 75 places and 8 tours without a refusal', async () => {
+  it('imports 75 places and 8 tours without an error', async () => {
     const placeCount = (await server.api.get('/places')).body.length;
     expect({ errorCount, placeCount, tourCount: tours.length }).toEqual({
       errorCount: 0,

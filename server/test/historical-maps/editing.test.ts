@@ -45,7 +45,7 @@ it('serves neither a hidden map nor its cached tiles until it is shown again', a
   await server.api.get(tileUrl).expect(200);
 });
 
-it('tells a retry from a stale edit', async () => {
+it('distinguishes a retry from a stale edit', async () => {
   const mutationId = randomUUID();
   const { body } = await editMap({ mutationId });
   const revision = body.revision - 1;

@@ -175,7 +175,7 @@ describe('POST /media', () => {
     expect(response.resume().statusCode).toBe(401);
   });
 
-  it('leaves no temporary file after a refusal', async () => {
+  it('leaves no temporary file after a rejected upload', async () => {
     const directory = getTemporaryDirectory(server.context.config.storageDirectory);
     const earlierNames = await listDirectory(directory);
     await uploadFile(Buffer.from('text'));

@@ -88,7 +88,7 @@ it.each([
   expect(await readCells(file)).toMatchObject([{ body_de: expectedText }]);
 });
 
-it('learns from another date that the day comes first', async () => {
+it('infers from another date that the day comes first', async () => {
   const file = createCsv('Titel,Geburtsdatum', 'Erika,10/1/1861', 'Max,22/5/1895');
   expect((await readCells(file))[0]?.birth_date).toBe('10.1.1861');
 });

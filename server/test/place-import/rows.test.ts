@@ -54,7 +54,7 @@ describe('reading rows', () => {
 });
 
 describe('refusing rows', () => {
-  it('refuses swapped coordinates, says so, and imports the other rows', async () => {
+  it('refuses swapped coordinates with their cause, and imports the other rows', async () => {
     const report = await importCsv([HEADER, 'a2,history,sites,Dom,8.6821,50.1106,1848', ROW]);
     expect(report.counts).toMatchObject({ created: 1, refused: 1 });
     expect(report.problems).toMatchObject([

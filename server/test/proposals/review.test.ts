@@ -131,7 +131,7 @@ test('the review identifies a proposer without a display name', async () => {
   expect((await fetchQueue()).items).toMatchObject([{ proposerName: null, proposerEmail: email }]);
 });
 
-test("the review says that a proposal's topic is no longer published", async () => {
+test("the review reports that a proposal's topic is no longer published", async () => {
   const { topicId } = await createProposal(server, contributor);
 
   await server.pool.query(`UPDATE topics SET status = 'draft' WHERE id = $1`, [topicId]);

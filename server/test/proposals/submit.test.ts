@@ -175,9 +175,9 @@ describe('pictures', () => {
     const mediaIds = [await uploadPicture(contributor)];
     const otherContributor = await server.signIn('contributor');
 
-    const refusal = await putProposal(server, otherContributor, { mediaIds });
+    const errorResponse = await putProposal(server, otherContributor, { mediaIds });
 
-    expect(refusal.body.code).toBe('media_not_found');
+    expect(errorResponse.body.code).toBe('media_not_found');
     expect((await putProposal(server, editor, { mediaIds })).status).toBe(200);
   });
 

@@ -102,7 +102,7 @@ test("a change of language keeps an editor's translation", async () => {
   });
 });
 
-test('the creator learns that the proposal is translated', async () => {
+test('the response to the creator has isTranslated', async () => {
   await translateProposal();
 
   expect((await contributor.api.get(`/proposals/${placeId}`)).body.isTranslated).toBe(true);

@@ -59,7 +59,7 @@ describe('the commands', () => {
     });
   });
 
-  it('say in one line what to set when the database is missing', async () => {
+  it('print one line that names the setting when the database is missing', async () => {
     const DATABASE_URL = replaceDatabaseName(
       server.context.config.databaseUrl,
       'stadtspur_missing',

@@ -109,7 +109,7 @@ test('the owner can publish again only after the takedown is lifted', async () =
   expect((await publish()).body).toMatchObject({ status: 'published', code: tour.code });
 });
 
-test('a barred account can save a draft but not publish it', async () => {
+test('a banned account can save a draft but not publish it', async () => {
   const { owner, takeDown, publish } = await createReportedTour();
   await takeDown({ reason: 'Beleidigend', barsOwner: true });
 
@@ -119,7 +119,7 @@ test('a barred account can save a draft but not publish it', async () => {
   expect(await listChangeActions(server, owner.user.id)).toEqual(['publishing_barred']);
 });
 
-test('a barred account cannot put new text into a tour that is still published', async () => {
+test('a banned account cannot put new text into a tour that is still published', async () => {
   const { owner, takeDown } = await createReportedTour();
   const otherTour = await createPublishedTour(server, owner);
   await takeDown({ reason: 'Beleidigend', barsOwner: true });

@@ -21,7 +21,7 @@ const revokeRole = (email: string, role: string, caller = editor) =>
   caller.api.post('/admin/people/revoke').send({ email, role });
 
 async function createBannedAccount() {
-  const account = await server.signIn('educator', 'barred@example.org');
+  const account = await server.signIn('educator', 'banned@example.org');
   await executeStatement(
     server.pool,
     'UPDATE users SET is_publishing_barred = true WHERE id = $1',
@@ -31,7 +31,7 @@ async function createBannedAccount() {
 }
 
 describe('people', () => {
-  test('the list has editors, contributors and barred accounts, and no other educator', async () => {
+  test('the list has editors, contributors and banned accounts, and no other educator', async () => {
     await server.signIn('contributor', 'archive@example.org');
     await server.signIn('educator');
     await createBannedAccount();
@@ -40,7 +40,7 @@ describe('people', () => {
 
     expect(body).toMatchObject([
       { email: 'archive@example.org' },
-      { email: 'barred@example.org' },
+      { email: 'banned@example.org' },
       { email: 'editor@example.org' },
     ]);
   });
@@ -114,7 +114,7 @@ describe('people', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 409]);
   });
 
-  test('a publishing bar can be lifted', async () => {
+  test('a publishing ban can be lifted', async () => {
     const { api, user } = await createBannedAccount();
 
     await editor.api.delete(`/admin/people/${user.id}/publishing-bar`).expect(204);
