@@ -36,7 +36,7 @@ test('reports which token a 401 refused', async () => {
   const { api, client, onUnauthorized } = createMockedClient();
   api.onGet('/me').reply(401, createErrorBody('unauthenticated'));
   await expect(client.get('/me')).rejects.toMatchObject({ status: 401 });
-  expect(onUnauthorized).toHaveBeenCalledWith('token-1');
+  expect(onUnauthorized).toHaveBeenCalledWith('token-1', false);
 });
 
 test('reads the error body of a request for binary data', async () => {
@@ -46,7 +46,7 @@ test('reads the error body of a request for binary data', async () => {
   await expect(
     client.get('/admin/place-export', { responseType: 'arraybuffer' }),
   ).rejects.toMatchObject({ code: 'unauthenticated' });
-  expect(onUnauthorized).toHaveBeenCalledWith('token-1');
+  expect(onUnauthorized).toHaveBeenCalledWith('token-1', false);
 });
 
 test.each([
