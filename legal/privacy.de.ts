@@ -22,6 +22,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
     paragraphs: [
       'Die App nutzt Ihren Standort nur, wenn Sie es in den Einstellungen Ihres Geräts erlauben. Orte in der Nähe, Entfernungen und Ihre Ankunft an einer Station werden auf Ihrem Gerät berechnet.',
       'Wenn Sie sich führen lassen, gehen Ihre Position und Ihr Ziel an den Server des Museums. Er berechnet den Weg und speichert beides nicht. Dasselbe geschieht, wenn Sie die Route verlassen. Übernehmen Sie Ihren Standort als Position eines Ortes, wird er mit diesem Ort gespeichert und veröffentlicht.',
+      'Wenn Sie einen Rundgang planen, geht sein Startpunkt, gegebenenfalls Ihre Position, mit Ihrem Filter oder den gewählten Orten an den Server des Museums. Er berechnet den Rundgang und speichert nichts davon. Der Link eines Rundgangs nennt nur die Stationen; sie können aber ungefähr zeigen, wo Sie gestartet sind.',
       'Während einer Tour oder Navigation nutzt die App den Standort auch bei gesperrtem Bildschirm. Das endet, wenn Sie sie beenden, oder nach 30 Minuten ohne Bewegung. Sie können die Erlaubnis jederzeit entziehen (Art. 6 Abs. 1 lit. a DSGVO).',
     ],
   },
@@ -37,7 +38,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Auf Ihrem Gerät',
     paragraphs: [
-      'Die App speichert Einstellungen, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie die App entfernen oder das Konto löschen, während Sie auf diesem Gerät angemeldet sind. Ein Export Ihrer Daten bleibt im Zwischenspeicher der App, bis Sie sich abmelden oder das System ihn leert. Die Datensicherung Ihres Geräts kann diese Daten enthalten, nicht aber Ihre Anmeldung.',
+      'Die App speichert Einstellungen, gemerkte Orte, Rundgänge mit ihren Startpunkten, Tourfortschritt, Downloads, noch nicht gesendete Entwürfe und geöffnete Inhalte auf Ihrem Gerät. Ihre Anmeldung liegt in dessen geschütztem Speicher. Ihre Entwürfe und Kopien Ihrer Touren bleiben nach dem Abmelden erhalten und lassen sich nur mit Ihrem Konto öffnen, bis Sie die App entfernen oder das Konto löschen, während Sie auf diesem Gerät angemeldet sind. Ein Export Ihrer Daten bleibt im Zwischenspeicher der App, bis Sie sich abmelden oder das System ihn leert. Die Datensicherung Ihres Geräts kann diese Daten enthalten, nicht aber Ihre Anmeldung.',
       'Texte liest der Sprachdienst Ihres Geräts vor. Je nach Einstellung kann dessen Hersteller sie online verarbeiten. Die App sieht nur die Fotos und Dateien, die Sie auswählen. Sie erkennt, ob gerade ein Anruf läuft, damit währenddessen kein Ton startet, aber nicht, wer anruft.',
     ],
   },

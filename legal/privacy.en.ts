@@ -22,6 +22,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
     paragraphs: [
       'The app uses your location only if you allow it in your phone’s settings. Nearby places, distances and your arrival at a stop are worked out on your phone.',
       'When you ask for directions, your position and your destination go to the museum’s server, which calculates the route and stores neither. The same happens when you leave the route. If you use your location to position a place, it is saved and published as that place’s position.',
+      'When you plan a walk, its starting point, which may be your position, goes to the museum’s server with your filter or the places that you chose. The server works out the walk and stores none of this. A walk’s link names only its stops, although they can show roughly where you started.',
       'During a tour or a navigation, the app keeps using your location while the screen is locked. This stops when you end it, or after 30 minutes without movement. You can withdraw the permission at any time (Art. 6(1)(a) GDPR).',
     ],
   },
@@ -37,7 +38,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'On your phone',
     paragraphs: [
-      'The app keeps your settings, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you remove the app or delete the account while signed in on this phone. An export of your data stays in the app’s cache until you sign out or the system clears it. Your phone’s own backup may include this data, but not your sign-in.',
+      'The app keeps your settings, saved places, walks with their starting points, tour progress, downloads, unsent drafts and content that you have opened on your phone. Your sign-in is kept in the phone’s secure storage. Your drafts and copies of your tours stay after you sign out, where only your account can open them, until you remove the app or delete the account while signed in on this phone. An export of your data stays in the app’s cache until you sign out or the system clears it. Your phone’s own backup may include this data, but not your sign-in.',
       'Texts are read aloud by your phone’s speech service. Depending on its settings, its maker may process them online. The app sees only the photos and files that you pick. It notices whether a call is in progress, so that no audio starts during one, but not who is calling.',
     ],
   },

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { FileAdapter, KeyValueAdapter } from '@/adapters/types';
-import type { Walk, WalkFilter } from '@/types/walks';
+import type { Walk } from '@/types/walks';
 
 import { createPersistedStore } from './createPersistedStore';
 import { CoordinateSchema, TourSchema } from './storage/apiSchemas';
@@ -10,7 +10,6 @@ import { createFileStorage } from './storage/storedValue';
 
 const SuggestionOptionsSchema = v.looseObject({
   durationMin: v.number(),
-  filter: v.custom<WalkFilter>((input) => typeof input === 'object' && input !== null),
   randomSeed: v.number(),
   previousPlaceIds: v.array(v.string()),
 });

@@ -8,7 +8,6 @@ export type WalkArea = Schemas['WalkArea'];
 /** The parameters of a suggested walk, which its next suggestion repeats. */
 export interface SuggestionOptions {
   durationMin: number;
-  filter: WalkFilter;
   randomSeed: number;
   previousPlaceIds: string[];
 }

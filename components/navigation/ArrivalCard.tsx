@@ -10,16 +10,16 @@ import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
-import type { Place } from '@/types/api';
+import type { Destination } from '@/types/navigation';
 
-export function ArrivalCard({ place }: { place: Place }) {
+export function ArrivalCard({ place }: { place: Destination }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   useAnnouncement(t('navigation.spokenArrival', { title: place.title }));
   return (
     <Card isFloating>
       <View style={styles.heading}>
-        <PlaceThumbnail place={place} />
+        {place.id !== null && <PlaceThumbnail place={place} />}
         <View style={styles.text}>
           <Overline>{t('navigation.arrived')}</Overline>
           <AppText role="heading" variant="cardTitle" numberOfLines={3}>
@@ -28,11 +28,13 @@ export function ArrivalCard({ place }: { place: Place }) {
         </View>
       </View>
       <View style={styles.actions}>
-        <Button
-          label={t('navigation.openPlace')}
-          style={styles.mainAction}
-          onPress={() => router.dismissTo(`/places/${place.id}`)}
-        />
+        {place.id !== null && (
+          <Button
+            label={t('navigation.openPlace')}
+            style={styles.mainAction}
+            onPress={() => router.dismissTo(`/places/${place.id}`)}
+          />
+        )}
         <Button
           variant="secondary"
           label={t('common.done')}

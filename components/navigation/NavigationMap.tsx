@@ -9,7 +9,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { getPinImage } from '@/hooks/map/markerImages';
 import { useRouteColors } from '@/hooks/map/useRouteColors';
-import type { Place } from '@/types/api';
+import type { Destination } from '@/types/navigation';
 import type { Coordinate } from '@/types/geo';
 import { calculateDistanceM } from '@/utils/geometry';
 import type { MapInsets } from '@/utils/mapViewport';
@@ -26,7 +26,7 @@ const CONTROL_CLEARANCE_RATIO = 0.22;
 type CameraMode = 'overview' | 'following' | 'free';
 
 interface NavigationMapProps {
-  place: Place;
+  place: Destination;
   route: MeasuredRoute;
   insets: MapInsets;
 }
@@ -43,7 +43,8 @@ export function NavigationMap({ place, route, insets }: NavigationMapProps) {
   const { t } = useTranslation();
   const locationStore = useServices().location.store;
   const { color, outlineColor } = useRouteColors();
-  const pinImages = useCategoryLookup()(place).markers;
+  const getCategory = useCategoryLookup();
+  const pinImages = place.id === null ? undefined : getCategory(place).markers;
   const mapRef = useRef<CityMapHandle>(null);
   const [cameraMode, setCameraMode] = useState<CameraMode>('overview');
   const [{ origin, overviewPoints }] = useState({
@@ -66,9 +67,9 @@ export function NavigationMap({ place, route, insets }: NavigationMapProps) {
   }, [cameraMode, locationStore, origin]);
 
   const markers = useMemo(() => {
-    const { id, lat, lon, title, isSensitive } = place;
+    const { lat, lon, title, isSensitive } = place;
     const image = getPinImage({ markers: pinImages, isSensitive }, true);
-    return [{ id, lat, lon, image, accessibilityLabel: title }];
+    return [{ id: place.id ?? 'start', lat, lon, image, accessibilityLabel: title }];
   }, [place, pinImages]);
 
   const polylines = useMemo(() => {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -13,7 +13,8 @@ import { RemembranceScope } from '@/context/ThemeContext';
 import { usePlace } from '@/hooks/content/usePlaces';
 import { useNavigationSession, useNavigationValue } from '@/hooks/navigation/useNavigationSession';
 import { useTourRun } from '@/hooks/tourRun/useTourRun';
-import type { Place } from '@/types/api';
+import { useWalk } from '@/hooks/walks/useWalks';
+import type { Destination } from '@/types/navigation';
 
 import { NavigationStatus } from './NavigationStatus';
 import { RouteGuidance } from './RouteGuidance';
@@ -32,7 +33,7 @@ function StatusFrame({ children }: { children: ReactNode }) {
   );
 }
 
-function PlaceNavigation({ place }: { place: Place }) {
+function PlaceNavigation({ place }: { place: Destination }) {
   const restart = useNavigationSession(place);
   const route = useNavigationValue((navigation) => navigation.route);
   const isIdle = useStore(useServices().navigation.store, (state) => state.isIdle);
@@ -59,7 +60,25 @@ function DestinationQuery({ placeId }: { placeId: string }) {
   );
 }
 
+/** The walk is named by its ID, which keeps its start out of the route's parameters. */
+function WalkStartNavigation({ walkId }: { walkId: string }) {
+  const { t } = useTranslation();
+  const position = useWalk(walkId)?.plan.startPosition;
+  const start = useMemo(
+    () =>
+      position && {
+        ...position,
+        id: null,
+        title: t('walks.startName'),
+        isSensitive: false,
+      },
+    [position, t],
+  );
+  return start ? <PlaceNavigation place={start} /> : <NotFoundScreen />;
+}
+
 export function NavigationScreen() {
-  const { placeId } = useLocalSearchParams<{ placeId?: string }>();
+  const { placeId, walkId } = useLocalSearchParams<{ placeId?: string; walkId?: string }>();
+  if (walkId) return <WalkStartNavigation walkId={walkId} />;
   return placeId ? <DestinationQuery placeId={placeId} /> : <NotFoundScreen />;
 }

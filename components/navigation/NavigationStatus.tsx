@@ -11,12 +11,12 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePreference } from '@/hooks/usePreferences';
 import type { navigation as navigationTexts } from '@/locales/en/navigation';
 import { hasErrorCode } from '@/services/api/ApiError';
-import type { Place } from '@/types/api';
+import type { Destination } from '@/types/navigation';
 
 type StateKey = keyof typeof navigationTexts.states;
 
 interface NavigationStatusProps {
-  place: Place;
+  place: Destination;
   onRestart(): void;
 }
 
@@ -70,7 +70,7 @@ function useStatus({ place, onRestart }: NavigationStatusProps): StatusViewProps
   if (isIdle) return describeState('idle', { label: t('navigation.resume'), onPress: onRestart });
   if (navigation?.hasArrived) {
     const onPress = () => router.dismissTo(`/places/${place.id}`);
-    const action = { label: t('navigation.openPlace'), onPress };
+    const action = place.id === null ? undefined : { label: t('navigation.openPlace'), onPress };
     return { icon: 'location', title: t('navigation.arrived'), message: place.title, action };
   }
   if (navigation?.error) {

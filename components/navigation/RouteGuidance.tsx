@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/config/theme';
 import { useNavigationValue } from '@/hooks/navigation/useNavigationSession';
-import type { Place } from '@/types/api';
+import type { Destination } from '@/types/navigation';
 import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
 
 import { ArrivalCard } from './ArrivalCard';
@@ -17,7 +17,7 @@ import { NavigationMap } from './NavigationMap';
 import { RemainingWalkCard } from './RemainingWalkCard';
 import { StepList } from './StepList';
 
-export function RouteGuidance({ place, route }: { place: Place; route: MeasuredRoute }) {
+export function RouteGuidance({ place, route }: { place: Destination; route: MeasuredRoute }) {
   const { t } = useTranslation();
   const safeArea = useSafeAreaInsets();
   const hasArrived = useNavigationValue((navigation) => navigation.hasArrived);

@@ -9,11 +9,14 @@ import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useServices } from '@/context/ServicesContext';
 import { useCity } from '@/hooks/content/useCity';
+import { useTopics } from '@/hooks/content/useTopics';
+import { usePlaceFilter } from '@/hooks/placeFilter/usePlaceFilter';
 import { useWalkStart } from '@/hooks/walks/useWalkStart';
 import { WALK_CREATION_OPTIONS } from '@/services/queryOptions';
 import { createRandomSeed, TooFewPlacesError } from '@/services/walks/createWalkService';
-import type { City } from '@/types/api';
+import type { City, Topic } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
+import { toWalkFilter } from '@/utils/placeFilter/matchFilter';
 import { WALK_DURATIONS_MIN } from '@/utils/walks/walkContent';
 
 import { StartChooser } from './StartChooser';
@@ -27,25 +30,31 @@ interface Start {
 interface SuggestionProps {
   durationMin: number;
   start: Start;
+  topics: Topic[];
   /** Null asks the visitor for a start. */
   onStartChange(position: Coordinate | null): void;
 }
 
-function Suggestion({ durationMin, start, onStartChange }: SuggestionProps) {
+function Suggestion({ durationMin, start, topics, onStartChange }: SuggestionProps) {
   const { t } = useTranslation();
   const { walks } = useServices();
-  const filter = {};
+  const filter = toWalkFilter(usePlaceFilter(), topics);
   const query = useQuery({
     ...WALK_CREATION_OPTIONS,
     queryKey: ['walk-suggestion', durationMin, start, filter],
     queryFn: () =>
-      walks.createSuggestion({
-        title: t(`walks.titles.${start.isOwnPosition ? 'fromHere' : 'fromPoint'}`, { durationMin }),
-        startPosition: start.position,
-        isRoundTrip: false,
-        keepsOrder: false,
-        suggestion: { durationMin, filter, randomSeed: createRandomSeed(), previousPlaceIds: [] },
-      }),
+      walks.createSuggestion(
+        {
+          title: t(`walks.titles.${start.isOwnPosition ? 'fromHere' : 'fromPoint'}`, {
+            durationMin,
+          }),
+          startPosition: start.position,
+          isRoundTrip: false,
+          keepsOrder: false,
+          suggestion: { durationMin, randomSeed: createRandomSeed(), previousPlaceIds: [] },
+        },
+        filter,
+      ),
   });
 
   if (query.error instanceof TooFewPlacesError) {
@@ -71,6 +80,7 @@ interface NewWalkProps {
 }
 
 function NewWalk({ city, durationMin, shouldLocate }: NewWalkProps) {
+  const topicsQuery = useTopics();
   const [start, setStart] = useState<Start | null>(null);
   const [isChoosing, setIsChoosing] = useState(!shouldLocate);
   const { status, locate, cancel } = useWalkStart((position) =>
@@ -86,7 +96,18 @@ function NewWalk({ city, durationMin, shouldLocate }: NewWalkProps) {
   }
 
   if (start) {
-    return <Suggestion durationMin={durationMin} start={start} onStartChange={changeStart} />;
+    return (
+      <QueryView query={topicsQuery} shape="article">
+        {(topics) => (
+          <Suggestion
+            durationMin={durationMin}
+            start={start}
+            topics={topics}
+            onStartChange={changeStart}
+          />
+        )}
+      </QueryView>
+    );
   }
   if (status === 'idle' && !isChoosing) return <LoadingPlaceholder shape="article" />;
   return <StartChooser city={city} status={status} onChoose={changeStart} />;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { FilterButton } from '@/components/placeFilter/FilterButton';
 import { TourDetail } from '@/components/tours/TourDetail';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -52,6 +53,7 @@ export function WalkDetail({ walk }: { walk: Walk }) {
   const edits = useWalkEdits(walk);
   const minStopCount = useCity().data?.limits.tourMinStops ?? Infinity;
   const isEditable = useTourProgress(tour.id) === undefined;
+  const canSuggest = isEditable && plan.suggestion !== null;
   const canRemoveStops = isEditable && tour.stops.length > minStopCount;
 
   const renderRemoveButton = ({ place }: TourStop) => (
@@ -80,8 +82,13 @@ export function WalkDetail({ walk }: { walk: Walk }) {
       tour={tour}
       startLabel={t('walks.startWalk')}
       isUpdating={edits.isPending}
-      headerActions={<ShareWalkButton tour={tour} />}
-      footerAction={isEditable && plan.suggestion && anotherButton}
+      headerActions={
+        <>
+          {canSuggest && <FilterButton onChange={edits.applyFilter} />}
+          <ShareWalkButton tour={tour} />
+        </>
+      }
+      footerAction={canSuggest && anotherButton}
       moreActions={<WalkMoreActions walk={walk} />}
       renderStopAction={canRemoveStops ? renderRemoveButton : undefined}
     >

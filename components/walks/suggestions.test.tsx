@@ -55,6 +55,44 @@ describe('A suggested walk', () => {
     expect(listWalkRequests(api).at(-1)).toMatchObject({ startPosition: CITY_CENTER });
   });
 
+  test('uses the active filter', async () => {
+    const preferences = { hiddenTopicIds: [SYNAGOGUE.topicId] };
+    const path = '/walks/new?durationMin=20&start=choose';
+    const { api } = await renderApp(path, { preferences, mockApi: mockWalks });
+
+    await pressButton(/The city centre/);
+
+    await screen.findByRole('button', { name: /Start walk/ });
+    expect(listWalkRequests(api)).toMatchObject([{ filter: { topicIds: [KAISERSAAL.topicId] } }]);
+  });
+
+  test('offers to reset a filter that hides every place', async () => {
+    const preferences = { hiddenTopicIds: [SYNAGOGUE.topicId, KAISERSAAL.topicId] };
+    await renderApp('/walks/new?durationMin=20&start=choose', { preferences, mockApi: mockWalks });
+    await pressButton(/The city centre/);
+
+    await pressButton('Reset the filter');
+
+    expect(await screen.findByRole('button', { name: /Start walk/ })).toBeOnTheScreen();
+  });
+
+  test('as a round trip, gives directions back to its start after the last stop', async () => {
+    const { adapters, api } = await suggestWalk();
+    const walk = { ...createWalkResponse([KAISERSAAL, PAULSKIRCHE], WALK_START), distanceM: 600 };
+    api.onPost('/walks/suggestions').reply(200, { walk, nearestArea: null });
+    fireEvent.press(await screen.findByRole('switch', { name: 'End where I start' }));
+    await settleQueries();
+    await pressButton(/Start walk/);
+    await act(() => adapters.location.emitFix(KAISERSAAL));
+    await act(() => adapters.location.emitFix(PAULSKIRCHE));
+
+    await pressButton('Directions back');
+    await settleQueries();
+
+    const routeRequest = api.history.post.find(({ url }) => url === '/route');
+    expect(JSON.parse(routeRequest?.data).points.at(-1)).toEqual(WALK_START);
+  });
+
   test('"Another" names the places that were already suggested', async () => {
     const { api } = await suggestWalk();
     const walk = createWalkResponse([SYNAGOGUE, KAISERSAAL], WALK_START);

@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
-import type { Place } from '@/types/api';
+import type { Destination } from '@/types/navigation';
 import { calculateGuidance, type Guidance } from '@/utils/navigation/guidance';
 import type { MeasuredRoute } from '@/utils/navigation/measuredRoute';
 import type { Navigation } from '@/utils/navigation/reduceNavigation';
@@ -17,7 +17,7 @@ export function useNavigationValue<Value>(select: (navigation: Navigation) => Va
 }
 
 /** Guides to `place` while the caller is mounted. Returns a function that starts again. */
-export function useNavigationSession({ lat, lon, title, isSensitive }: Place): () => void {
+export function useNavigationSession({ lat, lon, title, isSensitive }: Destination): () => void {
   const { adapters, location, navigation } = useServices();
   const availability = useLocationAvailability();
   const isGuiding = useNavigationValue(({ route, hasArrived }) => route !== null && !hasArrived);

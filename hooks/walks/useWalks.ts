@@ -6,8 +6,12 @@ import { useStore } from 'zustand';
 import { useServices } from '@/context/ServicesContext';
 import { hasErrorCode } from '@/services/api/ApiError';
 import { TooFewPlacesError } from '@/services/walks/createWalkService';
-import type { Walk, WalkFilter } from '@/types/walks';
+import type { PlaceFilter } from '@/types/placeFilter';
+import type { Walk } from '@/types/walks';
+import { toWalkFilter } from '@/utils/placeFilter/matchFilter';
 
+import { useTopics } from '../content/useTopics';
+import { usePlaceFilter } from '../placeFilter/usePlaceFilter';
 import { useErrorMessage } from '../useErrorMessage';
 
 export function useWalks(): Walk[] {
@@ -34,6 +38,8 @@ export function useWalkErrorMessage(): (error: unknown) => string {
 export function useWalkEdits(walk: Walk) {
   const { walks } = useServices();
   const getErrorMessage = useWalkErrorMessage();
+  const topics = useTopics().data ?? [];
+  const filter = toWalkFilter(usePlaceFilter(), topics);
   const { isPending, mutate } = useMutation({
     mutationFn: (edit: () => Promise<void>) => edit(),
     onError: (error) => toast.error(getErrorMessage(error)),
@@ -45,9 +51,11 @@ export function useWalkEdits(walk: Walk) {
   return {
     isPending,
     removeStop: (placeId: string) => runEdit(() => walks.removeStop(walk, placeId)),
-    setFilter: (filter: WalkFilter) => runEdit(() => walks.suggestAgain(walk, { filter })),
-    setRoundTrip: (isRoundTrip: boolean) => runEdit(() => walks.setRoundTrip(walk, isRoundTrip)),
-    suggestAnother: () => runEdit(() => walks.suggestAnother(walk)),
+    applyFilter: (nextFilter: PlaceFilter) =>
+      runEdit(() => walks.replan(walk, {}, toWalkFilter(nextFilter, topics))),
+    setRoundTrip: (isRoundTrip: boolean) =>
+      runEdit(() => walks.replan(walk, { isRoundTrip }, filter)),
+    suggestAnother: () => runEdit(() => walks.suggestAnother(walk, filter)),
   };
 }
 

@@ -1,6 +1,13 @@
 import { createWalkStore } from '@/store/walkStore';
 import type { Schemas } from '@/types/api';
-import type { SuggestionOptions, SuggestionPlan, Walk, WalkArea, WalkPlan } from '@/types/walks';
+import type {
+  SuggestionOptions,
+  SuggestionPlan,
+  Walk,
+  WalkArea,
+  WalkFilter,
+  WalkPlan,
+} from '@/types/walks';
 import { ignoreError } from '@/utils/ignoreError';
 import { isSuggestionPlan, listPlaceIds, toWalk } from '@/utils/walks/walkContent';
 import { isWalkId, toWalkId } from '@/utils/walks/walkId';
@@ -43,8 +50,11 @@ export function createWalkService(
     return fetchWalk(apiClient, { placeIds, startPosition, isRoundTrip, keepsOrder });
   }
 
-  async function requestSuggestion({ startPosition, isRoundTrip, suggestion }: SuggestionPlan) {
-    const request = { ...suggestion, startPosition, isRoundTrip };
+  /** `filter` is null when it hides every place. */
+  async function requestSuggestion(plan: SuggestionPlan, filter: WalkFilter | null) {
+    if (!filter) throw new TooFewPlacesError(null);
+    const { startPosition, isRoundTrip, suggestion } = plan;
+    const request = { ...suggestion, startPosition, isRoundTrip, filter };
     const { walk, nearestArea } = await fetchWalkSuggestion(apiClient, request);
     if (!walk) throw new TooFewPlacesError(nearestArea);
     return walk;
@@ -85,24 +95,25 @@ export function createWalkService(
   }
 
   /** A suggestion is chosen again, so that it still fits its duration. */
-  async function setRoundTrip(walk: Walk, isRoundTrip: boolean): Promise<void> {
-    const plan = { ...walk.plan, isRoundTrip };
+  async function replan(
+    walk: Walk,
+    changes: Partial<WalkPlan>,
+    filter: WalkFilter | null,
+  ): Promise<void> {
+    const plan = { ...walk.plan, ...changes };
     const response = isSuggestionPlan(plan)
-      ? await requestSuggestion(plan)
+      ? await requestSuggestion(plan, filter)
       : await requestRoute(plan, listPlaceIds(walk.tour), plan.keepsOrder);
     replaceWalk(walk, plan, response);
   }
 
-  async function suggestAgain(walk: Walk, changes: Partial<SuggestionOptions>): Promise<void> {
-    if (!isSuggestionPlan(walk.plan)) throw new Error(`${walk.tour.id} is not a suggestion`);
-    const plan = { ...walk.plan, suggestion: { ...walk.plan.suggestion, ...changes } };
-    replaceWalk(walk, plan, await requestSuggestion(plan));
-  }
-
-  function suggestAnother(walk: Walk): Promise<void> {
-    const { suggestion } = walk.plan;
-    const changes = suggestion && addPreviousPlaces(suggestion, listPlaceIds(walk.tour));
-    return suggestAgain(walk, { ...changes, randomSeed: createRandomSeed() });
+  function suggestAnother(walk: Walk, filter: WalkFilter | null): Promise<void> {
+    const previous = walk.plan.suggestion;
+    const suggestion = previous && {
+      ...addPreviousPlaces(previous, listPlaceIds(walk.tour)),
+      randomSeed: createRandomSeed(),
+    };
+    return replan(walk, { suggestion }, filter);
   }
 
   async function deleteWalk(walkId: string): Promise<void> {
@@ -142,12 +153,12 @@ export function createWalkService(
     createFromPlaces: async (plan: WalkPlan, placeIds: string[]) =>
       addWalk(plan, await requestRoute(plan, placeIds, plan.keepsOrder)),
     /** Resolves to the new walk's ID, or rejects with a TooFewPlacesError. */
-    createSuggestion: async (plan: SuggestionPlan) => addWalk(plan, await requestSuggestion(plan)),
+    createSuggestion: async (plan: SuggestionPlan, filter: WalkFilter | null) =>
+      addWalk(plan, await requestSuggestion(plan, filter)),
     deleteWalk,
     removePlace,
     removeStop,
-    setRoundTrip,
-    suggestAgain,
+    replan,
     suggestAnother,
     syncMedia,
   };
