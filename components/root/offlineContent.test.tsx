@@ -4,7 +4,8 @@ import { failEveryRequest, restartOffline, settleQueries } from '@/test/connecti
 import { createServicesWithDownload } from '@/test/downloadFixtures';
 import { KAISERSAAL, PAULSKIRCHE, REVOLUTION_TOPIC } from '@/test/fixtures';
 import { createErrorBody, mockPublicContent } from '@/test/mockPublicContent';
-import { renderApp } from '@/test/renderApp';
+import { PERSON } from '@/test/personFixtures';
+import { pressButton, renderApp } from '@/test/renderApp';
 
 const PLACE_PATH = `/places/${PAULSKIRCHE.id}`;
 const TOPIC_PATH = `/topics/${REVOLUTION_TOPIC.id}`;
@@ -126,4 +127,22 @@ describe('after a place was answered "not found"', () => {
 
     expect(screen.getByText(PAULSKIRCHE.body)).toBeOnTheScreen();
   });
+});
+
+test("a withdrawn person is not listed on a neighbour's cached page", async () => {
+  const personPath = `/places/${PERSON.id}`;
+  const { adapters } = await renderApp(personPath, {
+    mockApi(api) {
+      api.onGet(personPath).replyOnce(200, PERSON).onGet(personPath).networkError();
+      api.onGet('/places/person-2').reply(404, createErrorBody('place_not_found'));
+    },
+  });
+  await settleQueries();
+  await pressButton(/Bernd Beispiel/);
+  await settleQueries();
+
+  await restartOffline(personPath, adapters);
+
+  expect(screen.getByRole('heading', { name: 'Anna Beispiel' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Bernd Beispiel/)).toBeNull();
 });

@@ -58,7 +58,12 @@ export function usePlace(placeId: string) {
     if (withdrawnIds.includes(placeId)) return undefined;
     const cached = data && { place: data, receivedAtMs: dataUpdatedAt };
     const newest = selectNewestPlace({ placeId, language, cached, copies });
-    return newest && { ...newest, tours: omitWithdrawn(newest.tours, withdrawnIds) };
+    if (!newest) return undefined;
+    return {
+      ...newest,
+      tours: omitWithdrawn(newest.tours, withdrawnIds),
+      sameAddressPlaces: omitWithdrawn(newest.sameAddressPlaces, withdrawnIds),
+    };
   }, [copies, data, dataUpdatedAt, language, placeId, withdrawnIds]);
   return { data: place, error, refetch };
 }
