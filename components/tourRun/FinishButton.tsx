@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { TourRunView } from '@/hooks/tourRun/useTourRun';
-import { getStopStatus, isStopVisited } from '@/utils/tourRun/tourProgress';
+import { getStopStatus } from '@/utils/tourRun/tourProgress';
 
 /** Leads to the closing screen, which clears the progress. With open stops, it asks first. */
 export function FinishButton({ run: { tour, progress, stop } }: { run: TourRunView }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const openStopCount = tour.stops.filter((tourStop) =>
-    tourStop === stop
-      ? !isStopVisited(progress, stop)
-      : getStopStatus(progress, tourStop) !== 'played',
-  ).length;
+  const openStopCount = tour.stops.filter((tourStop) => {
+    const status = getStopStatus(progress, tourStop);
+    // The visitor knows that they cut short the stop on the card.
+    return status !== 'played' && !(tourStop === stop && status === 'started');
+  }).length;
 
   function finishTour() {
     setIsConfirming(false);

@@ -179,6 +179,14 @@ test('finishing with open stops asks first, and the closing screen marks them', 
   expect(screen.getAllByText(/^Missed/)).toHaveLength(2);
 });
 
+test('finishing asks first while the stop on the card waits to play', async () => {
+  const { adapters } = await startTour();
+  await act(adapters.audio.disconnectHeadphones);
+  await act(() => adapters.location.emitFix(KAISERSAAL));
+  await pressButton(/Finish the tour/);
+  expect(screen.getByText(/3 stops are still open/)).toBeOnTheScreen();
+});
+
 test('starting again clears the progress only after a confirmation', async () => {
   const { adapters, services } = await renderApp(`/tours/${TOUR.id}`);
   await act(() => services.tourRun.start(TOUR));
