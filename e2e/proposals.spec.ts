@@ -65,6 +65,7 @@ test('a contributor continues a draft after a restart and submits it', async ({ 
   await getTextbox(page, 'Text').fill('A text for the test.');
   await chooseFile(page, 'Add a picture', PICTURE_PATH);
   await getTextbox(page, 'Caption').fill('The quay');
+  await getTextbox(page, 'Credit').fill('Sam Roth');
   await contributor.expectAccessible();
 
   await contributor.launch('/proposals');

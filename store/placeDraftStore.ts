@@ -37,7 +37,9 @@ const MediaItemSchema = v.looseObject({
   ),
   storedPath: NullableStringSchema,
   caption: TranslatedTextSchema,
+  altText: OptionalTranslatedTextSchema,
   credit: v.string(),
+  creditEn: OptionalTextSchema,
   year: v.string(),
 });
 
@@ -53,6 +55,7 @@ const FormValuesSchema: v.GenericSchema<unknown, PlaceFormValues> = v.looseObjec
   inscription: OptionalTextSchema,
   summary: TranslatedTextSchema,
   body: TranslatedTextSchema,
+  easyLanguageBody: OptionalTextSchema,
   topicId: v.string(),
   category: v.string(),
   periodStart: v.string(),
@@ -60,8 +63,11 @@ const FormValuesSchema: v.GenericSchema<unknown, PlaceFormValues> = v.looseObjec
   position: v.nullable(CoordinateSchema),
   address: v.string(),
   credit: v.string(),
+  creditEn: OptionalTextSchema,
   sourceUrl: v.string(),
   media: v.array(MediaItemSchema),
+  thenMediaKey: OptionalTextSchema,
+  nowMediaKey: OptionalTextSchema,
 });
 
 const PlaceDraftSchema = v.looseObject({

@@ -12,6 +12,7 @@ export interface Preferences extends PlaceFilter {
   hasMapConsent: boolean;
   language: Language | 'system';
   theme: 'system' | 'light' | 'dark';
+  isEasyLanguagePreferred: boolean;
   isAutoplayEnabled: boolean;
   avoidStairs: boolean;
   isGuidanceMuted: boolean;
@@ -26,6 +27,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   hasMapConsent: false,
   language: 'system',
   theme: 'system',
+  isEasyLanguagePreferred: false,
   isAutoplayEnabled: true,
   avoidStairs: false,
   isGuidanceMuted: false,
@@ -49,6 +51,7 @@ const PreferencesSchema = v.pipe(
     hasMapConsent: v.boolean(),
     language: v.picklist([...LANGUAGES, 'system']),
     theme: v.picklist(['system', 'light', 'dark']),
+    isEasyLanguagePreferred: v.boolean(),
     isAutoplayEnabled: v.boolean(),
     avoidStairs: v.boolean(),
     isGuidanceMuted: v.boolean(),

@@ -17,6 +17,9 @@ export interface MediaItem {
   /** A copy of `file` in the document directory. The system may clear the picker's cache. */
   storedPath: string | null;
   caption: TranslatedText;
+  /** Describes a picture for screen readers. */
+  altText: TranslatedText;
   credit: string;
+  creditEn: string;
   year: string;
 }

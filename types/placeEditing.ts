@@ -25,6 +25,7 @@ export interface PlaceFormValues {
   inscription: string;
   summary: TranslatedText;
   body: TranslatedText;
+  easyLanguageBody: string;
   topicId: string;
   category: string;
   periodStart: string;
@@ -32,8 +33,12 @@ export interface PlaceFormValues {
   position: Coordinate | null;
   address: string;
   credit: string;
+  creditEn: string;
   sourceUrl: string;
   media: MediaItem[];
+  /** The `key` of a picture in `media`. Any other text stands for none. */
+  thenMediaKey: string;
+  nowMediaKey: string;
 }
 
 /** A place as the server holds it. A new one has revision 0 and no status. */

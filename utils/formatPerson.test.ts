@@ -18,8 +18,8 @@ test.each([
 });
 
 test.each([
-  ['1896-08-01', '1942', '1. August 1896 – 1942'],
-  ['1896-08-17', null, 'geboren am 17. August 1896'],
+  ['1896-08-01', '1942', '1.\u00a0August 1896 – 1942'],
+  ['1896-08-17', null, 'geboren am 17.\u00a0August 1896'],
   ['1896-03', null, 'geboren im März 1896'],
   [null, '1942', 'Todesdatum 1942'],
   [null, null, null],

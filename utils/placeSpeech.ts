@@ -13,6 +13,8 @@ export interface SpeechOptions {
   /** The listener's language, in which `t` translates. */
   language: Language;
   t: TFunction;
+  /** Reads the text in easy language instead, where the place has one. */
+  isEasyLanguage: boolean;
 }
 
 /** Inscriptions are stored without a language. */
@@ -31,6 +33,9 @@ function normalizeInscription(inscription: string): string {
     .replace(/\bgeb\. ?(?=\d)/gi, 'geboren ')
     .replace(/\bgeb\. ?/gi, 'Geburtsname ');
 }
+
+/** Easy language divides long words with a middle dot, which a voice would read out. */
+const normalizeEasyLanguage = (text: string) => text.replace(/(?<=\p{L})[·∙](?=\p{L})/gu, '');
 
 function describePerson(t: TFunction, title: string, person: Schemas['Person']): string {
   const { name, birthName } = splitBirthName(title, person.birthName);
@@ -69,6 +74,9 @@ function listTextPassages(place: Place, { language }: SpeechOptions): SpokenPass
 
 /** A person's name, dates, fate, inscription and text, or a site's text and inscription. */
 export function listPlacePassages(place: Place, options: SpeechOptions): SpokenPassage[] {
+  if (options.isEasyLanguage && place.easyLanguageBody) {
+    return [{ text: normalizeEasyLanguage(place.easyLanguageBody), language: 'de' }];
+  }
   const record = listRecordPassages(place, options);
   const text = listTextPassages(place, options);
   if (!place.person) return [...text, ...record];

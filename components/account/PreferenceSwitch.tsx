@@ -5,7 +5,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usePreference, useSetPreferences } from '@/hooks/usePreferences';
 
 interface PreferenceSwitchProps {
-  name: 'isAutoplayEnabled' | 'avoidStairs' | 'hasMapConsent';
+  name: 'isEasyLanguagePreferred' | 'isAutoplayEnabled' | 'avoidStairs' | 'hasMapConsent';
   icon: IconName;
 }
 

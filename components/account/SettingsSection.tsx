@@ -1,13 +1,31 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { usePreference, useSetPreferences } from '@/hooks/usePreferences';
 import { LANGUAGES } from '@/types/language';
 
+import { EasyLanguageSheet } from './EasyLanguageSheet';
 import { PreferenceSwitch } from './PreferenceSwitch';
 
 const THEMES = ['system', 'light', 'dark'] as const;
+
+function EasyLanguageIntroductionRow() {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="help-circle-outline"
+        title={t('account.easyLanguageIntroduction')}
+        onPress={() => setIsOpen(true)}
+      />
+      <EasyLanguageSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
 
 export function SettingsSection() {
   const { t } = useTranslation();
@@ -31,6 +49,8 @@ export function SettingsSection() {
         value={usePreference('theme')}
         onChange={(theme) => setPreferences({ theme })}
       />
+      <PreferenceSwitch name="isEasyLanguagePreferred" icon="book-outline" />
+      <EasyLanguageIntroductionRow />
       <PreferenceSwitch name="isAutoplayEnabled" icon="play-circle-outline" />
       <PreferenceSwitch name="avoidStairs" icon="walk-outline" />
       <PreferenceSwitch name="hasMapConsent" icon="map-outline" />

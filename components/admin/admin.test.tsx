@@ -68,6 +68,7 @@ describe('the topic form', () => {
     api.onPut().networkErrorOnce().onPut().reply(200, REVOLUTION);
 
     await pressButton('Add a picture');
+    await typeText('Credit', 'City archive');
     await pressButton('Save');
     await screen.findByText(/server is not answering/);
     await pressButton('Save');

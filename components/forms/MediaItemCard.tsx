@@ -49,6 +49,8 @@ export function MediaItemCard({
   const title = t(`forms.media.numbered.${item.kind}`, { number: index + 1 });
   const imageUrl = resolveItemFile(files, item)?.uri ?? item.thumbnailUrl;
   const isImage = item.kind === 'image';
+  const isNewImage = isImage && item.file !== null;
+  const validateCredit = (text: string) => validateLength(text, limits.creditMaxLength);
 
   return (
     <Card isPadded={false} role="group" aria-label={title}>
@@ -82,12 +84,28 @@ export function MediaItemCard({
           language={props.language}
           maxLength={limits.captionMaxLength}
         />
+        {isImage && (
+          <TranslatedTextField
+            multiline
+            style={styles.caption}
+            name={`${name}.altText`}
+            label={t('forms.media.altText')}
+            hint={t('forms.media.altTextHint')}
+            language={props.language}
+            maxLength={limits.captionMaxLength}
+          />
+        )}
         <View style={styles.row}>
           <View style={styles.credit}>
             <FormTextField<Record<string, string>>
               name={`${name}.credit`}
               label={t('forms.media.credit')}
-              rules={{ validate: (text) => validateLength(text, limits.creditMaxLength) }}
+              rules={{
+                validate: (text) =>
+                  isNewImage && text.trim() === ''
+                    ? t('forms.media.creditRequired')
+                    : validateCredit(text),
+              }}
             />
           </View>
           <View style={styles.year}>
@@ -99,6 +117,13 @@ export function MediaItemCard({
             />
           </View>
         </View>
+        {!props.language && (
+          <FormTextField<Record<string, string>>
+            name={`${name}.creditEn`}
+            label={t('forms.media.creditEn')}
+            rules={{ validate: validateCredit }}
+          />
+        )}
       </View>
     </Card>
   );

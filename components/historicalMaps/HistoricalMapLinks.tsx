@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Overline } from '@/components/ui/Overline';
-import { SPACING } from '@/config/theme';
+import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useCoveringMaps } from '@/hooks/historicalMaps/useHistoricalMaps';
 import type { PlaceListItem } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
@@ -23,7 +23,7 @@ export function HistoricalMapLinks({
   return (
     <View style={styles.section}>
       <Overline role="heading">{t('historicalMaps.placeLinks')}</Overline>
-      <ScrollView horizontal contentContainerStyle={styles.row}>
+      <ScrollView horizontal style={styles.scrollView} contentContainerStyle={styles.row}>
         {coveringMaps.map(({ id, year, title }) => (
           <Button
             key={id}
@@ -44,4 +44,8 @@ export function HistoricalMapLinks({
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACING.md }, row: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  section: { gap: SPACING.md },
+  scrollView: { marginHorizontal: -SCREEN_PADDING },
+  row: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
+});

@@ -13,7 +13,11 @@ export function PlaceConflictSheet({ topics, ...props }: SheetProps & { topics: 
   const { t } = useTranslation();
   const rules: MergeRules<PlaceFormValues> = {
     merge: mergePlaceValues,
-    labels: { ...usePlaceFieldLabels(), periodStart: t('forms.conflict.period') },
+    labels: {
+      ...usePlaceFieldLabels(),
+      periodStart: t('forms.conflict.period'),
+      thenMediaKey: t('places.comparison.title'),
+    },
     formatters: {
       topicId({ topicId, category }) {
         const topic = topics.find(({ id }) => id === topicId);
@@ -21,6 +25,13 @@ export function PlaceConflictSheet({ topics, ...props }: SheetProps & { topics: 
         return joinLabels(topic?.title, categoryName ?? category);
       },
       kind: ({ kind }) => t(`placeEditing.kinds.${kind}`),
+      thenMediaKey({ media, thenMediaKey, nowMediaKey }) {
+        const labels = [thenMediaKey, nowMediaKey].map((pairedKey) => {
+          const number = media.findIndex(({ key }) => key === pairedKey) + 1;
+          return number > 0 && t('forms.media.numbered.image', { number });
+        });
+        return joinLabels(...labels) || t('placeEditing.pair.none');
+      },
       position: ({ position }) => joinLabels(position?.lat.toFixed(5), position?.lon.toFixed(5)),
     },
   };

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { EasyLanguageField } from '@/components/forms/EasyLanguageField';
 import { MediaListField } from '@/components/forms/MediaListField';
 import { PeriodFields } from '@/components/forms/PeriodFields';
 import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
@@ -14,6 +15,7 @@ import type { City } from '@/types/api';
 import type { PlaceFormMode, PlaceFormValues, TopicOption } from '@/types/placeEditing';
 
 import { CategoryFields } from './CategoryFields';
+import { ImagePairFields } from './ImagePairFields';
 import { KindField } from './KindField';
 import { PersonFields } from './PersonFields';
 import { PositionField } from './PositionField';
@@ -93,6 +95,13 @@ export const PlaceFields = memo(function PlaceFields({
           maxLength={limits.bodyMaxLength}
           style={styles.body}
         />
+        {isEditor && (
+          <EasyLanguageField
+            name="easyLanguageBody"
+            label={t('placeEditing.labels.easyLanguageBody')}
+            maxLength={limits.bodyMaxLength}
+          />
+        )}
         <FormTextField<PlaceFormValues>
           multiline
           name="inscription"
@@ -114,6 +123,7 @@ export const PlaceFields = memo(function PlaceFields({
           directoryPath={directoryPath}
         />
       </Section>
+      {isEditor && <ImagePairFields />}
       {isEditor && <SourceFields limits={limits} />}
     </>
   );

@@ -13,12 +13,15 @@ export function SourceFields({ limits }: { limits: City['limits'] }) {
   const { validateLength } = useFieldRules();
   return (
     <Section title={t('placeEditing.sections.source')}>
-      <FormTextField<PlaceFormValues>
-        name="credit"
-        label={t('placeEditing.labels.credit')}
-        characterLimit={limits.creditMaxLength}
-        rules={{ validate: (text) => validateLength(text, limits.creditMaxLength) }}
-      />
+      {(['credit', 'creditEn'] as const).map((name) => (
+        <FormTextField<PlaceFormValues>
+          key={name}
+          name={name}
+          label={t(`placeEditing.labels.${name}`)}
+          characterLimit={limits.creditMaxLength}
+          rules={{ validate: (text) => validateLength(text, limits.creditMaxLength) }}
+        />
+      ))}
       <FormTextField<PlaceFormValues>
         name="sourceUrl"
         label={t('placeEditing.labels.sourceUrl')}

@@ -80,6 +80,7 @@ describe('a proposal', () => {
     screen
       .getAllByLabelText('Caption')
       .forEach((input, index) => fireEvent.changeText(input, `Bild ${index}`));
+    screen.getAllByLabelText('Credit').forEach((input) => fireEvent.changeText(input, 'Archiv'));
     await pressButton('Move up: 2. Picture');
     await chooseOption('Deutsch');
 

@@ -110,10 +110,11 @@ describe('picked pictures', () => {
     return environment;
   }
 
-  test('are awaited by Save', async () => {
+  test('are awaited by Save, which then asks for their credit', async () => {
     const { api } = await saveDuringConversion(async () => createPickedFile('a.jpg'));
 
-    expect(listRequestBodies(api.history.put)).toMatchObject([{ media: [{ id: 'uploaded' }] }]);
+    expect(await screen.findByText(/^Say who made the picture/)).toBeOnTheScreen();
+    expect(api.history.put).toEqual([]);
   });
 
   test('stop a waiting Save when one of them fails', async () => {

@@ -49,7 +49,12 @@ export function GalleryPager({
       style={StyleSheet.absoluteFill}
     >
       {images.map((image, imageIndex) => (
-        <RemoteImage key={image.id} url={image.url} style={{ width: pageWidth, height: '100%' }}>
+        <RemoteImage
+          key={image.id}
+          url={image.url}
+          label={image.altText ?? undefined}
+          style={{ width: pageWidth, height: '100%' }}
+        >
           <Touchable
             aria-label={t('places.enlargePicture', { number: imageIndex + 1 })}
             onPress={onPress}

@@ -63,7 +63,7 @@ export function GalleryViewer({
                 renderItem={(image) => (
                   <RemoteImage
                     url={image.url}
-                    label={image.caption ?? undefined}
+                    label={image.altText ?? image.caption ?? undefined}
                     contentFit="contain"
                     allowDownscaling={false}
                     style={fitContainer(getAspectRatio(image), stageSize)}

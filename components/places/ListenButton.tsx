@@ -10,12 +10,13 @@ import type { Place } from '@/types/api';
 import { listPlacePassages } from '@/utils/placeSpeech';
 
 /** Reads the place aloud, each passage with a voice for the language that it is written in. */
-export function ListenButton({ place }: { place: Place }) {
+export function ListenButton({ place, isEasyLanguage }: { place: Place; isEasyLanguage: boolean }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const passages = listPlacePassages(place, { language, t });
+  const passages = listPlacePassages(place, { language, t, isEasyLanguage });
   const { status, isPlaying, togglePlayback } = useScreenNarration({
-    id: `place-${place.id}`,
+    // A new ID stops the reading of the other version.
+    id: `place-${place.id}${isEasyLanguage ? '-easy' : ''}`,
     title: place.title,
     albumTitle: APP_NAME,
     passages,

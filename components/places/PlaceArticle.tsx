@@ -5,13 +5,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
-import { Notice } from '@/components/ui/Notice';
+import { IconLabel } from '@/components/ui/IconLabel';
 import { Section } from '@/components/ui/Section';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
+import type { EasyLanguageChoice } from '@/hooks/useEasyLanguageChoice';
 import type { Schemas } from '@/types/api';
+import { findImagePair } from '@/utils/findImagePair';
 
 import { AudioClip } from './AudioClip';
+import { ComparisonCaption } from './ComparisonCaption';
+import { ComparisonHero } from './ComparisonHero';
+import { EasyLanguageSwitch } from './EasyLanguageSwitch';
 import { GalleryCaption } from './GalleryCaption';
 import { GalleryPager } from './GalleryPager';
 import { GalleryViewer } from './GalleryViewer';
@@ -22,11 +27,13 @@ import { SameAddressList } from './SameAddressList';
 import { SourceLink } from './SourceLink';
 import { VideoClip } from './VideoClip';
 
+interface PlaceArticleProps extends PropsWithChildren {
+  place: Schemas['PlaceContent'];
+  easyLanguage: EasyLanguageChoice;
+}
+
 /** A place as visitors read it, for a scroll view. `children` follow it. */
-export function PlaceArticle({
-  place,
-  children,
-}: PropsWithChildren<{ place: Schemas['PlaceContent'] }>) {
+export function PlaceArticle({ place, easyLanguage, children }: PlaceArticleProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const [imageIndex, setImageIndex] = useState(0);
@@ -37,19 +44,31 @@ export function PlaceArticle({
   // A refresh can remove the picture that is being shown.
   const index = imageIndex < images.length ? imageIndex : 0;
   const gallery = { images, index, onIndexChange: setImageIndex };
+  const pair = findImagePair(place);
+  const openViewer = () => setIsViewerOpen(true);
 
   return (
     <RemembranceScope isActive={place.isSensitive}>
-      <PlaceHero place={place}>
-        {images.length > 0 && <GalleryPager {...gallery} onPress={() => setIsViewerOpen(true)} />}
-      </PlaceHero>
+      {pair ? (
+        <ComparisonHero place={place} pair={pair} />
+      ) : (
+        <PlaceHero place={place}>
+          {images.length > 0 && <GalleryPager {...gallery} onPress={openViewer} />}
+        </PlaceHero>
+      )}
       <View style={styles.page}>
         <View style={styles.details}>
-          <GalleryCaption {...gallery} />
+          {pair ? (
+            <ComparisonCaption pair={pair} imageCount={images.length} onOpenViewer={openViewer} />
+          ) : (
+            <GalleryCaption {...gallery} />
+          )}
           <PlaceFacts place={place} />
           {!(place.person && place.inscription) && <Divider />}
         </View>
-        <PlaceText place={place} />
+        <EasyLanguageSwitch easyText={place.easyLanguageBody} choice={easyLanguage}>
+          <PlaceText place={place} />
+        </EasyLanguageSwitch>
         {videos.length > 0 && (
           <Section title={t('places.videos', { count: videos.length })}>
             {videos.map((video) => (
@@ -69,7 +88,7 @@ export function PlaceArticle({
           people={place.sameAddressPlaces}
           onSelect={(placeId) => router.push(`/places/${placeId}`)}
         />
-        {place.isSensitive && <Notice icon="leaf-outline" message={t('places.remembrance')} />}
+        {place.isSensitive && <IconLabel icon="leaf-outline" label={t('places.remembrance')} />}
         {place.credit ? (
           <Section title={t('places.source')}>
             <AppText variant="secondary">{place.credit}</AppText>

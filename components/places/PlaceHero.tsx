@@ -1,5 +1,4 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,9 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { OVERLAY_COLORS, RADIUS, SPACING } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
-import { useFormatters } from '@/hooks/useFormatters';
+import { usePlaceHeading } from '@/hooks/usePlaceHeading';
 import type { Schemas } from '@/types/api';
-import { formatLifeDates, splitBirthName } from '@/utils/formatPerson';
 import { joinLabels } from '@/utils/joinLabels';
 
 /** `children` is the gallery. Without it the hero is typographic, in the topic's colour. */
@@ -18,38 +16,13 @@ export function PlaceHero({
   place,
   children,
 }: PropsWithChildren<{ place: Schemas['PlaceContent'] }>) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatPeriod } = useFormatters();
   const { topic, categoryName } = useCategoryLookup()(place);
+  const { period, ...heading } = usePlaceHeading(place);
   const tintColor = topic?.color ?? colors.inputBorder;
 
-  if (place.person) {
-    const { name, birthName } = splitBirthName(place.title, place.person.birthName);
-    const birthNameLabel = birthName && t('people.birthName', { name: birthName });
-    return (
-      <Hero
-        overline={joinLabels(topic?.shortTitle, categoryName)}
-        title={name}
-        subtitle={[birthNameLabel, formatLifeDates(t, place.person)].filter(Boolean).join('\n')}
-        tintColor={tintColor}
-        style={!children && styles.personHero}
-      >
-        {children}
-      </Hero>
-    );
-  }
-
-  // A site of remembrance may bear a name, beside which a period reads as life dates.
-  const period = place.isSensitive ? null : formatPeriod(place.periodStart, place.periodEnd);
-
-  if (children) {
-    return (
-      <Hero overline={joinLabels(period ?? topic?.shortTitle, categoryName)} title={place.title}>
-        {children}
-      </Hero>
-    );
-  }
+  if (children) return <Hero {...heading}>{children}</Hero>;
+  if (place.person) return <Hero {...heading} tintColor={tintColor} style={styles.personHero} />;
   const lead = (
     <View style={styles.lead}>
       {period ? (

@@ -16,6 +16,7 @@ import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { usePlace } from '@/hooks/content/usePlaces';
 import { useLocationWatch } from '@/hooks/location/useLocation';
+import { useEasyLanguageChoice } from '@/hooks/useEasyLanguageChoice';
 import type { Place } from '@/types/api';
 
 import { ListenButton } from './ListenButton';
@@ -42,11 +43,12 @@ export function PlaceScreen() {
 function PlaceDetail({ place }: { place: Place }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const easyLanguage = useEasyLanguageChoice();
   const footer = (
     <ActionBar>
       <DockedMiniPlayer />
       <NavigateButton place={place} style={{ flexGrow: 5 }} />
-      <ListenButton place={place} />
+      <ListenButton place={place} isEasyLanguage={easyLanguage.isSelected} />
     </ActionBar>
   );
   return (
@@ -54,7 +56,7 @@ function PlaceDetail({ place }: { place: Place }) {
       <HeroScreen title={place.title} right={<BookmarkButton place={place} />} footer={footer}>
         {(scrollProps) => (
           <ScrollView {...scrollProps}>
-            <PlaceArticle place={place}>
+            <PlaceArticle place={place} easyLanguage={easyLanguage}>
               <PlaceTours tours={place.tours} />
               <HistoricalMapLinks place={place} />
               <View style={{ gap: SPACING.sm }}>

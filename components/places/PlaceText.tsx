@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Divider } from '@/components/ui/Divider';
 import { ProseText } from '@/components/ui/ProseText';
 import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/config/theme';
@@ -55,6 +56,7 @@ export function PlaceText({ place }: { place: Schemas['PlaceContent'] }) {
     <>
       {inscription}
       <Fate person={place.person} />
+      {place.person.fate && prose ? <Divider /> : null}
       {prose}
       {!inscription && glossaryButton && <View style={styles.loneButton}>{glossaryButton}</View>}
     </>

@@ -83,7 +83,7 @@ describe("a person's page", () => {
       await act(flushPromises);
     }
     expect(adapters.speech.utterances.map(({ language, text }) => `${language} ${text}`)).toEqual([
-      'en Anna Beispiel, birth name Muster, born 17 August 1896, date of death May 1942.',
+      'en Anna Beispiel, birth name Muster, born 17\u00a0August 1896, date of death May 1942.',
       'en Fate:',
       'de 1942 Suizid',
       'en The inscription reads:',

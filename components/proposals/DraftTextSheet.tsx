@@ -19,8 +19,8 @@ function useFieldTexts(values: PlaceFormValues): { label: string; text: string }
   const { t } = useTranslation();
   const { topic, categoryName } = useCategoryLookup()(values);
   const { language, position } = values;
-  const captions = values.media.map(({ caption, year, credit }) =>
-    joinLabels(caption[language], year, credit),
+  const captions = values.media.map(({ caption, altText, year, credit }) =>
+    joinLabels(caption[language], altText[language], year, credit),
   );
   const texts = [
     ['title', values.title[language]],

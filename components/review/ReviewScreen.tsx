@@ -10,6 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { RemembranceScope } from '@/context/ThemeContext';
 import { useProposal } from '@/hooks/proposals/useProposals';
+import { useEasyLanguageChoice } from '@/hooks/useEasyLanguageChoice';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { Proposal } from '@/types/placeEditing';
 
@@ -20,6 +21,7 @@ const QUEUE_HREF = '/admin/review';
 
 function ProposalPreview({ proposal }: { proposal: Proposal }) {
   const goBack = useGoBack(QUEUE_HREF);
+  const easyLanguage = useEasyLanguageChoice();
   const footer = (
     <ActionBar>
       {proposal.status === 'pending' ? (
@@ -34,7 +36,7 @@ function ProposalPreview({ proposal }: { proposal: Proposal }) {
       <HeroScreen title={proposal.title} fallbackHref={QUEUE_HREF} footer={footer}>
         {(scrollProps) => (
           <ScrollView {...scrollProps}>
-            <PlaceArticle place={proposal}>
+            <PlaceArticle place={proposal} easyLanguage={easyLanguage}>
               <ReviewDetails proposal={proposal} />
             </PlaceArticle>
           </ScrollView>

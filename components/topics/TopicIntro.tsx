@@ -16,7 +16,13 @@ export function TopicIntro({ topic }: { topic: Topic }) {
   return (
     <>
       <Hero overline={joinLabels(period, counts)} title={topic.title} tintColor={topic.color}>
-        {topic.cover && <RemoteImage url={topic.cover.url} style={StyleSheet.absoluteFill} />}
+        {topic.cover && (
+          <RemoteImage
+            url={topic.cover.url}
+            label={topic.cover.altText ?? undefined}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </Hero>
       <View style={styles.page}>
         {topic.cover && <Caption text={formatMediaCaption(topic.cover)} />}

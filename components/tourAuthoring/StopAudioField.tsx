@@ -16,14 +16,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenNarration } from '@/hooks/useNarration';
 import { hasErrorCode } from '@/services/api/ApiError';
 import type { Media } from '@/types/api';
-import type { Language } from '@/types/language';
 
 interface StopAudioFieldProps {
   tourId: string;
   stopId: string;
   audio: Media | null;
   title: string;
-  language: Language;
   maxBytes: number;
   onRemove(): void;
 }

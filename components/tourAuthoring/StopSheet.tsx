@@ -46,7 +46,6 @@ export function StopSheet({ editedTour, stop, edits, onClose }: StopSheetProps) 
             stopId={stop.id}
             audio={stop.audio}
             title={title}
-            language={editedTour.content.language}
             maxBytes={limits.audioMaxBytes}
             onRemove={() => edits.updateStop(stop.id, { audio: null })}
           />

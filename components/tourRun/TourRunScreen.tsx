@@ -16,6 +16,7 @@ import { useLocationWatch } from '@/hooks/location/useLocation';
 import { useStopPictures } from '@/hooks/tourRun/useStopPictures';
 import { useArrivalAnnouncement, useTourRun, type TourRunView } from '@/hooks/tourRun/useTourRun';
 import { useGoBack } from '@/hooks/useGoBack';
+import { findImagePair } from '@/utils/findImagePair';
 
 import { FinishButton } from './FinishButton';
 import { NextStopCard } from './NextStopCard';
@@ -72,7 +73,13 @@ function RunningTour({ run }: { run: TourRunView }) {
         <View aria-hidden={pictures.isVisible} style={styles.map}>
           <RunMap run={run} />
         </View>
-        {pictures.isVisible && <StopPictures key={run.stop.id} images={pictures.images} />}
+        {pictures.isVisible && (
+          <StopPictures
+            key={run.stop.id}
+            images={pictures.images}
+            pair={findImagePair(run.stop.place)}
+          />
+        )}
       </View>
       <View style={[styles.header, { top: insets.top + SPACING.sm }]}>
         <IconButton

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
 import { useIsFocused, useRouter } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EasyLanguageSheet } from '@/components/account/EasyLanguageSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -33,6 +35,7 @@ export function WelcomeScreen() {
   const setPreferences = useSetPreferences();
   const { data: city } = useCity();
   const otherLanguage = getOtherLanguage(useLanguage());
+  const [isEasyLanguageOpen, setIsEasyLanguageOpen] = useState(false);
 
   return (
     <Screen isFullBleed>
@@ -55,6 +58,11 @@ export function WelcomeScreen() {
             icon="language-outline"
             label={t(`common.languageNames.${otherLanguage}`)}
             onPress={() => setPreferences({ language: otherLanguage })}
+          />
+          <Chip
+            icon="book-outline"
+            label={t('places.easyLanguage.easy')}
+            onPress={() => setIsEasyLanguageOpen(true)}
           />
         </View>
         <View style={styles.page}>
@@ -91,6 +99,10 @@ export function WelcomeScreen() {
           </View>
         </View>
       </ScrollView>
+      <EasyLanguageSheet
+        isVisible={isEasyLanguageOpen}
+        onClose={() => setIsEasyLanguageOpen(false)}
+      />
     </Screen>
   );
 }
@@ -98,7 +110,14 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, minHeight: 280 },
-  language: { position: 'absolute', left: SCREEN_PADDING },
+  language: {
+    position: 'absolute',
+    left: SCREEN_PADDING,
+    right: SCREEN_PADDING,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+  },
   page: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING },
   point: { flexDirection: 'row', gap: SPACING.md },
   pointTexts: { flex: 1, gap: 2 },

@@ -12,6 +12,8 @@ export function useConflictTexts(fieldLabels: Record<string, string>) {
     ...fieldLabels,
     ...Object.fromEntries(LANGUAGES.map((code) => [code, t(`forms.conflict.language.${code}`)])),
     caption: t('forms.media.caption'),
+    altText: t('forms.media.altText'),
+    creditEn: t('forms.media.creditEn'),
     credit: t('forms.media.credit'),
     year: t('forms.media.year'),
   };

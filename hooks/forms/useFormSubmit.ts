@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
@@ -19,16 +19,22 @@ export function useFormSubmit<Values extends FieldValues>(
 ) {
   const { t } = useTranslation();
   const [isWaitingForMedia, setIsWaitingForMedia] = useState(false);
+  const [deferredSubmitCount, setDeferredSubmitCount] = useState(0);
+
+  // The fields of an added file have no rules until they have rendered.
+  const submitRenderedFields = useEffectEvent(() => void form.handleSubmit(onValid)());
+  useEffect(() => {
+    if (deferredSubmitCount > 0) submitRenderedFields();
+  }, [deferredSubmitCount]);
 
   async function submitForm(): Promise<void> {
     const preparation = pendingMedia.get(form.control);
-    if (preparation) {
-      setIsWaitingForMedia(true);
-      const isComplete = await preparation;
-      setIsWaitingForMedia(false);
-      if (!isComplete) return void toast.error(t('forms.media.notSent'));
-    }
-    await form.handleSubmit(onValid)();
+    if (!preparation) return form.handleSubmit(onValid)();
+    setIsWaitingForMedia(true);
+    const isComplete = await preparation;
+    setIsWaitingForMedia(false);
+    if (isComplete) setDeferredSubmitCount((count) => count + 1);
+    else toast.error(t('forms.media.notSent'));
   }
 
   return { submitForm, isWaitingForMedia };

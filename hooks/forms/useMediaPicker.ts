@@ -59,7 +59,13 @@ export function useMediaPicker({ limits, directoryPath, onItemReady }: MediaPick
     } catch {
       return t('forms.media.notStored', { name });
     }
-    const description = { caption: toTranslatedText(), credit: '', year: '' };
+    const description = {
+      caption: toTranslatedText(),
+      altText: toTranslatedText(),
+      credit: '',
+      creditEn: '',
+      year: '',
+    };
     onItemReady({ key, kind, file, storedPath, thumbnailUrl: null, ...description });
     return null;
   }

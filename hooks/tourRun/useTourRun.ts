@@ -6,12 +6,14 @@ import { useServices } from '@/context/ServicesContext';
 import type { TourStop } from '@/types/api';
 import { calculateDistanceM } from '@/utils/geometry';
 import { isAtStop } from '@/utils/tourRun/arrivalPolicy';
+import { findStopRecording } from '@/utils/tourRun/stopContent';
 import { findCurrentStop, type TourProgress } from '@/utils/tourRun/tourProgress';
 import type { TourRun } from '@/utils/tourRun/tourRun';
 
 import { useTour } from '../content/useTours';
 import { useCanDetectArrival, useLocationFix } from '../location/useLocation';
 import { useAnnouncement } from '../useAnnouncement';
+import { usePreference } from '../usePreferences';
 
 export interface TourRunView extends Pick<TourRun, 'tour' | 'progress' | 'tracking'> {
   stop: TourStop;
@@ -37,8 +39,9 @@ export function useTourProgress(tourId: string | undefined): TourProgress | unde
 
 /** False for a stop without a recording, and while its transcript stands in for one that failed. */
 export function useIsRecording(stop: TourStop): boolean {
+  const recording = findStopRecording(stop, usePreference('isEasyLanguagePreferred'));
   return useStore(useServices().narration.store, ({ item }) =>
-    item?.id === stop.id ? item.audioUri !== null : stop.audio !== null,
+    item?.id === stop.id ? item.audioUri !== null : recording !== null,
   );
 }
 

@@ -9,7 +9,13 @@ export const account: typeof english = {
   systemLanguage: 'Automatisch',
   appearance: 'Darstellung',
   themes: { system: 'Automatisch', light: 'Hell', dark: 'Dunkel' },
+  easyLanguageIntroduction: 'Die App in Leichter Sprache',
   switches: {
+    isEasyLanguagePreferred: {
+      title: 'Leichte Sprache',
+      description:
+        'Sie sehen und hören immer den leichten Text. Nicht jeder Ort hat so einen Text.',
+    },
     isAutoplayEnabled: {
       title: 'Automatisch abspielen',
       description: 'Die Aufnahme startet, sobald Sie eine Station erreichen.',

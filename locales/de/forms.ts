@@ -8,6 +8,8 @@ export const forms: typeof english = {
   periodEnd: 'Bis (optional)',
   invalidYear: 'Geben Sie ein Jahr ein, etwa 1848.',
   endBeforeStart: 'Das liegt vor dem ersten Jahr.',
+  easyLanguageHint:
+    'Optional. Beginnen Sie für jeden Satz eine neue Zeile; Umbrüche bleiben erhalten.',
   moveUp: 'Nach oben: {{name}}',
   moveDown: 'Nach unten: {{name}}',
   conflict: {
@@ -36,8 +38,12 @@ export const forms: typeof english = {
       audio: 'Audio hinzufügen (MP3, M4A)',
     },
     numbered: { image: '{{number}}. Bild', video: '{{number}}. Film', audio: '{{number}}. Audio' },
-    caption: 'Beschreibung',
+    caption: 'Beschriftung',
+    altText: 'Bildbeschreibung',
+    altTextHint: 'Was ist zu sehen? Screenreader lesen das blinden Menschen vor.',
     credit: 'Nachweis',
+    creditEn: 'Nachweis auf Englisch (optional)',
+    creditRequired: 'Geben Sie an, von wem oder woher das Bild stammt.',
     year: 'Jahr',
     remove: 'Entfernen: {{title}}',
     full: 'Mehr als {{max}} sind nicht möglich. Entfernen Sie eine Datei, um eine andere hinzuzufügen.',

@@ -3,7 +3,7 @@ import type { people as english } from '../en/people';
 export const people: typeof english = {
   months:
     'Januar Februar März April Mai Juni Juli August September Oktober November Dezember'.split(' '),
-  date: { day: '{{day}}. {{month}} {{year}}', month: '{{month}} {{year}}', year: '{{year}}' },
+  date: { day: '{{day}}.\u00a0{{month}} {{year}}', month: '{{month}} {{year}}', year: '{{year}}' },
   born: { day: 'geboren am {{date}}', month: 'geboren im {{date}}', year: 'geboren {{date}}' },
   deathDate: 'Todesdatum {{date}}',
   deathYear: 'Todesjahr {{year}}',

@@ -7,7 +7,12 @@ export const account = {
   systemLanguage: 'Same as phone',
   appearance: 'Appearance',
   themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  easyLanguageIntroduction: 'The app in easy German',
   switches: {
+    isEasyLanguagePreferred: {
+      title: 'Easy German (Leichte Sprache)',
+      description: 'Shows and reads aloud the easy text, where there is one.',
+    },
     isAutoplayEnabled: {
       title: 'Autoplay',
       description: 'Starts the audio when you reach a stop.',

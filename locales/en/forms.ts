@@ -6,6 +6,8 @@ export const forms = {
   periodEnd: 'To year (optional)',
   invalidYear: 'Enter a year, such as 1848.',
   endBeforeStart: 'This is before the first year.',
+  easyLanguageHint:
+    'Optional, in German. Start a new line for each sentence; line breaks are kept.',
   moveUp: 'Move up: {{name}}',
   moveDown: 'Move down: {{name}}',
   conflict: {
@@ -35,7 +37,11 @@ export const forms = {
       audio: '{{number}}. Audio',
     },
     caption: 'Caption',
+    altText: 'Description',
+    altTextHint: 'What can be seen? Screen readers say this to blind visitors.',
     credit: 'Credit',
+    creditEn: 'Credit in English (optional)',
+    creditRequired: 'Say who made the picture, or where it comes from.',
     year: 'Year',
     remove: 'Remove: {{title}}',
     full: 'You have added the maximum of {{max}}. Remove one to add another.',

@@ -3,7 +3,7 @@ export const people = {
     'January February March April May June July August September October November December'.split(
       ' ',
     ),
-  date: { day: '{{day}} {{month}} {{year}}', month: '{{month}} {{year}}', year: '{{year}}' },
+  date: { day: '{{day}}\u00a0{{month}} {{year}}', month: '{{month}} {{year}}', year: '{{year}}' },
   born: { day: 'born {{date}}', month: 'born {{date}}', year: 'born {{date}}' },
   deathDate: 'date of death {{date}}',
   deathYear: 'died {{year}}',

@@ -18,7 +18,13 @@ async function createEnvironment(fileNames: string[] = []) {
     const file = createPickedFile(name);
     const storedPath = `${draft.directoryPath}/${name}`;
     await environment.adapters.files.copyFromUri(file.uri, storedPath);
-    const description = { caption: { de: '', en: name }, credit: '', year: '' };
+    const description = {
+      caption: { de: '', en: name },
+      altText: { de: '', en: '' },
+      credit: '',
+      creditEn: '',
+      year: '',
+    };
     media.push({ key: name, kind: 'image', thumbnailUrl: null, file, storedPath, ...description });
   }
   const values = { ...toProposalVersion(createProposal()).values, media };

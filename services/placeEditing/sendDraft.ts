@@ -61,7 +61,14 @@ export async function sendDraft(
   const fetchStored = () => endpoint.fetchVersion(core.apiClient, base.placeId);
 
   async function sendContent(): Promise<SaveResult<PlaceVersion>> {
-    const content = { ...values, media: await uploadFiles() };
+    const media = await uploadFiles();
+    const toMediaId = (key: string) => draft.uploadedIds[key] ?? key;
+    const content = {
+      ...values,
+      media,
+      thenMediaKey: toMediaId(values.thenMediaKey),
+      nowMediaKey: toMediaId(values.nowMediaKey),
+    };
     const result = await saveRevision({
       content,
       baseRevision: base.revision,

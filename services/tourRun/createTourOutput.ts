@@ -48,10 +48,13 @@ export function createTourOutput(core: CoreServices, narration: NarrationService
 
   function playStop(tour: Tour, stop: TourStop, { source, position }: ResumePoint): void {
     const item = createStopNarration(tour, stop, core);
+    const audioUri = source === 'recording' ? item.audioUri : null;
     // Only a recording replaces the prompt, which would go on saying that the stop is waiting.
-    if (source === 'recording') hasPlayPrompt = false;
+    if (audioUri) hasPlayPrompt = false;
     else if (hasPlayPrompt) showPlayPrompt(item);
-    narration.play(source === 'recording' ? item : { ...item, audioUri: null }, position);
+    // A position in seconds means nothing in the easy language that has replaced a recording.
+    const isReplaced = source === 'recording' && !audioUri;
+    narration.play({ ...item, audioUri }, isReplaced ? 0 : position);
   }
 
   /** In the tour's language, since its stored steps are. */

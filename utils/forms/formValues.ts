@@ -19,7 +19,11 @@ export const toYearText = (year: number | null) => (year === null ? '' : String(
 export const parseOptionalYear = (text: string) => (text.trim() === '' ? null : Number(text));
 
 export function toMediaItem(
-  media: Omit<Media, 'caption' | 'altText'> & { caption: Partial<Translations> },
+  media: Omit<Media, 'caption' | 'altText'> & {
+    caption: Partial<Translations>;
+    altText: Partial<Translations>;
+    creditEn: string | null;
+  },
 ): MediaItem {
   return {
     key: media.id,
@@ -28,17 +32,19 @@ export function toMediaItem(
     file: null,
     storedPath: null,
     caption: toTranslatedText(media.caption),
+    altText: toTranslatedText(media.altText),
     credit: media.credit ?? '',
+    creditEn: media.creditEn ?? '',
     year: toYearText(media.year),
   };
 }
 
-export function toMediaDescription({ caption, credit, year }: MediaItem) {
+export function toMediaDescription({ caption, altText, credit, creditEn, year }: MediaItem) {
   return {
     caption: toTranslations(caption),
     credit,
     year: parseOptionalYear(year),
-    altText: undefined,
-    creditEn: undefined,
+    altText: toTranslations(altText),
+    creditEn,
   };
 }

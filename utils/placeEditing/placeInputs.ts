@@ -6,7 +6,6 @@ import { parseOptionalYear, toMediaDescription, toTranslations } from '../forms/
 import { parseLifeDate } from './lifeDates';
 
 // Both inputs expect valid values, in which each media item's key is its media ID.
-// A field that is undefined is not sent, and keeps its stored value.
 
 function toSharedInput({ position, ...values }: PlaceFormValues) {
   if (!position) throw new Error('values.position is null, which validation must prevent');
@@ -33,6 +32,11 @@ function toPersonInput<Fate>(values: PlaceFormValues, fate: Fate) {
   };
 }
 
+function toPairInput({ media, thenMediaKey, nowMediaKey }: PlaceFormValues) {
+  const pairedItems = media.filter(({ key }) => key === thenMediaKey || key === nowMediaKey);
+  return pairedItems.length === 2 ? { thenMediaId: thenMediaKey, nowMediaId: nowMediaKey } : null;
+}
+
 export function toProposalInput(
   values: PlaceFormValues,
   metadata: SaveMetadata,
@@ -48,8 +52,10 @@ export function toProposalInput(
     mediaIds: values.media.map(({ key }) => key),
     mediaDescriptions: values.media.map((item) => ({
       id: item.key,
-      ...toMediaDescription(item),
       caption: item.caption[language],
+      altText: item.altText[language],
+      credit: item.credit,
+      year: parseOptionalYear(item.year),
     })),
   };
 }
@@ -67,9 +73,9 @@ export function toPlaceInput(
     person: toPersonInput(values, toTranslations(values.fate)),
     credit: values.credit,
     sourceUrl: values.sourceUrl,
-    creditEn: undefined,
-    easyLanguageBody: undefined,
-    thenAndNow: undefined,
+    creditEn: values.creditEn,
+    easyLanguageBody: values.easyLanguageBody,
+    thenAndNow: toPairInput(values),
     media: values.media.map((item) => ({ id: item.key, ...toMediaDescription(item) })),
   };
 }

@@ -5,7 +5,8 @@ import { toMediaItem } from '../forms/formValues';
 import { changeLanguage, mergePlaceValues } from './placeValues';
 import { toPlaceVersion } from './placeVersions';
 
-const createItem = (id: string) => toMediaItem({ ...createMedia({ id }), caption: { de: id } });
+const createItem = (id: string) =>
+  toMediaItem({ ...createMedia({ id }), caption: { de: id }, altText: {}, creditEn: null });
 const BASE = { ...toPlaceVersion(createEditablePlace()).values, media: [createItem('tower')] };
 
 test('changing the language moves the title, text and captions', () => {

@@ -16,7 +16,11 @@ export function changeLanguage(values: PlaceFormValues, language: Language): Pla
     title: swapLanguages(values.title),
     body: swapLanguages(values.body),
     fate: swapLanguages(values.fate),
-    media: values.media.map((item) => ({ ...item, caption: swapLanguages(item.caption) })),
+    media: values.media.map((item) => ({
+      ...item,
+      caption: swapLanguages(item.caption),
+      altText: swapLanguages(item.altText),
+    })),
   };
 }
 
@@ -33,6 +37,11 @@ export function mergePlaceValues({
       remote: changeLanguage(remote, local.language),
       remoteChoices,
     },
-    [['topicId', 'category'], ['periodStart', 'periodEnd'], ['position']],
+    [
+      ['topicId', 'category'],
+      ['periodStart', 'periodEnd'],
+      ['position'],
+      ['thenMediaKey', 'nowMediaKey'],
+    ],
   );
 }

@@ -25,6 +25,7 @@ export function createNewVersion(placeId: string, language: Language): PlaceVers
       inscription: '',
       summary: toTranslatedText(),
       body: toTranslatedText(),
+      easyLanguageBody: '',
       topicId: '',
       category: '',
       periodStart: '',
@@ -32,8 +33,11 @@ export function createNewVersion(placeId: string, language: Language): PlaceVers
       position: null,
       address: '',
       credit: '',
+      creditEn: '',
       sourceUrl: '',
       media: [],
+      thenMediaKey: '',
+      nowMediaKey: '',
     },
   };
 }
@@ -51,6 +55,7 @@ export function toPlaceVersion(place: EditablePlace, language: Language = 'de'):
     inscription: place.inscription ?? '',
     summary: toTranslatedText(place.summary),
     body: toTranslatedText(place.body),
+    easyLanguageBody: place.easyLanguageBody ?? '',
     topicId: place.topicId,
     category: place.category,
     periodStart: toYearText(place.periodStart),
@@ -58,8 +63,11 @@ export function toPlaceVersion(place: EditablePlace, language: Language = 'de'):
     position: { lat: place.lat, lon: place.lon },
     address: place.address ?? '',
     credit: place.credit ?? '',
+    creditEn: place.creditEn ?? '',
     sourceUrl: place.sourceUrl ?? '',
     media: place.media.map(toMediaItem),
+    thenMediaKey: place.thenAndNow?.thenMediaId ?? '',
+    nowMediaKey: place.thenAndNow?.nowMediaId ?? '',
   };
   const placeId = place.id;
   return { placeId, revision, lastMutationId, status, rejectReason, isGeocoded, tourCount, values };

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
+import { SPACING } from '@/config/theme';
+import type { ImagePair } from '@/utils/findImagePair';
+import { formatMediaCaption } from '@/utils/formatMediaCaption';
+
+interface ComparisonCaptionProps {
+  pair: ImagePair;
+  imageCount: number;
+  onOpenViewer(): void;
+}
+
+export function ComparisonCaption({ pair, imageCount, onOpenViewer }: ComparisonCaptionProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.captions}>
+      {(['then', 'now'] as const).map((side) => {
+        const caption = formatMediaCaption(pair[`${side}Image`]);
+        const label = t(`places.comparison.${side}`);
+        return caption ? <Caption key={side} text={`${label}: ${caption}`} /> : null;
+      })}
+      <Button
+        variant="text"
+        icon="images-outline"
+        label={t('places.allPictures', { number: imageCount })}
+        onPress={onOpenViewer}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  captions: { gap: SPACING.xs },
+  button: { alignSelf: 'flex-start', marginVertical: -SPACING.sm, paddingHorizontal: 0 },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/types/api';
+import { formatLifeDates, splitBirthName } from '@/utils/formatPerson';
+import { joinLabels } from '@/utils/joinLabels';
+
+import { useCategoryLookup } from './content/useTopics';
+import { useFormatters } from './useFormatters';
+
+/** The texts at the top of a place's page. */
+export function usePlaceHeading(place: Schemas['PlaceContent']) {
+  const { t } = useTranslation();
+  const { formatPeriod } = useFormatters();
+  const { topic, categoryName } = useCategoryLookup()(place);
+  const { person } = place;
+  // Beside a name, which a site of remembrance may bear too, a period reads as life dates.
+  const period =
+    person || place.isSensitive ? null : formatPeriod(place.periodStart, place.periodEnd);
+  const overline = joinLabels(period ?? topic?.shortTitle, categoryName);
+  if (!person) return { period, overline, title: place.title, subtitle: undefined };
+
+  const { name, birthName } = splitBirthName(place.title, person.birthName);
+  const lines = [
+    birthName && t('people.birthName', { name: birthName }),
+    formatLifeDates(t, person),
+  ];
+  return { period, overline, title: name, subtitle: lines.filter(Boolean).join('\n') };
+}
