@@ -45,7 +45,7 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'Wenn Sie ein Konto haben',
     paragraphs: [
-      'Wir speichern Ihre E-Mail-Adresse, Ihren Anzeigenamen, falls Sie einen angeben, Ihre Rollen und das Datum der Kontoeröffnung. An die Adresse senden wir Ihre Anmeldecodes. Ein Code gilt 10 Minuten, eine Anmeldung 30 Tage; beide speichern wir nur als Hashwert. Außer Ihnen sieht nur die Redaktion des Museums Ihre Adresse und, bei Ihren Vorschlägen, Ihren Anzeigenamen. Gibt die Redaktion Ihrer Adresse vor der ersten Anmeldung eine Rolle, entsteht dadurch Ihr Konto.',
+      'Wir speichern Ihre E-Mail-Adresse, Ihren Anzeigenamen, falls Sie einen angeben, Ihre Rollen und das Datum der Kontoeröffnung. An die Adresse senden wir Ihre Anmeldecodes und die Entscheidungen über Ihre Vorschläge. Mitglieder der Redaktion erhalten außerdem höchstens eine E-Mail am Tag über offene Aufgaben und können sie abschalten. Ein Code gilt 10 Minuten, eine Anmeldung 30 Tage; beide speichern wir nur als Hashwert. Außer Ihnen sieht nur die Redaktion des Museums Ihre Adresse und, bei Ihren Vorschlägen, Ihren Anzeigenamen. Gibt die Redaktion Ihrer Adresse vor der ersten Anmeldung eine Rolle, entsteht dadurch Ihr Konto.',
       'Außerdem speichern wir Ihre Touren und Vorschläge samt Bildern. Standort-, Autoren- und Kameradaten werden aus Bildern, Audio und Video entfernt. Ungenutzte Uploads löschen wir nach einer Woche, die Bilder eines abgelehnten Vorschlags 12 Monate nach der Ablehnung. Eine veröffentlichte Tour ist nach Ihrer Wahl für alle oder nur mit ihrem Code zugänglich. Ein Vorschlag wird öffentlich, sobald die Redaktion ihn annimmt. Die Redaktion sieht, wer Inhalte des Museums geändert hat. Rechtsgrundlage ist Art. 6 Abs. 1 lit. b DSGVO.',
     ],
   },
@@ -53,6 +53,12 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'Eine Tour melden',
     paragraphs: [
       'Wenn Sie eine Tour melden, erhält die Redaktion des Museums den Grund und Ihre Angaben, erfährt aber nicht, wer Sie sind. Sie sieht auch den Anzeigenamen der Person, die die Tour erstellt hat. Nimmt sie die Tour offline oder sperrt sie das Veröffentlichen, speichern wir diese Entscheidung bei deren Konto (Art. 6 Abs. 1 lit. f DSGVO).',
+    ],
+  },
+  {
+    heading: 'Eine Korrektur vorschlagen',
+    paragraphs: [
+      'Wenn Sie eine Korrektur vorschlagen, erhält die Redaktion des Museums Ihren Text und, falls Sie sie angeben, Ihre E-Mail-Adresse, die sie nur für eine Antwort nutzt. Niemand sonst sieht diese Angaben, und sie werden mit keinem Konto verknüpft. Beides wird gelöscht, sobald die Redaktion den Hinweis abschließt. Rechtsgrundlage ist unser berechtigtes Interesse an richtigen Inhalten (Art. 6 Abs. 1 lit. f DSGVO).',
     ],
   },
   {

@@ -45,7 +45,7 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
   {
     heading: 'If you have an account',
     paragraphs: [
-      'We store your email address, your display name if you give one, your roles and the date on which the account was created. We use the address to send you sign-in codes. A code lasts 10 minutes and a sign-in 30 days; both are stored only as hashes. Of other users, only the museum’s editors can see your address, and your display name beside your proposals. If an editor grants your address a role before you have signed in, that creates your account.',
+      'We store your email address, your display name if you give one, your roles and the date on which the account was created. We use the address to send you sign-in codes and the decisions on your proposals. Editors also get at most one email a day about what is waiting, which they can turn off. A code lasts 10 minutes and a sign-in 30 days; both are stored only as hashes. Of other users, only the museum’s editors can see your address, and your display name beside your proposals. If an editor grants your address a role before you have signed in, that creates your account.',
       'We also store your tours and proposals with their pictures. Location, author and camera data are removed from pictures, audio and video. Unused uploads are deleted after a week, and the pictures of a rejected proposal 12 months after the rejection. A published tour is open to everyone, or to everyone with its code, as you choose. A proposal becomes public when an editor approves it. Editors can see who changed the museum’s content. The legal basis is Art. 6(1)(b) GDPR.',
     ],
   },
@@ -53,6 +53,12 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
     heading: 'Reporting a tour',
     paragraphs: [
       'If you report a tour, the museum’s editors receive the reason and the details that you give, but not who you are. They also see the display name of the tour’s author. If they take the tour down or bar its author from publishing, we store that decision with the account (Art. 6(1)(f) GDPR).',
+    ],
+  },
+  {
+    heading: 'Suggesting a correction',
+    paragraphs: [
+      'If you suggest a correction, the museum’s editors receive your text and, if you give it, your email address, which they use only to reply. Nobody else sees either, and neither is linked to an account. Both are deleted when an editor marks the correction as done. The legal basis is our legitimate interest in accurate content (Art. 6(1)(f) GDPR).',
     ],
   },
   {

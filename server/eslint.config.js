@@ -19,7 +19,8 @@ const DIRECTORY_ORDER = [
     'tour-authoring',
     'tour-reports',
   ],
-  ...['place-editing', 'proposals', 'place-import', 'city-import', 'account', 'web-pages', 'cli'],
+  ...['place-editing', 'proposals', 'corrections', 'overview'],
+  ...['place-import', 'city-import', 'account', 'web-pages', 'cli'],
 ];
 
 const DEV_PATTERN = { group: ['**/dev/**'], message: 'The release must work without dev/.' };

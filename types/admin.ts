@@ -9,3 +9,6 @@ export type ImportProblem = Schemas['PlaceImportProblem'];
 export type ImportFileErrorDetails = Schemas['PlaceImportFileError'];
 export type ImportReport = Schemas['PlaceImportReport'];
 export type PinIcon = Schemas['PinIcon'];
+export type PlaceGap = Schemas['PlaceGap'];
+
+export const PLACE_GAPS: PlaceGap[] = ['english', 'credit', 'description', 'position'];

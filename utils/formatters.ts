@@ -27,6 +27,11 @@ export function createFormatters(language: Language) {
     month: 'short',
     year: 'numeric',
   });
+  const timeFormat = new Intl.DateTimeFormat(language, {
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
   const minuteUnit = language === 'de' ? 'Min.' : 'min';
   const hourUnit = language === 'de' ? 'Std.' : 'h';
 
@@ -62,6 +67,8 @@ export function createFormatters(language: Language) {
     formatBytes,
     formatClock,
     formatDate: (isoDate: string) => dateFormat.format(new Date(isoDate)),
+    formatDateTime: (isoDate: string) =>
+      [dateFormat, timeFormat].map((format) => format.format(new Date(isoDate))).join(', '),
     formatDecimal: (value: number) => decimalFormat.format(value),
     formatDistance,
     formatDuration,

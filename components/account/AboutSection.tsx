@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 
 const DOCUMENTS = [
+  { name: 'accessibility', icon: 'accessibility-outline' },
   { name: 'credits', icon: 'ribbon-outline' },
   { name: 'privacy', icon: 'shield-checkmark-outline' },
   { name: 'imprint', icon: 'business-outline' },

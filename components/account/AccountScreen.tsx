@@ -12,7 +12,7 @@ import { UserContentSection } from './UserContentSection';
 
 export function AccountScreen() {
   const { t } = useTranslation();
-  const { isSignedIn } = useSession();
+  const { isSignedIn, hasRole } = useSession();
   return (
     <TabScreen
       overline={t(isSignedIn ? 'auth.signedIn' : 'account.overline')}
@@ -20,7 +20,7 @@ export function AccountScreen() {
     >
       <ProfileSection />
       <UserContentSection />
-      <MuseumSection />
+      {hasRole('editor') && <MuseumSection />}
       <SettingsSection />
       <AccountActionsSection />
       <AboutSection />

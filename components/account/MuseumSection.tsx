@@ -1,23 +1,21 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ReviewQueueRow } from '@/components/review/ReviewQueueRow';
-import { ListRow } from '@/components/ui/ListRow';
+import { WaitingRow } from '@/components/admin/WaitingRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useSession } from '@/hooks/account/useSession';
+import { useOverview } from '@/hooks/admin/useOverview';
 
 export function MuseumSection() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { hasRole } = useSession();
-  if (!hasRole('editor')) return null;
+  const counts = useOverview().data?.waitingCounts;
   return (
     <ListSection title={t('auth.sections.museum')}>
-      <ReviewQueueRow />
-      <ListRow
+      <WaitingRow
         icon="albums-outline"
         title={t('admin.title')}
         subtitle={t('admin.subtitle')}
+        count={counts && counts.proposals + counts.corrections + counts.reportedTours}
         onPress={() => router.push('/admin')}
       />
     </ListSection>

@@ -29,6 +29,8 @@ const ACTION_COLORS: Partial<Record<Schemas['ChangeAction'], ColorName>> = {
   publishing_barred: 'danger',
 };
 
+const IMPORT_OUTCOMES = ['created', 'updated', 'unchanged', 'skipped', 'refused'] as const;
+
 interface ChangeRowProps {
   change: Schemas['Change'];
   /** Supplies the addresses of users without a display name, which a change does not carry. */
@@ -38,7 +40,7 @@ interface ChangeRowProps {
 export function ChangeRow({ change, users }: ChangeRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatters();
+  const { formatDateTime, formatNumber } = useFormatters();
   const findEmail = (userId: string | null) => users.find(({ id }) => id === userId)?.email;
 
   function formatSubject() {
@@ -50,6 +52,14 @@ export function ChangeRow({ change, users }: ChangeRowProps) {
       t(`changes.subjects.${change.subjectType}`)
     );
   }
+
+  const { importCounts } = change;
+  const formatImportCounts = (counts: NonNullable<typeof importCounts>) =>
+    joinLabels(
+      ...IMPORT_OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) =>
+        t(`changes.importCounts.${outcome}`, { number: formatNumber(counts[outcome]) }),
+      ),
+    );
 
   const actor = change.actorId
     ? (change.actorName ?? findEmail(change.actorId) ?? t('changes.unnamedActor'))
@@ -67,7 +77,8 @@ export function ChangeRow({ change, users }: ChangeRowProps) {
         <AppText variant="rowTitle" numberOfLines={3}>
           {formatSubject()}
         </AppText>
-        <AppText variant="secondary">{joinLabels(formatDate(change.createdAt), actor)}</AppText>
+        {importCounts && <AppText variant="secondary">{formatImportCounts(importCounts)}</AppText>}
+        <AppText variant="secondary">{joinLabels(formatDateTime(change.createdAt), actor)}</AppText>
       </View>
     </View>
   );

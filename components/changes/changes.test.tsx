@@ -5,6 +5,17 @@ import { createUser } from '@/test/signedIn';
 import type { Schemas } from '@/types/api';
 
 const EDITOR = createUser('editor');
+const CHANGE: Schemas['Change'] = {
+  id: 1,
+  actorId: EDITOR.id,
+  actorName: null,
+  action: 'approved',
+  subjectType: 'place',
+  subjectId: 'place-id',
+  subjectTitle: 'Steinernes Haus',
+  importCounts: null,
+  createdAt: new Date(2026, 4, 18, 14, 5).toISOString(),
+};
 
 function renderChangeHistory(changes: Schemas['Change'][]) {
   return renderSignedIn('/admin/changes', EDITOR, {
@@ -16,21 +27,17 @@ function renderChangeHistory(changes: Schemas['Change'][]) {
 }
 
 it('names the author of a change by address when they have no display name', async () => {
-  await renderChangeHistory([
-    {
-      id: 1,
-      actorId: EDITOR.id,
-      actorName: null,
-      action: 'approved',
-      subjectType: 'place',
-      subjectId: 'place-id',
-      subjectTitle: 'Steinernes Haus',
-      createdAt: '2026-05-18T12:00:00.000Z',
-    },
-  ]);
+  await renderChangeHistory([CHANGE]);
 
   expect(await screen.findByText('Steinernes Haus')).toBeOnTheScreen();
-  expect(await screen.findByText(`18 May 2026 · ${EDITOR.email}`)).toBeOnTheScreen();
+  expect(await screen.findByText(`18 May 2026, 14:05 · ${EDITOR.email}`)).toBeOnTheScreen();
+});
+
+it('gives the counts of an import', async () => {
+  const importCounts = { created: 1200, updated: 3, unchanged: 0, skipped: 0, refused: 1 };
+  await renderChangeHistory([{ ...CHANGE, action: 'imported', subjectId: null, importCounts }]);
+
+  expect(await screen.findByText('1,200 new · 3 changed · 1 refused')).toBeOnTheScreen();
 });
 
 it('explains an empty change history', async () => {

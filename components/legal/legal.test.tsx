@@ -8,6 +8,11 @@ test('the imprint names the configured operator', async () => {
   expect(await screen.findByText(String(CITY.operator.name))).toBeOnTheScreen();
 });
 
+test('the accessibility statement has a feedback address', async () => {
+  await renderApp('/legal/accessibility');
+  expect(await screen.findByRole('link', { name: String(CITY.operator.email) })).toBeOnTheScreen();
+});
+
 test('the privacy notice is readable without the server', async () => {
   await renderApp('/legal/privacy', { mockApi: (api) => api.onGet('/city').networkError() });
   await screen.findByRole('button', { name: 'Retry' });

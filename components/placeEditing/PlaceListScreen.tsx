@@ -17,6 +17,7 @@ import { useEditablePlaces } from '@/hooks/placeEditing/useEditablePlaces';
 import { useTopicOptions } from '@/hooks/placeEditing/useTopicOptions';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { PLACE_GAPS } from '@/types/admin';
 import type { PlaceStatus } from '@/types/placeEditing';
 
 import { EditablePlaceRow } from './EditablePlaceRow';
@@ -32,11 +33,13 @@ export function PlaceListScreen() {
   const contentStyle = useContentStyle();
   const topics = useTopicOptions() ?? [];
   const [text, setText] = useState('');
-  const [topicId, setTopicId] = useState(useLocalSearchParams<{ topicId?: string }>().topicId);
+  const params = useLocalSearchParams<{ topicId?: string; gap?: string }>();
+  const [topicId, setTopicId] = useState(params.topicId);
+  const [gap, setGap] = useState(PLACE_GAPS.find((value) => value === params.gap));
   const [status, setStatus] = useState<PlaceStatus>();
   const q = useDebouncedValue(text.trim(), DEBOUNCE_MS) || undefined;
-  const query = useEditablePlaces({ q, status, topicId });
-  const emptyKey = q || status || topicId ? 'noMatch' : 'empty';
+  const query = useEditablePlaces({ q, status, topicId, gap });
+  const emptyKey = q || status || topicId || gap ? 'noMatch' : 'empty';
 
   const createButton = (
     <IconButton
@@ -79,6 +82,15 @@ export function PlaceListScreen() {
             value={status}
             onChange={setStatus}
           />
+          <FilterChip
+            label={t('overview.sections.gaps')}
+            options={[
+              { value: undefined, label: t('overview.anyGap') },
+              ...PLACE_GAPS.map((value) => ({ value, label: t(`overview.gaps.${value}`) })),
+            ]}
+            value={gap}
+            onChange={setGap}
+          />
         </View>
       </View>
       <QueryView
@@ -94,7 +106,7 @@ export function PlaceListScreen() {
         {(places) => (
           <FlashList
             // A new filter starts at the top.
-            key={`${q}/${status}/${topicId}`}
+            key={`${q}/${status}/${topicId}/${gap}`}
             data={places}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (

@@ -11,7 +11,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
 import { useClosedProposalDrafts } from '@/hooks/proposals/useClosedProposalDrafts';
-import { useOwnProposals } from '@/hooks/proposals/useProposals';
+import { useOwnProposals, useSeenDecisionReport } from '@/hooks/proposals/useProposals';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
@@ -26,6 +26,7 @@ export function MyProposalsScreen() {
   const refreshProps = usePullToRefresh(query.refetch);
   const hasDraft = useHasPlaceDraft('proposal', null);
   const closedDrafts = useClosedProposalDrafts(query.data);
+  useSeenDecisionReport(query.data);
 
   const footer = (
     <ActionBar>

@@ -1,17 +1,18 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { createProposal } from '@/test/placeEditingFixtures';
 import { pressButton } from '@/test/renderApp';
 import { renderAsRole } from '@/test/renderSignedIn';
+import { listRequestBodies } from '@/test/requestBodies';
 import { createUser } from '@/test/signedIn';
-import type { Proposal } from '@/types/placeEditing';
+import type { Proposal, ProposalSummary } from '@/types/placeEditing';
 import { toProposalVersion } from '@/utils/placeEditing/placeVersions';
 
 const UNSENT_BODY = 'From the city archive.';
 const APPROVED = createProposal({ status: 'published' });
 const REJECTED = createProposal({ status: 'rejected', rejectReason: 'Name a source.' });
 
-function renderProposals(proposals: Proposal[], path = '/proposals') {
+function renderProposals(proposals: (Proposal | ProposalSummary)[], path = '/proposals') {
   return renderAsRole('contributor', path, (api) =>
     api.onGet('/me/proposals').reply(200, proposals),
   );
@@ -103,4 +104,18 @@ describe('unsent changes', () => {
     expect(await screen.findByText('Published')).toBeOnTheScreen();
     expect(screen.queryByText('Read my version')).toBeNull();
   });
+});
+
+test('Account shows a new decision', async () => {
+  await renderProposals([{ ...APPROVED, isDecisionNew: true }], '/account');
+
+  expect(await screen.findByText('1 newly approved')).toBeOnTheScreen();
+});
+
+test('opening the list reports a new decision as seen', async () => {
+  const { api } = await renderProposals([{ ...REJECTED, isDecisionNew: true }]);
+
+  await waitFor(() =>
+    expect(listRequestBodies(api.history.post)).toEqual([{ placeIds: [REJECTED.id] }]),
+  );
 });

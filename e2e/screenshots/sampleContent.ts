@@ -103,6 +103,9 @@ export async function createSampleContent(api: APIRequestContext, language: Lang
   const ownTour = await createPublishedTour(api, contributor.token, 'Year 10: a parliament meets');
   const report = { category: 'personal_data', comment: 'A note names a pupil.' };
   await expect(await api.post(`/tours/${ownTour.id}/reports`, { data: report })).toBeOK();
+  const correction = { text: 'The second paragraph names no source.', email: 'reader@example.org' };
+  const correctionsUrl = `/places/${publicContent.place.id}/corrections`;
+  await expect(await api.post(correctionsUrl, { data: correction })).toBeOK();
 
   return { ...publicContent, sessions, pendingProposal, rejectedProposal, draftTour, ownTour };
 }

@@ -30,8 +30,8 @@ export async function readMailedCode(
   let code = '';
   await expect(async () => {
     const url = `${mailUrl}/messages?to=${encodeURIComponent(email)}`;
-    const [message] = await fetchJson<{ text: string }[]>(api, url);
-    code = message?.text.match(/\b\d{8}\b/)?.[0] ?? '';
+    const messages = await fetchJson<{ text: string }[]>(api, url);
+    code = messages.flatMap(({ text }) => text.match(/\b\d{8}\b/) ?? [])[0] ?? '';
     expect(code).not.toBe('');
   }).toPass({ timeout: 20_000 });
   return code;

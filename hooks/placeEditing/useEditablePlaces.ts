@@ -9,14 +9,16 @@ import {
 import { useServices } from '@/context/ServicesContext';
 import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
 import { useLanguage } from '@/hooks/useLanguage';
+import type { ApiClient } from '@/services/api/client';
 import {
+  confirmPlacePosition,
   fetchEditablePlacePage,
   setPlaceArchived,
   type EditablePlaceFilter,
 } from '@/services/api/editablePlaces';
 import { PLACE_ENDPOINTS } from '@/services/placeEditing/placeEndpoints';
 import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
-import type { PlaceFormMode, PlaceVersion } from '@/types/placeEditing';
+import type { EditablePlace, PlaceFormMode, PlaceVersion } from '@/types/placeEditing';
 import { toPlaceVersion } from '@/utils/placeEditing/placeVersions';
 
 const toVersionKey = (mode: PlaceFormMode, placeId: string | null) => [
@@ -57,14 +59,26 @@ export function usePlaceVersionUpdate(mode: PlaceFormMode) {
     queryClient.setQueryData(toVersionKey(mode, version.placeId), version);
 }
 
-export function usePlaceArchiving(placeId: string) {
+function usePlaceMutation<Input = void>(
+  sendRequest: (client: ApiClient, input: Input) => Promise<EditablePlace>,
+) {
   const { apiClient, queryClient } = useServices();
   const invalidateContent = useContentInvalidation();
   return useMutation({
-    mutationFn: (isArchived: boolean) => setPlaceArchived(apiClient, placeId, isArchived),
+    mutationFn: (input: Input) => sendRequest(apiClient, input),
     onSuccess(place) {
-      queryClient.setQueryData(toVersionKey('editor', placeId), toPlaceVersion(place));
+      queryClient.setQueryData(toVersionKey('editor', place.id), toPlaceVersion(place));
       invalidateContent();
     },
   });
+}
+
+export function usePlaceArchiving(placeId: string) {
+  return usePlaceMutation<boolean>((client, isArchived) =>
+    setPlaceArchived(client, placeId, isArchived),
+  );
+}
+
+export function usePositionConfirmation(placeId: string) {
+  return usePlaceMutation((client) => confirmPlacePosition(client, placeId));
 }

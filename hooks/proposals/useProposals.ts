@@ -1,15 +1,18 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import {
   fetchOwnProposals,
   fetchProposal,
   fetchProposalPage,
+  markDecisionsSeen,
   withdrawProposal,
 } from '@/services/api/proposals';
 import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
+import type { ProposalSummary } from '@/types/placeEditing';
+import { ignoreError } from '@/utils/ignoreError';
 
 import { useSession } from '../account/useSession';
 import { usePlaceDraftHandle } from '../placeEditing/usePlaceDraft';
@@ -33,6 +36,15 @@ export function useOwnProposals() {
     enabled: useSession().isSignedIn,
     staleTime: 0,
   });
+}
+
+/** After a failed request the decisions stay new, and the next visit reports them again. */
+export function useSeenDecisionReport(proposals: ProposalSummary[] | undefined): void {
+  const { apiClient } = useServices();
+  useEffect(() => {
+    const placeIds = proposals?.filter(({ isDecisionNew }) => isDecisionNew).map(({ id }) => id);
+    if (placeIds?.length) markDecisionsSeen(apiClient, placeIds).catch(ignoreError);
+  }, [apiClient, proposals]);
 }
 
 export function useProposalWithdrawal(placeId: string) {

@@ -3,7 +3,6 @@ import type { admin as english } from '../en/admin';
 export const admin: typeof english = {
   title: 'Inhalte verwalten',
   subtitle: 'Themen, Orte, Touren und Personen',
-  sections: { inbox: 'Zu prüfen', content: 'Sammlung', team: 'Team' },
   discard: {
     title: 'Änderungen verwerfen?',
     message: 'Sie wurden noch nicht gespeichert.',

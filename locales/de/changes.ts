@@ -16,6 +16,13 @@ export const changes: typeof english = {
     user: 'Konto',
   },
   manyPlaces: 'Mehrere Orte',
+  importCounts: {
+    created: '{{number}} neu',
+    updated: '{{number}} geändert',
+    unchanged: '{{number}} unverändert',
+    skipped: '{{number}} übersprungen',
+    refused: '{{number}} abgelehnt',
+  },
   manyTopics: 'Alle Themen',
   actions: {
     created: 'Angelegt',

@@ -11,6 +11,7 @@ export const proposals: typeof english = {
   emptyMessage:
     'Kennen Sie einen Ort, der fehlt? Das Museum prüft jeden Vorschlag, bevor er öffentlich wird.',
   pendingCount: '{{pendingCount}} offen',
+  newDecisions: { published: '{{count}} neu angenommen', rejected: '{{count}} neu abgelehnt' },
   reasonTitle: 'Grund der Ablehnung',
   unsent: 'Änderungen nicht gesendet',
   proposedToday: 'Heute eingereicht',

@@ -1,7 +1,6 @@
 export const admin = {
   title: 'Manage content',
   subtitle: 'Topics, places, tours and people',
-  sections: { inbox: 'To review', content: 'Collection', team: 'Team' },
   discard: {
     title: 'Discard your changes?',
     message: 'They have not been saved.',

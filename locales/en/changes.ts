@@ -14,6 +14,13 @@ export const changes = {
     user: 'Account',
   },
   manyPlaces: 'Several places',
+  importCounts: {
+    created: '{{number}} new',
+    updated: '{{number}} changed',
+    unchanged: '{{number}} unchanged',
+    skipped: '{{number}} skipped',
+    refused: '{{number}} refused',
+  },
   manyTopics: 'All topics',
   actions: {
     created: 'Created',

@@ -9,6 +9,7 @@ export const proposals = {
   emptyMessage:
     'Do you know a place that is missing? The museum reviews each proposal before visitors see it.',
   pendingCount: '{{pendingCount}} pending',
+  newDecisions: { published: '{{count}} newly approved', rejected: '{{count}} newly rejected' },
   reasonTitle: 'Reason for the rejection',
   unsent: 'Changes not sent yet',
   proposedToday: 'Proposed today',

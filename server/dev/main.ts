@@ -48,7 +48,7 @@ async function startDevServer(): Promise<void> {
   console.log(`API:         http://localhost:${config.port}`);
   console.log(`Mail inbox:  http://127.0.0.1:${mailPort}/messages`);
   console.log(`Test logins: ${TEST_LOGINS.map(({ email }) => email).join(', ')}`);
-  await serveUntilSignal(context, servers);
+  await serveUntilSignal({ ...context, mailer }, servers);
 }
 
 await startDevServer().catch(exitWithError);

@@ -15,6 +15,7 @@ export const LIMITS = {
   sourceUrlMaxLength: 2000,
   noteMaxLength: 2000,
   reasonMaxLength: 2000,
+  correctionMaxLength: 2000,
   displayNameMaxLength: 80,
   yearMin: -3000,
   yearMax: 2100,

@@ -50,7 +50,7 @@ async function startServer(): Promise<void> {
   const server = await listen(createApp({ ...context, mailer }), config.port, config.listenAddress);
   const { port } = server.address() as AddressInfo;
   context.logger.info({ port, migrationNames }, 'Listening');
-  await serveUntilSignal(context, [server]);
+  await serveUntilSignal({ ...context, mailer }, [server]);
   mailer.close();
 }
 

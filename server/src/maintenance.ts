@@ -2,12 +2,14 @@ import path from 'node:path';
 
 import { deleteExpiredEmailCodes } from './auth/queries.js';
 import { deleteStaleBundles } from './bundles/storage.js';
-import type { ServiceContext } from './context.js';
+import type { AppDependencies, ServiceContext } from './context.js';
 import { renewContentVersion } from './database/contentVersion.js';
 import { deleteExpiredRateLimits } from './http/rateLimit.js';
 import { deleteRejectedProposalMedia, deleteUnattachedMedia } from './media/cleanup.js';
 import { deleteOrphanedMediaFiles } from './media/orphans.js';
 import { stripStoredMedia } from './media/stripStoredMedia.js';
+import { sendDigests } from './overview/digest.js';
+import { sendDecisionMails } from './proposals/decisions.js';
 import { getTemporaryDirectory, listDirectory, removePathIfAbandoned } from './storage/files.js';
 import { scheduleTourRouteRefresh } from './tours/routeRefresh.js';
 import { deleteExpiredSessions } from './users/sessions.js';
@@ -22,11 +24,13 @@ async function deleteAbandonedTemporaryFiles({ config }: ServiceContext): Promis
 }
 
 /** Each task must be safe to run on several instances at once. */
-const TASKS: Record<string, (context: ServiceContext) => Promise<unknown>> = {
+const TASKS: Record<string, (context: AppDependencies) => Promise<unknown>> = {
   deleteExpiredSessions: ({ pool }) => deleteExpiredSessions(pool),
   deleteExpiredEmailCodes: ({ pool }) => deleteExpiredEmailCodes(pool),
   deleteExpiredRateLimits: ({ pool }) => deleteExpiredRateLimits(pool),
   renewContentVersion: ({ pool }) => renewContentVersion(pool),
+  sendDecisionMails,
+  sendDigests,
   deleteAbandonedTemporaryFiles,
   deleteRejectedProposalMedia,
   deleteUnattachedMedia,
@@ -37,7 +41,7 @@ const TASKS: Record<string, (context: ServiceContext) => Promise<unknown>> = {
   stripStoredMedia,
 };
 
-export async function runMaintenance(context: ServiceContext): Promise<void> {
+export async function runMaintenance(context: AppDependencies): Promise<void> {
   for (const [task, runTask] of Object.entries(TASKS)) {
     await runTask(context).catch((error: unknown) => {
       context.logger.error({ err: error, task }, 'Maintenance task failed');
@@ -46,7 +50,7 @@ export async function runMaintenance(context: ServiceContext): Promise<void> {
 }
 
 /** Runs the tasks now and then periodically. The returned function stops them. */
-export function scheduleMaintenance(context: ServiceContext): () => Promise<void> {
+export function scheduleMaintenance(context: AppDependencies): () => Promise<void> {
   let latestRun = runMaintenance(context);
   const interval = setInterval(() => {
     latestRun = latestRun.then(() => runMaintenance(context));

@@ -3,9 +3,11 @@ import { authOperations } from './auth/routes.js';
 import { bundleOperations } from './bundles/routes.js';
 import { changeOperations } from './changes/routes.js';
 import { cityOperations } from './city/routes.js';
+import { correctionOperations } from './corrections/routes.js';
 import { historicalMapOperations } from './historical-maps/routes.js';
 import type { Operation } from './http/operation.js';
 import { mediaOperations } from './media/routes.js';
+import { overviewOperations } from './overview/routes.js';
 import { placeEditingOperations } from './place-editing/routes.js';
 import { placeImportOperations } from './place-import/routes.js';
 import { placeOperations } from './places/routes.js';
@@ -39,6 +41,8 @@ export const operations: Operation[] = [
   ...proposalOperations,
   ...placeImportOperations,
   ...placeEditingOperations,
+  ...correctionOperations,
+  ...overviewOperations,
   ...userOperations,
   ...changeOperations,
   ...webPageOperations,

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import type { Express } from 'express';
 
 import { OperatorError } from './config.js';
-import type { ServiceContext } from './context.js';
+import type { AppDependencies } from './context.js';
 import { scheduleMaintenance } from './maintenance.js';
 
 const SERVER_TIMEOUTS = {
@@ -44,7 +44,7 @@ export async function closeGracefully(server: Server): Promise<void> {
 }
 
 /** Runs the maintenance tasks beside `servers`, and shuts everything down on SIGINT or SIGTERM. */
-export async function serveUntilSignal(context: ServiceContext, servers: Server[]): Promise<void> {
+export async function serveUntilSignal(context: AppDependencies, servers: Server[]): Promise<void> {
   const stopMaintenance = scheduleMaintenance(context);
   // The listeners stay, because npm forwards a signal that the process group has received already.
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));

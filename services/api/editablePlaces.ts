@@ -1,3 +1,4 @@
+import type { PlaceGap } from '@/types/admin';
 import type { Schemas } from '@/types/api';
 import type { EditablePlace, PlaceStatus } from '@/types/placeEditing';
 
@@ -7,6 +8,7 @@ export interface EditablePlaceFilter {
   q?: string;
   status?: PlaceStatus;
   topicId?: string;
+  gap?: PlaceGap;
 }
 
 const toPlaceUrl = (placeId: string) => `/admin/places/${encodeURIComponent(placeId)}`;
@@ -41,4 +43,11 @@ export async function setPlaceArchived(
 ): Promise<EditablePlace> {
   const url = `${toPlaceUrl(placeId)}/${isArchived ? 'archive' : 'restore'}`;
   return (await client.post<EditablePlace>(url)).data;
+}
+
+export async function confirmPlacePosition(
+  client: ApiClient,
+  placeId: string,
+): Promise<EditablePlace> {
+  return (await client.post<EditablePlace>(`${toPlaceUrl(placeId)}/confirm-position`)).data;
 }

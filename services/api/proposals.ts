@@ -46,3 +46,7 @@ export async function rejectProposal(
 ): Promise<void> {
   await client.post(`${toProposalUrl(id)}/reject`, { revision, reason });
 }
+
+export async function markDecisionsSeen(client: ApiClient, placeIds: string[]): Promise<void> {
+  await client.post('/me/seen-decisions', { placeIds });
+}

@@ -53,6 +53,7 @@ export const ACCOUNT_SCREENS: Screen[] = [
     getPath: () => '/legal/imprint',
     states: {
       privacy: { getPath: () => '/legal/privacy' },
+      accessibility: { getPath: () => '/legal/accessibility' },
       credits: { getPath: () => '/legal/credits' },
       offline: { isOffline: true },
     },

@@ -23,7 +23,19 @@ async function saveConflictingEdit({ content, page, press, t }: ActionContext) {
 }
 
 const screens: Screen[] = [
-  { name: 'admin', route: 'admin/index', states: { denied: { account: 'educator' } } },
+  {
+    name: 'admin',
+    route: 'admin/index',
+    states: { denied: { account: 'educator' }, error: { stubs: { '/admin/overview': 500 } } },
+  },
+  {
+    name: 'corrections',
+    route: 'admin/corrections',
+    states: {
+      ...createListStates('/admin/corrections', EMPTY_PAGE),
+      done: { act: ({ press, t }) => press(t('corrections.done.button')) },
+    },
+  },
   {
     name: 'review-queue',
     route: 'admin/review/index',
@@ -74,7 +86,10 @@ const screens: Screen[] = [
   {
     name: 'admin-places',
     route: 'admin/places/index',
-    states: createListStates('/admin/places', EMPTY_PAGE),
+    states: {
+      ...createListStates('/admin/places', EMPTY_PAGE),
+      gap: { getPath: () => '/admin/places?gap=description' },
+    },
   },
   { name: 'admin-new-place', route: 'admin/places/new' },
   {

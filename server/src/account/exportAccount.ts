@@ -2,6 +2,7 @@ import type { ServiceContext } from '../context.js';
 import { queryRows } from '../database/queries.js';
 import { MEDIA_DESCRIPTION_JSON } from '../media/editableMedia.js';
 import type { MediaDescription } from '../media/schemas.js';
+import { isDigestEnabled } from '../overview/queries.js';
 import { ALL_PLACE_COLUMNS, expandPlaceColumns, type WithPlaceColumns } from '../places/columns.js';
 import { refreshOwnedTourRoutes } from '../tours/routeRefresh.js';
 import type { User } from '../users/schemas.js';
@@ -62,6 +63,7 @@ export async function exportAccount(context: ServiceContext, user: User): Promis
     exportedAt: new Date().toISOString(),
     serverUrl: config.publicUrl,
     user,
+    isDigestEnabled: await isDigestEnabled(pool, user.id),
     sessions: await loadList('sessions'),
     tours: await loadList('tours'),
     proposals: proposals.map(expandPlaceColumns),

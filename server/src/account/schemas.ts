@@ -69,6 +69,7 @@ export const accountExportSchema = z
     exportedAt: timestampSchema,
     serverUrl: z.string().describe('The address against which the URLs of uploads resolve.'),
     user: userSchema,
+    isDigestEnabled: z.boolean().describe('Whether the account gets the daily mail as an editor.'),
     sessions: z.array(z.object({ createdAt: timestampSchema, expiresAt: timestampSchema })),
     tours: z.array(exportedTourSchema),
     proposals: z.array(exportedPlaceSchema).describe('Every place that the account created.'),

@@ -5,14 +5,16 @@ import type { Change, ChangeListQuery, ChangePage } from './schemas.js';
 
 const PAGE_SIZE = 50;
 
-export type NewChange = Pick<Change, 'actorId' | 'action' | 'subjectType' | 'subjectId'>;
+export type NewChange = Pick<Change, 'actorId' | 'action' | 'subjectType' | 'subjectId'> &
+  Partial<Pick<Change, 'importCounts'>>;
 
 /** Call it inside the transaction that makes the change. */
 export async function recordChange(transaction: Queryable, change: NewChange): Promise<void> {
   await executeStatement(
     transaction,
-    'INSERT INTO changes (actor_id, action, subject_type, subject_id) VALUES ($1, $2, $3, $4)',
-    [change.actorId, change.action, change.subjectType, change.subjectId],
+    `INSERT INTO changes (actor_id, action, subject_type, subject_id, import_counts)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [change.actorId, change.action, change.subjectType, change.subjectId, change.importCounts],
   );
 }
 
@@ -37,6 +39,7 @@ export async function listChanges(
     database,
     `SELECT changes.id, actor_id AS "actorId", actors.display_name AS "actorName", action,
        subject_type AS "subjectType", subject_id AS "subjectId", changes.created_at AS "createdAt",
+       import_counts AS "importCounts",
        CASE subject_type
          WHEN 'place' THEN
            (SELECT localize(title_de, title_en, $1) FROM places WHERE id = subject_id)

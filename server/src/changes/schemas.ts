@@ -31,6 +31,14 @@ const changeSubjectTypeSchema = z
   .enum(['place', 'topic', 'tour', 'historical_map', 'media', 'user'])
   .meta({ id: 'ChangeSubjectType' });
 
+export const importCountsSchema = z.object({
+  created: z.int(),
+  updated: z.int(),
+  unchanged: z.int(),
+  skipped: z.int(),
+  refused: z.int(),
+});
+
 export const changeSchema = z
   .object({
     id: z.int(),
@@ -43,6 +51,7 @@ export const changeSchema = z
       .nullable()
       .describe('Null for a change of many, and for a deleted account.'),
     subjectTitle: z.string().nullable(),
+    importCounts: importCountsSchema.nullable().describe('The rows of an import of places.'),
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'Change' });

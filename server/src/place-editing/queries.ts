@@ -4,6 +4,7 @@ import { createPage } from '../http/paging.js';
 import { EDITABLE_MEDIA_JSON } from '../media/editableMedia.js';
 import { ALL_PLACE_COLUMNS, expandPlaceColumns, type WithPlaceColumns } from '../places/columns.js';
 import { LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/selectLists.js';
+import { getGapCondition } from './gaps.js';
 import type { EditablePlace, EditablePlacePage, PlaceListQuery } from './schemas.js';
 import { createPlaceNotFoundError } from './storedPlace.js';
 
@@ -45,7 +46,7 @@ export async function getEditablePlace(
 /** Places of any status, by title. The cursor is the ID of the previous page's last place. */
 export async function listEditablePlaces(
   database: Queryable,
-  { q, status, topicId, cursor }: PlaceListQuery,
+  { q, status, topicId, gap, cursor }: PlaceListQuery,
   language: Language,
 ): Promise<EditablePlacePage> {
   const rows = await queryRows<EditablePlacePage['items'][number]>(
@@ -59,6 +60,7 @@ export async function listEditablePlaces(
      WHERE ($2 = '' OR place_id = ANY(array(${SELECT_MATCHING_IDS})))
        AND ($3::text IS NULL OR status = $3)
        AND ($4::uuid IS NULL OR topic_id = $4)
+       AND ${gap ? getGapCondition(gap) : 'true'}
        AND ($5::uuid IS NULL
          OR (sort_key, place_id) > (SELECT sort_key, id FROM sorted_places WHERE id = $5))
      ORDER BY sort_key, place_id

@@ -7,7 +7,7 @@ import {
   placeInputSchema,
   placeListQuerySchema,
 } from './schemas.js';
-import { savePlace, setPlaceArchived } from './service.js';
+import { confirmPlacePosition, savePlace, setPlaceArchived } from './service.js';
 
 export const placeEditingOperations = [
   defineOperation({
@@ -41,6 +41,17 @@ export const placeEditingOperations = [
     response: editablePlaceSchema,
     handle: ({ params, body, mergeBody, user }, context) =>
       savePlace(context, { userId: user.id, placeId: params.id }, { body, mergeBody }),
+  }),
+  defineOperation({
+    operationId: 'confirmPlacePosition',
+    summary: 'Accept the position that an import derived from the address',
+    method: 'post',
+    path: '/admin/places/{id}/confirm-position',
+    access: 'editor',
+    params: idParamsSchema,
+    response: editablePlaceSchema,
+    handle: ({ params, user }, context) =>
+      confirmPlacePosition(context, { userId: user.id, placeId: params.id }),
   }),
   defineOperation({
     operationId: 'archivePlace',

@@ -9,6 +9,7 @@ import { editableMediaSchema } from '../media/editableMedia.js';
 import { mediaDescriptionSchema } from '../media/schemas.js';
 import { placeFieldSchemas, storedPlaceFieldSchemas } from '../places/fields.js';
 import { placeListItemSchema, thenAndNowSchema } from '../places/schemas.js';
+import { placeGapSchema } from './gaps.js';
 
 export const placeStatusSchema = z
   .enum(['pending', 'published', 'rejected', 'archived'])
@@ -65,6 +66,7 @@ export const placeListQuerySchema = z.object({
     .describe('Matches titles in both languages, the address and the imported ID.'),
   status: placeStatusSchema.optional(),
   topicId: z.uuid().optional(),
+  gap: placeGapSchema.optional(),
   cursor: z.uuid().optional(),
 });
 

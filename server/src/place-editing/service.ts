@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { recordChange, type NewChange } from '../changes/queries.js';
 import { assertWithinCity } from '../city/bounds.js';
 import type { ServiceContext } from '../context.js';
-import { runInTransaction } from '../database/queries.js';
+import { executeStatement, runInTransaction } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import type { SaveRequest } from '../http/mergeOmitted.js';
 import { lockMedia, updateMediaDescriptions, type LockedMedia } from '../media/attachments.js';
@@ -102,5 +102,20 @@ export function setPlaceArchived(
     }
     await updatePlaceStatus(transaction, placeId, status);
     await recordPlaceChange(transaction, request, isArchived ? 'archived' : 'restored');
+  });
+}
+
+/** Accepts the position that an import derived from the address. Repeating it changes nothing. */
+export function confirmPlacePosition(context: ServiceContext, request: PlaceRequest) {
+  const { placeId } = request;
+  return editPlace(context, placeId, async (transaction) => {
+    if (!(await lockPlace(transaction, request))) throw createPlaceNotFoundError(placeId);
+    const updatedCount = await executeStatement(
+      transaction,
+      `UPDATE places SET is_geocoded = false, revision = revision + 1, updated_at = now()
+       WHERE id = $1 AND is_geocoded`,
+      [placeId],
+    );
+    if (updatedCount > 0) await recordPlaceChange(transaction, request, 'updated');
   });
 }

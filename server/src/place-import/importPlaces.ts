@@ -75,6 +75,7 @@ export async function importPlaces(
         action: 'imported',
         subjectType: 'place',
         subjectId: null,
+        importCounts: report.counts,
       });
     }
   });

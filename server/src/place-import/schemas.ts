@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { importCountsSchema } from '../changes/schemas.js';
 import { languageSchema } from '../http/language.js';
 import { yearSchema } from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
@@ -158,13 +159,7 @@ export type LikelyDuplicate = z.infer<typeof likelyDuplicateSchema>;
 export const placeImportReportSchema = z
   .object({
     dryRun: z.boolean(),
-    counts: z.object({
-      created: z.int(),
-      updated: z.int(),
-      unchanged: z.int(),
-      skipped: z.int(),
-      refused: z.int(),
-    }),
+    counts: importCountsSchema,
     source: fileSourceSchema,
     languages: z.array(languageSchema).describe('The languages in which the texts are stored.'),
     isLanguageSelectable: z.boolean().describe('False if the headers state the languages.'),

@@ -134,7 +134,9 @@ export async function listPendingProposals(
 export function listOwnProposals(database: Queryable, userId: string, language: Language) {
   return queryRows<ProposalSummary>(
     database,
-    `SELECT ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN}, ${REVIEW_STATE_COLUMNS}
+    `SELECT ${LIST_ITEM_COLUMNS}, ${THUMBNAIL_COLUMN}, ${REVIEW_STATE_COLUMNS},
+       status IN ('published', 'rejected')
+         AND id IN (SELECT place_id FROM proposal_decisions WHERE NOT is_seen) AS "isDecisionNew"
      FROM places AS place WHERE created_by = $2 ORDER BY submitted_at DESC, id`,
     [language, userId],
   );

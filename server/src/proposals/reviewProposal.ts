@@ -1,5 +1,4 @@
-import type pg from 'pg';
-
+import type { AppDependencies } from '../context.js';
 import { runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import { recordPlaceChange } from '../place-editing/service.js';
@@ -10,6 +9,7 @@ import {
   updatePlaceStatus,
   type PlaceRequest,
 } from '../place-editing/storedPlace.js';
+import { recordDecision, scheduleDecisionMails } from './decisions.js';
 
 interface Decision {
   /** The revision that the editor has read. */
@@ -18,13 +18,13 @@ interface Decision {
   reason?: string;
 }
 
-export function reviewProposal(
-  pool: pg.Pool,
+export async function reviewProposal(
+  context: AppDependencies,
   request: PlaceRequest,
   { revision, status, reason }: Decision,
 ): Promise<void> {
   const { placeId } = request;
-  return runInTransaction(pool, async (transaction) => {
+  await runInTransaction(context.pool, async (transaction) => {
     const stored = await lockPlace(transaction, request);
     if (!stored) throw createPlaceNotFoundError(placeId);
     if (stored.status !== 'pending') {
@@ -33,5 +33,7 @@ export function reviewProposal(
     assertBaseRevision(placeId, stored, revision);
     await updatePlaceStatus(transaction, placeId, status, reason);
     await recordPlaceChange(transaction, request, status === 'published' ? 'approved' : 'rejected');
+    await recordDecision(transaction, placeId, request.userId);
   });
+  scheduleDecisionMails(context);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { markDecisionsSeen } from './decisions.js';
 import { getProposal, listOwnProposals, listPendingProposals } from './queries.js';
 import { reviewProposal } from './reviewProposal.js';
 import {
@@ -12,6 +13,7 @@ import {
   proposalSchema,
   proposalSummarySchema,
   rejectionSchema,
+  seenDecisionsSchema,
 } from './schemas.js';
 import { submitProposal, withdrawProposal } from './submitProposal.js';
 
@@ -25,6 +27,15 @@ export const proposalOperations = [
     access: 'signed-in',
     response: z.array(proposalSummarySchema),
     handle: ({ user, language }, { pool }) => listOwnProposals(pool, user.id, language),
+  }),
+  defineOperation({
+    operationId: 'markDecisionsSeen',
+    summary: 'Record that the caller has seen the decisions on their proposals',
+    method: 'post',
+    path: '/me/seen-decisions',
+    access: 'signed-in',
+    body: seenDecisionsSchema,
+    handle: ({ body, user }, { pool }) => markDecisionsSeen(pool, user.id, body.placeIds),
   }),
   defineOperation({
     operationId: 'getProposal',
@@ -81,10 +92,10 @@ export const proposalOperations = [
     params: idParamsSchema,
     body: approvalSchema,
     response: proposalSchema,
-    async handle({ params, body, user, language }, { pool }) {
+    async handle({ params, body, user, language }, context) {
       const request = { userId: user.id, placeId: params.id };
-      await reviewProposal(pool, request, { ...body, status: 'published' });
-      return getProposal(pool, params.id, { user, language });
+      await reviewProposal(context, request, { ...body, status: 'published' });
+      return getProposal(context.pool, params.id, { user, language });
     },
   }),
   defineOperation({
@@ -96,10 +107,10 @@ export const proposalOperations = [
     params: idParamsSchema,
     body: rejectionSchema,
     response: proposalSchema,
-    async handle({ params, body, user, language }, { pool }) {
+    async handle({ params, body, user, language }, context) {
       const request = { userId: user.id, placeId: params.id };
-      await reviewProposal(pool, request, { ...body, status: 'rejected' });
-      return getProposal(pool, params.id, { user, language });
+      await reviewProposal(context, request, { ...body, status: 'rejected' });
+      return getProposal(context.pool, params.id, { user, language });
     },
   }),
 ];

@@ -74,7 +74,11 @@ const reviewStateShape = {
 };
 
 export const proposalSummarySchema = z
-  .object({ ...placeListItemSchema.shape, ...reviewStateShape })
+  .object({
+    ...placeListItemSchema.shape,
+    ...reviewStateShape,
+    isDecisionNew: z.boolean().describe('True until POST /me/seen-decisions names the proposal.'),
+  })
   .meta({ id: 'ProposalSummary' });
 
 export const proposalSchema = z
@@ -110,6 +114,10 @@ export const proposalListQuerySchema = z.object({
     .regex(/^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'expected a nextCursor')
     .optional(),
 });
+
+export const seenDecisionsSchema = z
+  .object({ placeIds: z.array(z.uuid()) })
+  .meta({ id: 'SeenDecisions' });
 
 export type ProposalInput = z.infer<typeof proposalInputSchema>;
 export type Proposal = z.infer<typeof proposalSchema>;

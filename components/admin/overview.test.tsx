@@ -1,0 +1,45 @@
+import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+
+import { pressButton } from '@/test/renderApp';
+import { renderAsRole } from '@/test/renderSignedIn';
+import type { Schemas } from '@/types/api';
+
+const OVERVIEW: Schemas['Overview'] = {
+  waitingCounts: { proposals: 3, corrections: 2, reportedTours: 0 },
+  gapCounts: { english: 268, credit: 4, description: 31, position: 12 },
+  collectionCounts: { places: 2728, topics: 2, draftTopics: 1, tours: 8, historicalMaps: 2 },
+  isDigestEnabled: true,
+};
+
+const renderOverview = (path = '/admin') =>
+  renderAsRole('editor', path, (api) => api.onGet('/admin/overview').reply(200, OVERVIEW));
+
+it('shows under Account how much is waiting', async () => {
+  await renderOverview('/account');
+
+  const row = await screen.findByRole('button', { name: /^Manage content/ });
+  expect(await within(row).findByText('5')).toBeOnTheScreen();
+});
+
+it('opens the places with a gap from its count', async () => {
+  const { api } = await renderOverview();
+  await screen.findByText('4');
+
+  await pressButton(/^Pictures without a credit/);
+
+  await waitFor(() =>
+    expect(api.history.get.find(({ url }) => url === '/admin/places')?.params.gap).toBe('credit'),
+  );
+});
+
+it('turns the daily email off', async () => {
+  const { api } = await renderOverview();
+  const digestSwitch = await screen.findByRole('switch', { checked: true });
+  api.onPut('/me/digest', { isDigestEnabled: false }).reply(204);
+  api.onGet('/admin/overview').reply(200, { ...OVERVIEW, isDigestEnabled: false });
+
+  await fireEvent.press(digestSwitch);
+
+  expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
+  expect(api.history.put).toHaveLength(1);
+});

@@ -1,0 +1,20 @@
+export const corrections = {
+  suggest: 'Suggest a correction',
+  message: 'Is something wrong or missing? Only the museum’s editors read what you write.',
+  text: 'Your correction',
+  textHint: 'A source helps us to check it.',
+  textMissing: 'Write what should be corrected.',
+  email: 'Email address (optional)',
+  emailHint: 'Only for a reply. It is deleted once your correction has been dealt with.',
+  send: 'Send to the museum',
+  sent: 'Thank you. The museum has received your correction.',
+  title: 'Corrections',
+  emptyTitle: 'No open corrections',
+  emptyMessage: 'What visitors notice about a place appears here.',
+  done: {
+    button: 'Done',
+    title: 'Is this correction done?',
+    message: 'Its text and email address are deleted. If you want to reply, do that first.',
+    confirm: 'Mark as done',
+  },
+};

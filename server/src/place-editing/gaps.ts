@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const placeGapSchema = z
+  .enum(['english', 'credit', 'description', 'position'])
+  .meta({ id: 'PlaceGap', description: 'What a place with the status published still lacks.' });
+
+export type PlaceGap = z.infer<typeof placeGapSchema>;
+
+const hasPictureWithout = (columns: string) => `place.id IN (
+  SELECT place_id FROM place_media JOIN media ON media.id = media_id
+  WHERE media.kind = 'image' AND coalesce(${columns}) IS NULL)`;
+
+const CONDITIONS: Record<PlaceGap, string> = {
+  english: `(place.body_de IS NOT NULL AND place.body_en IS NULL
+    OR place.fate_de IS NOT NULL AND place.fate_en IS NULL)`,
+  credit: hasPictureWithout('media.credit, media.credit_en'),
+  description: hasPictureWithout('alt_text_de, alt_text_en'),
+  position: 'place.is_geocoded',
+};
+
+/** An SQL condition on a row called `place`. */
+export const getGapCondition = (gap: PlaceGap) =>
+  `place.status = 'published' AND ${CONDITIONS[gap]}`;

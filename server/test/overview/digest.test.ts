@@ -1,0 +1,56 @@
+import { beforeEach, expect, it } from 'vitest';
+
+import { sendDigests } from '../../src/overview/digest.js';
+import { insertPlace } from '../support/fixtures.js';
+import { useTestServer, type Account } from '../support/testServer.js';
+
+const server = useTestServer();
+const MORNING = new Date('2027-03-01T08:00:00+01:00');
+let editor: Account;
+
+const listMails = (account = editor) => server.mailer.listMessages(account.user.email);
+
+beforeEach(async () => {
+  editor = await server.signIn('editor');
+  await server.pool.query('DELETE FROM places');
+  await insertPlace(server.pool, { status: 'pending' });
+});
+
+it('tells an editor what is waiting', async () => {
+  await sendDigests(server.context, MORNING);
+  expect(listMails()).toMatchObject([{ text: expect.stringContaining('- Proposals: 1\n\n') }]);
+});
+
+it('sends one mail a day, also from simultaneous runs', async () => {
+  await Promise.all([sendDigests(server.context, MORNING), sendDigests(server.context, MORNING)]);
+  await sendDigests(server.context, new Date('2027-03-01T23:50:00+01:00'));
+  expect(listMails()).toHaveLength(1);
+});
+
+it('sends the next mail on the next morning, not at night', async () => {
+  await sendDigests(server.context, MORNING);
+  await sendDigests(server.context, new Date('2027-03-02T00:10:00+01:00'));
+  expect(listMails()).toHaveLength(1);
+  await sendDigests(server.context, new Date('2027-03-02T07:10:00+01:00'));
+  expect(listMails()).toHaveLength(2);
+});
+
+it('sends nothing while nothing is waiting', async () => {
+  await server.pool.query('DELETE FROM places');
+  await sendDigests(server.context, MORNING);
+  expect(listMails()).toEqual([]);
+});
+
+it('sends nothing to an editor who turned it off, or to another role', async () => {
+  const contributor = await server.signIn('contributor');
+  await editor.api.put('/me/digest').send({ isDigestEnabled: false }).expect(204);
+  await sendDigests(server.context, MORNING);
+  expect([...listMails(), ...listMails(contributor)]).toEqual([]);
+});
+
+it('tries again after a failed delivery', async () => {
+  const mailer = { sendMail: () => Promise.reject(new Error('SMTP is down')) };
+  await sendDigests({ ...server.context, mailer }, MORNING);
+  await sendDigests(server.context, MORNING);
+  expect(listMails()).toHaveLength(1);
+});
