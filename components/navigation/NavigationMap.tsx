@@ -106,7 +106,7 @@ export function NavigationMap({ place, route, insets }: NavigationMapProps) {
       }
       fallback={
         <View style={[styles.fallback, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-          <ScrollView contentContainerStyle={styles.steps}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.steps}>
             <StepList route={route} />
           </ScrollView>
           <View style={styles.fallbackControls}>
