@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Topic } from '@/types/api';
 import type { PlaceFilter } from '@/types/placeFilter';
 import type { MatchCounts } from '@/utils/placeFilter/countMatches';
@@ -54,6 +55,7 @@ export function TopicOptions({ topic, filter, counts, onChange }: TopicOptionsPr
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const allKeys = topic.categories.map(({ key }) => key);
   const shownKeys = listShownCategoryKeys(filter, topic);
   const isComplete = shownKeys.length === allKeys.length;
@@ -79,7 +81,7 @@ export function TopicOptions({ topic, filter, counts, onChange }: TopicOptionsPr
             isChecked={shownKeys.includes(key)}
             onPress={() => onChange(toggleCategory(filter, topic, key))}
           >
-            <TopicPin color={topic.color} icon={icon ?? topic.icon} size={32} />
+            {!hasLargeText && <TopicPin color={topic.color} icon={icon ?? topic.icon} size={32} />}
             <AppText style={styles.name}>{name}</AppText>
             {counts && <AppText variant="secondary">{formattedCount}</AppText>}
           </CheckRow>
@@ -91,6 +93,6 @@ export function TopicOptions({ topic, filter, counts, onChange }: TopicOptionsPr
 
 const useStyles = createThemedStyles(({ colors }) => ({
   topic: { marginBottom: -SPACING.sm, borderTopWidth: 1, borderTopColor: colors.divider },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
   name: { flex: 1 },
 }));

@@ -17,7 +17,7 @@ import { PlaceOffers } from './PlaceOffers';
 import { PlaceOverline } from './PlaceOverline';
 import { PlaceThumbnail } from './PlaceThumbnail';
 
-const MAX_NAME_COUNT = 3;
+const MAX_NAME_COUNT = 2;
 
 interface PlaceRowProps {
   place: PlaceListItem;

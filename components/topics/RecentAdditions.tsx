@@ -5,22 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { PlaceListSheet } from '@/components/map/PlaceListSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
+import { RemembranceScope } from '@/context/ThemeContext';
 import { usePlacesById } from '@/hooks/content/usePlaces';
 import { useTopics } from '@/hooks/content/useTopics';
 import { useRecentAdditions } from '@/hooks/topics/useRecentAdditions';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { RecentAddition } from '@/types/api';
+import type { RecentAddition, Topic } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 
 const INITIAL_ROW_COUNT = 2;
 
-function AdditionRow({ addition }: { addition: RecentAddition }) {
+function AdditionRow({ addition, topics }: { addition: RecentAddition; topics: Topic[] }) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const { tour, placeCount, placeIds, topicIds, publishedAt } = addition;
   const placesById = usePlacesById();
   const places = placeIds.flatMap((id) => placesById.get(id) ?? []);
-  const topics = useTopics().data?.filter(({ id }) => topicIds.includes(id)) ?? [];
   const [isListOpen, setIsListOpen] = useState(false);
   const date = formatDate(publishedAt);
 
@@ -79,15 +79,27 @@ function AdditionRow({ addition }: { addition: RecentAddition }) {
 export function RecentAdditions() {
   const { t } = useTranslation();
   const additions = useRecentAdditions();
+  const allTopics = useTopics().data ?? [];
   const [isExpanded, setIsExpanded] = useState(false);
   if (additions.length === 0) return null;
+
+  function renderRow(addition: RecentAddition) {
+    const topics = allTopics.filter(({ id }) => addition.topicIds.includes(id));
+    const categories = topics.flatMap((topic) => topic.categories);
+    return (
+      <RemembranceScope
+        key={addition.tour?.id ?? addition.publishedAt}
+        isActive={categories.some(({ isSensitive }) => isSensitive)}
+      >
+        <AdditionRow addition={addition} topics={topics} />
+      </RemembranceScope>
+    );
+  }
 
   const isComplete = isExpanded || additions.length <= INITIAL_ROW_COUNT + 1;
   return (
     <ListSection title={t('topics.recent.title')}>
-      {(isComplete ? additions : additions.slice(0, INITIAL_ROW_COUNT)).map((addition) => (
-        <AdditionRow key={addition.tour?.id ?? addition.publishedAt} addition={addition} />
-      ))}
+      {(isComplete ? additions : additions.slice(0, INITIAL_ROW_COUNT)).map(renderRow)}
       {!isComplete && (
         <ListRow
           icon="ellipsis-horizontal"

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { CLUSTER_LABELS, PIN_ICONS } from '../../src/markers/schemas.js';
-import { renderTopicMarkers } from '../../src/markers/topicMarkers.js';
+import { renderPinMarkers, renderTopicMarkers } from '../../src/markers/topicMarkers.js';
 
 const STYLE = { color: '#B23A2E', icon: 'flag' } as const;
 
@@ -37,9 +37,7 @@ test('every cluster label has its own image', async () => {
 });
 
 test('every icon draws a different pin', async () => {
-  const markers = await Promise.all(
-    PIN_ICONS.map((icon) => renderTopicMarkers({ ...STYLE, icon })),
-  );
+  const markers = await Promise.all(PIN_ICONS.map((icon) => renderPinMarkers({ ...STYLE, icon })));
   expect(new Set(markers.map(({ pin }) => pin)).size).toBe(PIN_ICONS.length);
 });
 
