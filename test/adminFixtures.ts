@@ -11,6 +11,7 @@ export function createAdminTopic(
     title: { de: null, en: title },
     shortTitle: { de: null, en: null },
     intro: { de: null, en: null },
+    easyLanguageIntro: null,
     color: '#B23A2E',
     icon: 'flag',
     periodStart: 1848,

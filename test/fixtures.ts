@@ -24,6 +24,7 @@ function createTopic(key: string, overrides: Pick<Topic, 'title' | 'categories'>
     key,
     shortTitle: overrides.title,
     intro: `Introduction to ${overrides.title}.`,
+    easyLanguageIntro: null,
     contentLanguage: 'en',
     color: '#B23A2E',
     icon: 'flag',

@@ -101,3 +101,12 @@ describe('Topic', () => {
     expect(await screen.findByText('Topic not found')).toBeOnTheScreen();
   });
 });
+
+test('the introduction is in easy language when that is the default', async () => {
+  const topic = { ...REVOLUTION_TOPIC, easyLanguageIntro: 'Das war im Jahr 1848.' };
+  await renderApp(TOPIC_PATH, {
+    preferences: { isEasyLanguagePreferred: true },
+    mockApi: (api) => api.onGet('/topics').reply(200, [topic]),
+  });
+  expect(await screen.findByText(topic.easyLanguageIntro)).toBeOnTheScreen();
+});

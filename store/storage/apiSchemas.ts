@@ -82,6 +82,7 @@ export const TopicSchema: StoredSchema<Topic> = v.looseObject({
   title: v.string(),
   shortTitle: v.string(),
   intro: v.string(),
+  easyLanguageIntro: v.optional(NullableStringSchema, null),
   contentLanguage: LanguageSchema,
   color: v.string(),
   icon: openEnum<Topic['icon']>(),

@@ -26,6 +26,7 @@ export interface TopicValues {
   title: TranslatedText;
   shortTitle: TranslatedText;
   intro: TranslatedText;
+  easyLanguageIntro: string;
   periodStart: string;
   periodEnd: string;
   color: string;
@@ -45,6 +46,7 @@ export function createNewTopicVersion(color: string): StoredVersion<TopicValues>
     title: toTranslatedText(),
     shortTitle: toTranslatedText(),
     intro: toTranslatedText(),
+    easyLanguageIntro: '',
     periodStart: '',
     periodEnd: '',
     color,
@@ -61,6 +63,7 @@ export function toTopicVersion(topic: AdminTopic): StoredVersion<TopicValues> {
     title: toTranslatedText(topic.title),
     shortTitle: toTranslatedText(topic.shortTitle),
     intro: toTranslatedText(topic.intro),
+    easyLanguageIntro: topic.easyLanguageIntro ?? '',
     periodStart: toYearText(topic.periodStart),
     periodEnd: toYearText(topic.periodEnd),
     color: topic.color.toUpperCase(),
@@ -86,6 +89,7 @@ export function toTopicInput(
     title: toTranslations(values.title),
     shortTitle: toTranslations(values.shortTitle),
     intro: toTranslations(values.intro),
+    easyLanguageIntro: values.easyLanguageIntro,
     periodStart: parseOptionalYear(values.periodStart),
     periodEnd: parseOptionalYear(values.periodEnd),
     color: values.color,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MergeRules } from '@/components/forms/ConflictSheet';
+import { EasyLanguageField } from '@/components/forms/EasyLanguageField';
 import { MediaListField } from '@/components/forms/MediaListField';
 import { PeriodFields } from '@/components/forms/PeriodFields';
 import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
@@ -50,6 +51,7 @@ export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
       title: t('admin.topics.texts.title'),
       shortTitle: t('admin.topics.texts.shortTitle'),
       intro: t('admin.topics.texts.intro'),
+      easyLanguageIntro: t('placeEditing.labels.easyLanguageBody'),
       periodStart: t('forms.conflict.period'),
       periodEnd: t('forms.periodEnd'),
       color: t('admin.topics.pin.color'),
@@ -100,6 +102,11 @@ export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
           multiline
           name="intro"
           label={t('admin.topics.texts.intro')}
+          maxLength={limits.bodyMaxLength}
+        />
+        <EasyLanguageField
+          name="easyLanguageIntro"
+          label={t('placeEditing.labels.easyLanguageBody')}
           maxLength={limits.bodyMaxLength}
         />
       </Section>

@@ -28,7 +28,11 @@ async function importTopic(run: ImportRun, entry: unknown): Promise<ImportOutcom
   const { cover, order, ...fields } = parseInput(topicEntrySchema, entry, 'topic');
   const coverMedia = cover && (await importMediaFile(run, fields.key, cover, ['image']));
   const topic = { ...fields, coverMediaId: coverMedia?.id ?? null, sortIndex: order - 1 };
-  const importHash = calculateImportHash(topic);
+  // JSON omits undefined, so the hashes that 1.0.0 stored still match.
+  const importHash = calculateImportHash({
+    ...topic,
+    easyLanguageIntro: topic.easyLanguageIntro ?? undefined,
+  });
 
   return runInTransaction(run.context.pool, async (transaction) => {
     const stored = await queryOptionalRow<ImportState>(

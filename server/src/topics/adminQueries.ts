@@ -7,6 +7,7 @@ const SELECT_ADMIN_TOPICS = `SELECT
     json_build_object('de', title_de, 'en', title_en) AS title,
     json_build_object('de', short_title_de, 'en', short_title_en) AS "shortTitle",
     json_build_object('de', intro_de, 'en', intro_en) AS intro,
+    easy_language_intro AS "easyLanguageIntro",
     period_start AS "periodStart", period_end AS "periodEnd",
     (SELECT ${EDITABLE_MEDIA_JSON}
      FROM media WHERE id = topics.cover_media_id) AS cover,

@@ -16,6 +16,7 @@ export const adminTopicSchema = z
     title: storedTranslationsSchema,
     shortTitle: storedTranslationsSchema,
     intro: storedTranslationsSchema,
+    easyLanguageIntro: z.string().nullable(),
     color: z.string(),
     icon: pinIconSchema,
     periodStart: z.int().nullable(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { orderedPeriodCheck } from '../http/editingSchemas.js';
 import {
+  createOptionalTextSchema,
   createOptionalTranslationsSchema,
   createTranslationsSchema,
   hasTranslation,
@@ -27,6 +28,7 @@ export const topicFieldSchemas = {
   title: titleTranslationsSchema,
   shortTitle: createOptionalTranslationsSchema(LIMITS.shortTitleMaxLength),
   intro: createOptionalTranslationsSchema(LIMITS.bodyMaxLength),
+  easyLanguageIntro: createOptionalTextSchema(LIMITS.bodyMaxLength),
   color: z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'expected #RRGGBB'),
   icon: pinIconSchema,
   periodStart: yearSchema.nullable().default(null),

@@ -26,6 +26,7 @@ export async function listPublishedTopics(
        localize(coalesce(short_title_de, title_de), coalesce(short_title_en, title_en), $1)
          AS "shortTitle",
        coalesce(localize(intro_de, intro_en, $1), '') AS intro,
+       easy_language_intro AS "easyLanguageIntro",
        coalesce(get_text_language(intro_de, intro_en, $1), get_text_language(title_de, title_en, $1))
          AS "contentLanguage",
        color, icon, period_start AS "periodStart", period_end AS "periodEnd",

@@ -53,12 +53,13 @@ export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite)
     transaction,
     `INSERT INTO topics (
        id, key, title_de, title_en, short_title_de, short_title_en, intro_de, intro_en,
-       color, icon, period_start, period_end, cover_media_id, status, sort_index)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
+       color, icon, period_start, period_end, cover_media_id, status, sort_index,
+       easy_language_intro)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)
      ON CONFLICT (id) DO UPDATE SET
        key = $2, title_de = $3, title_en = $4, short_title_de = $5, short_title_en = $6,
        intro_de = $7, intro_en = $8, color = $9, icon = $10, period_start = $11, period_end = $12,
-       cover_media_id = $13, status = $14, sort_index = $15,
+       cover_media_id = $13, status = $14, sort_index = $15, easy_language_intro = $16,
        revision = topics.revision + 1, updated_at = now()`,
     [
       id,
@@ -76,6 +77,7 @@ export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite)
       topic.coverMediaId,
       topic.status,
       topic.sortIndex,
+      topic.easyLanguageIntro,
     ],
   );
   await replaceCategories(transaction, topic);

@@ -21,6 +21,7 @@ export const topicSchema = z
     title: z.string(),
     shortTitle: z.string(),
     intro: z.string(),
+    easyLanguageIntro: z.string().nullable().describe('German. Every line break is significant.'),
     contentLanguage: languageSchema,
     color: z.string().describe('As #RRGGBB.'),
     icon: pinIconSchema,

@@ -140,6 +140,7 @@ describe('a topic', () => {
   const fields = {
     shortTitle: { de: 'Messe', en: 'Fair' },
     intro: { de: 'Einleitung', en: 'Introduction' },
+    easyLanguageIntro: 'Das ist die Messe.\nSie ist alt.',
     periodStart: 1240,
     periodEnd: 1900,
     categories: [{ key: 'yards', name: { de: 'Höfe', en: 'Yards' }, isSensitive: true }],
