@@ -88,7 +88,7 @@ describe('the topic form', () => {
     expect(screen.getByRole('button', { name: 'Remove: Category 2' })).toBeOnTheScreen();
   });
 
-  it('says what unpublishing hides', async () => {
+  it('explains what unpublishing hides', async () => {
     await renderAdmin('/admin/topics/revolution');
 
     fireEvent.press(await screen.findByRole('switch', { name: /^Published/ }));

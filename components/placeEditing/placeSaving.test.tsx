@@ -82,6 +82,15 @@ describe('a conflict', () => {
     expect(screen.getByRole('radio', { name: /The other version/ })).toHaveTextContent(/Portal/);
   });
 
+  test('shows a period as a range', async () => {
+    const { saveAgainst } = await renderForm();
+    await typeText('From year', '1833');
+
+    await saveAgainst({ periodStart: 1789, periodEnd: 1849 });
+
+    expect(screen.getByRole('radio', { name: /The other version/ })).toHaveTextContent(/1789–1849/);
+  });
+
   test("takes the other editor's value on request", async () => {
     const { saveAgainst } = await renderForm();
     await typeText('Title (German)', 'Meine Kirche');

@@ -33,6 +33,9 @@ export function useConflictTexts(fieldLabels: Record<string, string>) {
       return [value.map((item, index) => `${index + 1}. ${formatValue(item)}`).join('\n')];
     }
     if (!isRecord(value)) return [];
+    if ('periodStart' in value) {
+      return [[value.periodStart, value.periodEnd].filter(Boolean).join('–')];
+    }
     return Object.keys(value).flatMap((name) => (nestedLabels[name] ? listTexts(value[name]) : []));
   }
 
