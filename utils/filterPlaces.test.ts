@@ -7,6 +7,7 @@ const PLACES = [
   createPlace({ id: 'inn', title: 'Englischer Hof', address: 'Roßmarkt 13', category: 'clubs' }),
   createPlace({ id: 'shelter-1', title: 'Hochbunker', address: 'Berliner Straße 27' }),
   createPlace({ id: 'shelter-2', title: 'Hochbunker', address: null }),
+  createPlace({ id: 'school', title: 'Schule', address: 'Hebelstr. 15–19' }),
 ];
 
 const findPlaceIds = (filter: Partial<PlaceFilter>) =>
@@ -18,6 +19,10 @@ test.each([
   ['RÖMER', 'roemer'],
   ['rossmarkt', 'inn'],
   ['Berliner Str. 27', 'shelter-1'],
+  ['Berliner Str.27', 'shelter-1'],
+  ['Hebelstraße', 'school'],
+  ['Hebelstr. 15-19', 'school'],
+  ['15 — 19', 'school'],
   ['berliner hochbunker', 'shelter-1'],
 ])('the text "%s" matches only %s', (text, expectedId) => {
   expect(findPlaceIds({ text })).toEqual([expectedId]);

@@ -13,7 +13,9 @@ function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f.,'’]/g, '')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[.,]/g, ' ')
+    .replace(/\s*[-\u2010-\u2015\u2212]\s*/g, '-')
     .replace(/ß/g, 'ss')
     .replace(/([aou])e/g, '$1');
 }
@@ -23,9 +25,9 @@ function normalizeText(text: string): string {
  * contains every word of `text`.
  */
 export function createPlaceFilter(places: PlaceListItem[]) {
-  // Normalised in advance, so that no keystroke pays for it.
+  // Normalised in advance, so that no keystroke pays for it. A typed "Str." is part of "strasse".
   const searchTexts = places.map(({ title, address }) =>
-    normalizeText(`${title} ${address ?? ''}`),
+    normalizeText(`${title} ${address ?? ''}`).replace(/str\b/g, 'strasse'),
   );
 
   return function filterPlaces({ categoryKeys, text }: PlaceFilter): PlaceListItem[] {

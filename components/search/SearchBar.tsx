@@ -1,40 +1,75 @@
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { usePlacesById } from '@/hooks/content/usePlaces';
+import type { SearchSession } from '@/hooks/search/useSearchSession';
+import type { PlaceListItem, SearchHit } from '@/types/api';
 
-import { SEARCH_LABEL_KEYS, SearchPanel, type SearchPanelProps } from './SearchPanel';
+import { SEARCH_LABEL_KEYS, SearchView } from './SearchPanel';
 
-/** A floating bar over a map. It opens the search in a sheet, which closes on a selection. */
-export function SearchBar({ scope = 'all', onSelect }: SearchPanelProps) {
+interface SearchBarProps {
+  search: SearchSession;
+  hasMap: boolean;
+  /** The results stay open, also for the return from another screen, until `search.hide()`. */
+  onSelect(hit: SearchHit): void;
+  onShowOnMap(places: PlaceListItem[]): void;
+}
+
+/** A floating bar over a map. It opens the search in a sheet, and later leads back to its results. */
+export function SearchBar({ search, hasMap, onSelect, onShowOnMap }: SearchBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  const isFocused = useIsFocused();
+  const placesById = usePlacesById();
+  const scope = hasMap ? 'all' : 'places';
+  const text = search.text.trim();
+
+  function showOnMap(placeIds: string[]): void {
+    search.showOnMap(placeIds);
+    onShowOnMap(placeIds.flatMap((placeId) => placesById.get(placeId) ?? []));
+  }
+
   return (
     <>
-      <Touchable style={styles.bar} onPress={() => setIsOpen(true)}>
-        <Icon name="search" />
-        <AppText color="textSecondary" numberOfLines={1} style={styles.label}>
-          {t(SEARCH_LABEL_KEYS[scope])}
-        </AppText>
-      </Touchable>
+      <View style={styles.bar}>
+        <Touchable
+          aria-label={text ? t('search.backToResultsFor', { text }) : undefined}
+          style={styles.button}
+          onPress={search.open}
+        >
+          <Icon name={text ? 'arrow-back' : 'search'} />
+          <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.label}>
+            {text || t(SEARCH_LABEL_KEYS[scope])}
+          </AppText>
+        </Touchable>
+        {text !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="textSecondary"
+            label={t('search.end')}
+            onPress={search.clear}
+          />
+        )}
+      </View>
       <Sheet
-        isVisible={isOpen}
+        isVisible={search.isOpen && isFocused}
         isScrollable={false}
         title={t('search.title')}
-        onClose={() => setIsOpen(false)}
+        onClose={search.clear}
       >
-        <SearchPanel
+        <SearchView
+          search={search}
           scope={scope}
-          onSelect={(hit) => {
-            setIsOpen(false);
-            onSelect(hit);
-          }}
+          onSelect={onSelect}
+          onShowOnMap={hasMap && placesById.size > 0 ? showOnMap : undefined}
         />
       </Sheet>
     </>
@@ -43,16 +78,21 @@ export function SearchBar({ scope = 'all', onSelect }: SearchPanelProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
+  },
+  button: {
+    flex: 1,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
   },
   label: { flex: 1 },
 }));

@@ -1,16 +1,20 @@
-import { memo } from 'react';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PlaceRow } from '@/components/places/PlaceRow';
+import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Overline } from '@/components/ui/Overline';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { PlaceListItem, SearchHit } from '@/types/api';
+import { usePlacesById } from '@/hooks/content/usePlaces';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import type { SearchHit } from '@/types/api';
+import { formatLifeYears, splitBirthName } from '@/utils/formatPerson';
 
+const SYMBOL_SIZE = 44;
 const ICONS = {
   place: 'book-outline',
   address: 'location-outline',
@@ -20,29 +24,54 @@ const ICONS = {
 
 interface SearchHitRowProps {
   hit: SearchHit;
-  /** The hit's entry in the place list, if it has one. */
-  place: PlaceListItem | undefined;
+  distanceM?: number;
   onPress(hit: SearchHit): void;
 }
 
-export const SearchHitRow = memo(function SearchHitRow({ hit, place, onPress }: SearchHitRowProps) {
+export const getHitKey = ({ placeId, title, lat, lon }: SearchHit) =>
+  placeId ?? `${title} ${lat} ${lon}`;
+
+function formatTitle(t: TFunction, hit: SearchHit): string {
+  if (!hit.birthName) return hit.title;
+  const { name, birthName } = splitBirthName(hit.title, hit.birthName);
+  return `${name}, ${t('people.birthName', { name: birthName })}`;
+}
+
+export function SearchHitRow({ hit, distanceM, onPress }: SearchHitRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (place) return <PlaceRow place={place} onPress={() => onPress(hit)} />;
+  const { formatDistance } = useFormatters();
+  const hasLargeText = useHasLargeText();
+  const place = usePlacesById().get(hit.placeId ?? '');
+  const { kind, passage } = hit;
+  const label = kind === 'place' ? place && formatLifeYears(t, place) : t(`search.${kind}`);
+  const details = [label, hit.subtitle].filter(Boolean).join(' · ');
 
   return (
     <Touchable style={styles.row} onPress={() => onPress(hit)}>
-      <View style={styles.icon}>
-        <Icon name={ICONS[hit.kind]} size={24} color="textSecondary" />
-      </View>
+      {place && <PlaceThumbnail place={place} size={SYMBOL_SIZE} />}
+      {!place && !hasLargeText && (
+        <View style={styles.symbol}>
+          <Icon name={ICONS[kind]} size={18} color="textSecondary" />
+        </View>
+      )}
       <View style={styles.texts}>
-        <Overline color="textSecondary">{t(`search.${hit.kind}`)}</Overline>
-        <AppText variant="rowTitle">{hit.title}</AppText>
-        {hit.subtitle ? <AppText variant="secondary">{hit.subtitle}</AppText> : null}
+        <AppText variant="rowTitle">{formatTitle(t, hit)}</AppText>
+        {details !== '' && <AppText variant="secondary">{details}</AppText>}
+        {passage && (
+          <AppText variant="secondary">
+            {t('search.openingQuote') + passage.before}
+            <AppText variant="secondary" color="text" style={styles.emphasis}>
+              {passage.match}
+            </AppText>
+            {passage.after + t('search.closingQuote')}
+          </AppText>
+        )}
       </View>
+      {distanceM !== undefined && <AppText variant="label">{formatDistance(distanceM)}</AppText>}
     </Touchable>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
@@ -53,13 +82,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  icon: {
-    width: 64,
-    height: 64,
+  symbol: {
+    width: SYMBOL_SIZE,
+    height: SYMBOL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.input,
     backgroundColor: colors.surfaceMuted,
   },
   texts: { flex: 1, gap: 2 },
+  emphasis: { fontWeight: '700' },
 }));

@@ -1,85 +1,82 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterField } from '@/components/ui/FilterField';
-import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useCity } from '@/hooks/content/useCity';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useSearchSession, type SearchSession } from '@/hooks/search/useSearchSession';
 import type { SearchHit } from '@/types/api';
 
-import { SearchResults, type SearchResultsProps, type SearchScope } from './SearchResults';
+import { AllMatchesList, NearAddressList } from './SearchLists';
+import { SearchResults } from './SearchResults';
 
 export const SEARCH_LABEL_KEYS = {
   all: 'search.label',
   places: 'search.placesLabel',
 } as const;
 
-export interface SearchPanelProps {
-  scope?: SearchScope;
+interface SearchPanelProps {
+  /** With `places`, an address, street or district leads to the places near it. */
+  scope?: keyof typeof SEARCH_LABEL_KEYS;
   onSelect(hit: SearchHit): void;
 }
 
-function SearchContent(props: SearchResultsProps) {
-  const { t } = useTranslation();
-  const limits = useCity().data?.limits;
-  const isOffline = useIsOffline();
-  if (isOffline) {
-    return (
-      <StatusView
-        icon="cloud-offline-outline"
-        title={t('errors.offline')}
-        message={t('search.offline')}
-      />
-    );
-  }
-  if (props.text.length < (limits?.searchMinLength ?? 1)) {
-    return (
-      <StatusView icon="search" title={t('search.promptTitle')} message={t('search.prompt')} />
-    );
-  }
-  return <SearchResults {...props} />;
+interface SearchViewProps extends SearchPanelProps {
+  search: SearchSession;
+  onShowOnMap?(placeIds: string[]): void;
 }
 
-const ResultArea = memo(function ResultArea(props: SearchResultsProps) {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.results}
-    >
-      <SearchContent {...props} />
-    </ScrollView>
-  );
-});
-
 /** The search field above its results. It fills a sheet or a screen. */
-export function SearchPanel({ scope = 'all', onSelect }: SearchPanelProps) {
+export function SearchView({ search, scope = 'all', onSelect, onShowOnMap }: SearchViewProps) {
   const { t } = useTranslation();
   const limits = useCity().data?.limits;
-  const [text, setText] = useState('');
+  // The keyboard would cover the results that the user returns to.
+  const [isNewSearch] = useState(search.text === '');
   // A keystroke renders the field at once, and the results afterwards.
-  const searchText = useDeferredValue(text.trim());
+  const text = useDeferredValue(search.text.trim());
+  const { list } = search;
+
+  function selectHit(hit: SearchHit): void {
+    if (scope === 'all' || hit.kind === 'place') onSelect(hit);
+    else search.setList({ kind: 'near', origin: hit });
+  }
 
   return (
     <View style={styles.panel}>
       <View style={styles.field}>
         <FilterField
-          autoFocus
+          autoFocus={isNewSearch}
           label={t(SEARCH_LABEL_KEYS[scope])}
           maxLength={limits?.searchMaxLength}
-          value={text}
-          onChangeText={setText}
+          value={search.text}
+          onChangeText={search.setText}
         />
       </View>
-      <ResultArea text={searchText} scope={scope} onSelect={onSelect} />
+      {list?.kind === 'all' && (
+        <AllMatchesList search={search} onSelect={onSelect} onShowOnMap={onShowOnMap} />
+      )}
+      {list?.kind === 'near' && (
+        <NearAddressList search={search} origin={list.origin} onSelect={onSelect} />
+      )}
+      {!list && (
+        <SearchResults
+          text={text}
+          onSelect={selectHit}
+          onShowAll={() => search.setList({ kind: 'all' })}
+          onShowOnMap={onShowOnMap}
+        />
+      )}
     </View>
   );
+}
+
+/** A search that ends with its first selection. */
+export function SearchPanel(props: SearchPanelProps) {
+  return <SearchView {...props} search={useSearchSession()} />;
 }
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
   field: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },
-  results: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
 });

@@ -1,62 +1,95 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { QueryError } from '@/components/ui/QueryError';
 import { StatusView } from '@/components/ui/StatusView';
-import { SPACING } from '@/config/theme';
-import { usePlacesById } from '@/hooks/content/usePlaces';
+import { SCREEN_PADDING, SPACING } from '@/config/theme';
+import { useTheme } from '@/context/ThemeContext';
+import { useSearchHits } from '@/hooks/search/useSearchQueries';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useSearch } from '@/hooks/useSearch';
-import type { SearchHit } from '@/types/api';
+import { useIsOffline } from '@/hooks/useIsOffline';
 
-import { SearchHitRow } from './SearchHitRow';
+import { HitSections, type HitSectionsProps } from './HitSections';
 
-export type SearchScope = 'all' | 'places';
+type SearchResultsProps = Omit<HitSectionsProps, 'hits'>;
 
-export interface SearchResultsProps {
-  text: string;
-  scope: SearchScope;
-  onSelect(hit: SearchHit): void;
+function NoHits({ text }: { text: string }) {
+  const { t } = useTranslation();
+  useAnnouncement(t('search.emptyTitle'));
+  return (
+    <StatusView icon="search" title={t('search.emptyTitle')} message={t('search.empty', { text })} />
+  );
 }
 
-export function SearchResults({ text, scope, onSelect }: SearchResultsProps) {
+function SearchContent({ text, ...sectionProps }: SearchResultsProps) {
   const { t } = useTranslation();
-  const { query, isSettled } = useSearch(text);
-  const placesById = usePlacesById();
-  // Deferred, so that rendering new rows never delays a keystroke.
-  const allHits = useDeferredValue(query.data);
-  const hits = allHits?.filter(({ kind }) => scope === 'all' || kind === 'place');
-  const isCurrent = isSettled && allHits === query.data;
-  useAnnouncement(hits && isCurrent ? t('search.hitCount', { count: hits.length }) : null);
+  const { colors } = useTheme();
+  const isOffline = useIsOffline();
+  const { query, isTooShort, isCurrent } = useSearchHits(text);
+  const { data } = query;
 
-  if (!hits && query.error)
-    return <QueryError error={query.error} onRetry={() => void query.refetch()} />;
-  if (hits?.length) {
-    return hits.map((hit) => (
-      <SearchHitRow
-        key={hit.placeId ?? `${hit.title} ${hit.lat} ${hit.lon}`}
-        hit={hit}
-        place={placesById.get(hit.placeId ?? '')}
-        onPress={onSelect}
-      />
-    ));
-  }
-  if (hits && isCurrent) {
+  if (isOffline && !isCurrent) {
     return (
       <StatusView
-        icon="search"
-        title={t('search.emptyTitle')}
-        message={t('search.empty', { text })}
+        icon="cloud-offline-outline"
+        title={t('errors.offline')}
+        message={t('search.offline')}
       />
     );
   }
+  if (isTooShort) {
+    return (
+      <StatusView icon="search" title={t('search.promptTitle')} message={t('search.prompt')} />
+    );
+  }
+  if (!data && query.error) {
+    return <QueryError error={query.error} onRetry={() => void query.refetch()} />;
+  }
+  if (!data?.hits.length) {
+    return isCurrent ? (
+      <NoHits text={text} />
+    ) : (
+      <View style={styles.placeholder}>
+        <LoadingPlaceholder itemCount={3} />
+      </View>
+    );
+  }
+  // The hits of the previous text stay, so that the list does not jump while the user types.
   return (
-    <View style={styles.placeholder}>
-      <LoadingPlaceholder itemCount={3} />
+    <View>
+      <View aria-hidden={!isCurrent} style={!isCurrent && styles.outdated}>
+        <HitSections key={data.text} {...data} {...sectionProps} />
+      </View>
+      {!isCurrent && (
+        <ActivityIndicator
+          accessible
+          role="progressbar"
+          aria-label={t('search.searching')}
+          color={colors.textSecondary}
+          style={styles.spinner}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ placeholder: { paddingTop: SPACING.md } });
+/** The best hits for `text`, or the state of the search for them. */
+export function SearchResults(props: SearchResultsProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.results}
+    >
+      <SearchContent {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+  placeholder: { paddingTop: SPACING.md },
+  outdated: { opacity: 0.3, pointerEvents: 'none' },
+  spinner: { position: 'absolute', top: SPACING.md, right: 0 },
+});

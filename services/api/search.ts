@@ -1,4 +1,4 @@
-import type { SearchHit } from '@/types/api';
+import type { Schemas, SearchHit } from '@/types/api';
 
 import type { ApiClient } from './client';
 
@@ -8,4 +8,16 @@ export async function fetchSearchHits(
   signal: AbortSignal,
 ): Promise<SearchHit[]> {
   return (await client.get<SearchHit[]>('/search', { params: { q: text }, signal })).data;
+}
+
+export async function fetchPlaceSearchPage(
+  client: ApiClient,
+  params: { q: string; cursor?: string | null },
+  signal: AbortSignal,
+): Promise<Schemas['PlaceSearchPage']> {
+  return (await client.get<Schemas['PlaceSearchPage']>('/search/places', { params, signal })).data;
+}
+
+export async function fetchMatchingPlaceIds(client: ApiClient, text: string): Promise<string[]> {
+  return (await client.get<string[]>('/search/place-ids', { params: { q: text } })).data;
 }

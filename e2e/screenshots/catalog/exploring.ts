@@ -4,6 +4,7 @@ import type { ActionContext, Screen } from './types';
 import { openDuringTour } from './walking';
 
 const OUTSIDE_CITY = { lat: 50.0, lon: 8.27 };
+const SHOW_ALL_PATTERN = /^(Show all|Alle) \d/;
 
 const getPreviewPath = ({ place }: SampleContent) => `/?placeId=${place.id}`;
 
@@ -31,6 +32,28 @@ export const EXPLORING_SCREENS: Screen[] = [
       'no-consent': { preferences: { hasMapConsent: false } },
       'search-prompt': { act: createSearchAction('') },
       'search-results': { act: createSearchAction('Paul') },
+      'search-people': { act: createSearchAction('Fischerfeldstraße') },
+      'search-passages': { act: createSearchAction('Theresienstadt') },
+      'search-all': {
+        act: async (context) => {
+          await createSearchAction('Frankfurter')(context);
+          await context.page.getByRole('button', { name: SHOW_ALL_PATTERN }).click();
+        },
+      },
+      'search-on-map': {
+        act: async (context) => {
+          await createSearchAction('Paul')(context);
+          await context.press(context.t('search.showOnMap'));
+        },
+      },
+      'search-near': {
+        preferences: { hasMapConsent: false },
+        act: async ({ page, press, t }) => {
+          await press(t('search.placesLabel'));
+          await page.getByRole('textbox').fill('Altstadt');
+          await page.getByText(t('search.district'), { exact: true }).click();
+        },
+      },
       'search-empty': { act: createSearchAction('Xylophon') },
       'search-error': { stubs: { '/search': 500 }, act: createSearchAction('Paul') },
       'search-offline': { isOffline: true, act: createSearchAction('Paul') },

@@ -1,0 +1,168 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getPagingProps } from '@/components/ui/getPagingProps';
+import { IconButton } from '@/components/ui/IconButton';
+import { Overline } from '@/components/ui/Overline';
+import { QueryView } from '@/components/ui/QueryView';
+import { StatusView } from '@/components/ui/StatusView';
+import { SCREEN_PADDING, SPACING } from '@/config/theme';
+import { usePlaces } from '@/hooks/content/usePlaces';
+import { usePlaceMatches } from '@/hooks/search/useSearchQueries';
+import type { SearchSession } from '@/hooks/search/useSearchSession';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { PlaceListItem, SearchHit } from '@/types/api';
+import { calculateDistanceM } from '@/utils/geometry';
+
+import { MatchActions } from './MatchActions';
+import { getHitKey, SearchHitRow } from './SearchHitRow';
+
+const NEAR_RADIUS_M = 1000;
+
+type ListedHit = SearchHit & { distanceM?: number };
+
+interface SearchListProps {
+  search: SearchSession;
+  onSelect(hit: SearchHit): void;
+}
+
+const renderPadded = (state: ReactNode) => <View style={styles.list}>{state}</View>;
+
+function ListFrame({
+  title,
+  search,
+  children,
+}: PropsWithChildren<{ title: string; search: SearchSession }>) {
+  const { t } = useTranslation();
+  useAnnouncement(title);
+  return (
+    <>
+      <View style={styles.header}>
+        <IconButton
+          icon="arrow-back"
+          label={t('search.backToResults')}
+          onPress={() => search.setList(null)}
+        />
+        <Overline role="heading" style={styles.expanded}>
+          {title}
+        </Overline>
+      </View>
+      <View style={styles.expanded}>{children}</View>
+    </>
+  );
+}
+
+/** It opens at the row at which the user left it for a hit. */
+function HitList({
+  search,
+  onSelect,
+  ...listProps
+}: SearchListProps & Omit<FlashListProps<ListedHit>, 'renderItem'>) {
+  const listRef = useRef<FlashListRef<ListedHit>>(null);
+  const [initialIndex] = useState(search.scrollIndex);
+  const canRestore = initialIndex > 0 && initialIndex < (listProps.data?.length ?? 0);
+
+  function selectHit(hit: SearchHit): void {
+    search.setScrollIndex(listRef.current?.getFirstVisibleIndex() ?? 0);
+    onSelect(hit);
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      ref={listRef}
+      initialScrollIndex={canRestore ? initialIndex : undefined}
+      keyExtractor={getHitKey}
+      renderItem={({ item: { distanceM, ...hit } }) => (
+        <SearchHitRow hit={hit} distanceM={distanceM} onPress={selectHit} />
+      )}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+export function AllMatchesList({
+  onShowOnMap,
+  ...listProps
+}: SearchListProps & { onShowOnMap?(placeIds: string[]): void }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const text = listProps.search.text.trim();
+  const query = usePlaceMatches(text);
+  const count = query.data?.totalCount;
+  const title =
+    count === undefined
+      ? t('search.places')
+      : t('search.placeCount', { count, formattedCount: formatNumber(count) });
+  return (
+    <ListFrame title={title} search={listProps.search}>
+      <QueryView query={query} renderFrame={renderPadded}>
+        {({ hits }) => (
+          <HitList
+            {...listProps}
+            {...getPagingProps(query)}
+            data={hits}
+            ListHeaderComponent={<MatchActions text={text} onShowOnMap={onShowOnMap} />}
+          />
+        )}
+      </QueryView>
+    </ListFrame>
+  );
+}
+
+function listHitsNear(origin: SearchHit, places: PlaceListItem[]): ListedHit[] {
+  return places
+    .map(({ id, title, address, lat, lon }) => ({
+      kind: 'place' as const,
+      placeId: id,
+      title,
+      subtitle: address,
+      lat,
+      lon,
+      distanceM: calculateDistanceM(origin, { lat, lon }),
+    }))
+    .filter(({ distanceM }) => distanceM <= NEAR_RADIUS_M)
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
+
+export function NearAddressList({ origin, ...listProps }: SearchListProps & { origin: SearchHit }) {
+  const { t } = useTranslation();
+  const query = usePlaces({ refetchOnMount: false });
+  const values = { name: origin.title, distance: useFormatters().formatDistance(NEAR_RADIUS_M) };
+  return (
+    <ListFrame title={t('search.near', values)} search={listProps.search}>
+      <QueryView query={query} renderFrame={renderPadded}>
+        {(places) => (
+          <HitList
+            {...listProps}
+            data={listHitsNear(origin, places)}
+            ListEmptyComponent={
+              <StatusView
+                icon="location-outline"
+                title={t('search.nearEmptyTitle')}
+                message={t('search.nearEmpty')}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </ListFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SCREEN_PADDING - SPACING.xs,
+    paddingRight: SCREEN_PADDING,
+  },
+  expanded: { flex: 1 },
+  list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
+});

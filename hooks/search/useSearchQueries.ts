@@ -1,0 +1,69 @@
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
+import { useCity } from '@/hooks/content/useCity';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useLanguage } from '@/hooks/useLanguage';
+import {
+  fetchMatchingPlaceIds,
+  fetchPlaceSearchPage,
+  fetchSearchHits,
+} from '@/services/api/search';
+import { CURSOR_PAGING } from '@/services/queryOptions';
+
+const DEBOUNCE_MS = 200;
+/** Results outlast the reading of a hit, and are refreshed while they show again. */
+const CACHE_OPTIONS = { staleTime: 0, gcTime: 60 * 60_000 };
+
+/**
+ * Searches once typing pauses. The previous hits stay in `query.data` until the next ones arrive,
+ * and belong to `text` only while `isCurrent`.
+ */
+export function useSearchHits(text: string) {
+  const { apiClient } = useServices();
+  const language = useLanguage();
+  const isOffline = useIsOffline();
+  const minLength = useCity().data?.limits.searchMinLength ?? 1;
+  const searchedText = useDebouncedValue(text, DEBOUNCE_MS);
+
+  const query = useQuery({
+    queryKey: ['search', language, searchedText],
+    queryFn: async ({ signal }) => ({
+      text: searchedText,
+      hits: await fetchSearchHits(apiClient, searchedText, signal),
+    }),
+    enabled: searchedText.length >= minLength && !isOffline,
+    placeholderData: keepPreviousData,
+    ...CACHE_OPTIONS,
+  });
+  return {
+    query,
+    isTooShort: text.length < minLength,
+    isCurrent: query.data?.text === text && !query.isPlaceholderData,
+  };
+}
+
+/** All places that `text` finds, page by page. */
+export function usePlaceMatches(text: string, isEnabled = true) {
+  const { apiClient } = useServices();
+  const language = useLanguage();
+  return useInfiniteQuery({
+    queryKey: ['search-places', language, text],
+    queryFn: ({ pageParam, signal }) =>
+      fetchPlaceSearchPage(apiClient, { q: text, cursor: pageParam }, signal),
+    ...CURSOR_PAGING,
+    select: ({ pages }) => {
+      // A place that is published between two pages shifts a hit into the next one.
+      const hitsById = new Map(pages.flatMap((page) => page.items).map((hit) => [hit.placeId, hit]));
+      return { totalCount: pages[0]?.totalCount ?? 0, hits: [...hitsById.values()] };
+    },
+    enabled: isEnabled,
+    ...CACHE_OPTIONS,
+  });
+}
+
+export function useMatchingPlaceIds() {
+  const { apiClient } = useServices();
+  return useMutation({ mutationFn: (text: string) => fetchMatchingPlaceIds(apiClient, text) });
+}
