@@ -12,13 +12,32 @@ CREATE TABLE search_words (
 CREATE INDEX search_words_word_index ON search_words (word);
 CREATE INDEX search_words_typo_index ON search_words USING gin (typo_vector) WITH (fastupdate = off);
 
+-- Lowercase words between single spaces. Römer, Roemer and Romer all become `romer`. The ICU
+-- collation defines letters and case for every script, whereas the locale C knows ASCII only.
+CREATE OR REPLACE FUNCTION normalize_search_text(input text) RETURNS text
+LANGUAGE plpgsql STABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+  -- The test takes a third of the time of the conversion, which hardly any text needs.
+  composed_text text := CASE WHEN input IS NFC NORMALIZED THEN input ELSE normalize(input, NFC) END;
+BEGIN
+  RETURN btrim(regexp_replace(
+    replace(replace(replace(
+      lower(unaccent('unaccent', composed_text) COLLATE "und-x-icu"),
+      'ae', 'a'), 'oe', 'o'), 'ue', 'u'),
+    -- Each match costs time, so the pattern passes over a single space.
+    '[^[:alnum:]]{2,}|[^[:alnum:] ]', ' ', 'g'
+  ));
+END;
+$$;
+
+-- Ends each word with a space, and spells out `Str.`.
 CREATE FUNCTION normalize_name(name text) RETURNS text
 LANGUAGE sql STABLE STRICT PARALLEL SAFE
 RETURN replace(normalize_search_text(name) || ' ', 'str ', 'strasse ');
 
 -- Splits a normalised name into its words, and `fischerfeldstrasse` into its two parts.
 CREATE FUNCTION split_compounds(normalized_name text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN array_remove(string_to_array(regexp_replace(
   normalized_name COLLATE "C", '(?:(?:land)?strasse|gasse|platz|allee|anlage|weg) ', ' \&', 'g'
 ), ' '), '');
@@ -41,19 +60,16 @@ $$;
 
 CREATE FUNCTION add_search_words(names text[]) RETURNS void
 LANGUAGE plpgsql AS $$
+DECLARE
+  normalized_names text := normalize_name(array_to_string(
+    array(SELECT DISTINCT string_to_table(unnest(names), ' ') COLLATE "C"), ' '));
+  words text[] := string_to_array(normalized_names, ' ') || split_compounds(normalized_names);
 BEGIN
-  WITH spellings AS MATERIALIZED (
-    SELECT normalize_name(spelling) AS normalized_name
-    FROM (SELECT DISTINCT string_to_table(unnest(names), ' ') AS spelling) AS distinct_spellings
-  ),
-  words AS (
-    SELECT DISTINCT unnest(string_to_array(normalized_name, ' ') || split_compounds(normalized_name))
-      COLLATE "C" AS word
-    FROM spellings
-  )
   INSERT INTO search_words (word, typo_vector)
-  SELECT word, array_to_tsvector(list_typo_variants(word)) FROM words
-  WHERE word ~ '^\D+$' AND (SELECT word FROM search_words WHERE word = words.word LIMIT 1) IS NULL;
+  SELECT word, array_to_tsvector(list_typo_variants(word))
+  FROM (SELECT DISTINCT unnest(words) COLLATE "C" AS word) AS candidate
+  WHERE word ~ '^\D+$'
+    AND (SELECT true FROM search_words WHERE word = candidate.word LIMIT 1) IS NULL;
 END;
 $$;
 
