@@ -14,9 +14,10 @@ import { SEARCH_PIN_IMAGE } from '@/hooks/map/markerImages';
 import { useMapLink } from '@/hooks/map/useMapLink';
 import { useMapStatus } from '@/hooks/map/useMapStatus';
 import { useNearMe } from '@/hooks/map/useNearMe';
+import { useSearchSession, useSearchState } from '@/hooks/search/useSearchSession';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import type { SearchHit } from '@/types/api';
+import type { PlaceListItem, SearchHit } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
 import type { PlaceFilter } from '@/types/placeFilter';
 import { matchesFilter } from '@/utils/placeFilter/matchFilter';
@@ -34,7 +35,7 @@ const HEADER_HEIGHT = 116;
 
 interface Selection {
   placeId: string | null;
-  /** Shown when the selection is not in the place list: an address or a street. */
+  /** The hit that led here. It is shown when it is not in the place list, as an address is. */
   hit?: SearchHit;
 }
 
@@ -47,6 +48,8 @@ export function MapScreen() {
   const hasMap = status === 'ready' || status === 'loading';
   const placesById = usePlacesById();
   const nearMe = useNearMe(mapRef);
+  const search = useSearchSession();
+  const shownPlaceIds = useSearchState(search, 'shownPlaceIds');
   const [selection, setSelection] = useState<Selection | null>(null);
 
   const place = placesById.get(selection?.placeId ?? '');
@@ -81,15 +84,31 @@ export function MapScreen() {
 
   function handleSearchHit(selectedHit: SearchHit): void {
     const { placeId } = selectedHit;
-    if (placeId && !(hasMap && placesById.has(placeId))) router.push(`/places/${placeId}`);
-    else selectAndCenter({ placeId, hit: selectedHit }, selectedHit, SELECTION_ZOOM);
+    if (placeId && !(hasMap && placesById.has(placeId))) {
+      router.push(`/places/${placeId}`);
+      return;
+    }
+    search.hide();
+    selectAndCenter({ placeId, hit: selectedHit }, selectedHit, SELECTION_ZOOM);
+  }
+
+  function showSearchMatches(places: PlaceListItem[]): void {
+    select(null);
+    mapRef.current?.fitTo(places);
+  }
+
+  /** Closes the card, and returns to the search results if they led to what the map shows. */
+  function goBack(): void {
+    if (!selection || selection.hit) search.open();
+    select(null);
   }
 
   function handleFilterChange(filter: PlaceFilter): void {
+    search.clear();
     if (place && !matchesFilter(place, filter)) select(null);
   }
 
-  useBackButton(Boolean(place ?? hit), () => select(null));
+  useBackButton(Boolean(place ?? hit ?? shownPlaceIds), goBack);
   useMapLink((linked) => selectAndCenter({ placeId: linked.id }, linked, SELECTION_ZOOM));
 
   return (
@@ -99,6 +118,7 @@ export function MapScreen() {
         showsUser
         hasHistoricalLayer
         insets={{ top: topInset + HEADER_HEIGHT, bottom: bottomInset }}
+        shownPlaceIds={shownPlaceIds}
         selectedPlaces={selectedPlaces}
         markers={hitMarkers}
         controls={
@@ -123,7 +143,7 @@ export function MapScreen() {
       <View style={[styles.header, { top: topInset + SPACING.sm }]}>
         <View style={[styles.inset, styles.searchRow]}>
           <View style={styles.search}>
-            <SearchBar scope={hasMap ? 'all' : 'places'} onSelect={handleSearchHit} />
+            <SearchBar search={search} hasMap={hasMap} onSelect={handleSearchHit} onShowOnMap={showSearchMatches} />
           </View>
           {hasMap && <FilterButton onChange={handleFilterChange} />}
         </View>

@@ -44,7 +44,7 @@ export function HitSections({ text, hits, onSelect, onShowAll, onShowOnMap }: Hi
   const placeHits = hits.filter(({ kind }) => kind === 'place');
   const locationHits = hits.filter(({ kind }) => kind !== 'place');
   const hasMorePlaces = placeHits.length > SHOWN_PLACE_COUNT;
-  const matches = usePlaceMatches(text, hasMorePlaces);
+  const matches = usePlaceMatches(text, { enabled: hasMorePlaces });
   const count = hasMorePlaces ? matches.data?.totalCount : placeHits.length;
   const formattedCount = count === undefined ? undefined : formatNumber(count);
   useAnnouncement(

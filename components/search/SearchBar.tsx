@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { usePlacesById } from '@/hooks/content/usePlaces';
-import type { SearchSession } from '@/hooks/search/useSearchSession';
+import { useSearchState, type SearchSession } from '@/hooks/search/useSearchSession';
 import type { PlaceListItem, SearchHit } from '@/types/api';
 
 import { SEARCH_LABEL_KEYS, SearchView } from './SearchPanel';
@@ -30,7 +30,8 @@ export function SearchBar({ search, hasMap, onSelect, onShowOnMap }: SearchBarPr
   const isFocused = useIsFocused();
   const placesById = usePlacesById();
   const scope = hasMap ? 'all' : 'places';
-  const text = search.text.trim();
+  const text = useSearchState(search, 'text').trim();
+  const isOpen = useSearchState(search, 'isOpen');
 
   function showOnMap(placeIds: string[]): void {
     search.showOnMap(placeIds);
@@ -45,7 +46,7 @@ export function SearchBar({ search, hasMap, onSelect, onShowOnMap }: SearchBarPr
           style={styles.button}
           onPress={search.open}
         >
-          <Icon name={text ? 'arrow-back' : 'search'} />
+          <Icon name="search" />
           <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.label}>
             {text || t(SEARCH_LABEL_KEYS[scope])}
           </AppText>
@@ -60,7 +61,7 @@ export function SearchBar({ search, hasMap, onSelect, onShowOnMap }: SearchBarPr
         )}
       </View>
       <Sheet
-        isVisible={search.isOpen && isFocused}
+        isVisible={isOpen && isFocused}
         isScrollable={false}
         title={t('search.title')}
         onClose={search.clear}

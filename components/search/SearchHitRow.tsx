@@ -49,7 +49,7 @@ export function SearchHitRow({ hit, distanceM, onPress }: SearchHitRowProps) {
 
   return (
     <Touchable style={styles.row} onPress={() => onPress(hit)}>
-      {place && <PlaceThumbnail place={place} size={SYMBOL_SIZE} />}
+      {place && <PlaceThumbnail place={place} size={SYMBOL_SIZE} isRound />}
       {!place && !hasLargeText && (
         <View style={styles.symbol}>
           <Icon name={ICONS[kind]} size={18} color="textSecondary" />
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: SYMBOL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.input,
+    borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },
   texts: { flex: 1, gap: 2 },

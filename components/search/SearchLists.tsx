@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { usePlaceMatches } from '@/hooks/search/useSearchQueries';
-import type { SearchSession } from '@/hooks/search/useSearchSession';
+import { useSearchState, type SearchSession } from '@/hooks/search/useSearchSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem, SearchHit } from '@/types/api';
@@ -61,23 +61,19 @@ function HitList({
   onSelect,
   ...listProps
 }: SearchListProps & Omit<FlashListProps<ListedHit>, 'renderItem'>) {
-  const listRef = useRef<FlashListRef<ListedHit>>(null);
-  const [initialIndex] = useState(search.scrollIndex);
+  const [initialIndex] = useState(() => search.store.getState().scrollIndex);
   const canRestore = initialIndex > 0 && initialIndex < (listProps.data?.length ?? 0);
-
-  function selectHit(hit: SearchHit): void {
-    search.setScrollIndex(listRef.current?.getFirstVisibleIndex() ?? 0);
-    onSelect(hit);
-  }
 
   return (
     <FlashList
       {...listProps}
-      ref={listRef}
+      onViewableItemsChanged={({ viewableItems }) =>
+        search.setScrollIndex(viewableItems[0]?.index ?? 0)
+      }
       initialScrollIndex={canRestore ? initialIndex : undefined}
       keyExtractor={getHitKey}
       renderItem={({ item: { distanceM, ...hit } }) => (
-        <SearchHitRow hit={hit} distanceM={distanceM} onPress={selectHit} />
+        <SearchHitRow hit={hit} distanceM={distanceM} onPress={onSelect} />
       )}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -92,8 +88,9 @@ export function AllMatchesList({
 }: SearchListProps & { onShowOnMap?(placeIds: string[]): void }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const text = listProps.search.text.trim();
-  const query = usePlaceMatches(text);
+  const text = useSearchState(listProps.search, 'text').trim();
+  // A refresh of the loaded pages would hold back the next one.
+  const query = usePlaceMatches(text, { refetchOnMount: false });
   const count = query.data?.totalCount;
   const title =
     count === undefined

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FilterField } from '@/components/ui/FilterField';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useCity } from '@/hooks/content/useCity';
-import { useSearchSession, type SearchSession } from '@/hooks/search/useSearchSession';
+import { useSearchSession, useSearchState, type SearchSession } from '@/hooks/search/useSearchSession';
 import type { SearchHit } from '@/types/api';
 
 import { AllMatchesList, NearAddressList } from './SearchLists';
@@ -31,11 +31,12 @@ interface SearchViewProps extends SearchPanelProps {
 export function SearchView({ search, scope = 'all', onSelect, onShowOnMap }: SearchViewProps) {
   const { t } = useTranslation();
   const limits = useCity().data?.limits;
+  const typedText = useSearchState(search, 'text');
+  const list = useSearchState(search, 'list');
   // The keyboard would cover the results that the user returns to.
-  const [isNewSearch] = useState(search.text === '');
+  const [isNewSearch] = useState(typedText === '');
   // A keystroke renders the field at once, and the results afterwards.
-  const text = useDeferredValue(search.text.trim());
-  const { list } = search;
+  const text = useDeferredValue(typedText.trim());
 
   function selectHit(hit: SearchHit): void {
     if (scope === 'all' || hit.kind === 'place') onSelect(hit);
@@ -49,7 +50,7 @@ export function SearchView({ search, scope = 'all', onSelect, onShowOnMap }: Sea
           autoFocus={isNewSearch}
           label={t(SEARCH_LABEL_KEYS[scope])}
           maxLength={limits?.searchMaxLength}
-          value={search.text}
+          value={typedText}
           onChangeText={search.setText}
         />
       </View>

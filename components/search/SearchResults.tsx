@@ -62,13 +62,9 @@ function SearchContent({ text, ...sectionProps }: SearchResultsProps) {
         <HitSections key={data.text} {...data} {...sectionProps} />
       </View>
       {!isCurrent && (
-        <ActivityIndicator
-          accessible
-          role="progressbar"
-          aria-label={t('search.searching')}
-          color={colors.textSecondary}
-          style={styles.spinner}
-        />
+        <View accessible role="progressbar" aria-label={t('search.searching')} style={styles.spinner}>
+          <ActivityIndicator aria-hidden color={colors.textSecondary} />
+        </View>
       )}
     </View>
   );

@@ -85,7 +85,7 @@ describe('a hit', () => {
 
   it('is withheld while the next search is under way', async () => {
     await searchFor('organ');
-    await screen.findByRole('button', { name: /Church/ });
+    await screen.findByRole('button', { name: /organ was built/ });
     replaceSearchText('organist');
     expect(await screen.findByRole('progressbar', { name: 'Searching' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /organ was built/ })).toBeNull();
@@ -106,6 +106,7 @@ describe('with more matches than it shows', () => {
   it('lists all of them, page by page', async () => {
     await searchFor('muster');
     await pressButton('Show all 7');
+    fireEvent(await screen.findByText('F. Muster'), 'endReached');
     expect(await screen.findByText('G. Muster')).toBeOnTheScreen();
   });
 
@@ -129,7 +130,7 @@ describe('with more matches than it shows', () => {
   it('stays open and says so when the map’s places cannot be loaded', async () => {
     await searchFor('muster', { mockSearch: (api) => api.onGet('/search/place-ids').reply(500) });
     await pressButton('On the map');
-    expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Please try again/)).toBeOnTheScreen();
   });
 });
 
@@ -137,14 +138,14 @@ describe('going back from a hit', () => {
   it('returns to the same list from the bar', async () => {
     await searchFor('muster');
     await pressButton('Show all 7');
-    await pressButton(/F\. Muster/);
+    await pressButton(/Musterweg 6/);
     await pressButton('Back to the results for muster');
-    expect(await screen.findByText('G. Muster')).toBeOnTheScreen();
+    expect(await screen.findByText('F. Muster')).toBeOnTheScreen();
   });
 
   it('returns to the results on Android’s back button', async () => {
     const { adapters } = await searchFor('muster');
-    await pressButton(/^B\. Muster 1874/);
+    await pressButton(/Musterweg 2/);
     act(() => void adapters.system.pressBackButton());
     expect(await screen.findByText('7 people and places')).toBeOnTheScreen();
   });

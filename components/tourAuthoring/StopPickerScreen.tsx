@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/config/theme';
 import { usePlacesById } from '@/hooks/content/usePlaces';
 import { useMapStatus } from '@/hooks/map/useMapStatus';
+import { useSearchSession, useSearchState } from '@/hooks/search/useSearchSession';
 import { useDraftMapLayers } from '@/hooks/tourAuthoring/useDraftMapLayers';
 import { useTourEdits, type EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourFigures } from '@/hooks/tourAuthoring/useTourFigures';
@@ -52,6 +53,8 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
     ...stops.flatMap((stop) => stop.position ?? []),
     ...(polyline ?? []),
   ]);
+  const search = useSearchSession();
+  const shownPlaceIds = useSearchState(search, 'shownPlaceIds');
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const [listedPlaces, setListedPlaces] = useState<PlaceListItem[] | null>(null);
   const placesById = usePlacesById();
@@ -79,9 +82,15 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
   }
 
   function handleSearchHit(hit: SearchHit): void {
+    search.hide();
     if (!hasMap && hit.placeId) return edits.addStop({ ...hit, id: hit.placeId });
     setSelectedPlaceId(hit.placeId);
     mapRef.current?.centerOn(hit, SEARCH_HIT_ZOOM);
+  }
+
+  function showSearchMatches(places: PlaceListItem[]): void {
+    clearSelection();
+    mapRef.current?.fitTo(places);
   }
 
   return (
@@ -92,6 +101,7 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
         showsUser
         fitPoints={initialPoints.length > 0 ? initialPoints : undefined}
         insets={{ top: topInset + HEADER_HEIGHT }}
+        shownPlaceIds={shownPlaceIds}
         selectedPlaces={selectedPlaces}
         card={
           place && (
@@ -116,9 +126,9 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
       <View style={[styles.header, { top: topInset + SPACING.sm }]}>
         <BackButton fallbackHref={editorPath} />
         <View style={styles.expanded}>
-          <SearchBar scope={hasMap ? 'all' : 'places'} onSelect={handleSearchHit} />
+          <SearchBar search={search} hasMap={hasMap} onSelect={handleSearchHit} onShowOnMap={showSearchMatches} />
         </View>
-        {hasMap && <FilterButton />}
+        {hasMap && <FilterButton onChange={search.clear} />}
       </View>
       <ActionBar>
         <View style={styles.summary}>

@@ -45,7 +45,7 @@ export function useSearchHits(text: string) {
 }
 
 /** All places that `text` finds, page by page. */
-export function usePlaceMatches(text: string, isEnabled = true) {
+export function usePlaceMatches(text: string, options: { enabled?: boolean; refetchOnMount?: boolean }) {
   const { apiClient } = useServices();
   const language = useLanguage();
   return useInfiniteQuery({
@@ -58,7 +58,7 @@ export function usePlaceMatches(text: string, isEnabled = true) {
       const hitsById = new Map(pages.flatMap((page) => page.items).map((hit) => [hit.placeId, hit]));
       return { totalCount: pages[0]?.totalCount ?? 0, hits: [...hitsById.values()] };
     },
-    enabled: isEnabled,
+    ...options,
     ...CACHE_OPTIONS,
   });
 }

@@ -1,14 +1,15 @@
 import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import type { SearchHit } from '@/types/api';
 
 /** The list that replaces the best hits: all matching places, or the places near an address. */
-export type SearchList = { kind: 'all' } | { kind: 'near'; origin: SearchHit };
+type SearchList = { kind: 'all' } | { kind: 'near'; origin: SearchHit };
 
 interface SearchState {
   text: string;
   list: SearchList | null;
-  /** The topmost row of `list` when the user left it for a hit. */
+  /** The topmost visible row of `list`. */
   scrollIndex: number;
   isOpen: boolean;
   /** The places that "On the map" draws instead of all others. */
@@ -23,17 +24,15 @@ const INITIAL_STATE: SearchState = {
   shownPlaceIds: undefined,
 };
 
-/** One search, held by its screen so that going back from a hit returns to the same results. */
-export function useSearchSession() {
-  const [state, setState] = useState(INITIAL_STATE);
-  const update = (changes: Partial<SearchState>) =>
-    setState((current) => ({ ...current, ...changes }));
-
+// A store rather than React state, so that a keystroke does not render the screen and its map.
+function createSearchSession() {
+  const store = createStore(() => INITIAL_STATE);
+  const update = store.setState;
   return {
-    ...state,
+    store,
     open: () => update({ isOpen: true }),
     hide: () => update({ isOpen: false }),
-    clear: () => setState(INITIAL_STATE),
+    clear: () => update(INITIAL_STATE),
     setText: (text: string) => update({ text, list: null, shownPlaceIds: undefined }),
     setList: (list: SearchList | null) => update({ list, scrollIndex: 0 }),
     setScrollIndex: (scrollIndex: number) => update({ scrollIndex }),
@@ -41,4 +40,13 @@ export function useSearchSession() {
   };
 }
 
-export type SearchSession = ReturnType<typeof useSearchSession>;
+export type SearchSession = ReturnType<typeof createSearchSession>;
+
+/** One search, held by its screen so that going back from a hit returns to the same results. */
+export function useSearchSession(): SearchSession {
+  return useState(createSearchSession)[0];
+}
+
+export function useSearchState<Key extends keyof SearchState>(search: SearchSession, key: Key) {
+  return useStore(search.store, (state) => state[key]);
+}
