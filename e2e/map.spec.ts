@@ -56,7 +56,7 @@ test('a search leads through the preview card to the place', async ({ openApp, a
 
   await page.getByRole('button', { name: 'Search places and addresses' }).click();
   await page.getByRole('textbox').fill('kaisersaal roemer');
-  await page.getByRole('dialog').getByText(place.title).click();
+  await page.getByRole('dialog').getByText(place.title).first().click();
   await device.expectAccessible();
   await page.getByRole('button', { name: 'Read the story' }).click();
 

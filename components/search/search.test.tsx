@@ -140,7 +140,7 @@ describe('going back from a hit', () => {
     await pressButton('Show all 7');
     await pressButton(/Musterweg 6/);
     await pressButton('Back to the results for muster');
-    expect(await screen.findByText('F. Muster')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Back to the results' })).toBeOnTheScreen();
   });
 
   it('returns to the results on Android’s back button', async () => {

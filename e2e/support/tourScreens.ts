@@ -7,7 +7,7 @@ export async function addStopBySearch(page: Page, title: string): Promise<void> 
   await pressButton(page, 'Search');
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('textbox').fill(title);
-  await sheet.getByText(title, { exact: true }).click();
+  await sheet.getByText(title, { exact: true }).first().click();
   await expect(sheet).toBeHidden();
 }
 
