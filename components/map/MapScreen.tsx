@@ -143,7 +143,12 @@ export function MapScreen() {
       <View style={[styles.header, { top: topInset + SPACING.sm }]}>
         <View style={[styles.inset, styles.searchRow]}>
           <View style={styles.search}>
-            <SearchBar search={search} hasMap={hasMap} onSelect={handleSearchHit} onShowOnMap={showSearchMatches} />
+            <SearchBar
+              search={search}
+              hasMap={hasMap}
+              onSelect={handleSearchHit}
+              onShowOnMap={showSearchMatches}
+            />
           </View>
           {hasMap && <FilterButton onChange={handleFilterChange} />}
         </View>

@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { FilterField } from '@/components/ui/FilterField';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useCity } from '@/hooks/content/useCity';
-import { useSearchSession, useSearchState, type SearchSession } from '@/hooks/search/useSearchSession';
+import {
+  useSearchSession,
+  useSearchState,
+  type SearchSession,
+} from '@/hooks/search/useSearchSession';
 import type { SearchHit } from '@/types/api';
 
 import { AllMatchesList, NearAddressList } from './SearchLists';

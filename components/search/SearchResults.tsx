@@ -18,7 +18,11 @@ function NoHits({ text }: { text: string }) {
   const { t } = useTranslation();
   useAnnouncement(t('search.emptyTitle'));
   return (
-    <StatusView icon="search" title={t('search.emptyTitle')} message={t('search.empty', { text })} />
+    <StatusView
+      icon="search"
+      title={t('search.emptyTitle')}
+      message={t('search.empty', { text })}
+    />
   );
 }
 
@@ -62,7 +66,12 @@ function SearchContent({ text, ...sectionProps }: SearchResultsProps) {
         <HitSections key={data.text} {...data} {...sectionProps} />
       </View>
       {!isCurrent && (
-        <View accessible role="progressbar" aria-label={t('search.searching')} style={styles.spinner}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('search.searching')}
+          style={styles.spinner}
+        >
           <ActivityIndicator aria-hidden color={colors.textSecondary} />
         </View>
       )}

@@ -19,7 +19,11 @@ const PEOPLE = ['A', 'B', 'C', 'D', 'E', 'F', 'G'].map((initial, index) =>
     ...offsetCoordinate(CITY_CENTER, 0, 1300 - index * 200),
   }),
 );
-const CHURCH = createPlace({ id: 'church', title: 'Church', ...offsetCoordinate(CITY_CENTER, 0, 50) });
+const CHURCH = createPlace({
+  id: 'church',
+  title: 'Church',
+  ...offsetCoordinate(CITY_CENTER, 0, 50),
+});
 
 const toHit = ({ id, title, address, lat, lon }: Place): SearchHit => ({
   kind: 'place',
@@ -39,7 +43,10 @@ const HITS_BY_TEXT: Record<string, SearchHit[]> = {
 
 async function searchFor(
   text: string,
-  { hasMapConsent = true, mockSearch }: { hasMapConsent?: boolean; mockSearch?(api: MockAdapter): void } = {},
+  {
+    hasMapConsent = true,
+    mockSearch,
+  }: { hasMapConsent?: boolean; mockSearch?(api: MockAdapter): void } = {},
 ) {
   const app = await renderApp('/', {
     preferences: { hasMapConsent },
@@ -52,12 +59,14 @@ async function searchFor(
         const hits = HITS_BY_TEXT[params.q];
         return hits ? [200, hits] : new Promise(() => undefined);
       });
-      api.onGet('/search/places').reply(({ params }) => [
-        200,
-        params.cursor
-          ? { totalCount: 7, items: PERSON_HITS.slice(6), nextCursor: null }
-          : { totalCount: 7, items: PERSON_HITS.slice(0, 6), nextCursor: 'next' },
-      ]);
+      api
+        .onGet('/search/places')
+        .reply(({ params }) => [
+          200,
+          params.cursor
+            ? { totalCount: 7, items: PERSON_HITS.slice(6), nextCursor: null }
+            : { totalCount: 7, items: PERSON_HITS.slice(0, 6), nextCursor: 'next' },
+        ]);
       api.onGet('/search/place-ids').reply(200, ['person-A', 'person-G']);
       mockSearch?.(api);
     },

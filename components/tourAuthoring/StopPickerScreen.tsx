@@ -126,7 +126,12 @@ function StopPicker({ editedTour }: { editedTour: EditedTour }) {
       <View style={[styles.header, { top: topInset + SPACING.sm }]}>
         <BackButton fallbackHref={editorPath} />
         <View style={styles.expanded}>
-          <SearchBar search={search} hasMap={hasMap} onSelect={handleSearchHit} onShowOnMap={showSearchMatches} />
+          <SearchBar
+            search={search}
+            hasMap={hasMap}
+            onSelect={handleSearchHit}
+            onShowOnMap={showSearchMatches}
+          />
         </View>
         {hasMap && <FilterButton onChange={search.clear} />}
       </View>

@@ -45,7 +45,10 @@ export function useSearchHits(text: string) {
 }
 
 /** All places that `text` finds, page by page. */
-export function usePlaceMatches(text: string, options: { enabled?: boolean; refetchOnMount?: boolean }) {
+export function usePlaceMatches(
+  text: string,
+  options: { enabled?: boolean; refetchOnMount?: boolean },
+) {
   const { apiClient } = useServices();
   const language = useLanguage();
   return useInfiniteQuery({
@@ -55,7 +58,9 @@ export function usePlaceMatches(text: string, options: { enabled?: boolean; refe
     ...CURSOR_PAGING,
     select: ({ pages }) => {
       // A place that is published between two pages shifts a hit into the next one.
-      const hitsById = new Map(pages.flatMap((page) => page.items).map((hit) => [hit.placeId, hit]));
+      const hitsById = new Map(
+        pages.flatMap((page) => page.items).map((hit) => [hit.placeId, hit]),
+      );
       return { totalCount: pages[0]?.totalCount ?? 0, hits: [...hitsById.values()] };
     },
     ...options,
