@@ -7,6 +7,17 @@ const APPLICATION_ID = 'de.stadtspur.app';
 const LIGHT_BACKGROUND = '#FAF7F1';
 const DARK_BACKGROUND = '#0B0D11';
 
+/** The host whose links open the app. Both platforms verify it over HTTPS, on the default port. */
+function readLinkHost(): string | null {
+  const address = process.env.APP_LINK_URL || process.env.EXPO_PUBLIC_API_URL;
+  const url = address ? new URL(address) : null;
+  return url?.protocol === 'https:' && url.port === '' ? url.hostname : null;
+}
+
+const linkHost = readLinkHost();
+// The server's apple-app-site-association lists the same paths. A prefix of /w would claim /worksheets.
+const LINK_PATHS = [{ pathPrefix: '/p/' }, { pathPrefix: '/t/' }, { path: '/w' }];
+
 const config: ExpoConfig = {
   name: settings.appName,
   slug: 'stadtspur',
@@ -20,11 +31,22 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
     versionCode: 1,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINK_PATHS.map((path) => ({ scheme: 'https', host: linkHost, ...path })),
+          },
+        ]
+      : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',

@@ -30,7 +30,7 @@ const FEATURES = [
   ...['account', 'admin', 'auth', 'changes', 'downloads', 'historicalMaps', 'legal', 'location'],
   ...['map', 'narration', 'navigation', 'nearby', 'placeEditing', 'placeImport', 'places'],
   ...['proposals', 'review', 'search', 'topics', 'tourAuthoring', 'tourReports', 'tourRun'],
-  ...['tours', 'tourSharing', 'users', 'walks', 'corrections', 'placeFilter', 'welcome'],
+  ...['answers', 'tours', 'tourSharing', 'users', 'walks', 'corrections', 'placeFilter', 'welcome'],
 ];
 const SHARED_DIRECTORIES = ['api', 'content', 'forms', 'root', 'saving', 'storage', 'ui'];
 

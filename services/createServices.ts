@@ -1,3 +1,4 @@
+import { createAnswerStore } from '@/store/answerStore';
 import { createSavedPlaceStore } from '@/store/savedPlaceStore';
 
 import { createAccountService } from './account/createAccountService';
@@ -21,6 +22,7 @@ export function createServices(options: ServiceOptions) {
   const tourRun = createTourRunService(core, narration, isNavigating);
   const downloads = createDownloadService(core);
   const walks = createWalkService(core, tourRun);
+  const answerStore = createAnswerStore(core.adapters.keyValue);
   const savedPlaceStore = createSavedPlaceStore(core.adapters.keyValue);
   const tourLibrary = createTourLibrary(core, { account, downloads, tourRun, walks });
   const tourAuthoring = createTourAuthoringService(core, account, tourLibrary);
@@ -36,12 +38,14 @@ export function createServices(options: ServiceOptions) {
     placeDrafts.store.hydration,
     core.walkMedia.store.hydration,
     savedPlaceStore.hydration,
+    answerStore.hydration,
     walks.hydration,
   ]);
 
   return {
     ...core,
     account,
+    answerStore,
     downloads,
     hydration,
     narration,

@@ -19,6 +19,7 @@ const TourProgressSchema = v.looseObject({
     v.looseObject({ source: v.picklist(['recording', 'speech']), position: v.number() }),
   ),
   startedAt: v.string(),
+  isCircular: v.optional(v.boolean()),
 });
 
 /** Version 1 did not record playback: a visited stop counts as played unless it was queued. */

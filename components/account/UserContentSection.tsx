@@ -6,6 +6,7 @@ import { MyToursRow } from '@/components/tourAuthoring/MyToursRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useSession } from '@/hooks/account/useSession';
+import { useAnsweredTours } from '@/hooks/answers/useAnswers';
 import { useDownloadSummary } from '@/hooks/downloads/useDownloads';
 
 export function UserContentSection() {
@@ -13,6 +14,7 @@ export function UserContentSection() {
   const router = useRouter();
   const { hasRole } = useSession();
   const downloadSummary = useDownloadSummary();
+  const answeredTours = useAnsweredTours();
   return (
     <ListSection title={t('auth.sections.yours')}>
       <MyToursRow />
@@ -23,6 +25,13 @@ export function UserContentSection() {
         subtitle={downloadSummary}
         onPress={() => router.push('/downloads')}
       />
+      {answeredTours.length > 0 && (
+        <ListRow
+          icon="create-outline"
+          title={t('answers.title')}
+          onPress={() => router.push('/answers')}
+        />
+      )}
     </ListSection>
   );
 }

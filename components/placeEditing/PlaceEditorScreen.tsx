@@ -5,6 +5,7 @@ import { useTopicOptions } from '@/hooks/placeEditing/useTopicOptions';
 
 import { ArchiveButton } from './ArchiveButton';
 import { PlaceFormScreen } from './PlaceFormScreen';
+import { QrCodeButton } from './QrCodeButton';
 
 export function PlaceEditorScreen() {
   const { t } = useTranslation();
@@ -19,7 +20,10 @@ export function PlaceEditorScreen() {
       topics={useTopicOptions()}
       renderActions={(version) =>
         (version.status === 'published' || version.status === 'archived') && (
-          <ArchiveButton version={version} />
+          <>
+            {version.status === 'published' && <QrCodeButton placeId={version.placeId} />}
+            <ArchiveButton version={version} />
+          </>
         )
       }
     />

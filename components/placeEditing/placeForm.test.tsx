@@ -221,6 +221,18 @@ describe("an editor's form", () => {
     });
   });
 
+  test("exports the place's QR code as an SVG file", async () => {
+    const { api, adapters } = await renderEditorForm();
+    const bytes = new TextEncoder().encode('<svg/>');
+    api.onGet(`${PLACE_URL}/qr-code`).reply(200, bytes.buffer);
+
+    await pressButton('Export the QR code (SVG)');
+
+    expect(adapters.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ mimeType: 'image/svg+xml', bytes: new Uint8Array(bytes) }),
+    );
+  });
+
   test('warns about tours before archiving, and then saves without a conflict', async () => {
     const { api } = await renderEditorForm();
     const archivedPlace = createEditablePlace({ status: 'archived', revision: 2 });

@@ -23,6 +23,7 @@ import { ListenButton } from './ListenButton';
 import { NearbyStories } from './NearbyStories';
 import { PlaceArticle } from './PlaceArticle';
 import { PlaceTours } from './PlaceTours';
+import { SharePlaceButton } from './SharePlaceButton';
 
 export function PlaceScreen() {
   const { t } = useTranslation();
@@ -53,7 +54,16 @@ function PlaceDetail({ place }: { place: Place }) {
   );
   return (
     <RemembranceScope isActive={place.isSensitive}>
-      <HeroScreen title={place.title} right={<BookmarkButton place={place} />} footer={footer}>
+      <HeroScreen
+        title={place.title}
+        right={
+          <>
+            <BookmarkButton place={place} />
+            <SharePlaceButton place={place} />
+          </>
+        }
+        footer={footer}
+      >
         {(scrollProps) => (
           <ScrollView {...scrollProps}>
             <PlaceArticle place={place} easyLanguage={easyLanguage}>

@@ -8,6 +8,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useIsRecording, type TourRunView } from '@/hooks/tourRun/useTourRun';
 import { useNarrationStatus } from '@/hooks/useNarration';
 import type { TourStop } from '@/types/api';
+import { findFollowingStop } from '@/utils/tourRun/tourProgress';
 
 import { PlayButton } from './PlayButton';
 
@@ -37,11 +38,11 @@ function SkipButton({ stop, direction }: { stop: TourStop; direction: 'rewind' |
   );
 }
 
-export function PlayerControls({ run: { tour, stop, stopIndex } }: { run: TourRunView }) {
+export function PlayerControls({ run: { tour, progress, stop, stopIndex } }: { run: TourRunView }) {
   const { t } = useTranslation();
   const { tourRun } = useServices();
   const previousStop = tour.stops[stopIndex - 1];
-  const nextStop = tour.stops[stopIndex + 1];
+  const nextStop = findFollowingStop(tour, progress, stop);
   return (
     <View style={styles.row}>
       <IconButton

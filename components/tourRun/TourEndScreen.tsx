@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AnswersCard } from '@/components/answers/AnswersCard';
 import { TourQueryView } from '@/components/tours/TourQueryView';
 import { TourStats } from '@/components/tours/TourStats';
 import { TourStopList } from '@/components/tours/TourStopList';
@@ -45,6 +46,7 @@ function TourEnd({ tour, progress }: { tour: Tour; progress: TourProgress | unde
         </AppText>
       </View>
       {!tour.isSensitive && <TourStats tour={tour} />}
+      <AnswersCard tour={tour} title={t('answers.heading')} />
       <TourStopList
         stops={tour.stops}
         progress={progress}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { QuestionCard } from '@/components/answers/QuestionCard';
 import { MuteButton } from '@/components/navigation/MuteButton';
 import { TourMap } from '@/components/tours/TourMap';
 import { IconButton } from '@/components/ui/IconButton';
@@ -112,6 +113,7 @@ function RunningTour({ run }: { run: TourRunView }) {
           <PlayerControls run={run} />
         </View>
         <TrackingNotice run={run} />
+        <QuestionCard tour={run.tour} stop={run.stop} />
         <NextStopCard run={run} />
         <WalkRunNotices run={run} />
         <FinishButton run={run} />

@@ -8,21 +8,26 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
 import { Overline } from '@/components/ui/Overline';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { RADIUS, SPACING } from '@/config/theme';
 import { useTourSharing } from '@/hooks/tourSharing/useTourSharing';
+import { useShareText } from '@/hooks/useShareText';
 import type { AuthoredTour } from '@/types/tourAuthoring';
 import { joinLabels } from '@/utils/joinLabels';
 import { isTourUnreachable } from '@/utils/tourAuthoring/tourFigures';
+
+import { WorksheetRow } from './WorksheetRow';
 
 const MAX_QR_CODE_SIZE = 260;
 const QR_CODE_WIDTH_FRACTION = 0.56;
 
 function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
   const { t } = useTranslation();
-  const { url, shareTour } = useTourSharing(tour.title, code);
+  const { url, message } = useTourSharing(tour);
+  const shareText = useShareText();
   const qrCodeSize = Math.min(
     useWindowDimensions().width * QR_CODE_WIDTH_FRACTION,
     MAX_QR_CODE_SIZE,
@@ -41,7 +46,7 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
             icon="share-outline"
             label={t('common.share')}
             style={styles.shareButton}
-            onPress={shareTour}
+            onPress={() => shareText(message)}
           />
           <Button
             variant="secondary"
@@ -81,6 +86,9 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
           {t('tourCode.instructions')}
         </AppText>
       </Card>
+      <ListSection>
+        <WorksheetRow tour={tour} />
+      </ListSection>
     </StackScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getEditorPath } from '@/components/tourAuthoring/tourPaths';
 import { IconButton } from '@/components/ui/IconButton';
+import { ShareButton } from '@/components/ui/ShareButton';
 import { useSession } from '@/hooks/account/useSession';
 import { useAuthoredTour, useTourSync } from '@/hooks/tourAuthoring/useTourWorkspace';
 import { useTourSharing } from '@/hooks/tourSharing/useTourSharing';
@@ -27,26 +28,14 @@ function OwnerEditButton({ tour }: { tour: Tour }) {
   return useAuthoredTour(tour.id).tour ? <EditButton tour={tour} /> : null;
 }
 
-function ShareButton({ title, code }: { title: string; code: string }) {
-  const { t } = useTranslation();
-  const { shareTour } = useTourSharing(title, code);
-  return (
-    <IconButton
-      variant="floating"
-      icon="share-outline"
-      label={t('common.share')}
-      onPress={shareTour}
-    />
-  );
-}
-
 export function TourHeaderActions({ tour }: { tour: Tour }) {
   const { user, hasRole } = useSession();
+  const { message } = useTourSharing(tour);
   return (
     <>
       {tour.curated && hasRole('editor') && <EditButton tour={tour} />}
       {!tour.curated && user && <OwnerEditButton tour={tour} />}
-      {tour.code ? <ShareButton title={tour.title} code={tour.code} /> : null}
+      <ShareButton message={message} />
     </>
   );
 }

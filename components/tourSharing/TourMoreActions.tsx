@@ -9,6 +9,8 @@ import { ListSection } from '@/components/ui/ListSection';
 import { useSession } from '@/hooks/account/useSession';
 import type { Tour } from '@/types/api';
 
+import { WorksheetRow } from './WorksheetRow';
+
 export function TourMoreActions({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
   const { hasRole } = useSession();
@@ -18,6 +20,7 @@ export function TourMoreActions({ tour }: { tour: Tour }) {
   return (
     <>
       <ListSection>
+        <WorksheetRow tour={tour} />
         <ListRow
           icon="copy-outline"
           title={t('tourAuthoring.list.useAsStartingPoint')}

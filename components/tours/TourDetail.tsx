@@ -18,6 +18,7 @@ import { useTourStart } from '@/hooks/tourRun/useTourStart';
 import type { Tour, TourStop } from '@/types/api';
 import { listVisitedStops } from '@/utils/tourRun/tourProgress';
 
+import { StartStopRow } from './StartStopRow';
 import { TourMap } from './TourMap';
 import { TourOverview } from './TourOverview';
 import { TourStopList } from './TourStopList';
@@ -32,6 +33,7 @@ interface TourDetailProps extends PropsWithChildren {
   startLabel: string;
   /** True while a request is changing the stops. */
   isUpdating?: boolean;
+  canChooseStart?: boolean;
   headerActions: ReactNode;
   footerAction: ReactNode;
   moreActions: ReactNode;
@@ -46,19 +48,26 @@ export function TourDetail({ tour, isUpdating = false, children, ...props }: Tou
   const mapHeight = Math.min(useWindowDimensions().height * MAP_HEIGHT_FRACTION, MAX_MAP_HEIGHT);
   const progress = useTourProgress(tour.id);
   const tourStart = useTourStart(tour);
-  const [firstStop] = tour.stops;
-  const startLabel = progress ? t('tours.resume') : props.startLabel;
+  const { startStop } = tourStart;
+  const firstStop = startStop ?? tour.stops[0];
+  const firstStopNumber = startStop ? tour.stops.indexOf(startStop) + 1 : 1;
+
+  function getStartLabel(): string {
+    if (startStop) return t('tours.startAt', { number: firstStopNumber });
+    if (tourStart.isRunning) return t('tours.backToTour');
+    return progress ? t('tours.resume') : props.startLabel;
+  }
 
   const footer = (
     <>
       <ActionBar>
         <Button
           icon="play"
-          label={tourStart.isRunning ? t('tours.backToTour') : startLabel}
+          label={getStartLabel()}
           disabled={tour.stops.length === 0}
           isLoading={isUpdating}
           style={styles.startButton}
-          onPress={() => tourStart.requestStart('start')}
+          onPress={() => tourStart.requestStart(startStop && progress ? 'restart' : 'start')}
         />
         {props.footerAction}
       </ActionBar>
@@ -115,6 +124,13 @@ export function TourDetail({ tour, isUpdating = false, children, ...props }: Tou
                 }}
               />
             )}
+            {props.canChooseStart && tour.stops.length > 1 && (
+              <StartStopRow
+                stops={tour.stops}
+                startStop={startStop}
+                onChange={tourStart.setStartStopId}
+              />
+            )}
             <View>
               <Overline role="heading">{t('tours.stopsHeading')}</Overline>
               <TourStopList
@@ -128,7 +144,7 @@ export function TourDetail({ tour, isUpdating = false, children, ...props }: Tou
               <NavigateButton
                 place={firstStop.place}
                 variant="secondary"
-                label={t('navigation.navigateToStop', { number: 1 })}
+                label={t('navigation.navigateToStop', { number: firstStopNumber })}
               />
             )}
             {props.moreActions}

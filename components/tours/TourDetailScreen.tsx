@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { StoredAnswersNotice } from '@/components/answers/StoredAnswersNotice';
 import { DownloadButton } from '@/components/downloads/DownloadButton';
 import { TourHeaderActions } from '@/components/tourSharing/TourHeaderActions';
 import { TourMoreActions } from '@/components/tourSharing/TourMoreActions';
@@ -28,7 +29,10 @@ export function TourDetailScreen() {
               headerActions={<TourHeaderActions tour={tour} />}
               footerAction={<DownloadButton tour={tour} />}
               moreActions={<TourMoreActions tour={tour} />}
-            />
+              canChooseStart
+            >
+              <StoredAnswersNotice tour={tour} />
+            </TourDetail>
           )}
         </RemembranceScope>
       )}

@@ -13,6 +13,7 @@ import type { TourStop } from '@/types/api';
 import { getStopState, getStopStatus, type TourProgress } from '@/utils/tourRun/tourProgress';
 
 import { StopNumber } from './StopNumber';
+import { StopTexts } from './StopTexts';
 
 interface TourStopListProps {
   stops: TourStop[];
@@ -80,16 +81,12 @@ export function TourStopList({
                     {describeOpenStop(stop)}
                   </AppText>
                 ) : null}
-                {stop.note ? (
-                  <AppText variant="secondary" color="accentText" numberOfLines={3}>
-                    {stop.note}
-                  </AppText>
-                ) : null}
               </View>
               <PlaceThumbnail place={stop.place} size={52} />
             </Touchable>
             {renderStopAction?.(stop)}
           </View>
+          <StopTexts note={stop.note} question={isFinished ? null : stop.question} />
         </RemembranceScope>
       ))}
     </View>

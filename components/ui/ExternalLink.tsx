@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
-import { toast } from 'sonner-native';
+import { StyleSheet } from 'react-native';
+
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 import { Button } from './Button';
 
@@ -11,17 +11,14 @@ interface ExternalLinkProps {
 }
 
 export function ExternalLink({ label, url, variant = 'text' }: ExternalLinkProps) {
-  const { t } = useTranslation();
-  function openUrl() {
-    Linking.openURL(url).catch(() => toast.error(t('common.linkFailed')));
-  }
+  const openUrl = useOpenUrl();
   return (
     <Button
       role="link"
       variant={variant}
       icon="open-outline"
       label={label}
-      onPress={openUrl}
+      onPress={() => openUrl(url)}
       style={variant === 'text' && styles.link}
     />
   );

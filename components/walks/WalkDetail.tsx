@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { FilterButton } from '@/components/placeFilter/FilterButton';
 import { TourDetail } from '@/components/tours/TourDetail';
@@ -8,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Notice } from '@/components/ui/Notice';
+import { ShareButton } from '@/components/ui/ShareButton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/config/theme';
-import { useServices } from '@/context/ServicesContext';
 import { useCity } from '@/hooks/content/useCity';
 import { usePublicUrl } from '@/hooks/content/usePublicUrl';
 import { useTourProgress } from '@/hooks/tourRun/useTourRun';
@@ -24,20 +23,8 @@ import { WalkMoreActions } from './WalkMoreActions';
 
 function ShareWalkButton({ tour }: { tour: Tour }) {
   const { t } = useTranslation();
-  const { sharing } = useServices().adapters;
   const url = usePublicUrl(getWalkPath(tour));
-  const shareWalk = () =>
-    sharing
-      .shareText(t('walks.shareMessage', { url }))
-      .catch(() => toast.error(t('walks.shareFailed')));
-  return (
-    <IconButton
-      variant="floating"
-      icon="share-outline"
-      label={t('common.share')}
-      onPress={() => void shareWalk()}
-    />
-  );
+  return <ShareButton message={t('walks.shareMessage', { url })} />;
 }
 
 function OfflineStatus({ walk }: { walk: Walk }) {

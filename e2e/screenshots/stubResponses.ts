@@ -23,6 +23,7 @@ const LONGEST_TEXTS = new Map(
     caption: LIMITS.captionMaxLength,
     credit: LIMITS.creditMaxLength,
     note: LIMITS.noteMaxLength,
+    question: LIMITS.noteMaxLength,
     rejectReason: LIMITS.reasonMaxLength,
     comment: LIMITS.reasonMaxLength,
     displayName: LIMITS.displayNameMaxLength,

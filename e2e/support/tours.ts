@@ -10,6 +10,11 @@ import { createAuthorization } from './signIn';
 
 const STOP_TITLES = [/^Paulskirche$/, /^Katharinenkirche$/, /^Kaisersaal/];
 
+interface StopTexts {
+  note?: string;
+  question?: string;
+}
+
 export async function saveTour(
   api: APIRequestContext,
   token: string,
@@ -26,9 +31,14 @@ export async function createDraftTour(
   api: APIRequestContext,
   token: string,
   title: string,
+  stopTexts: StopTexts[] = [],
 ): Promise<AuthoredTour> {
   const places = await Promise.all(STOP_TITLES.map((pattern) => fetchPlaceByTitle(api, pattern)));
-  const stops = places.map((place) => ({ id: randomUUID(), placeId: place.id }));
+  const stops = places.map((place, index) => ({
+    id: randomUUID(),
+    placeId: place.id,
+    ...stopTexts[index],
+  }));
   return saveTour(api, token, { id: randomUUID(), revision: 0, title, language: 'en', stops });
 }
 
@@ -36,8 +46,9 @@ export async function createPublishedTour(
   api: APIRequestContext,
   token: string,
   title: string,
+  stopTexts?: StopTexts[],
 ): Promise<AuthoredTour & { code: string }> {
-  const { id } = await createDraftTour(api, token, title);
+  const { id } = await createDraftTour(api, token, title, stopTexts);
   const response = await api.post(`/tours/${id}/publish`, {
     data: { isListed: false },
     ...createAuthorization(token),

@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
-import { useServices } from '@/context/ServicesContext';
+import type { Tour } from '@/types/api';
 
 import { usePublicUrl } from '../content/usePublicUrl';
 
-/** The address of the server's page for `code`, and a function that shares it. */
-export function useTourSharing(title: string, code: string) {
+/** The address of the server's page for a tour, and the message that shares it. */
+export function useTourSharing({ id, title, code }: Pick<Tour, 'id' | 'title' | 'code'>) {
   const { t } = useTranslation();
-  const { adapters } = useServices();
-  const url = usePublicUrl(`/t/${code}`);
-
-  function shareTour(): void {
-    adapters.sharing
-      .shareText(t('tourCode.shareMessage', { title, code, url }))
-      .catch(() => toast.error(t('tourCode.shareFailed')));
-  }
-
-  return { url, shareTour };
+  const url = usePublicUrl(`/t/${code ?? id}`);
+  const message = code ? t('tourCode.shareMessage', { title, code, url }) : `${title}\n${url}`;
+  return { url, message };
 }

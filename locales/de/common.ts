@@ -27,6 +27,7 @@ export const common: typeof english = {
   crashMessage:
     'Bitte versuchen Sie es erneut. Falls es wieder passiert, schließen Sie die App und öffnen Sie sie neu.',
   crashDetail: 'Technisches Detail: {{detail}}',
+  shareFailed: 'Das Teilen hat nicht geklappt.',
   linkFailed: 'Der Link konnte nicht geöffnet werden.',
   onlyIn: { de: 'Volltext nur auf Deutsch', en: 'Volltext nur auf Englisch' },
   savedIn: {

@@ -3,6 +3,7 @@ import { APP_NAME } from '@/config/appName';
 import type { placeEditing as english } from '../en/placeEditing';
 
 export const placeEditing: typeof english = {
+  exportQrCode: 'QR-Code exportieren (SVG)',
   sections: {
     basics: 'Der Ort',
     person: 'Die Person',

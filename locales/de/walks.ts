@@ -66,7 +66,6 @@ export const walks: typeof english = {
     complete: 'Funktioniert ohne Verbindung',
   },
   shareMessage: `Ein Rundgang mit ${APP_NAME}: {{url}}`,
-  shareFailed: 'Der Rundgang konnte nicht geteilt werden.',
   invalidLink: 'Er ist unvollständig, oder die Orte des Rundgangs sind nicht mehr veröffentlicht.',
   privacyNote:
     'Dieser Rundgang ist nur auf Ihrem Handy gespeichert. Sein Link nennt die Stationen, nicht Ihren Start.',

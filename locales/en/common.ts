@@ -24,6 +24,7 @@ export const common = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Please try again. If it keeps happening, close the app and open it again.',
   crashDetail: 'Technical detail: {{detail}}',
+  shareFailed: 'This could not be shared.',
   linkFailed: 'The link could not be opened.',
   onlyIn: { de: 'Full text in German only', en: 'Full text in English only' },
   savedIn: {

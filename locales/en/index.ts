@@ -1,5 +1,6 @@
 export { account } from './account';
 export { admin } from './admin';
+export { answers } from './answers';
 export { auth } from './auth';
 export { changes } from './changes';
 export { common } from './common';

@@ -1,6 +1,7 @@
 import { APP_NAME } from '@/config/appName';
 
 export const placeEditing = {
+  exportQrCode: 'Export the QR code (SVG)',
   sections: {
     basics: 'The place',
     person: 'The person',

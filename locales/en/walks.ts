@@ -63,7 +63,6 @@ export const walks = {
     complete: 'Works without a connection',
   },
   shareMessage: `A walk with ${APP_NAME}: {{url}}`,
-  shareFailed: 'The walk could not be shared.',
   invalidLink: 'It is incomplete, or the places of this walk are no longer published.',
   privacyNote: 'This walk is stored only on your phone. Its link names the stops, not your start.',
   makeTour: 'Make it my own tour',

@@ -8,7 +8,16 @@ import { APP_NAME } from '@/config/appName';
 
 import { PROJECT_DIRECTORY, resolvePackagePath, runAutolinking, runExpo } from './commands';
 
-const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales/native', 'plugins'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'package.json',
+  'config/appName.json',
+  'assets',
+  'locales/native',
+  'plugins',
+];
+
+const LINK_HOST = 'links.example.org';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -40,6 +49,16 @@ async function checkAndroidProject(directory: string) {
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 
+  const verifiedLinks = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest })
+    ['intent-filter']?.filter(({ $ }) => $?.['android:autoVerify'] === 'true')
+    .flatMap(({ data = [] }) => data.map(({ $ }) => ({ ...$ })));
+  const linkOrigin = { 'android:scheme': 'https', 'android:host': LINK_HOST };
+
+  assert.deepEqual(verifiedLinks, [
+    { ...linkOrigin, 'android:pathPrefix': '/p/' },
+    { ...linkOrigin, 'android:pathPrefix': '/t/' },
+    { ...linkOrigin, 'android:path': '/w' },
+  ]);
   assert.deepEqual(permissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
   assert.match(JSON.stringify(manifest), /"android:scheme":"stadtspur"/);
   assert.match(JSON.stringify(manifest), /"android:foregroundServiceType":"mediaPlayback"/);
@@ -67,6 +86,10 @@ function checkIosProject(directory: string) {
   }
   assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
   assert.match(infoPlist, /<string>stadtspur<\/string>/);
+  assert.match(
+    readText(directory, `${APP_NAME}/${APP_NAME}.entitlements`),
+    new RegExp(`<string>applinks:${LINK_HOST}</string>`),
+  );
   assert.match(readText(directory, 'Podfile'), /USE_YANDEX_MAPS_LITE/);
 }
 
@@ -97,10 +120,10 @@ export async function checkPrebuild(outputDirectory: string): Promise<string> {
     cpSync(join(PROJECT_DIRECTORY, path), join(outputDirectory, path), { recursive: true });
   }
   symlinkSync(resolvePackagePath(''), join(outputDirectory, 'node_modules'));
-  runExpo(['prebuild', '--no-install'], outputDirectory);
+  runExpo(['prebuild', '--no-install'], outputDirectory, { APP_LINK_URL: `https://${LINK_HOST}` });
 
   await checkAndroidProject(join(outputDirectory, 'android'));
   checkIosProject(join(outputDirectory, 'ios'));
   checkModuleLinking();
-  return 'permissions, background modes, scene manifest and native modules as expected';
+  return 'permissions, app links, background modes, scene manifest and native modules as expected';
 }

@@ -51,3 +51,8 @@ export async function confirmPlacePosition(
 ): Promise<EditablePlace> {
   return (await client.post<EditablePlace>(`${toPlaceUrl(placeId)}/confirm-position`)).data;
 }
+
+export async function fetchPlaceQrCode(client: ApiClient, placeId: string): Promise<Uint8Array> {
+  const url = `${toPlaceUrl(placeId)}/qr-code`;
+  return new Uint8Array((await client.get<ArrayBuffer>(url, { responseType: 'arraybuffer' })).data);
+}

@@ -119,11 +119,12 @@ export function createTourRunService(
     output.silence();
   }
 
-  async function startRun(tour: Tour, shouldResume: boolean): Promise<void> {
+  async function startRun(tour: Tour, shouldResume: boolean, startStop?: TourStop): Promise<void> {
     await progressStore.ensureLoaded();
     unloadRun();
     const storedProgress = shouldResume && progressStore.getState().progressByTourId[tour.id];
-    const progress = storedProgress || createTourProgress(tour, new Date().toISOString());
+    const progress =
+      storedProgress || createTourProgress(tour, new Date().toISOString(), startStop);
     store.setState({ run: createTourRun(tour, progress, Date.now()) });
     saveProgress(tour.id, progress);
     await startTracking();
@@ -148,8 +149,8 @@ export function createTourRunService(
     store,
     progressStore,
     /** Continues from the stored progress, and replaces any other running tour. */
-    start: (tour: Tour) => startRun(tour, true),
-    restart: (tour: Tour) => startRun(tour, false),
+    start: (tour: Tour, startStop?: TourStop) => startRun(tour, true, startStop),
+    restart: (tour: Tour, startStop?: TourStop) => startRun(tour, false, startStop),
     stop,
     finish,
     confirmArrival: ({ id }: TourStop) => dispatch({ type: 'arrivalConfirmed', stopId: id }),

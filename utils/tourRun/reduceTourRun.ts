@@ -14,6 +14,7 @@ import {
 } from './stopPlayback';
 import {
   findCurrentStop,
+  findFollowingStop,
   findQueuedStop,
   findStop,
   findTargetStop,
@@ -109,7 +110,7 @@ function completeStop(transition: Transition, stop: TourStop, isManual: boolean)
 function skipToNextStop(transition: Transition, environment: TourRunEnvironment): Transition {
   const { tour, progress } = transition.run;
   const stop = findCurrentStop(tour, progress);
-  const nextStop = stop && tour.stops[tour.stops.indexOf(stop) + 1];
+  const nextStop = stop && findFollowingStop(tour, progress, stop);
   if (!stop || !nextStop) return transition;
   return selectStop(completeStop(transition, stop, environment.isManual), nextStop, environment);
 }

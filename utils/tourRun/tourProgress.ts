@@ -20,15 +20,22 @@ export interface TourProgress {
   /** By stop ID, for pending stops that have started. These never start by themselves again. */
   resumePoints: Record<string, ResumePoint>;
   startedAt: string;
+  /** True after a start at a later stop: the first stop then follows the last. */
+  isCircular?: boolean;
 }
 
-export function createTourProgress(tour: Tour, startedAt: string): TourProgress {
+export function createTourProgress(
+  tour: Tour,
+  startedAt: string,
+  startStop = tour.stops[0],
+): TourProgress {
   return {
-    currentStopId: tour.stops[0]?.id ?? null,
+    currentStopId: startStop?.id ?? null,
     visitedStopIds: [],
     playedStopIds: [],
     resumePoints: {},
     startedAt,
+    isCircular: startStop?.id !== tour.stops[0]?.id,
   };
 }
 
@@ -113,6 +120,17 @@ export function findCurrentStop(tour: Tour, progress: TourProgress): TourStop | 
   );
 }
 
+/** The stop to which Next leads from `stop`. */
+export function findFollowingStop(
+  tour: Tour,
+  progress: TourProgress,
+  stop: TourStop,
+): TourStop | undefined {
+  const followingStop = tour.stops[tour.stops.indexOf(stop) + 1];
+  if (followingStop || !progress.isCircular) return followingStop;
+  return tour.stops.find((other) => other !== stop && !isStopVisited(progress, other));
+}
+
 /**
  * The stop that the visitor is walking to: the one on the card if it is unvisited, otherwise the
  * next unvisited stop in the direction of the last two arrivals, and then the missed ones.
@@ -123,6 +141,7 @@ export function findTargetStop(tour: Tour, progress: TourProgress): TourStop | u
   if (!currentStop || isUnvisited(currentStop)) return currentStop;
 
   const [latestStop = currentStop, previousStop] = listVisitedStops(tour, progress).reverse();
+  if (progress.isCircular && latestStop === tour.stops.at(-1)) return tour.stops.find(isUnvisited);
   const isBackward =
     previousStop && tour.stops.indexOf(previousStop) > tour.stops.indexOf(latestStop);
   const stops = isBackward ? [...tour.stops].reverse() : tour.stops;

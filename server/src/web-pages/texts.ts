@@ -143,11 +143,11 @@ const german: typeof english = {
       'Fragen Sie bei der Person nach, von der Sie den Code haben. Vielleicht wurde die Tour zurückgezogen.',
   },
   walk: {
-    overline: 'Ein Spaziergang wurde mit Ihnen geteilt',
-    title: (cityName) => `Ein Spaziergang durch ${cityName}`,
+    overline: 'Ein Rundgang wurde mit Ihnen geteilt',
+    title: (cityName) => `Ein Rundgang durch ${cityName}`,
     missingPlaces: (count) =>
-      `${count} ${count === 1 ? 'Ort' : 'Orte'} dieses Spaziergangs ${count === 1 ? 'ist' : 'sind'} nicht mehr veröffentlicht.`,
-    notFound: 'Spaziergang nicht gefunden',
+      `${count} ${count === 1 ? 'Ort' : 'Orte'} dieses Rundgangs ${count === 1 ? 'ist' : 'sind'} nicht mehr veröffentlicht.`,
+    notFound: 'Rundgang nicht gefunden',
     notFoundHelp: 'Der Link ist unvollständig, oder seine Orte sind nicht mehr veröffentlicht.',
   },
   report: {

@@ -1,0 +1,1 @@
+export { PlaceLinkScreen as default } from '@/components/places/PlaceLinkScreen';

@@ -1,0 +1,1 @@
+export { TourLinkScreen as default } from '@/components/tourSharing/TourLinkScreen';

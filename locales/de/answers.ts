@@ -1,0 +1,29 @@
+import type { answers as english } from '../en/answers';
+
+export const answers: typeof english = {
+  title: 'Antworten',
+  heading: 'Ihre Antworten',
+  introduction:
+    'Antworten bleiben auf diesem Telefon, bis Sie sie löschen. Nur Sie können sie senden.',
+  fromTeacher: 'Von Ihrer Lehrkraft',
+  fromMuseum: 'Eine Frage an Sie',
+  placeholder: 'Ihre Antwort bleibt auf dem Telefon',
+  edit: 'Öffnet Ihre Antwort zum Schreiben',
+  label: 'Ihre Antwort',
+  hint: 'Sie bleibt auf diesem Telefon. Am Ende der Tour können Sie Ihre Antworten senden.',
+  writeFailed:
+    'Die letzte Änderung wurde nicht gespeichert. Geben Sie Speicher auf dem Telefon frei.',
+  share: 'Antworten senden',
+  shareHeading: 'Antworten zu „{{title}}“',
+  unanswered: '(keine Antwort)',
+  delete: 'Antworten löschen',
+  deleteTitle: 'Diese Antworten löschen?',
+  deleteMessage:
+    'Es gibt sie nur auf diesem Telefon. Senden Sie sie vorher, falls Sie sie noch brauchen.',
+  deleteConfirm: 'Vom Telefon löschen',
+  stored_one: 'Auf diesem Telefon liegt eine Antwort zu dieser Tour.',
+  stored_other: 'Auf diesem Telefon liegen {{count}} Antworten zu dieser Tour.',
+  manage: 'Senden oder löschen',
+  emptyTitle: 'Keine Antworten auf diesem Telefon',
+  emptyMessage: 'Wenn eine Tour Ihnen eine Frage stellt, erscheint Ihre Antwort hier.',
+};
