@@ -43,6 +43,18 @@ export const GERMAN_PRIVACY_NOTICE: LegalSection[] = [
     ],
   },
   {
+    heading: 'Ihre Antworten auf einer Tour',
+    paragraphs: [
+      'Antworten auf die Fragen einer Tour bleiben auf Ihrem Gerät und gegebenenfalls in dessen eigener Sicherung. Weder das Museum noch Ihre Lehrkraft erhält sie, solange Sie nicht „Antworten senden“ wählen; dann gehen sie an die App und die Person Ihrer Wahl. Wer das Gerät benutzt, kann sie lesen. Löschen Sie sie auf einem gemeinsam genutzten Gerät daher am Ende der Tour oder unter „Konto“ bei „Antworten“.',
+    ],
+  },
+  {
+    heading: 'Geteilte Links und Webseiten',
+    paragraphs: [
+      'Links zu Orten, Touren und Rundgängen führen zu Seiten auf dem Server des Museums. Diese setzen keine Cookies und laden nichts von Dritten. Welche Orte der Link eines Rundgangs enthält, speichert und protokolliert der Server nicht.',
+    ],
+  },
+  {
     heading: 'Wenn Sie ein Konto haben',
     paragraphs: [
       'Wir speichern Ihre E-Mail-Adresse, Ihren Anzeigenamen, falls Sie einen angeben, Ihre Rollen und das Datum der Kontoeröffnung. An die Adresse senden wir Ihre Anmeldecodes und die Entscheidungen über Ihre Vorschläge. Mitglieder der Redaktion erhalten außerdem höchstens eine E-Mail am Tag über offene Aufgaben und können sie abschalten. Ein Code gilt 10 Minuten, eine Anmeldung 30 Tage; beide speichern wir nur als Hashwert. Außer Ihnen sieht nur die Redaktion des Museums Ihre Adresse und, bei Ihren Vorschlägen, Ihren Anzeigenamen. Gibt die Redaktion Ihrer Adresse vor der ersten Anmeldung eine Rolle, entsteht dadurch Ihr Konto.',

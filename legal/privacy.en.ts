@@ -43,6 +43,18 @@ export const ENGLISH_PRIVACY_NOTICE: LegalSection[] = [
     ],
   },
   {
+    heading: 'Your answers on a tour',
+    paragraphs: [
+      'Answers to a tour’s questions stay on your phone, and in its own backup if that includes them. Neither the museum nor your teacher receives them unless you choose “Send answers”; they then go to the app and the person that you pick. Anyone who uses the phone can read them, so on a shared phone delete them at the end of the tour, or under Account, “Answers”.',
+    ],
+  },
+  {
+    heading: 'Shared links and web pages',
+    paragraphs: [
+      'Links to places, tours and walks lead to pages on the museum’s server. They set no cookies and load nothing from anyone else. The server does not store or log which places a walk’s link holds.',
+    ],
+  },
+  {
     heading: 'If you have an account',
     paragraphs: [
       'We store your email address, your display name if you give one, your roles and the date on which the account was created. We use the address to send you sign-in codes and the decisions on your proposals. Editors also get at most one email a day about what is waiting, which they can turn off. A code lasts 10 minutes and a sign-in 30 days; both are stored only as hashes. Of other users, only the museum’s editors can see your address, and your display name beside your proposals. If an editor grants your address a role before you have signed in, that creates your account.',

@@ -100,7 +100,10 @@ export async function createSampleContent(api: APIRequestContext, language: Lang
     contributor.token,
     'Year 9: the road to a constitution',
   );
-  const ownTour = await createPublishedTour(api, contributor.token, 'Year 10: a parliament meets', [{ question: 'Who was allowed to vote in 1848, and who was not?' }, { note: 'Meet at the main door.', question: 'What has changed here?' }]);
+  const ownTour = await createPublishedTour(api, contributor.token, 'Year 10: a parliament meets', [
+    { question: 'Who was allowed to vote in 1848, and who was not?' },
+    { note: 'Meet at the main door.', question: 'What has changed here?' },
+  ]);
   const report = { category: 'personal_data', comment: 'A note names a pupil.' };
   await expect(await api.post(`/tours/${ownTour.id}/reports`, { data: report })).toBeOK();
   const correction = { text: 'The second paragraph names no source.', email: 'reader@example.org' };
