@@ -78,6 +78,8 @@ const screens: Screen[] = [
     name: 'stop-picker',
     route: 'my-tours/[id]/map',
     getPath: ({ draftTour }) => `/my-tours/${draftTour.id}/map`,
+    states: {
+ selected: { act: ({ page }) => page.getByRole('button', { name: /^(Stop|Station) 1/ }).click() } },
   },
   {
     name: 'tour-code',
