@@ -20,4 +20,4 @@ export const FixNotice = memo(function FixNotice() {
   );
 });
 
-const styles = StyleSheet.create({ notice: { paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({ notice: { paddingTop: SPACING.md } });

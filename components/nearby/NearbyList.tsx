@@ -75,7 +75,7 @@ export const NearbyList = memo(function NearbyList({ places, origin }: NearbyLis
         keyExtractor={getRowKey}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={FixNotice}
+        ListHeaderComponent={<FixNotice />}
         ListEmptyComponent={
           <NothingInRange
             places={matches}

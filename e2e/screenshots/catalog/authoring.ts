@@ -79,7 +79,10 @@ const screens: Screen[] = [
     route: 'my-tours/[id]/map',
     getPath: ({ draftTour }) => `/my-tours/${draftTour.id}/map`,
     states: {
- selected: { act: ({ page }) => page.getByRole('button', { name: /^(Stop|Station) 1/ }).click() } },
+      selected: {
+        act: ({ page }) => page.getByRole('button', { name: /^(Stop|Station) 1/ }).click(),
+      },
+    },
   },
   {
     name: 'tour-code',
