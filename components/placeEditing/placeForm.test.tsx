@@ -49,7 +49,7 @@ async function renderEditorForm() {
 }
 
 describe('a proposal', () => {
-  test('is not sent while required fields are empty, and each says so', async () => {
+  test('is not sent while required fields are empty, and each shows an error', async () => {
     const { api } = await renderProposalForm();
 
     await pressButton('Submit for review');

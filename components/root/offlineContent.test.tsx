@@ -55,7 +55,7 @@ test("a place's newer text shows offline in place of its downloaded one", async 
 });
 
 describe('after a change of language without a connection', () => {
-  const LABEL = /Gespeicherte Inhalte auf Englisch/;
+  const LABEL = /Inhalte sind auf Englisch/;
 
   async function changeLanguageOffline(path: string) {
     const app = await restartOffline(path, (await renderApp(path)).adapters);

@@ -21,7 +21,7 @@ describe('Tour code', () => {
     expect(getPathname()).toBe(`/tours/${TOUR.id}`);
   });
 
-  test('a link with an unknown code says "Tour not found"', async () => {
+  test('a link with an unknown code shows "Tour not found"', async () => {
     await renderApp('/tours/code/AAAAAA', {
       mockApi: (api) =>
         api.onGet('/tours/code/AAAAAA').reply(404, createErrorBody('tour_not_found')),

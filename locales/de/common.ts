@@ -31,8 +31,8 @@ export const common: typeof english = {
   linkFailed: 'Der Link konnte nicht geöffnet werden.',
   onlyIn: { de: 'Volltext nur auf Deutsch', en: 'Volltext nur auf Englisch' },
   savedIn: {
-    de: 'Gespeicherte Inhalte auf Deutsch. Englisch wird geladen, sobald Sie verbunden sind.',
-    en: 'Gespeicherte Inhalte auf Englisch. Deutsch wird geladen, sobald Sie verbunden sind.',
+    de: 'Manche gespeicherten Inhalte sind auf Deutsch. Englisch wird geladen, sobald Sie verbunden sind.',
+    en: 'Manche gespeicherten Inhalte sind auf Englisch. Deutsch wird geladen, sobald Sie verbunden sind.',
   },
   languageNames: { de: 'Deutsch', en: 'English' },
   tabs: { map: 'Karte', nearby: 'Umgebung', topics: 'Themen', tours: 'Touren', account: 'Konto' },

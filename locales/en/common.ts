@@ -28,8 +28,8 @@ export const common = {
   linkFailed: 'The link could not be opened.',
   onlyIn: { de: 'Full text in German only', en: 'Full text in English only' },
   savedIn: {
-    de: 'Shown in German, as saved on this phone. English loads once you are connected.',
-    en: 'Shown in English, as saved on this phone. German loads once you are connected.',
+    de: 'Some content is in German, as saved on this phone. English loads once you are connected.',
+    en: 'Some content is in English, as saved on this phone. German loads once you are connected.',
   },
   languageNames: { de: 'Deutsch', en: 'English' },
   tabs: { map: 'Map', nearby: 'Nearby', topics: 'Topics', tours: 'Tours', account: 'Account' },
