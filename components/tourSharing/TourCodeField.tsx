@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CodeField } from '@/components/ui/CodeField';
+import { FieldError } from '@/components/ui/FieldError';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -57,6 +58,7 @@ export function TourCodeField({ trailing }: { trailing: ReactNode }) {
         </View>
         {trailing}
       </View>
+      <FieldError message={error} />
       {lookup.isPending && <AppText variant="secondary">{t('tourCode.searching')}</AppText>}
       {isNotFound && <AppText variant="secondary">{t('tourCode.checkCode')}</AppText>}
       {lookup.isError && (

@@ -22,7 +22,7 @@ interface CodeFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEdi
   /** Finds the code in a pasted text that holds more than the code. */
   findCode?: (text: string) => string | undefined;
   error?: string | null;
-  /** A plain field that shows `label` while it is empty, for a row with another control. */
+  /** A plain field for a row with another control. The caller shows `error` below that row. */
   isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -83,28 +83,25 @@ export function CodeField({
 
   if (isCompact) {
     return (
-      <View style={styles.field}>
-        <View>
-          <TextInput
-            {...sharedProps}
-            placeholder={label}
-            placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.accentFill}
-            style={[
-              inputStyles.box,
-              inputStyles.padded,
-              inputStyles.text,
-              styles.compactInput,
-              value !== '' && styles.compactCode,
-              activeIndex !== null && inputStyles.focused,
-              Boolean(error) && inputStyles.invalid,
-            ]}
-          />
-          <View style={styles.compactIcon}>
-            <Icon name="keypad-outline" size={18} color="textSecondary" />
-          </View>
+      <View>
+        <TextInput
+          {...sharedProps}
+          placeholder={label}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accentFill}
+          style={[
+            inputStyles.box,
+            inputStyles.padded,
+            inputStyles.text,
+            styles.compactInput,
+            value !== '' && styles.compactCode,
+            activeIndex !== null && inputStyles.focused,
+            Boolean(error) && inputStyles.invalid,
+          ]}
+        />
+        <View style={styles.compactIcon}>
+          <Icon name="keypad-outline" size={18} color="textSecondary" />
         </View>
-        <FieldError message={error} />
       </View>
     );
   }

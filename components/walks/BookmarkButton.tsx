@@ -32,7 +32,6 @@ export function BookmarkButton({ place, variant = 'floating' }: BookmarkButtonPr
     <IconButton
       variant={variant}
       icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-      color={isSaved ? 'accentText' : 'text'}
       label={t(isSaved ? 'walks.saved.remove' : 'walks.saved.add', { title: place.title })}
       onPress={isSaved ? removePlace : savePlace}
     />

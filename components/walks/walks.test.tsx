@@ -170,6 +170,7 @@ describe('A walk on the phone', () => {
   test('leaves no file and no progress when it is deleted', async () => {
     const { adapters, services } = await startWalk();
     await pressButton('Minimise the tour');
+    await act(services.tourRun.stop);
 
     await pressButton(/Delete this walk/);
     await pressButton('Delete');

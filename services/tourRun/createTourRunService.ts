@@ -153,6 +153,11 @@ export function createTourRunService(
     restart: (tour: Tour, startStop?: TourStop) => startRun(tour, false, startStop),
     stop,
     finish,
+    /** As `finish`, but also clears the progress of a tour that is not running. */
+    async discard(tourId: string): Promise<void> {
+      await finish(tourId);
+      removeProgress(tourId);
+    },
     confirmArrival: ({ id }: TourStop) => dispatch({ type: 'arrivalConfirmed', stopId: id }),
     markTranscriptRead: ({ id }: TourStop) => dispatch({ type: 'transcriptRead', stopId: id }),
     resumeTracking: () => dispatch({ type: 'trackingResumed' }),

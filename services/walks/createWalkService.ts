@@ -118,7 +118,7 @@ export function createWalkService(
 
   async function deleteWalk(walkId: string): Promise<void> {
     store.setState(({ walks }) => ({ walks: walks.filter(({ tour }) => tour.id !== walkId) }));
-    await tourRun.finish(walkId);
+    await tourRun.discard(walkId);
     await store.eraseFromQuarantine(walkId);
   }
 
