@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { PlaceThumbnail } from '@/components/places/PlaceThumbnail';
 import { AppText } from '@/components/ui/AppText';
@@ -61,9 +61,7 @@ export function SearchHitRow({ hit, distanceM, onPress }: SearchHitRowProps) {
         {passage && (
           <AppText variant="secondary">
             {t('search.openingQuote') + passage.before}
-            <AppText variant="secondary" color="text" style={styles.emphasis}>
-              {passage.match}
-            </AppText>
+            <Text style={styles.emphasis}>{passage.match}</Text>
             {passage.after + t('search.closingQuote')}
           </AppText>
         )}
@@ -91,5 +89,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   texts: { flex: 1, gap: 2 },
-  emphasis: { fontWeight: '700' },
+  emphasis: { fontWeight: '700', color: colors.text },
 }));
