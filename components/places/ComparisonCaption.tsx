@@ -15,13 +15,13 @@ interface ComparisonCaptionProps {
 
 export function ComparisonCaption({ pair, imageCount, onOpenViewer }: ComparisonCaptionProps) {
   const { t } = useTranslation();
+  const captions = (['then', 'now'] as const).flatMap((side) => {
+    const caption = formatMediaCaption(pair[`${side}Image`]);
+    return caption ? `${t(`places.comparison.${side}`)}: ${caption}` : [];
+  });
   return (
     <View style={styles.captions}>
-      {(['then', 'now'] as const).map((side) => {
-        const caption = formatMediaCaption(pair[`${side}Image`]);
-        const label = t(`places.comparison.${side}`);
-        return caption ? <Caption key={side} text={`${label}: ${caption}`} /> : null;
-      })}
+      {captions.length > 0 && <Caption text={captions.join('\n')} />}
       <Button
         variant="text"
         icon="images-outline"

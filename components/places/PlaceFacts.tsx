@@ -8,6 +8,7 @@ import { useLocationFix } from '@/hooks/location/useLocation';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/types/api';
 import { calculateDistanceM } from '@/utils/geometry';
+import { getPlaceText } from '@/utils/getPlaceText';
 
 const MIN_MOVEMENT_M = 10;
 const MAX_WALKING_DISTANCE_M = 30_000;
@@ -29,7 +30,7 @@ export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
           label={t('places.period', { period: formatPeriod(place.periodStart, place.periodEnd) })}
         />
       )}
-      <FallbackLanguageLabel contentLanguage={place.contentLanguage} />
+      {getPlaceText(place) !== '' && <FallbackLanguageLabel contentLanguage={place.contentLanguage} />}
     </View>
   );
 }

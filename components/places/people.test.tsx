@@ -36,6 +36,11 @@ describe("a person's page", () => {
     expect(screen.getByRole('heading', { name: 'Fate · in German' })).toBeOnTheScreen();
   });
 
+  test('has no language label when there is no text to translate', async () => {
+    await renderPerson({ contentLanguage: 'de' });
+    expect(screen.queryByText('Full text in German only')).toBeNull();
+  });
+
   test('names the source by its host', async () => {
     await renderPerson();
     expect(screen.getByRole('link', { name: 'Read more on example.org' })).toBeOnTheScreen();

@@ -40,6 +40,8 @@ async function fetchPublicContent(api: APIRequestContext, language: Language) {
     place,
     sensitivePlace: findLast(places, 'sensitive place', isSensitive),
     placeWithoutPicture: findLast(places, 'place without a picture', (item) => !item.thumbnailUrl),
+    person: findLast(places, 'person in an address group', (item) => item.addressGroupId),
+    placeWithPair: await fetchPlaceByTitle(api, /^Hauptwache$/),
     historicalMap: findLast(maps, 'historical map', () => true),
     tour: findLast(
       tours,

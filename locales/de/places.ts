@@ -5,7 +5,7 @@ export const places: typeof english = {
   remembrance: 'Dies ist ein Ort des Gedenkens.',
   period: 'Zeitraum: {{period}}',
   pictures: 'Bilder',
-  allPictures: 'Alle {{number}} Bilder',
+  allPictures: '{{number}} Bilder ansehen',
   comparison: {
     title: 'Damals und heute',
     then: 'Damals',

@@ -3,7 +3,7 @@ export const places = {
   remembrance: 'This is a place of remembrance.',
   period: 'Period: {{period}}',
   pictures: 'Pictures',
-  allPictures: 'All {{number}} pictures',
+  allPictures: 'View {{number}} pictures',
   comparison: {
     title: 'Then and now',
     then: 'Then',

@@ -25,6 +25,7 @@ export const ACCOUNT_SCREENS: Screen[] = [
       longest: { account: 'contributor', hasLongestContent: true },
       offline: { account: 'editor', isOffline: true },
       deleted: { account: 'contributor', act: restartAfterRemoteDeletion },
+      'easy-language': { act: ({ press, t }) => press(t('account.easyLanguageIntroduction')) },
       language: { act: ({ press, t }) => press(t('account.language')) },
       'display-name': {
         account: 'contributor',
