@@ -30,7 +30,9 @@ export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
           label={t('places.period', { period: formatPeriod(place.periodStart, place.periodEnd) })}
         />
       )}
-      {getPlaceText(place) !== '' && <FallbackLanguageLabel contentLanguage={place.contentLanguage} />}
+      {getPlaceText(place) !== '' && (
+        <FallbackLanguageLabel contentLanguage={place.contentLanguage} />
+      )}
     </View>
   );
 }

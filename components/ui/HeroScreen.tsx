@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '@/context/ThemeContext';
+import { createThemedStyles, DarkScope } from '@/context/ThemeContext';
 
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
@@ -46,7 +46,7 @@ export function HeroScreen({
           title={isOpaque ? title : undefined}
           backVariant={isOverPicture ? 'onPicture' : 'floating'}
           fallbackHref={fallbackHref}
-          right={right}
+          right={isOverPicture && right ? <DarkScope>{right}</DarkScope> : right}
         />
       </View>
       {children({
