@@ -19,7 +19,7 @@ const DIRECTORY_ORDER = [
     'tour-authoring',
     'tour-reports',
   ],
-  ...['place-editing', 'proposals', 'corrections', 'overview'],
+  ...['place-editing', 'proposals', 'corrections', 'overview', 'topic-preview'],
   ...['place-import', 'city-import', 'account', 'web-pages', 'cli'],
 ];
 

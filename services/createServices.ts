@@ -7,6 +7,7 @@ import { createDownloadService } from './downloads/createDownloadService';
 import { createNarrationService } from './narration/createNarrationService';
 import { createNavigationService } from './navigation/createNavigationService';
 import { createPlaceDraftService } from './placeEditing/createPlaceDraftService';
+import { createTopicPreviewService } from './topicPreview/createTopicPreviewService';
 import { createTourAuthoringService } from './tourAuthoring/createTourAuthoringService';
 import { createTourRunService } from './tourRun/createTourRunService';
 import { createTourLibrary } from './tours/createTourLibrary';
@@ -52,6 +53,7 @@ export function createServices(options: ServiceOptions) {
     navigation,
     placeDrafts,
     savedPlaceStore,
+    topicPreview: createTopicPreviewService(core),
     tourAuthoring,
     tourLibrary,
     tourRun,

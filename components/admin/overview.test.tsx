@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
+import { createEditablePlace } from '@/test/placeEditingFixtures';
 import { pressButton } from '@/test/renderApp';
 import { renderAsRole } from '@/test/renderSignedIn';
 import type { Schemas } from '@/types/api';
@@ -42,4 +43,22 @@ it('turns the daily email off', async () => {
 
   expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
   expect(api.history.put).toHaveLength(1);
+});
+
+it('confirms a position that an import derived from the address', async () => {
+  const place = createEditablePlace({ isGeocoded: true });
+  const url = `/admin/places/${place.id}`;
+  const { api } = await renderAsRole('editor', url, (mock) => {
+    mock.onGet('/admin/topics').reply(200, []);
+    mock.onGet(url).reply(200, place);
+  });
+  await screen.findByText('The position is right');
+  const confirmedPlace = { ...place, isGeocoded: false, revision: place.revision + 1 };
+  api.onPost(`${url}/confirm-position`).reply(200, confirmedPlace);
+  api.onGet(url).reply(200, confirmedPlace);
+
+  await pressButton('The position is right');
+
+  await waitFor(() => expect(screen.queryByText('The position is right')).toBeNull());
+  expect(api.history.post).toHaveLength(1);
 });

@@ -16,6 +16,7 @@ import type { PlaceFormMode, PlaceFormValues, TopicOption } from '@/types/placeE
 
 import { CategoryFields } from './CategoryFields';
 import { ImagePairFields } from './ImagePairFields';
+import { GeocodedNotice } from './GeocodedNotice';
 import { KindField } from './KindField';
 import { PersonFields } from './PersonFields';
 import { PositionField } from './PositionField';
@@ -26,7 +27,8 @@ interface PlaceFieldsProps {
   mode: PlaceFormMode;
   city: City;
   topics: TopicOption[];
-  isGeocoded: boolean;
+  /** Set while the position that an import derived from the address is unconfirmed. */
+  geocodedPlaceId: string | null;
   isTranslated?: boolean;
   directoryPath: string;
 }
@@ -35,7 +37,7 @@ export const PlaceFields = memo(function PlaceFields({
   mode,
   city: { bounds, limits },
   topics,
-  isGeocoded,
+  geocodedPlaceId,
   isTranslated,
   directoryPath,
 }: PlaceFieldsProps) {
@@ -67,7 +69,7 @@ export const PlaceFields = memo(function PlaceFields({
       </Section>
       {isPerson && <PersonFields limits={limits} language={language} />}
       <Section title={t('placeEditing.labels.position')}>
-        {isGeocoded && <Notice message={t('placeEditing.position.geocoded')} />}
+        {geocodedPlaceId !== null && <GeocodedNotice placeId={geocodedPlaceId} />}
         <PositionField bounds={bounds} />
         <FormTextField<PlaceFormValues>
           name="address"

@@ -115,7 +115,7 @@ export function PlaceForm({
             mode={mode}
             city={city}
             topics={topics}
-            isGeocoded={latest.isGeocoded}
+            geocodedPlaceId={latest.isGeocoded ? latest.placeId : null}
             isTranslated={latest.isTranslated}
             directoryPath={draft.directoryPath}
           />

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { SuggestCorrectionButton } from '@/components/corrections/SuggestCorrectionButton';
 import { HistoricalMapLinks } from '@/components/historicalMaps/HistoricalMapLinks';
 import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { EditPlaceButton } from '@/components/placeEditing/EditPlaceButton';
@@ -76,7 +77,8 @@ function PlaceDetail({ place }: { place: Place }) {
                   label={t('places.showOnMap')}
                   onPress={() => router.dismissTo({ pathname: '/', params: { placeId: place.id } })}
                 />
-                <EditPlaceButton placeId={place.id} />
+                <SuggestCorrectionButton placeId={place.id} />
+<EditPlaceButton placeId={place.id} />
               </View>
               <NearbyStories place={place} />
             </PlaceArticle>

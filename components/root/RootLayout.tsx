@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { AccountDeletedSheet } from '@/components/account/AccountDeletedSheet';
+import { TopicPreviewFrame } from '@/components/topicPreview/TopicPreviewFrame';
 import { RunningTourRefresh } from '@/components/tourRun/RunningTourRefresh';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
@@ -14,12 +15,14 @@ export function RootLayout() {
   useAppLifecycle();
   return (
     <TopicsProvider>
+      <TopicPreviewFrame>
       <Stack
         screenOptions={screenOptions}
         screenLayout={({ route, children }) => (
           <WelcomeGate routeName={route.name}>{children}</WelcomeGate>
         )}
       />
+      </TopicPreviewFrame>
       <RunningTourRefresh />
       <AccountDeletedSheet />
       <ToastHost />

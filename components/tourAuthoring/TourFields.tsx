@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { LanguageField } from '@/components/forms/LanguageField';
 import { LongTextField } from '@/components/forms/LongTextField';
-import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
-import { useTopics } from '@/hooks/content/useTopics';
 import type { EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import type { TourContent } from '@/types/tourAuthoring';
 import { isTitleValid } from '@/utils/tourAuthoring/validateTour';
+
+import { TourTopicField } from './TourTopicField';
 
 interface TourFieldsProps {
   editedTour: EditedTour;
@@ -22,7 +22,6 @@ export function TourFields({ editedTour, showsAllErrors, onChange }: TourFieldsP
   const { t } = useTranslation();
   const { content, scope } = editedTour;
   const { limits } = editedTour.city;
-  const topics = useTopics().data ?? [];
   const [isTitleTouched, setIsTitleTouched] = useState(false);
   const hasTitleError = (showsAllErrors || isTitleTouched) && !isTitleValid(content.title, limits);
   const titleLimits = { min: limits.titleMinLength, max: limits.titleMaxLength };
@@ -51,15 +50,7 @@ export function TourFields({ editedTour, showsAllErrors, onChange }: TourFieldsP
         onChange={(language) => onChange({ language })}
       />
       {scope === 'curated' && (
-        <SelectField
-          label={t('tourAuthoring.fields.topic')}
-          options={[
-            ...topics.map((topic) => ({ value: topic.id, label: topic.title })),
-            { value: '', label: t('tourAuthoring.fields.noTopic') },
-          ]}
-          value={content.topicId ?? ''}
-          onChange={(topicId) => onChange({ topicId: topicId || null })}
-        />
+        <TourTopicField topicId={content.topicId} onChange={(topicId) => onChange({ topicId })} />
       )}
     </>
   );

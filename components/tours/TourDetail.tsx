@@ -34,9 +34,10 @@ interface TourDetailProps extends PropsWithChildren {
   /** True while a request is changing the stops. */
   isUpdating?: boolean;
   canChooseStart?: boolean;
-  headerActions: ReactNode;
-  footerAction: ReactNode;
-  moreActions: ReactNode;
+  isStartDisabled?: boolean;
+  headerActions?: ReactNode;
+  footerAction?: ReactNode;
+  moreActions?: ReactNode;
   renderStopAction?(stop: TourStop): ReactNode;
 }
 
@@ -64,7 +65,7 @@ export function TourDetail({ tour, isUpdating = false, children, ...props }: Tou
         <Button
           icon="play"
           label={getStartLabel()}
-          disabled={tour.stops.length === 0}
+          disabled={props.isStartDisabled || tour.stops.length === 0}
           isLoading={isUpdating}
           style={styles.startButton}
           onPress={() => tourStart.requestStart(startStop && progress ? 'restart' : 'start')}
@@ -111,7 +112,7 @@ export function TourDetail({ tour, isUpdating = false, children, ...props }: Tou
           <View style={styles.sheet}>
             <TourOverview tour={tour} />
             {children}
-            {progress && (
+            {progress && !props.isStartDisabled && (
               <Notice
                 icon="footsteps-outline"
                 message={t('tours.progress', {

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
-import { fetchAdminTopics, reorderTopics } from '@/services/api/admin';
+import { deleteTopic, fetchAdminTopics, reorderTopics } from '@/services/api/admin';
 import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import type { AdminTopic } from '@/types/admin';
 
@@ -44,5 +44,14 @@ export function useTopicReorder() {
     onSettled() {
       if (queryClient.isMutating({ mutationKey: ORDER_MUTATION_KEY }) === 1) invalidateContent();
     },
+  });
+}
+
+export function useTopicDeletion(topicId: string) {
+  const { apiClient } = useServices();
+  const invalidateContent = useContentInvalidation();
+  return useMutation({
+    mutationFn: () => deleteTopic(apiClient, topicId),
+    onSettled: invalidateContent,
   });
 }

@@ -9,23 +9,25 @@ import { createPlaceFilter, type PlaceFilter } from '@/utils/filterPlaces';
 import { selectNewestPlace } from '@/utils/offlineContent';
 import { omitWithdrawn } from '@/utils/omitWithdrawn';
 
+import { useContentSource } from '../topicPreview/useTopicPreview';
 import { useLanguage } from '../useLanguage';
-import { usePublicQuery } from './usePublicQuery';
+import { usePreviewableQuery } from './usePublicQuery';
 import { useTourCopies } from './useTours';
 import { useWithdrawnIds } from './useWithdrawnIds';
 
 export function usePlaces(options?: { refetchOnMount: boolean }) {
   const { withdrawals } = useServices();
+  const { isPreview } = useContentSource();
   const withdrawnIds = useWithdrawnIds();
   const select = useCallback(
     ({ places }: PlaceList) => omitWithdrawn(places, withdrawnIds),
     [withdrawnIds],
   );
-  return usePublicQuery(
+  return usePreviewableQuery(
     ['places'],
     async (client, cachedList?: PlaceList) => {
       const list = await fetchPlaceList(client, cachedList);
-      withdrawals.reinstate(list.places);
+      if (!isPreview) withdrawals.reinstate(list.places);
       return list;
     },
     // The ETag identifies an unchanged list, without a comparison of every place.
@@ -38,6 +40,7 @@ export function usePlace(placeId: string) {
   const { contentCache, tourLibrary, withdrawals } = useServices();
   const language = useLanguage();
   const copies = useTourCopies();
+  const { isPreview } = useContentSource();
   const withdrawnIds = useWithdrawnIds();
 
   function removeCopies() {
@@ -46,8 +49,8 @@ export function usePlace(placeId: string) {
     return Promise.allSettled(keys.map(contentCache.removeEntries));
   }
 
-  const { data, dataUpdatedAt, error, refetch } = usePublicQuery(['place', placeId], (client) =>
-    withdrawals.revalidateItem({
+  const { data, dataUpdatedAt, error, refetch } = usePreviewableQuery(['place', placeId], (client) =>
+    isPreview ? fetchPlace(client, placeId) : withdrawals.revalidateItem({
       id: placeId,
       notFoundCode: 'place_not_found',
       fetchItem: () => fetchPlace(client, placeId),

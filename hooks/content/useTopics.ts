@@ -6,11 +6,11 @@ import { fetchTopics } from '@/services/api/content';
 import type { Category, PlaceListItem, Topic } from '@/types/api';
 import { listDownloadedTopics } from '@/utils/offlineContent';
 
-import { usePublicQuery } from './usePublicQuery';
+import { usePreviewableQuery } from './usePublicQuery';
 
 /** Falls back to the downloaded tours' topics when neither the cache nor the server has answered. */
 export function useTopics() {
-  const query = usePublicQuery(['topics'], fetchTopics);
+  const query = usePreviewableQuery(['topics'], fetchTopics);
   const downloads = useDownloads();
   const downloadedTopics = useMemo(
     () => listDownloadedTopics(downloads.map(({ manifest }) => manifest)),

@@ -11,6 +11,7 @@ import type { TourCopy } from '@/types/tours';
 import { omitWithdrawn } from '@/utils/omitWithdrawn';
 import { isWalkId } from '@/utils/walks/walkId';
 
+import { usePreviewTours } from '../topicPreview/useTopicPreview';
 import { useWithdrawnIds } from './useWithdrawnIds';
 
 /** Walks, and the tours that are downloaded, started or opened by code, each in its newest revision. */
@@ -56,6 +57,7 @@ export function useTours(filter: TourFilter) {
   const { apiClient, contentCache, withdrawals } = useServices();
   const localTours = useTourCopies().map(({ tour }) => tour);
   const withdrawnIds = useWithdrawnIds();
+  const previewTours = usePreviewTours().data ?? [];
   const query = useInfiniteQuery({
     queryKey: [...TOUR_LIST_QUERY_KEY, filter],
     queryFn: ({ queryKey, pageParam }) =>
@@ -69,7 +71,10 @@ export function useTours(filter: TourFilter) {
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 
-  const listedTours = (query.data ?? []).map(
+  const publicTours = (query.data ?? []).filter(
+    ({ id }) => !previewTours.some((tour) => tour.id === id),
+  );
+  const listedTours = [...previewTours, ...publicTours].map(
     (item) =>
       localTours.find(({ id, revision }) => id === item.id && revision > item.revision) ?? item,
   );
@@ -87,11 +92,15 @@ const WALK_NOT_FOUND_ERROR = new ApiError('tour_not_found', 'The walk is not on 
 export function useTour(tourId: string) {
   const localTour = useLocalTour(tourId);
   const isWithdrawn = useWithdrawnIds().includes(tourId);
+  const preview = usePreviewTours();
+  const previewTour = preview.data?.find(({ id }) => id === tourId);
   const { data, error, refetch } = useQuery({
     ...useServices().tourLibrary.getQueryOptions(tourId),
     // Always revalidated on opening: a teacher may have edited or deleted the tour a moment ago.
     staleTime: 0,
+    ...((previewTour || preview.isLoading) && { enabled: false }),
   });
+  if (previewTour) return { data: previewTour, error: null, refetch };
   if (isWalkId(tourId) && !localTour)
     return { data: undefined, error: WALK_NOT_FOUND_ERROR, refetch };
   return { data: isWithdrawn ? undefined : (localTour ?? data), error, refetch };

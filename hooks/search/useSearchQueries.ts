@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
-import { useServices } from '@/context/ServicesContext';
 import { useCity } from '@/hooks/content/useCity';
+import { useContentSource } from '@/hooks/topicPreview/useTopicPreview';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -21,17 +21,17 @@ const CACHE_OPTIONS = { staleTime: 0, gcTime: 60 * 60_000 };
  * and belong to `text` only while `isCurrent`.
  */
 export function useSearchHits(text: string) {
-  const { apiClient } = useServices();
+  const { reader, keyPrefix } = useContentSource();
   const language = useLanguage();
   const isOffline = useIsOffline();
   const minLength = useCity().data?.limits.searchMinLength ?? 1;
   const searchedText = useDebouncedValue(text, DEBOUNCE_MS);
 
   const query = useQuery({
-    queryKey: ['search', language, searchedText],
+    queryKey: [...keyPrefix, 'search', language, searchedText],
     queryFn: async ({ signal }) => ({
       text: searchedText,
-      hits: await fetchSearchHits(apiClient, searchedText, signal),
+      hits: await fetchSearchHits(reader, searchedText, signal),
     }),
     enabled: searchedText.length >= minLength && !isOffline,
     placeholderData: keepPreviousData,
@@ -49,12 +49,12 @@ export function usePlaceMatches(
   text: string,
   options: { enabled?: boolean; refetchOnMount?: boolean },
 ) {
-  const { apiClient } = useServices();
+  const { reader, keyPrefix } = useContentSource();
   const language = useLanguage();
   return useInfiniteQuery({
-    queryKey: ['search-places', language, text],
+    queryKey: [...keyPrefix, 'search-places', language, text],
     queryFn: ({ pageParam, signal }) =>
-      fetchPlaceSearchPage(apiClient, { q: text, cursor: pageParam }, signal),
+      fetchPlaceSearchPage(reader, { q: text, cursor: pageParam }, signal),
     ...CURSOR_PAGING,
     select: ({ pages }) => {
       // A place that is published between two pages shifts a hit into the next one.
@@ -69,6 +69,6 @@ export function usePlaceMatches(
 }
 
 export function useMatchingPlaceIds() {
-  const { apiClient } = useServices();
-  return useMutation({ mutationFn: (text: string) => fetchMatchingPlaceIds(apiClient, text) });
+  const { reader } = useContentSource();
+  return useMutation({ mutationFn: (text: string) => fetchMatchingPlaceIds(reader, text) });
 }

@@ -11,15 +11,15 @@ import { selectOfflineFigures, type TourFigures } from '@/utils/tourAuthoring/to
 import type { EditedTour } from './useTourEdits';
 
 /** The walk through the stops as they are now. It is an estimate until the server has routed it. */
-export function useTourFigures({ content: { stops }, tour, draft, city }: EditedTour) {
+export function useTourFigures({ content: { stops, topicId }, tour, draft, city }: EditedTour) {
   const { apiClient } = useServices();
   const { isSignedIn } = useSession();
   const isOffline = useIsOffline();
   const placeIds = stops.map((stop) => stop.placeId);
   const { data: preview, isFetching } = useQuery({
     // A save error may mean that a place was archived since the last preview.
-    queryKey: [...PRIVATE_QUERY_KEY, 'tour-route', placeIds, draft?.saveError?.code],
-    queryFn: ({ signal }) => fetchRoutePreview(apiClient, placeIds, signal),
+    queryKey: [...PRIVATE_QUERY_KEY, 'tour-route', placeIds, topicId, draft?.saveError?.code],
+    queryFn: ({ signal }) => fetchRoutePreview(apiClient, { placeIds, topicId }, signal),
     enabled: isSignedIn && !isOffline && placeIds.length > 0,
     staleTime: 0,
   });

@@ -24,6 +24,17 @@ export const admin: typeof english = {
     emptyMessage: 'Jeder Ort gehört zu einem Thema. Legen Sie das erste an.',
     published: 'Veröffentlicht',
     draft: 'Entwurf',
+    nameTaken: {
+      topic: 'Ein anderes Thema hat bereits diesen Titel oder Kurztitel.',
+      category: 'Zwei Kategorien haben denselben Namen.',
+    },
+    deletion: {
+      button: 'Thema löschen',
+      title: '„{{title}}“ löschen?',
+      message: 'Das lässt sich nicht rückgängig machen. Seine Museumstouren bleiben ohne Thema erhalten.',
+      confirm: 'Endgültig löschen',
+      inUse: 'Dieses Thema hat inzwischen Orte und kann deshalb nicht gelöscht werden.',
+    },
     placeCount_one: '1 Ort',
     placeCount_other: '{{number}} Orte',
     texts: {
@@ -86,8 +97,8 @@ export const admin: typeof english = {
     },
     cover: 'Titelbild',
     status: {
-      publishedHint: 'Alle sehen das Thema und seine Orte.',
-      draftHint: 'Nur die Redaktion sieht das Thema und seine Orte.',
+      publishedHint: 'Alle sehen das Thema, seine Orte und Touren.',
+      draftHint: 'Nur die Redaktion sieht das Thema, seine Orte und Touren.',
       unpublishWarning:
         'Nach dem Speichern ist dieses Thema nicht mehr öffentlich ({{places}}). Touren verlieren ihre Stationen an diesen Orten, bis Sie es wieder veröffentlichen.',
     },

@@ -21,6 +21,17 @@ export const admin = {
     emptyMessage: 'Every place belongs to a topic. Create the first one.',
     published: 'Published',
     draft: 'Draft',
+    nameTaken: {
+      topic: 'Another topic already has this title or short title.',
+      category: 'Two categories have the same name.',
+    },
+    deletion: {
+      button: 'Delete topic',
+      title: 'Delete “{{title}}”?',
+      message: 'This cannot be undone. Its museum tours stay, without a topic.',
+      confirm: 'Delete for good',
+      inUse: 'This topic has places now, so it cannot be deleted.',
+    },
     placeCount_one: '1 place',
     placeCount_other: '{{number}} places',
     texts: {
@@ -83,8 +94,8 @@ export const admin = {
     },
     cover: 'Cover picture',
     status: {
-      publishedHint: 'Visitors see the topic and its places.',
-      draftHint: 'Only editors see the topic and its places.',
+      publishedHint: 'Visitors see the topic, its places and its tours.',
+      draftHint: 'Only editors see the topic, its places and its tours.',
       unpublishWarning:
         'Saving hides this topic from visitors ({{places}}). Tours lose their stops at these places until you publish it again.',
     },

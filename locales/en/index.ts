@@ -24,6 +24,7 @@ export { places } from './places';
 export { proposals } from './proposals';
 export { review } from './review';
 export { search } from './search';
+export { topicPreview } from './topicPreview';
 export { topics } from './topics';
 export { tourAuthoring } from './tourAuthoring';
 export { tourCode } from './tourCode';

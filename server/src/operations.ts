@@ -14,6 +14,7 @@ import { placeOperations } from './places/routes.js';
 import { proposalOperations } from './proposals/routes.js';
 import { routingOperations } from './routing/routes.js';
 import { searchOperations } from './search/routes.js';
+import { topicPreviewOperations } from './topic-preview/routes.js';
 import { topicOperations } from './topics/routes.js';
 import { tourAuthoringOperations } from './tour-authoring/routes.js';
 import { tourReportOperations } from './tour-reports/routes.js';
@@ -43,6 +44,7 @@ export const operations: Operation[] = [
   ...placeEditingOperations,
   ...correctionOperations,
   ...overviewOperations,
+  ...topicPreviewOperations,
   ...userOperations,
   ...changeOperations,
   ...webPageOperations,

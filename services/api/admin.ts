@@ -26,6 +26,10 @@ export async function saveTopic(
   return (await client.put<AdminTopic>(`/admin/topics/${encodeURIComponent(id)}`, input)).data;
 }
 
+export async function deleteTopic(client: ApiClient, id: string): Promise<void> {
+  await client.delete(`/admin/topics/${encodeURIComponent(id)}`);
+}
+
 export async function reorderTopics(client: ApiClient, topicIds: string[]): Promise<AdminTopic[]> {
   return (await client.put<AdminTopic[]>('/admin/topic-order', { topicIds })).data;
 }

@@ -7,6 +7,9 @@ import { ApiError, isAccountDeletedError, type ApiErrorCode } from './ApiError';
 
 export type ApiClient = AxiosInstance;
 
+/** The client itself, or a topic's preview, which answers the same paths. */
+export type ContentReader = Pick<ApiClient, 'get'>;
+
 interface ApiClientOptions {
   baseUrl: string;
   getLanguage(): Language;

@@ -2,13 +2,13 @@ import { HttpStatusCode } from 'axios';
 
 import type { City, Place, PlaceListItem, RecentAddition, Topic } from '@/types/api';
 
-import type { ApiClient } from './client';
+import type { ApiClient, ContentReader } from './client';
 
 export async function fetchCity(client: ApiClient): Promise<City> {
   return (await client.get<City>('/city')).data;
 }
 
-export async function fetchTopics(client: ApiClient): Promise<Topic[]> {
+export async function fetchTopics(client: ContentReader): Promise<Topic[]> {
   return (await client.get<Topic[]>('/topics')).data;
 }
 
@@ -23,7 +23,7 @@ export interface PlaceList {
 
 /** Returns `cachedList` itself while it is current, so that nothing is parsed or derived again. */
 export async function fetchPlaceList(
-  client: ApiClient,
+  client: ContentReader,
   cachedList?: PlaceList,
 ): Promise<PlaceList> {
   const { data, headers, status } = await client.get<PlaceListItem[]>('/places', {
@@ -36,6 +36,6 @@ export async function fetchPlaceList(
   return cachedList && isCurrent ? cachedList : { etag, places: data };
 }
 
-export async function fetchPlace(client: ApiClient, placeId: string): Promise<Place> {
+export async function fetchPlace(client: ContentReader, placeId: string): Promise<Place> {
   return (await client.get<Place>(`/places/${encodeURIComponent(placeId)}`)).data;
 }

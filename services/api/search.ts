@@ -1,9 +1,9 @@
 import type { Schemas, SearchHit } from '@/types/api';
 
-import type { ApiClient } from './client';
+import type { ContentReader } from './client';
 
 export async function fetchSearchHits(
-  client: ApiClient,
+  client: ContentReader,
   text: string,
   signal: AbortSignal,
 ): Promise<SearchHit[]> {
@@ -11,13 +11,13 @@ export async function fetchSearchHits(
 }
 
 export async function fetchPlaceSearchPage(
-  client: ApiClient,
+  client: ContentReader,
   params: { q: string; cursor?: string | null },
   signal: AbortSignal,
 ): Promise<Schemas['PlaceSearchPage']> {
   return (await client.get<Schemas['PlaceSearchPage']>('/search/places', { params, signal })).data;
 }
 
-export async function fetchMatchingPlaceIds(client: ApiClient, text: string): Promise<string[]> {
+export async function fetchMatchingPlaceIds(client: ContentReader, text: string): Promise<string[]> {
   return (await client.get<string[]>('/search/place-ids', { params: { q: text } })).data;
 }

@@ -54,11 +54,11 @@ export async function deleteTour(client: ApiClient, tour: TourReference): Promis
 
 export async function fetchRoutePreview(
   client: ApiClient,
-  placeIds: string[],
+  input: Schemas['TourRoutePreviewInput'],
   signal: AbortSignal,
 ): Promise<Schemas['TourRoutePreview']> {
   return (
-    await client.post<Schemas['TourRoutePreview']>('/tours/route-preview', { placeIds }, { signal })
+    await client.post<Schemas['TourRoutePreview']>('/tours/route-preview', input, { signal })
   ).data;
 }
 

@@ -8,7 +8,7 @@ import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
 import { Section } from '@/components/ui/Section';
 import { TOPIC_COLORS } from '@/config/topicStyles';
 import { useTopicEndpoint } from '@/hooks/admin/useTopicEndpoint';
-import { hasErrorCode } from '@/services/api/ApiError';
+import { ApiError } from '@/services/api/ApiError';
 import type { AdminTopic } from '@/types/admin';
 import type { City } from '@/types/api';
 import {
@@ -71,6 +71,14 @@ export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
     },
   };
 
+  function describeError(error: unknown): string | undefined {
+    if (!(error instanceof ApiError)) return undefined;
+    if (error.code === 'category_in_use') return t('admin.topics.categories.inUseError');
+    if (error.code !== 'name_taken') return undefined;
+    const isCategory = error.details?.fields?.[0]?.field === 'categories';
+    return t(isCategory ? 'admin.topics.nameTaken.category' : 'admin.topics.nameTaken.topic');
+  }
+
   return (
     <EditorForm<TopicValues>
       title={title}
@@ -78,9 +86,7 @@ export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
       storedVersion={storedVersion}
       endpoint={endpoint}
       mergeRules={mergeRules}
-      describeError={(error) =>
-        hasErrorCode(error, 'category_in_use') ? t('admin.topics.categories.inUseError') : undefined
-      }
+      describeError={describeError}
     >
       <StatusFields storedTopic={storedTopic} />
       <Section title={t('admin.topics.texts.section')}>

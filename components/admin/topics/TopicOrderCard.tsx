@@ -20,6 +20,8 @@ import { joinLabels } from '@/utils/joinLabels';
 
 import { TopicPin } from '@/components/map/TopicPin';
 
+import { TopicActions } from './TopicActions';
+
 export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { topic: AdminTopic }) {
   const { t } = useTranslation();
   const router = useRouter();
@@ -62,6 +64,7 @@ export function TopicOrderCard({ topic, ...moveProps }: MoveButtonsProps & { top
           )}
         </View>
       </View>
+      <TopicActions topic={topic} title={title} />
     </Card>
   );
 }

@@ -22,6 +22,18 @@ async function saveConflictingEdit({ content, page, press, t }: ActionContext) {
   await page.getByText(t('forms.conflict.title')).waitFor();
 }
 
+/** Opens the list of topics from Manage content, with each topic as a draft without places. */
+async function openDraftTopics({ page, press, t }: ActionContext) {
+  await page.route(`${API_URL}/admin/topics`, async (route) => {
+    const response = await route.fetch();
+    const topics: object[] = await response.json();
+    const json = topics.map((topic) => ({ ...topic, status: 'draft', placeCount: 0, categories: [] }));
+    return route.fulfill({ response, json });
+  });
+  await press(t('admin.topics.title'));
+  await page.getByText(t('topicPreview.start')).first().waitFor();
+}
+
 const screens: Screen[] = [
   {
     name: 'admin',
@@ -63,7 +75,21 @@ const screens: Screen[] = [
       takedown: { act: ({ press, t }) => press(t('tourReports.takeDown')) },
     },
   },
-  { name: 'admin-topics', route: 'admin/topics/index', states: createListStates('/admin/topics') },
+  {
+    name: 'admin-topics',
+    route: 'admin/topics/index',
+    states: {
+      ...createListStates('/admin/topics'),
+      drafts: { getPath: () => '/admin', act: openDraftTopics },
+      preview: {
+        getPath: () => '/admin',
+        async act(context) {
+          await openDraftTopics(context);
+          await context.press(context.t('topicPreview.start'));
+        },
+      },
+    },
+  },
   {
     name: 'admin-new-topic',
     route: 'admin/topics/new',

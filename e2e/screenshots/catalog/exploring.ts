@@ -89,6 +89,7 @@ export const EXPLORING_SCREENS: Screen[] = [
       remembrance: { getPath: ({ sensitivePlace }) => `/places/${sensitivePlace.id}` },
       'no-picture': { getPath: ({ placeWithoutPicture }) => `/places/${placeWithoutPicture.id}` },
       'mini-player': openDuringTour(({ place }) => `/places/${place.id}`),
+      correction: { act: ({ press, t }) => press(t('corrections.suggest')) },
       'media-error': { stubs: { '/media/*': 500 } },
       scrolled: {
         act: ({ page, t }) => page.getByText(t('places.showOnMap')).scrollIntoViewIfNeeded(),

@@ -83,7 +83,13 @@ async function resolveStops(run: ImportRun, tour: TourEntry): Promise<StopInput[
 
 async function importTour(run: ImportRun, entry: unknown): Promise<ImportOutcome> {
   const tour = parseInput(tourEntrySchema, entry, 'tour');
-  const plan = await planTourStops(run.context, await resolveStops(run, tour), tour.language);
+  const stops = await resolveStops(run, tour);
+  const { topicId } = await queryRow<{ topicId: string }>(
+    run.context.pool,
+    'SELECT id AS "topicId" FROM topics WHERE key = $1',
+    [tour.topic],
+  );
+  const plan = await planTourStops(run.context, stops, { language: tour.language, topicId });
   const importHash = calculateImportHash({ ...tour, stops: plan.stops });
 
   return runInTransaction(run.context.pool, async (transaction) => {
@@ -102,12 +108,12 @@ async function importTour(run: ImportRun, entry: unknown): Promise<ImportOutcome
       `INSERT INTO tours (
          import_key, topic_id, language, title, description, import_hash,
          imported_revision, curated, status, is_listed)
-       VALUES ($1, (SELECT id FROM topics WHERE key = $2), $3, $4, $5, $6, 1, true, 'published', true)
+       VALUES ($1, $2, $3, $4, $5, $6, 1, true, 'published', true)
        ON CONFLICT (import_key) DO UPDATE SET
          topic_id = excluded.topic_id, language = $3, title = $4, description = $5, import_hash = $6,
          revision = tours.revision + 1, imported_revision = tours.revision + 1, updated_at = now()
        RETURNING id`,
-      [tour.key, tour.topic, tour.language, tour.title, tour.description, importHash],
+      [tour.key, topicId, tour.language, tour.title, tour.description, importHash],
     );
     await replaceTourStops(transaction, id, plan);
     return 'imported';

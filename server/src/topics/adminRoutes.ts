@@ -4,7 +4,7 @@ import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { listAdminTopics } from './adminQueries.js';
 import { adminTopicInputSchema, adminTopicSchema, topicOrderSchema } from './adminSchemas.js';
-import { reorderTopics, saveTopic } from './service.js';
+import { deleteTopic, reorderTopics, saveTopic } from './service.js';
 
 export const adminTopicOperations = [
   defineOperation({
@@ -28,6 +28,16 @@ export const adminTopicOperations = [
     response: adminTopicSchema,
     handle: ({ params, body, mergeBody, user }, context) =>
       saveTopic(context, { id: params.id, body, mergeBody, actorId: user.id }),
+  }),
+
+  defineOperation({
+    operationId: 'deleteTopic',
+    summary: 'Delete a topic that has no places, archived ones and proposals included',
+    method: 'delete',
+    path: '/admin/topics/{id}',
+    access: 'editor',
+    params: idParamsSchema,
+    handle: ({ params, user }, { pool }) => deleteTopic(pool, params.id, user.id),
   }),
 
   defineOperation({

@@ -3,6 +3,7 @@ import type pg from 'pg';
 import { executeStatement, queryExists, queryOptionalRow } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { TopicInput } from './input.js';
+import { assertUniqueNames } from './names.js';
 
 type TopicWrite = TopicInput & { id: string; coverMediaId: string | null; sortIndex: number };
 
@@ -48,6 +49,7 @@ export async function upsertTopic(transaction: pg.PoolClient, topic: TopicWrite)
     [key, id],
   );
   if (isKeyTaken) throw new ApiError('key_taken', `Another topic has the key ${key}`);
+  await assertUniqueNames(transaction, topic);
 
   await executeStatement(
     transaction,

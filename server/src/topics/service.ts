@@ -2,7 +2,7 @@ import type pg from 'pg';
 
 import { recordChange, type NewChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
-import { acquireAdvisoryLock, executeStatement, runInTransaction } from '../database/queries.js';
+import { acquireAdvisoryLock, executeStatement, queryExists, runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { SaveRequest } from '../http/mergeOmitted.js';
 import { assertCurrentRevision } from '../http/revisions.js';
@@ -103,6 +103,39 @@ export async function saveTopic(context: ServiceContext, edit: TopicEdit): Promi
   // The topic's status decides whether tours show their stops at its places.
   await refreshTourRoutesAfterEdit(context);
   return topic;
+}
+
+/** Its curated tours stay, without a topic. Deleting a topic that does not exist succeeds. */
+export function deleteTopic(pool: pg.Pool, id: string, actorId: string): Promise<void> {
+  return runInTransaction(pool, async (transaction) => {
+    const stored = (await lockTopics(transaction)).find((topic) => topic.id === id);
+    if (!stored) return;
+    // Waits for requests that are filing a place or a tour under the topic.
+    await executeStatement(
+      transaction,
+      'SELECT FROM topics JOIN categories ON topic_id = id WHERE id = $1 FOR UPDATE',
+      [id],
+    );
+    if (await queryExists(transaction, 'SELECT FROM places WHERE topic_id = $1 LIMIT 1', [id])) {
+      throw new ApiError('topic_in_use', `Topic ${stored.key} still has places`);
+    }
+    // A tour that a draft topic has hidden must not become visible.
+    await executeStatement(
+      transaction,
+      `UPDATE tours
+       SET topic_id = NULL, status = CASE $2 WHEN 'draft' THEN 'draft' ELSE status END,
+         revision = revision + 1, updated_at = now()
+       WHERE topic_id = $1`,
+      [id, stored.status],
+    );
+    await executeStatement(transaction, 'DELETE FROM topics WHERE id = $1', [id]);
+    await recordChange(transaction, {
+      actorId,
+      action: 'deleted',
+      subjectType: 'topic',
+      subjectId: id,
+    });
+  });
 }
 
 export function reorderTopics(

@@ -22,7 +22,7 @@ const STOPS_COLUMN = `
       'isStraightLeg', stop.is_straight_leg)
     FROM tour_stops AS stop
     JOIN places AS place ON place.id = stop.place_id
-    LEFT JOIN published_places AS visible ON visible.id = stop.place_id
+    LEFT JOIN routed_tour_stops AS visible ON visible.tour_id = tour.id AND visible.id = stop.id
     LEFT JOIN media AS audio ON audio.id = stop.audio_media_id
     WHERE stop.tour_id = tour.id
     ORDER BY stop.sort_index

@@ -7,11 +7,11 @@ import type { RoutePreview } from './schemas.js';
 /** Returns the figures that a tour through `placeIds` would have once saved. */
 export async function previewTourRoute(
   context: ServiceContext,
-  placeIds: string[],
+  { placeIds, topicId }: { placeIds: string[]; topicId?: string | null },
   signal: AbortSignal,
 ): Promise<RoutePreview> {
   const stops = placeIds.map((placeId) => ({ id: randomUUID(), placeId }));
-  const { route } = await planTourStops(context, stops, 'de', signal);
+  const { route } = await planTourStops(context, stops, { language: 'de', topicId, signal });
   return {
     distanceM: route.distanceM,
     durationMin: route.durationMin,

@@ -20,8 +20,10 @@ const previewRoute = defineOperation({
   access: 'signed-in',
   body: routePreviewInputSchema,
   response: routePreviewSchema,
-  handle: ({ body, response }, context) =>
-    previewTourRoute(context, body.placeIds, createDisconnectSignal(response)),
+  handle: ({ body, user, response }, context) => {
+    const topicId = user.roles.includes('editor') ? body.topicId : null;
+    return previewTourRoute(context, { ...body, topicId }, createDisconnectSignal(response));
+  },
 });
 
 export const tourAuthoringOperations: Operation[] = [

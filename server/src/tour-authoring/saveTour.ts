@@ -41,6 +41,10 @@ function findStoredTour(transaction: pg.PoolClient, tourId: string) {
   );
 }
 
+function findStoredTopicId(pool: pg.Pool, tourId: string) {
+  return queryOptionalRow(pool, 'SELECT topic_id AS "topicId" FROM tours WHERE id = $1', [tourId]);
+}
+
 async function assertCreatable(
   transaction: pg.PoolClient,
   { author, tourId }: TourRequest,
@@ -79,7 +83,8 @@ export async function saveTour(
 ): Promise<AuthoredTour> {
   const { author, tourId } = request;
   const curated = author.ownerId === null;
-  const plan = await planTourStops(context, body.stops, body.language);
+  const topicId = curated ? mergeBody(await findStoredTopicId(context.pool, tourId)).topicId : null;
+  const plan = await planTourStops(context, body.stops, { language: body.language, topicId });
 
   return runInTransaction(context.pool, async (transaction) => {
     const readTour = () => getAuthoredTour(transaction, request);

@@ -22,20 +22,27 @@ export interface TourPlan {
   route: WalkingRoute;
 }
 
+interface PlanOptions {
+  language: Language;
+  /** A curated tour's topic, whose places count as stops while it is a draft. */
+  topicId?: string | null;
+  signal?: AbortSignal;
+}
+
 /** Computes the route. Call it before the transaction, since it uses the pool. */
 export async function planTourStops(
   { pool, routingEngine }: Pick<ServiceContext, 'pool' | 'routingEngine'>,
   stops: StopInput[],
-  language: Language,
-  signal?: AbortSignal,
+  { language, topicId, signal }: PlanOptions,
 ): Promise<TourPlan> {
   const rows = await queryRows<Coordinate & { id: string; stopIndex: number }>(
     pool,
     `SELECT stop.id, stop.number - 1 AS "stopIndex", place.lat, place.lon
      FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS stop (id, place_id, number)
-     JOIN published_places AS place ON place.id = stop.place_id
+     JOIN tour_stop_candidates AS place ON place.id = stop.place_id
+     WHERE required_tour_topic_id IS NULL OR required_tour_topic_id = $3
      ORDER BY stop.number`,
-    [stops.map((stop) => stop.id), stops.map((stop) => stop.placeId)],
+    [stops.map((stop) => stop.id), stops.map((stop) => stop.placeId), topicId],
   );
   const visibleIndexes = new Set(rows.map((row) => row.stopIndex));
   const inputs = rows.map(({ id, lat, lon }) => ({ id, lat, lon }));

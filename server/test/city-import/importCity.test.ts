@@ -95,7 +95,7 @@ describe('topics.json', () => {
   it('refuses an invalid entry by its field, and imports the others', async () => {
     const topics = [
       { ...TOPIC, key: 'fairs', color: 'red' },
-      { ...TOPIC, key: 'harbours' },
+      { ...TOPIC, key: 'harbours', title: { de: 'Häfen' }, shortTitle: null },
     ];
     const { output, errorCount } = await importFiles({ 'topics.json': topics });
     expect(output).toContain('topics.json, fairs: refused: color: expected #RRGGBB');

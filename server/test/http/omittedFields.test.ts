@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
 import { insertTopic } from '../support/fixtures.js';
 import { importMap } from '../support/historicalMaps.js';
@@ -145,6 +145,9 @@ describe('a topic', () => {
     periodEnd: 1900,
     categories: [{ key: 'yards', name: { de: 'Höfe', en: 'Yards' }, isSensitive: true }],
   };
+
+  // Topics cannot share a short title.
+  afterEach(() => server.pool.query('UPDATE topics SET short_title_de = NULL, short_title_en = NULL'));
 
   async function editTopic(changes: object) {
     const path = `/admin/topics/${randomUUID()}`;

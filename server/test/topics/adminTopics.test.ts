@@ -51,6 +51,7 @@ describe('creating a topic', () => {
   it('shows it to visitors last, with markers and a sensitive category', async () => {
     await createTopic();
     const { id } = await createTopic({
+      title: { en: 'Trade fairs' },
       categories: [{ name: { en: 'Memorials' }, isSensitive: true }],
     });
 
@@ -69,14 +70,14 @@ describe('creating a topic', () => {
     expect(await findPublicTopic(id)).toBeUndefined();
   });
 
-  it('derives distinct keys from equal and from non-Latin names', async () => {
-    const names = ['Höfe & Plätze', 'Höfe & Plätze', 'Дворы'];
-    const input = {
-      title: { de: 'Große Brände' },
-      categories: names.map((de) => ({ name: { de } })),
-    };
+  it('derives distinct keys from similar and from non-Latin names', async () => {
+    const names = ['Höfe & Plätze', 'Höfe, Plätze', 'Дворы'];
+    const categories = names.map((de) => ({ name: { de } }));
 
-    const topics = await Promise.all([createTopic(input), createTopic(input)]);
+    const topics = await Promise.all([
+      createTopic({ title: { de: 'Große Brände' }, categories }),
+      createTopic({ title: { de: 'Grosse Brände' }, categories }),
+    ]);
 
     expect(topics.map(({ key }) => key).sort()).toEqual(['grosse-braende', 'grosse-braende-2']);
     expect(topics[0].categories.map(({ key }) => key)).toEqual([

@@ -26,7 +26,7 @@ async function saveTour({ pool, context, api }: TestServer, positions: Coordinat
   const plan = await planTourStops(
     context,
     places.map((place) => ({ id: randomUUID(), placeId: place.id })),
-    'de',
+    { language: 'de' },
   );
   await runInTransaction(pool, (transaction) => replaceTourStops(transaction, id, plan));
   const getTour = async () => tourSchema.parse((await api.get(`/tours/${id}`).expect(200)).body);
