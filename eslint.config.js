@@ -29,7 +29,16 @@ const restrictedZones = [
 const FEATURES = [
   ...['account', 'admin', 'auth', 'changes', 'downloads', 'historicalMaps', 'legal', 'location'],
   ...['map', 'narration', 'navigation', 'nearby', 'placeEditing', 'placeImport', 'places'],
-  ...['proposals', 'review', 'search', 'topicPreview', 'topics', 'tourAuthoring', 'tourReports', 'tourRun'],
+  ...[
+    'proposals',
+    'review',
+    'search',
+    'topicPreview',
+    'topics',
+    'tourAuthoring',
+    'tourReports',
+    'tourRun',
+  ],
   ...['answers', 'tours', 'tourSharing', 'users', 'walks', 'corrections', 'placeFilter', 'welcome'],
 ];
 const SHARED_DIRECTORIES = ['api', 'content', 'forms', 'root', 'saving', 'storage', 'ui'];

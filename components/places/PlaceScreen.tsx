@@ -78,7 +78,7 @@ function PlaceDetail({ place }: { place: Place }) {
                   onPress={() => router.dismissTo({ pathname: '/', params: { placeId: place.id } })}
                 />
                 <SuggestCorrectionButton placeId={place.id} />
-<EditPlaceButton placeId={place.id} />
+                <EditPlaceButton placeId={place.id} />
               </View>
               <NearbyStories place={place} />
             </PlaceArticle>

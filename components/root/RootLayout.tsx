@@ -16,12 +16,12 @@ export function RootLayout() {
   return (
     <TopicsProvider>
       <TopicPreviewFrame>
-      <Stack
-        screenOptions={screenOptions}
-        screenLayout={({ route, children }) => (
-          <WelcomeGate routeName={route.name}>{children}</WelcomeGate>
-        )}
-      />
+        <Stack
+          screenOptions={screenOptions}
+          screenLayout={({ route, children }) => (
+            <WelcomeGate routeName={route.name}>{children}</WelcomeGate>
+          )}
+        />
       </TopicPreviewFrame>
       <RunningTourRefresh />
       <AccountDeletedSheet />

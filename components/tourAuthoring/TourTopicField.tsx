@@ -36,7 +36,9 @@ export function TourTopicField({ topicId, onChange }: TourTopicFieldProps) {
         value={topicId ?? ''}
         onChange={(value) => onChange(value || null)}
       />
-      {draftTopicId ? <Notice icon="eye-off-outline" message={t('topicPreview.tourNotice')} /> : null}
+      {draftTopicId ? (
+        <Notice icon="eye-off-outline" message={t('topicPreview.tourNotice')} />
+      ) : null}
     </>
   );
 }

@@ -49,13 +49,17 @@ export function usePlace(placeId: string) {
     return Promise.allSettled(keys.map(contentCache.removeEntries));
   }
 
-  const { data, dataUpdatedAt, error, refetch } = usePreviewableQuery(['place', placeId], (client) =>
-    isPreview ? fetchPlace(client, placeId) : withdrawals.revalidateItem({
-      id: placeId,
-      notFoundCode: 'place_not_found',
-      fetchItem: () => fetchPlace(client, placeId),
-      onWithdrawn: removeCopies,
-    }),
+  const { data, dataUpdatedAt, error, refetch } = usePreviewableQuery(
+    ['place', placeId],
+    (client) =>
+      isPreview
+        ? fetchPlace(client, placeId)
+        : withdrawals.revalidateItem({
+            id: placeId,
+            notFoundCode: 'place_not_found',
+            fetchItem: () => fetchPlace(client, placeId),
+            onWithdrawn: removeCopies,
+          }),
   );
   const place = useMemo((): Place | undefined => {
     if (withdrawnIds.includes(placeId)) return undefined;

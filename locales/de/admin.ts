@@ -31,7 +31,8 @@ export const admin: typeof english = {
     deletion: {
       button: 'Thema löschen',
       title: '„{{title}}“ löschen?',
-      message: 'Das lässt sich nicht rückgängig machen. Seine Museumstouren bleiben ohne Thema erhalten.',
+      message:
+        'Das lässt sich nicht rückgängig machen. Seine Museumstouren bleiben ohne Thema erhalten.',
       confirm: 'Endgültig löschen',
       inUse: 'Dieses Thema hat inzwischen Orte und kann deshalb nicht gelöscht werden.',
     },

@@ -7,5 +7,6 @@ export const topicPreview: typeof english = {
   endLabel: 'Vorschau beenden',
   tourNotice:
     'Dieses Thema ist ein Entwurf. Veröffentlichen Sie die Tour, wenn sie fertig ist: Sichtbar wird sie erst mit dem Thema.',
-  startNotice: 'Starten, laden und teilen lässt sich diese Tour, sobald ihr Thema veröffentlicht ist.',
+  startNotice:
+    'Starten, laden und teilen lässt sich diese Tour, sobald ihr Thema veröffentlicht ist.',
 };

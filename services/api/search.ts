@@ -18,6 +18,9 @@ export async function fetchPlaceSearchPage(
   return (await client.get<Schemas['PlaceSearchPage']>('/search/places', { params, signal })).data;
 }
 
-export async function fetchMatchingPlaceIds(client: ContentReader, text: string): Promise<string[]> {
+export async function fetchMatchingPlaceIds(
+  client: ContentReader,
+  text: string,
+): Promise<string[]> {
   return (await client.get<string[]>('/search/place-ids', { params: { q: text } })).data;
 }

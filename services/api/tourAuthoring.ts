@@ -57,9 +57,8 @@ export async function fetchRoutePreview(
   input: Schemas['TourRoutePreviewInput'],
   signal: AbortSignal,
 ): Promise<Schemas['TourRoutePreview']> {
-  return (
-    await client.post<Schemas['TourRoutePreview']>('/tours/route-preview', input, { signal })
-  ).data;
+  return (await client.post<Schemas['TourRoutePreview']>('/tours/route-preview', input, { signal }))
+    .data;
 }
 
 export async function fetchTourByCode(client: ApiClient, code: string): Promise<Tour> {

@@ -27,7 +27,12 @@ async function openDraftTopics({ page, press, t }: ActionContext) {
   await page.route(`${API_URL}/admin/topics`, async (route) => {
     const response = await route.fetch();
     const topics: object[] = await response.json();
-    const json = topics.map((topic) => ({ ...topic, status: 'draft', placeCount: 0, categories: [] }));
+    const json = topics.map((topic) => ({
+      ...topic,
+      status: 'draft',
+      placeCount: 0,
+      categories: [],
+    }));
     return route.fulfill({ response, json });
   });
   await press(t('admin.topics.title'));

@@ -13,7 +13,10 @@ import type { TourBundleManifest } from './schemas.js';
 // Leaves most of the pool's connections to other requests.
 const enqueueRead = createBoundedQueue({ name: 'manifest', concurrency: 3, maxWaitingCount: 1000 });
 
-export async function loadManifest(database: Queryable, tourRow: TourRow): Promise<TourBundleManifest> {
+export async function loadManifest(
+  database: Queryable,
+  tourRow: TourRow,
+): Promise<TourBundleManifest> {
   const stopRows = await listVisibleStopRows(database, tourRow.id, tourRow.language);
   const placeIds = stopRows.map((stop) => stop.placeId);
   const placeById = await findPlaceContents(database, placeIds, tourRow.language);

@@ -15,12 +15,7 @@ import {
   searchHitSchema,
   searchQuerySchema,
 } from '../search/schemas.js';
-import {
-  searchCity,
-  searchPlaceIds,
-  searchPlaces,
-  type SearchRequest,
-} from '../search/service.js';
+import { searchCity, searchPlaceIds, searchPlaces, type SearchRequest } from '../search/service.js';
 import { listPublishedTopics } from '../topics/queries.js';
 import { topicSchema } from '../topics/schemas.js';
 import { tourSchema } from '../tours/schemas.js';

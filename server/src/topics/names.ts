@@ -5,7 +5,9 @@ import { listAdminTopics } from './adminQueries.js';
 import type { TopicInput } from './input.js';
 
 type Translations = { de: string | null; en: string | null };
-type NamedTopic = Pick<TopicInput, 'title' | 'shortTitle'> & { categories: { name: Translations }[] };
+type NamedTopic = Pick<TopicInput, 'title' | 'shortTitle'> & {
+  categories: { name: Translations }[];
+};
 
 /** One key for each language in which visitors read the name, whatever its case and spacing. */
 function listNameKeys(name: Translations): string[] {

@@ -2,7 +2,12 @@ import type pg from 'pg';
 
 import { recordChange, type NewChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
-import { acquireAdvisoryLock, executeStatement, queryExists, runInTransaction } from '../database/queries.js';
+import {
+  acquireAdvisoryLock,
+  executeStatement,
+  queryExists,
+  runInTransaction,
+} from '../database/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { SaveRequest } from '../http/mergeOmitted.js';
 import { assertCurrentRevision } from '../http/revisions.js';

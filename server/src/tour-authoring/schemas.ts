@@ -107,7 +107,13 @@ export const authoredTourSchema = z
   .meta({ id: 'AuthoredTour', description: 'A tour of any status, as its author edits it.' });
 
 export const routePreviewInputSchema = z
-  .object({ placeIds: z.array(normalizedIdSchema).max(LIMITS.tourMaxStops), topicId: z.uuid().nullish().describe("A curated tour's topic, which may be a draft. For editors only.") })
+  .object({
+    placeIds: z.array(normalizedIdSchema).max(LIMITS.tourMaxStops),
+    topicId: z
+      .uuid()
+      .nullish()
+      .describe("A curated tour's topic, which may be a draft. For editors only."),
+  })
   .meta({ id: 'TourRoutePreviewInput' });
 
 export const routePreviewSchema = z

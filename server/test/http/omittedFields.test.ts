@@ -147,7 +147,9 @@ describe('a topic', () => {
   };
 
   // Topics cannot share a short title.
-  afterEach(() => server.pool.query('UPDATE topics SET short_title_de = NULL, short_title_en = NULL'));
+  afterEach(() =>
+    server.pool.query('UPDATE topics SET short_title_de = NULL, short_title_en = NULL'),
+  );
 
   async function editTopic(changes: object) {
     const path = `/admin/topics/${randomUUID()}`;

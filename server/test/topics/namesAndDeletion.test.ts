@@ -62,7 +62,7 @@ describe('deletion', () => {
   it.each([
     ['draft', 404],
     ['published', 200],
-  ])("leaves the tour of a %s topic answering %i", async (status, expectedStatus) => {
+  ])('leaves the tour of a %s topic answering %i', async (status, expectedStatus) => {
     const topic = await insertTopic(server.pool, { status });
     const stop = { place_id: (await insertPlace(server.pool)).id };
     const tour = await insertTour(server.pool, [stop], { topic_id: topic.id });

@@ -59,10 +59,13 @@ const PUBLIC_PATHS: [string, () => string][] = [
 ];
 
 describe('while the topic is a draft', () => {
-  it.each(PREVIEW_PATHS)("the preview's %s has it, and is not cacheable", async (_name, getPath) => {
-    const response = await getPreview(getPath()).expect('Cache-Control', 'no-store');
-    expect(response.text).toContain(MARKER);
-  });
+  it.each(PREVIEW_PATHS)(
+    "the preview's %s has it, and is not cacheable",
+    async (_name, getPath) => {
+      const response = await getPreview(getPath()).expect('Cache-Control', 'no-store');
+      expect(response.text).toContain(MARKER);
+    },
+  );
 
   it('the preview gives its tour a route through its places', async () => {
     const [previewTour] = (await getPreview('/tours')).body;
