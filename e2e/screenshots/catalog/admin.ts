@@ -129,6 +129,11 @@ const screens: Screen[] = [
     getPath: ({ place }) => `/admin/places/${place.id}`,
     states: {
       ...createRecordStates('/admin/places/*'),
+      person: { getPath: ({ person }) => `/admin/places/${person.id}` },
+      'then-and-now': {
+        getPath: ({ placeWithPair }) => `/admin/places/${placeWithPair.id}`,
+        act: ({ page }) => page.getByTestId('image-comparison').scrollIntoViewIfNeeded(),
+      },
       conflict: { act: saveConflictingEdit },
       archive: { act: ({ press, t }) => press(t('placeEditing.archive.button')) },
     },

@@ -88,6 +88,13 @@ export const EXPLORING_SCREENS: Screen[] = [
       ...createRecordStates('/places/*'),
       remembrance: { getPath: ({ sensitivePlace }) => `/places/${sensitivePlace.id}` },
       'no-picture': { getPath: ({ placeWithoutPicture }) => `/places/${placeWithoutPicture.id}` },
+      person: { getPath: ({ person }) => `/places/${person.id}` },
+      glossary: {
+        getPath: ({ person }) => `/places/${person.id}`,
+        act: ({ press, t }) => press(t('glossary.title')),
+      },
+      'then-and-now': { getPath: ({ placeWithPair }) => `/places/${placeWithPair.id}` },
+      'easy-language': { preferences: { isEasyLanguagePreferred: true } },
       'mini-player': openDuringTour(({ place }) => `/places/${place.id}`),
       correction: { act: ({ press, t }) => press(t('corrections.suggest')) },
       'media-error': { stubs: { '/media/*': 500 } },
