@@ -10,6 +10,7 @@ import { PROJECT_DIRECTORY, resolvePackagePath, runAutolinking, runExpo } from '
 
 const PREBUILD_INPUTS = [
   'app.config.ts',
+  'config/appName.json',
   'package.json',
   'config/appName.json',
   'assets',
