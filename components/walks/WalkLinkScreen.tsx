@@ -6,8 +6,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
 import { useServices } from '@/context/ServicesContext';
-import { WALK_CREATION_OPTIONS } from '@/services/queryOptions';
 import { ApiError } from '@/services/api/ApiError';
+import { WALK_CREATION_OPTIONS } from '@/services/queryOptions';
 import { parseLinkPlaceIds } from '@/utils/walks/walkLink';
 
 const INVALID_LINK_STATUSES: (number | null)[] = [400, 422];

@@ -106,6 +106,14 @@ describe('A suggested walk', () => {
     });
   });
 
+  test('"Another" says so when it finds no other place', async () => {
+    await suggestWalk();
+
+    await pressButton(/Another/);
+
+    expect(await screen.findByText(/No other places are in reach/)).toBeOnTheScreen();
+  });
+
   test('is suggested again as a round trip, so that it still fits the time', async () => {
     const { api } = await suggestWalk();
 

@@ -9,6 +9,7 @@ import { TooFewPlacesError } from '@/services/walks/createWalkService';
 import type { PlaceFilter } from '@/types/placeFilter';
 import type { Walk } from '@/types/walks';
 import { toWalkFilter } from '@/utils/placeFilter/matchFilter';
+import { listPlaceIds } from '@/utils/walks/walkContent';
 
 import { useTopics } from '../content/useTopics';
 import { usePlaceFilter } from '../placeFilter/usePlaceFilter';
@@ -36,6 +37,7 @@ export function useWalkErrorMessage(): (error: unknown) => string {
 
 /** Each edit needs the server. One runs at a time, and a failure is shown as a toast. */
 export function useWalkEdits(walk: Walk) {
+  const { t } = useTranslation();
   const { walks } = useServices();
   const getErrorMessage = useWalkErrorMessage();
   const topics = useTopics().data ?? [];
@@ -48,6 +50,14 @@ export function useWalkEdits(walk: Walk) {
     if (!isPending) mutate(edit);
   };
 
+  async function suggestAnother(): Promise<void> {
+    await walks.suggestAnother(walk, filter);
+    const stops = walks.store.getState().walks.find(({ tour }) => tour.id === walk.tour.id)
+      ?.tour.stops;
+    const previousIds = listPlaceIds(walk.tour);
+    if (stops?.every(({ place }) => previousIds.includes(place.id))) toast(t('walks.noOther'));
+  }
+
   return {
     isPending,
     removeStop: (placeId: string) => runEdit(() => walks.removeStop(walk, placeId)),
@@ -55,7 +65,7 @@ export function useWalkEdits(walk: Walk) {
       runEdit(() => walks.replan(walk, {}, toWalkFilter(nextFilter, topics))),
     setRoundTrip: (isRoundTrip: boolean) =>
       runEdit(() => walks.replan(walk, { isRoundTrip }, filter)),
-    suggestAnother: () => runEdit(() => walks.suggestAnother(walk, filter)),
+    suggestAnother: () => runEdit(suggestAnother),
   };
 }
 

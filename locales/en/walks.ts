@@ -49,6 +49,7 @@ export const walks = {
   },
   startWalk: 'Start walk',
   another: 'Another',
+  noOther: 'No other places are in reach in this time.',
   roundTrip: 'End where I start',
   returnLeg: 'The way back to your start is {{distance}}.',
   navigateBack: 'Directions back',

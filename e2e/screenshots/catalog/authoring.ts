@@ -58,6 +58,10 @@ const screens: Screen[] = [
       ...createListStates('/me/tours'),
       published: { getPath: ({ ownTour }) => `/my-tours/${ownTour.id}` },
       stop: { act: ({ press }) => press('Paulskirche') },
+      'shortest-order': {
+        getPath: ({ tour }) => `/my-tours/new?sourceTourId=${tour.id}`,
+        act: ({ press, t }) => press(t('walks.order.shorten')),
+      },
       search: { act: ({ press, t }) => press(t('tourAuthoring.stops.search')) },
       publish: { act: ({ press, t }) => press(t('tourAuthoring.actions.publish')) },
       delete: { act: ({ press, t }) => press(t('tourAuthoring.delete.label')) },

@@ -4,10 +4,12 @@ import { AUTHORING_SCREENS } from './authoring';
 import { EXPLORING_SCREENS } from './exploring';
 import type { Scene, Screen } from './types';
 import { WALKING_SCREENS } from './walking';
+import { WALK_SCREENS } from './walks';
 
 export const SCREENS: Screen[] = [
   ...EXPLORING_SCREENS,
   ...WALKING_SCREENS,
+  ...WALK_SCREENS,
   ...ACCOUNT_SCREENS,
   ...AUTHORING_SCREENS,
   ...ADMIN_SCREENS,
