@@ -84,6 +84,8 @@ export function Sheet({
           </View>
           {isScrollable ? (
             <ScrollView
+              // Lets a keyboard scroll content that has no controls.
+              tabIndex={hasHiddenContent ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
