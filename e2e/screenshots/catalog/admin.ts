@@ -112,7 +112,10 @@ const screens: Screen[] = [
     name: 'admin-topic',
     route: 'admin/topics/[id]',
     getPath: ({ place }) => `/admin/topics/${place.topicId}`,
-    states: createListStates('/admin/topics'),
+    states: {
+      ...createListStates('/admin/topics'),
+      'category-icon': { act: ({ press, t }) => press(t('admin.topics.categories.icon')) },
+    },
   },
   {
     name: 'admin-places',

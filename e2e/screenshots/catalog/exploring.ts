@@ -27,6 +27,13 @@ export const EXPLORING_SCREENS: Screen[] = [
       preview: { getPath: getPreviewPath },
       remembrance: { getPath: ({ sensitivePlace }) => `/?placeId=${sensitivePlace.id}` },
       historical: { getPath: ({ historicalMap }) => `/?historicalMapId=${historicalMap.id}` },
+      filter: { act: ({ press, t }) => press(t('placeFilter.title')) },
+      filtered: { preferences: { requiredFeatures: ['story', 'pictures'] } },
+      'no-match': {
+        async act({ page }) {
+          for (const chip of await page.getByRole('checkbox').all()) await chip.click();
+        },
+      },
       layers: { act: ({ press, t }) => press(t('historicalMaps.title')) },
       denied: { location: 'denied', act: ({ press, t }) => press(t('map.nearMe')) },
       'no-consent': { preferences: { hasMapConsent: false } },
@@ -67,6 +74,13 @@ export const EXPLORING_SCREENS: Screen[] = [
       denied: { location: 'denied' },
       'services-off': { location: 'services-off' },
       'no-fix': { location: null },
+      filtered: { preferences: { requiredFeatures: ['story'] } },
+      approximate: {
+        async act({ device, page, t }) {
+          await device.simulate({ accuracyM: 400 });
+          await page.getByText(t('nearby.fix.approximate')).waitFor();
+        },
+      },
       'out-of-range': { location: OUTSIDE_CITY },
     },
   },
