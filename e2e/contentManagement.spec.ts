@@ -72,7 +72,7 @@ test.afterEach(async ({ api }) => {
 test('an editor creates a topic', async ({ openApp, api }) => {
   const { page } = await openApp('/account', { session: await fetchEditorSession(api) });
   await pressButton(page, /^Manage content/);
-  await pressButton(page, 'Topics');
+  await pressButton(page, /^Topics/);
   await pressButton(page, 'New topic');
   await page.getByRole('switch', { name: /^Published/ }).click();
   await getTextbox(page, 'Title (English)').fill(topicTitle);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { APIRequestContext } from '@playwright/test';
 
 import type { AdminTopic } from '@/types/admin';
+import type { AuthoredTour } from '@/types/tourAuthoring';
 
 import { fetchEditorSession, sendAsEditor } from './support/accounts';
 import { chooseOption, getTextbox, pressButton } from './support/controls';
@@ -46,6 +47,9 @@ async function createDraftTopic(api: APIRequestContext): Promise<void> {
 
 // Other specs expect the seed topics and tours only.
 test.afterEach(async ({ api }) => {
+  const tours = await sendAsEditor<AuthoredTour[]>(api, 'GET', '/admin/tours');
+  const tour = tours.find(({ topicId }) => topicId === TOPIC_ID);
+  if (tour) await sendAsEditor(api, 'DELETE', `/admin/tours/${tour.id}`);
   const topics = await sendAsEditor<AdminTopic[]>(api, 'GET', '/admin/topics');
   const topic = topics.find(({ id }) => id === TOPIC_ID);
   const input = { ...topic, status: 'draft', mutationId: randomUUID() };

@@ -39,7 +39,7 @@ it('turns the daily email off', async () => {
   api.onPut('/me/digest', { isDigestEnabled: false }).reply(204);
   api.onGet('/admin/overview').reply(200, { ...OVERVIEW, isDigestEnabled: false });
 
-  await fireEvent.press(digestSwitch);
+  fireEvent.press(digestSwitch);
 
   expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
   expect(api.history.put).toHaveLength(1);

@@ -39,7 +39,8 @@ export function PlaceListScreen() {
   const [status, setStatus] = useState<PlaceStatus>();
   const q = useDebouncedValue(text.trim(), DEBOUNCE_MS) || undefined;
   const query = useEditablePlaces({ q, status, topicId, gap });
-  const emptyKey = q || status || topicId || gap ? 'noMatch' : 'empty';
+  const unfilteredKey = gap ? 'complete' : 'empty';
+  const emptyKey = q || status || topicId ? 'noMatch' : unfilteredKey;
 
   const createButton = (
     <IconButton

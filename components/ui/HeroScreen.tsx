@@ -38,9 +38,11 @@ export function HeroScreen({
   const isFocused = useIsFocused();
   const [isOpaque, setIsOpaque] = useState(false);
   const isOverPicture = heroKind === 'picture' && !isOpaque;
+  // The bar of a topic's preview takes the top inset, and lies under the status bar itself.
+  const isUnderStatusBar = insets.top > 0;
   return (
     <Screen isFullBleed>
-      {isFocused && isOverPicture && <StatusBar style="light" />}
+      {isFocused && isOverPicture && isUnderStatusBar && <StatusBar style="light" />}
       <View style={[styles.header, isOpaque && styles.opaqueHeader, { paddingTop: insets.top }]}>
         <StackHeader
           title={isOpaque ? title : undefined}

@@ -164,6 +164,7 @@ export const placeEditing: typeof english = {
       title: 'Noch keine Orte',
       message: 'Legen Sie den ersten Ort an oder importieren Sie eine Tabelle.',
     },
+    complete: { title: 'Nichts zu ergänzen', message: 'Das fehlt keinem veröffentlichten Ort.' },
     noMatch: {
       title: 'Kein passender Ort',
       message: 'Versuchen Sie weniger Wörter, ein anderes Thema oder einen anderen Status.',

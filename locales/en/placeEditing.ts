@@ -146,6 +146,7 @@ export const placeEditing = {
     anyStatus: 'Any status',
     unsaved: 'Unsaved changes',
     empty: { title: 'No places yet', message: 'Add the first place, or import a spreadsheet.' },
+    complete: { title: 'Nothing to complete', message: 'No published place lacks this.' },
     noMatch: { title: 'No place matches', message: 'Try fewer words, or another topic or status.' },
   },
 };

@@ -6,6 +6,7 @@ import type { AuthoredTour } from '../../src/tour-authoring/schemas.js';
 import { insertPlace, insertTopic, insertTour } from '../support/fixtures.js';
 import { useServerWithStreets, type Account } from '../support/testServer.js';
 import { createStops, createTourInput } from '../support/tours.js';
+import { readZipFiles } from '../support/zip.js';
 
 // Every text of the draft holds it, and no request does.
 const MARKER = 'Geheim';
@@ -92,6 +93,13 @@ describe('while the topic is a draft', () => {
 
   it('its tour has no bundle', async () => {
     await server.api.get(`/tours/${tour.id}/bundle`).expect(404);
+  });
+
+  it("another tour's bundle leaves its places out", async () => {
+    const { body } = await server.api.get(`/tours/${publicTourId}/bundle`).responseType('blob');
+    const manifest = String((await readZipFiles(body)).get('tour.json'));
+    expect(manifest).toContain(publicPlaceIds[0]);
+    expect(manifest).not.toContain(MARKER);
   });
 
   it('a walk leaves its places out', async () => {
