@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { recordChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction, type Queryable } from '../database/queries.js';
@@ -64,10 +66,19 @@ export async function importPlaces(
     if (!dryRun) await acquireAdvisoryLock(transaction, 'place-import');
     const topics = await listCatalogTopics(transaction);
     const rules = { topics, bounds, defaults, overwrite, encoding, duplicates };
-    for await (const plannedRows of planImport(transaction, table, rules)) {
-      for (const plannedRow of plannedRows)
-        addRowToReport(report, plannedRow, { topics, maxListLength });
-      if (!dryRun) await applyWrites(transaction, plannedRows.filter(isPlannedWrite));
+    // The next batch is planned while PostgreSQL writes and indexes the previous one.
+    let pendingWrite = Promise.resolve();
+    const waitForDatabase = () => pendingWrite.then(() => transaction);
+    try {
+      for await (const plannedRows of planImport(waitForDatabase, table, rules)) {
+        for (const plannedRow of plannedRows)
+          addRowToReport(report, plannedRow, { topics, maxListLength });
+        // Yields to the event loop, which a batch without queries would keep occupied.
+        await Promise.all([pendingWrite, setImmediate()]);
+        if (!dryRun) pendingWrite = applyWrites(transaction, plannedRows.filter(isPlannedWrite));
+      }
+    } finally {
+      await pendingWrite;
     }
     if (!dryRun && report.changes.length > 0) {
       await recordChange(transaction, {

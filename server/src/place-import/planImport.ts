@@ -22,6 +22,9 @@ import {
 
 const IDENTITY_PAGE_SIZE = 2000;
 
+/** Resolves when the connection has finished the caller's pending statements. */
+type WaitForDatabase = () => Promise<Queryable>;
+
 function assertValidDefaults(
   topics: CatalogTopic[],
   { topic, category, periodStart, periodEnd }: ImportDefaults,
@@ -54,33 +57,32 @@ async function loadPlaceIndex(database: Queryable): Promise<PlaceIndex> {
 }
 
 async function matchBatch(
-  database: Queryable,
+  waitForDatabase: WaitForDatabase,
   planner: ImportPlanner,
   rows: ImportRow[],
 ): Promise<MatchedRow[]> {
   const addresses = rows.flatMap((row) => (!hasCoordinates(row) && row.cells.address) || []);
-  const positionsByAddress = await geocodeAddresses(database, addresses);
+  const positionsByAddress = addresses.length > 0 ? await geocodeAddresses(await waitForDatabase(), addresses) : undefined;
   return rows.map((row) =>
-    planner.matchRow(row, positionsByAddress.get(row.cells.address ?? '') ?? []),
+    planner.matchRow(row, positionsByAddress?.get(row.cells.address ?? '') ?? []),
   );
 }
 
 async function planBatch(
-  database: Queryable,
+  waitForDatabase: WaitForDatabase,
   planner: ImportPlanner,
   matches: MatchedRow[],
 ): Promise<PlannedRow[]> {
-  const storedPlaces = await listPlaceRecords(
-    database,
-    matches.flatMap(({ placeId }) => placeId ?? []),
-  );
+  const placeIds = matches.flatMap(({ placeId }) => placeId ?? []);
+  const storedPlaces =
+    placeIds.length > 0 ? await listPlaceRecords(await waitForDatabase(), placeIds) : [];
   const placesById = new Map(storedPlaces.map((place) => [place.id, place]));
   return matches.map((match) => planner.planRow(match, placesById.get(match.placeId ?? '')));
 }
 
 /** Yields the decision for each row, one batch at a time. */
 export async function* planImport(
-  database: Queryable,
+  waitForDatabase: WaitForDatabase,
   table: BatchedPlaceTable,
   rules: PlannerRules,
 ): AsyncGenerator<PlannedRow[]> {
@@ -93,22 +95,22 @@ export async function* planImport(
   if (missingColumns.length > 0 && !hasIdentifiers)
     throw createMissingColumnsError(table, missingColumns);
 
-  const planner = new ImportPlanner(await loadPlaceIndex(database), rules);
+  const planner = new ImportPlanner(await loadPlaceIndex(await waitForDatabase()), rules);
   // A stored place is no duplicate if a later row matches it, so these rows wait for all others.
   const deferredMatches: MatchedRow[] = [];
   for (const rowBatch of table.rowBatches) {
     const rows = decodeRowBatch(rowBatch).map((row) => new ImportRow(row, table.headers));
-    const matches = await matchBatch(database, planner, rows);
+    const matches = await matchBatch(waitForDatabase, planner, rows);
     deferredMatches.push(...matches.filter(({ candidates }) => candidates.length > 0));
     yield planBatch(
-      database,
+      waitForDatabase,
       planner,
       matches.filter(({ candidates }) => candidates.length === 0),
     );
   }
   planner.assignDuplicates(deferredMatches);
   while (deferredMatches.length > 0) {
-    yield planBatch(database, planner, deferredMatches.splice(0, BATCH_ROW_COUNT));
+    yield planBatch(waitForDatabase, planner, deferredMatches.splice(0, BATCH_ROW_COUNT));
   }
 
   if (missingColumns.length > 0 && planner.matchedPlaceIds.size === 0)

@@ -1,7 +1,8 @@
 import iconv from 'iconv-lite';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { importPlaces } from '../../src/place-import/importPlaces.js';
+import { BATCH_ROW_COUNT } from '../../src/place-import/spreadsheet/rowBatches.js';
 import { insertPlace } from '../support/fixtures.js';
 import { HEADER, ROW, summarizeProblems, useImportServer } from './support.js';
 
@@ -90,4 +91,33 @@ it('reports the passage in which a long text changes', async () => {
 it('reads a WKT point in the axis order that lies in the city', async () => {
   await importCsv(['Titel;Koordinaten', 'Römer;POINT (50.1106 8.6821)'], { defaults });
   expect(await listPlaces()).toMatchObject([{ lat: 50.1106, lon: 8.6821 }]);
+});
+
+it('keeps letters that a Windows-1252 file replaces with similar ones', async () => {
+  await importCsv([HEADER, ROW.replace('Römer', 'Getto Łęczyca')]);
+  const report = await importCsv([HEADER, ROW.replace('Römer', 'Getto Leczyca')]);
+  expect(report.counts).toMatchObject({ updated: 0, unchanged: 1 });
+});
+
+describe('a file of several batches', () => {
+  const rows = Array.from({ length: 2 * BATCH_ROW_COUNT + 1 }, (_, index) =>
+    ROW.replace('a1', `a${index}`),
+  );
+
+  it('updates the places of every batch', async () => {
+    await importCsv([HEADER, ...rows]);
+    await importCsv([HEADER, ...rows.map((row) => row.replace('1848', '1849'))]);
+    expect((await listPlaces()).map((place) => place.period_start)).toEqual(rows.map(() => 1849));
+  });
+
+  it.each([0, rows.length - 1])('saves nothing if the write of row %i fails', async (index) => {
+    await server.pool.query(
+      `ALTER TABLE places ADD CONSTRAINT failing_write CHECK (external_id <> 'a${index}')`,
+    );
+    onTestFinished(async () => {
+      await server.pool.query('ALTER TABLE places DROP CONSTRAINT failing_write');
+    });
+    await expect(importCsv([HEADER, ...rows])).rejects.toThrow('failing_write');
+    expect(await listPlaces()).toEqual([]);
+  });
 });

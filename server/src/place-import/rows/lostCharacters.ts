@@ -5,23 +5,26 @@ import { normalizeText } from '../text.js';
 import type { ImportRow } from './importRow.js';
 import { PLACE_VALUE_KEYS, toColumnKey, type PlaceRecord, type RowValues } from './types.js';
 
-const NON_ASCII_PATTERN = /\P{ASCII}/gu;
-// Programs write a question mark for a character that they cannot encode; Excel for Mac writes "_".
-const PLACEHOLDERS = ['?', '_'];
+const isAscii = (character: string) => character <= '\u007F';
 
+// Programs write a question mark for a character that they cannot encode; Excel for Mac writes "_".
 const countPlaceholders = (text: string) => text.replace(/[^?_]/g, '').length;
 
-/** Lists the forms in which programs save `text` in `encoding`. */
-function listSavedForms(text: string, encoding: TextEncoding): string[] {
-  const replaceLost = (createPlaceholder: (character: string) => string) =>
-    text.replace(NON_ASCII_PATTERN, (character) =>
-      iconv.encode(character, encoding).includes('?') ? createPlaceholder(character) : character,
-    );
-  return PLACEHOLDERS.flatMap((placeholder) => [
-    replaceLost(() => placeholder),
-    // One for each UTF-16 code unit.
-    replaceLost((character) => placeholder.repeat(character.length)),
-  ]);
+const isLostIn = (encoding: TextEncoding, character: string) =>
+  !isAscii(character) && iconv.encode(character, encoding).includes('?');
+
+/** A lost character becomes a placeholder, or on Windows a similar letter: "Ł" becomes "L". */
+function isSavedForm(text: string, storedText: string, encoding: TextEncoding): boolean {
+  // Programs replace either each code point or each UTF-16 code unit.
+  return [[...storedText], storedText.split('')].some(
+    (characters) =>
+      characters.length === text.length &&
+      characters.every(
+        (character, index) =>
+          character === text[index] ||
+          (isAscii(text.charAt(index)) && isLostIn(encoding, character)),
+      ),
+  );
 }
 
 /**
@@ -39,11 +42,16 @@ export function restoreLostCharacters(
     const text = rowValues[key];
     const storedValue = storedPlace[key];
     if (typeof text !== 'string' || typeof storedValue !== 'string') continue;
-    if (countPlaceholders(text) <= countPlaceholders(storedValue)) continue;
+    if (text === storedValue) continue;
 
     const storedText = normalizeText(storedValue);
-    const savedForms = listSavedForms(storedText, encoding);
-    if (savedForms.includes(text)) Object.assign(rowValues, { [key]: storedValue });
-    else if (!savedForms.includes(storedText)) row.addProblem('characters_lost', toColumnKey(key));
+    if (isSavedForm(text, storedText, encoding)) {
+      Object.assign(rowValues, { [key]: storedValue });
+    } else if (
+      countPlaceholders(text) > countPlaceholders(storedText) &&
+      [...storedText].some((character) => isLostIn(encoding, character))
+    ) {
+      row.addProblem('characters_lost', toColumnKey(key));
+    }
   }
 }
