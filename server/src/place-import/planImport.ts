@@ -62,7 +62,8 @@ async function matchBatch(
   rows: ImportRow[],
 ): Promise<MatchedRow[]> {
   const addresses = rows.flatMap((row) => (!hasCoordinates(row) && row.cells.address) || []);
-  const positionsByAddress = addresses.length > 0 ? await geocodeAddresses(await waitForDatabase(), addresses) : undefined;
+  const positionsByAddress =
+    addresses.length > 0 ? await geocodeAddresses(await waitForDatabase(), addresses) : undefined;
   return rows.map((row) =>
     planner.matchRow(row, positionsByAddress?.get(row.cells.address ?? '') ?? []),
   );

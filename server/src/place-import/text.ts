@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { LRUCache } from 'lru-cache';
 
 import { foldText } from '../foldText.js';
@@ -12,7 +14,7 @@ const MAX_EXCERPT_LENGTH = 130;
 /** Returns the form of a text that survives CSV, XLSX and PostgreSQL unchanged. */
 export function normalizeText(text: string): string {
   if (!UNUSUAL_CHARACTER_PATTERN.test(text)) return text.trim();
-  return text
+  return stripVTControlCharacters(text)
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(CONTROL_CHARACTER_PATTERN, '')
     .normalize('NFC')

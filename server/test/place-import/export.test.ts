@@ -1,8 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
+
 import readExcelFile from 'read-excel-file/node';
 import { expect, it } from 'vitest';
 
 import { exportPlaces } from '../../src/place-import/exportPlaces.js';
 import { importPlaces } from '../../src/place-import/importPlaces.js';
+import { enqueueFileTask } from '../../src/place-import/spreadsheet/worker.js';
 import { insertPlace } from '../support/fixtures.js';
 import { HEADER, ROW, summarizeProblems, useImportServer } from './support.js';
 
@@ -43,12 +46,12 @@ it('leaves out proposals', async () => {
   expect(await readExportedRows()).toHaveLength(1);
 });
 
-it('reads the places of a waiting export only after the running one', async () => {
-  const runningExport = exportPlaces(server.pool);
-  const waitingRows = readExportedRows();
-  await insertPlace(server.pool, { topic_id: topic.id });
-  await runningExport;
-  expect(await waitingRows).toHaveLength(2);
+it('reads the places of a waiting export only after the running task', async () => {
+  void enqueueFileTask(async () => {
+    await setTimeout(50);
+    await insertPlace(server.pool, { topic_id: topic.id });
+  });
+  expect(await readExportedRows()).toHaveLength(2);
 });
 
 it('applies a correction to a place that an editor created', async () => {

@@ -35,6 +35,32 @@ describe('encodings', () => {
   });
 });
 
+describe('pasted text', () => {
+  const csv = 'Titel;Koordinaten\nRömer;50.1112000, 8.6808000';
+  const geoJson = createGeoJson(POINT).toString();
+  const addFence = (language: string, text: string) => ['```' + language, text, '```\n'].join('\n');
+
+  it.each([
+    ['CSV in a code fence', addFence('csv', csv)],
+    ['GeoJSON in a code fence', addFence('json', geoJson)],
+    ['KML in a code fence', addFence('xml', KML)],
+    ['GeoJSON below a comment', `// Stand 2026\n${geoJson}`],
+    ['CSV below a comment', `# Stand 2026\n${csv}`],
+    ['CSV below a title in angle brackets', `<Entwurf>\n${csv}`],
+    ['CSV below a title in braces', `{Entwurf}\n${csv}`],
+    ['a cell with terminal colour codes', csv.replace('Römer', '\u001B[32mRömer\u001B[0m')],
+  ])('reads %s', async (_name, text) => {
+    expect(await readCells(Buffer.from(text))).toEqual([EXPECTED_FEATURE]);
+  });
+});
+
+it('keeps text in angle brackets among HTML tags', async () => {
+  const file = 'Titel;Inschrift\nRömer;<cite>Anno</cite> <unleserlich><br/><name@example.org>';
+  expect(await readCells(Buffer.from(file))).toMatchObject([
+    { inscription: 'Anno <unleserlich>\n<name@example.org>' },
+  ]);
+});
+
 describe('XLSX', () => {
   it('gives a merged value to each of its rows', async () => {
     const expectedCells = { period: '1933-1945', category: 'resistance', credit: 'Stadtarchiv' };

@@ -44,6 +44,12 @@ async function restoreDatabase(): Promise<void> {
     // `\restrict` and `\unrestrict` are commands of psql, not SQL.
     await client.query(dump.toString().replace(/^\\(un)?restrict .*$/gm, ''));
     await client.query("UPDATE public.sessions SET expires_at = now() + interval '1 day'");
+    // As release 1.0.0 stored a flat number and a range.
+    await client.query(
+      `INSERT INTO public.addresses (street_id, house_number, house_number_key, covered_numbers, lat, lon)
+       SELECT (SELECT min(id) FROM public.streets), number, number, covered_numbers::text[], 50.11, 8.68
+       FROM (VALUES ('903-3', '{903,3}'), ('905-907', '{905,907}')) AS input (number, covered_numbers)`,
+    );
   } finally {
     await client.end();
   }
@@ -117,6 +123,14 @@ test('search finds a stored place', async () => {
   const { text } = await server.api.get('/search').query({ q: 'Paulskirche' }).expect(200);
 
   expect(text).toContain('Paulskirche');
+});
+
+test('a stored flat number covers only its house, and a range all of its houses', async () => {
+  const { rows } = await server.pool.query(
+    "SELECT covered_numbers FROM addresses WHERE house_number IN ('903-3', '905-907') ORDER BY house_number",
+  );
+
+  expect(rows).toEqual([{ covered_numbers: ['903'] }, { covered_numbers: ['905', '907'] }]);
 });
 
 test("the tour's report is still open", async () => {

@@ -26,6 +26,17 @@ const TYPE_NAMES: Partial<Record<string, string>> = {
   png: 'PNG',
 };
 
+const OPENING_FENCE_PATTERN = /^\s*```\w*/;
+// JSON and XML begin more specifically than a CSV file's title, such as "<Entwurf>", does.
+const JSON_START_PATTERN = /^(?:\s*(?:\/\/|#).*[\r\n]){0,20}\s*(?=(?:\[\s*)?\{\s*["'/}])/;
+const XML_START_PATTERN = /^\s*<(?:[?!]|kml|html|[\w:]+\s+[\w:]+=|\w+>\s*<)/i;
+
+/** Removes the Markdown fence around a pasted file, and keeps the numbers of its lines. */
+function removeCodeFence(text: string): string {
+  if (!OPENING_FENCE_PATTERN.test(text)) return text;
+  return text.replace(/```\w*/, '').replace(/```\s*$/, '');
+}
+
 async function readArchive(file: Buffer): Promise<SourceTable> {
   const archive = await openArchive(file);
   const findEntryName = (pattern: RegExp) => archive.entryNames.find((name) => pattern.test(name));
@@ -48,9 +59,16 @@ export async function readSourceTable(
   if (typeName) throw createUnsupportedFileError(typeName);
   if (await isZipArchive(file)) return readArchive(file);
 
-  const { text, encoding } = decodeText(file, selectedEncoding);
-  if (/^\s*(\[\s*)?\{/.test(text))
-    return { format: 'geojson', encoding: null, ...readGeoJson(text) };
-  if (/^\s*<[?!\w]/.test(text)) return { format: 'kml', encoding: null, ...readKml(text) };
+  const { text: fileText, encoding } = decodeText(file, selectedEncoding);
+  const text = removeCodeFence(fileText);
+  const leadingComments = JSON_START_PATTERN.exec(text)?.[0];
+  if (leadingComments !== undefined) {
+    return {
+      format: 'geojson',
+      encoding: null,
+      ...readGeoJson(text.slice(leadingComments.length)),
+    };
+  }
+  if (XML_START_PATTERN.test(text)) return { format: 'kml', encoding: null, ...readKml(text) };
   return { format: 'csv', encoding, ...selectSheet([{ name: '', rows: parseCsv(text) }]) };
 }

@@ -78,7 +78,7 @@ function formatRow(values: readonly XlsxValue[], rowNumber: number, textStyle: n
     if (typeof value === 'number') return `<c r="${reference}"><v>${value}</v></c>`;
     // In a workbook, "_x000D_" stands for a character, and "_x005F_" for the underscore.
     const text = escapeHtml(normalizeText(value)).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
-    return `<c r="${reference}" s="${textStyle}" t="inlineStr"><is><t>${text}</t></is></c>`;
+    return `<c r="${reference}" s="${textStyle}" t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
   });
   return `<row r="${rowNumber}">${cells.join('')}</row>`;
 }
