@@ -4,6 +4,7 @@ import { getOtherLanguage } from '@/utils/resolveLanguage';
 
 import { API_URL } from '../../support/settings';
 import type { SampleContent } from '../sampleContent';
+import { CLASS_SCREENS } from './classes';
 import { createListStates, createRecordStates, EMPTY_PAGE } from './states';
 import type { ActionContext, Screen } from './types';
 
@@ -195,6 +196,7 @@ export const WALKING_SCREENS: Screen[] = [
       remembrance: { getPath: ({ sensitiveTour }) => `/tours/${sensitiveTour.id}/end` },
     },
   },
+  ...CLASS_SCREENS,
   {
     name: 'navigation',
     route: 'navigation',
