@@ -105,6 +105,7 @@ export async function createSampleContent(api: APIRequestContext, language: Lang
   const ownTour = await createPublishedTour(api, contributor.token, 'Year 10: a parliament meets', [
     { question: 'Who was allowed to vote in 1848, and who was not?' },
     { note: 'Meet at the main door.', question: 'What has changed here?' },
+    { question: 'Who met here, and what did they decide?' },
   ]);
   const report = { category: 'personal_data', comment: 'A note names a pupil.' };
   await expect(await api.post(`/tours/${ownTour.id}/reports`, { data: report })).toBeOK();

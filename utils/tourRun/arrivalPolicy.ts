@@ -36,6 +36,8 @@ function getLegPolyline(tour: Tour, stop: TourStop, direction: number): Coordina
 function isDeferred(tour: Tour, progress: TourProgress, stop: TourStop, fix: LocationFix): boolean {
   const targetStop = findTargetStop(tour, progress);
   if (!targetStop) return false;
+  // A group that was sent to a later stop passes others on its way, such as the class's meeting point.
+  if (progress.isCircular && progress.visitedStopIds.length === 0) return true;
   const targetIndex = tour.stops.indexOf(targetStop);
   const latestStop = listVisitedStops(tour, progress).at(-1);
   const direction = latestStop && tour.stops.indexOf(latestStop) > targetIndex ? -1 : 1;

@@ -2,7 +2,7 @@ import { createFix } from '@/test/fakeAdapters/location';
 import { CITY_CENTER, PAULSKIRCHE, TOUR } from '@/test/fixtures';
 import { getPosition } from '@/test/routeFixtures';
 import { createTourAt } from '@/test/startTourRun';
-import type { Tour } from '@/types/api';
+import type { Tour, TourStop } from '@/types/api';
 import type { Coordinate, LocationFix } from '@/types/geo';
 import { offsetCoordinate } from '@/utils/geometry';
 
@@ -19,8 +19,12 @@ const ENVIRONMENT = {
   canSpeakDirections: false,
 };
 
-function applyFixes(tour: Tour, fixes: (Coordinate & Partial<LocationFix>)[]) {
-  let run = createTourRun(tour, createTourProgress(tour, '2027-01-01T10:00:00Z'), 0);
+function applyFixes(
+  tour: Tour,
+  fixes: (Coordinate & Partial<LocationFix>)[],
+  startStop?: TourStop,
+) {
+  let run = createTourRun(tour, createTourProgress(tour, '2027-01-01T10:00:00Z', startStop), 0);
   for (const fix of fixes) {
     run = reduceTourRun(run, { type: 'fixReceived', fix: createFix(fix) }, ENVIRONMENT).run;
   }
@@ -108,4 +112,12 @@ describe('following the target', () => {
 test('the first unvisited stop replaces a current stop that was removed', () => {
   const progress = { ...applyFixes(TOUR, [CITY_CENTER]), currentStopId: 'removed-stop' };
   expect(findCurrentStop(TOUR, progress)?.id).toBe('stop-2');
+});
+
+test('a tour that starts at stop 3 ignores the stops on the way there, and then goes round', () => {
+  const places = TOUR.stops.map(({ place }) => place);
+
+  const progress = applyFixes(TOUR, [...places, ...places], TOUR.stops[2]);
+
+  expect(progress.visitedStopIds).toEqual(['stop-3', 'stop-1', 'stop-2']);
 });

@@ -9,7 +9,7 @@ async function typeAnswer(context: ActionContext) {
   const { page, press, t } = context;
   await startTour(context);
   await press(t('answers.placeholder'));
-  await page.getByRole('textbox').fill('Adult men who counted as independent. Women had no vote.');
+  await page.getByRole('textbox').fill('The Pre-Parliament. It decided to hold an election.');
 }
 
 const openAfterAnswer = (getPath: (content: SampleContent) => string) => ({
