@@ -4,7 +4,7 @@ export const answers: typeof english = {
   title: 'Antworten',
   heading: 'Ihre Antworten',
   introduction:
-    'Antworten bleiben auf diesem Telefon, bis Sie sie löschen. Nur Sie können sie senden.',
+    'Antworten bleiben auf diesem Telefon, bis Sie sie löschen. Die App sendet sie nie von selbst.',
   fromTeacher: 'Von Ihrer Lehrkraft',
   fromMuseum: 'Eine Frage an Sie',
   placeholder: 'Ihre Antwort bleibt auf dem Telefon',

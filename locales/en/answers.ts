@@ -1,7 +1,8 @@
 export const answers = {
   title: 'Answers',
   heading: 'Your answers',
-  introduction: 'Answers stay on this phone until you delete them. Only you can send them.',
+  introduction:
+    'Answers stay on this phone until you delete them. The app never sends them by itself.',
   fromTeacher: 'From your teacher',
   fromMuseum: 'A question for you',
   placeholder: 'Your answer stays on this phone',
