@@ -11,7 +11,7 @@ export const corrections: typeof english = {
   emailHint: 'Nur für eine Antwort. Sie wird gelöscht, sobald Ihr Hinweis erledigt ist.',
   send: 'An das Museum senden',
   sent: 'Vielen Dank. Das Museum hat Ihren Hinweis erhalten.',
-  title: 'Korrekturhinweise',
+  title: 'Korrekturen',
   emptyTitle: 'Keine offenen Hinweise',
   emptyMessage: 'Hier erscheint, was Gästen an einem Ort auffällt.',
   done: {

@@ -2,7 +2,7 @@ import type { topicPreview as english } from '../en/topicPreview';
 
 export const topicPreview: typeof english = {
   start: 'Vorschau ansehen',
-  bar: 'Vorschau, nur für die Redaktion: {{title}}',
+  bar: 'Interne Vorschau: {{title}}',
   end: 'Beenden',
   endLabel: 'Vorschau beenden',
   tourNotice:

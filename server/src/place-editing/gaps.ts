@@ -11,8 +11,7 @@ const hasPictureWithout = (columns: string) => `place.id IN (
   WHERE media.kind = 'image' AND coalesce(${columns}) IS NULL)`;
 
 const CONDITIONS: Record<PlaceGap, string> = {
-  english: `(place.body_de IS NOT NULL AND place.body_en IS NULL
-    OR place.fate_de IS NOT NULL AND place.fate_en IS NULL)`,
+  english: 'place.body_de IS NOT NULL AND place.body_en IS NULL',
   credit: hasPictureWithout('media.credit, media.credit_en'),
   description: hasPictureWithout('alt_text_de, alt_text_en'),
   position: 'place.is_geocoded',
