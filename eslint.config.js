@@ -28,7 +28,16 @@ const restrictedZones = [
 /** A feature has one name, which its directory has in every layer that it uses. */
 const FEATURES = [
   ...['account', 'admin', 'auth', 'changes', 'downloads', 'historicalMaps', 'legal', 'location'],
-  ...['map', 'narration', 'navigation', 'nearby', 'placeEditing', 'placeImport', 'places'],
+  ...[
+    'map',
+    'mapScans',
+    'narration',
+    'navigation',
+    'nearby',
+    'placeEditing',
+    'placeImport',
+    'places',
+  ],
   ...[
     'proposals',
     'review',

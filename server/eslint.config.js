@@ -12,6 +12,7 @@ const DIRECTORY_ORDER = [
   ...[
     'places',
     'historical-maps',
+    'map-scans',
     'tours',
     'topics',
     'bundles',

@@ -16,6 +16,8 @@ const MAP: AdminHistoricalMap = {
   title: { de: null, en: 'City plan' },
   year: 1770,
   credit: 'City archive',
+  creditEn: null,
+  hasScan: false,
   thumbnailUrl: '/thumbnail.jpg',
   tileUrlTemplate: '/{z}/{x}/{y}.png',
   bounds: [8.6, 50.1, 8.7, 50.2],
@@ -31,6 +33,7 @@ function renderAdmin(path: string) {
     mockApi(api) {
       api.onGet('/admin/topics').reply(200, [REVOLUTION, FAIRS]);
       api.onGet('/admin/historical-maps').reply(200, [MAP]);
+      api.onGet('/admin/map-scans').reply(200, []);
     },
   });
 }

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
-import type { MapMarker, MapPolyline } from '@/adapters/mapTypes';
+import type { MapMarker, MapPolyline, MapTileOverlay } from '@/adapters/mapTypes';
 import { CoverageHint } from '@/components/historicalMaps/CoverageHint';
 import { HistoricalMapButton } from '@/components/historicalMaps/HistoricalMapButton';
 import { HistoricalMapCard } from '@/components/historicalMaps/HistoricalMapCard';
@@ -34,6 +34,8 @@ export interface CityMapProps {
   showsUser?: boolean;
   /** Adds the layers button and draws the historical map that the user has chosen. */
   hasHistoricalLayer?: boolean;
+  /** Tiles to draw on a map without the historical layer. */
+  tileOverlay?: MapTileOverlay | null;
   /** Round buttons, stacked under the layers button. */
   controls?: ReactNode;
   /** A card above the bottom inset. It takes the place of the historical map's card. */
@@ -104,7 +106,7 @@ export function CityMap({
           camera={viewport.camera}
           markers={markers}
           polylines={polylines}
-          tileOverlay={tileOverlay}
+          tileOverlay={props.tileOverlay ?? tileOverlay}
           isInteractive={isInteractive}
           bottomInset={insets.bottom + cardHeight}
           onCameraChange={handleCameraChange}

@@ -114,8 +114,8 @@ export const admin: typeof english = {
     mapTitle: 'Titel',
     credit: 'Nachweis',
     creditMissing: 'Geben Sie an, woher die Karte stammt.',
-    addHint:
-      'Eine neue Karte muss an den heutigen Straßen ausgerichtet werden. Wer Ihren Server betreibt, fügt sie hinzu.',
+    year: 'Jahr',
+    creditEn: 'Nachweis auf Englisch',
     emptyTitle: 'Noch keine historischen Karten',
   },
 };

@@ -12,6 +12,7 @@ export { glossary } from './glossary';
 export { historicalMaps } from './historicalMaps';
 export { legal } from './legal';
 export { map } from './map';
+export { mapScans } from './mapScans';
 export { navigation } from './navigation';
 export { nearby } from './nearby';
 export { overview } from './overview';

@@ -110,7 +110,8 @@ export const admin = {
     mapTitle: 'Title',
     credit: 'Credit',
     creditMissing: 'Say where the map comes from.',
-    addHint: 'A new map has to be aligned with today’s streets. Your server’s operator adds it.',
+    year: 'Year',
+    creditEn: 'Credit in English',
     emptyTitle: 'No historical maps yet',
   },
 };

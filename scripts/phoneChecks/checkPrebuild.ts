@@ -10,7 +10,6 @@ import { PROJECT_DIRECTORY, resolvePackagePath, runAutolinking, runExpo } from '
 
 const PREBUILD_INPUTS = [
   'app.config.ts',
-  'config/appName.json',
   'package.json',
   'config/appName.json',
   'assets',

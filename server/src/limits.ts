@@ -31,6 +31,8 @@ export const LIMITS = {
   imageMaxPixels: 100_000_000,
   audioMaxBytes: 50 * BYTES_PER_MB,
   videoMaxBytes: 200 * BYTES_PER_MB,
+  mapScanMaxBytes: 200 * BYTES_PER_MB,
+  mapScanMaxPoints: 30,
   importMaxBytes: 20 * BYTES_PER_MB,
   importMaxRows: 50_000,
   proposalMaxImages: 10,

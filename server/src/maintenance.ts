@@ -5,6 +5,7 @@ import { deleteStaleBundles } from './bundles/storage.js';
 import type { AppDependencies, ServiceContext } from './context.js';
 import { renewContentVersion } from './database/contentVersion.js';
 import { deleteExpiredRateLimits } from './http/rateLimit.js';
+import { schedulePreviewRenders } from './map-scans/renderPreview.js';
 import { deleteRejectedProposalMedia, deleteUnattachedMedia } from './media/cleanup.js';
 import { deleteOrphanedMediaFiles } from './media/orphans.js';
 import { stripStoredMedia } from './media/stripStoredMedia.js';
@@ -37,6 +38,7 @@ const TASKS: Record<string, (context: AppDependencies) => Promise<unknown>> = {
   deleteOrphanedMediaFiles,
   // Covers an upgrade, a command's edits, and a process that exited before it had finished.
   refreshStaleTourRoutes: async (context) => scheduleTourRouteRefresh(context),
+  resumeMapPreviews: async (context) => schedulePreviewRenders(context),
   deleteStaleBundles,
   stripStoredMedia,
 };

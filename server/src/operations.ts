@@ -6,6 +6,7 @@ import { cityOperations } from './city/routes.js';
 import { correctionOperations } from './corrections/routes.js';
 import { historicalMapOperations } from './historical-maps/routes.js';
 import type { Operation } from './http/operation.js';
+import { mapScanOperations } from './map-scans/routes.js';
 import { mediaOperations } from './media/routes.js';
 import { overviewOperations } from './overview/routes.js';
 import { placeEditingOperations } from './place-editing/routes.js';
@@ -28,6 +29,7 @@ export const operations: Operation[] = [
   ...placeOperations,
   ...mediaOperations,
   ...historicalMapOperations,
+  ...mapScanOperations,
   ...searchOperations,
   ...routingOperations,
   ...cityOperations,

@@ -2,6 +2,8 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ScanUploadFooter } from '@/components/mapScans/ScanUploadFooter';
+import { UnfinishedScans } from '@/components/mapScans/UnfinishedScans';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconLabel } from '@/components/ui/IconLabel';
@@ -14,30 +16,40 @@ import { SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useAdminHistoricalMaps } from '@/hooks/admin/useAdminHistoricalMaps';
 import { useTranslationSelector } from '@/hooks/admin/useTranslationSelector';
+import { useCity } from '@/hooks/content/useCity';
+import { useMapScans } from '@/hooks/mapScans/useMapScans';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { AdminHistoricalMap } from '@/types/admin';
 
 export function HistoricalMapListScreen() {
   const { t } = useTranslation();
+  const limits = useCity().data?.limits;
+  const mapQuery = useAdminHistoricalMaps();
+  const scanQuery = useMapScans();
+  const footer = limits && <ScanUploadFooter limits={limits} />;
   return (
-    <StackScreen title={t('admin.maps.title')} fallbackHref="/admin">
-      <QueryView query={useAdminHistoricalMaps()} shape="cards">
-        {(maps) =>
-          maps.length === 0 ? (
-            <StatusView
-              icon="layers-outline"
-              title={t('admin.maps.emptyTitle')}
-              message={t('admin.maps.addHint')}
-            />
-          ) : (
-            <>
-              {maps.map((map) => (
-                <AdminMapCard key={map.id} map={map} />
-              ))}
-              <AppText variant="secondary">{t('admin.maps.addHint')}</AppText>
-            </>
-          )
-        }
+    <StackScreen title={t('admin.maps.title')} fallbackHref="/admin" footer={footer}>
+      <QueryView query={mapQuery} shape="cards">
+        {(maps) => (
+          <QueryView query={scanQuery} shape="cards">
+            {(scans) =>
+              maps.length + scans.length === 0 ? (
+                <StatusView
+                  icon="layers-outline"
+                  title={t('admin.maps.emptyTitle')}
+                  message={t('mapScans.emptyHint')}
+                />
+              ) : (
+                <>
+                  <UnfinishedScans scans={scans.filter((scan) => !scan.isAlignmentPublished)} />
+                  {maps.map((map) => (
+                    <AdminMapCard key={map.id} map={map} />
+                  ))}
+                </>
+              )
+            }
+          </QueryView>
+        )}
       </QueryView>
     </StackScreen>
   );

@@ -2,6 +2,7 @@ import { ACCOUNT_SCREENS } from './account';
 import { ADMIN_SCREENS } from './admin';
 import { AUTHORING_SCREENS } from './authoring';
 import { EXPLORING_SCREENS } from './exploring';
+import { MAP_SCAN_SCREENS } from './mapScans';
 import type { Scene, Screen } from './types';
 import { WALKING_SCREENS } from './walking';
 import { WALK_SCREENS } from './walks';
@@ -13,6 +14,7 @@ export const SCREENS: Screen[] = [
   ...ACCOUNT_SCREENS,
   ...AUTHORING_SCREENS,
   ...ADMIN_SCREENS,
+  ...MAP_SCAN_SCREENS,
 ];
 
 /** Every screen in every state, named `screen.state`. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { runInTransaction } from '../database/queries.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { listAdminHistoricalMaps, updateHistoricalMap } from './adminQueries.js';
+import { listAdminHistoricalMaps, saveHistoricalMap } from './adminQueries.js';
 import { adminHistoricalMapSchema, historicalMapInputSchema } from './adminSchemas.js';
 import { embedHiddenThumbnail } from './hiddenThumbnail.js';
 
@@ -23,7 +23,7 @@ export const adminHistoricalMapOperations = [
 
   defineOperation({
     operationId: 'saveHistoricalMap',
-    summary: 'Correct the title and credit of a historical map, and hide or show it',
+    summary: 'Describe, hide or show a historical map, or publish a scan’s preview as one',
     method: 'put',
     path: '/admin/historical-maps/{id}',
     access: 'editor',
@@ -32,7 +32,7 @@ export const adminHistoricalMapOperations = [
     response: adminHistoricalMapSchema,
     async handle({ params, body, mergeBody, user }, context) {
       const map = await runInTransaction(context.pool, (transaction) =>
-        updateHistoricalMap(transaction, { id: params.id, body, mergeBody, actorId: user.id }),
+        saveHistoricalMap(transaction, { id: params.id, body, mergeBody, actorId: user.id }),
       );
       return embedHiddenThumbnail(context, map);
     },

@@ -4,9 +4,14 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { OperatorError } from '../config.js';
-import { parseJsonFile } from '../storage/parseJsonFile.js';
-import { boundsSchema, titleTranslationsSchema, yearSchema } from '../http/schemas.js';
+import {
+  boundsSchema,
+  createOptionalTextSchema,
+  titleTranslationsSchema,
+  yearSchema,
+} from '../http/schemas.js';
 import { LIMITS } from '../limits.js';
+import { parseJsonFile } from '../storage/parseJsonFile.js';
 
 const MAX_CONTROL_POINT_COUNT = 200;
 
@@ -23,6 +28,7 @@ const definitionSchema = z.object({
   title: titleTranslationsSchema,
   year: yearSchema,
   credit: z.string().trim().min(1).max(LIMITS.creditMaxLength),
+  creditEn: createOptionalTextSchema(LIMITS.creditMaxLength),
   image: z.string().refine((fileName) => path.basename(fileName) === fileName, {
     error: 'expected a file name without a directory',
   }),

@@ -64,6 +64,33 @@ export function areCollinear(points: Point[]): boolean {
 }
 
 /**
+ * True when the best affine fit flips the scan. Pixel rows count downwards and Web Mercator counts
+ * upwards, so the cross-covariance of an unmirrored scan has a negative determinant.
+ */
+export function areMirrored(controlPoints: ControlPoint[]): boolean {
+  const positions = controlPoints.map(projectControlPoint);
+  const xs = controlPoints.map(({ x }) => x);
+  const ys = controlPoints.map(({ y }) => y);
+  const easts = positions.map(([east]) => east);
+  const norths = positions.map(([, north]) => north);
+  const determinant =
+    calculateCovariance(xs, easts) * calculateCovariance(ys, norths) -
+    calculateCovariance(xs, norths) * calculateCovariance(ys, easts);
+  return determinant > 0;
+}
+
+function calculateMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function calculateCovariance(first: number[], second: number[]): number {
+  const [firstMean, secondMean] = [calculateMean(first), calculateMean(second)];
+  return calculateMean(
+    first.map((value, index) => (value - firstMean) * ((second[index] ?? 0) - secondMean)),
+  );
+}
+
+/**
  * Predicts each control point from all the others, largest error first. A spline passes through
  * its own points exactly, so their residuals would always be 0.
  */
@@ -72,6 +99,7 @@ export function measureHeldOutErrors(controlPoints: ControlPoint[]): ControlPoin
     .flatMap((heldOut) => {
       const others = controlPoints.filter((point) => point !== heldOut);
       if (areCollinear(others.map(({ x, y }) => [x, y]))) return [];
+      if (areCollinear(others.map(projectControlPoint))) return [];
       const [predictedX, predictedY] = fitGeoreference(others).toMercator([heldOut.x, heldOut.y]);
       const [expectedX, expectedY] = projectControlPoint(heldOut);
       const metersPerUnit = Math.cos((heldOut.lat * Math.PI) / 180);

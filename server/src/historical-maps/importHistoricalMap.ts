@@ -9,14 +9,15 @@ import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage
 import { isExistingPath } from '../storage/files.js';
 import { assertUsableControlPoints } from './controlPoints.js';
 import { readMapDefinition, type ControlPoint, type MapDefinition } from './definition.js';
-import { fitGeoreference, measureHeldOutErrors } from './georeference.js';
+import { measureHeldOutErrors } from './georeference.js';
 import { findTileSetByExternalId, upsertImportedMap } from './queries.js';
 import { readScanInfo } from './scan.js';
 import { getMapDirectory, getTileSetDirectory } from './storage.js';
-import { estimateResolution, selectZoomRange, writeTileSet } from './writeTileSet.js';
+import { createScanSource, selectZoomRange, writeTileSet } from './writeTileSet.js';
 
 // Raise it when the stored tiles change, so that the next import rebuilds them under a new URL.
 const TILE_FORMAT_VERSION = 1;
+const CONCURRENT_TILE_COUNT = 4;
 
 type ImportContext = Pick<ServiceContext, 'pool' | 'config'>;
 type Log = (line: string) => void;
@@ -45,27 +46,22 @@ async function importMap({ pool, config }: ImportContext, definitionPath: string
   const scan = await readScanInfo(scanPath);
   assertUsableControlPoints(definition, scan, config.city.bounds);
 
-  const { bounds, externalId } = definition;
-  const controlPoints = definition.controlPoints.map((point) => {
-    const [x, y] = scan.toStoredPixel([point.x, point.y]);
-    return { ...point, x, y };
-  });
-  const resolution = estimateResolution(controlPoints);
+  const { bounds, controlPoints, externalId } = definition;
+  const source = createScanSource(scanPath, scan, controlPoints);
   const version = await computeTileVersion(scanPath, definition);
 
   return runInTransaction(pool, async (transaction) => {
     await acquireAdvisoryLock(transaction, `import_historical_map ${externalId}`);
     const previous = await findTileSetByExternalId(transaction, externalId);
     const id = previous?.id ?? randomUUID();
-    const tileSet = { id, version, bounds, ...selectZoomRange(bounds, resolution) };
+    const tileSet = { id, version, bounds, ...selectZoomRange(bounds, source.resolution) };
     const tileSetDirectory = getTileSetDirectory(storageDirectory, tileSet);
 
     const isBuilt = await isExistingPath(tileSetDirectory);
     if (!isBuilt) {
-      const georeference = fitGeoreference(controlPoints);
-      log(`${georeference.method}, ${describeErrors(controlPoints)}`);
+      log(`${source.georeference.method}, ${describeErrors(controlPoints)}`);
       await writeDirectoryAtomically(storageDirectory, tileSetDirectory, (directory) =>
-        writeTileSet(directory, tileSet, { scanPath, georeference, resolution }, log),
+        writeTileSet(directory, tileSet, source, { concurrency: CONCURRENT_TILE_COUNT, log }),
       );
     }
     const isWritten = await upsertImportedMap(transaction, definition, tileSet);

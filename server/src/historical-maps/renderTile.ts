@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type { ServiceContext } from '../context.js';
 import { ApiError } from '../http/errors.js';
 import { isExistingPath } from '../storage/files.js';
-import { findPublishedTileSet, type TileSet } from './queries.js';
+import { findPreviewTileSet, findPublishedTileSet, type TileSet } from './queries.js';
 import type { TileSetKey } from './schemas.js';
 import { getTilePath, getTileSetDirectory } from './storage.js';
 import { isTileInBounds, TILE_MARGIN, TILE_SIZE, type TileIndex } from './tileGrid.js';
@@ -40,7 +40,8 @@ export async function getTilePng(
   request: TileRequest,
 ): Promise<Buffer> {
   // Read before the cache, so that every instance stops serving a map as soon as it is hidden.
-  const tileSet = await findPublishedTileSet(pool, request);
+  const tileSet =
+    (await findPublishedTileSet(pool, request)) ?? (await findPreviewTileSet(pool, request));
   if (!tileSet) throw createNotFoundError(request);
   const { id, version, z, x, y, opacityPercent } = request;
   const key = [id, version, z, x, y, opacityPercent].join('/');

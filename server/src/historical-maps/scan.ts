@@ -5,6 +5,7 @@ import { LIMITS } from '../limits.js';
 import type { Point } from './tileGrid.js';
 
 const PYRAMID_TILE_SIZE = 128;
+const THUMBNAIL_SIZE = 320;
 
 export const CHANNEL_COUNT = 4;
 
@@ -15,10 +16,13 @@ export interface Region {
   height: number;
 }
 
-export interface ScanInfo {
-  /** The size as an image viewer shows it. Control points refer to this view. */
+/** The size as an image viewer shows it. Control points refer to this view. */
+export interface ScanSize {
   width: number;
   height: number;
+}
+
+export interface ScanInfo extends ScanSize {
   /** Undoes the EXIF orientation, because rotating the pixels would load all of them at once. */
   toStoredPixel(pixel: Point): Point;
 }
@@ -77,4 +81,13 @@ export async function buildPyramid(scanPath: string, pyramidPath: string): Promi
         .raw()
         .toBuffer(),
   }));
+}
+
+export async function writeThumbnail(scanPath: string, thumbnailPath: string): Promise<void> {
+  await sharp(scanPath)
+    .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE)
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toFile(thumbnailPath);
 }

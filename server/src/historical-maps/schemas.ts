@@ -28,9 +28,12 @@ export const historicalMapQuerySchema = z
     error: 'expected both lat and lon, or neither',
   });
 
+/** A digest of an imported map, or the random key of an uploaded one. */
+export const tileVersionSchema = z.string().regex(/^[0-9a-f]{16,32}$/);
+
 export const tileSetParamsSchema = z.object({
   id: normalizedIdSchema,
-  version: z.string().regex(/^[0-9a-f]{16}$/),
+  version: tileVersionSchema,
 });
 
 // z.coerce also accepts null, so openapi.json would call these path parameters optional.

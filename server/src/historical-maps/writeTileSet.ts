@@ -5,9 +5,15 @@ import sharp from 'sharp';
 
 import type { Bounds } from '../http/schemas.js';
 import type { ControlPoint } from './definition.js';
-import { projectControlPoint, type Georeference } from './georeference.js';
+import { fitGeoreference, projectControlPoint, type Georeference } from './georeference.js';
 import type { TileSet } from './queries.js';
-import { buildPyramid, CHANNEL_COUNT, type PyramidLevel } from './scan.js';
+import {
+  buildPyramid,
+  CHANNEL_COUNT,
+  writeThumbnail,
+  type PyramidLevel,
+  type ScanInfo,
+} from './scan.js';
 import { getTilePath, THUMBNAIL_FILE_NAME } from './storage.js';
 import { countTiles, getPixelSize, listTiles, STORED_TILE_SIZE } from './tileGrid.js';
 import { warpTile } from './warpTile.js';
@@ -16,14 +22,37 @@ const MIN_ZOOM = 10;
 const LOWEST_MAX_ZOOM = 15;
 const HIGHEST_MAX_ZOOM = 20;
 const MAX_TILES_PER_ZOOM = 10_000;
-const CONCURRENT_TILE_COUNT = 4;
-const THUMBNAIL_SIZE = 320;
 
 export interface ScanSource {
   scanPath: string;
   georeference: Georeference;
   /** Scan pixels per Web Mercator unit. */
   resolution: number;
+}
+
+interface RenderOptions {
+  /** The number of tiles that are warped at once. */
+  concurrency: number;
+  signal?: AbortSignal;
+  log?: (line: string) => void;
+  /** Receives the share of finished tiles, from 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+export function createScanSource(
+  scanPath: string,
+  scan: ScanInfo,
+  controlPoints: ControlPoint[],
+): ScanSource {
+  const storedPoints = controlPoints.map((point) => {
+    const [x, y] = scan.toStoredPixel([point.x, point.y]);
+    return { ...point, x, y };
+  });
+  return {
+    scanPath,
+    georeference: fitGeoreference(storedPoints),
+    resolution: estimateResolution(storedPoints),
+  };
 }
 
 /** Compares the distances between consecutive control points on the scan and on the ground. */
@@ -54,25 +83,31 @@ export async function writeTileSet(
   directory: string,
   { bounds, minZoom, maxZoom }: TileSet,
   { scanPath, georeference, resolution }: ScanSource,
-  log: (line: string) => void,
+  { concurrency, signal, log, onProgress }: RenderOptions,
 ): Promise<void> {
   const pyramidPath = path.join(directory, 'pyramid.tif');
   const levels = await buildPyramid(scanPath, pyramidPath);
   await writeThumbnail(scanPath, path.join(directory, THUMBNAIL_FILE_NAME));
 
-  for (let zoom = minZoom; zoom <= maxZoom; zoom += 1) {
+  const zooms = Array.from({ length: maxZoom - minZoom + 1 }, (_, index) => minZoom + index);
+  const tileCount = zooms.reduce((sum, zoom) => sum + countTiles(bounds, zoom), 0);
+  let finishedCount = 0;
+  for (const zoom of zooms) {
     const level = selectLevel(levels, getPixelSize(zoom) * resolution);
     const tiles = listTiles(bounds, zoom);
-    log(`zoom ${zoom} of ${maxZoom}, ${tiles.length} tiles`);
+    log?.(`zoom ${zoom} of ${maxZoom}, ${tiles.length} tiles`);
     // The workers share one iterator, so each tile is taken once.
     const tileQueue = tiles.values();
     const writeQueuedTiles = async () => {
       for (const tile of tileQueue) {
+        signal?.throwIfAborted();
         const pixels = await warpTile(tile, { georeference, level, bounds });
         if (pixels) await writeTile(pixels, getTilePath(directory, tile));
+        finishedCount += 1;
+        onProgress?.(finishedCount / tileCount);
       }
     };
-    await Promise.all(Array.from({ length: CONCURRENT_TILE_COUNT }, writeQueuedTiles));
+    await Promise.all(Array.from({ length: concurrency }, writeQueuedTiles));
   }
   await rm(pyramidPath);
 }
@@ -93,13 +128,4 @@ async function writeTile(pixels: Buffer, tilePath: string): Promise<void> {
     channels: CHANNEL_COUNT,
   } as const;
   await sharp(pixels, { raw }).webp({ quality: 90, effort: 1 }).toFile(tilePath);
-}
-
-async function writeThumbnail(scanPath: string, thumbnailPath: string): Promise<void> {
-  await sharp(scanPath)
-    .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE)
-    .autoOrient()
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toFile(thumbnailPath);
 }

@@ -18,6 +18,7 @@ const STATUS_BY_ERROR_CODE = {
   revision_conflict: 409,
   already_reviewed: 409,
   key_taken: 409,
+  preview_outdated: 409,
   name_taken: 409,
   category_in_use: 409,
   topic_in_use: 409,

@@ -84,7 +84,11 @@ export function projectToWorldPixel({ lat, lon }: Coordinate, zoom: number) {
   return { x: ((lon + 180) / 360) * worldSize, y: ((1 - mercatorY / Math.PI) / 2) * worldSize };
 }
 
-export function getTileUrl(map: HistoricalMap, position: Coordinate, zoom: number): string {
+export function getTileUrl(
+  map: Pick<HistoricalMap, 'tileUrlTemplate'>,
+  position: Coordinate,
+  zoom: number,
+): string {
   const { x, y } = projectToWorldPixel(position, zoom);
   return map.tileUrlTemplate.replace(
     '{z}/{x}/{y}',

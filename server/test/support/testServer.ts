@@ -16,6 +16,7 @@ import { createFakeMailer } from '../../dev/fakeMailer.js';
 import { createApp } from '../../src/app.js';
 import { loadConfig, type Config } from '../../src/config.js';
 import { createServiceContext, type AppDependencies } from '../../src/context.js';
+import { waitForPreviewRenders } from '../../src/map-scans/renderPreview.js';
 import { listen } from '../../src/server.js';
 import { grantRole } from '../../src/users/queries.js';
 import type { Role } from '../../src/users/schemas.js';
@@ -78,6 +79,7 @@ export async function startTestServer(overrides?: Partial<AppDependencies>): Pro
     async stop() {
       await instance.stop();
       await dropDatabase(config.databaseUrl);
+      await waitForPreviewRenders();
       await rm(config.storageDirectory, { recursive: true, force: true });
     },
   };

@@ -1,0 +1,1 @@
+export { ScanPreviewScreen as default } from '@/components/mapScans/ScanPreviewScreen';
