@@ -8,12 +8,14 @@ import type { AuthoredTour } from '@/types/tourAuthoring';
 import { fetchEditorSession, sendAsEditor } from './support/accounts';
 import { chooseOption, getTextbox, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { createPreviewedScan, hideUploadedMaps, publishPreview } from './support/mapScans';
 import { addStopBySearch } from './support/tourScreens';
 
 const SUFFIX = randomUUID().slice(0, 4);
 const TOPIC_ID = randomUUID();
 const TOPIC_TITLE = `Printers ${SUFFIX}`;
 const TOUR_TITLE = `Ink and paper ${SUFFIX}`;
+const MAP_TITLE = `Printers’ quarter ${SUFFIX}`;
 // A tour through them takes between 30 and 60 minutes.
 const PLACES = [
   { title: `Typefoundry ${SUFFIX}`, lat: 50.1085, lon: 8.6745 },
@@ -47,6 +49,7 @@ async function createDraftTopic(api: APIRequestContext): Promise<void> {
 
 // Other specs expect the seed topics and tours only.
 test.afterEach(async ({ api }) => {
+  await hideUploadedMaps(api);
   const tours = await sendAsEditor<AuthoredTour[]>(api, 'GET', '/admin/tours');
   const tour = tours.find(({ topicId }) => topicId === TOPIC_ID);
   if (tour) await sendAsEditor(api, 'DELETE', `/admin/tours/${tour.id}`);
@@ -56,9 +59,10 @@ test.afterEach(async ({ api }) => {
   if (topic) await sendAsEditor(api, 'PUT', `/admin/topics/${TOPIC_ID}`, input);
 });
 
-test('one switch launches a topic with its tour', async ({ openApp, api }) => {
+test('an editor launches a topic with a tour and a map', async ({ openApp, api }) => {
   test.slow();
   await createDraftTopic(api);
+  const scanId = await createPreviewedScan(api);
   const session = await fetchEditorSession(api);
 
   await test.step('an editor builds and publishes the tour', async () => {
@@ -78,6 +82,12 @@ test('one switch launches a topic with its tour', async ({ openApp, api }) => {
     for (const path of ['/topics', '/places', '/tours', '/search?q=Typefoundry']) {
       expect(await (await api.get(path)).text()).not.toContain(` ${SUFFIX}`);
     }
+    expect(await (await api.get('/historical-maps')).text()).not.toContain(scanId);
+  });
+
+  await test.step('the editor publishes the map', async () => {
+    const { page } = await openApp(`/admin/map-scans/${scanId}/preview`, { session });
+    await publishPreview(page, MAP_TITLE);
   });
 
   await test.step('the editor publishes the topic', async () => {
@@ -90,4 +100,5 @@ test('one switch launches a topic with its tour', async ({ openApp, api }) => {
   const { page } = await openApp(`/topics/${TOPIC_ID}`);
   await pressButton(page, new RegExp(TOUR_TITLE));
   await expect(page.getByRole('button', { name: 'Start tour' })).toBeEnabled();
+  expect(await (await api.get('/historical-maps')).text()).toContain(MAP_TITLE);
 });

@@ -64,10 +64,7 @@ export function ScanPane({ ref, scan }: { ref: Ref<ScanPaneHandle>; scan: MapSca
 
   return (
     <AlignmentPane name={t('mapScans.align.scan')} onZoom={changeZoom}>
-      <View
-        style={StyleSheet.absoluteFill}
-        onLayout={(event) => setPaneSize(event.nativeEvent.layout)}
-      >
+      <View style={styles.stage} onLayout={(event) => setPaneSize(event.nativeEvent.layout)}>
         <ResumableZoom
           ref={zoomRef}
           decay={false}
@@ -108,6 +105,7 @@ export function ScanPane({ ref, scan }: { ref: Ref<ScanPaneHandle>; scan: MapSca
 }
 
 const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

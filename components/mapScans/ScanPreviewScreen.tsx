@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FormFooter } from '@/components/forms/FormFooter';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
+import { SPACING } from '@/config/theme';
 import { useMapScan, useScanMutation } from '@/hooks/mapScans/useMapScans';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -71,17 +73,19 @@ function PreviewStatus({ scan: { id, preview, isAlignmentPublished } }: { scan: 
   if (preview?.status === 'rendering') {
     const title = t('mapScans.preview.rendering');
     return (
-      <>
-        <StatusView
-          icon="layers-outline"
-          title={title}
-          message={t('mapScans.preview.renderingHint')}
-        />
+      <View style={styles.progress}>
+        <View>
+          <StatusView
+            icon="layers-outline"
+            title={title}
+            message={t('mapScans.preview.renderingHint')}
+          />
+        </View>
         <ProgressBar label={title} progress={preview.progress} />
         <AppText variant="secondary" isCentered>
           {t('historicalMaps.percent', { opacity: Math.round(preview.progress * 100) })}
         </AppText>
-      </>
+      </View>
     );
   }
   if (preview) {
@@ -116,3 +120,7 @@ function PreviewStatus({ scan: { id, preview, isAlignmentPublished } }: { scan: 
     />
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
+});

@@ -7,17 +7,16 @@ import { uploadMapScan } from '@/services/api/mapScans';
 import type { City } from '@/types/api';
 
 import { useErrorMessage } from '../useErrorMessage';
-import { useFormatters } from '../useFormatters';
 import { useScanMutation } from './useMapScans';
 
 const SCAN_MIME_TYPES = ['image/jpeg', 'image/png', 'image/tiff'];
+const BYTES_PER_MB = 1024 * 1024;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
 /** Lets the editor pick a scan and uploads it. The mutation's result is undefined after Cancel. */
 export function useScanUpload(limits: City['limits']) {
   const { t } = useTranslation();
   const { pickers, system, upload } = useServices().adapters;
-  const { formatBytes } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const [progress, setProgress] = useState<number | null>(null);
 
@@ -34,7 +33,7 @@ export function useScanUpload(limits: City['limits']) {
 
   const requirements = t('mapScans.upload.requirements', {
     megapixels: limits.imageMaxPixels / PIXELS_PER_MEGAPIXEL,
-    size: formatBytes(limits.mapScanMaxBytes),
+    megabytes: limits.mapScanMaxBytes / BYTES_PER_MB,
   });
 
   function describeError(error: unknown): string {

@@ -11,7 +11,7 @@ export const mapScans: typeof english = {
   error: '±{{metres}}\u00a0m',
   upload: {
     action: 'Scan hochladen',
-    requirements: 'JPEG, PNG oder TIFF, bis {{megapixels}} Megapixel und {{size}}.',
+    requirements: 'JPEG, PNG oder TIFF, bis {{megapixels}} Megapixel und {{megabytes}} MB.',
     sending: 'Der Scan wird hochgeladen',
     preparing: 'Der Scan wird vorbereitet',
     tooLarge: 'Dieser Scan ist zu groß.',

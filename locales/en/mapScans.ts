@@ -8,7 +8,7 @@ export const mapScans = {
   error: '±{{metres}}\u00a0m',
   upload: {
     action: 'Upload a scan',
-    requirements: 'JPEG, PNG or TIFF, up to {{megapixels}} megapixels and {{size}}.',
+    requirements: 'JPEG, PNG or TIFF, up to {{megapixels}} megapixels and {{megabytes}} MB.',
     sending: 'Uploading the scan',
     preparing: 'Preparing the scan',
     tooLarge: 'This scan is too large.',
