@@ -9,13 +9,15 @@ import { PREVIEW_PORT, PREVIEW_URL } from './support/settings';
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const MAX_WORKER_COUNT = 4;
 
-const { E2E_API_URL, E2E_PREVIEW_URL, E2E_REUSE_EXPORT } = process.env;
+const hasRunningApi = Boolean(process.env.E2E_API_URL);
 
 const serveCommand = `npx sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`;
 
 const previewServer = {
   name: 'Preview',
-  command: E2E_REUSE_EXPORT ? serveCommand : `npm run export:preview && ${serveCommand}`,
+  command: process.env.E2E_REUSE_EXPORT
+    ? serveCommand
+    : `npm run export:preview && ${serveCommand}`,
   cwd: ROOT_DIRECTORY,
   url: PREVIEW_URL,
   timeout: 600_000,
@@ -28,8 +30,8 @@ export default defineConfig({
   reporter: 'list',
   fullyParallel: true,
   // Editors' changes show on every device, so workers cannot share a server.
-  workers: E2E_API_URL ? 1 : Math.min(availableParallelism(), MAX_WORKER_COUNT),
-  globalSetup: E2E_API_URL ? undefined : require.resolve('./support/startServers'),
+  workers: hasRunningApi ? 1 : Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  globalSetup: hasRunningApi ? undefined : require.resolve('./support/startServers'),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
@@ -38,5 +40,5 @@ export default defineConfig({
     launchOptions: LAUNCH_OPTIONS,
     screenshot: 'only-on-failure',
   },
-  webServer: E2E_PREVIEW_URL ? undefined : previewServer,
+  webServer: process.env.E2E_PREVIEW_URL ? undefined : previewServer,
 });
