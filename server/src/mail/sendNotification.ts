@@ -2,18 +2,28 @@ import type { Logger } from 'pino';
 
 import { RecipientRefusedError, type Mailer, type MailMessage } from './mailer.js';
 
-/** For a mail that no request waits for. Returns whether a later attempt is needed. */
+interface NotificationResult {
+  needsRetry: boolean;
+  /** Also true after a timeout or a dropped connection, which can follow the message's acceptance. */
+  isPossiblyDelivered: boolean;
+}
+
+const CONNECTION_SYSCALLS = ['getaddrinfo', 'connect'];
+
+/** For a mail that no request waits for. */
 export async function sendNotification(
   { mailer, logger }: { mailer: Mailer; logger: Logger },
   message: MailMessage,
-): Promise<{ needsRetry: boolean }> {
+): Promise<NotificationResult> {
   try {
     await mailer.sendMail(message);
-    return { needsRetry: false };
+    return { needsRetry: false, isPossiblyDelivered: true };
   } catch (error) {
     // The error's message can quote the recipient, which must stay out of the log.
-    const { code: errorCode, responseCode } = Object(error);
+    const { code: errorCode, responseCode, syscall } = Object(error);
     logger.warn({ errorCode, responseCode }, 'SMTP delivery of a notification failed');
-    return { needsRetry: !(error instanceof RecipientRefusedError) };
+    if (error instanceof RecipientRefusedError) return { needsRetry: false, isPossiblyDelivered: false };
+    const isUnreachable = errorCode === 'EDNS' || CONNECTION_SYSCALLS.includes(syscall);
+    return { needsRetry: true, isPossiblyDelivered: !isUnreachable && responseCode === undefined };
   }
 }

@@ -62,8 +62,9 @@ export async function sendDigests(context: AppDependencies, now = new Date()): P
   for (;;) {
     const editor = await reserveRecipient(pool, now, failedIds);
     if (!editor) return;
-    const { needsRetry } = await sendNotification(context, createDigestMail(editor.email, counts));
-    if (!needsRetry) continue;
+    const mail = createDigestMail(editor.email, counts);
+    const { needsRetry, isPossiblyDelivered } = await sendNotification(context, mail);
+    if (!needsRetry || isPossiblyDelivered) continue;
     failedIds.push(editor.id);
     await executeStatement(pool, 'UPDATE users SET digest_sent_on = NULL WHERE id = $1', [
       editor.id,

@@ -1,7 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
 
+import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { sendDigests } from '../../src/overview/digest.js';
 import { insertPlace } from '../support/fixtures.js';
+import { startSmtpServer } from '../support/smtpServer.js';
 import { useTestServer, type Account } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -48,9 +50,35 @@ it('sends nothing to an editor who turned it off, or to another role', async () 
   expect([...listMails(), ...listMails(contributor)]).toEqual([]);
 });
 
-it('tries again after a failed delivery', async () => {
-  const mailer = { sendMail: () => Promise.reject(new Error('SMTP is down')) };
+async function sendDigestsOverSmtp(smtpUrl: string) {
+  const mailer = createSmtpMailer({ smtpUrl, from: 'museum@example.org', timeoutMs: 2000 });
   await sendDigests({ ...server.context, mailer }, MORNING);
+  mailer.close();
+}
+
+it('tries again after the SMTP server was unreachable', async () => {
+  const smtpServer = await startSmtpServer(0);
+  smtpServer.close();
+  await sendDigestsOverSmtp(smtpServer.url);
   await sendDigests(server.context, MORNING);
   expect(listMails()).toHaveLength(1);
+});
+
+it('tries again after the SMTP server refused the message', async () => {
+  const smtpServer = await startSmtpServer(0, {
+    onMailFrom: (_address, _session, callback) => callback(new Error('Try again later')),
+  });
+  await sendDigestsOverSmtp(smtpServer.url);
+  smtpServer.close();
+  await sendDigests(server.context, MORNING);
+  expect(listMails()).toHaveLength(1);
+});
+
+it('sends no second mail after the SMTP server took the first without confirming it', async () => {
+  await server.pool.query('UPDATE users SET is_digest_enabled = (id = $1)', [editor.user.id]);
+  const smtpServer = await startSmtpServer(0, { onData: (stream) => stream.resume() });
+  await sendDigestsOverSmtp(smtpServer.url);
+  smtpServer.close();
+  await sendDigests(server.context, MORNING);
+  expect(listMails()).toEqual([]);
 });
