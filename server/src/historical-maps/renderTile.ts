@@ -35,19 +35,20 @@ function createNotFoundError({ id, version }: TileSetKey): ApiError {
   return new ApiError('not_found', `No tiles for id ${id} and version ${version}`);
 }
 
-export async function getTilePng(
+export async function getTile(
   { pool, config }: ServiceContext,
   request: TileRequest,
-): Promise<Buffer> {
+): Promise<{ png: Buffer; isPublished: boolean }> {
   // Read before the cache, so that every instance stops serving a map as soon as it is hidden.
-  const tileSet =
-    (await findPublishedTileSet(pool, request)) ?? (await findPreviewTileSet(pool, request));
+  const publishedTileSet = await findPublishedTileSet(pool, request);
+  const tileSet = publishedTileSet ?? (await findPreviewTileSet(pool, request));
   if (!tileSet) throw createNotFoundError(request);
   const { id, version, z, x, y, opacityPercent } = request;
   const key = [id, version, z, x, y, opacityPercent].join('/');
-  return tileCache.forceFetch(key, {
+  const png = await tileCache.forceFetch(key, {
     context: () => renderTile(config.storageDirectory, tileSet, request),
   });
+  return { png, isPublished: publishedTileSet !== null };
 }
 
 async function renderTile(

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { ApiError } from '../http/errors.js';
-import { IMMUTABLE_CACHE_CONTROL, sendStoredFile } from '../http/files.js';
+import { IMMUTABLE_CACHE_CONTROL, PRIVATE_CACHE_CONTROL, sendStoredFile } from '../http/files.js';
 import { defineOperation } from '../http/operation.js';
 import { adminHistoricalMapOperations } from './adminRoutes.js';
 import { listCoveringMapIds } from './coverage.js';
 import { findPublishedTileSet, listHistoricalMaps } from './queries.js';
-import { getTilePng } from './renderTile.js';
+import { getTile } from './renderTile.js';
 import {
   historicalMapQuerySchema,
   historicalMapSchema,
@@ -65,8 +65,8 @@ export const historicalMapOperations = [
     async handle({ params, query, response }, context) {
       const opacityPercent =
         Math.round(query.opacity / OPACITY_STEP_PERCENT) * OPACITY_STEP_PERCENT;
-      const png = await getTilePng(context, { ...params, opacityPercent });
-      response.setHeader('Cache-Control', IMMUTABLE_CACHE_CONTROL);
+      const { png, isPublished } = await getTile(context, { ...params, opacityPercent });
+      response.setHeader('Cache-Control', isPublished ? IMMUTABLE_CACHE_CONTROL : PRIVATE_CACHE_CONTROL);
       response.setHeader('Content-Type', 'image/png');
       response.end(png);
     },

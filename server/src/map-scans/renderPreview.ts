@@ -11,6 +11,7 @@ import {
 } from '../database/queries.js';
 import type { TileSet } from '../historical-maps/queries.js';
 import { readScanInfo } from '../historical-maps/scan.js';
+import type { TileSetKey } from '../historical-maps/schemas.js';
 import { getMapDirectory, getTileSetDirectory } from '../historical-maps/storage.js';
 import { createScanSource, writeTileSet } from '../historical-maps/writeTileSet.js';
 import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage/directories.js';
@@ -59,8 +60,10 @@ function startHeartbeat(database: Queryable, { id, version }: TileSet, getProgre
 }
 
 /** Sets the final status, and removes the tiles that are neither this preview nor published. */
-function finishPreview({ config, pool }: ServiceContext, { id, version }: TileSet) {
+export function finishPreview({ config, pool }: ServiceContext, { id, version }: TileSetKey) {
   return runInTransaction(pool, async (transaction) => {
+    // A separate statement: a join that waited for this lock would miss a map published meanwhile.
+    await executeStatement(transaction, 'SELECT FROM map_scans WHERE id = $1 FOR UPDATE', [id]);
     await executeStatement(
       transaction,
       `UPDATE map_scans SET preview_status = 'ready', preview_progress = 1 WHERE ${IS_CURRENT_RENDER}`,
@@ -69,7 +72,7 @@ function finishPreview({ config, pool }: ServiceContext, { id, version }: TileSe
     const row = await queryOptionalRow<{ versions: (string | null)[] }>(
       transaction,
       `SELECT ARRAY[preview ->> 'version', tile_version] AS versions
-       FROM map_scans LEFT JOIN historical_maps USING (id) WHERE id = $1 FOR UPDATE OF map_scans`,
+       FROM map_scans LEFT JOIN historical_maps USING (id) WHERE id = $1`,
       [id],
     );
     const mapDirectory = getMapDirectory(config.storageDirectory, id);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '../http/errors.js';
-import { sendStoredFile } from '../http/files.js';
+import { PRIVATE_CACHE_CONTROL, sendStoredFile } from '../http/files.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { receiveUpload } from '../http/upload.js';
@@ -124,7 +124,7 @@ export const mapScanOperations = [
         response,
         directory,
         REDUCED_FILE_NAME,
-        'private, max-age=31536000, immutable',
+        PRIVATE_CACHE_CONTROL,
       );
     },
   }),

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { runInTransaction } from '../../src/database/queries.js';
 import type { HistoricalMap } from '../../src/historical-maps/schemas.js';
 import { runMaintenance } from '../../src/maintenance.js';
+import { finishPreview } from '../../src/map-scans/renderPreview.js';
 import type { MapScan } from '../../src/map-scans/schemas.js';
 import { getScanDirectory } from '../../src/map-scans/storage.js';
 import {
@@ -16,6 +18,7 @@ import {
   MAP_CENTER,
   MARKERS,
 } from '../support/historicalMaps.js';
+import { countLockWaiters } from '../support/locks.js';
 import { CORNER_POINTS, createScan, renderPreview, waitForPreview } from '../support/mapScans.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -109,6 +112,14 @@ describe('a preview', () => {
     expect((await server.api.get('/historical-maps')).body).toEqual([]);
   });
 
+  test('has tiles that no shared cache may store', async () => {
+    const preview = await renderPreview(server, (await createScan(server)).id);
+
+    const { headers } = await server.api.get(getTileUrl(preview, MAP_CENTER, 16));
+
+    expect(headers['cache-control']).toMatch(/^private/);
+  });
+
   test('has bounds that enclose the whole scan', async () => {
     const { bounds } = await renderPreview(server, (await createScan(server)).id);
 
@@ -184,6 +195,25 @@ describe('a published scan', () => {
     await saveMap(scan, { isHidden: true, revision: 1 }).expect(200);
 
     expect(await fetchTileStatus(preview)).toBe(404);
+  });
+
+  test('keeps its tiles when a superseded render finishes during the publication', async () => {
+    const scan = await createScan(server);
+    const preview = await renderPreview(server, scan.id);
+    const waitForLockWaiters = (waiterCount: number) =>
+      vi.waitUntil(async () => (await countLockWaiters(server.pool)) === waiterCount, 10_000);
+
+    const pendingRequests = await runInTransaction(server.pool, async (transaction) => {
+      await transaction.query('LOCK changes');
+      const publication = saveMap(scan, { previewVersion: preview.version }).then();
+      await waitForLockWaiters(1);
+      const cleanup = finishPreview(server.context, { id: scan.id, version: 'superseded' });
+      await waitForLockWaiters(2);
+      return [publication, cleanup];
+    });
+    await Promise.all(pendingRequests);
+
+    expect(await fetchTileStatus(await fetchOnlyMap(server))).toBe(200);
   });
 
   test('cannot be deleted', async () => {

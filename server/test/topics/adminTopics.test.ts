@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { executeStatement } from '../../src/database/queries.js';
 import { adminTopicSchema, type AdminTopic } from '../../src/topics/adminSchemas.js';
 import type { Topic } from '../../src/topics/schemas.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
+import { countLockWaiters } from '../support/locks.js';
 import { createMp3, storeMedia } from '../support/mediaFixtures.js';
 import { useTestServer, type Account } from '../support/testServer.js';
 import { createTopicInput } from '../support/topicInput.js';
@@ -40,12 +40,6 @@ async function fetchTopicIds(): Promise<string[]> {
 
 const insertTopicPlace = (topic: AdminTopic, columns: object = {}) =>
   insertPlace(server.pool, { topic_id: topic.id, category: topic.categories[0]?.key, ...columns });
-
-const countBlockedSessions = () =>
-  executeStatement(
-    server.pool,
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
 
 describe('creating a topic', () => {
   it('shows it to visitors last, with markers and a sensitive category', async () => {
@@ -169,7 +163,7 @@ describe('editing a topic', () => {
     await insertPlace(transaction, { topic_id: topic.id, category: topic.categories[0]?.key });
 
     const removal = Promise.resolve(editTopic(topic, { categories: [{ name: { de: 'Neu' } }] }));
-    await expect.poll(countBlockedSessions, { timeout: 10_000 }).toBe(1);
+    await expect.poll(() => countLockWaiters(server.pool), { timeout: 10_000 }).toBe(1);
     await transaction.query('COMMIT');
     transaction.release();
 
