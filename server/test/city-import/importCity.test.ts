@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -75,6 +75,13 @@ async function getNorthHall() {
   return getJson(`/places/${rows[0].id}`);
 }
 
+async function getNorthHallCredits() {
+  const url = `/places/${(await getNorthHall()).id}`;
+  const getCredit = async (language: string) =>
+    (await server.api.get(url).set('Accept-Language', language)).body.media[0].credit;
+  return [await getCredit('de'), await getCredit('en')];
+}
+
 beforeEach(async () => {
   server = await startTestServer();
   await importFiles({ 'topics.json': [TOPIC], 'places/halls.csv': PLACES_CSV });
@@ -141,6 +148,29 @@ describe('media.csv', () => {
     const { media, thenAndNow } = await getNorthHall();
     expect(media[0].altText).toBe('Die Halle');
     expect(thenAndNow).toEqual({ nowMediaId: media[0].id, thenMediaId: media[1].id });
+  });
+
+  it('reads a translated credit', async () => {
+    await importFiles({
+      'media.csv': 'place_external_id,file_name,credit,credit_en\nnorth,wide.jpg,Archiv,Archive',
+    });
+    expect(await getNorthHallCredits()).toEqual(['Archiv', 'Archive']);
+  });
+
+  it("keeps an editor's translation of a credit", async () => {
+    const files = {
+      'places/halls.csv': PLACES_CSV,
+      'media.csv': 'place_external_id,file_name,credit\nnorth,wide.jpg,Archive',
+    };
+    await importFiles(files);
+    const { api } = await server.signIn('editor');
+    const url = `/admin/places/${(await getNorthHall()).id}`;
+    const { body: place } = await api.get(url);
+    const media = [{ ...place.media[0], credit: 'Archiv', creditEn: 'Archive' }];
+    await api.put(url).send({ ...place, media, mutationId: randomUUID() }).expect(200);
+
+    await importFiles(files);
+    expect(await getNorthHallCredits()).toEqual(['Archiv', 'Archive']);
   });
 
   it('refuses half a pair', async () => {
