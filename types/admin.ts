@@ -11,4 +11,10 @@ export type ImportReport = Schemas['PlaceImportReport'];
 export type PinIcon = Schemas['PinIcon'];
 export type PlaceGap = Schemas['PlaceGap'];
 
-export const PLACE_GAPS: PlaceGap[] = ['english', 'credit', 'description', 'position'];
+export const PLACE_GAPS: PlaceGap[] = [
+  'english',
+  'englishFate',
+  'credit',
+  'description',
+  'position',
+];

@@ -23,6 +23,7 @@ const WAITING_LINKS = [
 
 const GAP_ICONS = {
   english: 'language-outline',
+  englishFate: 'person-outline',
   credit: 'ribbon-outline',
   description: 'eye-outline',
   position: 'locate-outline',

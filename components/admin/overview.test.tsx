@@ -7,7 +7,7 @@ import type { Schemas } from '@/types/api';
 
 const OVERVIEW: Schemas['Overview'] = {
   waitingCounts: { proposals: 3, corrections: 2, reportedTours: 0 },
-  gapCounts: { english: 268, credit: 4, description: 31, position: 12 },
+  gapCounts: { english: 268, englishFate: 1500, credit: 4, description: 31, position: 12 },
   collectionCounts: { places: 2728, topics: 2, draftTopics: 1, tours: 8, historicalMaps: 2 },
   isDigestEnabled: true,
 };

@@ -14,6 +14,7 @@ export const overview: typeof english = {
   },
   gaps: {
     english: 'Texte ohne Englisch',
+    englishFate: 'Schicksale ohne Englisch',
     credit: 'Bilder ohne Nachweis',
     description: 'Bilder ohne Beschreibung',
     position: 'Ungeprüfte Positionen',

@@ -12,6 +12,7 @@ export const overview = {
   },
   gaps: {
     english: 'Stories without English',
+    englishFate: 'Fates without English',
     credit: 'Pictures without a credit',
     description: 'Pictures without a description',
     position: 'Positions to check',

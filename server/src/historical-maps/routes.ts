@@ -66,7 +66,10 @@ export const historicalMapOperations = [
       const opacityPercent =
         Math.round(query.opacity / OPACITY_STEP_PERCENT) * OPACITY_STEP_PERCENT;
       const { png, isPublished } = await getTile(context, { ...params, opacityPercent });
-      response.setHeader('Cache-Control', isPublished ? IMMUTABLE_CACHE_CONTROL : PRIVATE_CACHE_CONTROL);
+      response.setHeader(
+        'Cache-Control',
+        isPublished ? IMMUTABLE_CACHE_CONTROL : PRIVATE_CACHE_CONTROL,
+      );
       response.setHeader('Content-Type', 'image/png');
       response.end(png);
     },

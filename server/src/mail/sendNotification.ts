@@ -22,7 +22,8 @@ export async function sendNotification(
     // The error's message can quote the recipient, which must stay out of the log.
     const { code: errorCode, responseCode, syscall } = Object(error);
     logger.warn({ errorCode, responseCode }, 'SMTP delivery of a notification failed');
-    if (error instanceof RecipientRefusedError) return { needsRetry: false, isPossiblyDelivered: false };
+    if (error instanceof RecipientRefusedError)
+      return { needsRetry: false, isPossiblyDelivered: false };
     const isUnreachable = errorCode === 'EDNS' || CONNECTION_SYSCALLS.includes(syscall);
     return { needsRetry: true, isPossiblyDelivered: !isUnreachable && responseCode === undefined };
   }

@@ -120,12 +120,7 @@ export const mapScanOperations = [
         throw new ApiError('not_found', 'No map scan has this id and imageKey');
       }
       const directory = getScanDirectory(config.storageDirectory, id);
-      await sendStoredFile(
-        response,
-        directory,
-        REDUCED_FILE_NAME,
-        PRIVATE_CACHE_CONTROL,
-      );
+      await sendStoredFile(response, directory, REDUCED_FILE_NAME, PRIVATE_CACHE_CONTROL);
     },
   }),
 ];

@@ -3,7 +3,7 @@ import { getGapCondition, placeGapSchema } from '../place-editing/gaps.js';
 import type { Overview, WaitingCounts } from './schemas.js';
 
 const GAP_COUNT_COLUMNS = placeGapSchema.options
-  .map((gap) => `count(*) FILTER (WHERE ${getGapCondition(gap)}) AS ${gap}`)
+  .map((gap) => `count(*) FILTER (WHERE ${getGapCondition(gap)}) AS "${gap}"`)
   .join(', ');
 
 export function countWaitingItems(database: Queryable): Promise<WaitingCounts> {

@@ -8,7 +8,13 @@ export const overviewSchema = z
   .object({
     waitingCounts: z.object({ proposals: z.int(), corrections: z.int(), reportedTours: z.int() }),
     gapCounts: z
-      .object({ english: z.int(), credit: z.int(), description: z.int(), position: z.int() })
+      .object({
+        english: z.int(),
+        englishFate: z.int(),
+        credit: z.int(),
+        description: z.int(),
+        position: z.int(),
+      })
       .describe('The number of places that GET /admin/places lists for each gap.'),
     collectionCounts: z.object({
       places: z.int(),

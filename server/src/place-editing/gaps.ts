@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const placeGapSchema = z
-  .enum(['english', 'credit', 'description', 'position'])
+  .enum(['english', 'englishFate', 'credit', 'description', 'position'])
   .meta({ id: 'PlaceGap', description: 'What a place with the status published still lacks.' });
 
 export type PlaceGap = z.infer<typeof placeGapSchema>;
@@ -12,6 +12,8 @@ const hasPictureWithout = (columns: string) => `place.id IN (
 
 const CONDITIONS: Record<PlaceGap, string> = {
   english: 'place.body_de IS NOT NULL AND place.body_en IS NULL',
+  // Counted apart, since thousands of one-line fates would hide the stories in one list.
+  englishFate: 'place.fate_de IS NOT NULL AND place.fate_en IS NULL',
   credit: hasPictureWithout('media.credit, media.credit_en'),
   description: hasPictureWithout('alt_text_de, alt_text_en'),
   position: 'place.is_geocoded',

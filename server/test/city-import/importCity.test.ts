@@ -167,7 +167,10 @@ describe('media.csv', () => {
     const url = `/admin/places/${(await getNorthHall()).id}`;
     const { body: place } = await api.get(url);
     const media = [{ ...place.media[0], credit: 'Archiv', creditEn: 'Archive' }];
-    await api.put(url).send({ ...place, media, mutationId: randomUUID() }).expect(200);
+    await api
+      .put(url)
+      .send({ ...place, media, mutationId: randomUUID() })
+      .expect(200);
 
     await importFiles(files);
     expect(await getNorthHallCredits()).toEqual(['Archiv', 'Archive']);

@@ -28,6 +28,8 @@ beforeAll(async () => {
   editor = await server.signIn('editor');
   const untranslated = { body_de: 'Text', body_en: null };
   placeIdsByGap.english = (await insertPlace(pool, untranslated)).id;
+  const person = { kind: 'person', body_de: null, fate_de: 'Flucht 1938' };
+  placeIdsByGap.englishFate = (await insertPlace(pool, person)).id;
   placeIdsByGap.position = (await insertPlace(pool, { body_de: null, is_geocoded: true })).id;
   placeIdsByGap.credit = await insertPlaceWithPicture(null, 'Ein Haus');
   placeIdsByGap.description = await insertPlaceWithPicture('Stadtarchiv', null);
@@ -41,16 +43,19 @@ it('counts what is waiting', async () => {
   expect(body.waitingCounts).toEqual({ proposals: 1, corrections: 1, reportedTours: 0 });
 });
 
-describe.each(['english', 'credit', 'description', 'position'])('the gap %s', (gap) => {
-  it('is counted', async () => {
-    expect((await editor.api.get('/admin/overview')).body.gapCounts[gap]).toBe(1);
-  });
+describe.each(['english', 'englishFate', 'credit', 'description', 'position'])(
+  'the gap %s',
+  (gap) => {
+    it('is counted', async () => {
+      expect((await editor.api.get('/admin/overview')).body.gapCounts[gap]).toBe(1);
+    });
 
-  it('filters the list of places', async () => {
-    const { body } = await editor.api.get('/admin/places').query({ gap });
-    expect(body.items).toMatchObject([{ id: placeIdsByGap[gap] }]);
-  });
-});
+    it('filters the list of places', async () => {
+      const { body } = await editor.api.get('/admin/places').query({ gap });
+      expect(body.items).toMatchObject([{ id: placeIdsByGap[gap] }]);
+    });
+  },
+);
 
 it('stops counting a position that an editor has confirmed', async () => {
   const { id } = await insertPlace(server.pool, { is_geocoded: true });
