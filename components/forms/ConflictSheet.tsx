@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { OptionList } from '@/components/ui/OptionList';
 import { Sheet } from '@/components/ui/Sheet';
-import { useConflictTexts } from '@/hooks/forms/useConflictTexts';
+import { useConflictTexts, type ValueFormatters } from '@/hooks/forms/useConflictTexts';
 import type { MergeConflict, MergeInput, MergeResult } from '@/types/saving';
 
 /** How a form merges two versions of its values, and shows those that both changed. */
@@ -16,6 +16,8 @@ export interface MergeRules<Values> {
   labels: Record<keyof Values, string> & Record<string, string>;
   /** For fields whose value means nothing to a reader, such as an ID. */
   formatters?: Record<string, (values: Values) => string>;
+  /** The same for a field that also occurs in list items, and needs only its own value. */
+  valueFormatters?: ValueFormatters;
 }
 
 interface ConflictSheetProps<Values> {
@@ -29,7 +31,7 @@ interface ConflictSheetProps<Values> {
 /** Offers to combine the user's changes with a version that someone else has saved. */
 export function ConflictSheet<Values>({ versions, rules, ...props }: ConflictSheetProps<Values>) {
   const { t } = useTranslation();
-  const { getLabel, formatValue } = useConflictTexts(rules.labels);
+  const { getLabel, formatSide } = useConflictTexts(rules.labels, rules.valueFormatters);
   const [remoteChoices, setRemoteChoices] = useState<string[]>([]);
   const { conflicts } = rules.merge(versions);
 
@@ -39,7 +41,7 @@ export function ConflictSheet<Values>({ versions, rules, ...props }: ConflictShe
     const options = (['local', 'remote'] as const).map((side) => ({
       value: side,
       label: t(`forms.conflict.${side}`),
-      description: formatField?.(versions[side]) ?? formatValue(conflict[side]),
+      description: formatField?.(versions[side]) ?? formatSide(conflict, side),
     }));
     const otherChoices = remoteChoices.filter((id) => id !== conflict.id);
     return (

@@ -5,8 +5,11 @@ import type { MergeConflict } from '@/types/saving';
 import { joinLabels } from '@/utils/joinLabels';
 import { isRecord } from '@/utils/saving/isEqualValue';
 
+/** Keyed by field name, at any depth. */
+export type ValueFormatters = Record<string, (value: unknown) => string>;
+
 /** Names conflicts and prints their values. A nested field without a label is left out. */
-export function useConflictTexts(fieldLabels: Record<string, string>) {
+export function useConflictTexts(fieldLabels: Record<string, string>, valueFormatters: ValueFormatters = {}) {
   const { t } = useTranslation();
   const nestedLabels: Record<string, string | undefined> = {
     ...fieldLabels,
@@ -36,7 +39,9 @@ export function useConflictTexts(fieldLabels: Record<string, string>) {
     if ('periodStart' in value) {
       return [[value.periodStart, value.periodEnd].filter(Boolean).join('–')];
     }
-    return Object.keys(value).flatMap((name) => (nestedLabels[name] ? listTexts(value[name]) : []));
+    return Object.keys(value)
+      .filter((name) => nestedLabels[name] && value[name] !== null)
+      .flatMap((name) => valueFormatters[name]?.(value[name]) ?? listTexts(value[name]));
   }
 
   function formatValue(value: unknown): string {
@@ -45,5 +50,11 @@ export function useConflictTexts(fieldLabels: Record<string, string>) {
     return joinLabels(...listTexts(value)) || t('forms.conflict.blank');
   }
 
-  return { getLabel, formatValue };
+  function formatSide(conflict: MergeConflict, side: 'local' | 'remote'): string {
+    const name = conflict.path.at(-1);
+    const formatFieldValue = typeof name === 'string' ? valueFormatters[name] : undefined;
+    return (formatFieldValue ?? formatValue)(conflict[side]);
+  }
+
+  return { getLabel, formatSide };
 }

@@ -6,7 +6,7 @@ import { MediaListField } from '@/components/forms/MediaListField';
 import { PeriodFields } from '@/components/forms/PeriodFields';
 import { TranslatedTextField } from '@/components/forms/TranslatedTextField';
 import { Section } from '@/components/ui/Section';
-import { TOPIC_COLORS } from '@/config/topicStyles';
+import { PIN_ICONS, TOPIC_COLORS } from '@/config/topicStyles';
 import { useTopicEndpoint } from '@/hooks/admin/useTopicEndpoint';
 import { ApiError } from '@/services/api/ApiError';
 import type { AdminTopic } from '@/types/admin';
@@ -62,8 +62,13 @@ export function TopicForm({ title, topicId, topics, limits }: TopicFormProps) {
       cover: t('admin.topics.cover'),
       isPublished: t('admin.topics.published'),
     },
+    valueFormatters: {
+      icon(value) {
+        const icon = PIN_ICONS.find((name) => name === value);
+        return icon ? t(`admin.topics.icons.${icon}`) : t('admin.topics.categories.topicIcon');
+      },
+    },
     formatters: {
-      icon: ({ icon }) => t(`admin.topics.icons.${icon}`),
       color({ color }) {
         const name = TOPIC_COLORS.find(({ value }) => value === color)?.name;
         return name ? t(`admin.topics.colors.${name}`) : color;
