@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { API_URL } from '../../support/settings';
 import { createAuthorization } from '../../support/signIn';
+import { createSearchAction } from './exploring';
 import { createListStates, createRecordStates } from './states';
 import type { ActionContext, Screen } from './types';
 
@@ -83,7 +84,14 @@ const screens: Screen[] = [
     route: 'my-tours/[id]/map',
     getPath: ({ draftTour }) => `/my-tours/${draftTour.id}/map`,
     states: {
+      search: { act: createSearchAction('Theresienstadt') },
       selected: {
+        async act(context) {
+          await createSearchAction('Esther Zuntz')(context);
+          await context.press('1928–1943');
+        },
+      },
+      'covered-places': {
         act: ({ page }) => page.getByRole('button', { name: /^(Stop|Station) 1/ }).click(),
       },
     },

@@ -8,7 +8,7 @@ const SHOW_ALL_PATTERN = /^(Show all|Alle) \d/;
 
 const getPreviewPath = ({ place }: SampleContent) => `/?placeId=${place.id}`;
 
-const createSearchAction =
+export const createSearchAction =
   (text: string) =>
   async ({ page, press, t }: ActionContext) => {
     await press(t('search.label'));
@@ -105,7 +105,12 @@ export const EXPLORING_SCREENS: Screen[] = [
       person: { getPath: ({ person }) => `/places/${person.id}` },
       glossary: {
         getPath: ({ person }) => `/places/${person.id}`,
-        act: ({ press, t }) => press(t('glossary.title')),
+        // The button of a person without an inscription or a fate has the second label.
+        act: ({ page, t }) =>
+          page
+            .getByRole('button', { name: t('glossary.title') })
+            .or(page.getByRole('button', { name: t('glossary.stolperstein.title') }))
+            .click(),
       },
       'then-and-now': { getPath: ({ placeWithPair }) => `/places/${placeWithPair.id}` },
       'easy-language': { preferences: { isEasyLanguagePreferred: true } },
