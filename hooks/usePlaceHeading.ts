@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/types/api';
+import { canLeadWithPeriod } from '@/utils/canLeadWithPeriod';
 import { formatLifeDates, splitBirthName } from '@/utils/formatPerson';
 import { joinLabels } from '@/utils/joinLabels';
 
@@ -13,9 +14,9 @@ export function usePlaceHeading(place: Schemas['PlaceContent']) {
   const { formatPeriod } = useFormatters();
   const { topic, categoryName } = useCategoryLookup()(place);
   const { person } = place;
-  // Beside a name, which a site of remembrance may bear too, a period reads as life dates.
-  const period =
-    person || place.isSensitive ? null : formatPeriod(place.periodStart, place.periodEnd);
+  const period = canLeadWithPeriod(place, topic)
+    ? formatPeriod(place.periodStart, place.periodEnd)
+    : null;
   const overline = joinLabels(period ?? topic?.shortTitle, categoryName);
   if (!person) return { period, overline, title: place.title, subtitle: undefined };
 

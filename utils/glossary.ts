@@ -22,6 +22,7 @@ const TERM_PATTERNS = {
   ghetto: /gh?etto/i,
   transitCamp: /durchgangslager|sammellager/i,
   concentrationCamp: /\bkz\b|konzentrationslager/i,
+  forcedLabor: /zwangsarbeit/i,
   exterminationCamp: /vernichtungslager/i,
   committed: /eingewiesen|heilanstalt/i,
   patientMurder: /\bt\s?4\b|euthanasie|tötungsanstalt/i,
@@ -30,6 +31,7 @@ const TERM_PATTERNS = {
   dead: /\btot\b/i,
   suicide: /flucht\s+in\s+den\s+tod|suizid/i,
   unknownFate: /schicksal\s+unbekannt/i,
+  hidden: /versteckt|untergetaucht/i,
   survived: /befreit|überlebt/i,
 };
 

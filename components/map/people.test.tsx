@@ -57,6 +57,40 @@ it('shows a person’s own years on the card, and not the period', async () => {
   expect(screen.queryByText(/1933/)).toBeNull();
 });
 
+describe('a site that bears a name, in a topic with places of remembrance', () => {
+  const plaque = createPlace({
+    id: 'plaque',
+    title: 'Plaque for Dora Example',
+    topicId: TOPIC.id,
+    category: 'resistance',
+    periodStart: 1933,
+    periodEnd: 1945,
+  });
+  const resistance = { key: 'resistance', name: 'Resistance', isSensitive: false };
+  const renderPlaque = (path: string) =>
+    renderApp(path, {
+      mockApi(api) {
+        api.onGet('/places').reply(200, [plaque]);
+        api.onGet('/places/plaque').reply(200, plaque);
+        api
+          .onGet('/topics')
+          .reply(200, [{ ...TOPIC, categories: [...TOPIC.categories, resistance] }]);
+      },
+    });
+
+  it('has no period on its card', async () => {
+    await renderPlaque('/?placeId=plaque');
+    expect(await screen.findByText('NS era · Resistance')).toBeOnTheScreen();
+    expect(screen.queryByText(/1933/)).toBeNull();
+  });
+
+  it('has only a labelled period on its page', async () => {
+    await renderPlaque('/places/plaque');
+    await screen.findByText('NS era · Resistance');
+    expect(screen.getByText(/1933/)).toHaveTextContent('Period: 1933–1945');
+  });
+});
+
 it('lists an address as one row in Nearby, led by the nearest person', async () => {
   const { adapters } = await renderPeople('/nearby');
   await act(() => adapters.location.emitFix(offsetCoordinate(CITY_CENTER, 0, 78)));

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { FallbackLanguageLabel } from '@/components/ui/FallbackLanguageLabel';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { SPACING } from '@/config/theme';
+import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useLocationFix } from '@/hooks/location/useLocation';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/types/api';
+import { canLeadWithPeriod } from '@/utils/canLeadWithPeriod';
 import { calculateDistanceM } from '@/utils/geometry';
 import { getPlaceText } from '@/utils/getPlaceText';
 
@@ -16,6 +18,7 @@ const MAX_WALKING_DISTANCE_M = 30_000;
 export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
   const { t } = useTranslation();
   const { formatDistance, formatPeriod } = useFormatters();
+  const { topic } = useCategoryLookup()(place);
   const fix = useLocationFix(MIN_MOVEMENT_M);
   const distanceM = fix ? calculateDistanceM(fix, place) : Infinity;
   return (
@@ -24,7 +27,7 @@ export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
       {distanceM <= MAX_WALKING_DISTANCE_M && (
         <IconLabel icon="walk-outline" label={formatDistance(distanceM)} />
       )}
-      {place.kind === 'site' && (place.isSensitive || !place.address) && (
+      {place.kind === 'site' && (!canLeadWithPeriod(place, topic) || !place.address) && (
         <IconLabel
           icon="time-outline"
           label={t('places.period', { period: formatPeriod(place.periodStart, place.periodEnd) })}

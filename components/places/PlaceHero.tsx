@@ -22,7 +22,8 @@ export function PlaceHero({
   const tintColor = topic?.color ?? colors.inputBorder;
 
   if (children) return <Hero {...heading}>{children}</Hero>;
-  if (place.person) return <Hero {...heading} tintColor={tintColor} style={styles.personHero} />;
+  const hasLead = !place.person && (period !== null || place.isSensitive);
+  if (!hasLead) return <Hero {...heading} tintColor={tintColor} style={styles.plainHero} />;
   const lead = (
     <View style={styles.lead}>
       {period ? (
@@ -49,7 +50,7 @@ export function PlaceHero({
 }
 
 const styles = StyleSheet.create({
-  personHero: { minHeight: 260 },
+  plainHero: { minHeight: 260 },
   typographicHero: { minHeight: 340 },
   lead: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, marginBottom: SPACING.lg },
   period: { color: OVERLAY_COLORS.text },

@@ -2,11 +2,12 @@ import { Overline } from '@/components/ui/Overline';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem } from '@/types/api';
+import { canLeadWithPeriod } from '@/utils/canLeadWithPeriod';
 import { joinLabels } from '@/utils/joinLabels';
 
 interface PlaceOverlineProps {
   place: Pick<PlaceListItem, 'topicId' | 'category' | 'kind' | 'periodStart' | 'periodEnd'>;
-  /** Replaces the topic's short title, except beside a name, where it would read as a lifespan. */
+  /** Replaces the topic's short title, where `canLeadWithPeriod` allows it. */
   showsPeriod?: boolean;
 }
 
@@ -14,7 +15,7 @@ export function PlaceOverline({ place, showsPeriod }: PlaceOverlineProps) {
   const { topic, categoryName, isSensitive } = useCategoryLookup()(place);
   const { formatPeriod } = useFormatters();
   const prefix =
-    showsPeriod && place.kind !== 'person'
+    showsPeriod && canLeadWithPeriod(place, topic)
       ? formatPeriod(place.periodStart, place.periodEnd)
       : topic?.shortTitle;
   return (

@@ -23,7 +23,7 @@ async function renderPerson(overrides: Partial<Place> = {}, places: PlaceListIte
 describe("a person's page", () => {
   test('leads with the birth name and the dates', async () => {
     await renderPerson();
-    expect(screen.getByText('née Muster 17 August 1896 – May 1942')).toBeOnTheScreen();
+    expect(screen.getByText('birth name Muster 17 August 1896 – May 1942')).toBeOnTheScreen();
   });
 
   test('never shows the period', async () => {
@@ -55,9 +55,9 @@ describe("a person's page", () => {
   test("explains the inscription's own terms first", async () => {
     await renderPerson();
     await pressButton('What the words mean');
-    const texts = screen.getAllByText(/^(Flucht|Flucht in den Tod|Other terms)$/);
+    const texts = screen.getAllByText(/^(Flucht|Flucht in den Tod, Suizid|Other terms)$/);
     expect(texts.map(({ props }) => props.children)).toEqual([
-      'Flucht in den Tod',
+      'Flucht in den Tod, Suizid',
       'Other terms',
       'Flucht',
     ]);

@@ -6,6 +6,7 @@ import { CITY_CENTER, createPlace } from '@/test/fixtures';
 import { getMapProps } from '@/test/mapView';
 import { pressButton, renderApp } from '@/test/renderApp';
 import type { Place, SearchHit } from '@/types/api';
+import type { PlaceFilter } from '@/types/placeFilter';
 import { offsetCoordinate } from '@/utils/geometry';
 
 const PEOPLE = ['A', 'B', 'C', 'D', 'E', 'F', 'G'].map((initial, index) =>
@@ -41,15 +42,18 @@ const HITS_BY_TEXT: Record<string, SearchHit[]> = {
   'zeil 10': [{ kind: 'address', title: 'Zeil 10', subtitle: null, placeId: null, ...CITY_CENTER }],
 };
 
+interface SearchOptions {
+  hasMapConsent?: boolean;
+  requiredFeatures?: PlaceFilter['requiredFeatures'];
+  mockSearch?(api: MockAdapter): void;
+}
+
 async function searchFor(
   text: string,
-  {
-    hasMapConsent = true,
-    mockSearch,
-  }: { hasMapConsent?: boolean; mockSearch?(api: MockAdapter): void } = {},
+  { hasMapConsent = true, requiredFeatures = [], mockSearch }: SearchOptions = {},
 ) {
   const app = await renderApp('/', {
-    preferences: { hasMapConsent },
+    preferences: { hasMapConsent, requiredFeatures },
     mockApi(api) {
       const places = [...PEOPLE, CHURCH];
       api.onGet('/places').reply(200, places);
@@ -83,7 +87,7 @@ const listMarkerIds = () => getMapProps().markers.map(({ id }) => id);
 describe('a hit', () => {
   it('shows a person’s birth name and years', async () => {
     await searchFor('gabler');
-    expect(await screen.findByText('A. Muster, née Gabler')).toBeOnTheScreen();
+    expect(await screen.findByText('A. Muster, birth name Gabler')).toBeOnTheScreen();
     expect(screen.getByText('1874–1942 · Musterweg 1')).toBeOnTheScreen();
   });
 
@@ -124,6 +128,13 @@ describe('with more matches than it shows', () => {
     await pressButton('On the map');
     await screen.findByRole('button', { name: 'End search' });
     expect(listMarkerIds()).not.toContain(CHURCH.id);
+    expect(listMarkerIds()).toContain('person-G');
+  });
+
+  it('draws them although the filter excludes them', async () => {
+    await searchFor('muster', { requiredFeatures: ['pictures'] });
+    await pressButton('On the map');
+    await screen.findByRole('button', { name: 'End search' });
     expect(listMarkerIds()).toContain('person-G');
   });
 

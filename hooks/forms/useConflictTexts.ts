@@ -9,7 +9,10 @@ import { isRecord } from '@/utils/saving/isEqualValue';
 export type ValueFormatters = Record<string, (value: unknown) => string>;
 
 /** Names conflicts and prints their values. A nested field without a label is left out. */
-export function useConflictTexts(fieldLabels: Record<string, string>, valueFormatters: ValueFormatters = {}) {
+export function useConflictTexts(
+  fieldLabels: Record<string, string>,
+  valueFormatters: ValueFormatters = {},
+) {
   const { t } = useTranslation();
   const nestedLabels: Record<string, string | undefined> = {
     ...fieldLabels,

@@ -7,7 +7,7 @@ export const glossary: typeof english = {
   stolperstein: {
     title: 'Was ist ein Stolperstein?',
     meaning:
-      'Eine Messingtafel von etwa 10 mal 10 cm im Gehweg. Sie erinnert an einen Menschen, den das NS-Regime verfolgt hat, meist vor seiner letzten frei gewählten Wohnung. Der Künstler Gunter Demnig verlegt die Steine seit den 1990er-Jahren. Sie sind keine Gräber.',
+      'Eine Messingtafel von etwa 10 mal 10 cm im Gehweg. Sie erinnert an einen Menschen, den das NS-Regime verfolgt hat, meist vor seiner letzten frei gewählten Wohnung. Die meisten waren Jüdinnen und Juden. Erinnert wird auch an Sinti und Roma, politisch Verfolgte, Zeugen Jehovas, homosexuelle Männer sowie kranke, behinderte und arme Menschen. Der Künstler Gunter Demnig verlegt die Steine seit den 1990er-Jahren. Sie sind keine Gräber.',
   },
   sources:
     'Inschrift und Schicksal stehen hier so wie in ihren Quellen, auch wo sie voneinander abweichen. Anführungszeichen kennzeichnen auf den Steinen vor allem Wörter der Täter.',
@@ -45,7 +45,7 @@ export const glossary: typeof english = {
     paragraph175: {
       term: '§ 175',
       meaning:
-        'Der Paragraf des Strafgesetzbuchs, der Sexualität zwischen Männern bestrafte. Das NS-Regime verschärfte ihn 1935.',
+        'Der Paragraf des Strafgesetzbuchs, der sexuelle Handlungen zwischen Männern bestrafte. Das NS-Regime verschärfte ihn 1935.',
     },
     antisocial: {
       term: '„asozial“',
@@ -105,10 +105,15 @@ export const glossary: typeof english = {
       meaning:
         'Konzentrationslager. Dort hielt die SS Menschen gefangen, beutete sie aus, quälte und tötete sie, etwa in Dachau, Buchenwald oder Ravensbrück.',
     },
+    forcedLabor: {
+      term: 'Zwangsarbeit',
+      meaning:
+        'Unter Strafandrohung erzwungene Arbeit für Unternehmen, den Staat oder die SS, ohne Lohn oder für geringen Lohn.',
+    },
     exterminationCamp: {
       term: 'Vernichtungslager',
       meaning:
-        'Ein Lager für den Massenmord, etwa Auschwitz-Birkenau, Treblinka oder Sobibor. Die meisten Menschen wurden gleich nach der Ankunft getötet.',
+        'Ein Lager für den Massenmord, etwa Auschwitz-Birkenau, Treblinka oder Sobibor. Die meisten Menschen wurden gleich nach der Ankunft ermordet.',
     },
     committed: {
       term: 'eingewiesen, Heilanstalt',
@@ -135,13 +140,18 @@ export const glossary: typeof english = {
         'Meist folgt das Todesdatum. Das Wort nennt keine Ursache und bedeutet nicht, dass es ein natürlicher Tod war.',
     },
     suicide: {
-      term: 'Flucht in den Tod',
+      term: 'Flucht in den Tod, Suizid',
       meaning:
         'Der Mensch nahm sich unter dem Druck der Verfolgung das Leben, oft kurz vor der Deportation.',
     },
     unknownFate: {
       term: 'Schicksal unbekannt',
       meaning: 'Als der Stein verlegt wurde, war kein Beleg dafür bekannt, was danach geschah.',
+    },
+    hidden: {
+      term: 'versteckt',
+      meaning:
+        'Der Mensch lebte im Verborgenen oder unter falschem Namen, um der Verhaftung zu entgehen, oft mit der Hilfe anderer.',
     },
     survived: {
       term: 'befreit, überlebt',

@@ -5,7 +5,7 @@ export const glossary = {
   stolperstein: {
     title: 'What is a Stolperstein?',
     meaning:
-      'A “stumbling stone” is a brass plate of about 10 by 10 cm, set into the pavement. It remembers one person whom the Nazi regime persecuted, usually outside their last freely chosen home. The artist Gunter Demnig has been laying the stones since the 1990s. They are not graves.',
+      'A “stumbling stone” is a brass plate of about 10 by 10 cm, set into the pavement. It remembers one person whom the Nazi regime persecuted, usually outside their last freely chosen home. Most were Jews. Others include Sinti and Roma, political opponents, Jehovah’s Witnesses, gay men, and ill, disabled or poor people. The artist Gunter Demnig has been laying the stones since the 1990s. They are not graves.',
   },
   sources:
     'Inscription and fate are shown as their sources give them, even where the two differ. On the stones, quotation marks mostly mark the perpetrators’ words.',
@@ -103,15 +103,20 @@ export const glossary = {
       meaning:
         'Short for Konzentrationslager, concentration camp. There the SS imprisoned, exploited, tortured and killed people, as in Dachau, Buchenwald or Ravensbrück.',
     },
+    forcedLabor: {
+      term: 'Zwangsarbeit',
+      meaning:
+        '“Forced labour”. Work under threat of punishment, for companies, the state or the SS, with little or no pay.',
+    },
     exterminationCamp: {
       term: 'Vernichtungslager',
       meaning:
-        '“Extermination camp”. A camp for mass murder, such as Auschwitz-Birkenau, Treblinka or Sobibor. Most people were killed on arrival.',
+        '“Extermination camp”. A camp for mass murder, such as Auschwitz-Birkenau, Treblinka or Sobibor. Most people were murdered on arrival.',
     },
     committed: {
       term: 'eingewiesen, Heilanstalt',
       meaning:
-        '“Committed” to a Heilanstalt, a psychiatric institution. Many patients were murdered there, or transferred to be murdered.',
+        '“Committed” to a Heilanstalt, a psychiatric institution. Many patients were murdered there, or “transferred” (verlegt) to be murdered.',
     },
     patientMurder: {
       term: '„Aktion T4“, „Euthanasie“, Tötungsanstalt',
@@ -133,7 +138,7 @@ export const glossary = {
         '“Dead”, mostly with the date. The word names no cause, and does not mean a natural death.',
     },
     suicide: {
-      term: 'Flucht in den Tod',
+      term: 'Flucht in den Tod, Suizid',
       meaning:
         '“Escape into death”. The person took their own life under persecution, often shortly before deportation.',
     },
@@ -141,6 +146,11 @@ export const glossary = {
       term: 'Schicksal unbekannt',
       meaning:
         '“Fate unknown”. When the stone was laid, no record had been found of what happened next.',
+    },
+    hidden: {
+      term: 'versteckt',
+      meaning:
+        '“In hiding”. The person lived in secret or under a false name to escape arrest, often with the help of others.',
     },
     survived: {
       term: 'befreit, überlebt',

@@ -7,7 +7,8 @@ export const people = {
   born: { day: 'born {{date}}', month: 'born {{date}}', year: 'born {{date}}' },
   deathDate: 'date of death {{date}}',
   deathYear: 'died {{year}}',
-  birthName: 'née {{name}}',
+  // Not "née", which is feminine: the data states no gender, and men have birth names too.
+  birthName: 'birth name {{name}}',
   names: '{{names}} and {{lastName}}',
   truncatedNames: '{{names}} and {{number}} more',
   fate: 'Fate',

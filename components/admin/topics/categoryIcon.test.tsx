@@ -16,7 +16,8 @@ const createTopicWithCategoryIcon = (icon: string, revision: number) => ({
 
 test('a conflict on the icon of a category shows the labels of both icons', async () => {
   const { api } = await renderSignedIn('/admin/topics/revolution', createUser('editor'), {
-    mockApi: (mock) => void mock.onGet('/admin/topics').reply(200, [createTopicWithCategoryIcon('leaf', 3)]),
+    mockApi: (mock) =>
+      void mock.onGet('/admin/topics').reply(200, [createTopicWithCategoryIcon('leaf', 3)]),
   });
   await pressButton(/^Pin symbol/);
   fireEvent.press(await screen.findByRole('radio', { name: /Same as the topic/ }));

@@ -39,12 +39,14 @@ export function formatLifeDates(
   return death ? texts.deathDate(death) : null;
 }
 
-/** A site of remembrance may bear a name, beside which a period would read as life dates. */
+/** A site may bear a name, beside which an unlabelled period would read as life dates. */
 export function formatPlaceDates(place: PlaceContent, language: Language): string | null {
   const { person, periodStart, periodEnd } = place;
   if (person) return formatLifeDates(person.birthDate, person.deathDate, language);
   if (place.isSensitive) return null;
-  return periodEnd && periodEnd !== periodStart ? `${periodStart}–${periodEnd}` : `${periodStart}`;
+  const years =
+    periodEnd && periodEnd !== periodStart ? `${periodStart}–${periodEnd}` : `${periodStart}`;
+  return PAGE_TEXTS[language].place.period(years);
 }
 
 export function formatMediaCaption({ caption, year, credit }: Media): string {

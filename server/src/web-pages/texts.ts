@@ -13,7 +13,8 @@ const english = {
   place: {
     born: (date: string) => `born ${date}`,
     deathDate: (date: string) => `date of death ${date}`,
-    birthName: (name: string) => `née ${name}`,
+    birthName: (name: string) => `birth name ${name}`,
+    period: (years: string) => `Period: ${years}`,
     inscription: 'The original inscription',
     fate: 'Fate',
     otherLanguage: 'This text is available in German only.',
@@ -111,6 +112,7 @@ const german: typeof english = {
     born: (date) => `geboren ${date}`,
     deathDate: (date) => `Todesdatum ${date}`,
     birthName: (name) => `geb. ${name}`,
+    period: (years) => `Zeitraum: ${years}`,
     inscription: 'Die Inschrift',
     fate: 'Schicksal',
     otherLanguage: 'Diesen Text gibt es nur auf Englisch.',

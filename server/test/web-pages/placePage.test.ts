@@ -60,7 +60,7 @@ test.each([
     );
 
     expect(findPreviewTag(page, 'title')).toBe(`Test Person · ${expected}`);
-    expect(page).not.toContain('>1848<');
+    expect(page).not.toMatch(/(Period|Zeitraum): 1848/);
   },
 );
 
@@ -71,12 +71,18 @@ test('gives only the birth year of a person who may be alive', async () => {
   expect(page).not.toMatch(/March|03-27/);
 });
 
+test('labels the period of a site, whose title may be a name', async () => {
+  const page = await renderPlace({ period_start: 1933, period_end: 1945 });
+
+  expect(page).toContain('>Period: 1933–1945<');
+});
+
 test('a place of remembrance has its colour and its line, and no period', async () => {
   const page = await renderPlace({ category: 'memorials' });
 
   expect(page).toContain('<body class="remembrance">');
   expect(page).toContain('This is a place of remembrance.');
-  expect(page).not.toContain('>1848<');
+  expect(page).not.toMatch(/(Period|Zeitraum): 1848/);
 });
 
 test('keeps markup in every text as text', async () => {
