@@ -8,7 +8,7 @@ import { CityMap } from '@/components/map/CityMap';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
-import { getStopImage, SEARCH_PIN_IMAGE, type StopAppearance } from '@/hooks/map/markerImages';
+import { getStopImage, WALK_START_IMAGE, type StopAppearance } from '@/hooks/map/markerImages';
 import { useRouteColors } from '@/hooks/map/useRouteColors';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -63,7 +63,7 @@ function TourRouteMap({ tour, currentStopId, visitedStopIds, ...mapProps }: Tour
     if (!start || !tour.stops[0]?.legDistanceM) return stopMarkers;
     const accessibilityLabel = t('tours.firstStop');
     return [
-      { ...start, id: 'start', image: SEARCH_PIN_IMAGE, accessibilityLabel, zIndex: 0 },
+      { ...start, id: 'start', image: WALK_START_IMAGE, accessibilityLabel, zIndex: 0 },
       ...stopMarkers,
     ];
   }, [tour, currentStopId, visitedStopIds, t]);

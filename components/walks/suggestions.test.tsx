@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { WALK_START_IMAGE } from '@/hooks/map/markerImages';
 import { settleQueries } from '@/test/connectivity';
 import { deferReply } from '@/test/deferReply';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { CITY_CENTER, HAUPTWACHE, KAISERSAAL, PAULSKIRCHE, SYNAGOGUE } from '@/test/fixtures';
+import { getMapProps } from '@/test/mapView';
 import { pressButton, renderApp } from '@/test/renderApp';
 import { createWalkResponse, listWalkRequests, mockWalks, WALK_START } from '@/test/walkFixtures';
 
@@ -21,6 +23,14 @@ describe('A suggested walk', () => {
 
     expect(await screen.findByRole('heading', { name: '40 minutes from here' })).toBeOnTheScreen();
     expect(listWalkRequests(api)).toMatchObject([{ durationMin: 40, startPosition: WALK_START }]);
+  });
+
+  test('marks its start with the neutral pin, which also suits a remembrance walk', async () => {
+    await suggestWalk();
+    await screen.findByTestId('map');
+
+    const marker = getMapProps().markers.find(({ id }) => id === 'start');
+    expect(marker).toMatchObject({ ...WALK_START, image: WALK_START_IMAGE });
   });
 
   test('starts at a chosen point when location is denied', async () => {

@@ -15,6 +15,7 @@ type MarkerImage = MapMarker['image'];
 export type StopAppearance = 'default' | 'current' | 'remembrance' | 'visited';
 
 export const SEARCH_PIN_IMAGE: number = require('@/assets/markers/search-pin.png');
+export const WALK_START_IMAGE: number = require('@/assets/markers/walk-start.png');
 export const USER_DOT_IMAGE: number = require('@/assets/markers/user-dot.png');
 const VISITED_STOP_IMAGE: number = require('@/assets/markers/stop-visited.png');
 

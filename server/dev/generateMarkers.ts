@@ -62,6 +62,7 @@ await writeMarker(
   drawSmallMarker(VISITED_COLOR, drawIcon('checkmark-round', 13, white)),
 );
 await writeMarker('search-pin', medium, drawMediumMarker(gold, drawIcon('location', 21, ink)));
+await writeMarker('walk-start', medium, drawMediumMarker(ink, drawIcon('location', 21, white)));
 await writeMarker('user-dot', USER_MARKER_SIZE, [
   drawCircle(USER_MARKER_SIZE, USER_COLOR, 0.2),
   drawShadow(20),
