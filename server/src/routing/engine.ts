@@ -100,9 +100,13 @@ export function createRoutingEngine({
     },
 
     async findLeg(ends, { signal, priority, legCache, ...options }) {
-      const cache = legCache ?? sharedLegCache;
+      const legKey = JSON.stringify([ends, options]);
+      // A hit in a request's own cache needs no database query for the graph's version.
+      const requestLeg = legCache?.get(legKey);
+      if (requestLeg) return requestLeg;
       const graphDirectory = await requireGraphDirectory();
-      const key = JSON.stringify([graphDirectory, ends, options]);
+      const cache = legCache ?? sharedLegCache;
+      const key = legCache ? legKey : graphDirectory + legKey;
       const call = planningWorker.bindGraph(graphDirectory, { signal, priority });
       const leg = cache.get(key) ?? (await queryRoute(call, ends, options));
       cache.set(key, leg);

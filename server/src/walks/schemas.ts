@@ -34,7 +34,7 @@ const walkFilterSchema = z
       .max(MAX_LIST_LENGTH)
       .describe('A topic without an entry keeps all of its categories.'),
     features: z
-      .array(z.enum(['story', 'pictures', 'audio', 'video', 'audioOrVideo', 'easyLanguage']))
+      .array(z.enum(['story', 'pictures', 'audioOrVideo', 'easyLanguage']))
       .max(MAX_LIST_LENGTH)
       .describe('A place must have all of them.'),
   })

@@ -50,12 +50,13 @@ function createLegEstimator() {
 export async function selectStops(
   candidates: WalkPlace[],
   options: SelectionOptions,
-  requiredStop?: WalkPlace,
+  requiredStops: WalkPlace[],
 ): Promise<RoutedWalk | null> {
   const { startPosition, isRoundTrip, durationMin } = options;
   const { recordDistance, estimateDistanceM } = createLegEstimator();
-  const unusedCandidates = new Set(candidates.filter(({ id }) => id !== requiredStop?.id));
-  let stops = requiredStop ? [requiredStop] : [];
+  const isOptional = (place: WalkPlace) => requiredStops.every(({ id }) => id !== place.id);
+  const unusedCandidates = new Set(candidates.filter(isOptional));
+  let stops = requiredStops;
 
   const listPoints = () => [startPosition, ...stops, ...(isRoundTrip ? [startPosition] : [])];
 
@@ -109,7 +110,7 @@ export async function selectStops(
     stops = order.flatMap((pointIndex) => stops[pointIndex - 1] ?? []);
   }
 
-  /** Returns false if only the required stop is left. */
+  /** Returns false if only required stops are left. */
   function removeWorstStop(): boolean {
     const points = listPoints();
     const [worst] = stops
@@ -117,7 +118,7 @@ export async function selectStops(
         place,
         score: place.weight / estimateCostM(place, points[index], points[index + 2]),
       }))
-      .filter(({ place }) => place !== requiredStop)
+      .filter(({ place }) => isOptional(place))
       .sort((first, second) => first.score - second.score);
     stops = stops.filter((place) => place !== worst?.place);
     return worst !== undefined;

@@ -15,7 +15,7 @@ import {
   mergeAddressGroups,
   type WalkPlace,
 } from './walkPlaces.js';
-import type { WalkOptions } from './walkRoute.js';
+import { hasStreetNearby, type WalkOptions } from './walkRoute.js';
 
 const MAX_CANDIDATE_COUNT = 150;
 const MAX_SENSITIVE_ATTEMPT_COUNT = 5;
@@ -61,35 +61,53 @@ function listCandidates(
 async function selectEnoughStops(
   candidates: WalkPlace[],
   options: SelectionOptions,
-  requiredStop?: WalkPlace,
+  requiredStops: WalkPlace[],
 ) {
   const unweightedCandidates = candidates.map((place) => ({ ...place, weight: 1 }));
   for (const places of [candidates, unweightedCandidates]) {
-    const walk = await selectStops(places, options, requiredStop);
+    const walk = await selectStops(places, options, requiredStops);
     if (walk && walk.places.length >= LIMITS.tourMinStops) return walk;
   }
   return null;
 }
 
-/** A walk through a topic with sensitive categories includes such a place if one is in reach. */
-async function planWalk(candidates: WalkPlace[], options: SelectionOptions) {
-  const shortlist = candidates.slice(0, MAX_CANDIDATE_COUNT);
-  const walk = await selectEnoughStops(shortlist, options);
-  const stops = walk?.places ?? [];
-  const hasSensitiveStop = (topicId: string) =>
-    stops.some((stop) => stop.topicId === topicId && stop.isSensitive);
-  const topicIds = stops
-    .filter(({ hasSensitiveTopic, topicId }) => hasSensitiveTopic && !hasSensitiveStop(topicId))
-    .map(({ topicId }) => topicId);
-  const sensitivePlaces = candidates.filter(
-    ({ isSensitive, topicId }) => isSensitive && topicIds.includes(topicId),
-  );
-  const nearestPlaces = sortByDistance(sensitivePlaces, options.startPosition)
+/** The topic's most promising sensitive place, and then its nearest ones. */
+function listSensitiveStops(candidates: WalkPlace[], topicId: string, origin: Coordinate) {
+  const places = candidates.filter((place) => place.isSensitive && place.topicId === topicId);
+  const nearestPlaces = sortByDistance(places, origin)
     .slice(0, MAX_SENSITIVE_ATTEMPT_COUNT)
     .map(({ place }) => place);
-  for (const requiredStop of new Set([...sensitivePlaces.slice(0, 1), ...nearestPlaces])) {
-    const otherWalk = await selectEnoughStops(shortlist, options, requiredStop);
-    if (otherWalk) return otherWalk;
+  return new Set([...places.slice(0, 1), ...nearestPlaces]);
+}
+
+/** The topics of `stops` that have a sensitive category but no such stop. */
+function listUncoveredTopicIds(stops: WalkPlace[]): string[] {
+  const hasSensitiveStop = (topicId: string) =>
+    stops.some((stop) => stop.topicId === topicId && stop.isSensitive);
+  return stops
+    .filter(({ hasSensitiveTopic, topicId }) => hasSensitiveTopic && !hasSensitiveStop(topicId))
+    .map(({ topicId }) => topicId);
+}
+
+/** For each topic with sensitive categories, the walk includes such a place if one is in reach. */
+async function planWalk(candidates: WalkPlace[], options: SelectionOptions) {
+  if (!(await hasStreetNearby(options.startPosition, options))) return null;
+  const shortlist = candidates.slice(0, MAX_CANDIDATE_COUNT);
+  const requiredStops: WalkPlace[] = [];
+  const attemptedTopicIds = new Set<string>();
+  let walk = await selectEnoughStops(shortlist, options, requiredStops);
+  const findNextTopicId = () =>
+    listUncoveredTopicIds(walk?.places ?? []).find((topicId) => !attemptedTopicIds.has(topicId));
+
+  for (let topicId = findNextTopicId(); topicId; topicId = findNextTopicId()) {
+    attemptedTopicIds.add(topicId);
+    for (const stop of listSensitiveStops(candidates, topicId, options.startPosition)) {
+      const otherWalk = await selectEnoughStops(shortlist, options, [...requiredStops, stop]);
+      if (!otherWalk) continue;
+      walk = otherWalk;
+      requiredStops.push(stop);
+      break;
+    }
   }
   return walk;
 }
@@ -105,8 +123,8 @@ async function findNearestArea(
   for (const { place, distanceM } of sortByDistance(places, options.startPosition)) {
     const isNeighbor = (other: WalkPlace) =>
       other !== place && getDistance(place, other) <= neighborRadiusM;
-    if (!places.some(isNeighbor)) continue;
     const position = { lat: place.lat, lon: place.lon };
+    if (!(await hasStreetNearby(position, options)) || !places.some(isNeighbor)) continue;
     const areaOptions = { ...options, startPosition: position };
     if (await planWalk(listCandidates(places, request, areaOptions), areaOptions)) {
       return { position, distanceM, placeId: place.id, title: place.title, address: place.address };

@@ -23,16 +23,15 @@ type Feature = NonNullable<WalkFilter['features']>[number];
 const FEATURE_PREDICATES: Record<Feature, (place: PlaceListItem) => boolean> = {
   story: ({ features }) => Boolean(features?.readingTimeMin),
   pictures: ({ features }) => Boolean(features?.imageCount),
-  audio: ({ features }) => Boolean(features?.hasAudio),
-  video: ({ features }) => Boolean(features?.hasVideo),
   audioOrVideo: ({ features }) => Boolean(features?.hasAudio || features?.hasVideo),
   easyLanguage: ({ features }) => Boolean(features?.hasEasyLanguage),
 };
 
 /** The length of a story does not count, since the longest are often about the perpetrators. */
 function calculateWeight(place: PlaceListItem, hasTrack: boolean): number {
-  const { story, pictures, audio } = FEATURE_PREDICATES;
-  return 1 + Number(story(place)) + Number(pictures(place)) + Number(hasTrack || audio(place));
+  const { story, pictures } = FEATURE_PREDICATES;
+  const hasRecording = hasTrack || Boolean(place.features?.hasAudio);
+  return 1 + Number(story(place)) + Number(pictures(place)) + Number(hasRecording);
 }
 
 async function loadWalkPlaces(pool: pg.Pool, language: Language): Promise<WalkPlace[]> {

@@ -18,6 +18,12 @@ export interface RoutedWalk {
   durationMin: number;
 }
 
+/** False for a position in a forest or outside the street data, from which no leg is routed. */
+export async function hasStreetNearby(position: Coordinate, options: WalkOptions) {
+  const { route } = await routeWalk([], { ...options, startPosition: position, isRoundTrip: true });
+  return route.legs.every(({ isStraightLine }) => !isStraightLine);
+}
+
 export async function routeWalk(
   places: WalkPlace[],
   { routingEngine, startPosition, isRoundTrip, language, signal, legCache }: WalkOptions,

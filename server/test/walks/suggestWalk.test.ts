@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { walkSuggestionSchema } from '../../src/walks/schemas.js';
+import { attachMedia, createMp3, storeMedia } from '../support/mediaFixtures.js';
 import { useServerWithStreets } from '../support/testServer.js';
 import { getStreetPoint, insertStreetPlaces, PERSON_COLUMNS } from './support.js';
 
@@ -75,6 +76,21 @@ it('includes a sensitive place of its topic, although others have more to show',
   expect((await requestSuggestion(topicId)).stopIds).toContain(people.placeIds[0]);
 });
 
+it('includes a sensitive place of each of its topics', async () => {
+  const first = await insertStreetPlaces(server, [60, 160, 260, 360], STORY_COLUMNS);
+  const second = await insertStreetPlaces(server, [110, 210, 310, 410], STORY_COLUMNS);
+  const insertPerson = ({ topicId }: { topicId: string }, eastM: number) =>
+    insertStreetPlaces(server, [eastM], {
+      ...PERSON_COLUMNS,
+      address: `Berliner Straße ${eastM}`,
+      topic_id: topicId,
+    });
+  const people = [await insertPerson(first, 480), await insertPerson(second, 550)];
+  const topicIds = [first.topicId, second.topicId];
+  const { stopIds } = await requestSuggestion(first.topicId, { durationMin: 40 }, { topicIds });
+  expect(stopIds).toEqual(expect.arrayContaining(people.flatMap(({ placeIds }) => placeIds)));
+});
+
 it('makes one stop of the people at an address', async () => {
   const { topicId } = await insertStreetPlaces(server, [100, 125, 150], PERSON_COLUMNS);
   await insertStreetPlaces(server, [300], { topic_id: topicId });
@@ -85,6 +101,25 @@ it('keeps to the features of the filter', async () => {
   const { topicId, placeIds } = await insertStreetPlaces(server, [120, 240], STORY_COLUMNS);
   await insertStreetPlaces(server, [60], { topic_id: topicId });
   expect((await requestSuggestion(topicId, {}, { features: ['story'] })).stopIds).toEqual(placeIds);
+});
+
+it('keeps to places in easy language', async () => {
+  const { topicId, placeIds } = await insertStreetPlaces(server, [120, 240], {
+    easy_language_body: 'Hier war ein Haus.',
+  });
+  await insertStreetPlaces(server, [60], { ...STORY_COLUMNS, topic_id: topicId });
+  const { stopIds } = await requestSuggestion(topicId, {}, { features: ['easyLanguage'] });
+  expect(stopIds).toEqual(placeIds);
+});
+
+it('keeps to places with audio or video', async () => {
+  const { topicId, placeIds } = await insertStreetPlaces(server, [120, 240]);
+  await insertStreetPlaces(server, [60], { ...STORY_COLUMNS, topic_id: topicId });
+  for (const [index, placeId] of placeIds.entries()) {
+    await attachMedia(server, placeId, [await storeMedia(server, createMp3(index + 1))]);
+  }
+  const { stopIds } = await requestSuggestion(topicId, {}, { features: ['audioOrVideo'] });
+  expect(stopIds).toEqual(placeIds);
 });
 
 it('keeps to the categories of the filter', async () => {
@@ -114,6 +149,15 @@ it('offers the nearest area where too little is in reach', async () => {
     walk: null,
     nearestArea: { placeId: placeIds[1], position: getStreetPoint(500) },
   });
+});
+
+it('offers an area with streets, although many nearer places have none', async () => {
+  const { topicId, placeIds } = await insertStreetPlaces(server, [300, 500]);
+  const startPosition = { lat: 50.13, lon: 8.7 };
+  const eastDistancesM = Array.from({ length: 25 }, (_value, index) => 1400 + index * 10);
+  await insertStreetPlaces(server, eastDistancesM, { topic_id: topicId, lat: startPosition.lat });
+  const { nearestArea } = await requestSuggestion(topicId, { startPosition });
+  expect(nearestArea?.placeId).toBe(placeIds[1]);
 });
 
 it('offers no area when the filter leaves one place', async () => {
