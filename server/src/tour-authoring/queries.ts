@@ -12,6 +12,7 @@ const STOPS_COLUMN = `
       'placeId', stop.place_id,
       'isHidden', visible.id IS NULL,
       'title', CASE WHEN place.status IN ('published', 'archived')
+          AND (tour.curated OR place.topic_id IN (SELECT id FROM published_topics))
         THEN localize(place.title_de, place.title_en, $1) END,
       'position', CASE WHEN visible.id IS NOT NULL
         THEN json_build_object('lat', visible.lat, 'lon', visible.lon) END,

@@ -74,7 +74,12 @@ const authoredStopSchema = z
     id: z.uuid(),
     placeId: z.uuid(),
     isHidden: z.boolean().describe('True while the place is not published.'),
-    title: z.string().nullable().describe('Null while the place is pending or rejected.'),
+    title: z
+      .string()
+      .nullable()
+      .describe(
+        "Null while the place is pending or rejected, and in a user's tour while its topic is a draft.",
+      ),
     position: z.union([coordinateSchema, z.null()]).describe('Null for a hidden stop.'),
     note: z.string().nullable(),
     question: z.string().nullable(),

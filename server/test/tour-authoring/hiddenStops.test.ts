@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import type { AuthoredTour } from '../../src/tour-authoring/schemas.js';
+import { insertTopic } from '../support/fixtures.js';
 import { useServerWithStreets } from '../support/testServer.js';
 import { createDraftTour, createPublishedTour, createTourEditInput } from '../support/tours.js';
 
@@ -32,6 +33,20 @@ test.each([
     ]);
   },
 );
+
+test('the owner sees no title of a place that has moved to a draft topic', async () => {
+  const owner = await server.signIn();
+  const tour = await createPublishedTour(server, owner, 3);
+  const topic = await insertTopic(server.pool, { status: 'draft' });
+  await server.pool.query('UPDATE places SET topic_id = $2 WHERE id = $1', [
+    tour.stops[0]?.placeId,
+    topic.id,
+  ]);
+
+  const response = await owner.api.get(`/me/tours/${tour.id}`);
+
+  expect(response.body.stops[0]).toMatchObject({ isHidden: true, title: null });
+});
 
 test('a hidden stop survives a save, and returns with its place', async () => {
   const owner = await server.signIn();
