@@ -24,6 +24,7 @@ CREATE TABLE map_scans (
   preview_progress real NOT NULL DEFAULT 0,
   -- The instance that renders the preview keeps extending this. After it, any instance starts over.
   render_lease_expires_at timestamptz,
+  render_attempt_count integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL DEFAULT now(),
   CHECK ((preview IS NULL) = (preview_status IS NULL))
 );

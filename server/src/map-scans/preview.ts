@@ -54,7 +54,7 @@ export async function requestPreview(context: ServiceContext, id: string): Promi
       transaction,
       `UPDATE map_scans
        SET preview = $2, preview_status = 'rendering', preview_progress = 0,
-         render_lease_expires_at = now()
+         render_lease_expires_at = now(), render_attempt_count = 0
        WHERE id = $1`,
       [id, tileSet],
     );

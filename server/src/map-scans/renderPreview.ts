@@ -21,6 +21,8 @@ import { getScan } from './queries.js';
 import { getScanDirectory, ORIGINAL_FILE_NAME } from './storage.js';
 
 const HEARTBEAT_INTERVAL_MS = 1000;
+// A scan that exhausts the memory ends the process, and must not do so after every restart.
+const MAX_ATTEMPT_COUNT = 3;
 const LEASE_EXPIRY = `now() + interval '20 seconds'`;
 const IS_CURRENT_RENDER = `id = $1 AND preview ->> 'version' = $2 AND preview_status = 'rendering'`;
 
@@ -29,9 +31,17 @@ const renderQueue = new PQueue({ concurrency: 1 });
 
 /** Takes the lease of a preview that no instance is rendering. */
 async function claimPreview(database: Queryable): Promise<TileSet | undefined> {
+  await executeStatement(
+    database,
+    `UPDATE map_scans SET preview_status = 'failed'
+     WHERE preview_status = 'rendering' AND render_lease_expires_at <= now()
+       AND render_attempt_count >= $1`,
+    [MAX_ATTEMPT_COUNT],
+  );
   const row = await queryOptionalRow<{ preview: TileSet }>(
     database,
-    `UPDATE map_scans SET render_lease_expires_at = ${LEASE_EXPIRY}
+    `UPDATE map_scans
+     SET render_lease_expires_at = ${LEASE_EXPIRY}, render_attempt_count = render_attempt_count + 1
      WHERE id = (
        SELECT id FROM map_scans
        WHERE preview_status = 'rendering' AND render_lease_expires_at <= now()

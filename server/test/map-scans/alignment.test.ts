@@ -152,6 +152,21 @@ describe('a preview', () => {
     expect(await fetchTileStatus(await waitForPreview(server, id))).toBe(200);
   });
 
+  test('fails after three interrupted attempts', async () => {
+    const { id } = await createScan(server);
+    await renderPreview(server, id);
+    await server.pool.query(
+      `UPDATE map_scans
+       SET preview_status = 'rendering', render_lease_expires_at = now(), render_attempt_count = 3
+       WHERE id = $1`,
+      [id],
+    );
+
+    await runMaintenance(server.context);
+
+    expect(await waitForPreview(server, id)).toMatchObject({ status: 'failed' });
+  });
+
   test('reports a failure to render', async () => {
     const { id } = await createScan(server);
     await rm(getScanDirectory(server.context.config.storageDirectory, id), { recursive: true });
