@@ -68,7 +68,7 @@ test('My tours leads to the code, whose Share sends the link', async ({ openApp,
   const { code } = await createPublishedTour(api, session.token, 'Shared walk');
   const educator = await openApp('/my-tours', { session });
 
-  await pressButton(educator.page, `Tour code ${code}`);
+  await pressButton(educator.page, new RegExp(`^Tour code ${code}`));
   await pressButton(educator.page, 'Share');
 
   expect((await educator.readSimulator()).sharedTexts).toEqual([
