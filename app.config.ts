@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   name: settings.appName,
   slug: 'stadtspur',
   scheme: 'stadtspur',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -30,13 +30,13 @@ const config: ExpoConfig = {
   locales: { de: './locales/native/de.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     intentFilters: linkHost
       ? [
           {

@@ -74,7 +74,7 @@ export function createOpenApiDocument(
     openapi: '3.1.0',
     info: {
       title: 'Stadtspur API',
-      version: '1.0.0',
+      version: '1.1.0',
       description: 'Accept-Language picks German or English. URLs in responses are root-relative.',
     },
   });
