@@ -4,6 +4,30 @@ import { expandHouseNumber } from '../streets/houseNumbers.js';
 import type { SearchText } from './parseSearchText.js';
 import type { MatchMode, SearchHit } from './schemas.js';
 
+/** PostgreSQL initialises every plan node on each execution, so a statement omits unused ones. */
+interface StatementVariant {
+  allowsTypos: boolean;
+  hasHouseNumber: boolean;
+}
+
+/** The tsquery columns for the parameter `words`. Without typos, name_query is the prefix query. */
+function buildQueryColumns(words: string, { allowsTypos }: StatementVariant): string {
+  return `to_name_query(${words}, 'word') AS word_query,
+      ${allowsTypos ? `to_name_query(${words}, 'prefix') AS prefix_query,` : ''}
+      to_name_query(${words}, $2) AS name_query`;
+}
+
+const TRIGRAM_PLACE_CANDIDATES = `
+    UNION ALL
+    SELECT place_id, -3 + greatest(similarity(title_key_de, key), similarity(title_key_en, key))
+    FROM input JOIN place_search ON title_key_de % key OR title_key_en % key
+    WHERE matches_trigrams`;
+
+const TRIGRAM_STREET_CANDIDATES = `
+    UNION ALL
+    SELECT streets.* FROM street_input JOIN streets ON name_key % key
+    WHERE (SELECT matches_trigrams FROM input) AND NOT name_vector @@ name_query`;
+
 // `input` is materialised to hide its values from the planner, which then reuses one plan for every
 // search. Planning takes several times as long as searching.
 //
@@ -12,14 +36,14 @@ import type { MatchMode, SearchHit } from './schemas.js';
 //    4  whole words                0  a place's address
 //    3  a birth name              -1  a place's texts, plus their rank
 //    2  the start of the name     -3  a typo, plus the similarity
-const WITH_PLACE_MATCHES = `
+function buildPlaceMatches(variant: StatementVariant): string {
+  const prefixQuery = variant.allowsTypos ? 'prefix_query' : 'name_query';
+  return `
   WITH input AS MATERIALIZED (
     SELECT $1::text AS language,
       $2::text = 'trigram' AS matches_trigrams,
       to_search_key($3) AS key,
-      to_name_query($4, 'word') AS word_query,
-      to_name_query($4, 'prefix') AS prefix_query,
-      to_name_query($4, $2) AS name_query,
+      ${buildQueryColumns('$4', variant)},
       plainto_tsquery('german', text_words) || plainto_tsquery('english', text_words) AS text_query
     FROM normalize_search_text($5) AS text_words
   ),
@@ -30,19 +54,16 @@ const WITH_PLACE_MATCHES = `
         WHEN full_name_vector @@ word_query THEN 3
         WHEN starts_with(localize(title_key_de, title_key_en, language), key)
           THEN 2 + 1::real / (1 + length(localize(title_key_de, title_key_en, language)))
-        WHEN full_name_vector @@ prefix_query THEN 1
+        WHEN full_name_vector @@ ${prefixQuery} THEN 1
         WHEN name_vector @@ word_query THEN 0.5
-        WHEN name_vector @@ prefix_query THEN 0
+        WHEN name_vector @@ ${prefixQuery} THEN 0
         ELSE -3 + greatest(similarity(title_key_de, key), similarity(title_key_en, key))
       END AS score
     FROM input JOIN place_search ON name_vector @@ name_query
     UNION ALL
     SELECT place_id, -1 + ts_rank(text_vector, text_query, 32)
     FROM input JOIN place_text_search ON text_vector @@ text_query
-    UNION ALL
-    SELECT place_id, -3 + greatest(similarity(title_key_de, key), similarity(title_key_en, key))
-    FROM input JOIN place_search ON title_key_de % key OR title_key_en % key
-    WHERE matches_trigrams
+    ${variant.allowsTypos ? TRIGRAM_PLACE_CANDIDATES : ''}
   ),
   place_matches AS (
     SELECT place_id, score, place.title
@@ -53,12 +74,40 @@ const WITH_PLACE_MATCHES = `
         FROM published_places WHERE id = place_id LIMIT 1
       ) AS place
   )`;
+}
 
-const FIND_PLACE_IDS = `${WITH_PLACE_MATCHES} SELECT place_id AS id FROM place_matches`;
+const HOUSES = `
+  -- 27 also finds 27a and 25-29.
+  houses AS (
+    SELECT street.name, street.score, house.*, row_number() OVER (
+        ORDER BY street.sort_index, house_number_key <> street_input.house_number, house_number_key
+      ) AS sort_index
+    FROM street_input, best_streets AS street, LATERAL (
+      SELECT * FROM addresses
+      WHERE street_id = street.id
+        AND (covered_numbers && street_input.covered_numbers
+          OR rtrim(house_number_key, 'abcdefghijklmnopqrstuvwxyz') = street_input.house_number)
+      OFFSET 0
+    ) AS house
+    ORDER BY sort_index LIMIT 4
+  )`;
 
-const FIND_HITS = {
-  name: 'find_search_hits',
-  text: `${WITH_PLACE_MATCHES},
+const HOUSE_HITS = `
+  -- Streets are hits only if no house is.
+  AND NOT EXISTS (SELECT FROM houses)
+  UNION ALL
+  SELECT 'address', name || ' ' || house_number, nullif(concat_ws(' ', postcode, city), ''),
+    lat, lon, NULL, NULL, score, sort_index, NULL, NULL
+  FROM houses`;
+
+function buildHitStatement(variant: StatementVariant) {
+  const { allowsTypos, hasHouseNumber } = variant;
+  const prefixQuery = allowsTypos ? 'prefix_query' : 'name_query';
+  // Without a house number, streetWords equals nameWords, whose queries `input` already holds.
+  const streetColumns = hasHouseNumber
+    ? `${buildQueryColumns('$8', variant)}, $9::text AS house_number, $10::text[] AS covered_numbers`
+    : `word_query, name_query ${allowsTypos ? ', prefix_query' : ''} FROM input`;
+  const text = `${buildPlaceMatches(variant)},
   place_page AS (
     SELECT *, count(*) OVER () AS total_count,
       row_number() OVER (ORDER BY score DESC, title COLLATE "und-x-icu", place_id) AS sort_index
@@ -66,25 +115,18 @@ const FIND_HITS = {
     ORDER BY sort_index OFFSET (SELECT $6::integer) LIMIT (SELECT $7::integer)
   ),
   street_input AS MATERIALIZED (
-    SELECT to_search_key($8) AS key,
-      to_name_query($8, 'word') AS word_query,
-      to_name_query($8, 'prefix') AS prefix_query,
-      to_name_query($8, $2) AS name_query,
-      $9::text AS house_number,
-      $10::text[] AS covered_numbers
+    SELECT to_search_key($8) AS key, ${streetColumns}
   ),
   street_candidates AS (
     SELECT streets.* FROM street_input JOIN streets ON name_vector @@ name_query
-    UNION ALL
-    SELECT streets.* FROM street_input JOIN streets ON name_key % key
-    WHERE (SELECT matches_trigrams FROM input) AND NOT name_vector @@ name_query
+    ${allowsTypos ? TRIGRAM_STREET_CANDIDATES : ''}
   ),
   street_scores AS (
     SELECT street_candidates.*, CASE
         WHEN name_key = key THEN 5
         WHEN name_vector @@ word_query THEN 4
         WHEN starts_with(name_key, key) THEN 2 + 1::real / (2 + length(name_key))
-        WHEN name_vector @@ prefix_query THEN 1
+        WHEN name_vector @@ ${prefixQuery} THEN 1
         ELSE -3 + similarity(name_key, key)
       END AS score
     FROM street_input, street_candidates
@@ -94,21 +136,8 @@ const FIND_HITS = {
         ORDER BY score DESC, kind <> 'district', length(name_key), address_count DESC, id
       ) AS sort_index
     FROM street_scores ORDER BY sort_index LIMIT 20
-  ),
-  -- 27 also finds 27a and 25-29.
-  houses AS (
-    SELECT street.name, street.score, house.*, row_number() OVER (
-        ORDER BY street.sort_index, house_number_key <> street_input.house_number, house_number_key
-      ) AS sort_index
-    FROM street_input, best_streets AS street, LATERAL (
-      SELECT * FROM addresses
-      WHERE street_input.house_number IS NOT NULL AND street_id = street.id
-        AND (covered_numbers && street_input.covered_numbers
-          OR rtrim(house_number_key, 'abcdefghijklmnopqrstuvwxyz') = street_input.house_number)
-      OFFSET 0
-    ) AS house
-    ORDER BY sort_index LIMIT 4
   )
+  ${hasHouseNumber ? `, ${HOUSES}` : ''}
   SELECT 'place' AS kind, title, address AS subtitle, lat, lon, place_id AS "placeId",
     birth_name AS "birthName", score, sort_index, total_count AS "totalCount",
     CASE WHEN score >= -1 AND score < 0 THEN json_build_object(
@@ -120,14 +149,11 @@ const FIND_HITS = {
     ) END AS "textMatch"
   FROM input, place_page, LATERAL (SELECT * FROM places WHERE id = place_id LIMIT 1) AS place
   UNION ALL
-  SELECT 'address', name || ' ' || house_number, nullif(concat_ws(' ', postcode, city), ''),
-    lat, lon, NULL, NULL, score, sort_index, NULL, NULL
-  FROM houses
-  UNION ALL
   SELECT kind, name, locality, lat, lon, NULL, NULL, score, sort_index, NULL, NULL
-  FROM best_streets WHERE sort_index <= 4 AND NOT EXISTS (SELECT FROM houses)
-  ORDER BY sort_index`,
-};
+  FROM best_streets WHERE sort_index <= 4 ${hasHouseNumber ? HOUSE_HITS : ''}
+  ORDER BY sort_index`;
+  return { name: `find_search_hits_typos_${allowsTypos}_houses_${hasHouseNumber}`, text };
+}
 
 export interface MatchRequest extends SearchText {
   language: Language;
@@ -144,6 +170,10 @@ export interface HitRow extends Omit<SearchHit, 'birthName' | 'passage'> {
   textMatch: { query: string; texts: string[] } | null;
 }
 
+function getVariant({ mode, houseNumber }: MatchRequest): StatementVariant {
+  return { allowsTypos: mode !== 'prefix', hasHouseNumber: houseNumber !== null };
+}
+
 function listMatchValues({ language, mode, text, nameWords, textWords }: MatchRequest) {
   return [language, mode, text, nameWords, textWords];
 }
@@ -155,17 +185,17 @@ export function findHitRows(
   { offset, limit }: { offset: number; limit: number },
 ): Promise<HitRow[]> {
   const { streetWords, houseNumber } = request;
-  return queryRows(database, FIND_HITS, [
+  return queryRows(database, buildHitStatement(getVariant(request)), [
     ...listMatchValues(request),
     offset,
     limit,
     streetWords,
-    houseNumber,
-    houseNumber ? expandHouseNumber(houseNumber) : [],
+    ...(houseNumber === null ? [] : [houseNumber, expandHouseNumber(houseNumber)]),
   ]);
 }
 
 export async function findPlaceIds(database: Queryable, request: MatchRequest): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(database, FIND_PLACE_IDS, listMatchValues(request));
+  const statement = `${buildPlaceMatches(getVariant(request))} SELECT place_id AS id FROM place_matches`;
+  const rows = await queryRows<{ id: string }>(database, statement, listMatchValues(request));
   return rows.map(({ id }) => id);
 }
