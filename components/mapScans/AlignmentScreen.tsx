@@ -149,7 +149,9 @@ function Alignment({ scan, maxPointCount }: { scan: MapScan; maxPointCount: numb
             <Chip icon="list-outline" label={summary} onPress={() => setIsListVisible(true)} />
           )}
         </View>
-        <AppText variant="secondary">{t('mapScans.align.hint')}</AppText>
+        {!(errorMessage ?? standingProblem) && (
+          <AppText variant="secondary">{t('mapScans.align.hint')}</AppText>
+        )}
       </ScrollView>
       {isListVisible && (
         <PointListSheet
