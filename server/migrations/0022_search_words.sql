@@ -17,13 +17,20 @@ CREATE INDEX search_words_typo_index ON search_words USING gin (typo_vector) WIT
 CREATE OR REPLACE FUNCTION normalize_search_text(input text) RETURNS text
 LANGUAGE plpgsql STABLE STRICT PARALLEL SAFE AS $$
 DECLARE
-  -- The test takes a third of the time of the conversion, which hardly any text needs.
-  composed_text text := CASE WHEN input IS NFC NORMALIZED THEN input ELSE normalize(input, NFC) END;
+  lowercase_text text;
 BEGIN
+  -- Most texts are ASCII, and nearly all others hold only Latin letters and punctuation, which are
+  -- always in NFC. Both tests are much faster than the conversions, and than IS NFC NORMALIZED.
+  IF octet_length(input) = length(input) THEN
+    lowercase_text := lower(input COLLATE "C");
+  ELSE
+    IF input COLLATE "C" ~ '[^\u0001-\u02ff\u2010-\u2027]' THEN
+      input := normalize(input, NFC);
+    END IF;
+    lowercase_text := lower(unaccent('unaccent', input) COLLATE "und-x-icu");
+  END IF;
   RETURN btrim(regexp_replace(
-    replace(replace(replace(
-      lower(unaccent('unaccent', composed_text) COLLATE "und-x-icu"),
-      'ae', 'a'), 'oe', 'o'), 'ue', 'u'),
+    replace(replace(replace(lowercase_text COLLATE "und-x-icu", 'ae', 'a'), 'oe', 'o'), 'ue', 'u'),
     -- Each match costs time, so the pattern passes over a single space.
     '[^[:alnum:]]{2,}|[^[:alnum:] ]', ' ', 'g'
   ));

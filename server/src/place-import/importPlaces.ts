@@ -32,7 +32,8 @@ async function applyWrites(transaction: Queryable, writes: PlannedWrite[]): Prom
   const changedPlaces = writes
     .filter(({ action }) => action === 'updated')
     .map(({ place }) => place);
-  await insertPlaces(transaction, newPlaces);
+  if (newPlaces.length > 0) await insertPlaces(transaction, newPlaces);
+  if (changedPlaces.length === 0) return;
   if ((await updatePlaces(transaction, changedPlaces)) !== changedPlaces.length) {
     throw new ApiError(
       'revision_conflict',

@@ -6,7 +6,6 @@ import { openArchive } from './archive.js';
 import { decodeText } from './encoding.js';
 import { parseCsv } from './readCsv.js';
 import { readGeoJson, readKml } from './readFeatures.js';
-import { readXlsx } from './readXlsx.js';
 import { selectSheet } from './selectSheet.js';
 import type { SourceTable } from './types.js';
 import { isZipArchive } from './fileType.js';
@@ -41,6 +40,8 @@ async function readArchive(file: Buffer): Promise<SourceTable> {
   const archive = await openArchive(file);
   const findEntryName = (pattern: RegExp) => archive.entryNames.find((name) => pattern.test(name));
   if (findEntryName(/^xl\//)) {
+    // Loading the XLSX libraries would delay the worker for every other format.
+    const { readXlsx } = await import('./readXlsx.js');
     return { format: 'xlsx', encoding: null, ...selectSheet(await readXlsx(file, archive)) };
   }
   const kmlName = findEntryName(/\.kml$/i);
