@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,7 +39,13 @@ function HitSection({
 }
 
 /** People and places, and addresses or streets. The section with the best hit comes first. */
-export function HitSections({ text, hits, onSelect, onShowAll, onShowOnMap }: HitSectionsProps) {
+export const HitSections = memo(function HitSections({
+  text,
+  hits,
+  onSelect,
+  onShowAll,
+  onShowOnMap,
+}: HitSectionsProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const placeHits = hits.filter(({ kind }) => kind === 'place');
@@ -59,6 +66,7 @@ export function HitSections({ text, hits, onSelect, onShowAll, onShowOnMap }: Hi
         onSelect={onSelect}
       />
       <MatchActions
+        key={text}
         text={text}
         showAllLabel={count ? t('search.showAllCount', { formattedCount }) : t('search.showAll')}
         onShowAll={hasMorePlaces ? onShowAll : undefined}
@@ -77,6 +85,6 @@ export function HitSections({ text, hits, onSelect, onShowAll, onShowOnMap }: Hi
   return hits[0]?.kind === 'place'
     ? [placeSection, locationSection]
     : [locationSection, placeSection];
-}
+});
 
 const styles = StyleSheet.create({ section: { paddingTop: SPACING.lg } });

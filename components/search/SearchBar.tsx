@@ -23,14 +23,41 @@ interface SearchBarProps {
   onShowOnMap(places: PlaceListItem[]): void;
 }
 
+/** A component of its own, so that a keystroke does not render the sheet. */
+function SearchButton({ search, label }: Pick<SearchBarProps, 'search'> & { label: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = useSearchState(search, 'text').trim();
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        aria-label={text ? t('search.backToResultsFor', { text }) : undefined}
+        style={styles.button}
+        onPress={search.open}
+      >
+        <Icon name="search" />
+        <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.label}>
+          {text || label}
+        </AppText>
+      </Touchable>
+      {text !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textSecondary"
+          label={t('search.end')}
+          onPress={search.clear}
+        />
+      )}
+    </View>
+  );
+}
+
 /** A floating bar over a map. It opens the search in a sheet, and later leads back to its results. */
 export function SearchBar({ search, hasMap, onSelect, onShowOnMap }: SearchBarProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isFocused = useIsFocused();
   const placesById = usePlacesById();
   const scope = hasMap ? 'all' : 'places';
-  const text = useSearchState(search, 'text').trim();
   const isOpen = useSearchState(search, 'isOpen');
 
   function showOnMap(placeIds: string[]): void {
@@ -40,26 +67,7 @@ export function SearchBar({ search, hasMap, onSelect, onShowOnMap }: SearchBarPr
 
   return (
     <>
-      <View style={styles.bar}>
-        <Touchable
-          aria-label={text ? t('search.backToResultsFor', { text }) : undefined}
-          style={styles.button}
-          onPress={search.open}
-        >
-          <Icon name="search" />
-          <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.label}>
-            {text || t(SEARCH_LABEL_KEYS[scope])}
-          </AppText>
-        </Touchable>
-        {text !== '' && (
-          <IconButton
-            icon="close-circle"
-            color="textSecondary"
-            label={t('search.end')}
-            onPress={search.clear}
-          />
-        )}
-      </View>
+      <SearchButton search={search} label={t(SEARCH_LABEL_KEYS[scope])} />
       <Sheet
         isVisible={isOpen && isFocused}
         isScrollable={false}

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
@@ -37,7 +38,11 @@ function formatTitle(t: TFunction, hit: SearchHit): string {
   return `${name}, ${t('people.birthName', { name: birthName })}`;
 }
 
-export function SearchHitRow({ hit, distanceM, onPress }: SearchHitRowProps) {
+export const SearchHitRow = memo(function SearchHitRow({
+  hit,
+  distanceM,
+  onPress,
+}: SearchHitRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDistance } = useFormatters();
@@ -69,7 +74,7 @@ export function SearchHitRow({ hit, distanceM, onPress }: SearchHitRowProps) {
       {distanceM !== undefined && <AppText variant="label">{formatDistance(distanceM)}</AppText>}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,10 +42,15 @@ export function SearchView({ search, scope = 'all', onSelect, onShowOnMap }: Sea
   // A keystroke renders the field at once, and the results afterwards.
   const text = useDeferredValue(typedText.trim());
 
-  function selectHit(hit: SearchHit): void {
-    if (scope === 'all' || hit.kind === 'place') onSelect(hit);
-    else search.setList({ kind: 'near', origin: hit });
-  }
+  const { setList } = search;
+  const selectHit = useCallback(
+    (hit: SearchHit) => {
+      if (scope === 'all' || hit.kind === 'place') onSelect(hit);
+      else setList({ kind: 'near', origin: hit });
+    },
+    [scope, onSelect, setList],
+  );
+  const showAll = useCallback(() => setList({ kind: 'all' }), [setList]);
 
   return (
     <View style={styles.panel}>
@@ -68,7 +73,7 @@ export function SearchView({ search, scope = 'all', onSelect, onShowOnMap }: Sea
         <SearchResults
           text={text}
           onSelect={selectHit}
-          onShowAll={() => search.setList({ kind: 'all' })}
+          onShowAll={showAll}
           onShowOnMap={onShowOnMap}
         />
       )}

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -30,8 +31,10 @@ function SearchContent({ text, ...sectionProps }: SearchResultsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  const { query, isTooShort, isCurrent } = useSearchHits(text);
-  const { data } = query;
+  const { query, isTooShort, isCurrent: isQueryCurrent } = useSearchHits(text);
+  // A keystroke can interrupt the rendering of an answer.
+  const data = useDeferredValue(query.data);
+  const isCurrent = isQueryCurrent && data === query.data;
 
   if (isOffline && !isCurrent) {
     return (
@@ -63,7 +66,7 @@ function SearchContent({ text, ...sectionProps }: SearchResultsProps) {
   return (
     <View>
       <View aria-hidden={!isCurrent} style={!isCurrent && styles.outdated}>
-        <HitSections key={data.text} {...data} {...sectionProps} />
+        <HitSections {...data} {...sectionProps} />
       </View>
       {!isCurrent && (
         <View
@@ -80,7 +83,7 @@ function SearchContent({ text, ...sectionProps }: SearchResultsProps) {
 }
 
 /** The best hits for `text`, or the state of the search for them. */
-export function SearchResults(props: SearchResultsProps) {
+export const SearchResults = memo(function SearchResults(props: SearchResultsProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -90,7 +93,7 @@ export function SearchResults(props: SearchResultsProps) {
       <SearchContent {...props} />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   results: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
