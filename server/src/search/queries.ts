@@ -6,27 +6,26 @@ import type { MatchMode, SearchHit } from './schemas.js';
 
 /** PostgreSQL initialises every plan node on each execution, so a statement omits unused ones. */
 interface StatementVariant {
-  allowsTypos: boolean;
+  mode: MatchMode;
   hasHouseNumber: boolean;
 }
 
 /** The tsquery columns for the parameter `words`. Without typos, name_query is the prefix query. */
-function buildQueryColumns(words: string, { allowsTypos }: StatementVariant): string {
+function buildQueryColumns(words: string, { mode }: StatementVariant): string {
   return `to_name_query(${words}, 'word') AS word_query,
-      ${allowsTypos ? `to_name_query(${words}, 'prefix') AS prefix_query,` : ''}
-      to_name_query(${words}, $2) AS name_query`;
+      ${mode !== 'prefix' ? `to_name_query(${words}, 'prefix') AS prefix_query,` : ''}
+      to_name_query(${words}, $2::text) AS name_query`;
 }
 
 const TRIGRAM_PLACE_CANDIDATES = `
     UNION ALL
     SELECT place_id, -3 + greatest(similarity(title_key_de, key), similarity(title_key_en, key))
-    FROM input JOIN place_search ON title_key_de % key OR title_key_en % key
-    WHERE matches_trigrams`;
+    FROM input JOIN place_search ON title_key_de % key OR title_key_en % key`;
 
 const TRIGRAM_STREET_CANDIDATES = `
     UNION ALL
     SELECT streets.* FROM street_input JOIN streets ON name_key % key
-    WHERE (SELECT matches_trigrams FROM input) AND NOT name_vector @@ name_query`;
+    WHERE NOT name_vector @@ name_query`;
 
 // `input` is materialised to hide its values from the planner, which then reuses one plan for every
 // search. Planning takes several times as long as searching.
@@ -37,11 +36,10 @@ const TRIGRAM_STREET_CANDIDATES = `
 //    3  a birth name              -1  a place's texts, plus their rank
 //    2  the start of the name     -3  a typo, plus the similarity
 function buildPlaceMatches(variant: StatementVariant): string {
-  const prefixQuery = variant.allowsTypos ? 'prefix_query' : 'name_query';
+  const prefixQuery = variant.mode === 'prefix' ? 'name_query' : 'prefix_query';
   return `
   WITH input AS MATERIALIZED (
     SELECT $1::text AS language,
-      $2::text = 'trigram' AS matches_trigrams,
       to_search_key($3) AS key,
       ${buildQueryColumns('$4', variant)},
       plainto_tsquery('german', text_words) || plainto_tsquery('english', text_words) AS text_query
@@ -63,7 +61,7 @@ function buildPlaceMatches(variant: StatementVariant): string {
     UNION ALL
     SELECT place_id, -1 + ts_rank(text_vector, text_query, 32)
     FROM input JOIN place_text_search ON text_vector @@ text_query
-    ${variant.allowsTypos ? TRIGRAM_PLACE_CANDIDATES : ''}
+    ${variant.mode === 'trigram' ? TRIGRAM_PLACE_CANDIDATES : ''}
   ),
   place_matches AS (
     SELECT place_id, score, place.title
@@ -100,14 +98,15 @@ const HOUSE_HITS = `
     lat, lon, NULL, NULL, score, sort_index, NULL, NULL
   FROM houses`;
 
-function buildHitStatement(variant: StatementVariant) {
-  const { allowsTypos, hasHouseNumber } = variant;
+function buildHitStatement(variant: StatementVariant): string {
+  const { mode, hasHouseNumber } = variant;
+  const allowsTypos = mode !== 'prefix';
   const prefixQuery = allowsTypos ? 'prefix_query' : 'name_query';
   // Without a house number, streetWords equals nameWords, whose queries `input` already holds.
   const streetColumns = hasHouseNumber
     ? `${buildQueryColumns('$8', variant)}, $9::text AS house_number, $10::text[] AS covered_numbers`
     : `word_query, name_query ${allowsTypos ? ', prefix_query' : ''} FROM input`;
-  const text = `${buildPlaceMatches(variant)},
+  return `${buildPlaceMatches(variant)},
   place_page AS (
     SELECT *, count(*) OVER () AS total_count,
       row_number() OVER (ORDER BY score DESC, title COLLATE "und-x-icu", place_id) AS sort_index
@@ -119,7 +118,7 @@ function buildHitStatement(variant: StatementVariant) {
   ),
   street_candidates AS (
     SELECT streets.* FROM street_input JOIN streets ON name_vector @@ name_query
-    ${allowsTypos ? TRIGRAM_STREET_CANDIDATES : ''}
+    ${mode === 'trigram' ? TRIGRAM_STREET_CANDIDATES : ''}
   ),
   street_scores AS (
     SELECT street_candidates.*, CASE
@@ -152,7 +151,15 @@ function buildHitStatement(variant: StatementVariant) {
   SELECT kind, name, locality, lat, lon, NULL, NULL, score, sort_index, NULL, NULL
   FROM best_streets WHERE sort_index <= 4 ${hasHouseNumber ? HOUSE_HITS : ''}
   ORDER BY sort_index`;
-  return { name: `find_search_hits_typos_${allowsTypos}_houses_${hasHouseNumber}`, text };
+}
+
+const hitStatements = new Map<string, string>();
+
+function getHitStatement(variant: StatementVariant) {
+  const name = `find_search_hits_${variant.mode}_houses_${variant.hasHouseNumber}`;
+  const text = hitStatements.get(name) ?? buildHitStatement(variant);
+  hitStatements.set(name, text);
+  return { name, text };
 }
 
 export interface MatchRequest extends SearchText {
@@ -171,7 +178,7 @@ export interface HitRow extends Omit<SearchHit, 'birthName' | 'passage'> {
 }
 
 function getVariant({ mode, houseNumber }: MatchRequest): StatementVariant {
-  return { allowsTypos: mode !== 'prefix', hasHouseNumber: houseNumber !== null };
+  return { mode, hasHouseNumber: houseNumber !== null };
 }
 
 function listMatchValues({ language, mode, text, nameWords, textWords }: MatchRequest) {
@@ -185,7 +192,7 @@ export function findHitRows(
   { offset, limit }: { offset: number; limit: number },
 ): Promise<HitRow[]> {
   const { streetWords, houseNumber } = request;
-  return queryRows(database, buildHitStatement(getVariant(request)), [
+  return queryRows(database, getHitStatement(getVariant(request)), [
     ...listMatchValues(request),
     offset,
     limit,

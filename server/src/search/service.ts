@@ -9,6 +9,7 @@ const MAX_PLACE_HIT_COUNT = 12;
 const PAGE_SIZE = 50;
 /** With this many hits, matches with a typo would only rank below them. */
 const SUFFICIENT_HIT_COUNT = 5;
+const WHOLE_NAME_SCORE = 5;
 const STEM_PATTERN = /[\p{L}\p{N}]+/gu;
 
 export type SearchRequest = SearchText & { language: Language };
@@ -16,7 +17,8 @@ export type SearchRequest = SearchText & { language: Language };
 function isSufficient({ nameWords }: SearchRequest, rows: HitRow[]): boolean {
   // One mistyped word often starts another name by chance, which several words hardly ever do.
   const isMatchedPhrase = nameWords.includes(' ') && rows.some(({ score }) => score >= 0);
-  return isMatchedPhrase || rows.length >= SUFFICIENT_HIT_COUNT;
+  const isWholeName = rows.some(({ score }) => score === WHOLE_NAME_SCORE);
+  return isMatchedPhrase || isWholeName || rows.length >= SUFFICIENT_HIT_COUNT;
 }
 
 /** Tries a more tolerant, slower mode only when the stricter one finds too little. */
