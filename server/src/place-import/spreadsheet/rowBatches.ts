@@ -1,7 +1,7 @@
 import type { PlaceTable, TableRow } from './types.js';
 
-// One batch occupies the event loop for a few milliseconds, so the API answers during an import.
-export const BATCH_ROW_COUNT = 500;
+// One batch occupies the event loop only briefly, so the API answers during an import.
+export const BATCH_ROW_COUNT = 1000;
 
 /** A table whose rows stay JSON until they are needed, which keeps a large file out of the heap. */
 export interface BatchedPlaceTable extends Omit<PlaceTable, 'rows'> {
