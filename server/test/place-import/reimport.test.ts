@@ -100,8 +100,9 @@ it('keeps letters that a Windows-1252 file replaces with similar ones', async ()
 });
 
 describe('a file of several batches', () => {
+  // Base 36 keeps the year 1848, which a test replaces, out of the IDs.
   const rows = Array.from({ length: 2 * BATCH_ROW_COUNT + 1 }, (_, index) =>
-    ROW.replace('a1', `a${index}`),
+    ROW.replace('a1', `a${index.toString(36)}`),
   );
 
   it('updates the places of every batch', async () => {
@@ -112,7 +113,7 @@ describe('a file of several batches', () => {
 
   it.each([0, rows.length - 1])('saves nothing if the write of row %i fails', async (index) => {
     await server.pool.query(
-      `ALTER TABLE places ADD CONSTRAINT failing_write CHECK (external_id <> 'a${index}')`,
+      `ALTER TABLE places ADD CONSTRAINT failing_write CHECK (external_id <> 'a${index.toString(36)}')`,
     );
     onTestFinished(async () => {
       await server.pool.query('ALTER TABLE places DROP CONSTRAINT failing_write');
