@@ -86,7 +86,7 @@ export class SceneLoader {
     const devTools = await device.page.context().newCDPSession(device.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     trackApiCalls(device.page);
-    await stubResponses(device.page, scene);
+    await stubResponses(device.page, scene, this.content);
     await device.launch(path);
     return device;
   }

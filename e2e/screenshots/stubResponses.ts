@@ -4,6 +4,7 @@ import { LIMITS } from '@/server/src/limits';
 
 import { API_URL } from '../support/settings';
 import type { ResponseStub, Scene } from './catalog/types';
+import type { SampleContent } from './sampleContent';
 
 const ERROR_CODES: Record<number, string> = { 401: 'unauthenticated', 404: 'not_found' };
 
@@ -46,17 +47,19 @@ async function fulfillWithLongestTexts(route: Route): Promise<void> {
   await route.fulfill({ response, json: JSON.parse(await response.text(), lengthenText) });
 }
 
-async function fulfillWithStub(route: Route, stub: ResponseStub): Promise<void> {
+async function fulfillWithStub(route: Route, stub: ResponseStub, content: SampleContent) {
   if (stub === 'pending') return;
+  if (typeof stub === 'function') return route.fulfill({ json: stub(content) });
   if (typeof stub !== 'number') return route.fulfill({ json: stub });
   const code = ERROR_CODES[stub] ?? 'internal_error';
   await route.fulfill({ status: stub, json: { code, message: `Stubbed status ${stub}` } });
 }
 
-export async function stubResponses(page: Page, { hasLongestContent, stubs = {} }: Scene) {
+export async function stubResponses(page: Page, scene: Scene, content: SampleContent) {
+  const { hasLongestContent, stubs = {} } = scene;
   if (hasLongestContent) await page.route(`${API_URL}/**`, fulfillWithLongestTexts);
   for (const [apiPath, stub] of Object.entries(stubs)) {
     const pattern = new RegExp(`^${API_URL}${apiPath.replaceAll('*', '[^/]+')}(\\?|$)`);
-    await page.route(pattern, (route) => fulfillWithStub(route, stub));
+    await page.route(pattern, (route) => fulfillWithStub(route, stub, content));
   }
 }

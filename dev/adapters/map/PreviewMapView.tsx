@@ -9,6 +9,7 @@ import type { Camera } from '@/types/geo';
 import type { Simulator } from '../../simulator/types';
 import { createMapStyle } from './mapStyle';
 import { PreviewMarker } from './PreviewMarker';
+import { trackBusyState } from './trackBusyState';
 
 // MapLibre counts zoom levels in 512-point tiles, one less than the adapter's 256-point levels.
 const ZOOM_OFFSET = 1;
@@ -65,11 +66,7 @@ export function PreviewMapView({ ref, simulator, baseMapUrl, ...props }: Preview
     map.on('click', ({ lngLat, originalEvent }) => {
       if (originalEvent.target === map.getCanvas()) reportPress(lngLat.lat, lngLat.lng);
     });
-    // The end-to-end tests wait for aria-busy to clear before they read pixels.
-    for (const eventName of ['movestart', 'render']) {
-      map.on(eventName, () => map.getContainer().setAttribute('aria-busy', 'true'));
-    }
-    map.on('idle', () => map.getContainer().setAttribute('aria-busy', 'false'));
+    const stopTracking = trackBusyState(map);
 
     const controls = {
       getCamera: () => readCamera(map),
@@ -82,6 +79,7 @@ export function PreviewMapView({ ref, simulator, baseMapUrl, ...props }: Preview
     observer.observe(containerRef.current);
     return () => {
       observer.disconnect();
+      stopTracking();
       map.remove();
     };
   }, [simulator]);

@@ -1,7 +1,7 @@
 import type { MapScan, MapScanPreview } from '@/types/mapScans';
 
 import { createQueryStates } from './states';
-import type { Screen, ScreenState } from './types';
+import type { BodyFactory, Screen, ScreenState } from './types';
 
 const SCAN_ID = '0b6f6a52-6f0c-4c55-9d0e-2f1d3c4b5a69';
 const SCAN_PATH = `/admin/map-scans/${SCAN_ID}`;
@@ -34,17 +34,14 @@ const stubScan = (changes: Partial<MapScan> = {}): ScreenState => ({
   stubs: { [SCAN_PATH]: { ...SAMPLE_SCAN, ...changes } },
 });
 
-const stubPreview = (status: MapScanPreview['status']) =>
-  stubScan({
-    preview: {
-      status,
-      progress: 0.4,
-      version: '0'.repeat(32),
-      tileUrlTemplate: `/historical-maps/${SCAN_ID}/${'0'.repeat(32)}/{z}/{x}/{y}.png`,
-      bounds: [8.67, 50.1, 8.7, 50.12],
-      minZoom: 10,
-    },
+/** The preview shows the tiles of a published map. */
+function stubPreview(status: MapScanPreview['status']): ScreenState {
+  const createScan: BodyFactory = ({ historicalMap: { tileUrlTemplate, bounds, minZoom } }) => ({
+    ...SAMPLE_SCAN,
+    preview: { status, progress: 0.4, version: '0'.repeat(32), tileUrlTemplate, bounds, minZoom },
   });
+  return { stubs: { [SCAN_PATH]: createScan } };
+}
 
 const { loading, error, offline } = createQueryStates(SCAN_PATH);
 

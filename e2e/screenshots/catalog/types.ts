@@ -4,8 +4,10 @@ import type { TFunction } from 'i18next';
 import type { Device, DeviceOptions } from '../../support/Device';
 import type { AccountName, SampleContent } from '../sampleContent';
 
-/** `pending` never answers, a number is an error status, and an object replaces the body. */
-export type ResponseStub = 'pending' | number | object;
+export type BodyFactory = (content: SampleContent) => object;
+
+/** `pending` never answers, a number is an error status, and anything else replaces the body. */
+export type ResponseStub = 'pending' | number | BodyFactory | object;
 
 export interface ActionContext {
   content: SampleContent;
