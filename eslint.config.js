@@ -73,7 +73,11 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    settings: {
+      // No import cycle passes through a package, so import/no-cycle need not parse them.
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     rules: {
       // TypeScript checks these, and they parse every imported package again.
       'import/default': 'off',
@@ -86,15 +90,20 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    // One program for all files: the project service would build a second one for dev/.
+    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
-      // The SCC precomputation finds the same cycles, and takes longer than it saves here.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    // Nothing imports these files, and the rule would traverse the import graph again for each.
+    ignores: ['**/*.{test,spec}.{ts,tsx}'],
+    rules: { 'import/no-cycle': 'error' },
   },
   {
     files: ['**/*.{ts,tsx}'],
