@@ -12,7 +12,9 @@ interface ExportMetadata {
 /** Exports both release bundles. Each `sources` entry is a path from the project's root. */
 export function exportBundles(outputDirectory: string) {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  runExpo(['export', ...platformArgs, '--source-maps', '--output-dir', outputDirectory]);
+  const outputArgs = ['--source-maps', '--output-dir', outputDirectory];
+  // Each further worker would load Babel and warm up its JIT again, and CI has no idle core.
+  runExpo(['export', ...platformArgs, ...outputArgs, '--max-workers', '1']);
   const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
   const { fileMetadata }: ExportMetadata = readJson(join(outputDirectory, 'metadata.json'));
 
