@@ -18,7 +18,7 @@ export async function createPreviewAdapters(
   simulator: Simulator,
   apiBaseUrl: string,
 ): Promise<Adapters> {
-  const baseMapUrl = `${apiBaseUrl}/dev/base-map.json`;
+  const baseMapUrl = simulator.getState().hasBaseMap ? `${apiBaseUrl}/dev/base-map.json` : null;
   return {
     ...createLocationAdapters(simulator),
     audio: createAudioAdapter(simulator),

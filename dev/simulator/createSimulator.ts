@@ -17,6 +17,7 @@ const INITIAL_STATE: SimulatorState = {
   accuracyM: 8,
   isOnline: true,
   fontScale: 1,
+  hasBaseMap: true,
   isCallActive: false,
   isWalking: false,
   route: [],
@@ -31,11 +32,16 @@ const INITIAL_STATE: SimulatorState = {
   map: null,
 };
 
-function selectSettings(state: SimulatorState): SimulatorSettings {
-  const { apiBaseUrl, permission, hasLocationServices, position, accuracyM, isOnline, fontScale } =
-    state;
-  return { apiBaseUrl, permission, hasLocationServices, position, accuracyM, isOnline, fontScale };
-}
+const selectSettings = (state: SimulatorState): SimulatorSettings => ({
+  apiBaseUrl: state.apiBaseUrl,
+  permission: state.permission,
+  hasLocationServices: state.hasLocationServices,
+  position: state.position,
+  accuracyM: state.accuracyM,
+  isOnline: state.isOnline,
+  fontScale: state.fontScale,
+  hasBaseMap: state.hasBaseMap,
+});
 
 /** Returns the part of `points` that remains after `distanceM`. */
 function advanceAlong(points: Coordinate[], distanceM: number): Coordinate[] {

@@ -23,6 +23,8 @@ export interface SimulatorSettings {
   isOnline: boolean;
   /** The text size setting, which applies at the next page load. */
   fontScale: number;
+  /** False leaves the base map blank from the next page load on. */
+  hasBaseMap: boolean;
 }
 
 export interface SimulatorState extends SimulatorSettings {

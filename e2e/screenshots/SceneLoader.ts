@@ -17,6 +17,7 @@ export interface SceneSettings {
   language: Language;
   fontScale: number;
   pixelRatio: number;
+  hasBaseMap?: boolean;
   /** The size at which a scene opens. */
   viewport: ViewportSize;
 }

@@ -16,6 +16,6 @@ export default defineConfig<object, SceneOptions>({
   workers: firstVariants.length,
   projects: firstVariants.map(({ language, viewport }) => ({
     name: language,
-    use: { sceneSettings: { language, viewport, ...DISPLAY_SETTINGS } },
+    use: { sceneSettings: { language, viewport, hasBaseMap: true, ...DISPLAY_SETTINGS } },
   })),
 });

@@ -27,6 +27,8 @@ export interface DeviceOptions {
   fontScale?: number;
   /** Starts without a connection. */
   isOffline?: boolean;
+  /** Draws the streets, which is expensive without a GPU. */
+  hasBaseMap?: boolean;
 }
 
 export interface DeviceAddresses {
@@ -50,10 +52,11 @@ function toSessionEntries({ token, user }: Schemas['Session']) {
 }
 
 function createLocalStorage(options: DeviceOptions, apiUrl: string) {
-  const { fontScale, isOffline, location, preferences, session } = options;
+  const { fontScale, hasBaseMap = false, isOffline, location, preferences, session } = options;
   const simulatorState = {
     apiBaseUrl: apiUrl,
     fontScale,
+    hasBaseMap,
     isOnline: !isOffline,
     ...toSimulatorSettings(location),
   };
@@ -147,7 +150,10 @@ export class Device {
 
   async expectAccessible(): Promise<void> {
     const { violations } = await new AxeBuilder({ page: this.page })
+      .options({ resultTypes: ['violations'] })
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      // The default mode opens a second page, which only iframes need.
+      .setLegacyMode()
       .analyze();
     const problems = violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html}`),

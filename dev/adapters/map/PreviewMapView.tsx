@@ -26,7 +26,7 @@ function readCamera(map: MapLibreMap): Camera {
 
 interface PreviewMapViewProps extends MapViewProps {
   simulator: Simulator;
-  baseMapUrl: string;
+  baseMapUrl: string | null;
 }
 
 export function PreviewMapView({ ref, simulator, baseMapUrl, ...props }: PreviewMapViewProps) {
@@ -46,6 +46,8 @@ export function PreviewMapView({ ref, simulator, baseMapUrl, ...props }: Preview
         dragRotate: false,
         maxPitch: 0,
         maxZoom: 20,
+        // Without a GPU, each frame of a fade is expensive.
+        fadeDuration: 0,
       }),
   );
   // Like a native event, the handler runs in a task of its own, which a trace attributes to the app.

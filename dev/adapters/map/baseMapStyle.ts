@@ -48,13 +48,20 @@ function createLineLayer(kind: string, color: string, width: number): LayerSpeci
   };
 }
 
-export function createBaseMapStyle(dataUrl: string, isDark: boolean): StyleSpecification {
+/** Without a `dataUrl`, the style has only the land's colour. */
+export function createBaseMapStyle(dataUrl: string | null, isDark: boolean): StyleSpecification {
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const landLayer: LayerSpecification = {
+    id: 'land',
+    type: 'background',
+    paint: { 'background-color': colors.land },
+  };
+  if (dataUrl === null) return { version: 8, sources: {}, layers: [landLayer] };
   return {
     version: 8,
     sources: { base: { type: 'geojson', data: dataUrl, maxzoom: 16 } },
     layers: [
-      { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
+      landLayer,
       createAreaLayer('park', colors.park),
       createAreaLayer('water', colors.water),
       createLineLayer('water', colors.water, 4),

@@ -33,7 +33,7 @@ function createRouteLayer(colorKey: string, width: number, isDashed: boolean): L
 
 /** The whole style for the given props. MapLibre applies only the difference to the last one. */
 export function createMapStyle(
-  baseMapUrl: string,
+  baseMapUrl: string | null,
   { isDark, tileOverlay, polylines }: Pick<MapViewProps, 'isDark' | 'tileOverlay' | 'polylines'>,
 ): StyleSpecification {
   const style = createBaseMapStyle(baseMapUrl, isDark);
