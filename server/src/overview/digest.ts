@@ -63,8 +63,8 @@ export async function sendDigests(context: AppDependencies, now = new Date()): P
     const editor = await reserveRecipient(pool, now, failedIds);
     if (!editor) return;
     const mail = createDigestMail(editor.email, counts);
-    const { needsRetry, isPossiblyDelivered } = await sendNotification(context, mail);
-    if (!needsRetry || isPossiblyDelivered) continue;
+    const { needsRetry } = await sendNotification(context, mail);
+    if (!needsRetry) continue;
     failedIds.push(editor.id);
     await executeStatement(pool, 'UPDATE users SET digest_sent_on = NULL WHERE id = $1', [
       editor.id,

@@ -77,7 +77,7 @@ function reserveDecision(database: Queryable, excludedIds: string[]) {
   );
 }
 
-/** A mail that fails is left for the next call. */
+/** A mail that needs a retry is left for the next call. */
 export async function sendDecisionMails(context: AppDependencies): Promise<void> {
   const failedIds: string[] = [];
   for (;;) {

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { runMaintenance } from '../../src/maintenance.js';
+import { recordDecision, sendDecisionMails } from '../../src/proposals/decisions.js';
 import { approveProposal, createProposal, rejectProposal } from '../support/proposals.js';
 import { useTestServer, type Account } from '../support/testServer.js';
 
@@ -27,10 +28,31 @@ it('mails a rejection with its reason', async () => {
   await expect.poll(listMails).toMatchObject([{ text: expect.stringContaining('Quelle fehlt') }]);
 });
 
-it('keeps the decision when SMTP fails, and mails it later', async () => {
-  vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('SMTP is down'));
-  await approveProposal(editor, await createProposal(server, contributor)).expect(200);
-  await expect.poll(() => runMaintenance(server.context).then(listMails)).toHaveLength(1);
+/** Records an approval, whose mail fails with `errorFields`. */
+async function approveWithFailingMail(errorFields: object): Promise<void> {
+  const error = Object.assign(new Error('SMTP delivery failed'), errorFields);
+  const sendMail = vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(error);
+  const proposal = await createProposal(server, contributor);
+  await server.pool.query(`UPDATE places SET status = 'published' WHERE id = $1`, [proposal.id]);
+  await recordDecision(server.pool, proposal.id, editor.user.id);
+  await sendDecisionMails(server.context);
+  sendMail.mockRestore();
+}
+
+it.each([
+  { code: 'ESOCKET', syscall: 'connect' },
+  { code: 'ETIMEDOUT', timeoutType: 'GREETING_TIMEOUT' },
+  { code: 'EENVELOPE', responseCode: 451 },
+])('mails a decision later after the failure %j', async (errorFields) => {
+  await approveWithFailingMail(errorFields);
+  await runMaintenance(server.context);
+  await expect.poll(listMails).toHaveLength(1);
+});
+
+it('does not repeat a mail whose delivery is unconfirmed', async () => {
+  await approveWithFailingMail({ code: 'ETIMEDOUT', timeoutType: 'SOCKET_TIMEOUT' });
+  await runMaintenance(server.context);
+  expect(listMails()).toEqual([]);
 });
 
 it('marks a decision as new until its creator has seen it', async () => {
