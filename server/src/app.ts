@@ -10,6 +10,7 @@ import { createRequestLog } from './http/requestLog.js';
 import { LIMITS } from './limits.js';
 import { operations } from './operations.js';
 import { authenticateToken } from './users/sessions.js';
+import { createErrorPageSender, PAGE_PATH_PREFIXES } from './web-pages/errorPage.js';
 
 const convertToExpressPath = (openApiPath: string) => openApiPath.replace(/\{(\w+)\}/g, ':$1');
 
@@ -46,6 +47,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(() => {
     throw new ApiError('not_found', 'No operation matches the method and path');
   });
+  app.use(PAGE_PATH_PREFIXES, createErrorHandler(logger, createErrorPageSender(config)));
   app.use(createErrorHandler(logger));
   return app;
 }

@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Logger } from 'pino';
 
 import { LIMITS } from '../limits.js';
@@ -49,8 +49,15 @@ function convertToApiError(error: unknown): ApiError {
   return new ApiError('internal_error', 'The server failed to handle the request');
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
+export type SendError = (error: ApiError, request: Request, response: Response) => void;
+
+const sendJsonError: SendError = ({ status, code, message, details }, _request, response) => {
+  response.status(status).set('Cache-Control', 'no-store').type('json');
+  response.json({ code, message, details });
+};
+
+export function createErrorHandler(logger: Logger, sendError = sendJsonError): ErrorRequestHandler {
+  return (error: unknown, request, response, next) => {
     // Queued work was dropped because its client had disconnected.
     if (response.closed && Object(error).name === 'AbortError') return;
     if (response.headersSent) {
@@ -59,11 +66,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.destroy();
       return next();
     }
-    const { status, code, message, details } = convertToApiError(error);
+    const apiError = convertToApiError(error);
+    const { status, details } = apiError;
     if (status >= 500) logger.error({ err: error }, 'Request failed');
     if (details?.retryAfterSec) response.set('Retry-After', String(details.retryAfterSec));
     response.removeHeader('ETag');
-    response.status(status).set('Cache-Control', 'no-store').type('json');
-    response.json({ code, message, details });
+    sendError(apiError, request, response);
   };
 }

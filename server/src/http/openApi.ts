@@ -12,15 +12,10 @@ function describeSuccessContent({ response, responseContentType }: OperationDesc
   return responseContentType ? { [responseContentType]: { schema: binarySchema } } : undefined;
 }
 
-/** A web page reports the errors that its reader can correct as a page too. */
-function describeErrorContent(
-  { responseContentType }: OperationDescription,
-  errorSchema: z.ZodType,
-) {
-  return {
-    [JSON_CONTENT_TYPE]: { schema: errorSchema },
-    ...(responseContentType === 'text/html' && { 'text/html': { schema: binarySchema } }),
-  };
+/** A web page reports its errors as a page too. */
+function describeErrorContent(operation: OperationDescription, errorSchema: z.ZodType) {
+  if (operation.responseContentType === 'text/html') return describeSuccessContent(operation);
+  return { [JSON_CONTENT_TYPE]: { schema: errorSchema } };
 }
 
 function describeRoute(operation: OperationDescription, errorSchema: z.ZodType): RouteConfig {

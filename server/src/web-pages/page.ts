@@ -79,11 +79,11 @@ export function createMessagePage(language: Language, title: string, message: st
   };
 }
 
-/** Words an ApiError for a reader, and rethrows any other `error`. */
+/** Converts an ApiError to a page, and rethrows any other `error`. */
 export function createFailurePage(
   error: unknown,
   language: Language,
-  subject: 'place' | 'tour' | 'walk',
+  subject: 'page' | 'place' | 'tour' | 'walk',
 ): Page {
   if (!(error instanceof ApiError)) throw error;
   const texts = PAGE_TEXTS[language];

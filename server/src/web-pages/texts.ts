@@ -10,6 +10,10 @@ const english = {
     open: `Open in ${APP_NAME}`,
     help: `If nothing opens, install the ${APP_NAME} app. You need no account.`,
   },
+  page: {
+    notFound: 'This page cannot be opened',
+    notFoundHelp: 'The address or the form may be incomplete. Please check it and try again.',
+  },
   place: {
     born: (date: string) => `born ${date}`,
     deathDate: (date: string) => `date of death ${date}`,
@@ -107,6 +111,11 @@ const german: typeof english = {
   app: {
     open: `In ${APP_NAME} öffnen`,
     help: `Falls sich nichts öffnet, installieren Sie die App ${APP_NAME}. Sie brauchen kein Konto.`,
+  },
+  page: {
+    notFound: 'Diese Seite lässt sich nicht öffnen',
+    notFoundHelp:
+      'Vielleicht ist die Adresse oder das Formular unvollständig. Bitte prüfen Sie das und versuchen Sie es erneut.',
   },
   place: {
     born: (date) => `geboren ${date}`,

@@ -24,6 +24,25 @@ const submitForm = (fields: object) =>
     .send(fields)
     .expect('Content-Type', /html/);
 
+test.each([
+  ['/p/%E0%A4%A', 400],
+  ['/t/%00', 400],
+  ['/w?places=a&places=b', 400],
+  ['/delete-account?language=fr', 400],
+  ['/worksheets/', 404],
+  ['/t/ABC234/extra', 404],
+])('the malformed address %s gets an error page with %i', async (url, expectedStatus) => {
+  expect((await getPage(url).expect(expectedStatus)).text).toContain('cannot be opened');
+});
+
+test('a form without its fields gets an error page', async () => {
+  expect((await submitForm({}).expect(400)).text).toContain('cannot be opened');
+});
+
+test("an API path that starts like a page's keeps its JSON error", async () => {
+  expect((await server.api.get('/places/%E0%A4%A')).body.code).toBe('validation_failed');
+});
+
 describe('the tour code page', () => {
   const insertTour = async () => insertOwnedTour(server, (await server.signIn()).user);
 
