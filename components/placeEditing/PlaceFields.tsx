@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useFieldRules } from '@/hooks/forms/useFieldRules';
 import type { City } from '@/types/api';
+import type { Language } from '@/types/language';
 import type { PlaceFormMode, PlaceFormValues, TopicOption } from '@/types/placeEditing';
 
 import { CategoryFields } from './CategoryFields';
@@ -29,7 +30,8 @@ interface PlaceFieldsProps {
   topics: TopicOption[];
   /** Set while the position that an import derived from the address is unconfirmed. */
   geocodedPlaceId: string | null;
-  isTranslated?: boolean;
+  /** Set for a translated proposal. A draft in the other language must be switched back to it. */
+  fixedLanguage: Language | null;
   directoryPath: string;
 }
 
@@ -38,7 +40,7 @@ export const PlaceFields = memo(function PlaceFields({
   city: { bounds, limits },
   topics,
   geocodedPlaceId,
-  isTranslated,
+  fixedLanguage,
   directoryPath,
 }: PlaceFieldsProps) {
   const { t } = useTranslation();
@@ -52,8 +54,8 @@ export const PlaceFields = memo(function PlaceFields({
   return (
     <>
       <Section title={t('placeEditing.sections.basics')}>
-        {isTranslated && <Notice message={t('placeEditing.languageFixed')} />}
-        {language && !isTranslated && <ProposalLanguageField language={language} />}
+        {fixedLanguage && <Notice message={t('placeEditing.languageFixed')} />}
+        {language && language !== fixedLanguage && <ProposalLanguageField language={language} />}
         <KindField />
         <TranslatedTextField
           name="title"

@@ -116,7 +116,7 @@ export function PlaceForm({
             city={city}
             topics={topics}
             geocodedPlaceId={latest.isGeocoded ? latest.placeId : null}
-            isTranslated={latest.isTranslated}
+            fixedLanguage={latest.isTranslated ? latest.values.language : null}
             directoryPath={draft.directoryPath}
           />
           {props.children}

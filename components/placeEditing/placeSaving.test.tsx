@@ -205,6 +205,25 @@ describe('a stored draft', () => {
   });
 });
 
+test('a draft in the other language can be switched back once the proposal is translated', async () => {
+  const renderProposal = (isTranslated: boolean, adapters?: FakeAdapters) =>
+    renderSignedIn('/proposals/proposal-1', createUser('contributor'), {
+      adapters,
+      mockApi: (api) =>
+        api.onGet('/proposals/proposal-1').reply(200, createProposal({ isTranslated })),
+    });
+  const findOtherLanguage = () =>
+    screen.findByRole('radio', { name: /Deutsch|English/, checked: false });
+  const { adapters } = await renderProposal(false);
+  fireEvent.press(await findOtherLanguage());
+  screen.unmount();
+  await renderProposal(true, adapters);
+
+  fireEvent.press(await findOtherLanguage());
+
+  expect(screen.queryByRole('radio', { name: 'Deutsch' })).toBeNull();
+});
+
 test('a translated proposal offers no change of language', async () => {
   await renderAsRole('contributor', '/proposals/proposal-1', (api) =>
     api.onGet('/proposals/proposal-1').reply(200, createProposal({ isTranslated: true })),

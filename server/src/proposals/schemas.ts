@@ -42,7 +42,7 @@ export const proposalInputSchema = z
     language: languageSchema
       .optional()
       .describe(
-        'The language of title, body, fate and descriptions. Defaults to Accept-Language. Fixed once isTranslated.',
+        'The language of title, body, fate and descriptions. Defaults to Accept-Language. Once isTranslated, only submittedLanguage is accepted.',
       ),
     mediaIds: z
       .array(normalizedIdSchema)

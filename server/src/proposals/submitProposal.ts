@@ -59,6 +59,24 @@ async function assertTopicIsPublished(transaction: pg.PoolClient, topicId: strin
   throw createFieldError('topicId', `no published topic has the id ${topicId}`);
 }
 
+/** In a translated proposal, a change of language would replace the editor's translation. */
+async function selectLanguage(
+  transaction: pg.PoolClient,
+  submitter: Submitter,
+  stored: StoredPlace | null,
+  declaredLanguage: Language | undefined,
+): Promise<Language> {
+  if (!stored || !(await isProposalTranslated(transaction, submitter.placeId))) {
+    return submitter.language;
+  }
+  const { submittedLanguage } = stored;
+  if (!declaredLanguage || declaredLanguage === submittedLanguage) return submittedLanguage;
+  throw createFieldError(
+    'language',
+    `expected ${submittedLanguage}, as the proposal is translated`,
+  );
+}
+
 async function writeProposal(
   transaction: pg.PoolClient,
   submitter: Submitter,
@@ -107,9 +125,7 @@ export function submitProposal(
     if (stored?.status !== 'pending') await assertBelowPendingLimit(transaction, user.id);
     if (stored?.topicId !== body.topicId) await assertTopicIsPublished(transaction, body.topicId);
 
-    // The other language holds an editor's translation, which a change of language would replace.
-    const isLanguageFixed = stored && (await isProposalTranslated(transaction, placeId));
-    const language = isLanguageFixed ? stored.submittedLanguage : submitter.language;
+    const language = await selectLanguage(transaction, submitter, stored, body.language);
     await writeProposal(transaction, { ...submitter, language }, stored, saveRequest);
     await recordSubmission(transaction, placeId, language);
     await recordPlaceChange(transaction, request, 'submitted');
