@@ -5,7 +5,13 @@ import { z } from 'zod';
 import { executeStatement, queryRows, runInTransaction } from '../database/queries.js';
 import { createFieldError } from '../http/errors.js';
 import { parseInput } from '../http/validation.js';
-import { mediaKindSchema, yearTextSchema, type Media } from '../media/schemas.js';
+import { updateMediaDescriptions } from '../media/attachments.js';
+import {
+  mediaKindSchema,
+  yearTextSchema,
+  type Media,
+  type MediaDescription,
+} from '../media/schemas.js';
 import { readCsv } from '../place-import/spreadsheet/readCsv.js';
 import { importEntries, parseImportFile, type ImportOutcome, type ImportRun } from './importRun.js';
 import { importMediaFile, mediaFileSchema } from './mediaFiles.js';
@@ -19,6 +25,8 @@ type GalleryItem = Pick<Media, 'id' | 'kind'> & {
   isImported: boolean;
   pairRole: z.infer<typeof pairRoleSchema>;
 };
+
+type IdentifiedDescription = MediaDescription & { id: string };
 
 interface Gallery {
   externalId: string;
@@ -81,11 +89,17 @@ function assertValidPair(items: GalleryItem[]): void {
 }
 
 /** Replaces earlier imports of the same kinds, and keeps everything else behind the new items. */
-function replaceImportedItems(run: ImportRun, placeId: string, newItems: GalleryItem[]) {
+function replaceImportedItems(
+  run: ImportRun,
+  placeId: string,
+  newItems: GalleryItem[],
+  descriptions: IdentifiedDescription[],
+) {
   return runInTransaction(run.context.pool, async (transaction): Promise<ImportOutcome> => {
     await executeStatement(transaction, 'SELECT FROM places WHERE id = $1 FOR NO KEY UPDATE', [
       placeId,
     ]);
+    const resetCount = run.overwrite ? await updateMediaDescriptions(transaction, descriptions) : 0;
     const storedItems = await queryRows<GalleryItem>(
       transaction,
       `SELECT media.id, media.kind, is_imported AS "isImported", pair_role AS "pairRole"
@@ -103,7 +117,7 @@ function replaceImportedItems(run: ImportRun, placeId: string, newItems: Gallery
       ...newItems,
       ...keptItems.map((item) => (hasNewPair ? { ...item, pairRole: null } : item)),
     ];
-    if (isDeepStrictEqual(items, storedItems)) return 'unchanged';
+    if (isDeepStrictEqual(items, storedItems)) return resetCount > 0 ? 'imported' : 'unchanged';
 
     await executeStatement(transaction, 'DELETE FROM place_media WHERE place_id = $1', [placeId]);
     await executeStatement(
@@ -121,13 +135,15 @@ async function importGallery(run: ImportRun, gallery: Gallery): Promise<ImportOu
   const place = await findPlace(run, gallery);
   if (place.isEdited && !run.overwrite) return 'skipped';
   const itemById = new Map<string, GalleryItem>();
+  const descriptions: IdentifiedDescription[] = [];
   for (const { mediaFile, pairRole } of gallery.rows.map(parseMediaRow)) {
     const { id, kind } = await importMediaFile(run, place.id, mediaFile, mediaKindSchema.options);
     itemById.set(id, { id, kind, isImported: true, pairRole });
+    descriptions.push({ ...mediaFile, id });
   }
   const items = [...itemById.values()];
   assertValidPair(items);
-  return replaceImportedItems(run, place.id, items);
+  return replaceImportedItems(run, place.id, items, descriptions);
 }
 
 export async function importPlaceMedia(run: ImportRun, fileName: string): Promise<void> {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { executeStatement, queryOptionalRow, runInTransaction } from '../database/queries.js';
 import { parseInput } from '../http/validation.js';
+import { updateMediaDescriptions } from '../media/attachments.js';
 import { topicInputSchema } from '../topics/input.js';
 import { upsertTopic } from '../topics/save.js';
 import {
@@ -45,6 +46,9 @@ async function importTopic(run: ImportRun, entry: unknown): Promise<ImportOutcom
 
     const id = stored?.id ?? randomUUID();
     await upsertTopic(transaction, { ...topic, id });
+    if (run.overwrite && cover && coverMedia) {
+      await updateMediaDescriptions(transaction, [{ ...cover, id: coverMedia.id }]);
+    }
     await executeStatement(
       transaction,
       'UPDATE topics SET import_hash = $2, imported_revision = revision WHERE id = $1',

@@ -42,19 +42,22 @@ export async function lockMedia(
   return rows.map(({ description, ...media }) => ({ ...media, ...description }));
 }
 
+/** Returns the number of rows that changed. */
 export async function updateMediaDescriptions(
   transaction: pg.PoolClient,
   descriptions: (MediaDescription & { id: string })[],
-): Promise<void> {
+): Promise<number> {
+  let changedCount = 0;
   for (const description of descriptions) {
     const columns = toDescriptionColumns(description);
     const columnList = Object.keys(columns).join(', ');
     const newValues = `SELECT ${columnList} FROM jsonb_populate_record(NULL::media, $2)`;
-    await executeStatement(
+    changedCount += await executeStatement(
       transaction,
       `UPDATE media SET (${columnList}) = (${newValues})
        WHERE id = $1 AND NOT to_jsonb(media) @> $2`,
       [description.id, JSON.stringify(columns)],
     );
   }
+  return changedCount;
 }

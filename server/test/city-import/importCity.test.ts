@@ -99,6 +99,16 @@ describe('topics.json', () => {
     expect(await getJson('/topics')).toMatchObject([{ title: 'Märkte' }]);
   });
 
+  it("replaces a cover's edited credit with overwrite", async () => {
+    const topics = [{ ...TOPIC, cover: { fileName: 'wide.jpg', credit: 'Museum' } }];
+    await importFiles({ 'topics.json': topics });
+    await server.pool.query(`UPDATE media SET credit = 'Archiv'`);
+    await server.pool.query('UPDATE topics SET revision = revision + 1');
+
+    await importFiles({ 'topics.json': topics }, true);
+    expect(await getJson('/topics')).toMatchObject([{ cover: { credit: 'Museum' } }]);
+  });
+
   it('refuses an invalid entry by its field, and imports the others', async () => {
     const topics = [
       { ...TOPIC, key: 'fairs', color: 'red' },
@@ -157,23 +167,34 @@ describe('media.csv', () => {
     expect(await getNorthHallCredits()).toEqual(['Archiv', 'Archive']);
   });
 
-  it("keeps an editor's translation of a credit", async () => {
+  describe("an editor's change of a credit", () => {
     const files = {
       'places/halls.csv': PLACES_CSV,
-      'media.csv': 'place_external_id,file_name,credit\nnorth,wide.jpg,Archive',
+      'media.csv': 'place_external_id,file_name,credit\nnorth,wide.jpg,Museum',
     };
-    await importFiles(files);
-    const { api } = await server.signIn('editor');
-    const url = `/admin/places/${(await getNorthHall()).id}`;
-    const { body: place } = await api.get(url);
-    const media = [{ ...place.media[0], credit: 'Archiv', creditEn: 'Archive' }];
-    await api
-      .put(url)
-      .send({ ...place, media, mutationId: randomUUID() })
-      .expect(200);
 
-    await importFiles(files);
-    expect(await getNorthHallCredits()).toEqual(['Archiv', 'Archive']);
+    beforeEach(async () => {
+      await importFiles(files);
+      const { api } = await server.signIn('editor');
+      const url = `/admin/places/${(await getNorthHall()).id}`;
+      const { body: place } = await api.get(url);
+      const media = [{ ...place.media[0], credit: 'Archiv', creditEn: 'Archive' }];
+      await api
+        .put(url)
+        .send({ ...place, media, mutationId: randomUUID() })
+        .expect(200);
+    });
+
+    it('is kept', async () => {
+      await importFiles(files);
+      expect(await getNorthHallCredits()).toEqual(['Archiv', 'Archive']);
+    });
+
+    it('is replaced with overwrite', async () => {
+      const { output } = await importFiles(files, true);
+      expect(output).toContain('media.csv: 1 imported');
+      expect(await getNorthHallCredits()).toEqual(['Museum', 'Museum']);
+    });
   });
 
   it('refuses half a pair', async () => {
