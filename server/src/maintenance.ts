@@ -4,6 +4,7 @@ import { deleteExpiredEmailCodes } from './auth/queries.js';
 import { deleteStaleBundles } from './bundles/storage.js';
 import type { AppDependencies, ServiceContext } from './context.js';
 import { renewContentVersion } from './database/contentVersion.js';
+import { deleteOrphanedDirectories } from './deleteOrphanedDirectories.js';
 import { deleteExpiredRateLimits } from './http/rateLimit.js';
 import { schedulePreviewRenders } from './map-scans/renderPreview.js';
 import { deleteRejectedProposalMedia, deleteUnattachedMedia } from './media/cleanup.js';
@@ -36,6 +37,7 @@ const TASKS: Record<string, (context: AppDependencies) => Promise<unknown>> = {
   deleteRejectedProposalMedia,
   deleteUnattachedMedia,
   deleteOrphanedMediaFiles,
+  deleteOrphanedDirectories,
   // Covers an upgrade, a command's edits, and a process that exited before it had finished.
   refreshStaleTourRoutes: async (context) => scheduleTourRouteRefresh(context),
   resumeMapPreviews: async (context) => schedulePreviewRenders(context),

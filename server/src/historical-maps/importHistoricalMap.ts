@@ -5,8 +5,9 @@ import path from 'node:path';
 import { OperatorError } from '../config.js';
 import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
-import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage/directories.js';
+import { writeDirectoryAtomically } from '../storage/directories.js';
 import { isExistingPath } from '../storage/files.js';
+import { markSubdirectories } from '../storage/orphanDirectories.js';
 import { assertUsableControlPoints } from './controlPoints.js';
 import { readMapDefinition, type ControlPoint, type MapDefinition } from './definition.js';
 import { measureHeldOutErrors } from './georeference.js';
@@ -57,6 +58,8 @@ async function importMap({ pool, config }: ImportContext, definitionPath: string
     const tileSet = { id, version, bounds, ...selectZoomRange(bounds, source.resolution) };
     const tileSetDirectory = getTileSetDirectory(storageDirectory, tileSet);
 
+    // Includes this version, whose earlier marker could otherwise expire before the commit.
+    await markSubdirectories(storageDirectory, getMapDirectory(storageDirectory, id));
     const isBuilt = await isExistingPath(tileSetDirectory);
     if (!isBuilt) {
       log(`${source.georeference.method}, ${describeErrors(controlPoints)}`);
@@ -65,9 +68,6 @@ async function importMap({ pool, config }: ImportContext, definitionPath: string
       );
     }
     const isWritten = await upsertImportedMap(transaction, definition, tileSet);
-    // The previous tiles stay until the next import, because the commit may still fail.
-    const keptVersions = [version, previous?.version ?? null];
-    await removeSubdirectoriesExcept(getMapDirectory(storageDirectory, id), keptVersions);
     return isWritten || !isBuilt;
   });
 }

@@ -14,8 +14,9 @@ import { readScanInfo } from '../historical-maps/scan.js';
 import type { TileSetKey } from '../historical-maps/schemas.js';
 import { getMapDirectory, getTileSetDirectory } from '../historical-maps/storage.js';
 import { createScanSource, writeTileSet } from '../historical-maps/writeTileSet.js';
-import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage/directories.js';
+import { writeDirectoryAtomically } from '../storage/directories.js';
 import { isExistingPath } from '../storage/files.js';
+import { markSubdirectories } from '../storage/orphanDirectories.js';
 import { toControlPoints } from './points.js';
 import { getScan } from './queries.js';
 import { getScanDirectory, ORIGINAL_FILE_NAME } from './storage.js';
@@ -69,7 +70,7 @@ function startHeartbeat(database: Queryable, { id, version }: TileSet, getProgre
   return { signal: controller.signal, stop: () => clearInterval(interval) };
 }
 
-/** Sets the final status, and removes the tiles that are neither this preview nor published. */
+/** Sets the final status, and marks the tile sets that are neither this preview nor published. */
 export function finishPreview({ config, pool }: ServiceContext, { id, version }: TileSetKey) {
   return runInTransaction(pool, async (transaction) => {
     // A separate statement: a join that waited for this lock would miss a map published meanwhile.
@@ -86,7 +87,7 @@ export function finishPreview({ config, pool }: ServiceContext, { id, version }:
       [id],
     );
     const mapDirectory = getMapDirectory(config.storageDirectory, id);
-    await removeSubdirectoriesExcept(mapDirectory, row?.versions ?? []);
+    await markSubdirectories(config.storageDirectory, mapDirectory, row?.versions);
   });
 }
 

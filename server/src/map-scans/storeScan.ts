@@ -1,4 +1,4 @@
-import { rename, rm, writeFile } from 'node:fs/promises';
+import { rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { fileTypeFromFile } from 'file-type';
@@ -10,7 +10,8 @@ import { executeStatement, queryExists, runInTransaction } from '../database/que
 import { getMapDirectory } from '../historical-maps/storage.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
-import { writeDirectoryAtomically } from '../storage/directories.js';
+import { removeDirectory, writeDirectoryAtomically } from '../storage/directories.js';
+import { markDirectories } from '../storage/orphanDirectories.js';
 import { findScan, getScan, lockScan } from './queries.js';
 import type { MapScan, ScanUpload } from './schemas.js';
 import {
@@ -25,8 +26,6 @@ const ACCEPTED_TYPES = ['image/jpeg', 'image/png', 'image/tiff'];
 const REDUCED_SIZE = 4096;
 
 const enqueueUpload = createBoundedQueue({ name: 'map scan', concurrency: 1, maxWaitingCount: 8 });
-
-const removeDirectory = (directory: string) => rm(directory, { recursive: true, force: true });
 
 function throwUnreadableError(): never {
   throw new ApiError('unsupported_media_type', 'file: expected a complete JPEG, PNG or TIFF');
@@ -86,11 +85,14 @@ export function storeScan(
 }
 
 export async function deleteScan({ config, pool }: ServiceContext, id: string): Promise<void> {
+  const { storageDirectory } = config;
   await runInTransaction(pool, async (transaction) => {
     const { hasMap } = await lockScan(transaction, id);
     if (hasMap) throw createFieldError('id', `scan ${id} is published; hide its map instead`);
+    await markDirectories(storageDirectory, [
+      getScanDirectory(storageDirectory, id),
+      getMapDirectory(storageDirectory, id),
+    ]);
     await executeStatement(transaction, 'DELETE FROM map_scans WHERE id = $1', [id]);
   });
-  await removeDirectory(getScanDirectory(config.storageDirectory, id));
-  await removeDirectory(getMapDirectory(config.storageDirectory, id));
 }

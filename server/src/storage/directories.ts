@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { createTemporaryPath, flushToDisk } from './files.js';
 
-const removeDirectory = (directory: string) => rm(directory, { recursive: true, force: true });
+export const removeDirectory = (directory: string) =>
+  rm(directory, { recursive: true, force: true });
 
 /** Lets `write` fill a temporary directory, then renames it, so that no reader sees a part of it. */
 export async function writeDirectoryAtomically(
@@ -24,14 +25,5 @@ export async function writeDirectoryAtomically(
     await flushToDisk(path.dirname(destinationDirectory));
   } finally {
     await removeDirectory(temporaryDirectory);
-  }
-}
-
-export async function removeSubdirectoriesExcept(
-  parentDirectory: string,
-  keptNames: (string | null)[],
-): Promise<void> {
-  for (const name of await readdir(parentDirectory)) {
-    if (!keptNames.includes(name)) await removeDirectory(path.join(parentDirectory, name));
   }
 }

@@ -51,7 +51,7 @@ export function isExistingPath(filePath: string): Promise<boolean> {
   );
 }
 
-function ignoreMissingPath(error: NodeJS.ErrnoException): undefined {
+export function ignoreMissingPath(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;
 }
 

@@ -6,8 +6,9 @@ import { VALHALLA_VERSION } from '@valhallajs/valhallajs';
 import { OperatorError } from '../config.js';
 import type { ServiceContext } from '../context.js';
 import { acquireAdvisoryLock, runInTransaction } from '../database/queries.js';
-import { removeSubdirectoriesExcept, writeDirectoryAtomically } from '../storage/directories.js';
+import { writeDirectoryAtomically } from '../storage/directories.js';
 import { isExistingPath } from '../storage/files.js';
+import { markSubdirectories } from '../storage/orphanDirectories.js';
 import { collectDistricts, collectStreets, type Street } from './collectStreets.js';
 import { buildGraph } from './graph.js';
 import { readOsmExtract } from './osmExtract.js';
@@ -38,6 +39,8 @@ export async function importStreets(
 
   return runInTransaction(pool, async (transaction) => {
     await acquireAdvisoryLock(transaction, 'import_streets');
+    // Includes this version, whose earlier marker could otherwise expire before the commit.
+    await markSubdirectories(storageDirectory, getStreetsDirectory(storageDirectory));
     const previousVersion = await findStreetVersion(transaction);
     const isBuilt = await isExistingPath(versionDirectory);
     if (isBuilt && version === previousVersion) {
@@ -54,9 +57,6 @@ export async function importStreets(
       });
     }
     await replaceStreets(transaction, version, [...streets, ...districts]);
-    // The previous graph stays for the requests that still use it.
-    const keptVersions = [version, previousVersion];
-    await removeSubdirectoriesExcept(getStreetsDirectory(storageDirectory), keptVersions);
 
     const addressCount = streets.reduce((count, street) => count + street.addresses.length, 0);
     log(

@@ -1,5 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 
+import { deleteOrphanedDirectories } from '../../src/deleteOrphanedDirectories.js';
+import { getMapDirectory } from '../../src/historical-maps/storage.js';
+import { listDirectory } from '../../src/storage/files.js';
 import {
   createControlPoints,
   drawScan,
@@ -8,6 +11,7 @@ import {
   importMap,
   MAP_CENTER,
 } from '../support/historicalMaps.js';
+import { backdateDirectory } from '../support/storageFiles.js';
 import { useTestServer } from '../support/testServer.js';
 
 const POINTS = createControlPoints();
@@ -37,6 +41,20 @@ test('new control points change the tile URL and keep the ID', async () => {
   const current = await fetchOnlyMap(server);
   expect(current.id).toBe(previous.id);
   expect(current.tileUrlTemplate).not.toBe(previous.tileUrlTemplate);
+});
+
+test('replaced tiles stay until the grace period has ended', async () => {
+  const { storageDirectory } = server.context.config;
+  for (const index of [0, 1, 2]) await importMap(server, { controlPoints: POINTS.slice(index) });
+  const { id, tileUrlTemplate } = await fetchOnlyMap(server);
+  const listVersions = () => listDirectory(getMapDirectory(storageDirectory, id));
+
+  await deleteOrphanedDirectories(server.context);
+  expect(await listVersions()).toHaveLength(3);
+
+  await backdateDirectory(storageDirectory);
+  await deleteOrphanedDirectories(server.context);
+  expect(await listVersions()).toEqual([tileUrlTemplate.split('/')[3]]);
 });
 
 test('a re-import keeps the fields that an editor changed, and updates the others', async () => {

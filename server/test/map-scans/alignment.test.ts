@@ -4,11 +4,14 @@ import { rm } from 'node:fs/promises';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { runInTransaction } from '../../src/database/queries.js';
+import { deleteOrphanedDirectories } from '../../src/deleteOrphanedDirectories.js';
 import type { HistoricalMap } from '../../src/historical-maps/schemas.js';
+import { getMapDirectory } from '../../src/historical-maps/storage.js';
 import { runMaintenance } from '../../src/maintenance.js';
 import { finishPreview } from '../../src/map-scans/renderPreview.js';
 import type { MapScan } from '../../src/map-scans/schemas.js';
 import { getScanDirectory } from '../../src/map-scans/storage.js';
+import { listDirectory } from '../../src/storage/files.js';
 import {
   createControlPoints,
   fetchOnlyMap,
@@ -20,6 +23,7 @@ import {
 } from '../support/historicalMaps.js';
 import { countLockWaiters } from '../support/locks.js';
 import { CORNER_POINTS, createScan, renderPreview, waitForPreview } from '../support/mapScans.js';
+import { backdateDirectory } from '../support/storageFiles.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -165,6 +169,22 @@ describe('a preview', () => {
     await runMaintenance(server.context);
 
     expect(await waitForPreview(server, id)).toMatchObject({ status: 'failed' });
+  });
+
+  test('keeps its replaced tiles until the grace period has ended', async () => {
+    const { storageDirectory } = server.context.config;
+    const scan = await createScan(server);
+    await renderPreview(server, scan.id);
+    await putPoint(scan, CENTER_POINT);
+    const { version } = await renderPreview(server, scan.id);
+    const listVersions = () => listDirectory(getMapDirectory(storageDirectory, scan.id));
+
+    await deleteOrphanedDirectories(server.context);
+    expect(await listVersions()).toHaveLength(2);
+
+    await backdateDirectory(storageDirectory);
+    await deleteOrphanedDirectories(server.context);
+    expect(await listVersions()).toEqual([version]);
   });
 
   test('reports a failure to render', async () => {

@@ -3,8 +3,12 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
+import { deleteOrphanedDirectories } from '../../src/deleteOrphanedDirectories.js';
+import { getScanDirectory } from '../../src/map-scans/storage.js';
+import { isExistingPath } from '../../src/storage/files.js';
 import { drawScan } from '../support/historicalMaps.js';
 import { createScan, createScanPng, uploadScan } from '../support/mapScans.js';
+import { backdateDirectory } from '../support/storageFiles.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -75,4 +79,18 @@ test('a deleted scan has no image', async () => {
   await api.delete(`/admin/map-scans/${id}`).expect(204);
 
   expect((await server.api.get(imageUrl)).status).toBe(404);
+});
+
+test("a deleted scan's files stay until the grace period has ended", async () => {
+  const { storageDirectory } = server.context.config;
+  const { id } = await createScan(server, []);
+  const { api } = await server.signIn('editor');
+  await api.delete(`/admin/map-scans/${id}`).expect(204);
+
+  await deleteOrphanedDirectories(server.context);
+  expect(await isExistingPath(getScanDirectory(storageDirectory, id))).toBe(true);
+
+  await backdateDirectory(storageDirectory);
+  await deleteOrphanedDirectories(server.context);
+  expect(await isExistingPath(getScanDirectory(storageDirectory, id))).toBe(false);
 });

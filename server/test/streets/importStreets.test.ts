@@ -1,11 +1,15 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
+import { deleteOrphanedDirectories } from '../../src/deleteOrphanedDirectories.js';
+import { listDirectory } from '../../src/storage/files.js';
 import { importStreets } from '../../src/streets/importStreets.js';
+import { findStreetVersion } from '../../src/streets/queries.js';
 import { getStreetsDirectory } from '../../src/streets/storage.js';
 import { startSecondInstance } from '../support/instances.js';
+import { backdateDirectory } from '../support/storageFiles.js';
 import { getStreetFixturePath, importStreetFixture } from '../support/streets.js';
 import { useTestServer, type TestServer } from '../support/testServer.js';
 
@@ -61,4 +65,29 @@ test('the same file restores a lost graph', async () => {
 
   await importStreetFixture(server.context);
   expect(await server.context.routingEngine.isAvailable()).toBe(true);
+});
+
+describe('a replaced graph', () => {
+  async function listVersionsAfterCleanup(): Promise<string[]> {
+    await deleteOrphanedDirectories(server.context);
+    return listDirectory(getStreetsDirectory(server.context.config.storageDirectory));
+  }
+
+  test('outlasts two imports, since a running backup may name it', async () => {
+    const dumpedVersion = await findStreetVersion(server.pool);
+    await backdateDirectory(server.context.config.storageDirectory);
+
+    await importStreetFixture(server.context, 'singleStreet');
+    await importStreetFixture(server.context, 'shortcuts');
+
+    expect(await listVersionsAfterCleanup()).toContain(dumpedVersion);
+  });
+
+  test('is removed after the grace period', async () => {
+    await importStreetFixture(server.context, 'singleStreet');
+    await importStreetFixture(server.context);
+    await backdateDirectory(server.context.config.storageDirectory);
+
+    expect(await listVersionsAfterCleanup()).toEqual([await findStreetVersion(server.pool)]);
+  });
 });
