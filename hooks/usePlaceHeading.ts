@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/types/api';
-import { canLeadWithPeriod } from '@/utils/canLeadWithPeriod';
+import { canShowPeriod } from '@/utils/canShowPeriod';
 import { formatLifeDates, splitBirthName } from '@/utils/formatPerson';
 import { joinLabels } from '@/utils/joinLabels';
 
@@ -14,7 +14,7 @@ export function usePlaceHeading(place: Schemas['PlaceContent']) {
   const { formatPeriod } = useFormatters();
   const { topic, categoryName } = useCategoryLookup()(place);
   const { person } = place;
-  const period = canLeadWithPeriod(place, topic)
+  const period = canShowPeriod(place, topic)
     ? formatPeriod(place.periodStart, place.periodEnd)
     : null;
   const overline = joinLabels(period ?? topic?.shortTitle, categoryName);

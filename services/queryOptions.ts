@@ -25,3 +25,6 @@ export const CURSOR_PAGING = {
   initialPageParam: undefined as string | undefined,
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
+
+export const selectPageItems = <Item>({ pages }: { pages: { items: Item[] }[] }) =>
+  pages.flatMap((page) => page.items);

@@ -37,6 +37,12 @@ export function findNearbyAddresses(
   return addresses.sort((first, second) => first.distanceM - second.distanceM);
 }
 
+/** As `findNearbyAddresses`, but each place stands alone. */
+export function findNearbyPlaces(places: PlaceListItem[], origin: Coordinate, radiusM: number) {
+  const groups = places.map((place): AddressGroup => [place]);
+  return findNearbyAddresses(groups, origin, radiusM);
+}
+
 /** Infinity when `places` is empty. */
 export function findNearestDistanceM(places: PlaceListItem[], origin: Coordinate): number {
   return places.reduce(

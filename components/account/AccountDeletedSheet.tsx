@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useRemoteDeletion } from '@/hooks/account/useSession';
+import { useRemoteDeletion } from '@/hooks/account/useUserRefresh';
 
 /** Mounted at the root, because any request may reveal that the account was deleted elsewhere. */
 export function AccountDeletedSheet() {

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { WaitingRow } from '@/components/admin/WaitingRow';
+import { PendingCountRow } from '@/components/admin/PendingCountRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useOverview } from '@/hooks/admin/useOverview';
 
@@ -11,7 +11,7 @@ export function MuseumSection() {
   const counts = useOverview().data?.waitingCounts;
   return (
     <ListSection title={t('auth.sections.museum')}>
-      <WaitingRow
+      <PendingCountRow
         icon="albums-outline"
         title={t('admin.title')}
         subtitle={t('admin.subtitle')}

@@ -4,7 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useSession, useSignInAction, useUserRefresh } from '@/hooks/account/useSession';
+import { useSession, useSignInAction } from '@/hooks/account/useSession';
+import { useUserRefresh } from '@/hooks/account/useUserRefresh';
 
 import { ProfileCard } from './ProfileCard';
 

@@ -13,9 +13,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { PLACE_GAPS } from '@/types/admin';
 import { joinLabels } from '@/utils/joinLabels';
 
-import { WaitingRow } from './WaitingRow';
+import { PendingCountRow } from './PendingCountRow';
 
-const WAITING_LINKS = [
+const PENDING_LINKS = [
   { name: 'proposals', href: '/admin/review', icon: 'file-tray-outline' },
   { name: 'corrections', href: '/admin/corrections', icon: 'chatbox-ellipses-outline' },
   { name: 'reportedTours', href: '/admin/reports', icon: 'flag-outline' },
@@ -83,8 +83,8 @@ export function AdminHubScreen() {
         />
       )}
       <ListSection title={t('overview.sections.waiting')}>
-        {WAITING_LINKS.map(({ name, href, icon }) => (
-          <WaitingRow
+        {PENDING_LINKS.map(({ name, href, icon }) => (
+          <PendingCountRow
             key={name}
             icon={icon}
             title={t(`overview.waiting.${name}`)}

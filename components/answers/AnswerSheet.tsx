@@ -38,7 +38,7 @@ export function AnswerSheet({ tour, answer, onClose }: AnswerSheetProps) {
         autoFocus
         label={t('answers.label')}
         hint={t('answers.hint')}
-        error={hasWriteError ? t('answers.writeFailed') : null}
+        error={hasWriteError ? t('errors.writeFailed') : null}
         value={text}
         onChangeText={changeText}
       />

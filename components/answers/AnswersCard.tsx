@@ -44,7 +44,7 @@ export function AnswersCard({ tour, title }: { tour: AnsweredTour; title: string
           <AnswerField answer={answer} onPress={() => setOpenAnswer(answer)} />
         </View>
       ))}
-      <FieldError message={hasWriteError && !openAnswer ? t('answers.writeFailed') : null} />
+      <FieldError message={hasWriteError && !openAnswer ? t('errors.writeFailed') : null} />
       {storedAnswers.length > 0 && (
         <View style={{ gap: SPACING.sm }}>
           <Button

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
@@ -8,6 +7,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
 import { useServices } from '@/context/ServicesContext';
 import { useAnsweredTours } from '@/hooks/answers/useAnswers';
+import { useHasWriteError } from '@/hooks/useHasWriteError';
 
 import { AnswersCard } from './AnswersCard';
 
@@ -17,12 +17,12 @@ export function AnswersScreen() {
   const answeredTours = useAnsweredTours();
   // A card stays mounted while its only answer is cleared and retyped.
   const [listedTours] = useState(answeredTours);
-  const hasWriteError = useStore(useServices().answerStore.writeStatus, ({ hasError }) => hasError);
+  const hasWriteError = useHasWriteError(useServices().answerStore);
   return (
     <StackScreen title={t('answers.title')} fallbackHref="/account">
       {answeredTours.length === 0 ? (
         <>
-          <FieldError message={hasWriteError ? t('answers.writeFailed') : null} />
+          <FieldError message={hasWriteError ? t('errors.writeFailed') : null} />
           <StatusView
             icon="create-outline"
             title={t('answers.emptyTitle')}

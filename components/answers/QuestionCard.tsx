@@ -24,7 +24,7 @@ export function QuestionCard({ tour, stop }: { tour: Tour; stop: TourStop }) {
         <Card style={{ gap: SPACING.xs }}>
           <Overline>{t(tour.curated ? 'answers.fromMuseum' : 'answers.fromTeacher')}</Overline>
           <AnswerField answer={answer} onPress={() => setOpenAnswer(answer)} />
-          <FieldError message={hasWriteError && !openAnswer ? t('answers.writeFailed') : null} />
+          <FieldError message={hasWriteError && !openAnswer ? t('errors.writeFailed') : null} />
         </Card>
       )}
       {openAnswer && (

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StatusView } from '@/components/ui/StatusView';
-import { useSession, useUserRefresh } from '@/hooks/account/useSession';
+import { useSession } from '@/hooks/account/useSession';
+import { useUserRefresh } from '@/hooks/account/useUserRefresh';
 import type { Role } from '@/types/account';
 
 import { ExpiredSessionGuard } from './ExpiredSessionGuard';

@@ -20,7 +20,7 @@ export function DownloadButton({ tour }: { tour: Tour }) {
     if (percent !== null) {
       return {
         icon: 'stop-circle-outline',
-        label: t('downloads.percent', { percent }),
+        label: t('common.percent', { percent }),
         'aria-label': t('downloads.cancel', { percent }),
         onPress: cancel,
       };

@@ -14,13 +14,11 @@ export function OpacityControl({ historicalMap }: { historicalMap: HistoricalMap
   const opacity = usePreference('historicalMapOpacity');
   const setPreferences = useSetPreferences();
   const setOpacity = (historicalMapOpacity: number) => setPreferences({ historicalMapOpacity });
-  const opacityText = t('historicalMaps.percent', { opacity });
+  const opacityText = t('common.percent', { percent: opacity });
 
   function stepOpacity(step: number): void {
     setOpacity(opacity + step);
-    AccessibilityInfo.announceForAccessibility(
-      t('historicalMaps.percent', { opacity: opacity + step }),
-    );
+    AccessibilityInfo.announceForAccessibility(t('common.percent', { percent: opacity + step }));
   }
 
   return (

@@ -21,7 +21,7 @@ function useLocationNotice(notice: NearMeNotice | null): NoticeProps | null {
   const { t } = useTranslation();
   const { location } = useServices();
   const cityName = useCity().data?.name;
-  const action = { label: t('map.openSettings'), onPress: () => void location.openSettings() };
+  const action = { label: t('common.openSettings'), onPress: () => void location.openSettings() };
   const notices: Record<NearMeNotice, NoticeProps> = {
     locating: { icon: 'locate-outline', message: t('map.locating') },
     denied: { icon: 'location-outline', message: t('map.locationDenied'), action },

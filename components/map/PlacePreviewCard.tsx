@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { usePlace } from '@/hooks/content/usePlaces';
+import { usePlace } from '@/hooks/content/usePlace';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PlaceListItem } from '@/types/api';

@@ -18,7 +18,7 @@ import {
   expandCluster,
   selectMapItems,
 } from '@/utils/placeClusters';
-import { uncoverMapItems } from '@/utils/uncoverMapItems';
+import { displaceMapItems } from '@/utils/displaceMapItems';
 
 import { CityMap, type CityMapHandle, type CityMapProps } from './CityMap';
 import { PlaceListSheet } from './PlaceListSheet';
@@ -75,7 +75,7 @@ export function PlacesMap({
   );
   const zoom = viewport?.camera.zoom ?? 0;
   const drawnItems = useMemo(
-    () => selectedPlaces.reduce((result, place) => uncoverMapItems(result, place, zoom), items),
+    () => selectedPlaces.reduce((result, place) => displaceMapItems(result, place, zoom), items),
     [items, selectedPlaces, zoom],
   );
   const placeMarkers = usePlaceMarkers(drawnItems, selectedPlaces);

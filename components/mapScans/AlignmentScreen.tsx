@@ -125,7 +125,7 @@ function Alignment({ scan, maxPointCount }: { scan: MapScan; maxPointCount: numb
     </ActionBar>
   );
   // Too few points are the normal start, and become an error only on Preview.
-  const standingProblem = scan.problem?.code === 'too_few' ? null : problemMessage;
+  const persistentProblem = scan.problem?.code === 'too_few' ? null : problemMessage;
 
   return (
     <StackScreen
@@ -140,7 +140,7 @@ function Alignment({ scan, maxPointCount }: { scan: MapScan; maxPointCount: numb
         <StreetPane ref={streetPaneRef} points={scan.points} />
       </View>
       <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
-        <FieldError message={errorMessage ?? standingProblem} />
+        <FieldError message={errorMessage ?? persistentProblem} />
         <View style={styles.headingRow}>
           <AppText role="heading" variant="cardTitle">
             {t('mapScans.point', { number: (isMoving ? selectedIndex : scan.points.length) + 1 })}
@@ -149,7 +149,7 @@ function Alignment({ scan, maxPointCount }: { scan: MapScan; maxPointCount: numb
             <Chip icon="list-outline" label={summary} onPress={() => setIsListVisible(true)} />
           )}
         </View>
-        {!(errorMessage ?? standingProblem) && (
+        {!(errorMessage ?? persistentProblem) && (
           <AppText variant="secondary">{t('mapScans.align.hint')}</AppText>
         )}
       </ScrollView>

@@ -12,25 +12,25 @@ export function DeleteScanButton({ scanId }: { scanId: string }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const goBack = useGoBack('/admin/historical-maps');
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useScanMutation(deleteMapScan);
   return (
     <>
       <IconButton
         icon="trash-outline"
         label={t('mapScans.delete.action')}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isDestructive
-        isVisible={isAsking && !deletion.isSuccess}
+        isVisible={isConfirming && !deletion.isSuccess}
         title={t('mapScans.delete.title')}
         message={t('mapScans.delete.message')}
         confirmLabel={t('mapScans.delete.action')}
         isLoading={deletion.isPending}
         error={deletion.error && getErrorMessage(deletion.error)}
         onConfirm={() => deletion.mutate(scanId, { onSuccess: goBack })}
-        onClose={() => setIsAsking(false)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -28,7 +28,7 @@ export function PreviewLayer({ scan, preview }: { scan: MapScan; preview: MapSca
       <AppText variant="secondaryStrong">{summary}</AppText>
       <Slider
         label={t('historicalMaps.opacity')}
-        valueText={t('historicalMaps.percent', { opacity })}
+        valueText={t('common.percent', { percent: opacity })}
         value={opacity}
         minimumValue={0}
         maximumValue={100}

@@ -83,7 +83,7 @@ function PreviewStatus({ scan: { id, preview, isAlignmentPublished } }: { scan: 
         </View>
         <ProgressBar label={title} progress={preview.progress} />
         <AppText variant="secondary" isCentered>
-          {t('historicalMaps.percent', { opacity: Math.round(preview.progress * 100) })}
+          {t('common.percent', { percent: Math.round(preview.progress * 100) })}
         </AppText>
       </View>
     );

@@ -10,7 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useServices } from '@/context/ServicesContext';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { usePlace } from '@/hooks/content/usePlaces';
+import { usePlace } from '@/hooks/content/usePlace';
 import { useNavigationSession, useNavigationValue } from '@/hooks/navigation/useNavigationSession';
 import { useTourRun } from '@/hooks/tourRun/useTourRun';
 import { useWalk } from '@/hooks/walks/useWalks';

@@ -56,7 +56,7 @@ function useStatus({ place, onRestart }: NavigationStatusProps): StatusViewProps
     action,
   });
   const settingsAction: StatusAction = {
-    label: t('navigation.openSettings'),
+    label: t('common.openSettings'),
     icon: 'settings-outline',
     onPress: () => void location.openSettings(),
   };

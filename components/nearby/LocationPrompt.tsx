@@ -14,7 +14,7 @@ export function LocationPrompt() {
   if (availability === 'unknown') return <LoadingPlaceholder />;
 
   const settingsAction: StatusAction = {
-    label: t('map.openSettings'),
+    label: t('common.openSettings'),
     icon: 'settings-outline',
     onPress: () => void location.openSettings(),
   };

@@ -11,7 +11,7 @@ export function LocationStatusNotice({ status, cancel }: ReturnType<typeof useCu
   const action =
     status === 'locating'
       ? { label: t('common.cancel'), onPress: cancel }
-      : { label: t('map.openSettings'), onPress: () => void location.openSettings() };
+      : { label: t('common.openSettings'), onPress: () => void location.openSettings() };
   return (
     <Notice
       icon="locate-outline"

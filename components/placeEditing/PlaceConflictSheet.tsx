@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConflictSheet, type MergeRules } from '@/components/forms/ConflictSheet';
 import { usePlaceFieldLabels } from '@/hooks/placeEditing/usePlaceFieldLabels';
 import type { PlaceFormValues, TopicOption } from '@/types/placeEditing';
+import { formatCoordinate } from '@/utils/formatters';
 import { joinLabels } from '@/utils/joinLabels';
 import { mergePlaceValues } from '@/utils/placeEditing/placeValues';
 
@@ -32,7 +33,7 @@ export function PlaceConflictSheet({ topics, ...props }: SheetProps & { topics: 
         });
         return joinLabels(...labels) || t('placeEditing.pair.none');
       },
-      position: ({ position }) => joinLabels(position?.lat.toFixed(5), position?.lon.toFixed(5)),
+      position: ({ position }) => (position ? formatCoordinate(position) : ''),
     },
   };
   return <ConflictSheet {...props} rules={rules} />;

@@ -24,7 +24,6 @@ import { EditablePlaceRow } from './EditablePlaceRow';
 import { FilterChip } from './FilterChip';
 import { UnsentDraftList } from './UnsentDraftList';
 
-const DEBOUNCE_MS = 200;
 const STATUSES = ['published', 'archived', 'pending', 'rejected'] as const;
 
 export function PlaceListScreen() {
@@ -37,7 +36,7 @@ export function PlaceListScreen() {
   const [topicId, setTopicId] = useState(params.topicId);
   const [gap, setGap] = useState(PLACE_GAPS.find((value) => value === params.gap));
   const [status, setStatus] = useState<PlaceStatus>();
-  const q = useDebouncedValue(text.trim(), DEBOUNCE_MS) || undefined;
+  const q = useDebouncedValue(text.trim()) || undefined;
   const query = useEditablePlaces({ q, status, topicId, gap });
   const unfilteredKey = gap ? 'complete' : 'empty';
   const emptyKey = q || status || topicId ? 'noMatch' : unfilteredKey;

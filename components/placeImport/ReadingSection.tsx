@@ -6,8 +6,8 @@ import { ListSection } from '@/components/ui/ListSection';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { ImportCheck } from '@/hooks/placeImport/useImportCheck';
 import type { ImportReport } from '@/types/admin';
+import { LANGUAGES } from '@/types/language';
 
-const LANGUAGES = ['de', 'en'] as const;
 const ENCODINGS = ['utf-8', 'windows-1252', 'macintosh', 'cp850', 'utf-16'] as const;
 const MAX_LISTED_COLUMN_COUNT = 4;
 

@@ -34,12 +34,12 @@ export function GlossaryButton({ place }: { place: Schemas['PlaceContent'] }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { usedTerms, otherTerms } = partitionTerms(place);
-  const hasWords = Boolean(place.inscription ?? place.person?.fate);
+  const hasRecordText = Boolean(place.inscription ?? place.person?.fate);
   return (
     <>
       <Touchable style={styles.button} onPress={() => setIsOpen(true)}>
         <AppText variant="secondaryStrong" style={styles.label}>
-          {t(hasWords ? 'glossary.title' : 'glossary.stolperstein.title')}
+          {t(hasRecordText ? 'glossary.title' : 'glossary.stolperstein.title')}
         </AppText>
       </Touchable>
       <Sheet isVisible={isOpen} title={t('glossary.title')} onClose={() => setIsOpen(false)}>

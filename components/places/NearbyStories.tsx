@@ -6,7 +6,8 @@ import { Overline } from '@/components/ui/Overline';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Place } from '@/types/api';
-import { findNearbyAddresses, MAX_RADIUS_M } from '@/utils/nearbyPlaces';
+import { findNearbyPlaces, MAX_RADIUS_M } from '@/utils/nearbyPlaces';
+import { hasFeature } from '@/utils/placeFilter/matchFilter';
 
 import { PlaceRow } from './PlaceRow';
 
@@ -18,13 +19,9 @@ export function NearbyStories({ place }: { place: Place }) {
   const { formatDistance } = useFormatters();
   const listedIds = [place, ...place.sameAddressPlaces].map(({ id }) => id);
   const stories = (usePlaces({ refetchOnMount: false }).data ?? []).filter(
-    ({ id, features }) => features?.readingTimeMin && !listedIds.includes(id),
+    (other) => hasFeature(other, 'story') && !listedIds.includes(other.id),
   );
-  const nearestStories = findNearbyAddresses(
-    stories.map((story) => [story]),
-    place,
-    MAX_RADIUS_M,
-  ).slice(0, STORY_COUNT);
+  const nearestStories = findNearbyPlaces(stories, place, MAX_RADIUS_M).slice(0, STORY_COUNT);
   if (nearestStories.length === 0) return null;
   return (
     <View>

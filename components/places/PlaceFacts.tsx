@@ -8,7 +8,7 @@ import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useLocationFix } from '@/hooks/location/useLocation';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/types/api';
-import { canLeadWithPeriod } from '@/utils/canLeadWithPeriod';
+import { canShowPeriod } from '@/utils/canShowPeriod';
 import { calculateDistanceM } from '@/utils/geometry';
 import { getPlaceText } from '@/utils/getPlaceText';
 
@@ -27,7 +27,7 @@ export function PlaceFacts({ place }: { place: Schemas['PlaceContent'] }) {
       {distanceM <= MAX_WALKING_DISTANCE_M && (
         <IconLabel icon="walk-outline" label={formatDistance(distanceM)} />
       )}
-      {place.kind === 'site' && (!canLeadWithPeriod(place, topic) || !place.address) && (
+      {place.kind === 'site' && (!canShowPeriod(place, topic) || !place.address) && (
         <IconLabel
           icon="time-outline"
           label={t('places.period', { period: formatPeriod(place.periodStart, place.periodEnd) })}

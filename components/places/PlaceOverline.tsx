@@ -2,12 +2,12 @@ import { Overline } from '@/components/ui/Overline';
 import { useCategoryLookup } from '@/hooks/content/useTopics';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem } from '@/types/api';
-import { canLeadWithPeriod } from '@/utils/canLeadWithPeriod';
+import { canShowPeriod } from '@/utils/canShowPeriod';
 import { joinLabels } from '@/utils/joinLabels';
 
 interface PlaceOverlineProps {
   place: Pick<PlaceListItem, 'topicId' | 'category' | 'kind' | 'periodStart' | 'periodEnd'>;
-  /** Replaces the topic's short title, where `canLeadWithPeriod` allows it. */
+  /** Replaces the topic's short title, where `canShowPeriod` allows it. */
   showsPeriod?: boolean;
 }
 
@@ -15,7 +15,7 @@ export function PlaceOverline({ place, showsPeriod }: PlaceOverlineProps) {
   const { topic, categoryName, isSensitive } = useCategoryLookup()(place);
   const { formatPeriod } = useFormatters();
   const prefix =
-    showsPeriod && canLeadWithPeriod(place, topic)
+    showsPeriod && canShowPeriod(place, topic)
       ? formatPeriod(place.periodStart, place.periodEnd)
       : topic?.shortTitle;
   return (

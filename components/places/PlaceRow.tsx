@@ -13,7 +13,7 @@ import type { PlaceListItem } from '@/types/api';
 import { formatLifeYears, formatNames, splitBirthName } from '@/utils/formatPerson';
 import { joinLabels } from '@/utils/joinLabels';
 
-import { PlaceOffers } from './PlaceOffers';
+import { PlaceFeatureSummary } from './PlaceFeatureSummary';
 import { PlaceOverline } from './PlaceOverline';
 import { PlaceThumbnail } from './PlaceThumbnail';
 
@@ -71,7 +71,7 @@ export const PlaceRow = memo(function PlaceRow({
                   {facts}
                 </AppText>
               ) : null}
-              {place.features && <PlaceOffers features={place.features} />}
+              {place.features && <PlaceFeatureSummary features={place.features} />}
             </View>
             {trailing}
           </View>

@@ -15,7 +15,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { BookmarkButton } from '@/components/walks/BookmarkButton';
 import { SPACING } from '@/config/theme';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { usePlace } from '@/hooks/content/usePlaces';
+import { usePlace } from '@/hooks/content/usePlace';
 import { useLocationWatch } from '@/hooks/location/useLocation';
 import { useEasyLanguageChoice } from '@/hooks/useEasyLanguageChoice';
 import type { Place } from '@/types/api';

@@ -58,7 +58,9 @@ export function PlaceText({ place }: { place: Schemas['PlaceContent'] }) {
       <Fate person={place.person} />
       {place.person.fate && prose ? <Divider /> : null}
       {prose}
-      {!inscription && glossaryButton && <View style={styles.loneButton}>{glossaryButton}</View>}
+      {!inscription && glossaryButton && (
+        <View style={styles.standaloneButton}>{glossaryButton}</View>
+      )}
     </>
   );
 }
@@ -66,7 +68,7 @@ export function PlaceText({ place }: { place: Schemas['PlaceContent'] }) {
 // The negative margins offset the empty part of the button's touch target.
 const styles = StyleSheet.create({
   withButton: { marginBottom: -SPACING.md },
-  loneButton: { marginTop: -SPACING.xl, marginBottom: -SPACING.md },
+  standaloneButton: { marginTop: -SPACING.xl, marginBottom: -SPACING.md },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

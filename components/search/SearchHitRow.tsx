@@ -14,6 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { SearchHit } from '@/types/api';
 import { formatLifeYears, splitBirthName } from '@/utils/formatPerson';
+import { joinLabels } from '@/utils/joinLabels';
 
 const SYMBOL_SIZE = 44;
 const ICONS = {
@@ -50,7 +51,7 @@ export const SearchHitRow = memo(function SearchHitRow({
   const place = usePlacesById().get(hit.placeId ?? '');
   const { kind, passage } = hit;
   const label = kind === 'place' ? place && formatLifeYears(t, place) : t(`search.${kind}`);
-  const details = [label, hit.subtitle].filter(Boolean).join(' · ');
+  const details = joinLabels(label, hit.subtitle);
 
   return (
     <Touchable style={styles.row} onPress={() => onPress(hit)}>

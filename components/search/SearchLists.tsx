@@ -15,7 +15,7 @@ import { useSearchState, type SearchSession } from '@/hooks/search/useSearchSess
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem, SearchHit } from '@/types/api';
-import { calculateDistanceM } from '@/utils/geometry';
+import { findNearbyPlaces } from '@/utils/nearbyPlaces';
 
 import { MatchActions } from './MatchActions';
 import { getHitKey, SearchHitRow } from './SearchHitRow';
@@ -113,18 +113,15 @@ export function AllMatchesList({
 }
 
 function listHitsNear(origin: SearchHit, places: PlaceListItem[]): ListedHit[] {
-  return places
-    .map(({ id, title, address, lat, lon }) => ({
-      kind: 'place' as const,
-      placeId: id,
-      title,
-      subtitle: address,
-      lat,
-      lon,
-      distanceM: calculateDistanceM(origin, { lat, lon }),
-    }))
-    .filter(({ distanceM }) => distanceM <= NEAR_RADIUS_M)
-    .sort((first, second) => first.distanceM - second.distanceM);
+  return findNearbyPlaces(places, origin, NEAR_RADIUS_M).map(({ place, distanceM }) => ({
+    kind: 'place',
+    placeId: place.id,
+    title: place.title,
+    subtitle: place.address,
+    lat: place.lat,
+    lon: place.lon,
+    distanceM,
+  }));
 }
 
 export function NearAddressList({ origin, ...listProps }: SearchListProps & { origin: SearchHit }) {

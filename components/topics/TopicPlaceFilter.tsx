@@ -6,20 +6,20 @@ import { Chip } from '@/components/ui/Chip';
 import { FilterField } from '@/components/ui/FilterField';
 import { SPACING } from '@/config/theme';
 import type { Category } from '@/types/api';
-import { EMPTY_PLACE_FILTER, type PlaceFilter } from '@/utils/filterPlaces';
+import { EMPTY_TOPIC_SEARCH, type TopicSearch } from '@/utils/topics/topicSearch';
 
 interface TopicPlaceFilterProps {
   categories: Category[];
-  onChange: (filter: PlaceFilter) => void;
+  onChange: (filter: TopicSearch) => void;
   onFocus: () => void;
 }
 
 /** Holds its own state, so that a keystroke does not wait for the list. A new `key` clears it. */
 export function TopicPlaceFilter({ categories, onChange, onFocus }: TopicPlaceFilterProps) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(EMPTY_PLACE_FILTER);
+  const [filter, setFilter] = useState(EMPTY_TOPIC_SEARCH);
 
-  function updateFilter(changes: Partial<PlaceFilter>) {
+  function updateFilter(changes: Partial<TopicSearch>) {
     const nextFilter = { ...filter, ...changes };
     setFilter(nextFilter);
     startTransition(() => onChange(nextFilter));

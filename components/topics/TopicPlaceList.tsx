@@ -9,10 +9,10 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
-import { useTopicPlaces } from '@/hooks/content/usePlaces';
+import { useTopicPlaces } from '@/hooks/topics/useTopicPlaces';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem, Topic } from '@/types/api';
-import { EMPTY_PLACE_FILTER } from '@/utils/filterPlaces';
+import { EMPTY_TOPIC_SEARCH } from '@/utils/topics/topicSearch';
 
 import { TopicPlaceFilter } from './TopicPlaceFilter';
 
@@ -32,7 +32,7 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
   const { formatNumber } = useFormatters();
   const listRef = useRef<FlashListRef<PlaceListItem>>(null);
   const filterOffsetRef = useRef(0);
-  const [filter, setFilter] = useState(EMPTY_PLACE_FILTER);
+  const [filter, setFilter] = useState(EMPTY_TOPIC_SEARCH);
   const [resetCount, setResetCount] = useState(0);
   const { query, places } = useTopicPlaces(topic.id, filter);
   const count = query.data ? places.length : topic.placeCount;
@@ -41,7 +41,7 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
   const footerHeight = windowHeight - headerHeight - FILTER_HEIGHT - places.length * MIN_ROW_HEIGHT;
 
   function resetFilter() {
-    setFilter(EMPTY_PLACE_FILTER);
+    setFilter(EMPTY_TOPIC_SEARCH);
     setResetCount(resetCount + 1);
   }
 

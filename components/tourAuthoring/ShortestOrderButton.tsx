@@ -69,7 +69,7 @@ export function ShortestOrderButton({ stops, distanceM, edits }: ShortestOrderBu
       tone="success"
       message={t('walks.order.applied', { distance: formatDistance(data.previousDistanceM) })}
       action={{
-        label: t('tourAuthoring.stop.undo'),
+        label: t('common.undo'),
         onPress() {
           edits.reorderStops(data.stopIds, data.previousIds);
           reset();

@@ -35,7 +35,7 @@ export function TrackingNotice({ run: { tour, progress, tracking } }: { run: Tou
         icon="hand-left-outline"
         message={t('tourRun.approximateMessage')}
         action={{
-          label: t('navigation.openSettings'),
+          label: t('common.openSettings'),
           onPress: () => void location.openSettings(),
         }}
       />

@@ -38,7 +38,7 @@ export function TourStopList({
   const { formatClock, formatDistance } = useFormatters();
 
   /** Null for a stop that was played, or is still ahead. */
-  function describeOpenStop(stop: TourStop): string | null {
+  function describeStatus(stop: TourStop): string | null {
     const status = progress && getStopStatus(progress, stop);
     if (!status || status === 'played') return null;
     if (isFinished) return t(`tours.finishedStatus.${status}`);
@@ -76,9 +76,9 @@ export function TourStopList({
                 <AppText variant="secondary">
                   {describeLeg(stop, index)} · {describeAudio(stop)}
                 </AppText>
-                {describeOpenStop(stop) ? (
+                {describeStatus(stop) ? (
                   <AppText variant="secondaryStrong" color="accentText">
-                    {describeOpenStop(stop)}
+                    {describeStatus(stop)}
                   </AppText>
                 ) : null}
               </View>

@@ -38,7 +38,7 @@ export function SavedPlacesFooter({ placeIds }: { placeIds: string[] }) {
   const createWalk = (startPosition: Coordinate | null) =>
     creation.mutate(startPosition, { onSuccess: (walkId) => router.push(`/tours/${walkId}`) });
   const start = useWalkStart(createWalk);
-  const hasTooFew = placeIds.length < tourMinStops;
+  const hasTooFewPlaces = placeIds.length < tourMinStops;
 
   function changeStart(value: boolean): void {
     start.cancel();
@@ -49,7 +49,7 @@ export function SavedPlacesFooter({ placeIds }: { placeIds: string[] }) {
   return (
     <ActionBar>
       <View style={styles.options}>
-        {hasTooFew ? (
+        {hasTooFewPlaces ? (
           <AppText variant="secondary">{t('walks.saved.tooFew')}</AppText>
         ) : (
           <View style={styles.switch}>
@@ -69,7 +69,7 @@ export function SavedPlacesFooter({ placeIds }: { placeIds: string[] }) {
       <Button
         icon="walk"
         label={t('walks.saved.walk')}
-        disabled={hasTooFew}
+        disabled={hasTooFewPlaces}
         isLoading={creation.isPending || start.status === 'locating'}
         style={styles.button}
         onPress={startsHere ? start.locate : () => createWalk(null)}

@@ -1,11 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
-import { fetchCurrentUser } from '@/services/api/account';
-import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
 import type { Role } from '@/types/account';
 import { hasRole } from '@/utils/roles';
 
@@ -26,37 +23,4 @@ export function useSignInAction() {
   const router = useRouter();
   // Pushed on top of the current screen, to which the user then returns.
   return { label: t('auth.signIn'), onPress: () => router.push('/sign-in') };
-}
-
-function useUserQuery(isEnabled: boolean): void {
-  const { apiClient, session } = useServices();
-  const { user, isSignedIn } = useSession();
-  useQuery({
-    queryKey: [...PRIVATE_QUERY_KEY, 'me', user?.id],
-    async queryFn() {
-      const currentUser = await fetchCurrentUser(apiClient);
-      session.updateUser(currentUser);
-      return currentUser;
-    },
-    enabled: isEnabled && isSignedIn,
-    staleTime: 0,
-  });
-}
-
-/** Rereads the user when the screen or the app gains focus, since editors can change the roles. */
-export function useUserRefresh(): void {
-  useUserQuery(useIsFocused());
-}
-
-/**
- * Rereads the user when the app starts, reconnects or returns, so that the phone learns of a
- * deletion. Returns whether it has erased an account that the user has not been told about.
- */
-export function useRemoteDeletion() {
-  const { store } = useServices().account;
-  useUserQuery(true);
-  return {
-    isUnconfirmed: useStore(store, ({ hasUnconfirmedDeletion }) => hasUnconfirmedDeletion),
-    confirm: () => store.setState({ hasUnconfirmedDeletion: false }),
-  };
 }

@@ -4,7 +4,9 @@ import { useServices } from '@/context/ServicesContext';
 import type { Tour } from '@/types/api';
 import { mergeAnswers, type StopAnswer } from '@/utils/answers/tourAnswers';
 
-/** A tour that is not at hand, or was withdrawn, has no `stops`. */
+import { useHasWriteError } from '../useHasWriteError';
+
+/** A tour that is not on the phone, or was withdrawn, has no `stops`. */
 export type AnsweredTour = Pick<Tour, 'id' | 'title' | 'stops'>;
 
 const NO_ANSWERS: StopAnswer[] = [];
@@ -24,7 +26,7 @@ export function useAnswers(tour: AnsweredTour) {
     answerStore,
     ({ answersByTourId }) => answersByTourId[tour.id]?.answers ?? NO_ANSWERS,
   );
-  const hasWriteError = useStore(answerStore.writeStatus, ({ hasError }) => hasError);
+  const hasWriteError = useHasWriteError(answerStore);
 
   function storeAnswers(nextAnswers: StopAnswer[]): void {
     const answersByTourId = { ...answerStore.getState().answersByTourId };

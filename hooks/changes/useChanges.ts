@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
 import { fetchChangePage } from '@/services/api/changes';
-import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
+import { CURSOR_PAGING, PRIVATE_QUERY_KEY, selectPageItems } from '@/services/queryOptions';
 
 export function useChanges() {
   const { apiClient } = useServices();
@@ -10,7 +10,7 @@ export function useChanges() {
     queryKey: [...PRIVATE_QUERY_KEY, 'changes'],
     queryFn: ({ pageParam }) => fetchChangePage(apiClient, pageParam),
     ...CURSOR_PAGING,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: selectPageItems,
     staleTime: 0,
   });
 }

@@ -5,7 +5,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '@/context/ServicesContext';
 import { ApiError } from '@/services/api/ApiError';
 import { fetchTourPage, type TourFilter } from '@/services/api/tours';
-import { CURSOR_PAGING, getRetryIntervalMs, TOUR_LIST_QUERY_KEY } from '@/services/queryOptions';
+import {
+  CURSOR_PAGING,
+  getRetryIntervalMs,
+  TOUR_LIST_QUERY_KEY,
+  selectPageItems,
+} from '@/services/queryOptions';
 import type { Tour, TourSummary } from '@/types/api';
 import type { TourCopy } from '@/types/tours';
 import { omitWithdrawn } from '@/utils/omitWithdrawn';
@@ -68,7 +73,7 @@ export function useTours(filter: TourFilter) {
       }),
     ...CURSOR_PAGING,
     refetchInterval: getRetryIntervalMs,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: selectPageItems,
   });
 
   const publicTours = (query.data ?? []).filter(

@@ -6,7 +6,7 @@ import {
   fetchCorrectionPage,
   suggestCorrection,
 } from '@/services/api/corrections';
-import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
+import { CURSOR_PAGING, PRIVATE_QUERY_KEY, selectPageItems } from '@/services/queryOptions';
 import type { Schemas } from '@/types/api';
 
 import { useLanguage } from '../useLanguage';
@@ -26,7 +26,7 @@ export function useCorrections() {
     queryKey: [...CORRECTIONS_QUERY_KEY, useLanguage()],
     queryFn: ({ pageParam }) => fetchCorrectionPage(apiClient, pageParam),
     ...CURSOR_PAGING,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: selectPageItems,
     staleTime: 0,
   });
 }

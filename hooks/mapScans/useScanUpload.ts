@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BYTES_PER_MB } from '@/config/media';
 import { useServices } from '@/context/ServicesContext';
 import { ApiError } from '@/services/api/ApiError';
 import { uploadMapScan } from '@/services/api/mapScans';
@@ -10,7 +11,6 @@ import { useErrorMessage } from '../useErrorMessage';
 import { useScanMutation } from './useMapScans';
 
 const SCAN_MIME_TYPES = ['image/jpeg', 'image/png', 'image/tiff'];
-const BYTES_PER_MB = 1024 * 1024;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
 /** Lets the editor pick a scan and uploads it. The mutation's result is undefined after Cancel. */

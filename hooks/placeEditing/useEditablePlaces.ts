@@ -17,7 +17,7 @@ import {
   type EditablePlaceFilter,
 } from '@/services/api/editablePlaces';
 import { PLACE_ENDPOINTS } from '@/services/placeEditing/placeEndpoints';
-import { CURSOR_PAGING, PRIVATE_QUERY_KEY } from '@/services/queryOptions';
+import { CURSOR_PAGING, PRIVATE_QUERY_KEY, selectPageItems } from '@/services/queryOptions';
 import type { EditablePlace, PlaceFormMode, PlaceVersion } from '@/types/placeEditing';
 import { toPlaceVersion } from '@/utils/placeEditing/placeVersions';
 
@@ -36,7 +36,7 @@ export function useEditablePlaces(filter: EditablePlaceFilter) {
     queryFn: ({ pageParam, signal }) =>
       fetchEditablePlacePage(apiClient, { ...filter, cursor: pageParam }, signal),
     ...CURSOR_PAGING,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: selectPageItems,
     placeholderData: keepPreviousData,
     staleTime: 0,
   });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/hooks/account/useSession';
+import { useHasWriteError } from '../useHasWriteError';
 import { toDraftKey } from '@/services/placeEditing/createPlaceDraftService';
 import type { PlaceFormMode } from '@/types/placeEditing';
 
@@ -33,5 +34,5 @@ export function usePlaceDrafts(mode: PlaceFormMode) {
 }
 
 export function useHasDraftStorageError(): boolean {
-  return useStore(useServices().placeDrafts.storageStatus, ({ hasError }) => hasError);
+  return useHasWriteError(useServices().placeDrafts.store);
 }

@@ -12,7 +12,6 @@ import {
 } from '@/services/api/search';
 import { CURSOR_PAGING } from '@/services/queryOptions';
 
-const DEBOUNCE_MS = 200;
 /** Results outlast the reading of a hit, and are refreshed while they show again. */
 const CACHE_OPTIONS = { staleTime: 0, gcTime: 60 * 60_000 };
 
@@ -25,7 +24,7 @@ export function useSearchHits(text: string) {
   const language = useLanguage();
   const isOffline = useIsOffline();
   const minLength = useCity().data?.limits.searchMinLength ?? 1;
-  const searchedText = useDebouncedValue(text, DEBOUNCE_MS);
+  const searchedText = useDebouncedValue(text);
 
   const query = useQuery({
     queryKey: [...keyPrefix, 'search', language, searchedText],

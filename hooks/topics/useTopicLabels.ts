@@ -4,13 +4,15 @@ import type { Topic } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 
 import { useFormatters } from '../useFormatters';
+import { usePlaceCountLabel } from './usePlaceCountLabel';
 
 export function useTopicLabels({ placeCount, tourCount, periodStart, periodEnd }: Topic) {
   const { t } = useTranslation();
-  const { formatNumber, formatTopicPeriod } = useFormatters();
+  const { formatTopicPeriod } = useFormatters();
+  const placeCountLabel = usePlaceCountLabel(placeCount);
   return {
     counts: joinLabels(
-      t('topics.placeCount', { count: placeCount, formattedCount: formatNumber(placeCount) }),
+      placeCountLabel,
       tourCount > 0 ? t('topics.tourCount', { count: tourCount }) : null,
     ),
     period: formatTopicPeriod(periodStart, periodEnd),

@@ -16,7 +16,7 @@ export function useStopRemoval(stops: DraftStop[], edits: TourEdits): (stop: Dra
     const toastId = toast(t('tourAuthoring.stop.removed'), {
       duration: UNDO_DURATION_MS,
       action: {
-        label: t('tourAuthoring.stop.undo'),
+        label: t('common.undo'),
         onClick() {
           edits.insertStop(stop, stops.indexOf(stop));
           toast.dismiss(toastId);

@@ -11,11 +11,11 @@ import { useNarrationStatus } from '../useNarration';
  */
 export function useStopPictures(stop: TourStop) {
   const status = useNarrationStatus(stop.id);
-  const isUnderway = isAudible(status) || status === 'paused';
-  const phase = `${stop.id}:${isUnderway}`;
+  const isPlaybackActive = isAudible(status) || status === 'paused';
+  const phase = `${stop.id}:${isPlaybackActive}`;
   const [choice, setChoice] = useState<{ phase: string; isVisible: boolean } | null>(null);
   if (choice && choice.phase !== phase) setChoice(null);
   const images = stop.place.media.filter(({ kind }) => kind === 'image');
-  const isVisible = images.length > 0 && (choice?.isVisible ?? isUnderway);
+  const isVisible = images.length > 0 && (choice?.isVisible ?? isPlaybackActive);
   return { images, isVisible, toggle: () => setChoice({ phase, isVisible: !isVisible }) };
 }

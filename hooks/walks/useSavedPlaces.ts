@@ -3,15 +3,13 @@ import { useStore } from 'zustand';
 import { useServices } from '@/context/ServicesContext';
 
 import { usePlacesById } from '../content/usePlaces';
-
-export function useSavedPlaceIds(): string[] {
-  return useStore(useServices().savedPlaceStore, ({ placeIds }) => placeIds);
-}
+import { useHasWriteError } from '../useHasWriteError';
 
 /** The saved places that are published. Empty until the list of places has loaded. */
 export function useSavedPlaces() {
   const placesById = usePlacesById();
-  return useSavedPlaceIds().flatMap((placeId) => placesById.get(placeId) ?? []);
+  const placeIds = useStore(useServices().savedPlaceStore, (state) => state.placeIds);
+  return placeIds.flatMap((placeId) => placesById.get(placeId) ?? []);
 }
 
 export function useBookmark(placeId: string) {
@@ -24,5 +22,5 @@ export function useBookmark(placeId: string) {
     savedPlaceStore.setState({ placeIds: shouldSave ? [placeId, ...otherIds] : otherIds });
   }
 
-  return { isSaved, setSaved };
+  return { isSaved, setSaved, hasWriteError: useHasWriteError(savedPlaceStore) };
 }

@@ -36,8 +36,6 @@ export const admin: typeof english = {
       confirm: 'Endgültig löschen',
       inUse: 'Dieses Thema hat inzwischen Orte und kann deshalb nicht gelöscht werden.',
     },
-    placeCount_one: '1 Ort',
-    placeCount_other: '{{number}} Orte',
     texts: {
       section: 'Name und Einführung',
       title: 'Titel',

@@ -11,8 +11,6 @@ export const answers: typeof english = {
   edit: 'Öffnet Ihre Antwort zum Schreiben',
   label: 'Ihre Antwort',
   hint: 'Sie bleibt auf diesem Telefon. Am Ende der Tour können Sie Ihre Antworten senden.',
-  writeFailed:
-    'Die letzte Änderung wurde nicht gespeichert. Geben Sie Speicher auf dem Telefon frei.',
   share: 'Antworten senden',
   shareHeading: 'Antworten zu „{{title}}“',
   unanswered: '(keine Antwort)',

@@ -6,7 +6,6 @@ export const downloads: typeof english = {
   summary_other: '{{count}} Touren · {{size}}',
   none: 'Noch keine Tour heruntergeladen',
   download: 'Für unterwegs herunterladen, {{size}}',
-  percent: '{{percent}}\u00a0%',
   cancel: 'Download abbrechen, {{percent}}\u00a0% geladen',
   progress: 'Fortschritt des Downloads',
   downloaded: 'Geladen',

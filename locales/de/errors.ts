@@ -16,4 +16,6 @@ export const errors: typeof english = {
   rateLimited: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
   invalidInput: 'Einige Angaben wurden nicht angenommen. Bitte prüfen Sie sie.',
   unknown: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
+  writeFailed:
+    'Die letzte Änderung wurde nicht gespeichert. Geben Sie Speicher auf dem Telefon frei.',
 };

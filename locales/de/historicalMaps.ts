@@ -7,7 +7,6 @@ export const historicalMaps: typeof english = {
   none: 'Keine historische Karte',
   hide: 'Historische Karte ausblenden',
   opacity: 'Deckkraft der historischen Karte',
-  percent: '{{opacity}}\u00a0%',
   decreaseOpacity: 'Weniger Deckkraft',
   increaseOpacity: 'Mehr Deckkraft',
   outOfView: 'Die Karte von {{year}} deckt diesen Ausschnitt nicht ab.',

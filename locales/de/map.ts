@@ -30,5 +30,4 @@ export const map: typeof english = {
   locating: 'Ihr Standort wird gesucht …',
   locationDenied: 'Erlauben Sie den Standortzugriff, um Ihren Standort zu sehen.',
   locationServicesOff: 'Die Ortungsdienste sind auf diesem Gerät ausgeschaltet.',
-  openSettings: 'Einstellungen öffnen',
 };

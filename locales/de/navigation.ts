@@ -21,7 +21,6 @@ export const navigation: typeof english = {
   arrived: 'Sie sind angekommen',
   spokenArrival: 'Sie sind angekommen: {{title}}.',
   openPlace: 'Mehr zu diesem Ort',
-  openSettings: 'Einstellungen öffnen',
   allowLocation: 'Standortzugriff erlauben',
   resume: 'Fortsetzen',
   states: {

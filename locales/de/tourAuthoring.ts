@@ -47,7 +47,6 @@ export const tourAuthoring: typeof english = {
     moveDown: 'Nach unten',
     remove: 'Station entfernen',
     removed: 'Station entfernt',
-    undo: 'Rückgängig',
   },
   audio: {
     label: 'Audio',

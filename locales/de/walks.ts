@@ -41,7 +41,6 @@ export const walks: typeof english = {
     remove: '{{title}} nicht mehr merken',
     added: 'Gemerkt. Sie finden den Ort unter „Touren“.',
     removed: 'Nicht mehr gemerkt',
-    undo: 'Rückgängig',
     emptyTitle: 'Noch keine gemerkten Orte',
     emptyMessage:
       'Tippen Sie bei einem Ort auf das Lesezeichen. Ab zwei Orten wird daraus ein Rundgang.',

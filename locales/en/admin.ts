@@ -32,8 +32,6 @@ export const admin = {
       confirm: 'Delete for good',
       inUse: 'This topic has places now, so it cannot be deleted.',
     },
-    placeCount_one: '1 place',
-    placeCount_other: '{{number}} places',
     texts: {
       section: 'Name and introduction',
       title: 'Title',

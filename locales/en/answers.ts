@@ -9,7 +9,6 @@ export const answers = {
   edit: 'Opens your answer for writing',
   label: 'Your answer',
   hint: 'It stays on this phone. You can send your answers at the end of the tour.',
-  writeFailed: 'The last change could not be stored. Free some storage on this phone.',
   share: 'Send answers',
   shareHeading: 'Answers for “{{title}}”',
   unanswered: '(no answer)',

@@ -4,7 +4,6 @@ export const downloads = {
   summary_other: '{{count}} tours · {{size}}',
   none: 'No tours downloaded yet',
   download: 'Download for offline, {{size}}',
-  percent: '{{percent}}%',
   cancel: 'Cancel download, {{percent}}% done',
   progress: 'Download progress',
   downloaded: 'Downloaded',

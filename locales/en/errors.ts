@@ -14,4 +14,5 @@ export const errors = {
   rateLimited: 'Too many attempts. Please wait a few minutes and try again.',
   invalidInput: 'Some details were not accepted. Please check them and try again.',
   unknown: 'Something went wrong. Please try again.',
+  writeFailed: 'The last change could not be stored. Free some storage on this phone.',
 };

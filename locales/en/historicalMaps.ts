@@ -5,7 +5,6 @@ export const historicalMaps = {
   none: 'No historical map',
   hide: 'Hide the historical map',
   opacity: 'Opacity of the historical map',
-  percent: '{{opacity}}%',
   decreaseOpacity: 'Less opaque',
   increaseOpacity: 'More opaque',
   outOfView: 'The {{year}} map does not cover this view.',

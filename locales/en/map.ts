@@ -27,5 +27,4 @@ export const map = {
   locating: 'Looking for your position…',
   locationDenied: 'Allow location access to see where you are.',
   locationServicesOff: 'Location services are switched off on this phone.',
-  openSettings: 'Open settings',
 };

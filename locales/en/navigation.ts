@@ -19,7 +19,6 @@ export const navigation = {
   arrived: 'You have arrived',
   spokenArrival: 'You have arrived: {{title}}.',
   openPlace: 'Read about this place',
-  openSettings: 'Open settings',
   allowLocation: 'Allow location access',
   resume: 'Continue',
   states: {

@@ -45,7 +45,6 @@ export const tourAuthoring = {
     moveDown: 'Move down',
     remove: 'Remove stop',
     removed: 'Stop removed',
-    undo: 'Undo',
   },
   audio: {
     label: 'Audio',

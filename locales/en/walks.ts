@@ -39,7 +39,6 @@ export const walks = {
     remove: 'Remove {{title}} from saved places',
     added: 'Saved. You find it under Tours.',
     removed: 'Removed from saved places',
-    undo: 'Undo',
     emptyTitle: 'No saved places yet',
     emptyMessage: 'Tap the bookmark on a place to keep it here. Two or more make a walk.',
     startHere: 'Start where I am',

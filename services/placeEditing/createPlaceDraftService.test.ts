@@ -166,7 +166,7 @@ test('a failed write to the device is reported', async () => {
   draft.save(BASE, values);
   await flushPromises();
 
-  expect(services.placeDrafts.storageStatus.getState().hasError).toBe(true);
+  expect(services.placeDrafts.store.writeStatus.getState().hasError).toBe(true);
 });
 
 test('drafts that could not be read at a start are not overwritten', async () => {
@@ -181,6 +181,6 @@ test('drafts that could not be read at a start are not overwritten', async () =>
   readText.mockRestore();
 
   const nextStart = await createTestServices({ adapters });
-  expect(failedStart.services.placeDrafts.storageStatus.getState().hasError).toBe(true);
+  expect(failedStart.services.placeDrafts.store.writeStatus.getState().hasError).toBe(true);
   expect(nextStart.services.placeDrafts.openDraft(ADDRESS).read()?.values).toEqual(values);
 });

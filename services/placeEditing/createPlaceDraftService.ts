@@ -96,7 +96,7 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
     return { key, directoryPath, read, save, discard, submit };
   }
 
-  return { store, storageStatus: store.writeStatus, openDraft };
+  return { store, openDraft };
 }
 
 export type PlaceDraftHandle = ReturnType<ReturnType<typeof createPlaceDraftService>['openDraft']>;

@@ -151,8 +151,8 @@ export function findTargetStop(tour: Tour, progress: TourProgress): TourStop | u
   // From the tour's end, go round to its other end if that is nearer than turning back.
   const stopBehind = stops.filter(isUnvisited).at(-1);
   const [firstStop] = stops;
-  const canGoRound = previousStop && latestStop === stops.at(-1);
-  if (!stopBehind || !canGoRound || !firstStop || !isUnvisited(firstStop)) return stopBehind;
+  const canWrapAround = previousStop && latestStop === stops.at(-1);
+  if (!stopBehind || !canWrapAround || !firstStop || !isUnvisited(firstStop)) return stopBehind;
   const measureDistanceM = ({ place }: TourStop) => calculateDistanceM(latestStop.place, place);
   return measureDistanceM(firstStop) < measureDistanceM(stopBehind) ? firstStop : stopBehind;
 }

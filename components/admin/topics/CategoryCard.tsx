@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
-import { usePlaceCountLabel } from '@/hooks/admin/usePlaceCountLabel';
+import { usePlaceCountLabel } from '@/hooks/topics/usePlaceCountLabel';
 
 import { CategoryIconField } from './CategoryIconField';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSwitchRow } from '@/components/forms/FormSwitchRow';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { usePlaceCountLabel } from '@/hooks/admin/usePlaceCountLabel';
+import { usePlaceCountLabel } from '@/hooks/topics/usePlaceCountLabel';
 import type { AdminTopic } from '@/types/admin';
 import type { TopicValues } from '@/utils/admin/topicForm';
 

@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/config/theme';
-import { usePlaceCountLabel } from '@/hooks/admin/usePlaceCountLabel';
+import { usePlaceCountLabel } from '@/hooks/topics/usePlaceCountLabel';
 import { useTranslationSelector } from '@/hooks/admin/useTranslationSelector';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';

@@ -1,6 +1,6 @@
 import { createPlace } from '@/test/fixtures';
 
-import { createPlaceFilter, type PlaceFilter } from './filterPlaces';
+import { createTopicSearch, type TopicSearch } from './topicSearch';
 
 const PLACES = [
   createPlace({ id: 'roemer', title: 'Kaisersaal im Römer', address: 'Markt 1' }),
@@ -10,8 +10,8 @@ const PLACES = [
   createPlace({ id: 'school', title: 'Schule', address: 'Hebelstr. 15–19' }),
 ];
 
-const findPlaceIds = (filter: Partial<PlaceFilter>) =>
-  createPlaceFilter(PLACES)({ categoryKeys: [], text: '', ...filter }).map(({ id }) => id);
+const findPlaceIds = (filter: Partial<TopicSearch>) =>
+  createTopicSearch(PLACES)({ categoryKeys: [], text: '', ...filter }).map(({ id }) => id);
 
 test.each([
   ['roemer', 'roemer'],

@@ -5,5 +5,5 @@ import { useFormatters } from '../useFormatters';
 export function usePlaceCountLabel(count: number): string {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  return t('admin.topics.placeCount', { count, number: formatNumber(count) });
+  return t('topics.placeCount', { count, formattedCount: formatNumber(count) });
 }

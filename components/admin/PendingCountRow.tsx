@@ -7,12 +7,15 @@ import { RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 
-interface WaitingRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'onPress'> {
+interface PendingCountRowProps extends Pick<
+  ListRowProps,
+  'icon' | 'title' | 'subtitle' | 'onPress'
+> {
   count: number | undefined;
 }
 
 /** A row whose count stands out while it is above zero. */
-export function WaitingRow({ count, ...rowProps }: WaitingRowProps) {
+export function PendingCountRow({ count, ...rowProps }: PendingCountRowProps) {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   if (!count) return <ListRow {...rowProps} />;

@@ -8,7 +8,7 @@ const EQUATOR_METRES_PER_POINT = 156_543.03;
 /** In points: the radius of a selected pin, plus enough of a cluster's to read its count. */
 const CLEARANCE = 42;
 
-function moveAside(item: MapItem, pin: Coordinate, clearanceM: number): MapItem {
+function displaceItem(item: MapItem, pin: Coordinate, clearanceM: number): MapItem {
   const distanceM = calculateDistanceM(pin, item);
   if (distanceM >= clearanceM) return item;
   if (distanceM < clearanceM / CLEARANCE) {
@@ -24,10 +24,10 @@ function moveAside(item: MapItem, pin: Coordinate, clearanceM: number): MapItem 
 }
 
 /** Moves what the large pin of `selected` would cover to its edge, and drops its small pin. */
-export function uncoverMapItems(items: MapItem[], selected: PlaceListItem, zoom: number) {
+export function displaceMapItems(items: MapItem[], selected: PlaceListItem, zoom: number) {
   const metresPerPoint =
     (EQUATOR_METRES_PER_POINT * Math.cos((selected.lat * Math.PI) / 180)) / 2 ** zoom;
   return items
     .filter((item) => item.kind === 'cluster' || item.group.some(({ id }) => id !== selected.id))
-    .map((item) => moveAside(item, selected, CLEARANCE * metresPerPoint));
+    .map((item) => displaceItem(item, selected, CLEARANCE * metresPerPoint));
 }

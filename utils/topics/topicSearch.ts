@@ -1,12 +1,13 @@
 import type { PlaceListItem } from '@/types/api';
 
-export interface PlaceFilter {
+/** Narrows one topic's list. Unlike the map's `PlaceFilter`, it is not stored. */
+export interface TopicSearch {
   /** An empty array matches every category. */
   categoryKeys: string[];
   text: string;
 }
 
-export const EMPTY_PLACE_FILTER: PlaceFilter = { categoryKeys: [], text: '' };
+export const EMPTY_TOPIC_SEARCH: TopicSearch = { categoryKeys: [], text: '' };
 
 /** Makes the German spellings of a word equal: Römer, Roemer and ROMER; Roßmarkt and Rossmarkt. */
 function normalizeText(text: string): string {
@@ -24,13 +25,13 @@ function normalizeText(text: string): string {
  * Returns a function that selects the places in one of the categories whose title or address
  * contains every word of `text`.
  */
-export function createPlaceFilter(places: PlaceListItem[]) {
+export function createTopicSearch(places: PlaceListItem[]) {
   // Normalised in advance, so that no keystroke pays for it. A typed "Str." is part of "strasse".
   const searchTexts = places.map(({ title, address }) =>
     normalizeText(`${title} ${address ?? ''}`).replace(/str\b/g, 'strasse'),
   );
 
-  return function filterPlaces({ categoryKeys, text }: PlaceFilter): PlaceListItem[] {
+  return function searchPlaces({ categoryKeys, text }: TopicSearch): PlaceListItem[] {
     const terms = normalizeText(text).split(/\s+/).filter(Boolean);
     return places.filter(
       (place, index) =>

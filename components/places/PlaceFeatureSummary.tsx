@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/types/api';
 
 /** Reading time, pictures, audio and video, on one line. */
-export function PlaceOffers({ features }: { features: Schemas['PlaceFeatures'] }) {
+export function PlaceFeatureSummary({ features }: { features: Schemas['PlaceFeatures'] }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { readingTimeMin, imageCount, hasAudio, hasVideo } = features;
@@ -24,7 +24,7 @@ export function PlaceOffers({ features }: { features: Schemas['PlaceFeatures'] }
   if (labels.length === 0) return null;
 
   return (
-    <View role="img" aria-label={labels.join(', ')} style={styles.offers}>
+    <View role="img" aria-label={labels.join(', ')} style={styles.row}>
       {readingTime && <AppText variant="secondary">{readingTime}</AppText>}
       {imageCount > 0 && (
         <AppText variant="secondary">
@@ -38,7 +38,7 @@ export function PlaceOffers({ features }: { features: Schemas['PlaceFeatures'] }
 }
 
 const styles = StyleSheet.create({
-  offers: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
