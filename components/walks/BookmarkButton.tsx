@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
@@ -15,7 +16,12 @@ const TOAST_ID = 'bookmark';
 
 export function BookmarkButton({ place, variant = 'floating' }: BookmarkButtonProps) {
   const { t } = useTranslation();
-  const { isSaved, setSaved } = useBookmark(place.id);
+  const { isSaved, setSaved, hasWriteError } = useBookmark(place.id);
+
+  // Depends on `isSaved`, so that the error also replaces the confirmation of each further tap.
+  useEffect(() => {
+    if (hasWriteError) toast.error(t('errors.writeFailed'), { id: TOAST_ID, action: undefined });
+  }, [hasWriteError, isSaved, t]);
 
   function savePlace(): void {
     setSaved(true);
@@ -24,7 +30,7 @@ export function BookmarkButton({ place, variant = 'floating' }: BookmarkButtonPr
 
   function removePlace(): void {
     setSaved(false);
-    const action = { label: t('walks.saved.undo'), onClick: savePlace };
+    const action = { label: t('common.undo'), onClick: savePlace };
     toast(t('walks.saved.removed'), { id: TOAST_ID, action });
   }
 

@@ -40,6 +40,16 @@ describe('Saved places', () => {
     expect(await screen.findByText('Paulskirche')).toBeOnTheScreen();
   });
 
+  test('a bookmark that could not be stored is reported', async () => {
+    const { adapters } = await renderApp(`/places/${PAULSKIRCHE.id}`);
+    jest.spyOn(adapters.keyValue, 'setItem').mockRejectedValue(new Error('The disk is full'));
+
+    await pressButton('Save Paulskirche');
+
+    expect(await screen.findByText(/could not be stored/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Saved\./)).toBeNull();
+  });
+
   test('one place cannot be walked, and unpublished ones do not count', async () => {
     await openSavedPlaces([KAISERSAAL.id, 'unpublished']);
 
