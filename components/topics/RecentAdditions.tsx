@@ -6,21 +6,18 @@ import { PlaceListSheet } from '@/components/map/PlaceListSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { RemembranceScope } from '@/context/ThemeContext';
-import { usePlacesById } from '@/hooks/content/usePlaces';
 import { useTopics } from '@/hooks/content/useTopics';
-import { useRecentAdditions } from '@/hooks/topics/useRecentAdditions';
+import { useRecentAdditions, type ResolvedAddition } from '@/hooks/topics/useRecentAdditions';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { RecentAddition, Topic } from '@/types/api';
+import type { Topic } from '@/types/api';
 import { joinLabels } from '@/utils/joinLabels';
 
 const INITIAL_ROW_COUNT = 2;
 
-function AdditionRow({ addition, topics }: { addition: RecentAddition; topics: Topic[] }) {
+function AdditionRow({ addition, topics }: { addition: ResolvedAddition; topics: Topic[] }) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
-  const { tour, placeCount, placeIds, topicIds, publishedAt } = addition;
-  const placesById = usePlacesById();
-  const places = placeIds.flatMap((id) => placesById.get(id) ?? []);
+  const { tour, places, publishedAt } = addition;
   const [isListOpen, setIsListOpen] = useState(false);
   const date = formatDate(publishedAt);
 
@@ -35,7 +32,7 @@ function AdditionRow({ addition, topics }: { addition: RecentAddition; topics: T
     );
   }
   const [place] = places;
-  if (place && placeCount === 1) {
+  if (place && places.length === 1) {
     return (
       <ListRow
         icon="location-outline"
@@ -46,20 +43,14 @@ function AdditionRow({ addition, topics }: { addition: RecentAddition; topics: T
     );
   }
 
-  function showPlaces(): void {
-    if (places.length > 0) setIsListOpen(true);
-    else if (topicIds.length === 1) router.push(`/topics/${topicIds[0]}`);
-    else router.navigate('/');
-  }
-
-  const title = t('topics.recent.places', { formattedCount: formatNumber(placeCount) });
+  const title = t('topics.recent.places', { formattedCount: formatNumber(places.length) });
   return (
     <>
       <ListRow
         icon="albums-outline"
         title={title}
         subtitle={joinLabels(topics.map(({ shortTitle }) => shortTitle).join(', '), date)}
-        onPress={showPlaces}
+        onPress={() => setIsListOpen(true)}
       />
       {isListOpen && (
         <PlaceListSheet
@@ -83,7 +74,7 @@ export function RecentAdditions() {
   const [isExpanded, setIsExpanded] = useState(false);
   if (additions.length === 0) return null;
 
-  function renderRow(addition: RecentAddition) {
+  function renderRow(addition: ResolvedAddition) {
     const topics = allTopics.filter(({ id }) => addition.topicIds.includes(id));
     const categories = topics.flatMap((topic) => topic.categories);
     return (

@@ -35,13 +35,7 @@ describe('Topics', () => {
 
 describe('Recently added', () => {
   function renderAddition(placeIds: string[], publishedAt = new Date().toISOString()) {
-    const addition = {
-      publishedAt,
-      tour: null,
-      placeCount: placeIds.length,
-      placeIds,
-      topicIds: [],
-    };
+    const addition = { publishedAt, tour: null, placeIds, topicIds: [] };
     return renderApp('/topics', {
       mockApi: (api) => api.onGet('/recent-additions').reply(200, [addition]),
     });
@@ -57,6 +51,11 @@ describe('Recently added', () => {
     await renderAddition([KAISERSAAL.id, SYNAGOGUE.id]);
     await pressButton(/2 new places/);
     expect(screen.getByText(SYNAGOGUE.title)).toBeOnTheScreen();
+  });
+
+  test('an import counts only the places that are still published', async () => {
+    await renderAddition([KAISERSAAL.id, SYNAGOGUE.id, 'archived-place']);
+    expect(await screen.findByText('2 new places')).toBeOnTheScreen();
   });
 
   test('an old cached entry is left out', async () => {

@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
+
 import { fetchRecentAdditions } from '@/services/api/content';
-import type { RecentAddition } from '@/types/api';
+import type { PlaceListItem, RecentAddition } from '@/types/api';
 import { countDaysSince } from '@/utils/countDaysSince';
 
 import { usePlacesById } from '../content/usePlaces';
@@ -9,17 +11,28 @@ import { useWithdrawnIds } from '../content/useWithdrawnIds';
 /** The server applies the same limit, but a cached response ages. */
 const MAX_AGE_DAYS = 30;
 
+export interface ResolvedAddition extends RecentAddition {
+  /** Those of `placeIds` that are still published. */
+  places: PlaceListItem[];
+}
+
 /** The additions that can be opened. Empty while loading and after a failure. */
-export function useRecentAdditions(): RecentAddition[] {
-  const additions = usePublicQuery(['recent-additions'], fetchRecentAdditions).data ?? [];
+export function useRecentAdditions(): ResolvedAddition[] {
+  const { data } = usePublicQuery(['recent-additions'], fetchRecentAdditions);
   const placesById = usePlacesById();
   const withdrawnIds = useWithdrawnIds();
+  const additions = useMemo(
+    () =>
+      (data ?? []).map((addition) => ({
+        ...addition,
+        places: addition.placeIds.flatMap((id) => placesById.get(id) ?? []),
+      })),
+    [data, placesById],
+  );
 
-  function isAvailable({ tour, placeIds }: RecentAddition): boolean {
-    if (tour) return !withdrawnIds.includes(tour.id);
-    return placeIds.length === 0 || placeIds.some((id) => placesById.has(id));
-  }
   return additions.filter(
-    (addition) => countDaysSince(addition.publishedAt) <= MAX_AGE_DAYS && isAvailable(addition),
+    ({ publishedAt, tour, places }) =>
+      countDaysSince(publishedAt) <= MAX_AGE_DAYS &&
+      (tour ? !withdrawnIds.includes(tour.id) : places.length > 0),
   );
 }

@@ -48,7 +48,13 @@ it('counts the files of one import as one entry', async () => {
   const { id } = await insertTopic(server.pool);
   await importPlaces(id, 2);
   await importPlaces(id, 3);
-  expect(await listAdditions()).toMatchObject([{ placeCount: 5, topicIds: [id] }]);
+  expect(await listAdditions()).toMatchObject([{ placeIds: { length: 5 }, topicIds: [id] }]);
+});
+
+it('names every place of a large import', async () => {
+  await importPlaces((await insertTopic(server.pool)).id, 201);
+  const [addition] = await listAdditions();
+  expect(addition?.placeIds).toHaveLength(201);
 });
 
 it('leaves out the places of a draft topic', async () => {
