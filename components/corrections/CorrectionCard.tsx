@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { CopyableText } from '@/components/ui/CopyableText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ExternalLink } from '@/components/ui/ExternalLink';
@@ -29,7 +30,7 @@ export function CorrectionCard({ correction, onDone }: CorrectionCardProps) {
           {placeTitle}
         </AppText>
       </View>
-      <AppText selectable>{text}</AppText>
+      <CopyableText>{text}</CopyableText>
       {email ? (
         <ExternalLink
           label={email}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { CopyableText } from '@/components/ui/CopyableText';
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { SPACING } from '@/config/theme';
 import type { LegalSection } from '@/legal/types';
@@ -17,9 +18,9 @@ export function LegalSections({ sections, variant = 'body' }: LegalSectionsProps
         {heading}
       </AppText>
       {paragraphs.map((paragraph, index) => (
-        <AppText key={index} variant={variant} selectable>
+        <CopyableText key={index} variant={variant}>
           {paragraph}
-        </AppText>
+        </CopyableText>
       ))}
       {links?.map((link) => (
         <ExternalLink key={link.url} {...link} />

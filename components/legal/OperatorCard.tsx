@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { CopyableText } from '@/components/ui/CopyableText';
 import { Card } from '@/components/ui/Card';
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
@@ -35,7 +36,7 @@ export function OperatorCard({ title }: { title: string }) {
     <Card style={{ gap: SPACING.xs }}>
       <Overline role="heading">{title}</Overline>
       {name ? <AppText variant="cardTitle">{name}</AppText> : null}
-      {address ? <AppText selectable>{address}</AppText> : null}
+      {address ? <CopyableText>{address}</CopyableText> : null}
       {email ? <ExternalLink label={email} url={`mailto:${email}`} /> : null}
     </Card>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { CopyableText } from '@/components/ui/CopyableText';
 import { RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
@@ -16,15 +16,14 @@ export function Inscription({ text }: { text: string }) {
   return (
     <View style={styles.plate}>
       <View style={styles.frame}>
-        <AppText
-          selectable
+        <CopyableText
           isCentered
           variant="prose"
           accessibilityLanguage={INSCRIPTION_LANGUAGE}
           style={[styles.text, isCapitalized && styles.capitals]}
         >
           {text}
-        </AppText>
+        </CopyableText>
       </View>
     </View>
   );

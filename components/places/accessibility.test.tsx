@@ -50,6 +50,21 @@ describe('pictures', () => {
   });
 });
 
+describe('a word that is longer than a line', () => {
+  const body = 'Der Nationalversammlungsabgeordnetenausschuss tagte.';
+
+  test('is hyphenated on screen, but not for screen readers', async () => {
+    await renderPlace({ body });
+    expect(screen.getByLabelText(body)).toHaveTextContent(/National\u00ADversamm/);
+  });
+
+  test('is copied without soft hyphens', async () => {
+    const { adapters } = await renderPlace({ body });
+    fireEvent(screen.getByLabelText(body), 'longPress');
+    expect(adapters.sharing.shareText).toHaveBeenCalledWith(body);
+  });
+});
+
 describe('easy language', () => {
   test('replaces the text on request, with its line breaks', async () => {
     await renderPlace({});

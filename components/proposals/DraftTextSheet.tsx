@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { CopyableText } from '@/components/ui/CopyableText';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Overline } from '@/components/ui/Overline';
@@ -70,7 +70,7 @@ export function DraftTextSheet({
       {fields.map(({ label, text }) => (
         <View key={label} style={styles.field}>
           <Overline color="textSecondary">{label}</Overline>
-          <AppText selectable>{text}</AppText>
+          <CopyableText>{text}</CopyableText>
         </View>
       ))}
     </Sheet>

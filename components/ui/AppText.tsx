@@ -3,7 +3,7 @@ import { Dimensions, Text, type TextProps } from 'react-native';
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 
-import { getTextScalingProps } from './getTextScalingProps';
+import { getTextScalingProps, hyphenateText } from './getTextScalingProps';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,12 +16,18 @@ export function AppText({
   color = variant === 'secondary' ? 'textSecondary' : 'text',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const windowSize = Dimensions.get('window');
+  // The system would copy soft hyphens, and a screen reader may pause at them.
+  const canHyphenate = typeof children === 'string' && !textProps.selectable;
+  const content = canHyphenate ? hyphenateText(variant, children, windowSize) : children;
   return (
     <Text
-      {...getTextScalingProps(variant, textProps.children, Dimensions.get('window'))}
+      accessibilityLabel={canHyphenate && content !== children ? children : undefined}
+      {...getTextScalingProps(variant, children, windowSize)}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],
@@ -29,6 +35,8 @@ export function AppText({
         isCentered && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {content}
+    </Text>
   );
 }

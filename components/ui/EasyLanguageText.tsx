@@ -2,16 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/config/theme';
 
-import { AppText } from './AppText';
+import { CopyableText } from './CopyableText';
 
 /** Easy language is set large, without serifs, and with every line break of its author. */
 export function EasyLanguageText({ text }: { text: string }) {
   return (
     <View style={styles.paragraphs}>
       {text.split(/\n\s*\n/).map((paragraph, index) => (
-        <AppText key={index} selectable accessibilityLanguage="de" style={styles.text}>
+        <CopyableText key={index} accessibilityLanguage="de" style={styles.text}>
           {paragraph.trim()}
-        </AppText>
+        </CopyableText>
       ))}
     </View>
   );

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { SPACING } from '@/config/theme';
 import type { Language } from '@/types/language';
 
-import { AppText } from './AppText';
+import { CopyableText } from './CopyableText';
 
 /** Reading text, split at blank lines. `language` selects the screen reader's voice. */
 export function ProseText({ text, language }: { text: string; language?: Language }) {
   return (
     <View style={{ gap: SPACING.lg }}>
       {text.split(/\n\s*\n/).map((paragraph, index) => (
-        <AppText key={index} variant="prose" selectable accessibilityLanguage={language}>
+        <CopyableText key={index} variant="prose" accessibilityLanguage={language}>
           {paragraph.trim()}
-        </AppText>
+        </CopyableText>
       ))}
     </View>
   );

@@ -1,4 +1,6 @@
-import { getTextScalingProps } from './getTextScalingProps';
+import { Platform } from 'react-native';
+
+import { getTextScalingProps, hyphenateText } from './getTextScalingProps';
 
 const LARGE_TEXT_WINDOW = { width: 360, fontScale: 2 };
 
@@ -45,4 +47,30 @@ test('a title with a long word is hyphenated at the regular text size', () => {
   });
 
   expect(props.android_hyphenationFrequency).toBe('normal');
+});
+
+describe('soft hyphens', () => {
+  const showHyphens = (text: string, fontScale = 2) =>
+    hyphenateText('prose', text, { width: 360, fontScale }).replaceAll('\u00AD', '|');
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    'Verfolgung im National|sozialismus',
+    'Konzen|tra|tions|lager',
+    'Fischer|feld|straße 13',
+    'Bombenan|griffe',
+  ])('mark the syllables of the long word in "%s"', (expectedText) => {
+    expect(showHyphens(expectedText.replaceAll('|', ''))).toBe(expectedText);
+  });
+
+  test('are left out of a word that fits a line', () => {
+    expect(showHyphens('Nationalsozialismus', 1)).toBe('Nationalsozialismus');
+  });
+
+  test('are left out on Android, which hyphenates by itself', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    expect(showHyphens('Nationalsozialismus')).toBe('Nationalsozialismus');
+  });
 });

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
-import type { ScaledSize, TextProps } from 'react-native';
+import { Platform, type ScaledSize, type TextProps } from 'react-native';
 
 import { TYPOGRAPHY, type TextVariant } from '@/config/theme';
+import { insertSoftHyphens } from '@/utils/insertSoftHyphens';
+
+type WindowSize = Pick<ScaledSize, 'width' | 'fontScale'>;
 
 // Large titles scale less than body text, as the system's own do.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -24,12 +27,18 @@ const MIN_FITTED_FONT_SIZE = 18;
 const MAX_FITTED_TEXT_LENGTH = 80;
 /** At the regular text size, a title's word of this length may not fit beside a picture. */
 const LONG_WORD_PATTERN = /[^\s-]{15}/;
+/** Line widths are estimates, so a word that fills this much of one may overflow it. */
+const MAX_UNBROKEN_LINE_FRACTION = 0.85;
+
+/** The characters that fit a line at a font size of one point. */
+function calculateLineCapacity(variant: TextVariant, windowWidth: number): number {
+  const lineWidth = windowWidth - (LINE_INSETS[variant] ?? DEFAULT_LINE_INSET);
+  return lineWidth / (CHARACTER_WIDTH_RATIOS[variant] ?? DEFAULT_CHARACTER_WIDTH_RATIO);
+}
 
 function calculateWordFitScale(text: string, variant: TextVariant, windowWidth: number): number {
   const longestWordLength = Math.max(1, ...text.split(/[\s-]/).map((word) => word.length));
-  const ratio = CHARACTER_WIDTH_RATIOS[variant] ?? DEFAULT_CHARACTER_WIDTH_RATIO;
-  const lineWidth = windowWidth - (LINE_INSETS[variant] ?? DEFAULT_LINE_INSET);
-  const fittedFontSize = lineWidth / (longestWordLength * ratio);
+  const fittedFontSize = calculateLineCapacity(variant, windowWidth) / longestWordLength;
   return Math.max(1, Math.max(fittedFontSize, MIN_FITTED_FONT_SIZE) / TYPOGRAPHY[variant].fontSize);
 }
 
@@ -37,7 +46,7 @@ function calculateWordFitScale(text: string, variant: TextVariant, windowWidth: 
 export function getTextScalingProps(
   variant: TextVariant,
   children: ReactNode,
-  { width, fontScale }: Pick<ScaledSize, 'width' | 'fontScale'>,
+  { width, fontScale }: WindowSize,
 ): Pick<TextProps, 'maxFontSizeMultiplier' | 'android_hyphenationFrequency'> {
   const maxFontScale = MAX_FONT_SCALES[variant];
   if (fontScale <= 1) {
@@ -56,4 +65,14 @@ export function getTextScalingProps(
       ? Math.min(calculateWordFitScale(children, variant, width), maxFontScale ?? Infinity)
       : maxFontScale,
   };
+}
+
+/** Adds soft hyphens to the words that may not fit a line, except where the system hyphenates. */
+export function hyphenateText(variant: TextVariant, text: string, windowSize: WindowSize): string {
+  if (Platform.OS === 'android') return text;
+  const { maxFontSizeMultiplier } = getTextScalingProps(variant, text, windowSize);
+  const fontScale = Math.min(windowSize.fontScale, maxFontSizeMultiplier ?? Infinity);
+  const fontSize = TYPOGRAPHY[variant].fontSize * fontScale;
+  const lineLength = calculateLineCapacity(variant, windowSize.width) / fontSize;
+  return insertSoftHyphens(text, lineLength * MAX_UNBROKEN_LINE_FRACTION);
 }
