@@ -30,7 +30,7 @@ interface ItineraryOptions {
   overline: string;
   /** Shown below the heading on a screen, and never printed. */
   actions: Markup;
-  qrCode: Markup | null;
+  qrCode: Markup;
   /** Shows the printed layout on a screen too. */
   isWorksheet?: boolean;
 }
@@ -109,7 +109,7 @@ export function renderItinerary(tour: Itinerary, options: ItineraryOptions): Mar
         <p>${facts}</p>
         <p class="sheet-only line">${texts.names}</p>
       </hgroup>
-      ${qrCode && html`<div class="qr-code sheet-only" translate="no">${qrCode} ${tour.code}</div>`}
+      <div class="qr-code sheet-only" translate="no">${qrCode} ${tour.code}</div>
     </div>
     <div class="screen-only">${actions}</div>
     ${tour.description && html`<div class="prose" lang="${tour.language}">${renderParagraphs(tour.description)}</div>`}

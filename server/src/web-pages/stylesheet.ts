@@ -82,6 +82,7 @@ const ITINERARY_RULES = `
 .heading { display: flex; gap: 1rem; }
 .heading hgroup { flex: 1; align-content: start; }
 .qr-code { width: min(8rem, 28vw); font-weight: 700; letter-spacing: 0.12em; text-align: center; }
+.qr-code:has(svg[width]) { width: auto; }
 .qr-code svg { display: block; }
 .sketch {
   display: block; width: 100%; border: 1px solid var(--divider); border-radius: 12px;

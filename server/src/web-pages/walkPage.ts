@@ -8,6 +8,7 @@ import { renderAppLinks } from './appLinks.js';
 import { html } from './html.js';
 import { renderItinerary } from './itinerary.js';
 import type { Page } from './page.js';
+import { renderSizedQrCode } from './qrCode.js';
 import { PAGE_TEXTS } from './texts.js';
 
 /** `placeList` holds the place IDs in walking order, separated by commas. Nothing is stored. */
@@ -23,17 +24,16 @@ export async function loadWalkPage(
   const options = { routingEngine, isRoundTrip: false, language, signal, legCache: new Map() };
   const walk = await enqueueWalk(() => createWalk(pool, request, options), { signal });
 
+  const path = `w?places=${request.placeIds.join(',')}`;
   const missingCount = walk.unavailablePlaceIds.length;
   const actions = html`
-    <div class="card centered">
-      ${renderAppLinks(config, `w?places=${request.placeIds.join(',')}`, language)}
-    </div>
+    <div class="card centered">${renderAppLinks(config, path, language)}</div>
     ${missingCount > 0 && html`<p class="notice">${texts.missingPlaces(missingCount)}</p>`}
   `;
-  // A QR code of up to 30 IDs would be too dense to scan at the size of the worksheet's.
+  const qrCode = await renderSizedQrCode(`${config.publicUrl}/${path}`);
   const content = renderItinerary(
     { ...walk, title: texts.title(config.city.name), description: '', code: null },
-    { language, overline: texts.overline, actions, qrCode: null },
+    { language, overline: texts.overline, actions, qrCode },
   );
   return { title: texts.title(config.city.name), language, content, isSensitive: walk.isSensitive };
 }

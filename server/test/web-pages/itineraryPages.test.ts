@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import QRCode from 'qrcode';
 import { describe, expect, test, vi } from 'vitest';
 
 import { executeStatement, queryRows } from '../../src/database/queries.js';
@@ -120,6 +121,15 @@ describe('a walk', () => {
     expect(text.match(/(?<=href="\/p\/)[\w-]+/g)).toEqual([second, first, third]);
     expect(text).toContain(NOINDEX_TAG);
     expect(text).not.toContain('og:');
+  });
+
+  test('prints its link as a QR code whose width follows the module count', async () => {
+    const path = `/w?places=${(await createPlaceIds(3)).join(',')}`;
+
+    const { text } = await fetchPage(server, path);
+
+    const options = { type: 'svg', errorCorrectionLevel: 'L', width: 106 } as const;
+    expect(text).toContain(await QRCode.toString(`https://stadtspur.example.org${path}`, options));
   });
 
   test('keeps its places in the link to the other language', async () => {
