@@ -38,6 +38,7 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
 
   return (
     <StackScreen
+      title={tour.title}
       backKind="close"
       fallbackHref="/my-tours"
       footer={
@@ -56,14 +57,9 @@ function PublishedTour({ tour, code }: { tour: AuthoredTour; code: string }) {
         </ActionBar>
       }
     >
-      <View style={styles.heading}>
-        <Overline isCentered>
-          {joinLabels(t('tourAuthoring.list.status.published'), listing)}
-        </Overline>
-        <AppText role="heading" variant="heading" numberOfLines={3} isCentered>
-          {tour.title}
-        </AppText>
-      </View>
+      <Overline isCentered>
+        {joinLabels(t('tourAuthoring.list.status.published'), listing)}
+      </Overline>
       {isTourUnreachable(tour) && (
         <Notice tone="error" message={t('tourAuthoring.notices.unreachable')} />
       )}
@@ -109,8 +105,7 @@ export function TourCodeScreen() {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: SPACING.xs },
-  card: { alignItems: 'center', paddingVertical: SPACING.xxl, borderRadius: RADIUS.sheet },
+  card: { alignItems: 'center', borderRadius: RADIUS.sheet },
   code: { fontSize: 42, lineHeight: 50, fontWeight: '700', letterSpacing: 6 },
   // Scanners need a light margin in both themes.
   qrCode: { padding: SPACING.xl, borderRadius: RADIUS.button, backgroundColor: 'white' },
