@@ -30,7 +30,7 @@ test.each([
 test.each([
   [['A'], 'A'],
   [['A', 'B', 'C'], 'A, B und C'],
-  [['A', 'B', 'C', 'D'], 'A, B und 2 weitere'],
+  [['A', 'B', 'C', 'D'], 'A, B und 2\u00a0weitere'],
 ])('the names %j', (names, expectedText) => {
   expect(formatNames(i18n.t, names, 2)).toBe(expectedText);
 });

@@ -16,10 +16,14 @@ import { Screen } from '@/components/ui/Screen';
 import { APP_NAME } from '@/config/appName';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useCity } from '@/hooks/content/useCity';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSetPreferences } from '@/hooks/usePreferences';
 import { joinLabels } from '@/utils/joinLabels';
 import { getOtherLanguage } from '@/utils/resolveLanguage';
+
+/** Enlarged, the two chips above the title take a line each. */
+const STACKED_CHIPS_HEIGHT = 136;
 
 const POINTS = [
   { key: 'explore', icon: 'headset-outline' },
@@ -31,6 +35,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   const setPreferences = useSetPreferences();
   const { data: city } = useCity();
@@ -44,7 +49,7 @@ export function WelcomeScreen() {
         <Hero
           overline={joinLabels(APP_NAME, city?.name)}
           title={t('welcome.title')}
-          style={styles.hero}
+          style={[styles.hero, hasLargeText && { paddingTop: insets.top + STACKED_CHIPS_HEIGHT }]}
         >
           <Image
             source={require('@/assets/images/welcome.jpg')}

@@ -25,7 +25,7 @@
         overflow-wrap: anywhere;
       }
       /* As on a phone, a focused field shows the app's border and no outline. */
-      #root :is(input, textarea)[dir]:focus {
+      body :is(input, textarea)[dir]:focus {
         outline: none;
       }
       /*

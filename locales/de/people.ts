@@ -9,7 +9,7 @@ export const people: typeof english = {
   deathYear: 'Todesjahr {{year}}',
   birthName: 'geb. {{name}}',
   names: '{{names}} und {{lastName}}',
-  truncatedNames: '{{names}} und {{number}} weitere',
+  truncatedNames: '{{names}} und {{number}}\u00a0weitere',
   fate: 'Schicksal',
   fateIn: { de: 'Schicksal · auf Deutsch', en: 'Schicksal · auf Englisch' },
   inscription: 'Die Inschrift',

@@ -10,7 +10,7 @@ export const people = {
   // Not "née", which is feminine: the data states no gender, and men have birth names too.
   birthName: 'birth name {{name}}',
   names: '{{names}} and {{lastName}}',
-  truncatedNames: '{{names}} and {{number}} more',
+  truncatedNames: '{{names}} and {{number}}\u00a0more',
   fate: 'Fate',
   fateIn: { de: 'Fate · in German', en: 'Fate · in English' },
   inscription: 'The original inscription',
