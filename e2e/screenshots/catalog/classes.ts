@@ -45,7 +45,20 @@ export const CLASS_SCREENS: Screen[] = [
     route: 'tours/[id]/end',
     ...openAfterAnswer((content) => `${getTourPath(content)}/end`),
   },
-  { name: 'answers', route: 'answers', states: { filled: openAfterAnswer(() => '/answers') } },
+  {
+    name: 'answers',
+    route: 'answers',
+    states: {
+      filled: openAfterAnswer(() => '/answers'),
+      delete: {
+        getPath: getTourPath,
+        async act(context) {
+          await openAfterAnswer(() => '/answers').act(context);
+          await context.press(context.t('answers.delete'));
+        },
+      },
+    },
+  },
   { name: 'place-link', route: 'p/[id]', getPath: ({ place }) => `/p/${place.id}` },
   { name: 'tour-link', route: 't/[code]', getPath: ({ ownTour }) => `/t/${ownTour.code}` },
 ];

@@ -1,3 +1,4 @@
+import { API_URL } from '../../support/settings';
 import type { SampleContent } from '../sampleContent';
 import { createListStates, createRecordStates } from './states';
 import type { ActionContext, Screen } from './types';
@@ -5,7 +6,10 @@ import { openDuringTour } from './walking';
 
 const OUTSIDE_CITY = { lat: 50.0, lon: 8.27 };
 const SHOW_ALL_PATTERN = /^(Show all|Alle) \d/;
+/** The label of an address's pin: its names, then the topic. */
+const NAME_LIST_PATTERN = / (and|und) .*, NS/;
 
+const getPersonPreviewPath = ({ person }: SampleContent) => `/?placeId=${person.id}`;
 const getPreviewPath = ({ place }: SampleContent) => `/?placeId=${place.id}`;
 
 export const createSearchAction =
@@ -14,6 +18,25 @@ export const createSearchAction =
     await press(t('search.label'));
     await page.getByRole('textbox').fill(text);
   };
+
+async function openAddedPlaces({
+  content: { person, place },
+  device,
+  page,
+  press,
+  t,
+}: ActionContext) {
+  const addition = {
+    publishedAt: new Date().toISOString(),
+    tour: null,
+    placeCount: 2,
+    placeIds: [place.id, person.id],
+    topicIds: [place.topicId, person.topicId],
+  };
+  await page.route(`${API_URL}/recent-additions*`, (route) => route.fulfill({ json: [addition] }));
+  await device.launch('/topics');
+  await press(t('topics.recent.places', { formattedCount: addition.placeCount }));
+}
 
 export const EXPLORING_SCREENS: Screen[] = [
   // Welcome has no route: it covers the first screen that a new user opens.
@@ -26,6 +49,8 @@ export const EXPLORING_SCREENS: Screen[] = [
       longest: { getPath: getPreviewPath, hasLongestContent: true },
       preview: { getPath: getPreviewPath },
       remembrance: { getPath: ({ sensitivePlace }) => `/?placeId=${sensitivePlace.id}` },
+      person: { getPath: getPersonPreviewPath },
+      address: { getPath: getPersonPreviewPath, act: ({ press }) => press(NAME_LIST_PATTERN) },
       historical: { getPath: ({ historicalMap }) => `/?historicalMapId=${historicalMap.id}` },
       filter: { act: ({ press, t }) => press(t('placeFilter.title')) },
       filtered: { preferences: { requiredFeatures: ['story', 'pictures'] } },
@@ -75,6 +100,7 @@ export const EXPLORING_SCREENS: Screen[] = [
       'services-off': { location: 'services-off' },
       'no-fix': { location: null },
       filtered: { preferences: { requiredFeatures: ['story'] } },
+      people: { act: ({ content, device }) => device.moveTo(content.person) },
       approximate: {
         async act({ device, page, t }) {
           await device.simulate({ accuracyM: 400 });
@@ -84,7 +110,11 @@ export const EXPLORING_SCREENS: Screen[] = [
       'out-of-range': { location: OUTSIDE_CITY },
     },
   },
-  { name: 'topics', route: '(main)/topics', states: createListStates('/topics') },
+  {
+    name: 'topics',
+    route: '(main)/topics',
+    states: { ...createListStates('/topics'), 'added-places': { act: openAddedPlaces } },
+  },
   {
     name: 'topic',
     route: 'topics/[id]',
@@ -116,6 +146,12 @@ export const EXPLORING_SCREENS: Screen[] = [
       'easy-language': { preferences: { isEasyLanguagePreferred: true } },
       'mini-player': openDuringTour(({ place }) => `/places/${place.id}`),
       correction: { act: ({ press, t }) => press(t('corrections.suggest')) },
+      'correction-invalid': {
+        async act({ press, t }) {
+          await press(t('corrections.suggest'));
+          await press(t('corrections.send'));
+        },
+      },
       'media-error': { stubs: { '/media/*': 500 } },
       scrolled: {
         act: ({ page, t }) => page.getByText(t('places.showOnMap')).scrollIntoViewIfNeeded(),

@@ -59,6 +59,20 @@ export const MAP_SCAN_SCREENS: Screen[] = [
       empty: stubScan({ points: [], problem: { code: 'too_few', pointIds: [] } }),
       mirrored: stubScan({ problem: { code: 'mirrored', pointIds: POINTS.map(({ id }) => id) } }),
       points: { act: ({ press, t }) => press(t('mapScans.pointCount', { count: 4 })) },
+      moving: {
+        async act({ page, press, t }) {
+          await press(t('mapScans.pointCount', { count: 4 }));
+          await page
+            .getByRole('dialog')
+            .getByText(t('mapScans.point', { number: 4 }))
+            .click();
+        },
+      },
+      delete: { act: ({ press, t }) => press(t('mapScans.delete.action')) },
+      listed: {
+        getPath: () => '/admin/historical-maps',
+        stubs: { '/admin/map-scans': [SAMPLE_SCAN] },
+      },
       'without-map': { preferences: { hasMapConsent: false } },
     },
   },

@@ -157,6 +157,12 @@ export const WALKING_SCREENS: Screen[] = [
     act: startTour,
     states: {
       arrived: { act: (context) => walkTour(context, [0, 1]) },
+      map: {
+        async act(context) {
+          await walkTour(context, [0]);
+          await context.press(context.t('tourRun.showMap'));
+        },
+      },
       waiting: { act: arriveAfterExternalPause },
       'weak-signal': {
         async act(context) {

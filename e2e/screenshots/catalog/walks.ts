@@ -50,6 +50,7 @@ export const WALK_SCREENS: Screen[] = [
       locating: { location: null },
       outside: { location: BERLIN },
       'map-point': { location: 'denied', act: ({ press, t }) => press(t('walks.start.map')) },
+      'start-search': { location: 'denied', act: ({ press, t }) => press(t('walks.start.search')) },
       'too-few': {
         stubs: {
           '/walks/suggestions': {
@@ -61,6 +62,13 @@ export const WALK_SCREENS: Screen[] = [
       'round-trip': { act: makeRoundTrip },
       scrolled: {
         act: ({ page, t }) => page.getByText(t('walks.privacyNote')).scrollIntoViewIfNeeded(),
+      },
+      delete: { act: ({ press, t }) => press(t('walks.delete')) },
+      listed: {
+        async act(context) {
+          await waitForWalk(context);
+          await context.device.launch('/tours');
+        },
       },
       running: { act: startWalk },
       started: {
