@@ -1,3 +1,5 @@
+// The server has the same rules, and both are tested against test/lifeDateRules.json.
+
 const ISO_DATE = /^(\d{4})(?:-(\d\d?))?(?:-(\d\d?))?$/;
 const DOTTED_DATE = /^(?:(?:(\d\d?)\.)?(\d\d?)\.)?(\d{4})$/;
 
@@ -24,7 +26,7 @@ export function toLifeDateText(date: string | null | undefined): string {
   return date?.split('-').reverse().join('.') ?? '';
 }
 
-/** Compares at the precision of the less precise date, as the server does. */
+/** Compares at the precision of the less precise date. */
 export function isDeathBeforeBirth(birthText: string, deathText: string): boolean {
   const [birthDate, deathDate] = [parseLifeDate(birthText), parseLifeDate(deathText)];
   if (!birthDate || !deathDate) return false;

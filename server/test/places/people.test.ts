@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
+import rules from '../../../test/lifeDateRules.json' with { type: 'json' };
 import { runMaintenance } from '../../src/maintenance.js';
+import { isDeathBeforeBirth, isLifeDate } from '../../src/places/lifeDates.js';
 import type { PlaceListItem } from '../../src/places/schemas.js';
 import { insertPlace, insertTour } from '../support/fixtures.js';
 import { createCompletePlace, putPlaceFields } from '../support/placeInput.js';
@@ -64,6 +66,20 @@ describe('the date of birth', () => {
 
     expect(proposal.person?.birthDate).toBe('1999-03-27');
     expect((await fetchPlace(proposal.id)).person.birthDate).toBe('1999');
+  });
+});
+
+describe("the rules for life dates that the app's form applies too", () => {
+  test.each(rules.validDates)('%s is accepted', (date) => {
+    expect(isLifeDate(date)).toBe(true);
+  });
+
+  test.each(rules.invalidDates)('%s is refused', (date) => {
+    expect(isLifeDate(date)).toBe(false);
+  });
+
+  test.each(rules.lifespans)('$birthDate to $deathDate is reversed: $isReversed', (lifespan) => {
+    expect(isDeathBeforeBirth(lifespan.birthDate, lifespan.deathDate)).toBe(lifespan.isReversed);
   });
 });
 
