@@ -10,6 +10,8 @@ export interface NarrationItem {
   /** Read aloud when `audioUri` is null. */
   passages: SpokenPassage[];
   audioUri: string | null;
+  /** The number of sentences at the end of `passages` that are also read after the recording. */
+  closingSentenceCount?: number;
   artworkUri: string | null;
 }
 

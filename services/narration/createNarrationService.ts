@@ -57,13 +57,20 @@ export function createNarrationService(adapters: Adapters) {
     if (state === 'playing' && pendingSeekSec > 0) seekTo(pendingSeekSec);
   }
 
+  function readClosingSentences(item: NarrationItem, sentenceCount: number) {
+    play({ ...item, audioUri: null }, splitPassages(item.passages).length - sentenceCount);
+  }
+
   audio.subscribe((playerStatus) => {
     const hasStarted = playerStatus.state === 'playing' && playerState !== 'playing';
     playerState = playerStatus.state;
     if (isInterrupting) return;
     const { item, status } = store.getState();
+    const hasPlayedToEnd = playerState === 'ended' && isAudible(status);
     if (hasStarted && callResumeGuard.consumeRejection()) {
       audio.pause();
+    } else if (item?.audioUri && item.closingSentenceCount && hasPlayedToEnd) {
+      readClosingSentences(item, item.closingSentenceCount);
     } else if (item?.audioUri) {
       applyPlayerStatus(playerStatus, hasStarted);
     } else if (playerState === 'playing') {

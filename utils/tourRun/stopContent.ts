@@ -1,10 +1,6 @@
 import type { Media, TourStop } from '@/types/api';
 import type { SpokenPassage } from '@/types/speech';
-import {
-  listPlacePassages,
-  listSameAddressPassages,
-  type SpeechOptions,
-} from '@/utils/placeSpeech';
+import { listPlacePassages, type SpeechOptions } from '@/utils/placeSpeech';
 
 export function findStopImage(stop: TourStop): Media | undefined {
   return stop.place.media.find((media) => media.kind === 'image');
@@ -15,7 +11,7 @@ export function findStopRecording(stop: TourStop, isEasyLanguage: boolean): Medi
   return isEasyLanguage && stop.place.easyLanguageBody ? null : stop.audio;
 }
 
-/** What is read aloud at a stop without a recording. It names everyone at the address. */
+/** What is read aloud instead of a recording. */
 export function listStopPassages(
   { place, transcript }: TourStop,
   options: SpeechOptions,
@@ -26,6 +22,5 @@ export function listStopPassages(
     transcript && !hasEasyText
       ? [{ text: transcript, language }]
       : listPlacePassages(place, options);
-  if (passages.length === 0) return [{ text: place.title, language: place.contentLanguage }];
-  return [...passages, ...listSameAddressPassages(place, options)];
+  return passages.length > 0 ? passages : [{ text: place.title, language: place.contentLanguage }];
 }
