@@ -78,6 +78,16 @@ describe('playback', () => {
     expect(getState()).toBe(expectedState);
   });
 
+  it('does not report a pause when iOS stops at the end before didJustFinish', async () => {
+    const { player, statuses } = await startTrack();
+    player.emitStatus();
+    player.currentTime = 90;
+    player.setPlayingExternally(false);
+    player.emitStatus({ didJustFinish: true });
+
+    expect(statuses.map(({ state }) => state)).toEqual(['loading', 'playing', 'playing', 'ended']);
+  });
+
   it('resumes an ended track from its start', async () => {
     const { adapter, player } = await startTrack();
     player.currentTime = 90;
