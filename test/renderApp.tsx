@@ -25,7 +25,18 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await act(flushPromises);
 }
 
+/** On a phone, such a scroll view takes the next tap to close the keyboard, also inside a sheet. */
+function assertTapsPersist(input: ReturnType<typeof screen.getByLabelText>, label: string): void {
+  for (let ancestor = input.parent; ancestor; ancestor = ancestor.parent) {
+    if (String(ancestor.type) === 'RCTScrollView' && !ancestor.props.keyboardShouldPersistTaps) {
+      throw new Error(`A scroll view around the input "${label}" lacks keyboardShouldPersistTaps`);
+    }
+  }
+}
+
 export async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const input = await screen.findByLabelText(label);
+  assertTapsPersist(input, label);
+  fireEvent.changeText(input, text);
   await act(flushPromises);
 }

@@ -103,6 +103,7 @@ function RunningTour({ run }: { run: TourRunView }) {
         </View>
       </View>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.panel}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
       >

@@ -9,7 +9,10 @@ import { createThemedStyles, DarkScope } from '@/context/ThemeContext';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
 
-type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>;
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'keyboardShouldPersistTaps' | 'onScroll' | 'scrollEventThrottle'
+>;
 
 interface HeroScreenProps {
   title: string;
@@ -52,6 +55,8 @@ export function HeroScreen({
         />
       </View>
       {children({
+        // Also for a sheet in the content, whose first tap would only close the keyboard.
+        keyboardShouldPersistTaps: 'handled',
         scrollEventThrottle: 32,
         onScroll: (event) => setIsOpaque(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET),
       })}
