@@ -51,7 +51,7 @@ async function measureChange(device: Device, base: Uint8Array, area: typeof LEFT
 
 test('a historical map is drawn up to its bounds and no further', async ({ openApp, api }) => {
   const { title, edgeCamera } = await fetchMapWithCameras(api);
-  const device = await openApp('/', { location: 'denied' });
+  const device = await openApp('/', { location: 'denied', hasBaseMap: true });
   await device.panMapTo(edgeCamera);
   const baseBeyondEdge = await captureArea(device, LEFT_AREA);
   const baseWithinEdge = await captureArea(device, RIGHT_AREA);
@@ -66,7 +66,7 @@ test('a historical map is drawn up to its bounds and no further', async ({ openA
 
 test('outside a historical map’s bounds, the base map is visible', async ({ openApp, api }) => {
   const { title, insideCamera, outsideCamera } = await fetchMapWithCameras(api);
-  const device = await openApp('/', { location: 'denied' });
+  const device = await openApp('/', { location: 'denied', hasBaseMap: true });
   await device.panMapTo(outsideCamera);
   const baseOutside = await captureArea(device, RIGHT_AREA);
   await device.panMapTo(insideCamera);
