@@ -1,4 +1,3 @@
-import { API_URL } from '../../support/settings';
 import type { SampleContent } from '../sampleContent';
 import { createListStates, createRecordStates } from './states';
 import type { ActionContext, Screen } from './types';
@@ -19,24 +18,14 @@ export const createSearchAction =
     await page.getByRole('textbox').fill(text);
   };
 
-async function openAddedPlaces({
-  content: { person, place },
-  device,
-  page,
-  press,
-  t,
-}: ActionContext) {
-  const addition = {
+const createRecentAdditions = ({ person, place }: SampleContent) => [
+  {
     publishedAt: new Date().toISOString(),
     tour: null,
-    placeCount: 2,
     placeIds: [place.id, person.id],
     topicIds: [place.topicId, person.topicId],
-  };
-  await page.route(`${API_URL}/recent-additions*`, (route) => route.fulfill({ json: [addition] }));
-  await device.launch('/topics');
-  await press(t('topics.recent.places', { formattedCount: addition.placeCount }));
-}
+  },
+];
 
 export const EXPLORING_SCREENS: Screen[] = [
   // Welcome has no route: it covers the first screen that a new user opens.
@@ -113,7 +102,13 @@ export const EXPLORING_SCREENS: Screen[] = [
   {
     name: 'topics',
     route: '(main)/topics',
-    states: { ...createListStates('/topics'), 'added-places': { act: openAddedPlaces } },
+    states: {
+      ...createListStates('/topics'),
+      'added-places': {
+        stubs: { '/recent-additions': createRecentAdditions },
+        act: ({ press, t }) => press(t('topics.recent.places', { formattedCount: 2 })),
+      },
+    },
   },
   {
     name: 'topic',
