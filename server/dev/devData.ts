@@ -51,7 +51,10 @@ async function isUnmarkedDevDatabase(client: pg.Client): Promise<boolean> {
 }
 
 /** Tells whether `storageDirectory` holds media, and only those of the connected database. */
-async function holdsOnlyOwnMedia(client: pg.Client, storageDirectory: string): Promise<boolean> {
+async function containsOnlyReferencedMedia(
+  client: pg.Client,
+  storageDirectory: string,
+): Promise<boolean> {
   const fileNames = await listDirectory(getMediaDirectory(storageDirectory));
   if (fileNames.length === 0) return false;
   const { rowCount } = await client.query(
@@ -77,7 +80,7 @@ async function assertCreatedByDevServer({ databaseUrl, storageDirectory }: DataL
     }
     if (!(await isExistingPath(storageDirectory))) return;
     if (await isExistingPath(path.join(storageDirectory, MARKER_FILE_NAME))) return;
-    if (isUnmarked && (await holdsOnlyOwnMedia(client, storageDirectory))) return;
+    if (isUnmarked && (await containsOnlyReferencedMedia(client, storageDirectory))) return;
     throw createForeignDataError(`the directory ${storageDirectory}`, 'STORAGE_DIRECTORY');
   } finally {
     await client?.end();
@@ -95,7 +98,7 @@ export async function markAsDevData({ databaseUrl, storageDirectory }: DataLocat
   );
 }
 
-/** Creates and marks the database and the storage directory. Throws if either is somebody else's. */
+/** Creates and marks the database and the storage directory. Throws if either exists unmarked. */
 export async function prepareDevData(location: DataLocation, { reset = false } = {}) {
   const { databaseUrl, storageDirectory } = location;
   await assertCreatedByDevServer(location);

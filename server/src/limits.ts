@@ -42,4 +42,5 @@ export const LIMITS = {
 } as const;
 
 export const WALKING_SPEED_KMH = 4.5;
+export const METERS_PER_MINUTE = (WALKING_SPEED_KMH * 1000) / 60;
 export const MINUTES_PER_STOP = 5;

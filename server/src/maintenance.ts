@@ -11,7 +11,7 @@ import { deleteRejectedProposalMedia, deleteUnattachedMedia } from './media/clea
 import { deleteOrphanedMediaFiles } from './media/orphans.js';
 import { stripStoredMedia } from './media/stripStoredMedia.js';
 import { sendDigests } from './overview/digest.js';
-import { sendDecisionMails } from './proposals/decisions.js';
+import { sendDecisionMails } from './proposals/decisionMails.js';
 import { getTemporaryDirectory, listDirectory, removePathIfAbandoned } from './storage/files.js';
 import { scheduleTourRouteRefresh } from './tours/routeRefresh.js';
 import { deleteExpiredSessions } from './users/sessions.js';
@@ -39,8 +39,8 @@ const TASKS: Record<string, (context: AppDependencies) => Promise<unknown>> = {
   deleteOrphanedMediaFiles,
   deleteOrphanedDirectories,
   // Covers an upgrade, a command's edits, and a process that exited before it had finished.
-  refreshStaleTourRoutes: async (context) => scheduleTourRouteRefresh(context),
-  resumeMapPreviews: async (context) => schedulePreviewRenders(context),
+  scheduleTourRouteRefresh: async (context) => scheduleTourRouteRefresh(context),
+  schedulePreviewRenders: async (context) => schedulePreviewRenders(context),
   deleteStaleBundles,
   stripStoredMedia,
 };

@@ -49,7 +49,7 @@ export interface CodeRequester {
   clientAddress: string;
 }
 
-/** Runs a function of rateLimit.ts on both limits. A request that `perClient` rejects is not in `total`. */
+/** Runs a function of rateLimit.ts on both limits. `total` omits what `perClient` rejects. */
 export async function applyEmailLimits(
   pool: pg.Pool,
   runAction: typeof consumeRateLimit,

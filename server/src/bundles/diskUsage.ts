@@ -5,7 +5,7 @@ import { BYTES_PER_MB } from '../limits.js';
 import { listDirectory } from '../storage/files.js';
 import { deleteTourBundles, getBundlesDirectory, listBundledTourIds } from './storage.js';
 
-export const BUNDLE_DISK_LIMITS = { maxBytes: 2048 * BYTES_PER_MB, maxBundleCount: 500 };
+const BUNDLE_DISK_LIMITS = { maxBytes: 2048 * BYTES_PER_MB, maxBundleCount: 500 };
 
 /** Deletes the other revisions of the bundle's tour. A running download keeps its open file. */
 export async function deleteSupersededBundles(bundlePath: string): Promise<void> {

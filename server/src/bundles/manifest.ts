@@ -2,7 +2,8 @@ import type pg from 'pg';
 
 import { createBoundedQueue } from '../boundedQueue.js';
 import type { ServiceContext } from '../context.js';
-import { executeStatement, runInTransaction, type Queryable } from '../database/queries.js';
+import type { Queryable } from '../database/queries.js';
+import { runInSnapshot } from '../database/runInSnapshot.js';
 import { findPlaceContents } from '../places/queries.js';
 import { createTourNotFoundError } from '../tours/errors.js';
 import { findPublishedTourRow, listVisibleStopRows, type TourRow } from '../tours/queries.js';
@@ -29,12 +30,8 @@ export async function loadManifest(
 
 /** Returns null while the tour's route is stale. */
 function readManifestSnapshot(pool: pg.Pool, tourId: string, isGraphAvailable: boolean) {
-  return runInTransaction(pool, async (transaction) => {
+  return runInSnapshot(pool, async (transaction) => {
     // One snapshot, so that a concurrent save cannot pair an old route with new stops.
-    await executeStatement(
-      transaction,
-      'SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY',
-    );
     const tourRow = await findPublishedTourRow(transaction, tourId);
     if (!tourRow) throw createTourNotFoundError();
     const staleTourIds = await filterStaleTourIds(transaction, [tourId], isGraphAvailable);

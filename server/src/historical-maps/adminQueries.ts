@@ -34,7 +34,7 @@ function selectAction(stored: AdminHistoricalMap | null, isHidden: boolean): New
 }
 
 /** Ends the preview, so that only the map decides whether its tiles are served. */
-async function takePreviewTiles(transaction: pg.PoolClient, id: string, version: string) {
+async function consumePreviewTileSet(transaction: pg.PoolClient, id: string, version: string) {
   const scan = await queryOptionalRow<{ preview: TileSet }>(
     transaction,
     `SELECT preview FROM map_scans
@@ -54,7 +54,11 @@ async function takePreviewTiles(transaction: pg.PoolClient, id: string, version:
 }
 
 /** Creates the map if there is none, with the values that it cannot exist without. */
-async function writeTiles(transaction: pg.PoolClient, tileSet: TileSet, input: HistoricalMapInput) {
+async function upsertTileSet(
+  transaction: pg.PoolClient,
+  tileSet: TileSet,
+  input: HistoricalMapInput,
+) {
   if (input.year === undefined) throw createFieldError('year', 'expected a year for a new map');
   const { id, version, bounds, minZoom, maxZoom } = tileSet;
   await executeStatement(
@@ -85,8 +89,8 @@ export async function saveHistoricalMap(
   assertCurrentRevision(stored ?? { revision: 0 }, body.revision);
   const input = mergeBody(stored);
   if (input.previewVersion) {
-    const tileSet = await takePreviewTiles(transaction, id, input.previewVersion);
-    await writeTiles(transaction, tileSet, input);
+    const tileSet = await consumePreviewTileSet(transaction, id, input.previewVersion);
+    await upsertTileSet(transaction, tileSet, input);
   }
 
   const action = selectAction(stored, input.isHidden);

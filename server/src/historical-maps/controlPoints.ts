@@ -2,12 +2,7 @@ import { isWithinBounds } from '../city/bounds.js';
 import { OperatorError } from '../config.js';
 import type { Bounds } from '../http/schemas.js';
 import type { ControlPoint, MapDefinition } from './definition.js';
-import {
-  areCollinear,
-  areMirrored,
-  MIN_CONTROL_POINT_COUNT,
-  projectControlPoint,
-} from './georeference.js';
+import { areCollinear, areMirrored, MIN_CONTROL_POINT_COUNT } from './georeference.js';
 import type { ScanSize } from './scan.js';
 
 export const PROBLEM_CODES = [
@@ -48,15 +43,13 @@ export function findControlPointProblem(
     if (points.some(isInvalid)) return { code, points: points.filter(isInvalid) };
   }
 
-  const pixels = points.map(({ x, y }): [number, number] => [x, y]);
-  if (areCollinear(pixels) || areCollinear(points.map(projectControlPoint))) {
-    return { code: 'collinear', points };
-  }
+  if (areCollinear(points)) return { code: 'collinear', points };
   return areMirrored(points) ? { code: 'mirrored', points } : null;
 }
 
 function describeProblem({ code, points }: ControlPointProblem, scan: ScanSize, city: Bounds) {
-  if (points.length === 0) return 'controlPoints: expected at least 3, got none';
+  if (points.length === 0)
+    return `controlPoints: expected at least ${MIN_CONTROL_POINT_COUNT}, got none`;
   const descriptions: Record<ProblemCode, string> = {
     too_few: `too few; expected at least ${MIN_CONTROL_POINT_COUNT}`,
     outside_city: `lat and lon lie outside the city (${city.join(', ')})`,

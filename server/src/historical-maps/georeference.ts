@@ -46,7 +46,7 @@ export function fitGeoreference(controlPoints: ControlPoint[]): Georeference {
 }
 
 /** True when no point is more than 1% of the points' extent away from one straight line. */
-export function areCollinear(points: Point[]): boolean {
+function arePointsCollinear(points: Point[]): boolean {
   const findFarthest = ([fromX, fromY]: Point) =>
     points.reduce((farthest, point) =>
       Math.hypot(point[0] - fromX, point[1] - fromY) >
@@ -60,6 +60,14 @@ export function areCollinear(points: Point[]): boolean {
   const maxCrossProduct = 0.01 * (deltaX ** 2 + deltaY ** 2);
   return points.every(
     ([x, y]) => Math.abs(deltaX * (y - startY) - deltaY * (x - startX)) <= maxCrossProduct,
+  );
+}
+
+/** True when the control points lie on one line, on the scan or on the ground. */
+export function areCollinear(controlPoints: ControlPoint[]): boolean {
+  return (
+    arePointsCollinear(controlPoints.map(({ x, y }) => [x, y])) ||
+    arePointsCollinear(controlPoints.map(projectControlPoint))
   );
 }
 
@@ -98,8 +106,7 @@ export function measureHeldOutErrors(controlPoints: ControlPoint[]): ControlPoin
   return controlPoints
     .flatMap((heldOut) => {
       const others = controlPoints.filter((point) => point !== heldOut);
-      if (areCollinear(others.map(({ x, y }) => [x, y]))) return [];
-      if (areCollinear(others.map(projectControlPoint))) return [];
+      if (areCollinear(others)) return [];
       const [predictedX, predictedY] = fitGeoreference(others).toMercator([heldOut.x, heldOut.y]);
       const [expectedX, expectedY] = projectControlPoint(heldOut);
       const metersPerUnit = Math.cos((heldOut.lat * Math.PI) / 180);

@@ -53,7 +53,7 @@ async function claimPreview(database: Queryable): Promise<TileSet | undefined> {
   return row?.preview;
 }
 
-/** Stores the progress and extends the lease. `signal` aborts once that fails or has no use. */
+/** Stores the progress and extends the lease. `signal` aborts once that fails or matches no row. */
 function startHeartbeat(database: Queryable, { id, version }: TileSet, getProgress: () => number) {
   const controller = new AbortController();
   const interval = setInterval(() => {

@@ -6,6 +6,7 @@ import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { receiveUpload } from '../http/upload.js';
 import { LIMITS } from '../limits.js';
+import { deleteScan } from './deleteScan.js';
 import { deletePoint, savePoint } from './points.js';
 import { requestPreview } from './preview.js';
 import { getScan, hasImageKey, listScans } from './queries.js';
@@ -18,7 +19,7 @@ import {
   scanUploadSchema,
 } from './schemas.js';
 import { getScanDirectory, REDUCED_FILE_NAME } from './storage.js';
-import { deleteScan, storeScan } from './storeScan.js';
+import { storeScan } from './storeScan.js';
 
 export const mapScanOperations = [
   defineOperation({

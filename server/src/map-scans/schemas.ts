@@ -64,6 +64,5 @@ export const scanImageParamsSchema = idParamsSchema.extend({
 });
 
 export type MapScan = z.infer<typeof mapScanSchema>;
-export type ScanPoint = z.infer<typeof pointSchema>;
 export type PointInput = z.infer<typeof pointInputSchema>;
 export type ScanUpload = z.infer<typeof scanUploadSchema>;

@@ -6,13 +6,11 @@ import sharp from 'sharp';
 
 import { createBoundedQueue } from '../boundedQueue.js';
 import type { ServiceContext } from '../context.js';
-import { executeStatement, queryExists, runInTransaction } from '../database/queries.js';
-import { getMapDirectory } from '../historical-maps/storage.js';
+import { executeStatement, queryExists } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
 import { removeDirectory, writeDirectoryAtomically } from '../storage/directories.js';
-import { markDirectories } from '../storage/orphanDirectories.js';
-import { findScan, getScan, lockScan } from './queries.js';
+import { findScan, getScan } from './queries.js';
 import type { MapScan, ScanUpload } from './schemas.js';
 import {
   createUrlKey,
@@ -81,18 +79,5 @@ export function storeScan(
       [id, fileName, width, height, createUrlKey()],
     );
     return getScan(pool, id);
-  });
-}
-
-export async function deleteScan({ config, pool }: ServiceContext, id: string): Promise<void> {
-  const { storageDirectory } = config;
-  await runInTransaction(pool, async (transaction) => {
-    const { hasMap } = await lockScan(transaction, id);
-    if (hasMap) throw createFieldError('id', `scan ${id} is published; hide its map instead`);
-    await markDirectories(storageDirectory, [
-      getScanDirectory(storageDirectory, id),
-      getMapDirectory(storageDirectory, id),
-    ]);
-    await executeStatement(transaction, 'DELETE FROM map_scans WHERE id = $1', [id]);
   });
 }

@@ -35,7 +35,7 @@ export async function deleteMediaFile(storageDirectory: string, fileName: string
   await deleteOrphanMarkers(storageDirectory, [fileName]);
 }
 
-/** Removes the files that a crash or a failed query left without a row. */
+/** Removes the marked files that have no row, once their grace period has ended. */
 export async function deleteOrphanedMediaFiles({ config, pool }: ServiceContext): Promise<void> {
   const { storageDirectory } = config;
   const directory = getMarkerDirectory(storageDirectory);

@@ -150,8 +150,10 @@ async function writeCopy(input: Input, destinationPath: string, extension: strin
     const copy = { mode: 'forced', shiftTolerance: Infinity } as const;
     const conversion = await Conversion.init({ input, output, copy, tags: {} });
     const primaryTracks = await listPrimaryTracks(input);
-    const lost = conversion.discardedTracks.find(({ track }) => primaryTracks.includes(track));
-    if (lost) throw await createCodecError(lost.track);
+    const discardedTrack = conversion.discardedTracks.find(({ track }) =>
+      primaryTracks.includes(track),
+    );
+    if (discardedTrack) throw await createCodecError(discardedTrack.track);
     await conversion.execute();
   } finally {
     await file.close();

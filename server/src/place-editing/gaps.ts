@@ -6,7 +6,7 @@ export const placeGapSchema = z
 
 export type PlaceGap = z.infer<typeof placeGapSchema>;
 
-const hasPictureWithout = (columns: string) => `place.id IN (
+const createMissingDescriptionCondition = (columns: string) => `place.id IN (
   SELECT place_id FROM place_media JOIN media ON media.id = media_id
   WHERE media.kind = 'image' AND coalesce(${columns}) IS NULL)`;
 
@@ -14,8 +14,8 @@ const CONDITIONS: Record<PlaceGap, string> = {
   english: 'place.body_de IS NOT NULL AND place.body_en IS NULL',
   // Counted apart, since thousands of one-line fates would hide the stories in one list.
   englishFate: 'place.fate_de IS NOT NULL AND place.fate_en IS NULL',
-  credit: hasPictureWithout('media.credit, media.credit_en'),
-  description: hasPictureWithout('alt_text_de, alt_text_en'),
+  credit: createMissingDescriptionCondition('media.credit, media.credit_en'),
+  description: createMissingDescriptionCondition('alt_text_de, alt_text_en'),
   position: 'place.is_geocoded',
 };
 

@@ -13,7 +13,7 @@ export interface DuplicateCandidate {
   titleDifference: number;
 }
 
-type Titled = Pick<RowValues, 'topic_id' | 'title_de' | 'title_en'>;
+type TitleValues = Pick<RowValues, 'topic_id' | 'title_de' | 'title_en'>;
 
 // About 10 m.
 const POSITION_KEY_DECIMALS = 4;
@@ -23,13 +23,13 @@ const MAX_SHARED_TITLE_DISTANCE_M = 30;
 const MAX_TITLE_DIFFERENCE = 0.2;
 const MAX_COMPARISON_COUNT = 200;
 
-const listLabels = ({ title_de, title_en }: Titled) =>
+const listLabels = ({ title_de, title_en }: TitleValues) =>
   [title_de, title_en].flatMap((title) => (title ? normalizeLabel(title) : []));
 
-const listTitleKeys = (values: Titled) =>
+const listTitleKeys = (values: TitleValues) =>
   listLabels(values).map((label) => `${values.topic_id} ${label}`);
 
-const createPositionKey = ({ topic_id }: Titled, { lat, lon }: Coordinate) =>
+const createPositionKey = ({ topic_id }: TitleValues, { lat, lon }: Coordinate) =>
   `${topic_id} ${lat.toFixed(POSITION_KEY_DECIMALS)},${lon.toFixed(POSITION_KEY_DECIMALS)}`;
 
 function compareLabels(first: string, second: string): number {
@@ -58,7 +58,7 @@ export class DuplicateFinder {
     }
   }
 
-  listCandidates(values: Titled, position: Coordinate): DuplicateCandidate[] {
+  listCandidates(values: TitleValues, position: Coordinate): DuplicateCandidate[] {
     const labels = listLabels(values);
     const comparePlaces = (keys: string[]) =>
       [...new Set(keys.flatMap((key) => this.placesByKey.get(key) ?? []))].map((place) => ({
@@ -71,15 +71,15 @@ export class DuplicateFinder {
           ),
         ),
       }));
-    const sameTitle = comparePlaces(listTitleKeys(values));
-    const samePosition = comparePlaces([createPositionKey(values, position)]);
+    const titleMatches = comparePlaces(listTitleKeys(values));
+    const positionMatches = comparePlaces([createPositionKey(values, position)]);
     return [
-      ...sameTitle.filter(
-        ({ distanceM }) => sameTitle.length === 1 || distanceM <= MAX_SHARED_TITLE_DISTANCE_M,
+      ...titleMatches.filter(
+        ({ distanceM }) => titleMatches.length === 1 || distanceM <= MAX_SHARED_TITLE_DISTANCE_M,
       ),
-      ...samePosition.filter(
+      ...positionMatches.filter(
         ({ titleDifference }) =>
-          samePosition.length === 1 || titleDifference <= MAX_TITLE_DIFFERENCE,
+          positionMatches.length === 1 || titleDifference <= MAX_TITLE_DIFFERENCE,
       ),
     ];
   }

@@ -41,21 +41,21 @@ export function addRowToReport(
   { topics, maxListLength }: { topics: CatalogTopic[]; maxListLength: number },
 ): void {
   const { row, duplicate } = plannedRow;
-  const hasRoom = (list: unknown[]) => list.length < maxListLength;
+  const isBelowMaxLength = (list: unknown[]) => list.length < maxListLength;
   report.counts[plannedRow.action] += 1;
   for (const problem of row.problems) {
     if (problem.outcome === 'accepted' && row.isRefused) continue;
     report.problemCount += 1;
-    if (hasRoom(report.problems)) report.problems.push(problem);
+    if (isBelowMaxLength(report.problems)) report.problems.push(problem);
   }
   if (duplicate) {
     report.duplicateCount += 1;
-    if (hasRoom(report.duplicates)) report.duplicates.push(duplicate);
+    if (isBelowMaxLength(report.duplicates)) report.duplicates.push(duplicate);
   }
   if (!isPlannedWrite(plannedRow)) return;
 
   const { action, place, changedKeys, isGeocoded } = plannedRow;
-  if (hasRoom(report.changes)) {
+  if (isBelowMaxLength(report.changes)) {
     report.changes.push({
       row: row.rowNumber,
       action,
@@ -66,7 +66,7 @@ export function addRowToReport(
   }
   if (!isGeocoded) return;
   report.geocodedCount += 1;
-  if (hasRoom(report.geocodedRows)) {
+  if (isBelowMaxLength(report.geocodedRows)) {
     const { address, lat, lon } = place;
     report.geocodedRows.push({ row: row.rowNumber, address: address ?? '', lat, lon });
   }

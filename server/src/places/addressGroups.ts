@@ -3,7 +3,7 @@ import type { Coordinate } from '../http/schemas.js';
 import { parseAddress } from '../streets/houseNumbers.js';
 import type { PlaceListItem } from './schemas.js';
 
-export const SAME_ADDRESS_RADIUS_M = 30;
+const SAME_ADDRESS_RADIUS_M = 30;
 export const METERS_PER_DEGREE = 111_195;
 
 // A remark such as "(früher 34)", or a floor such as "/II".

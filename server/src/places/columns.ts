@@ -34,7 +34,7 @@ export function toPlaceColumns(fields: PlaceFields) {
 /** Derived, so that `toPlaceFields` compiles only when `toPlaceColumns` writes what it reads. */
 export type PlaceColumns = ReturnType<typeof toPlaceColumns>;
 
-export function toPlaceFields(columns: PlaceColumns): PlaceFields {
+function toPlaceFields(columns: PlaceColumns): PlaceFields {
   const person = {
     birthName: columns.birth_name,
     birthDate: columns.birth_date,

@@ -9,7 +9,8 @@ import {
   updatePlaceStatus,
   type PlaceRequest,
 } from '../place-editing/storedPlace.js';
-import { recordDecision, scheduleDecisionMails } from './decisions.js';
+import { scheduleDecisionMails } from './decisionMails.js';
+import { recordDecision } from './decisions.js';
 
 interface Decision {
   /** The revision that the editor has read. */

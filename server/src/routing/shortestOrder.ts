@@ -19,19 +19,22 @@ export interface OrderOptions {
 export type GetDistanceM = (fromIndex: number, toIndex: number) => number;
 
 /** Takes undefined for the missing neighbour at an open end. */
-type GetLinkM = (fromIndex?: number, toIndex?: number) => number;
+type GetEdgeLengthM = (fromIndex?: number, toIndex?: number) => number;
+
+const countFixedPoints = ({ hasFixedStart, isRoundTrip }: OrderOptions) =>
+  hasFixedStart || isRoundTrip ? 1 : 0;
 
 /** Reverses sections of `order` for as long as that shortens it (2-opt). */
-function applyTwoOpt(order: number[], getLinkM: GetLinkM, options: OrderOptions): void {
-  const firstMovable = options.hasFixedStart || options.isRoundTrip ? 1 : 0;
+function applyTwoOpt(order: number[], getEdgeLengthM: GetEdgeLengthM, options: OrderOptions): void {
   const endIndex = options.isRoundTrip ? order[0] : undefined;
   for (let isImproved = true; isImproved;) {
     isImproved = false;
-    for (let first = firstMovable; first < order.length; first++) {
+    for (let first = countFixedPoints(options); first < order.length; first++) {
       for (let last = first + 1; last < order.length; last++) {
         const [previous, next] = [order[first - 1], order[last + 1] ?? endIndex];
-        const currentM = getLinkM(previous, order[first]) + getLinkM(order[last], next);
-        const reversedM = getLinkM(previous, order[last]) + getLinkM(order[first], next);
+        const currentM = getEdgeLengthM(previous, order[first]) + getEdgeLengthM(order[last], next);
+        const reversedM =
+          getEdgeLengthM(previous, order[last]) + getEdgeLengthM(order[first], next);
         if (reversedM >= currentM) continue;
         order.splice(first, last - first + 1, ...order.slice(first, last + 1).reverse());
         isImproved = true;
@@ -46,14 +49,14 @@ export function findShortestOrder(
   getDistanceM: GetDistanceM,
   options: OrderOptions,
 ): number[] {
-  const getLinkM: GetLinkM = (from, to) =>
+  const getEdgeLengthM: GetEdgeLengthM = (from, to) =>
     from === undefined || to === undefined ? 0 : getDistanceM(from, to);
   const calculateLengthM = (order: number[]) =>
-    order.reduce((sum, point, index) => sum + getLinkM(order[index - 1], point), 0) +
-    (options.isRoundTrip ? getLinkM(order.at(-1), order[0]) : 0);
+    order.reduce((sum, point, index) => sum + getEdgeLengthM(order[index - 1], point), 0) +
+    (options.isRoundTrip ? getEdgeLengthM(order.at(-1), order[0]) : 0);
 
   const givenOrder = Array.from({ length: pointCount }, (_value, index) => index);
-  const fixedCount = options.hasFixedStart || options.isRoundTrip ? 1 : 0;
+  const fixedCount = countFixedPoints(options);
   const getRandom = createSeededRandom(pointCount);
   let bestOrder = givenOrder;
   for (let restartIndex = 0; restartIndex < RESTART_COUNT; restartIndex++) {
@@ -61,7 +64,7 @@ export function findShortestOrder(
       .map((point) => ({ point, sortKey: point < fixedCount ? -1 : getRandom() }))
       .sort((first, second) => first.sortKey - second.sortKey)
       .map(({ point }) => point);
-    applyTwoOpt(order, getLinkM, options);
+    applyTwoOpt(order, getEdgeLengthM, options);
     if (calculateLengthM(order) < calculateLengthM(bestOrder)) bestOrder = order;
   }
   return bestOrder;
@@ -74,9 +77,13 @@ export async function findShortestWalkingOrder(
   options: OrderOptions & TaskOptions,
 ): Promise<number[]> {
   if (points.length <= 2) return points.map((_point, index) => index);
-  const walkedM = await routingEngine.findDistancesM(points, options).catch(ignoreUnroutable);
+  const walkingDistancesM = await routingEngine
+    .findDistancesM(points, options)
+    .catch(ignoreUnroutable);
   const distancesM = points.map((origin, from) =>
-    points.map((destination, to) => walkedM?.[from]?.[to] ?? getDistance(origin, destination)),
+    points.map(
+      (destination, to) => walkingDistancesM?.[from]?.[to] ?? getDistance(origin, destination),
+    ),
   );
   const getDistanceM: GetDistanceM = (from, to) =>
     ((distancesM[from]?.[to] ?? 0) + (distancesM[to]?.[from] ?? 0)) / 2;

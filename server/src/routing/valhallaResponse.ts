@@ -1,7 +1,7 @@
 import polylineCodec from '@mapbox/polyline';
 
 import type { Coordinate } from '../http/schemas.js';
-import { WALKING_SPEED_KMH } from '../limits.js';
+import { METERS_PER_MINUTE } from '../limits.js';
 import type { Maneuver, Route, RouteStep } from './schemas.js';
 
 const SHAPE_PRECISION = 6;
@@ -51,7 +51,7 @@ export function joinValhallaLegs(valhallaLegs: ValhallaLeg[]): Route {
     route.legs.push({ distanceM, polylineIndex, isStraightLine: false });
     route.steps.push(...leg.maneuvers.map((maneuver) => toRouteStep(maneuver, polylineIndex)));
   }
-  return { ...route, durationMin: Math.ceil((route.distanceM * 60) / (WALKING_SPEED_KMH * 1000)) };
+  return { ...route, durationMin: Math.ceil(route.distanceM / METERS_PER_MINUTE) };
 }
 
 /** Returns a point on the first segment of each maneuver that may be on an escalator. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { access, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-// Longer than any upload or import, on this instance or another.
+// Longer than any upload, import or backup, on this instance or another.
 const ABANDONED_PATH_MIN_AGE_MS = 6 * 60 * 60 * 1000;
 
 /** Returns a new path in `<storageDirectory>/temporary`, whose leftovers a maintenance task removes. */

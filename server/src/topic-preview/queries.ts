@@ -2,12 +2,8 @@ import type pg from 'pg';
 
 import { loadManifest } from '../bundles/manifest.js';
 import type { ServiceContext } from '../context.js';
-import {
-  executeStatement,
-  queryRows,
-  runInTransaction,
-  type Queryable,
-} from '../database/queries.js';
+import { executeStatement, queryRows, type Queryable } from '../database/queries.js';
+import { runInSnapshot } from '../database/runInSnapshot.js';
 import { findPublishedTourRow } from '../tours/queries.js';
 import { refreshOwnedTourRoutes } from '../tours/routeRefresh.js';
 import type { Tour } from '../tours/schemas.js';
@@ -18,11 +14,7 @@ export function runInPreview<Result>(
   topicId: string,
   read: (database: Queryable) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(pool, async (transaction) => {
-    await executeStatement(
-      transaction,
-      'SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY',
-    );
+  return runInSnapshot(pool, async (transaction) => {
     // The setting is local, so it ends with the transaction and never stays on the connection.
     await executeStatement(
       transaction,

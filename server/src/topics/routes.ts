@@ -17,7 +17,7 @@ const listTopics = defineOperation({
   handle: ({ language }, { pool }) => listPublishedTopics(pool, language),
 });
 
-const listRecent = defineOperation({
+const getRecentAdditions = defineOperation({
   operationId: 'listRecentAdditions',
   summary: 'List the places and curated tours of the last 30 days, newest first',
   method: 'get',
@@ -28,4 +28,4 @@ const listRecent = defineOperation({
   handle: ({ language }, { pool }) => listRecentAdditions(pool, language),
 });
 
-export const topicOperations = [listTopics, listRecent, ...adminTopicOperations];
+export const topicOperations = [listTopics, getRecentAdditions, ...adminTopicOperations];

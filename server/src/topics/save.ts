@@ -9,7 +9,7 @@ type TopicWrite = TopicInput & { id: string; coverMediaId: string | null; sortIn
 
 async function replaceCategories(transaction: pg.PoolClient, { id, categories }: TopicWrite) {
   const keys = categories.map((category) => category.key);
-  // Waits for a request that is filing a place under one of the removed categories.
+  // Waits for a request that assigns a place to one of the removed categories.
   await executeStatement(
     transaction,
     'SELECT FROM categories WHERE topic_id = $1 AND key <> ALL($2) FOR UPDATE',

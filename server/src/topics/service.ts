@@ -115,7 +115,7 @@ export function deleteTopic(pool: pg.Pool, id: string, actorId: string): Promise
   return runInTransaction(pool, async (transaction) => {
     const stored = (await lockTopics(transaction)).find((topic) => topic.id === id);
     if (!stored) return;
-    // Waits for requests that are filing a place or a tour under the topic.
+    // Waits for requests that assign a place or a tour to the topic.
     await executeStatement(
       transaction,
       'SELECT FROM topics JOIN categories ON topic_id = id WHERE id = $1 FOR UPDATE',

@@ -2,11 +2,9 @@ import type pg from 'pg';
 
 import { executeStatement } from '../database/queries.js';
 import type { Coordinate } from '../http/schemas.js';
-import { MINUTES_PER_STOP, WALKING_SPEED_KMH } from '../limits.js';
+import { METERS_PER_MINUTE, MINUTES_PER_STOP } from '../limits.js';
 import type { RoutingEngine } from '../routing/engine.js';
 import { computeTourRoute, type TourRoute, type TourRouteOptions } from '../routing/tourRoute.js';
-
-export const METERS_PER_MINUTE = (WALKING_SPEED_KMH * 1000) / 60;
 
 /** A visible stop, as the view `tour_route_inputs` lists it. */
 export type RouteInput = Coordinate & { id: string };

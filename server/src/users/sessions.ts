@@ -22,7 +22,7 @@ export async function createSession(database: Queryable, userId: string): Promis
   return token;
 }
 
-export function findUserByToken(database: Queryable, token: string): Promise<User | null> {
+function findUserByToken(database: Queryable, token: string): Promise<User | null> {
   return queryOptionalRow<User>(
     database,
     `SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = sessions.user_id

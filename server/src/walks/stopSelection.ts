@@ -1,9 +1,8 @@
 import { getDistance } from 'geolib';
 
 import type { Coordinate } from '../http/schemas.js';
-import { MINUTES_PER_STOP } from '../limits.js';
+import { METERS_PER_MINUTE, MINUTES_PER_STOP } from '../limits.js';
 import { findShortestOrder } from '../routing/shortestOrder.js';
-import { METERS_PER_MINUTE } from '../tours/walkingRoute.js';
 import type { WalkPlace } from './walkPlaces.js';
 import { routeWalk, type RoutedWalk, type WalkOptions } from './walkRoute.js';
 
@@ -13,7 +12,7 @@ export const DETOUR_FACTOR = 1.3;
 const MIN_STOP_SPACING_M = 40;
 const MAX_REFILL_COUNT = 12;
 const UNROUTABLE_DISTANCE_M = 1e6;
-// What a stop's time is worth in walking.
+// MINUTES_PER_STOP as a walking distance.
 const STOP_COST_M = MINUTES_PER_STOP * METERS_PER_MINUTE;
 
 export interface SelectionOptions extends WalkOptions {
@@ -111,17 +110,17 @@ export async function selectStops(
   }
 
   /** Returns false if only required stops are left. */
-  function removeWorstStop(): boolean {
+  function removeLowestScoringStop(): boolean {
     const points = listPoints();
-    const [worst] = stops
+    const [lowestScoring] = stops
       .map((place, index) => ({
         place,
         score: place.weight / estimateCostM(place, points[index], points[index + 2]),
       }))
       .filter(({ place }) => isOptional(place))
       .sort((first, second) => first.score - second.score);
-    stops = stops.filter((place) => place !== worst?.place);
-    return worst !== undefined;
+    stops = stops.filter((place) => place !== lowestScoring?.place);
+    return lowestScoring !== undefined;
   }
 
   async function routeStops() {
@@ -142,7 +141,7 @@ export async function selectStops(
   for (let roundIndex = 0; stops.length > 0; roundIndex++) {
     const walk = await routeStops();
     if (walk && walk.places.length >= (bestWalk?.places.length ?? 0)) bestWalk = walk;
-    if (!walk && !removeWorstStop()) break;
+    if (!walk && !removeLowestScoringStop()) break;
     const isRefilled = roundIndex < MAX_REFILL_COUNT && insertStops();
     if (walk && !isRefilled) break;
   }

@@ -2,9 +2,8 @@ import { getDistance } from 'geolib';
 import type pg from 'pg';
 
 import type { Coordinate } from '../http/schemas.js';
-import { LIMITS, MINUTES_PER_STOP } from '../limits.js';
+import { LIMITS, METERS_PER_MINUTE, MINUTES_PER_STOP } from '../limits.js';
 import { createSeededRandom } from '../seededRandom.js';
-import { METERS_PER_MINUTE } from '../tours/walkingRoute.js';
 import type { WalkArea, WalkSuggestion, WalkSuggestionRequest } from './schemas.js';
 import { DETOUR_FACTOR, selectStops, type SelectionOptions } from './stopSelection.js';
 import { loadWalkContent } from './walkContent.js';
@@ -25,7 +24,7 @@ const WEIGHT_VARIATION = 0.6;
 const PREVIOUS_STOP_WEIGHT_FACTOR = 0.1;
 
 /** The longest straight line to a stop of a walk with the least number of stops. */
-function calculateReachM({ durationMin, isRoundTrip }: SelectionOptions): number {
+function calculateMaxDistanceM({ durationMin, isRoundTrip }: SelectionOptions): number {
   const walkingMin = durationMin - LIMITS.tourMinStops * MINUTES_PER_STOP;
   return (walkingMin * METERS_PER_MINUTE) / (isRoundTrip ? 2 : 1);
 }
@@ -35,7 +34,7 @@ const sortByDistance = (places: WalkPlace[], origin: Coordinate) =>
     .map((place) => ({ place, distanceM: getDistance(origin, place) }))
     .sort((first, second) => first.distanceM - second.distanceM);
 
-/** Returns the places in reach, the most promising first, with their weights for this request. */
+/** Returns the places within the maximum distance, by descending score, with their weights for this request. */
 function listCandidates(
   places: WalkPlace[],
   { randomSeed = 0, previousPlaceIds }: WalkSuggestionRequest,
@@ -44,9 +43,9 @@ function listCandidates(
   const getRandom = createSeededRandom(randomSeed);
   const previousIds = new Set(previousPlaceIds);
   const previousStopKeys = new Set(places.filter(({ id }) => previousIds.has(id)).map(getStopKey));
-  const reachM = calculateReachM(options);
+  const maxDistanceM = calculateMaxDistanceM(options);
   return sortByDistance(places, options.startPosition)
-    .filter(({ distanceM }) => distanceM <= reachM)
+    .filter(({ distanceM }) => distanceM <= maxDistanceM)
     .map(({ place, distanceM }) => {
       const factor = previousStopKeys.has(getStopKey(place)) ? PREVIOUS_STOP_WEIGHT_FACTOR : 1;
       const weight = place.weight * factor * (1 + getRandom() * WEIGHT_VARIATION);
@@ -57,8 +56,8 @@ function listCandidates(
     .map(({ place }) => place);
 }
 
-/** One distant place with much weight can use up a short walk. Distance alone then decides. */
-async function selectEnoughStops(
+/** One distant place with a high weight can fill `durationMin`. The fallback ignores weights. */
+async function selectStopsWithFallback(
   candidates: WalkPlace[],
   options: SelectionOptions,
   requiredStops: WalkPlace[],
@@ -71,7 +70,7 @@ async function selectEnoughStops(
   return null;
 }
 
-/** The topic's most promising sensitive place, and then its nearest ones. */
+/** The topic's highest-scoring sensitive place, and then its nearest ones. */
 function listSensitiveStops(candidates: WalkPlace[], topicId: string, origin: Coordinate) {
   const places = candidates.filter((place) => place.isSensitive && place.topicId === topicId);
   const nearestPlaces = sortByDistance(places, origin)
@@ -89,20 +88,23 @@ function listUncoveredTopicIds(stops: WalkPlace[]): string[] {
     .map(({ topicId }) => topicId);
 }
 
-/** For each topic with sensitive categories, the walk includes such a place if one is in reach. */
+/** For each topic with sensitive categories, the walk includes such a place if one is a candidate. */
 async function planWalk(candidates: WalkPlace[], options: SelectionOptions) {
   if (!(await hasStreetNearby(options.startPosition, options))) return null;
-  const shortlist = candidates.slice(0, MAX_CANDIDATE_COUNT);
+  const topCandidates = candidates.slice(0, MAX_CANDIDATE_COUNT);
   const requiredStops: WalkPlace[] = [];
   const attemptedTopicIds = new Set<string>();
-  let walk = await selectEnoughStops(shortlist, options, requiredStops);
+  let walk = await selectStopsWithFallback(topCandidates, options, requiredStops);
   const findNextTopicId = () =>
     listUncoveredTopicIds(walk?.places ?? []).find((topicId) => !attemptedTopicIds.has(topicId));
 
   for (let topicId = findNextTopicId(); topicId; topicId = findNextTopicId()) {
     attemptedTopicIds.add(topicId);
     for (const stop of listSensitiveStops(candidates, topicId, options.startPosition)) {
-      const otherWalk = await selectEnoughStops(shortlist, options, [...requiredStops, stop]);
+      const otherWalk = await selectStopsWithFallback(topCandidates, options, [
+        ...requiredStops,
+        stop,
+      ]);
       if (!otherWalk) continue;
       walk = otherWalk;
       requiredStops.push(stop);
@@ -118,7 +120,7 @@ async function findNearestArea(
   request: WalkSuggestionRequest,
   options: SelectionOptions,
 ): Promise<WalkArea | null> {
-  const neighborRadiusM = calculateReachM(options) / DETOUR_FACTOR;
+  const neighborRadiusM = calculateMaxDistanceM(options) / DETOUR_FACTOR;
   let attemptCount = 0;
   for (const { place, distanceM } of sortByDistance(places, options.startPosition)) {
     const isNeighbor = (other: WalkPlace) =>

@@ -1,14 +1,7 @@
-import { z } from 'zod';
-
 import type { Config } from '../config.js';
-import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
-import { defineOperation } from '../http/operation.js';
 import { html, type Markup } from './html.js';
 import { PAGE_TEXTS } from './texts.js';
-
-/** The paths that open the app. The app's app.config.ts lists the same ones for Android. */
-const APP_LINK_PATHS = ['/p/*', '/t/*', '/w'];
 
 /** Opens `appPath` in the app, and links to each store whose address is set. */
 export function renderAppLinks({ app }: Config, appPath: string, language: Language): Markup {
@@ -23,59 +16,3 @@ export function renderAppLinks({ app }: Config, appPath: string, language: Langu
     ${storeLinks.length > 0 && html`<p class="links">${storeLinks}</p>`}
   `;
 }
-
-const createUnsetError = (settingName: string) =>
-  new ApiError('not_found', `${settingName} is not set`);
-
-const getAppleAssociation = defineOperation({
-  operationId: 'getAppleAssociation',
-  summary: 'The file with which iOS verifies universal links',
-  method: 'get',
-  path: '/.well-known/apple-app-site-association',
-  access: 'public',
-  response: z.object({
-    applinks: z.object({
-      details: z.array(
-        z.object({
-          appIDs: z.array(z.string()),
-          components: z.array(z.object({ '/': z.string() })),
-        }),
-      ),
-    }),
-  }),
-  handle(_input, { config: { app } }) {
-    if (!app.appleTeamId) throw createUnsetError('APPLE_TEAM_ID');
-    const appIDs = [`${app.appleTeamId}.${app.applicationId}`];
-    const components = APP_LINK_PATHS.map((path) => ({ '/': path }));
-    return { applinks: { details: [{ appIDs, components }] } };
-  },
-});
-
-const getAndroidAssociation = defineOperation({
-  operationId: 'getAndroidAssociation',
-  summary: 'The file with which Android verifies app links',
-  method: 'get',
-  path: '/.well-known/assetlinks.json',
-  access: 'public',
-  response: z.array(
-    z.object({
-      relation: z.array(z.string()),
-      target: z.object({
-        namespace: z.string(),
-        package_name: z.string(),
-        sha256_cert_fingerprints: z.array(z.string()),
-      }),
-    }),
-  ),
-  handle(_input, { config: { app } }) {
-    if (!app.androidFingerprints) throw createUnsetError('ANDROID_CERTIFICATE_FINGERPRINTS');
-    const target = {
-      namespace: 'android_app',
-      package_name: app.applicationId,
-      sha256_cert_fingerprints: app.androidFingerprints,
-    };
-    return [{ relation: ['delegate_permission/common.handle_all_urls'], target }];
-  },
-});
-
-export const appLinkOperations = [getAppleAssociation, getAndroidAssociation];

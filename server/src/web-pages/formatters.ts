@@ -32,7 +32,7 @@ export function formatLifeDates(
 ): string | null {
   const texts = PAGE_TEXTS[language].place;
   const [birth, death] = [birthDate, deathDate].map((date) =>
-    date === null ? null : formatPartialDate(String(date), language),
+    date === null ? null : formatPartialDate(String(date).padStart(4, '0'), language),
   );
   if (birth && death) return `${birth} – ${death}`;
   if (birth) return texts.born(birth);

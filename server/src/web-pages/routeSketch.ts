@@ -1,11 +1,11 @@
 import type { Language } from '../http/language.js';
 import type { Coordinate } from '../http/schemas.js';
+import { METERS_PER_DEGREE } from '../places/addressGroups.js';
 import type { Tour } from '../tours/schemas.js';
 import { formatDistance } from './formatters.js';
 import { html, type Markup } from './html.js';
 import { PAGE_TEXTS } from './texts.js';
 
-const METERS_PER_DEGREE = 111_320;
 const WIDTH = 400;
 const MIN_ROUTE_HEIGHT = 70;
 const MAX_ROUTE_HEIGHT = 160;

@@ -1,6 +1,6 @@
 import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
-import { appLinkOperations } from './appLinks.js';
+import { appAssociationOperations } from './appAssociations.js';
 import { contentPageOperations } from './contentRoutes.js';
 import { createEmailFormPage } from './deletionForms.js';
 import { deletionFormSchema, submitDeletionForm } from './deletionPage.js';
@@ -43,7 +43,7 @@ const submitDeletionPage = defineOperation({
 
 export const webPageOperations = [
   ...contentPageOperations,
-  ...appLinkOperations,
+  ...appAssociationOperations,
   getFontFile,
   getDeletionPage,
   submitDeletionPage,

@@ -90,7 +90,7 @@ describe('access', () => {
     expect(response.headers['cache-control']).toBe('no-store');
   });
 
-  it('allows no other origin unless the entry point names it', async () => {
+  it('allows no other origin', async () => {
     const response = await server.api.get('/city').set('Origin', 'http://localhost:8082');
     expect(response.headers['access-control-allow-origin']).toBeUndefined();
   });

@@ -1,7 +1,8 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { runMaintenance } from '../../src/maintenance.js';
-import { recordDecision, sendDecisionMails } from '../../src/proposals/decisions.js';
+import { sendDecisionMails } from '../../src/proposals/decisionMails.js';
+import { recordDecision } from '../../src/proposals/decisions.js';
 import { approveProposal, createProposal, rejectProposal } from '../support/proposals.js';
 import { useTestServer, type Account } from '../support/testServer.js';
 

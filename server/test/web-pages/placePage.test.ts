@@ -64,6 +64,13 @@ test.each([
   },
 );
 
+test("keeps the years of a neighbour's early life dates", async () => {
+  const columns = { kind: 'person', address: 'Saalgasse 1' };
+  await insertPlace(server.pool, { ...columns, birth_date: '0012', death_date: '0083' });
+
+  expect(await renderPlace(columns)).toContain('>12 – 83<');
+});
+
 test('gives only the birth year of a person who may be alive', async () => {
   const page = await renderPlace({ kind: 'person', birth_date: '1999-03-27' });
 

@@ -10,11 +10,11 @@ const isAscii = (character: string) => character <= '\u007F';
 // Programs write a question mark for a character that they cannot encode; Excel for Mac writes "_".
 const countPlaceholders = (text: string) => text.replace(/[^?_]/g, '').length;
 
-const isLostIn = (encoding: TextEncoding, character: string) =>
+const isUnencodable = (encoding: TextEncoding, character: string) =>
   !isAscii(character) && iconv.encode(character, encoding).includes('?');
 
 /** A lost character becomes a placeholder, or on Windows a similar letter: "Ł" becomes "L". */
-function isSavedForm(text: string, storedText: string, encoding: TextEncoding): boolean {
+function isEncodedForm(text: string, storedText: string, encoding: TextEncoding): boolean {
   // Programs replace either each code point or each UTF-16 code unit.
   return [[...storedText], storedText.split('')].some(
     (characters) =>
@@ -22,7 +22,7 @@ function isSavedForm(text: string, storedText: string, encoding: TextEncoding): 
       characters.every(
         (character, index) =>
           character === text[index] ||
-          (isAscii(text.charAt(index)) && isLostIn(encoding, character)),
+          (isAscii(text.charAt(index)) && isUnencodable(encoding, character)),
       ),
   );
 }
@@ -45,11 +45,11 @@ export function restoreLostCharacters(
     if (text === storedValue) continue;
 
     const storedText = normalizeText(storedValue);
-    if (isSavedForm(text, storedText, encoding)) {
+    if (isEncodedForm(text, storedText, encoding)) {
       Object.assign(rowValues, { [key]: storedValue });
     } else if (
       countPlaceholders(text) > countPlaceholders(storedText) &&
-      [...storedText].some((character) => isLostIn(encoding, character))
+      [...storedText].some((character) => isUnencodable(encoding, character))
     ) {
       row.addProblem('characters_lost', toColumnKey(key));
     }

@@ -21,7 +21,7 @@ const DATE_PATTERNS = [
 const DECADE_PATTERN = /^(\d{3}0)(?:er(?:[ -]Jahre)?|['’]?s)$/i;
 const CENTURY_PATTERN =
   /^(\d\d?)(?:\.|st|nd|rd|th)? ?(?:Jh|Jhdt?|Jahrh|Jahrhunderts?|century|c)\.?$/i;
-// These leave the year true. "vor" and "nach" do not.
+// Qualifiers that can be dropped without changing the year, unlike "vor" and "nach".
 const PREFIX_PATTERN =
   /^(?:(?:um|ca|c|circa|etwa|gegen|about|around|ab|seit|since|von|from|anfang|mitte|ende|early|mid|late|des|der)(?:\. ?| ))+/i;
 const SUFFIX_PATTERN = / ?\((?:um|ca\.?|circa)\)$/i;
@@ -33,7 +33,7 @@ const MONTH_COUNT = 12;
 const MAX_SPAN_ACROSS_CENTURIES = 25;
 const MAX_TEXT_LENGTH = 80;
 
-export function parseYear(text: string): number | undefined {
+function parseYear(text: string): number | undefined {
   const year = YEAR_PATTERN.exec(text.replace(GROUPED_YEAR_PATTERN, '$1$2'))?.[1];
   return year === undefined ? undefined : Number(year);
 }

@@ -31,7 +31,7 @@ export function parseRowPeriod(row: ImportRow, defaults: ImportDefaults): Period
   const startPeriod = parseCell(row, 'period_start');
   const endPeriod = parseCell(row, 'period_end');
   const start = startPeriod?.start;
-  // A start such as "14. Jh." brings an end of its own.
+  // A start such as "14. Jh." also sets the end.
   const end = endPeriod?.end ?? endPeriod?.start ?? startPeriod?.end ?? undefined;
 
   if (cells.period) {

@@ -10,7 +10,7 @@ import { selectSheet } from './selectSheet.js';
 import type { SourceTable } from './types.js';
 import { isZipArchive } from './fileType.js';
 
-// The formats that people try. Others have signatures so short that a CSV file can match them.
+// Unsupported formats that are likely uploads. Others have signatures so short that a CSV file can match them.
 const TYPE_NAMES: Partial<Record<string, string>> = {
   cfb: 'XLS',
   ods: 'ODS',

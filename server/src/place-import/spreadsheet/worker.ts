@@ -41,9 +41,7 @@ function forkWorker(request: WorkerRequest): Promise<BatchedPlaceTable> {
       reject(
         signal
           ? createTooLargeError('content_too_large')
-          : new Error(
-              `spreadsheet worker ended with ${signal ?? `exit code ${exitCode}`}: ${errorOutput}`,
-            ),
+          : new Error(`spreadsheet worker ended with exit code ${exitCode}: ${errorOutput}`),
       );
     });
     worker.send(request);
