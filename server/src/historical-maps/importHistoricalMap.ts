@@ -58,8 +58,10 @@ async function importMap({ pool, config }: ImportContext, definitionPath: string
     const tileSet = { id, version, bounds, ...selectZoomRange(bounds, source.resolution) };
     const tileSetDirectory = getTileSetDirectory(storageDirectory, tileSet);
 
-    // Includes this version, whose earlier marker could otherwise expire before the commit.
-    await markSubdirectories(storageDirectory, getMapDirectory(storageDirectory, id));
+    if (version !== previous?.version) {
+      // Includes this version, whose earlier marker could otherwise expire before the commit.
+      await markSubdirectories(storageDirectory, getMapDirectory(storageDirectory, id));
+    }
     const isBuilt = await isExistingPath(tileSetDirectory);
     if (!isBuilt) {
       log(`${source.georeference.method}, ${describeErrors(controlPoints)}`);

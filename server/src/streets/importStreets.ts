@@ -39,9 +39,11 @@ export async function importStreets(
 
   return runInTransaction(pool, async (transaction) => {
     await acquireAdvisoryLock(transaction, 'import_streets');
-    // Includes this version, whose earlier marker could otherwise expire before the commit.
-    await markSubdirectories(storageDirectory, getStreetsDirectory(storageDirectory));
     const previousVersion = await findStreetVersion(transaction);
+    if (version !== previousVersion) {
+      // Includes this version, whose earlier marker could otherwise expire before the commit.
+      await markSubdirectories(storageDirectory, getStreetsDirectory(storageDirectory));
+    }
     const isBuilt = await isExistingPath(versionDirectory);
     if (isBuilt && version === previousVersion) {
       log('Streets: unchanged');
