@@ -67,23 +67,6 @@ export async function executeStatement(
   return (await runStatement(database, statement, values)).rowCount ?? 0;
 }
 
-/** Runs all statements of `work` on one connection, so that it waits for the pool only once. */
-export async function runOnConnection<Result>(
-  pool: pg.Pool,
-  work: (connection: pg.PoolClient) => Promise<Result>,
-): Promise<Result> {
-  const client = await pool.connect();
-  try {
-    const result = await work(client);
-    client.release();
-    return result;
-  } catch (error) {
-    // Discards the connection as pool.query does, since a timed-out statement may still be running.
-    client.release(true);
-    throw error;
-  }
-}
-
 /** Commits when `work` resolves, and rolls back when it throws. */
 export async function runInTransaction<Result>(
   pool: pg.Pool,

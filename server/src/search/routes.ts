@@ -1,25 +1,25 @@
 import { z } from 'zod';
 
 import type { ServiceContext } from '../context.js';
-import { runOnConnection, type Queryable } from '../database/queries.js';
+import type { Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import { defineOperation } from '../http/operation.js';
 import { parseSearchText } from './parseSearchText.js';
+import { findPlaceIds, type SearchRequest } from './queries.js';
 import {
   placeSearchPageSchema,
   placeSearchQuerySchema,
   searchHitSchema,
   searchQuerySchema,
 } from './schemas.js';
-import { searchCity, searchPlaceIds, searchPlaces, type SearchRequest } from './service.js';
+import { searchCity, searchPlaces } from './service.js';
 
 function runSearch<Result>(
   { query, language }: { query: { q: string }; language: Language },
   { pool, config }: ServiceContext,
   search: (database: Queryable, request: SearchRequest) => Promise<Result>,
 ): Promise<Result> {
-  const request = { ...parseSearchText(query.q, config.city.name), language };
-  return runOnConnection(pool, (connection) => search(connection, request));
+  return search(pool, { ...parseSearchText(query.q, config.city.name), language });
 }
 
 export const searchOperations = [
@@ -54,6 +54,6 @@ export const searchOperations = [
     access: 'public',
     query: searchQuerySchema,
     response: z.array(z.uuid()),
-    handle: (request, context) => runSearch(request, context, searchPlaceIds),
+    handle: (request, context) => runSearch(request, context, findPlaceIds),
   }),
 ];

@@ -1,71 +1,39 @@
 import type { Queryable } from '../database/queries.js';
-import type { Language } from '../http/language.js';
-import type { SearchText } from './parseSearchText.js';
 import { createPassageFinder } from './passage.js';
-import { findHitRows, findPlaceIds, type HitRow } from './queries.js';
-import { MATCH_MODES, type MatchMode, type PlaceSearchPage, type SearchHit } from './schemas.js';
+import { findHitPage, type HitRow, type SearchRequest } from './queries.js';
+import { MATCH_MODES, type PlaceSearchPage, type SearchHit } from './schemas.js';
 
 const MAX_PLACE_HIT_COUNT = 12;
 const PAGE_SIZE = 50;
-/** With this many hits, matches with a typo would only rank below them. */
-const SUFFICIENT_HIT_COUNT = 5;
-const WHOLE_NAME_SCORE = 5;
 const STEM_PATTERN = /[\p{L}\p{N}]+/gu;
 
-export type SearchRequest = SearchText & { language: Language };
-
-function isSufficient({ nameWords }: SearchRequest, rows: HitRow[]): boolean {
-  // One mistyped word often starts another name by chance, which several words hardly ever do.
-  const isMatchedPhrase = nameWords.includes(' ') && rows.some(({ score }) => score >= 0);
-  const isWholeName = rows.some(({ score }) => score === WHOLE_NAME_SCORE);
-  return isMatchedPhrase || isWholeName || rows.length >= SUFFICIENT_HIT_COUNT;
-}
-
-/** Tries a more tolerant, slower mode only when the stricter one finds too little. */
-async function findFirstRows(
-  database: Queryable,
-  request: SearchRequest,
-  limit: number,
-): Promise<{ mode: MatchMode; rows: HitRow[] }> {
-  const findRows = async (mode: MatchMode) => ({
-    mode,
-    rows: await findHitRows(database, { ...request, mode }, { offset: 0, limit }),
-  });
-  const prefixResult = await findRows('prefix');
-  if (isSufficient(request, prefixResult.rows)) return prefixResult;
-  const typoResult = await findRows('typo');
-  return typoResult.rows.length > 0 ? typoResult : findRows('trigram');
-}
-
-function toHits(rows: HitRow[]): SearchHit[] {
-  const textQuery = rows.find((row) => row.textMatch)?.textMatch?.query;
-  const findPassage = createPassageFinder([...new Set(textQuery?.match(STEM_PATTERN))]);
-  return rows.map(({ kind, title, subtitle, lat, lon, placeId, birthName, textMatch }) => ({
+function toHits(rows: HitRow[], textQuery: string): SearchHit[] {
+  // Compiling the patterns is slow, and most results have no passage.
+  const stems = rows.some((row) => row.texts) ? textQuery.match(STEM_PATTERN) : null;
+  const findPassage = createPassageFinder([...new Set(stems)]);
+  return rows.map(({ kind, title, subtitle, lat, lon, placeId, birthName, texts }) => ({
     kind,
     title,
     subtitle,
     lat,
     lon,
-    placeId,
+    placeId: placeId ?? null,
     birthName: birthName ?? undefined,
-    passage: (textMatch && findPassage(title, textMatch.texts)) ?? undefined,
+    passage: (texts && findPassage(title, texts)) ?? undefined,
   }));
 }
 
-/** Houses come first. Places, streets and districts follow by score. */
+/** Houses come first. Places, streets and districts follow by score, and places win a tie. */
 export async function searchCity(
   database: Queryable,
   request: SearchRequest,
 ): Promise<SearchHit[]> {
-  const { rows } = await findFirstRows(database, request, MAX_PLACE_HIT_COUNT);
-  const isKind = (row: HitRow, kind: HitRow['kind']) => Number(row.kind === kind);
-  rows.sort(
-    (a, b) =>
-      isKind(b, 'address') - isKind(a, 'address') ||
-      b.score - a.score ||
-      isKind(b, 'place') - isKind(a, 'place'),
+  const page = await findHitPage(database, request, { limit: MAX_PLACE_HIT_COUNT });
+  const isHouse = (row: HitRow) => Number(row.kind === 'address');
+  const rows = [...page.placeRows, ...page.streetRows].sort(
+    (a, b) => isHouse(b) - isHouse(a) || b.score - a.score,
   );
-  return toHits(rows);
+  return toHits(rows, page.textQuery);
 }
 
 /** A cursor carries the mode that the first page chose, and an offset. */
@@ -74,30 +42,13 @@ export async function searchPlaces(
   request: SearchRequest,
   cursor: string | undefined,
 ): Promise<PlaceSearchPage> {
-  const cursorMode = MATCH_MODES.find((mode) => cursor?.startsWith(mode));
+  const modes = MATCH_MODES.filter((mode) => cursor?.startsWith(mode) ?? true);
   const offset = Number(cursor?.split('-')[1] ?? 0);
-  const page = { offset, limit: PAGE_SIZE };
-  const { mode, rows } = cursorMode
-    ? {
-        mode: cursorMode,
-        rows: await findHitRows(database, { ...request, mode: cursorMode }, page),
-      }
-    : await findFirstRows(database, request, PAGE_SIZE);
-
-  const placeRows = rows.filter(({ kind }) => kind === 'place');
-  const totalCount = placeRows[0]?.totalCount ?? 0;
+  const page = await findHitPage(database, request, { modes, offset, limit: PAGE_SIZE });
   const nextOffset = offset + PAGE_SIZE;
   return {
-    totalCount,
-    items: toHits(placeRows),
-    nextCursor: nextOffset < totalCount ? `${mode}-${nextOffset}` : null,
+    totalCount: page.placeCount,
+    items: toHits(page.placeRows, page.textQuery),
+    nextCursor: nextOffset < page.placeCount ? `${page.mode}-${nextOffset}` : null,
   };
-}
-
-export async function searchPlaceIds(
-  database: Queryable,
-  request: SearchRequest,
-): Promise<string[]> {
-  const { mode } = await findFirstRows(database, request, SUFFICIENT_HIT_COUNT);
-  return findPlaceIds(database, { ...request, mode });
 }

@@ -9,13 +9,14 @@ import { createPlaceNotFoundError } from '../place-editing/storedPlace.js';
 import { findPublishedPlace, listPublishedPlaces } from '../places/queries.js';
 import { placeListItemSchema, placeSchema } from '../places/schemas.js';
 import { parseSearchText } from '../search/parseSearchText.js';
+import { findPlaceIds, type SearchRequest } from '../search/queries.js';
 import {
   placeSearchPageSchema,
   placeSearchQuerySchema,
   searchHitSchema,
   searchQuerySchema,
 } from '../search/schemas.js';
-import { searchCity, searchPlaceIds, searchPlaces, type SearchRequest } from '../search/service.js';
+import { searchCity, searchPlaces } from '../search/service.js';
 import { listPublishedTopics } from '../topics/queries.js';
 import { topicSchema } from '../topics/schemas.js';
 import { tourSchema } from '../tours/schemas.js';
@@ -90,7 +91,7 @@ export const topicPreviewOperations = [
     ...describePreview('previewSearchPlaceIds', '/search/place-ids'),
     query: searchQuerySchema,
     response: z.array(z.uuid()),
-    handle: (input, context) => runPreviewSearch(input, context, searchPlaceIds),
+    handle: (input, context) => runPreviewSearch(input, context, findPlaceIds),
   }),
   defineOperation({
     ...describePreview('previewTopicTours', '/tours'),

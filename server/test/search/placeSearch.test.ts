@@ -1,6 +1,8 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { parseSearchText } from '../../src/search/parseSearchText.js';
 import { placeSearchPageSchema } from '../../src/search/schemas.js';
+import { searchPlaces } from '../../src/search/service.js';
 import { insertPlace, insertTopic } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -54,6 +56,23 @@ describe('with more matches than fit a page', () => {
   test('GET /search starts with the same places', async () => {
     const { body } = await server.api.get('/search?q=Zeughaus');
     expect(body).toEqual((await fetchPage('Zeughaus')).items.slice(0, 12));
+  });
+
+  test('searches that share a statement each get their own page', async () => {
+    const search = (text: string, cursor?: string) =>
+      searchPlaces(server.pool, { ...parseSearchText(text, 'Frankfurt'), language: 'de' }, cursor);
+
+    const pages = await Promise.all([
+      search('Zeguhaus'),
+      search('Xylophon'),
+      search('Kanonen', 'prefix-50'),
+    ]);
+
+    expect(pages.map(({ items, nextCursor }) => [items.length, nextCursor])).toEqual([
+      [50, 'typo-50'],
+      [0, null],
+      [10, null],
+    ]);
   });
 
   test('a malformed cursor is refused', async () => {
