@@ -6,6 +6,7 @@ import type { AppContext, AppDependencies } from './context.js';
 import { createContentCache } from './http/contentCache.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { ApiError } from './http/errors.js';
+import { createEtag } from './http/etag.js';
 import { createRequestLog } from './http/requestLog.js';
 import { LIMITS } from './limits.js';
 import { operations } from './operations.js';
@@ -26,6 +27,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   const app = express();
   app.disable('x-powered-by');
+  app.set('etag', createEtag);
   app.set('trust proxy', config.trustedProxyCount ?? 'loopback');
   app.use(createRequestLog(logger));
   app.use(

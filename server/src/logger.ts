@@ -1,10 +1,12 @@
 import pg from 'pg';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 import type { Config } from './config.js';
 
 // PostgreSQL quotes the offending value in data exceptions (22) and in syntax errors of a tsquery.
 const VALUE_QUOTING_CODE_PATTERN = /^(22...|42601)$/;
+// A write for each request's line would wake a thread each time. An exit flushes the rest.
+const BUFFERING = { sync: false, minLength: 4096, periodicFlush: 100 };
 
 /** Keeps an allow-list of fields, since pg and nodemailer attach row values and addresses. */
 function serializeError(error: unknown) {
@@ -17,6 +19,9 @@ function serializeError(error: unknown) {
   return { type, code, message, stack };
 }
 
-export function createLogger(level: Config['logLevel'], destination?: DestinationStream): Logger {
+export function createLogger(
+  level: Config['logLevel'],
+  destination: DestinationStream = createDestination(BUFFERING),
+): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -24,14 +24,14 @@ import { userOperations } from './users/routes.js';
 import { walkOperations } from './walks/routes.js';
 import { webPageOperations } from './web-pages/routes.js';
 
-/** Every operation of the API. Express tries them in this order. */
+/** Every operation of the API. Express tries them in this order, so frequent ones come first. */
 export const operations: Operation[] = [
   ...placeOperations,
+  ...searchOperations,
+  ...routingOperations,
   ...mediaOperations,
   ...historicalMapOperations,
   ...mapScanOperations,
-  ...searchOperations,
-  ...routingOperations,
   ...cityOperations,
   ...topicOperations,
   ...tourOperations,

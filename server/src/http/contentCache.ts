@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
@@ -7,6 +6,7 @@ import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 
 import { createSharedReader } from '../database/sharedReader.js';
+import { createEtag } from './etag.js';
 
 const MAX_CACHE_BYTES = 128 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
@@ -36,7 +36,7 @@ type LoadContent = () => unknown;
 async function encodeResponse(loadContent: LoadContent): Promise<CachedResponse> {
   const identity = Buffer.from(JSON.stringify(await loadContent()));
   // Derived from the bytes, so that an unrelated edit still ends in a 304.
-  const etag = `W/"${createHash('sha1').update(identity).digest('base64url')}"`;
+  const etag = createEtag(identity);
   if (identity.length < MIN_COMPRESSED_BYTES) return { etag, identity };
   const [br, gzip] = await Promise.all([
     compressBrotli(identity, BROTLI_OPTIONS),
