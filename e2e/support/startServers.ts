@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -11,25 +11,41 @@ import { getApiPort } from './settings';
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const POLL_INTERVAL_MS = 250;
 
-function createServerOptions(workerIndex: number): SpawnOptions {
+function getDataLocation(workerIndex: number) {
   const name = `stadtspur_e2e_${workerIndex}`;
-  const port = getApiPort(workerIndex);
-  // `--reset` drops this database, so it has a name of its own on the server of TEST_DATABASE_URL.
+  // Each run drops this database, so it has a name of its own on the server of TEST_DATABASE_URL.
   const databaseUrl = new URL(process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432');
   databaseUrl.pathname = `/${name}`;
   return {
-    cwd: SERVER_DIRECTORY,
-    env: {
-      ...process.env,
-      CITY_DATA_DIRECTORY: '',
-      DATABASE_URL: databaseUrl.href,
-      DEV_MAIL_PORT: String(port + 1),
-      PORT: String(port),
-      PUBLIC_URL: `http://localhost:${port}`,
-      STORAGE_DIRECTORY: path.join(tmpdir(), `${name}_storage`),
-    },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    databaseUrl: databaseUrl.href,
+    storageDirectory: path.join(tmpdir(), `${name}_storage`),
   };
+}
+
+function spawnScript(args: string[], settings: Record<string, string> = {}): ChildProcess {
+  return spawn(process.execPath, ['--import=tsx', ...args], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, CITY_DATA_DIRECTORY: '', ...settings },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+async function seedWorkerData(workerIndexes: number[]): Promise<void> {
+  const locations = JSON.stringify(workerIndexes.map(getDataLocation));
+  const [exitCode] = await once(spawnScript(['dev/seedLocations.ts', locations]), 'exit');
+  if (exitCode !== 0) throw new Error(`dev/seedLocations.ts exited with code ${exitCode}`);
+}
+
+function spawnServer(workerIndex: number): ChildProcess {
+  const { databaseUrl, storageDirectory } = getDataLocation(workerIndex);
+  const port = getApiPort(workerIndex);
+  return spawnScript(['dev/main.ts'], {
+    DATABASE_URL: databaseUrl,
+    DEV_MAIL_PORT: String(port + 1),
+    PORT: String(port),
+    PUBLIC_URL: `http://localhost:${port}`,
+    STORAGE_DIRECTORY: storageDirectory,
+  });
 }
 
 const isRunning = (server: ChildProcess) => server.exitCode === null && server.signalCode === null;
@@ -50,13 +66,9 @@ async function stopServer(server: ChildProcess): Promise<void> {
 
 /** Playwright's global setup: one dev server with freshly seeded data for each worker. */
 export default async function startServers({ workers }: FullConfig) {
-  const servers = Array.from({ length: workers }, (_, workerIndex) =>
-    spawn(
-      process.execPath,
-      ['--import=tsx', 'dev/main.ts', '--reset'],
-      createServerOptions(workerIndex),
-    ),
-  );
+  const workerIndexes = Array.from({ length: workers }, (_, workerIndex) => workerIndex);
+  await seedWorkerData(workerIndexes);
+  const servers = workerIndexes.map(spawnServer);
   const stopServers = () => Promise.all(servers.map(stopServer));
   try {
     await Promise.all(servers.map(waitUntilHealthy));

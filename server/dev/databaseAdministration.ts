@@ -53,6 +53,12 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   );
 }
 
+/** Creates the database of `databaseUrl` from `templateName`, which must have no connection. */
+export async function copyDatabase(templateName: string, databaseUrl: string): Promise<void> {
+  const [target, template] = [getDatabaseName(databaseUrl), templateName].map(pg.escapeIdentifier);
+  await runAdministrativeStatement(databaseUrl, `CREATE DATABASE ${target} TEMPLATE ${template}`);
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await runAdministrativeStatement(

@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import pg from 'pg';
@@ -8,6 +8,7 @@ import { connectClient } from '../src/database/connection.js';
 import { getMediaDirectory } from '../src/media/storage.js';
 import { isExistingPath, listDirectory } from '../src/storage/files.js';
 import {
+  copyDatabase,
   createDatabaseIfMissing,
   dropDatabase,
   getDatabaseName,
@@ -16,7 +17,7 @@ import {
 } from './databaseAdministration.js';
 import { TEST_LOGINS } from './seed.js';
 
-type DataLocation = Pick<Config, 'databaseUrl' | 'storageDirectory'>;
+export type DataLocation = Pick<Config, 'databaseUrl' | 'storageDirectory'>;
 
 // A comment on the database is not part of a dump, so a restored copy does not inherit it.
 const DATABASE_MARKER = 'Created by the Stadtspur dev server';
@@ -98,14 +99,24 @@ export async function markAsDevData({ databaseUrl, storageDirectory }: DataLocat
   );
 }
 
+async function removeDevData({ databaseUrl, storageDirectory }: DataLocation) {
+  await rm(storageDirectory, { recursive: true, force: true });
+  await dropDatabase(databaseUrl);
+}
+
 /** Creates and marks the database and the storage directory. Throws if either exists unmarked. */
 export async function prepareDevData(location: DataLocation, { reset = false } = {}) {
-  const { databaseUrl, storageDirectory } = location;
   await assertCreatedByDevServer(location);
-  if (reset) {
-    await rm(storageDirectory, { recursive: true, force: true });
-    await dropDatabase(databaseUrl);
-  }
-  await createDatabaseIfMissing(databaseUrl);
+  if (reset) await removeDevData(location);
+  await createDatabaseIfMissing(location.databaseUrl);
   await markAsDevData(location);
+}
+
+/** Replaces `target` with a copy of `source`. Throws if `target` exists unmarked. */
+export async function copyDevData(source: DataLocation, target: DataLocation) {
+  await assertCreatedByDevServer(target);
+  await removeDevData(target);
+  await copyDatabase(getDatabaseName(source.databaseUrl), target.databaseUrl);
+  await markAsDevData(target);
+  await cp(source.storageDirectory, target.storageDirectory, { recursive: true });
 }
