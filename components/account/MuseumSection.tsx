@@ -8,7 +8,7 @@ import { useOverview } from '@/hooks/admin/useOverview';
 export function MuseumSection() {
   const { t } = useTranslation();
   const router = useRouter();
-  const counts = useOverview().data?.waitingCounts;
+  const counts = useOverview().data?.pendingCounts;
   return (
     <ListSection title={t('auth.sections.museum')}>
       <PendingCountRow

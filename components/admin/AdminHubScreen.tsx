@@ -82,13 +82,13 @@ export function AdminHubScreen() {
           action={{ label: t('common.retry'), onPress: () => void refetch() }}
         />
       )}
-      <ListSection title={t('overview.sections.waiting')}>
+      <ListSection title={t('overview.sections.pending')}>
         {PENDING_LINKS.map(({ name, href, icon }) => (
           <PendingCountRow
             key={name}
             icon={icon}
-            title={t(`overview.waiting.${name}`)}
-            count={overview?.waitingCounts[name]}
+            title={t(`overview.pending.${name}`)}
+            count={overview?.pendingCounts[name]}
             onPress={() => router.push(href)}
           />
         ))}

@@ -6,7 +6,7 @@ import { renderAsRole } from '@/test/renderSignedIn';
 import type { Schemas } from '@/types/api';
 
 const OVERVIEW: Schemas['Overview'] = {
-  waitingCounts: { proposals: 3, corrections: 2, reportedTours: 0 },
+  pendingCounts: { proposals: 3, corrections: 2, reportedTours: 0 },
   gapCounts: { english: 268, englishFate: 1500, credit: 4, description: 31, position: 12 },
   collectionCounts: { places: 2728, topics: 2, draftTopics: 1, tours: 8, historicalMaps: 2 },
   isDigestEnabled: true,
@@ -15,7 +15,7 @@ const OVERVIEW: Schemas['Overview'] = {
 const renderOverview = (path = '/admin') =>
   renderAsRole('editor', path, (api) => api.onGet('/admin/overview').reply(200, OVERVIEW));
 
-it('shows under Account how much is waiting', async () => {
+it('shows the count of pending items under Account', async () => {
   await renderOverview('/account');
 
   const row = await screen.findByRole('button', { name: /^Manage content/ });

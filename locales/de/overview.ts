@@ -2,12 +2,12 @@ import type { overview as english } from '../en/overview';
 
 export const overview: typeof english = {
   sections: {
-    waiting: 'Wartet auf Sie',
+    pending: 'Wartet auf Sie',
     gaps: 'Zu ergänzen',
     collection: 'Sammlung',
     team: 'Team',
   },
-  waiting: {
+  pending: {
     proposals: 'Vorschläge',
     corrections: 'Korrekturhinweise',
     reportedTours: 'Gemeldete Touren',

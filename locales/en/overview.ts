@@ -1,11 +1,11 @@
 export const overview = {
   sections: {
-    waiting: 'Waiting for you',
+    pending: 'Waiting for you',
     gaps: 'To complete',
     collection: 'Collection',
     team: 'Team',
   },
-  waiting: {
+  pending: {
     proposals: 'Proposals',
     corrections: 'Corrections from visitors',
     reportedTours: 'Reported tours',

@@ -3,12 +3,12 @@ import type { AppDependencies } from '../context.js';
 import { executeStatement, queryOptionalRow, type Queryable } from '../database/queries.js';
 import type { MailMessage } from '../mail/mailer.js';
 import { sendNotification } from '../mail/sendNotification.js';
-import { countWaitingItems } from './queries.js';
-import type { WaitingCounts } from './schemas.js';
+import { countPendingItems } from './queries.js';
+import type { PendingCounts } from './schemas.js';
 
 const TIME_ZONE = 'Europe/Berlin';
 const EARLIEST_HOUR = 7;
-const WAITING_KINDS = ['proposals', 'corrections', 'reportedTours'] as const;
+const PENDING_KINDS = ['proposals', 'corrections', 'reportedTours'] as const;
 
 // An account has no language, so the mail has both.
 const TEXTS = [
@@ -28,8 +28,8 @@ const TEXTS = [
   },
 ];
 
-function createDigestMail(to: string, counts: WaitingCounts): MailMessage {
-  const kinds = WAITING_KINDS.filter((kind) => counts[kind] > 0);
+function createDigestMail(to: string, counts: PendingCounts): MailMessage {
+  const kinds = PENDING_KINDS.filter((kind) => counts[kind] > 0);
   const parts = TEXTS.map((texts) => {
     const lines = kinds.map((kind) => `- ${texts[kind]}: ${counts[kind]}`);
     return [texts.introduction, lines.join('\n'), texts.closing].join('\n\n');
@@ -53,11 +53,11 @@ function reserveRecipient(database: Queryable, now: Date, excludedIds: string[])
   );
 }
 
-/** Mails each editor at most once a day, and only while something is waiting. */
+/** Mails each editor at most once a day, and only while an item is pending. */
 export async function sendDigests(context: AppDependencies, now = new Date()): Promise<void> {
   const { pool } = context;
-  const counts = await countWaitingItems(pool);
-  if (WAITING_KINDS.every((kind) => counts[kind] === 0)) return;
+  const counts = await countPendingItems(pool);
+  if (PENDING_KINDS.every((kind) => counts[kind] === 0)) return;
   const failedIds: string[] = [];
   for (;;) {
     const editor = await reserveRecipient(pool, now, failedIds);

@@ -1,12 +1,12 @@
 import { executeStatement, queryExists, queryRow, type Queryable } from '../database/queries.js';
 import { getGapCondition, placeGapSchema } from '../place-editing/gaps.js';
-import type { Overview, WaitingCounts } from './schemas.js';
+import type { Overview, PendingCounts } from './schemas.js';
 
 const GAP_COUNT_COLUMNS = placeGapSchema.options
   .map((gap) => `count(*) FILTER (WHERE ${getGapCondition(gap)}) AS "${gap}"`)
   .join(', ');
 
-export function countWaitingItems(database: Queryable): Promise<WaitingCounts> {
+export function countPendingItems(database: Queryable): Promise<PendingCounts> {
   return queryRow(
     database,
     `SELECT
@@ -20,7 +20,7 @@ export function countWaitingItems(database: Queryable): Promise<WaitingCounts> {
 
 export async function getOverview(database: Queryable, userId: string): Promise<Overview> {
   return {
-    waitingCounts: await countWaitingItems(database),
+    pendingCounts: await countPendingItems(database),
     gapCounts: await queryRow(database, `SELECT ${GAP_COUNT_COLUMNS} FROM places AS place`),
     collectionCounts: await queryRow(
       database,

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 export const digestSettingSchema = z
-  .object({ isDigestEnabled: z.boolean().describe("The caller's daily mail about what waits.") })
+  .object({ isDigestEnabled: z.boolean().describe("The caller's daily mail about pending items.") })
   .meta({ id: 'DigestSetting' });
 
 export const overviewSchema = z
   .object({
-    waitingCounts: z.object({ proposals: z.int(), corrections: z.int(), reportedTours: z.int() }),
+    pendingCounts: z.object({ proposals: z.int(), corrections: z.int(), reportedTours: z.int() }),
     gapCounts: z
       .object({
         english: z.int(),
@@ -28,4 +28,4 @@ export const overviewSchema = z
   .meta({ id: 'Overview' });
 
 export type Overview = z.infer<typeof overviewSchema>;
-export type WaitingCounts = Overview['waitingCounts'];
+export type PendingCounts = Overview['pendingCounts'];

@@ -38,9 +38,9 @@ beforeAll(async () => {
   await server.api.post(`/places/${placeIdsByGap.english}/corrections`).send({ text: 'Falsch' });
 });
 
-it('counts what is waiting', async () => {
+it('counts the pending items', async () => {
   const { body } = await editor.api.get('/admin/overview');
-  expect(body.waitingCounts).toEqual({ proposals: 1, corrections: 1, reportedTours: 0 });
+  expect(body.pendingCounts).toEqual({ proposals: 1, corrections: 1, reportedTours: 0 });
 });
 
 describe.each(['english', 'englishFate', 'credit', 'description', 'position'])(
