@@ -6,12 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { SPACING } from '@/config/theme';
-import { useServices } from '@/context/ServicesContext';
 import { useMediaPicker } from '@/hooks/forms/useMediaPicker';
 import type { City } from '@/types/api';
 import type { MediaItem } from '@/types/forms';
 import type { Language } from '@/types/language';
-import { ignoreError } from '@/utils/ignoreError';
 
 import { MEDIA_ICONS, MediaItemCard } from './MediaItemCard';
 
@@ -39,7 +37,6 @@ export function MediaListField({
   directoryPath,
 }: MediaListFieldProps) {
   const { t } = useTranslation();
-  const { files } = useServices().adapters;
   const { fields, append, move, remove } = useFieldArray<Record<string, MediaItem[]>>({ name });
   const { pickItems, pendingKind, errors } = useMediaPicker({
     limits,
@@ -47,11 +44,6 @@ export function MediaListField({
     onItemReady: (item) => append(item, { shouldFocus: false }),
   });
   const freeCount = maxCount - fields.length;
-
-  function removeItem({ storedPath }: MediaItem, index: number): void {
-    remove(index);
-    if (storedPath) files.remove(storedPath).catch(ignoreError);
-  }
 
   return (
     <View style={styles.list}>
@@ -66,7 +58,7 @@ export function MediaListField({
           limits={limits}
           language={language}
           onMove={move}
-          onRemove={() => removeItem(item, index)}
+          onRemove={() => remove(index)}
         />
       ))}
       <FieldError message={errors.join('\n')} />

@@ -146,6 +146,18 @@ describe('picked pictures', () => {
     expect(screen.getAllByLabelText('Caption (German)')).toHaveLength(2);
   });
 
+  test('leave the phone when they are removed from the form', async () => {
+    const { adapters } = await renderForm();
+    const copyFromUri = jest.spyOn(adapters.files, 'copyFromUri');
+    const remove = jest.spyOn(adapters.files, 'remove');
+    adapters.pickers.pickImages.mockResolvedValue([createPickedImage('a.jpg')]);
+    await pressButton('Add a picture');
+
+    await pressButton(/^Remove:/);
+
+    expect(remove).toHaveBeenCalledWith(copyFromUri.mock.lastCall?.[1]);
+  });
+
   test('are added up to the limit, and the rest are named', async () => {
     const { proposalMaxImages } = CITY.limits;
     const { adapters } = await renderAsRole('contributor', '/proposals/new');

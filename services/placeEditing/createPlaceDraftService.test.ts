@@ -135,13 +135,29 @@ test('a draft is not sent as another account that signs in during the upload', a
   expect(listRequestBodies(api.history.put)).toEqual([]);
 });
 
-test('undoing every change removes the draft', async () => {
-  const { draft, values } = await createEnvironment();
+test('undoing every change removes the draft and its files', async () => {
+  const { adapters, draft, values } = await createEnvironment(['a.jpg']);
   draft.save(BASE, values);
 
   draft.save(BASE, BASE.values);
 
   expect(draft.read()).toBeUndefined();
+  expect(await adapters.files.listDirectory(draft.directoryPath)).toEqual([]);
+});
+
+test('undoing an unanswered save is sent on top of that save', async () => {
+  const { api, draft, values } = await createEnvironment();
+  const base = toProposalVersion(createProposal({ revision: 1 }));
+  api.onGet(PROPOSAL_URL).reply(200, createProposal({ revision: 1 }));
+  api.onPut(PROPOSAL_URL).timeoutOnce().onPut(PROPOSAL_URL).reply(200, {});
+  await expect(draft.submit(base, { ...values, address: 'Markt 44' }, jest.fn())).rejects.toThrow();
+  const [{ mutationId }] = listRequestBodies(api.history.put);
+  api.onGet(PROPOSAL_URL).reply(200, createProposal({ revision: 2, lastMutationId: mutationId }));
+
+  draft.save(base, base.values);
+  await draft.submit(base, base.values, jest.fn());
+
+  expect(listRequestBodies(api.history.put).at(-1)).toMatchObject({ revision: 2 });
 });
 
 test("deleting an account drops its drafts and files, and keeps another account's", async () => {

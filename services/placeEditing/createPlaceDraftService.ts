@@ -1,4 +1,5 @@
 import { createPlaceDraftStore } from '@/store/placeDraftStore';
+import type { MediaItem } from '@/types/forms';
 import type {
   PlaceDraft,
   PlaceFormMode,
@@ -36,6 +37,13 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
     store.setState({ drafts: Object.fromEntries(entries.filter(([key]) => !isRemoved(key))) });
   }
 
+  function removeUnlistedFiles(previousMedia: MediaItem[], media: MediaItem[]): void {
+    for (const { storedPath } of previousMedia) {
+      const isListed = media.some((item) => item.storedPath === storedPath);
+      if (storedPath && !isListed) files.remove(storedPath).catch(ignoreError);
+    }
+  }
+
   account.onAccountDeleted(async (userId) => {
     await store.ensureLoaded();
     removeDrafts((key) => key.startsWith(`${userId}/`));
@@ -62,8 +70,12 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
     }
 
     function save(base: PlaceVersion, values: PlaceFormValues): void {
-      if (!isEqualValue(values, base.values)) write(buildDraft(base, values));
-      else if (read()) removeDrafts((candidate) => candidate === key);
+      const previous = read();
+      // After an unanswered save, the server may hold other values than `base`.
+      const isUnsent = !isEqualValue(values, base.values) || Boolean(previous?.lastAttempt);
+      if (isUnsent) write(buildDraft(base, values));
+      else if (previous) removeDrafts((candidate) => candidate === key);
+      if (previous) removeUnlistedFiles(previous.values.media, values.media);
     }
 
     async function discard(): Promise<void> {
