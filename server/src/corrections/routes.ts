@@ -2,7 +2,7 @@ import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { createPlaceNotFoundError } from '../place-editing/storedPlace.js';
+import { createPlaceNotFoundError } from '../places/errors.js';
 import { REPORT_LIMIT } from '../tour-reports/service.js';
 import { deleteCorrection, insertCorrection, listCorrections } from './queries.js';
 import {

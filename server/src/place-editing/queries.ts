@@ -3,10 +3,10 @@ import type { Language } from '../http/language.js';
 import { createPage } from '../http/paging.js';
 import { EDITABLE_MEDIA_JSON } from '../media/editableMedia.js';
 import { ALL_PLACE_COLUMNS, expandPlaceColumns, type WithPlaceColumns } from '../places/columns.js';
+import { createPlaceNotFoundError } from '../places/errors.js';
 import { LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/selectLists.js';
 import { getGapCondition } from './gaps.js';
 import type { EditablePlace, EditablePlacePage, PlaceListQuery } from './schemas.js';
-import { createPlaceNotFoundError } from './storedPlace.js';
 
 const PAGE_SIZE = 50;
 

@@ -7,12 +7,12 @@ import { executeStatement, runInTransaction } from '../database/queries.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import type { SaveRequest } from '../http/mergeOmitted.js';
 import { lockMedia, updateMediaDescriptions, type LockedMedia } from '../media/attachments.js';
+import { createPlaceNotFoundError } from '../places/errors.js';
 import { refreshTourRoutesAfterEdit } from '../tours/routeRefresh.js';
 import { getEditablePlace } from './queries.js';
 import type { EditablePlace, PlaceInput } from './schemas.js';
 import {
   assertBaseRevision,
-  createPlaceNotFoundError,
   lockPlace,
   updatePlaceStatus,
   type PlaceRequest,

@@ -1,9 +1,9 @@
 import type pg from 'pg';
 
 import { acquireAdvisoryLock, executeStatement, queryOptionalRow } from '../database/queries.js';
-import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import { assertCurrentRevision } from '../http/revisions.js';
+import { createPlaceNotFoundError } from '../places/errors.js';
 import { lockUser } from '../users/queries.js';
 import type { PlaceStatus } from './schemas.js';
 
@@ -20,9 +20,6 @@ export interface StoredPlace {
   revision: number;
   lastMutationId: string | null;
 }
-
-export const createPlaceNotFoundError = (placeId: string) =>
-  new ApiError('place_not_found', `No place has the id ${placeId}`);
 
 /** Locks the caller's account, and then the place, even before its row exists. */
 export async function lockPlace(

@@ -1,6 +1,7 @@
 import { queryOptionalRow, queryRows, type Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import { groupPeopleByAddress } from './addressGroups.js';
+import { createPlaceNotFoundError } from './errors.js';
 import { addSameAddressPlaces } from './sameAddressPlaces.js';
 import type { Place, PlaceContent, PlaceListItem } from './schemas.js';
 import {
@@ -93,11 +94,11 @@ export async function listPublishedPlaces(
   }));
 }
 
-export async function findPublishedPlace(
+export async function getPublishedPlace(
   database: Queryable,
   placeId: string,
   language: Language,
-): Promise<Place | null> {
+): Promise<Place> {
   const row = await queryOptionalRow<WithStoredSummary<Place>>(
     database,
     {
@@ -106,11 +107,12 @@ export async function findPublishedPlace(
     },
     [language, placeId],
   );
-  if (!row) return null;
+  if (!row) throw createPlaceNotFoundError(placeId);
   const toursInLanguage = row.tours.filter((tour) => tour.language === language);
   const tours = toursInLanguage.length > 0 ? toursInLanguage : row.tours;
-  const [place] = await addSameAddressPlaces(database, [addSummary({ ...row, tours })], language);
-  return place ?? null;
+  const content = addSummary({ ...row, tours });
+  const [place = content] = await addSameAddressPlaces(database, [content], language);
+  return place;
 }
 
 /** Returns places of any status, by ID. The caller decides who may see them. */

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { ApiError } from '../http/errors.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { findPublishedPlace, listPublishedPlaces } from './queries.js';
+import { getPublishedPlace, listPublishedPlaces } from './queries.js';
 import { placeListItemSchema, placeSchema } from './schemas.js';
 
 const listPlaces = defineOperation({
@@ -26,11 +25,7 @@ const getPlace = defineOperation({
   params: idParamsSchema,
   response: placeSchema,
   isCached: true,
-  async handle({ params, language }, { pool }) {
-    const place = await findPublishedPlace(pool, params.id, language);
-    if (!place) throw new ApiError('place_not_found', `No published place has the id ${params.id}`);
-    return place;
-  },
+  handle: ({ params, language }, { pool }) => getPublishedPlace(pool, params.id, language),
 });
 
 export const placeOperations = [listPlaces, getPlace];

@@ -8,8 +8,8 @@ import {
 } from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import { createPage } from '../http/paging.js';
-import { createPlaceNotFoundError } from '../place-editing/storedPlace.js';
 import { METERS_PER_DEGREE } from '../places/addressGroups.js';
+import { createPlaceNotFoundError } from '../places/errors.js';
 import { findPlaceContents } from '../places/queries.js';
 import type { PlaceContent } from '../places/schemas.js';
 import { LIST_ITEM_COLUMNS, THUMBNAIL_COLUMN } from '../places/selectLists.js';

@@ -4,11 +4,11 @@ import { ApiError } from '../http/errors.js';
 import { recordPlaceChange } from '../place-editing/service.js';
 import {
   assertBaseRevision,
-  createPlaceNotFoundError,
   lockPlace,
   updatePlaceStatus,
   type PlaceRequest,
 } from '../place-editing/storedPlace.js';
+import { createPlaceNotFoundError } from '../places/errors.js';
 import { scheduleDecisionMails } from './decisionMails.js';
 import { recordDecision } from './decisions.js';
 

@@ -12,12 +12,12 @@ import { getEditablePlace } from '../place-editing/queries.js';
 import { recordPlaceChange } from '../place-editing/service.js';
 import {
   assertBaseRevision,
-  createPlaceNotFoundError,
   lockPlace,
   type PlaceRequest,
   type StoredPlace,
 } from '../place-editing/storedPlace.js';
 import { assertPersonMatchesKind, writePlace } from '../place-editing/writePlace.js';
+import { createPlaceNotFoundError } from '../places/errors.js';
 import type { User } from '../users/schemas.js';
 import { applyProposal, toProposalFields } from './proposalFields.js';
 import { prepareProposalMedia, toProposalDescription } from './proposalMedia.js';

@@ -5,8 +5,7 @@ import type { Queryable } from '../database/queries.js';
 import type { Language } from '../http/language.js';
 import { defineOperation } from '../http/operation.js';
 import { normalizedIdSchema } from '../http/schemas.js';
-import { createPlaceNotFoundError } from '../place-editing/storedPlace.js';
-import { findPublishedPlace, listPublishedPlaces } from '../places/queries.js';
+import { getPublishedPlace, listPublishedPlaces } from '../places/queries.js';
 import { placeListItemSchema, placeSchema } from '../places/schemas.js';
 import { parseSearchText } from '../search/parseSearchText.js';
 import { findPlaceIds, type SearchRequest } from '../search/queries.js';
@@ -64,13 +63,10 @@ export const topicPreviewOperations = [
     ...describePreview('previewPlace', '/places/{id}'),
     params: paramsSchema.extend({ id: normalizedIdSchema }),
     response: placeSchema,
-    async handle({ params, language }, { pool }) {
-      const place = await runInPreview(pool, params.topicId, (database) =>
-        findPublishedPlace(database, params.id, language),
-      );
-      if (!place) throw createPlaceNotFoundError(params.id);
-      return place;
-    },
+    handle: ({ params, language }, { pool }) =>
+      runInPreview(pool, params.topicId, (database) =>
+        getPublishedPlace(database, params.id, language),
+      ),
   }),
   defineOperation({
     ...describePreview('previewSearch', '/search'),

@@ -7,6 +7,7 @@ import { createDisconnectSignal } from '../http/disconnectSignal.js';
 import type { Language } from '../http/language.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { getPublishedPlace } from '../places/queries.js';
 import type { Tour } from '../tours/schemas.js';
 import {
   createFailurePage,
@@ -16,7 +17,7 @@ import {
   sendPage,
   type Page,
 } from './page.js';
-import { getPlacePath, getPublishedPlace, loadPlacePage } from './placePage.js';
+import { getPlacePath, loadPlacePage } from './placePage.js';
 import { renderQrCode } from './qrCode.js';
 import { createReportFormPage, reportFormSchema, submitReportForm } from './reportPage.js';
 import { createTourPage, createWorksheetPage, getReferencedTour } from './tourPage.js';
@@ -79,7 +80,7 @@ export const contentPageOperations = [
     params: idParamsSchema,
     responseContentType: SVG_CONTENT_TYPE,
     async handle({ params, language, response }, context) {
-      const { id } = await getPublishedPlace(context, params.id, language);
+      const { id } = await getPublishedPlace(context.pool, params.id, language);
       const qrCode = await renderQrCode(context.config.publicUrl + getPlacePath(id));
       response.type(SVG_CONTENT_TYPE).send(qrCode.source);
     },

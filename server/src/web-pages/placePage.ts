@@ -1,9 +1,9 @@
 import type { ServiceContext } from '../context.js';
-import { ApiError } from '../http/errors.js';
 import type { Language } from '../http/language.js';
 import { normalizedIdSchema } from '../http/schemas.js';
 import type { Media } from '../media/schemas.js';
-import { findPublishedPlace } from '../places/queries.js';
+import { createPlaceNotFoundError } from '../places/errors.js';
+import { getPublishedPlace } from '../places/queries.js';
 import type { Place } from '../places/schemas.js';
 import { listPublishedTopics } from '../topics/queries.js';
 import { renderAppLinks } from './appLinks.js';
@@ -13,17 +13,6 @@ import type { Page } from './page.js';
 import { PAGE_TEXTS } from './texts.js';
 
 export const getPlacePath = (placeId: string) => `/p/${placeId}`;
-
-export async function getPublishedPlace(
-  { pool }: ServiceContext,
-  rawId: string,
-  language: Language,
-): Promise<Place> {
-  const placeId = normalizedIdSchema.safeParse(rawId).data;
-  const place = placeId && (await findPublishedPlace(pool, placeId, language));
-  if (!place) throw new ApiError('place_not_found', 'No published place has this id');
-  return place;
-}
 
 function renderMediaElement({ kind, url, altText, width, height }: Media, index: number): Markup {
   if (kind === 'audio') return html`<audio controls preload="none" src="${url}"></audio>`;
@@ -117,7 +106,9 @@ export async function loadPlacePage(
   rawId: string,
   language: Language,
 ): Promise<Page> {
-  const place = await getPublishedPlace(context, rawId, language);
+  const placeId = normalizedIdSchema.safeParse(rawId).data;
+  if (!placeId) throw createPlaceNotFoundError(rawId);
+  const place = await getPublishedPlace(context.pool, placeId, language);
   const topics = await listPublishedTopics(context.pool, language);
   const topic = topics.find(({ id }) => id === place.topicId);
   const category = topic?.categories.find(({ key }) => key === place.category);
