@@ -1,3 +1,6 @@
+import { onTestFinished } from 'vitest';
+
+import { queryRows, type Queryable } from '../../../src/database/queries.js';
 import { insertPlace, insertTopic } from '../../support/fixtures.js';
 import { EDITORS, type PermissionRow, type PermissionRows } from '../table.js';
 
@@ -12,8 +15,30 @@ function createPreviewRow(path: string): PermissionRow {
   };
 }
 
+/**
+ * Earlier rows leave hundreds of identical topics, and each adds its marker images to a topic list.
+ * They stay drafts until the test ends. Topics that a request has saved stay published.
+ */
+async function unpublishFixtureTopics(database: Queryable): Promise<void> {
+  const topics = await queryRows<{ id: string }>(
+    database,
+    `UPDATE topics SET status = 'draft'
+     WHERE status = 'published' AND last_mutation_id IS NULL RETURNING id`,
+  );
+  onTestFinished(async () => {
+    const topicIds = topics.map(({ id }) => id);
+    await database.query(`UPDATE topics SET status = 'published' WHERE id = ANY ($1)`, [topicIds]);
+  });
+}
+
 export const rows: PermissionRows = {
-  previewTopics: createPreviewRow('/topics'),
+  previewTopics: {
+    expected: EDITORS,
+    async arrange(server, owner) {
+      await unpublishFixtureTopics(server.pool);
+      return createPreviewRow('/topics').arrange(server, owner);
+    },
+  },
   previewPlaces: createPreviewRow('/places'),
   previewPlace: createPreviewRow('/places/{id}'),
   previewSearch: createPreviewRow('/search?q=Rathaus'),
