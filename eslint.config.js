@@ -70,6 +70,19 @@ for (const layer of ['components', 'hooks', 'services', 'store', 'utils']) {
   }
 }
 
+/**
+ * TypeScript resolves globals itself, and import/no-cycle serialises the list of over 1,000
+ * for each import that it follows.
+ */
+function limitGlobalsToJavaScript(config) {
+  const { globals, ...languageOptions } = config.languageOptions ?? {};
+  if (!globals || config.files) return config;
+  return [
+    { ...config, languageOptions },
+    { ignores: ['**/*.{ts,tsx}'], languageOptions: { globals } },
+  ];
+}
+
 module.exports = defineConfig([
   globalIgnores([
     'server/',
@@ -80,7 +93,7 @@ module.exports = defineConfig([
     'playwright-report/',
     'types/api.generated.ts',
   ]),
-  expoConfig,
+  expoConfig.map(limitGlobalsToJavaScript),
   prettierConfig,
   {
     settings: {
