@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlaceRow } from '@/components/places/PlaceRow';
+import { Divider } from '@/components/ui/Divider';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -22,7 +23,12 @@ const renderRow = ({ item }: { item: PlaceListItem }) => (
     <View style={styles.place}>
       <PlaceRow place={item} />
     </View>
-    <BookmarkButton place={item} variant="plain" />
+    <View>
+      <View style={styles.bookmark}>
+        <BookmarkButton place={item} variant="plain" />
+      </View>
+      <Divider />
+    </View>
   </View>
 );
 
@@ -71,6 +77,7 @@ export function SavedPlacesScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row' },
+  bookmark: { flexGrow: 1, justifyContent: 'center' },
   place: { flex: 1 },
 });

@@ -11,11 +11,11 @@ export const errors: typeof english = {
   conflict: 'Das wurde inzwischen geändert. Laden Sie es neu und versuchen Sie es erneut.',
   tooLarge: 'Das ist zu groß zum Senden.',
   unsupportedCodec:
-    'Diese Datei verwendet {{codec}}, was nicht jedes Telefon abspielt. Exportieren Sie sie neu, mit H.264 für das Bild und AAC für den Ton.',
+    'Diese Datei verwendet {{codec}}, was nicht jedes Gerät abspielt. Exportieren Sie sie neu, mit H.264 für das Bild und AAC für den Ton.',
   unsupportedType: 'Diese Dateiart wird nicht unterstützt.',
   rateLimited: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
   invalidInput: 'Einige Angaben wurden nicht angenommen. Bitte prüfen Sie sie.',
   unknown: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
   writeFailed:
-    'Die letzte Änderung wurde nicht gespeichert. Geben Sie Speicher auf dem Telefon frei.',
+    'Die letzte Änderung wurde nicht gespeichert. Geben Sie Speicher auf dem Gerät frei.',
 };

@@ -40,7 +40,7 @@ export const tourAuthoring: typeof english = {
     noteHint: 'Ein Hinweis oder eine Aufgabe, für alle an dieser Station sichtbar.',
     question: 'Frage',
     questionHint:
-      'Die Klasse antwortet auf dem Telefon oder dem Arbeitsblatt und kann Ihnen die Antworten am Ende senden.',
+      'Die Klasse antwortet auf dem Gerät oder dem Arbeitsblatt und kann Ihnen die Antworten am Ende senden.',
     transcript: 'Transkript',
     transcriptHint: 'Der Wortlaut der Aufnahme, für alle, die nicht zuhören können.',
     moveUp: 'Nach oben',

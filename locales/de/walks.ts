@@ -25,7 +25,7 @@ export const walks: typeof english = {
     title: 'Wo beginnen Sie?',
     locating: 'Die App wartet auf eine genaue Position. Das gelingt im Freien am besten.',
     denied: `${APP_NAME} darf Ihren Standort nicht verwenden.`,
-    'services-off': 'Die Ortung ist auf diesem Handy ausgeschaltet.',
+    'services-off': 'Die Ortung ist auf diesem Gerät ausgeschaltet.',
     outside: 'Sie sind außerhalb der Stadt.',
     choose: 'Startpunkt wählen',
     centre: 'Die Stadtmitte',
@@ -62,20 +62,20 @@ export const walks: typeof english = {
   media: {
     saving: 'Bilder und Aufnahmen werden gespeichert: {{storedCount}} von {{totalCount}}',
     incomplete:
-      'Einige Bilder oder Aufnahmen sind noch nicht auf diesem Handy. Ohne Verbindung liest es diese Stationen vor.',
+      'Einige Bilder oder Aufnahmen sind noch nicht auf diesem Gerät. Ohne Verbindung liest es diese Stationen vor.',
     complete: 'Funktioniert ohne Verbindung',
   },
   shareMessage: `Ein Rundgang mit ${APP_NAME}: {{url}}`,
   invalidLink: 'Er ist unvollständig, oder die Orte des Rundgangs sind nicht mehr veröffentlicht.',
   privacyNote:
-    'Dieser Rundgang ist nur auf Ihrem Handy gespeichert. Sein Link nennt die Stationen, nicht Ihren Start.',
+    'Dieser Rundgang ist nur auf Ihrem Gerät gespeichert. Sein Link nennt die Stationen, nicht Ihren Start.',
   makeTour: 'Als eigene Tour übernehmen',
   makeTourHint: 'Notizen ergänzen und per Code teilen',
   makeTourSignInHint: 'Anmelden, Notizen ergänzen und per Code teilen',
   delete: 'Rundgang löschen',
   deleteTitle: 'Rundgang löschen?',
   deleteMessage:
-    'Der Rundgang und Ihr Fortschritt werden von diesem Handy entfernt. Gemerkte Orte bleiben.',
+    'Der Rundgang und Ihr Fortschritt werden von diesem Gerät entfernt. Gemerkte Orte bleiben.',
   errors: {
     tooFewInReach: 'Dafür ist zu wenig erreichbar. Ihr Rundgang bleibt unverändert.',
     tooFewStops: 'Ein Rundgang braucht Orte an zwei verschiedenen Adressen.',
