@@ -1,4 +1,5 @@
 import type { Bounds } from '../http/schemas.js';
+import { mapInSlices } from '../timeSlices.js';
 import type { Georeference } from './georeference.js';
 import { CHANNEL_COUNT, type PyramidLevel, type Region } from './scan.js';
 import { getBoundsInTile, projectTilePixel, STORED_TILE_SIZE, type TileIndex } from './tileGrid.js';
@@ -25,7 +26,7 @@ interface Raster {
 /** Returns the RGBA bytes of a stored tile, or null when the scan does not reach it. */
 export async function warpTile(tile: TileIndex, source: WarpSource): Promise<Buffer | null> {
   const { level } = source;
-  const grid = projectGrid(tile, source);
+  const grid = await projectGrid(tile, source);
   const region = findSourceRegion(grid.values, level);
   if (region.width <= 0 || region.height <= 0) return null;
   const scan = { ...region, values: await level.readRegion(region), channelCount: CHANNEL_COUNT };
@@ -34,7 +35,7 @@ export async function warpTile(tile: TileIndex, source: WarpSource): Promise<Buf
   const pixels = Buffer.alloc(STORED_TILE_SIZE ** 2 * CHANNEL_COUNT);
   const position = new Float64Array(2);
   const color = new Uint8ClampedArray(CHANNEL_COUNT);
-  for (let row = clampToTile(top); row < clampToTile(bottom); row += 1) {
+  await mapInSlices(listIndexes(clampToTile(top), clampToTile(bottom)), (row) => {
     for (let column = clampToTile(left); column < clampToTile(right); column += 1) {
       sampleBilinear(grid, (column + 0.5) / GRID_STEP, (row + 0.5) / GRID_STEP, position);
       const x = position[0] ?? 0;
@@ -43,8 +44,12 @@ export async function warpTile(tile: TileIndex, source: WarpSource): Promise<Buf
       sampleBilinear(scan, x - region.left - 0.5, y - region.top - 0.5, color);
       pixels.set(color, (row * STORED_TILE_SIZE + column) * CHANNEL_COUNT);
     }
-  }
+  });
   return pixels;
+}
+
+function listIndexes(start: number, exclusiveEnd: number): number[] {
+  return Array.from({ length: exclusiveEnd - start }, (_value, offset) => start + offset);
 }
 
 function clampToTile(pixelPosition: number): number {
@@ -52,14 +57,12 @@ function clampToTile(pixelPosition: number): number {
 }
 
 /** For each grid point of the tile, its x and y in the pyramid level. */
-function projectGrid(tile: TileIndex, { georeference, level }: WarpSource) {
-  const values: number[] = [];
-  for (let row = 0; row <= STORED_TILE_SIZE; row += GRID_STEP) {
-    for (let column = 0; column <= STORED_TILE_SIZE; column += GRID_STEP) {
-      const [x, y] = georeference.toScanPixel(projectTilePixel(tile, [column, row]));
-      values.push(x * level.scale, y * level.scale);
-    }
-  }
+async function projectGrid(tile: TileIndex, { georeference, level }: WarpSource) {
+  const offsets = listIndexes(0, GRID_SIZE).map((index) => index * GRID_STEP);
+  const rows = await mapInSlices(offsets, (row) =>
+    offsets.flatMap((column) => georeference.toScanPixel(projectTilePixel(tile, [column, row]))),
+  );
+  const values = rows.flat().map((value) => value * level.scale);
   return { values, width: GRID_SIZE, height: GRID_SIZE, channelCount: 2 };
 }
 

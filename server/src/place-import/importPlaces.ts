@@ -77,6 +77,8 @@ export async function importPlaces(
         // Yields to the event loop, which a batch without queries would keep occupied.
         await Promise.all([pendingWrite, setImmediate()]);
         if (!dryRun) pendingWrite = applyWrites(transaction, plannedRows.filter(isPlannedWrite));
+        // A rejection while the next batch is planned is awaited later, and must not count as unhandled.
+        pendingWrite.catch(() => undefined);
       }
     } finally {
       await pendingWrite;

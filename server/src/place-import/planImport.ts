@@ -1,6 +1,7 @@
 import type { Queryable } from '../database/queries.js';
 import { createFieldError } from '../http/errors.js';
 import { geocodeAddresses } from '../streets/geocode.js';
+import { mapInSlices } from '../timeSlices.js';
 import {
   ImportPlanner,
   type MatchedRow,
@@ -50,7 +51,7 @@ async function loadPlaceIndex(database: Queryable): Promise<PlaceIndex> {
   let afterId: string | null = null;
   do {
     const places = await listPlaceIdentities(database, afterId, IDENTITY_PAGE_SIZE);
-    for (const place of places) index.add(place);
+    await mapInSlices(places, (place) => index.add(place));
     afterId = places[IDENTITY_PAGE_SIZE - 1]?.id ?? null;
   } while (afterId);
   return index;
@@ -64,7 +65,7 @@ async function matchBatch(
   const addresses = rows.flatMap((row) => (!hasCoordinates(row) && row.cells.address) || []);
   const positionsByAddress =
     addresses.length > 0 ? await geocodeAddresses(await waitForDatabase(), addresses) : undefined;
-  return rows.map((row) =>
+  return mapInSlices(rows, (row) =>
     planner.matchRow(row, positionsByAddress?.get(row.cells.address ?? '') ?? []),
   );
 }
@@ -78,7 +79,9 @@ async function planBatch(
   const storedPlaces =
     placeIds.length > 0 ? await listPlaceRecords(await waitForDatabase(), placeIds) : [];
   const placesById = new Map(storedPlaces.map((place) => [place.id, place]));
-  return matches.map((match) => planner.planRow(match, placesById.get(match.placeId ?? '')));
+  return mapInSlices(matches, (match) =>
+    planner.planRow(match, placesById.get(match.placeId ?? '')),
+  );
 }
 
 /** Yields the decision for each row, one batch at a time. */
@@ -100,7 +103,10 @@ export async function* planImport(
   // A stored place is no duplicate if a later row matches it, so these rows wait for all others.
   const deferredMatches: MatchedRow[] = [];
   for (const rowBatch of table.rowBatches) {
-    const rows = decodeRowBatch(rowBatch).map((row) => new ImportRow(row, table.headers));
+    const rows = await mapInSlices(
+      decodeRowBatch(rowBatch),
+      (row) => new ImportRow(row, table.headers),
+    );
     const matches = await matchBatch(waitForDatabase, planner, rows);
     deferredMatches.push(...matches.filter(({ candidates }) => candidates.length > 0));
     yield planBatch(

@@ -1,4 +1,5 @@
 import { executeStatement, queryRows, type Queryable } from '../database/queries.js';
+import { mapInSlices } from '../timeSlices.js';
 import type { PlaceIdentity } from './placeIndex.js';
 import type { CatalogTopic } from './rows/topicCatalog.js';
 import { PLACE_VALUE_KEYS, type PlaceRecord } from './rows/types.js';
@@ -45,18 +46,22 @@ export function listPlaceRecords(database: Queryable, ids: string[]): Promise<Pl
   return queryRows(database, `SELECT id, ${COLUMN_LIST} FROM places WHERE id = ANY($1)`, [ids]);
 }
 
+async function serializePlaces(places: PlaceRecord[]): Promise<string> {
+  return `[${(await mapInSlices(places, (place) => JSON.stringify(place))).join()}]`;
+}
+
 /** The places belong to the museum: with `created_by`, they would count as proposals. */
 export async function insertPlaces(database: Queryable, places: PlaceRecord[]): Promise<void> {
   await executeStatement(
     database,
     `INSERT INTO places (id, ${COLUMN_LIST}, status)
      SELECT id, ${COLUMN_LIST}, 'published' FROM json_populate_recordset(NULL::places, $1)`,
-    [JSON.stringify(places)],
+    [await serializePlaces(places)],
   );
 }
 
 /** Returns the number of updated places, which omits those that were saved since they were read. */
-export function updatePlaces(database: Queryable, places: PlaceRecord[]): Promise<number> {
+export async function updatePlaces(database: Queryable, places: PlaceRecord[]): Promise<number> {
   return executeStatement(
     database,
     `UPDATE places
@@ -64,7 +69,7 @@ export function updatePlaces(database: Queryable, places: PlaceRecord[]): Promis
        last_mutation_id = NULL, updated_at = now()
      FROM json_populate_recordset(NULL::places, $1) AS incoming
      WHERE places.id = incoming.id AND places.revision = incoming.revision - 1`,
-    [JSON.stringify(places)],
+    [await serializePlaces(places)],
   );
 }
 

@@ -1,6 +1,6 @@
 import type { PlaceTable, TableRow } from './types.js';
 
-// One batch occupies the event loop only briefly, so the API answers during an import.
+// Decoding one batch occupies the event loop only briefly, so the API answers during an import.
 export const BATCH_ROW_COUNT = 1000;
 
 /** A table whose rows stay JSON until they are needed, which keeps a large file out of the heap. */
