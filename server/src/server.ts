@@ -6,6 +6,7 @@ import type { Express } from 'express';
 
 import { OperatorError } from './config.js';
 import type { AppDependencies } from './context.js';
+import { serveAfterAcceptBacklog } from './http/acceptBacklog.js';
 import { scheduleMaintenance } from './maintenance.js';
 
 const SERVER_TIMEOUTS = {
@@ -22,7 +23,8 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 100;
 
 export async function listen(app: Express, port: number, host?: string): Promise<Server> {
-  const server = createServer(SERVER_TIMEOUTS, app).setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  const server = createServer(SERVER_TIMEOUTS).setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+  serveAfterAcceptBacklog(server, app);
   await once(server.listen({ port, host, backlog: CONNECTION_BACKLOG }), 'listening').catch(
     (error: Error) => {
       throw new OperatorError(

@@ -17,8 +17,10 @@ import {
 } from './valhallaProcess.js';
 import { queryDistancesM, queryRoute, type RouteOptions } from './valhallaQueries.js';
 
-const NAVIGATION_THREAD_COUNT = 4;
-const PLANNING_THREAD_COUNT = 2;
+// Navigation sends queries ahead, so that its threads do not idle while the event loop is busy.
+const NAVIGATION_LIMITS = { threadCount: 4, concurrency: 32 };
+// Planning keeps them in its queue, where a priority can still overtake.
+const PLANNING_LIMITS = { threadCount: 2, concurrency: 2 };
 const MAX_WAITING_QUERY_COUNT = 1000;
 const MAX_CACHED_POLYLINE_POINT_COUNT = 100_000;
 
@@ -40,10 +42,10 @@ export interface RoutingEngine {
 }
 
 /** A queue in front of one Valhalla process, which is replaced when the graph changes or it fails. */
-function createWorker(name: string, threadCount: number) {
+function createWorker(name: string, { threadCount, concurrency }: typeof NAVIGATION_LIMITS) {
   const enqueueQuery = createBoundedQueue({
     name,
-    concurrency: threadCount,
+    concurrency,
     maxWaitingCount: MAX_WAITING_QUERY_COUNT,
   });
   let valhalla: ValhallaProcess | undefined;
@@ -68,8 +70,8 @@ export function createRoutingEngine({
   pool,
   config,
 }: Pick<ServiceContext, 'pool' | 'config'>): RoutingEngine {
-  const navigationWorker = createWorker('navigation', NAVIGATION_THREAD_COUNT);
-  const planningWorker = createWorker('route planning', PLANNING_THREAD_COUNT);
+  const navigationWorker = createWorker('navigation', NAVIGATION_LIMITS);
+  const planningWorker = createWorker('route planning', PLANNING_LIMITS);
   const readStreetVersion = createSharedReader<{ version: string }>(pool, STREET_VERSION_STATEMENT);
   const sharedLegCache = new LRUCache<string, Route>({
     maxSize: MAX_CACHED_POLYLINE_POINT_COUNT,
