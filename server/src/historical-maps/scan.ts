@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type SharpOptions } from 'sharp';
 
 import { OperatorError } from '../config.js';
 import { LIMITS } from '../limits.js';
@@ -36,8 +36,13 @@ export interface PyramidLevel {
   readRegion(region: Region): Promise<Buffer>;
 }
 
+/** sharp's default also fails on a warning, such as a scanner's malformed TIFF tag or JPEG padding. */
+export function openScan(scanPath: string, options: SharpOptions = {}) {
+  return sharp(scanPath, { failOn: 'error', ...options });
+}
+
 export async function readScanInfo(scanPath: string): Promise<ScanInfo> {
-  const metadata = await sharp(scanPath, { limitInputPixels: false }).metadata();
+  const metadata = await openScan(scanPath, { limitInputPixels: false }).metadata();
   const { width, height, orientation = 1 } = metadata;
   if (width * height > LIMITS.imageMaxPixels) {
     throw new OperatorError(`image: ${width} x ${height} exceeds ${LIMITS.imageMaxPixels} pixels`);
@@ -59,7 +64,7 @@ export async function readScanInfo(scanPath: string): Promise<ScanInfo> {
  * then be read at any zoom without holding the scan in memory.
  */
 export async function buildPyramid(scanPath: string, pyramidPath: string): Promise<PyramidLevel[]> {
-  const { width, height } = await sharp(scanPath)
+  const { width, height } = await openScan(scanPath)
     .toColourspace('srgb')
     .tiff({
       pyramid: true,
@@ -84,7 +89,7 @@ export async function buildPyramid(scanPath: string, pyramidPath: string): Promi
 }
 
 export async function writeThumbnail(scanPath: string, thumbnailPath: string): Promise<void> {
-  await sharp(scanPath)
+  await openScan(scanPath)
     .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE)
     .autoOrient()
     .flatten({ background: 'white' })

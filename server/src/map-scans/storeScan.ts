@@ -2,11 +2,11 @@ import { rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
 
 import { createBoundedQueue } from '../boundedQueue.js';
 import type { ServiceContext } from '../context.js';
 import { executeStatement, queryExists } from '../database/queries.js';
+import { openScan } from '../historical-maps/scan.js';
 import { ApiError, createFieldError } from '../http/errors.js';
 import { LIMITS } from '../limits.js';
 import { removeDirectory, writeDirectoryAtomically } from '../storage/directories.js';
@@ -32,7 +32,7 @@ function throwUnreadableError(): never {
 async function readScanSize(filePath: string) {
   const type = await fileTypeFromFile(filePath);
   if (!type || !ACCEPTED_TYPES.includes(type.mime)) throwUnreadableError();
-  const image = sharp(filePath, { limitInputPixels: false });
+  const image = openScan(filePath, { limitInputPixels: false });
   const { width, height } = (await image.metadata().catch(throwUnreadableError)).autoOrient;
   const limit = LIMITS.imageMaxPixels;
   if (width * height > limit) {
@@ -43,7 +43,7 @@ async function readScanSize(filePath: string) {
 }
 
 async function writeScanFiles(uploadPath: string, directory: string): Promise<void> {
-  const reducedJpeg = await sharp(uploadPath)
+  const reducedJpeg = await openScan(uploadPath)
     .resize(REDUCED_SIZE, REDUCED_SIZE, { fit: 'inside', withoutEnlargement: true })
     .autoOrient()
     .flatten({ background: 'white' })

@@ -7,7 +7,13 @@ import { deleteOrphanedDirectories } from '../../src/deleteOrphanedDirectories.j
 import { getScanDirectory } from '../../src/map-scans/storage.js';
 import { isExistingPath } from '../../src/storage/files.js';
 import { drawScan } from '../support/historicalMaps.js';
-import { createScan, createScanPng, uploadScan } from '../support/mapScans.js';
+import {
+  CORNER_POINTS,
+  createScan,
+  createScanPng,
+  renderPreview,
+  uploadScan,
+} from '../support/mapScans.js';
 import { backdateDirectory } from '../support/storageFiles.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -20,6 +26,20 @@ test.each(['jpeg', 'png', 'tiff'] as const)('accepts a %s scan', async (format) 
   const response = await uploadScan(server, await drawScan().toFormat(format).toBuffer());
 
   expect(response.body).toMatchObject({ width: 600, height: 500, points: [], hasMap: false });
+});
+
+test('accepts and tiles a scan that only makes the decoder warn', async () => {
+  const jpeg = await drawScan().jpeg().toBuffer();
+  const huffmanTableOffset = jpeg.indexOf(Buffer.from([0xff, 0xc4]));
+  const paddedJpeg = Buffer.concat([
+    jpeg.subarray(0, huffmanTableOffset),
+    Buffer.from('padding'),
+    jpeg.subarray(huffmanTableOffset),
+  ]);
+
+  const { id } = await createScan(server, CORNER_POINTS, paddedJpeg);
+
+  expect(await renderPreview(server, id)).toMatchObject({ status: 'ready' });
 });
 
 test('reports the size of a rotated photograph as a viewer shows it', async () => {
@@ -47,6 +67,7 @@ test.each([
 
 test.each([
   ['a WebP file', () => drawScan().webp().toBuffer()],
+  ['a truncated JPEG', async () => (await drawScan().jpeg().toBuffer()).subarray(0, -100)],
   ['a truncated PNG', async () => (await createScanPng()).subarray(0, 900)],
 ])('rejects %s', async (_name, createBytes) => {
   const response = await uploadScan(server, await createBytes());

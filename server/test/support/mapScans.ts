@@ -24,8 +24,12 @@ export async function uploadScan(server: TestServer, bytes: Buffer, id: string =
     .attach('file', bytes, 'f');
 }
 
-export async function createScan(server: TestServer, points = CORNER_POINTS): Promise<MapScan> {
-  const { id } = (await uploadScan(server, await createScanPng())).body;
+export async function createScan(
+  server: TestServer,
+  points = CORNER_POINTS,
+  bytes?: Buffer,
+): Promise<MapScan> {
+  const { id } = (await uploadScan(server, bytes ?? (await createScanPng()))).body;
   for (const point of points) await savePoint(server.context, { id, pointId: randomUUID() }, point);
   return getScan(server.pool, id);
 }
