@@ -105,6 +105,19 @@ describe('features', () => {
     expect(await readCells(file)).toEqual([EXPECTED_FEATURE]);
   });
 
+  it.each(['', 'um 1848'])('keeps the text "%s" of a numeric KML field', async (text) => {
+    const schema = '<Schema id="s"><SimpleField name="Jahr" type="int"/></Schema>';
+    const data = `<SchemaData><SimpleData name="Jahr">${text}</SimpleData></SchemaData>`;
+    const kml = KML.replace('<Placemark>', `${schema}$&<ExtendedData>${data}</ExtendedData>`);
+    const [cells] = await readCells(Buffer.from(kml));
+    expect(cells?.period).toBe(text);
+  });
+
+  it.each(['GroundOverlay', 'NetworkLink'])('makes no row of a KML %s', async (tagName) => {
+    const kml = KML.replace('</kml>', `<${tagName}><name>Stadtplan</name></${tagName}>$&`);
+    expect(await readCells(Buffer.from(kml))).toEqual([EXPECTED_FEATURE]);
+  });
+
   it('reads KMZ', async () => {
     const zipFile = new yazl.ZipFile();
     zipFile.addBuffer(Buffer.from(KML), 'doc.kml');

@@ -105,14 +105,23 @@ export function readGeoJson(text: string): FeatureTable {
   return createFeatureTable(features);
 }
 
+function parsePlacemarks(text: string): z.infer<typeof featureSchema>[] {
+  // Without a handler, xmldom prints what it can recover from. It throws on the rest.
+  const parser = new DOMParser({ onError: () => undefined });
+  const document = parser.parseFromString(text.trimStart(), 'text/xml');
+  // togeojson casts a field with a numeric type, so that an empty year would become 0.
+  for (const field of [...document.getElementsByTagName('SimpleField')]) {
+    field.removeAttribute('type');
+  }
+  const { features } = collectionSchema.parse(kml(document));
+  // It also returns each GroundOverlay and NetworkLink, which this property marks.
+  return features.filter(({ properties }) => !properties?.['@geometry-type']);
+}
+
 export function readKml(text: string): FeatureTable {
   if (!/<kml[\s>]/.test(text)) {
     throw createUnsupportedFileError(/<html[\s>]/i.test(text) ? 'HTML' : 'XML');
   }
-  // Without a handler, xmldom prints what it can recover from. It throws on the rest.
-  const parser = new DOMParser({ onError: () => undefined });
-  const { features } = parseOrThrowDamaged('KML', () =>
-    collectionSchema.parse(kml(parser.parseFromString(text.trimStart(), 'text/xml'))),
-  );
-  return createFeatureTable(features, (name) => !KML_STYLE_PATTERN.test(name));
+  const placemarks = parseOrThrowDamaged('KML', () => parsePlacemarks(text));
+  return createFeatureTable(placemarks, (name) => !KML_STYLE_PATTERN.test(name));
 }
