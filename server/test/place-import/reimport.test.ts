@@ -13,7 +13,9 @@ describe('a file in Windows-1252', () => {
   async function importWithBody(body: string) {
     const { id } = await insertPlace(server.pool, { topic_id: topic.id, body_de: 'ŁODZ, Müller' });
     const text = `id;revision;title_de;body_de\n${id};1;Römer;${body}`;
-    return importPlaces(server.context, iconv.encode(text, 'windows-1252'));
+    // One row around a random ID is too little text to detect an encoding.
+    const encoding = 'windows-1252';
+    return importPlaces(server.context, iconv.encode(text, encoding), { encoding });
   }
 
   it('keeps the characters that it cannot hold', async () => {
