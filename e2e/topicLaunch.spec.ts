@@ -62,8 +62,8 @@ test.afterEach(async ({ api }) => {
 test('an editor launches a topic with a tour and a map', async ({ openApp, api }) => {
   test.slow();
   await createDraftTopic(api);
-  const scanId = await createPreviewedScan(api);
   const session = await fetchEditorSession(api);
+  const scanId = await createPreviewedScan(api, session);
 
   await test.step('an editor builds and publishes the tour', async () => {
     const { page } = await openApp('/admin/tours', { session });

@@ -4,8 +4,9 @@ import { expect, type APIRequestContext, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import type { AdminHistoricalMap } from '@/types/admin';
+import type { Schemas } from '@/types/api';
 
-import { fetchEditorSession, sendAsEditor } from './accounts';
+import { sendAsEditor, sendJson } from './accounts';
 import { getTextbox, pressButton } from './controls';
 import { createAuthorization } from './signIn';
 
@@ -22,17 +23,19 @@ export function createScanFile() {
 }
 
 /** Uploads and aligns a scan, requests its preview, and returns its ID. */
-export async function createPreviewedScan(api: APIRequestContext): Promise<string> {
-  const { token } = await fetchEditorSession(api);
+export async function createPreviewedScan(
+  api: APIRequestContext,
+  session: Schemas['Session'],
+): Promise<string> {
   const [id, file] = [randomUUID(), createScanFile()];
   const multipart = { id, fileName: file.name, file };
   await expect(
-    await api.post('/admin/map-scans', { multipart, ...createAuthorization(token) }),
+    await api.post('/admin/map-scans', { multipart, ...createAuthorization(session.token) }),
   ).toBeOK();
   for (const point of POINTS) {
-    await sendAsEditor(api, 'PUT', `/admin/map-scans/${id}/points/${randomUUID()}`, point);
+    await sendJson(api, session, 'PUT', `/admin/map-scans/${id}/points/${randomUUID()}`, point);
   }
-  await sendAsEditor(api, 'POST', `/admin/map-scans/${id}/preview`);
+  await sendJson(api, session, 'POST', `/admin/map-scans/${id}/preview`);
   return id;
 }
 
