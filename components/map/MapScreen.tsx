@@ -15,7 +15,6 @@ import { useMapLink } from '@/hooks/map/useMapLink';
 import { useMapStatus } from '@/hooks/map/useMapStatus';
 import { useNearMe } from '@/hooks/map/useNearMe';
 import { useSearchSession, useSearchState } from '@/hooks/search/useSearchSession';
-import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { PlaceListItem, SearchHit } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
@@ -23,6 +22,7 @@ import type { PlaceFilter } from '@/types/placeFilter';
 import { matchesFilter } from '@/utils/placeFilter/matchFilter';
 
 import { AddressPreviewCard } from './AddressPreviewCard';
+import { BackButtonHandler } from './BackButtonHandler';
 import type { CityMapHandle } from './CityMap';
 import { FilteredPlacesMap } from './FilteredPlacesMap';
 import { MapNotice } from './MapNotice';
@@ -108,11 +108,11 @@ export function MapScreen() {
     if (place && !matchesFilter(place, filter)) select(null);
   }
 
-  useBackButton(Boolean(place ?? hit ?? shownPlaceIds), goBack);
   useMapLink((linked) => selectAndCenter({ placeId: linked.id }, linked, SELECTION_ZOOM));
 
   return (
     <Screen isFullBleed>
+      {(place ?? hit ?? shownPlaceIds) && <BackButtonHandler onPress={goBack} />}
       <FilteredPlacesMap
         ref={mapRef}
         showsUser

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MapViewProps } from '@/adapters/mapTypes';
@@ -18,17 +18,19 @@ interface MapSurfaceProps extends Omit<MapViewProps, 'isDark' | 'initialCamera'>
   camera: Camera;
 }
 
-export function MapSurface({ camera, ...props }: MapSurfaceProps) {
+/** Memoised, because `useLocationFix` renders its caller on every change of focus. */
+export const MapSurface = memo(function MapSurface({ camera, ...props }: MapSurfaceProps) {
   const { View } = useServices().adapters.map;
   const { scheme } = useTheme();
   const [initialCamera] = useState(camera);
   return <View {...props} initialCamera={initialCamera} isDark={scheme === 'dark'} />;
-}
+});
 
 /** A component of its own, so that a GPS fix re-renders nothing above the map view. */
 export function MapSurfaceWithUser({ markers, onMarkerPress, ...props }: MapSurfaceProps) {
   const { t } = useTranslation();
   const fix = useLocationFix(MIN_DOT_MOVEMENT_M);
+  const { zoom } = props.camera;
   useLocationWatch();
 
   const allMarkers = useMemo(() => {
@@ -45,14 +47,14 @@ export function MapSurfaceWithUser({ markers, onMarkerPress, ...props }: MapSurf
   }, [fix, markers, t]);
 
   /** The dot lies above the pins, so a tap on it goes to the pin underneath. */
-  function handleMarkerPress(markerId: string): void {
-    if (markerId !== USER_MARKER_ID || !fix) return onMarkerPress?.(markerId);
-    const coveredMarker = findNearestOnScreen(markers, fix, {
-      zoom: props.camera.zoom,
-      maxDistance: USER_DOT_SIZE,
-    });
-    if (coveredMarker) onMarkerPress?.(coveredMarker.id);
-  }
+  const handleMarkerPress = useCallback(
+    (markerId: string) => {
+      if (markerId !== USER_MARKER_ID || !fix) return onMarkerPress?.(markerId);
+      const coveredMarker = findNearestOnScreen(markers, fix, { zoom, maxDistance: USER_DOT_SIZE });
+      if (coveredMarker) onMarkerPress?.(coveredMarker.id);
+    },
+    [fix, markers, zoom, onMarkerPress],
+  );
 
   return <MapSurface {...props} markers={allMarkers} onMarkerPress={handleMarkerPress} />;
 }

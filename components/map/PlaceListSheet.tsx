@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlaceRow } from '@/components/places/PlaceRow';
+import { DeferredList } from '@/components/ui/DeferredList';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Sheet } from '@/components/ui/Sheet';
 import { SCREEN_PADDING } from '@/config/theme';
 import type { PlaceListItem } from '@/types/api';
@@ -38,11 +39,13 @@ export function PlaceListSheet({ places, title, onPlacePress, onClose }: PlaceLi
           ))}
         </View>
       ) : (
-        <FlashList
-          data={places}
-          renderItem={({ item }) => <PlaceRow place={item} onPress={onPlacePress} />}
-          contentContainerStyle={styles.list}
-        />
+        <DeferredMount>
+          <DeferredList
+            data={places}
+            renderItem={({ item }) => <PlaceRow place={item} onPress={onPlacePress} />}
+            contentContainerStyle={styles.list}
+          />
+        </DeferredMount>
       )}
     </Sheet>
   );

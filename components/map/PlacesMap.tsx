@@ -81,16 +81,20 @@ export function PlacesMap({
   const placeMarkers = usePlaceMarkers(drawnItems, selectedPlaces);
   const markers = useMemo(() => [...placeMarkers, ...extraMarkers], [placeMarkers, extraMarkers]);
 
+  function openPlaceList(group: PlaceListItem[]): void {
+    startTransition(() => setListedPlaces(group));
+  }
+
   function handleMarkerPress(markerId: string): void {
     const item = items.find((candidate) => getMarkerId(candidate) === markerId);
     if (item?.kind === 'cluster') {
       const expansion = expandCluster(index, item.clusterId);
-      if ('places' in expansion) setListedPlaces(expansion.places);
+      if ('places' in expansion) openPlaceList(expansion.places);
       // At least one level, since a dense viewport shows the clusters of a lower zoom.
       else mapRef.current?.centerOn(item, Math.max(expansion.zoom, zoom + 1));
       return;
     }
-    if (item && item.group.length > 1) return setListedPlaces(item.group);
+    if (item && item.group.length > 1) return openPlaceList(item.group);
     const place = item?.group[0] ?? selectedPlaces.find(({ id }) => id === markerId);
     if (place) onPlacePress(place);
     else onMarkerPress?.(markerId);

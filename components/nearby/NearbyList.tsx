@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterButton } from '@/components/placeFilter/FilterButton';
+import { DeferredList } from '@/components/ui/DeferredList';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useRadiusFormatter } from '@/hooks/nearby/useRadiusFormatter';
 import { usePlaceFilter } from '@/hooks/placeFilter/usePlaceFilter';
@@ -22,9 +23,6 @@ import { RadiusSlider } from './RadiusSlider';
 
 /** A re-sorted list must show the nearest place first, not follow the row that was on top. */
 const FIXED_SCROLL_POSITION = { disabled: true };
-
-/** About two rows. Each movement of the user updates and measures every mounted row. */
-const DRAW_DISTANCE = 200;
 
 const renderRow = ({ item }: { item: NearbyAddress }) => (
   <NearbyRow place={item.place} group={item.group} />
@@ -67,24 +65,26 @@ export const NearbyList = memo(function NearbyList({ places, origin }: NearbyLis
       title={t('nearby.title')}
       right={<FilterButton />}
     >
-      <RadiusSlider />
-      <FlashList
-        data={addresses}
-        renderItem={renderRow}
-        drawDistance={DRAW_DISTANCE}
-        keyExtractor={getRowKey}
-        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={<FixNotice />}
-        ListEmptyComponent={
-          <NothingInRange
-            places={matches}
-            isFiltered={matches.length < places.length}
-            origin={origin}
-            radiusM={radiusM}
-          />
-        }
-      />
+      <DeferredMount>
+        <RadiusSlider />
+        <DeferredList
+          data={addresses}
+          renderItem={renderRow}
+
+          keyExtractor={getRowKey}
+          maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+          contentContainerStyle={contentStyle}
+          ListHeaderComponent={<FixNotice />}
+          ListEmptyComponent={
+            <NothingInRange
+              places={matches}
+              isFiltered={matches.length < places.length}
+              origin={origin}
+              radiusM={radiusM}
+            />
+          }
+        />
+      </DeferredMount>
     </TabScreen>
   );
 });

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,7 +29,7 @@ export const FilterButton = memo(function FilterButton({ onChange }: FilterButto
   const isActive = restrictionCount > 0;
 
   function applyFilter(nextFilter: PlaceFilter): void {
-    setIsOpen(false);
+    startTransition(() => setIsOpen(false));
     if (nextFilter === filter) return;
     setPreferences(nextFilter);
     onChange?.(nextFilter);
@@ -44,7 +44,7 @@ export const FilterButton = memo(function FilterButton({ onChange }: FilterButto
           isActive ? t('placeFilter.active', { number: restrictionCount }) : t('placeFilter.title')
         }
         style={isActive && styles.active}
-        onPress={() => setIsOpen(true)}
+        onPress={() => startTransition(() => setIsOpen(true))}
       />
       {isActive && (
         <View aria-hidden style={styles.badge}>

@@ -1,36 +1,20 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import type { IconName } from '@/components/ui/Icon';
-import { Overline } from '@/components/ui/Overline';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/config/theme';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { useTopics } from '@/hooks/content/useTopics';
 import { useFormatters } from '@/hooks/useFormatters';
-import {
-  EMPTY_FILTER,
-  PLACE_FEATURES,
-  type PlaceFeature,
-  type PlaceFilter,
-} from '@/types/placeFilter';
-import { joinLabels } from '@/utils/joinLabels';
+import { EMPTY_FILTER, type PlaceFilter } from '@/types/placeFilter';
 import { countMatches } from '@/utils/placeFilter/countMatches';
-import { toggleFeature } from '@/utils/placeFilter/editFilter';
 import { countRestrictions } from '@/utils/placeFilter/matchFilter';
 
+import { FeatureOptions } from './FeatureOptions';
 import { TopicOptions } from './TopicOptions';
-
-const FEATURE_ICONS: Record<PlaceFeature, IconName> = {
-  story: 'document-text-outline',
-  pictures: 'images-outline',
-  audioOrVideo: 'headset-outline',
-  easyLanguage: 'book-outline',
-};
 
 interface FilterSheetProps {
   initialFilter: PlaceFilter;
@@ -45,7 +29,12 @@ export function FilterSheet({ initialFilter, onClose }: FilterSheetProps) {
   const [filter, setFilter] = useState(initialFilter);
   const topicsQuery = useTopics();
   const places = usePlaces({ refetchOnMount: false }).data;
-  const counts = useMemo(() => places && countMatches(places, filter), [places, filter]);
+  // A tap renders its check mark at once, and the counts afterwards.
+  const countedFilter = useDeferredValue(filter);
+  const counts = useMemo(
+    () => places && countMatches(places, countedFilter),
+    [places, countedFilter],
+  );
   const isActive = countRestrictions(filter, topicsQuery.data ?? []) > 0;
   const close = () => onClose(filter);
   const showLabel = counts
@@ -70,23 +59,11 @@ export function FilterSheet({ initialFilter, onClose }: FilterSheetProps) {
         </View>
       }
     >
-      <View style={styles.features}>
-        <Overline role="heading">{t('placeFilter.featureSection')}</Overline>
-        <View style={styles.chips}>
-          {PLACE_FEATURES.map((feature) => (
-            <Chip
-              key={feature}
-              icon={FEATURE_ICONS[feature]}
-              label={joinLabels(
-                t(`placeFilter.features.${feature}`),
-                counts && formatNumber(counts.byFeature[feature]),
-              )}
-              isSelected={filter.requiredFeatures.includes(feature)}
-              onPress={() => setFilter(toggleFeature(filter, feature))}
-            />
-          ))}
-        </View>
-      </View>
+      <FeatureOptions
+        requiredFeatures={filter.requiredFeatures}
+        counts={counts}
+        onChange={setFilter}
+      />
       <QueryView query={topicsQuery}>
         {(topics) =>
           topics.map((topic) => (
@@ -105,8 +82,6 @@ export function FilterSheet({ initialFilter, onClose }: FilterSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  features: { gap: SPACING.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   reset: { flexGrow: 1 },
   show: { flexGrow: 4 },

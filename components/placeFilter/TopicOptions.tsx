@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import type { Topic } from '@/types/api';
+import type { Category, Topic } from '@/types/api';
 import type { PlaceFilter } from '@/types/placeFilter';
 import type { MatchCounts } from '@/utils/placeFilter/countMatches';
 import { showCategories, toggleCategory } from '@/utils/placeFilter/editFilter';
@@ -43,19 +43,51 @@ function CheckRow({ label, isChecked, onPress, children }: CheckRowProps) {
   );
 }
 
-interface TopicOptionsProps {
+interface CategoryRowProps {
   topic: Topic;
-  filter: PlaceFilter;
+  category: Category;
+  isChecked: boolean;
   /** Undefined until the places have loaded. */
-  counts: MatchCounts | undefined;
-  onChange(filter: PlaceFilter): void;
+  count: number | undefined;
+  onChange(update: (filter: PlaceFilter) => PlaceFilter): void;
 }
 
-export function TopicOptions({ topic, filter, counts, onChange }: TopicOptionsProps) {
+const CategoryRow = memo(function CategoryRow({
+  topic,
+  category: { key, name, icon },
+  isChecked,
+  count,
+  onChange,
+}: CategoryRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const hasLargeText = useHasLargeText();
+  const formattedCount = count === undefined ? undefined : formatNumber(count);
+
+  return (
+    <CheckRow
+      label={
+        formattedCount ? `${name}, ${t('topics.placeCount', { count, formattedCount })}` : name
+      }
+      isChecked={isChecked}
+      onPress={() => onChange((filter) => toggleCategory(filter, topic, key))}
+    >
+      {!hasLargeText && <TopicPin color={topic.color} icon={icon ?? topic.icon} size={32} />}
+      <AppText style={styles.name}>{name}</AppText>
+      {formattedCount ? <AppText variant="secondary">{formattedCount}</AppText> : null}
+    </CheckRow>
+  );
+});
+
+interface TopicOptionsProps extends Pick<CategoryRowProps, 'topic' | 'onChange'> {
+  filter: PlaceFilter;
+  /** Undefined until the places have loaded. */
+  counts: MatchCounts | undefined;
+}
+
+export function TopicOptions({ topic, filter, counts, onChange }: TopicOptionsProps) {
+  const styles = useStyles();
   const allKeys = topic.categories.map(({ key }) => key);
   const shownKeys = listShownCategoryKeys(filter, topic);
   const isComplete = shownKeys.length === allKeys.length;
@@ -65,28 +97,24 @@ export function TopicOptions({ topic, filter, counts, onChange }: TopicOptionsPr
       <CheckRow
         label={topic.title}
         isChecked={isComplete || (shownKeys.length > 0 && 'mixed')}
-        onPress={() => onChange(showCategories(filter, topic, isComplete ? [] : allKeys))}
+        onPress={() =>
+          onChange((current) => showCategories(current, topic, isComplete ? [] : allKeys))
+        }
       >
         <AppText variant="rowTitle" style={styles.name}>
           {topic.title}
         </AppText>
       </CheckRow>
-      {topic.categories.map(({ key, name, icon }) => {
-        const count = counts?.byCategory.get(topic.id)?.get(key) ?? 0;
-        const formattedCount = formatNumber(count);
-        return (
-          <CheckRow
-            key={key}
-            label={counts ? `${name}, ${t('topics.placeCount', { count, formattedCount })}` : name}
-            isChecked={shownKeys.includes(key)}
-            onPress={() => onChange(toggleCategory(filter, topic, key))}
-          >
-            {!hasLargeText && <TopicPin color={topic.color} icon={icon ?? topic.icon} size={32} />}
-            <AppText style={styles.name}>{name}</AppText>
-            {counts && <AppText variant="secondary">{formattedCount}</AppText>}
-          </CheckRow>
-        );
-      })}
+      {topic.categories.map((category) => (
+        <CategoryRow
+          key={category.key}
+          topic={topic}
+          category={category}
+          isChecked={shownKeys.includes(category.key)}
+          count={counts && (counts.byCategory.get(topic.id)?.get(category.key) ?? 0)}
+          onChange={onChange}
+        />
+      ))}
     </View>
   );
 }

@@ -1,8 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DeferredList } from '@/components/ui/DeferredList';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { getPagingProps } from '@/components/ui/getPagingProps';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overline } from '@/components/ui/Overline';
@@ -50,7 +52,9 @@ function ListFrame({
           {title}
         </Overline>
       </View>
-      <View style={styles.expanded}>{children}</View>
+      <View style={styles.expanded}>
+        <DeferredMount>{children}</DeferredMount>
+      </View>
     </>
   );
 }
@@ -65,7 +69,7 @@ function HitList({
   const canRestore = initialIndex > 0 && initialIndex < (listProps.data?.length ?? 0);
 
   return (
-    <FlashList
+    <DeferredList
       {...listProps}
       onViewableItemsChanged={({ viewableItems }) =>
         search.setScrollIndex(viewableItems[0]?.index ?? 0)

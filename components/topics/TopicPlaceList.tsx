@@ -1,15 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlaceRow } from '@/components/places/PlaceRow';
+import { DeferredList } from '@/components/ui/DeferredList';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useTopicPlaces } from '@/hooks/topics/useTopicPlaces';
+import { useDeferredMount } from '@/hooks/useDeferredMount';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem, Topic } from '@/types/api';
 import { EMPTY_TOPIC_SEARCH } from '@/utils/topics/topicSearch';
@@ -35,6 +37,8 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
   const [filter, setFilter] = useState(EMPTY_TOPIC_SEARCH);
   const [resetCount, setResetCount] = useState(0);
   const { query, places } = useTopicPlaces(topic.id, filter);
+  // The header fills most of the screen, so the rest can follow it.
+  const isComplete = useDeferredMount();
   const count = query.data ? places.length : topic.placeCount;
   const headerHeight = insets.top + STACK_HEADER_HEIGHT;
   // A short result must still fill the screen, or the field would slide down behind the keyboard.
@@ -50,10 +54,10 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
   }
 
   return (
-    <FlashList
+    <DeferredList
       {...scrollProps}
       ref={listRef}
-      data={places}
+      data={isComplete ? places : null}
       keyExtractor={(place) => place.id}
       renderItem={renderPlace}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -63,35 +67,41 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
           <View onLayout={(event) => (filterOffsetRef.current = event.nativeEvent.layout.height)}>
             {header}
           </View>
-          <View style={styles.filter}>
-            <Section title={t('topics.placeCount', { count, formattedCount: formatNumber(count) })}>
-              <TopicPlaceFilter
-                key={resetCount}
-                categories={topic.categories}
-                onChange={setFilter}
-                onFocus={scrollToFilter}
-              />
-            </Section>
-          </View>
+          {isComplete && (
+            <View style={styles.filter}>
+              <Section
+                title={t('topics.placeCount', { count, formattedCount: formatNumber(count) })}
+              >
+                <TopicPlaceFilter
+                  key={resetCount}
+                  categories={topic.categories}
+                  onChange={setFilter}
+                  onFocus={scrollToFilter}
+                />
+              </Section>
+            </View>
+          )}
         </View>
       }
       ListFooterComponent={
-        <View
-          style={[
-            styles.padded,
-            { minHeight: Math.max(footerHeight, 0), paddingBottom: insets.bottom },
-          ]}
-        >
-          <QueryView query={query}>
-            {() =>
-              places.length === 0 && (
-                <View>
-                  <NoPlaces topic={topic} onResetFilter={resetFilter} />
-                </View>
-              )
-            }
-          </QueryView>
-        </View>
+        isComplete ? (
+          <View
+            style={[
+              styles.padded,
+              { minHeight: Math.max(footerHeight, 0), paddingBottom: insets.bottom },
+            ]}
+          >
+            <QueryView query={query}>
+              {() =>
+                places.length === 0 && (
+                  <View>
+                    <NoPlaces topic={topic} onResetFilter={resetFilter} />
+                  </View>
+                )
+              }
+            </QueryView>
+          </View>
+        ) : null
       }
     />
   );

@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -33,7 +34,11 @@ function TopicDetail({ topic }: { topic: Topic }) {
   const header = (
     <>
       <TopicIntro topic={topic} />
-      {topic.tourCount > 0 && <TopicTours topic={topic} />}
+      {topic.tourCount > 0 && (
+        <DeferredMount>
+          <TopicTours topic={topic} />
+        </DeferredMount>
+      )}
     </>
   );
   return (

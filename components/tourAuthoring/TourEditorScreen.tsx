@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useAutosave, useTourEdits, type EditedTour } from '@/hooks/tourAuthoring/useTourEdits';
 import { useTourFigures } from '@/hooks/tourAuthoring/useTourFigures';
@@ -62,14 +63,16 @@ function TourEditor({ editedTour }: { editedTour: EditedTour }) {
         showsAllErrors={showsAllErrors}
         onChange={edits.setFields}
       />
-      <StopsSection
-        editedTour={editedTour}
-        edits={edits}
-        figures={figures}
-        isRouting={isRouting}
-        scrollRef={scrollRef}
-      />
-      <TourManagement editedTour={editedTour} onStatusConflict={showStatusConflict} />
+      <DeferredMount>
+        <StopsSection
+          editedTour={editedTour}
+          edits={edits}
+          figures={figures}
+          isRouting={isRouting}
+          scrollRef={scrollRef}
+        />
+        <TourManagement editedTour={editedTour} onStatusConflict={showStatusConflict} />
+      </DeferredMount>
     </FormScreen>
   );
 }

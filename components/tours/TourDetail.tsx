@@ -8,6 +8,8 @@ import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DeferredMount } from '@/components/ui/DeferredMount';
+import { DeferredUpdate } from '@/components/ui/DeferredUpdate';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Notice } from '@/components/ui/Notice';
 import { Overline } from '@/components/ui/Overline';
@@ -91,68 +93,73 @@ export function TourDetail({ tour, isUpdating = false, children, ...props }: Tou
       />
     </>
   );
+  // The start of a tour and each arrival change this screen while the run screen covers it.
   return (
-    <HeroScreen
-      heroKind="map"
-      title={tour.title}
-      fallbackHref="/tours"
-      right={props.headerActions}
-      footer={footer}
-    >
-      {(scrollProps) => (
-        <ScrollView {...scrollProps}>
-          <View style={{ height: mapHeight }}>
-            <TourMap
-              tour={tour}
-              visitedStopIds={progress?.visitedStopIds}
-              isInteractive={false}
-              insets={{ top: insets.top + MAP_TOP_INSET, bottom: RADIUS.sheet }}
-            />
-          </View>
-          <View style={styles.sheet}>
-            <TourOverview tour={tour} />
-            {children}
-            {progress && !props.isStartDisabled && (
-              <Notice
-                icon="footsteps-outline"
-                message={t('tours.progress', {
-                  visitedCount: listVisitedStops(tour, progress).length,
-                  count: tour.stops.length,
-                })}
-                action={{
-                  label: t('tours.restart'),
-                  onPress: () => tourStart.requestStart('restart'),
-                }}
-              />
-            )}
-            {props.canChooseStart && tour.stops.length > 1 && (
-              <StartStopRow
-                stops={tour.stops}
-                startStop={startStop}
-                onChange={tourStart.setStartStopId}
-              />
-            )}
-            <View>
-              <Overline role="heading">{t('tours.stopsHeading')}</Overline>
-              <TourStopList
-                stops={tour.stops}
-                progress={progress}
-                renderStopAction={props.renderStopAction}
-                onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
+    <DeferredUpdate>
+      <HeroScreen
+        heroKind="map"
+        title={tour.title}
+        fallbackHref="/tours"
+        right={props.headerActions}
+        footer={footer}
+      >
+        {(scrollProps) => (
+          <ScrollView {...scrollProps}>
+            <View style={{ height: mapHeight }}>
+              <TourMap
+                tour={tour}
+                visitedStopIds={progress?.visitedStopIds}
+                isInteractive={false}
+                insets={{ top: insets.top + MAP_TOP_INSET, bottom: RADIUS.sheet }}
               />
             </View>
-            {firstStop && (
-              <NavigateButton
-                place={firstStop.place}
-                variant="secondary"
-                label={t('navigation.navigateToStop', { number: firstStopNumber })}
-              />
-            )}
-            {props.moreActions}
-          </View>
-        </ScrollView>
-      )}
-    </HeroScreen>
+            <View style={styles.sheet}>
+              <TourOverview tour={tour} />
+              {children}
+              {progress && !props.isStartDisabled && (
+                <Notice
+                  icon="footsteps-outline"
+                  message={t('tours.progress', {
+                    visitedCount: listVisitedStops(tour, progress).length,
+                    count: tour.stops.length,
+                  })}
+                  action={{
+                    label: t('tours.restart'),
+                    onPress: () => tourStart.requestStart('restart'),
+                  }}
+                />
+              )}
+              {props.canChooseStart && tour.stops.length > 1 && (
+                <StartStopRow
+                  stops={tour.stops}
+                  startStop={startStop}
+                  onChange={tourStart.setStartStopId}
+                />
+              )}
+              <DeferredMount>
+                <View>
+                  <Overline role="heading">{t('tours.stopsHeading')}</Overline>
+                  <TourStopList
+                    stops={tour.stops}
+                    progress={progress}
+                    renderStopAction={props.renderStopAction}
+                    onStopPress={(stop) => router.push(`/places/${stop.place.id}`)}
+                  />
+                </View>
+                {firstStop && (
+                  <NavigateButton
+                    place={firstStop.place}
+                    variant="secondary"
+                    label={t('navigation.navigateToStop', { number: firstStopNumber })}
+                  />
+                )}
+                {props.moreActions}
+              </DeferredMount>
+            </View>
+          </ScrollView>
+        )}
+      </HeroScreen>
+    </DeferredUpdate>
   );
 }
 

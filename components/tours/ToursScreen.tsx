@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CreateTourCard } from '@/components/tourAuthoring/CreateTourCard';
 import { TourCodeField } from '@/components/tourSharing/TourCodeField';
 import { Button } from '@/components/ui/Button';
+import { DeferredUpdate } from '@/components/ui/DeferredUpdate';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
@@ -54,58 +55,61 @@ export function ToursScreen() {
   useLocalTourRevalidation();
   useLocationWatch();
 
+  // Starting or finishing a tour and planning a walk change this screen while it is covered.
   return (
-    <TabScreen
-      overline={t('tours.overline')}
-      title={t('tours.title')}
-      right={
-        <IconButton
-          variant="floating"
-          icon="add"
-          label={t('tourAuthoring.list.create')}
-          onPress={() => router.push('/my-tours/new')}
-        />
-      }
-    >
-      <TourSection title={t('tours.resume')} tours={startedTours} />
-      <SuggestionCard />
-      <TourCodeField trailing={<SavedPlacesButton />} />
-      <TourSection title={t('walks.lastWalk')} tours={unstartedWalks} />
-      <QueryView query={query} shape="cards">
-        {(tours) => (
-          <>
-            <TourSection
-              title={t('tours.fromMuseum')}
-              tours={omitStarted(tours).filter((tour) => tour.curated)}
-              origin={origin}
-            />
-            <TourSection
-              title={t('tours.fromEducators')}
-              tours={omitStarted(tours).filter((tour) => !tour.curated)}
-              origin={origin}
-            />
-            <ShowMoreButton query={query} />
-            {tours.length === 0 && otherLanguageQuery.data?.length === 0 && (
-              <StatusView
-                icon="headset-outline"
-                title={t('tours.emptyTitle')}
-                message={t('tours.emptyMessage')}
-                action={{
-                  label: t('tours.browseTopics'),
-                  onPress: () => router.navigate('/topics'),
-                }}
+    <DeferredUpdate>
+      <TabScreen
+        overline={t('tours.overline')}
+        title={t('tours.title')}
+        right={
+          <IconButton
+            variant="floating"
+            icon="add"
+            label={t('tourAuthoring.list.create')}
+            onPress={() => router.push('/my-tours/new')}
+          />
+        }
+      >
+        <TourSection title={t('tours.resume')} tours={startedTours} />
+        <SuggestionCard />
+        <TourCodeField trailing={<SavedPlacesButton />} />
+        <TourSection title={t('walks.lastWalk')} tours={unstartedWalks} />
+        <QueryView query={query} shape="cards">
+          {(tours) => (
+            <>
+              <TourSection
+                title={t('tours.fromMuseum')}
+                tours={omitStarted(tours).filter((tour) => tour.curated)}
+                origin={origin}
               />
-            )}
-          </>
-        )}
-      </QueryView>
-      <TourSection
-        title={t(`tours.inLanguage.${otherLanguage}`)}
-        tours={omitStarted(otherLanguageQuery.data)}
-        origin={origin}
-      />
-      <ShowMoreButton query={otherLanguageQuery} />
-      <CreateTourCard />
-    </TabScreen>
+              <TourSection
+                title={t('tours.fromEducators')}
+                tours={omitStarted(tours).filter((tour) => !tour.curated)}
+                origin={origin}
+              />
+              <ShowMoreButton query={query} />
+              {tours.length === 0 && otherLanguageQuery.data?.length === 0 && (
+                <StatusView
+                  icon="headset-outline"
+                  title={t('tours.emptyTitle')}
+                  message={t('tours.emptyMessage')}
+                  action={{
+                    label: t('tours.browseTopics'),
+                    onPress: () => router.navigate('/topics'),
+                  }}
+                />
+              )}
+            </>
+          )}
+        </QueryView>
+        <TourSection
+          title={t(`tours.inLanguage.${otherLanguage}`)}
+          tours={omitStarted(otherLanguageQuery.data)}
+          origin={origin}
+        />
+        <ShowMoreButton query={otherLanguageQuery} />
+        <CreateTourCard />
+      </TabScreen>
+    </DeferredUpdate>
   );
 }

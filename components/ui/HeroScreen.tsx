@@ -27,6 +27,11 @@ interface HeroScreenProps {
 
 const OPAQUE_HEADER_OFFSET = 180;
 
+/** A component of its own, so that a change of focus does not render the screen. */
+function LightStatusBar() {
+  return useIsFocused() && <StatusBar style="light" />;
+}
+
 /** A screen whose header is transparent over the hero and becomes opaque on scrolling. */
 export function HeroScreen({
   title,
@@ -38,14 +43,13 @@ export function HeroScreen({
 }: HeroScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const [isOpaque, setIsOpaque] = useState(false);
   const isOverPicture = heroKind === 'picture' && !isOpaque;
   // The bar of a topic's preview takes the top inset, and lies under the status bar itself.
   const isUnderStatusBar = insets.top > 0;
   return (
     <Screen isFullBleed>
-      {isFocused && isOverPicture && isUnderStatusBar && <StatusBar style="light" />}
+      {isOverPicture && isUnderStatusBar && <LightStatusBar />}
       <View style={[styles.header, isOpaque && styles.opaqueHeader, { paddingTop: insets.top }]}>
         <StackHeader
           title={isOpaque ? title : undefined}
