@@ -41,6 +41,8 @@ export function ChangeHistoryScreen() {
                 message={t('changes.emptyMessage')}
               />
             }
+            // By default, FlashList inserts new first rows above the viewport.
+            maintainVisibleContentPosition={{ disabled: true }}
             {...getPagingProps(query)}
             contentContainerStyle={contentStyle}
           />

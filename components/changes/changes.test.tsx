@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { FlatList } from 'react-native';
 
 import { renderSignedIn } from '@/test/renderSignedIn';
 import { createUser } from '@/test/signedIn';
@@ -31,6 +32,15 @@ it('names the author of a change by address when they have no display name', asy
 
   expect(await screen.findByText('Steinernes Haus')).toBeOnTheScreen();
   expect(await screen.findByText(`18 May 2026, 14:05 · ${EDITOR.email}`)).toBeOnTheScreen();
+});
+
+it('does not anchor the first row, which would hide newer changes above it', async () => {
+  await renderChangeHistory([CHANGE]);
+  await screen.findByText('Steinernes Haus');
+
+  expect(screen.UNSAFE_getByType(FlatList).props.maintainVisibleContentPosition).toEqual({
+    disabled: true,
+  });
 });
 
 it('gives the counts of an import', async () => {

@@ -67,6 +67,8 @@ export function SavedPlacesScreen() {
           data={places}
           renderItem={renderRow}
           keyExtractor={getRowKey}
+          // By default, FlashList inserts new first rows above the viewport.
+          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={contentStyle}
         />
       ) : (

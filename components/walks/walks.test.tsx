@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { ScrollView } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 
 import { restartOffline, settleQueries } from '@/test/connectivity';
 import { API_BASE_URL } from '@/test/createTestServices';
@@ -48,6 +48,15 @@ describe('Saved places', () => {
 
     expect(await screen.findByText(/could not be stored/)).toBeOnTheScreen();
     expect(screen.queryByText(/^Saved\./)).toBeNull();
+  });
+
+  test('the first row is not anchored, which would hide a newer bookmark above it', async () => {
+    await openSavedPlaces([KAISERSAAL.id]);
+    await screen.findByText(KAISERSAAL.title);
+
+    expect(screen.UNSAFE_getByType(FlatList).props.maintainVisibleContentPosition).toEqual({
+      disabled: true,
+    });
   });
 
   test('one place cannot be walked, and unpublished ones do not count', async () => {
