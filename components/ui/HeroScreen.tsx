@@ -4,8 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, DarkScope } from '@/context/ThemeContext';
+import { createThemedStyles } from '@/context/ThemeContext';
 
+import { IsOverPictureContext } from './IsOverPictureContext';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
 
@@ -55,7 +56,7 @@ export function HeroScreen({
           title={isOpaque ? title : undefined}
           backVariant={isOverPicture ? 'onPicture' : 'floating'}
           fallbackHref={fallbackHref}
-          right={isOverPicture && right ? <DarkScope>{right}</DarkScope> : right}
+          right={<IsOverPictureContext value={isOverPicture}>{right}</IsOverPictureContext>}
         />
       </View>
       {children({

@@ -1,7 +1,10 @@
+import { use } from 'react';
+
 import { FLOATING_SHADOW, OVERLAY_COLORS, RADIUS, type ColorName } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
+import { IsOverPictureContext } from './IsOverPictureContext';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export type IconButtonVariant = 'plain' | 'floating' | 'onPicture' | 'accent';
@@ -25,17 +28,19 @@ export function IconButton({
   ...touchableProps
 }: IconButtonProps) {
   const styles = useStyles();
+  const isOverPicture = use(IsOverPictureContext);
+  const shownVariant = isOverPicture && variant === 'floating' ? 'onPicture' : variant;
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, styles[variant], { width: size, height: size }, style]}
+      style={[styles.button, styles[shownVariant], { width: size, height: size }, style]}
       {...touchableProps}
     >
       <Icon
         name={icon}
         size={Math.round(size * 0.46)}
         color={color}
-        tintColor={variant === 'onPicture' ? OVERLAY_COLORS.text : undefined}
+        tintColor={shownVariant === 'onPicture' ? OVERLAY_COLORS.text : undefined}
       />
     </Touchable>
   );
