@@ -9,6 +9,9 @@ const PLATFORM_SPECIFIC_TESTS = [
   '<rootDir>/test/routes.test.tsx',
 ];
 
+/** A lookup of a global is slow in Jest's sandbox, so each module receives these as parameters. */
+const FREQUENTLY_USED_GLOBALS = ['__DEV__', 'Array', 'Error', 'Map', 'Math', 'Object', 'String'];
+
 const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -23,13 +26,16 @@ const createProject = (platform, testMatch) => ({
   // p-queue starts its next task in a microtask, which must not wait for a fake clock.
   fakeTimers: { doNotFake: ['queueMicrotask'] },
   resolver: 'react-native-worklets/jest/resolver',
+  globals: { __DEV__: true },
+  sandboxInjectedGlobals: FREQUENTLY_USED_GLOBALS,
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/transformer.js', { platform }] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
   ),
 });
 
 module.exports = {
-  // With an empty cache, the first screen test waits for Babel to transform the whole app.
+  // With an empty cache, the first screen test waits for its modules to be transformed.
   testTimeout: 300_000,
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
