@@ -1,8 +1,9 @@
-import { memo, startTransition, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { DeferredUpdate } from '@/components/ui/DeferredUpdate';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
@@ -29,7 +30,7 @@ export const FilterButton = memo(function FilterButton({ onChange }: FilterButto
   const isActive = restrictionCount > 0;
 
   function applyFilter(nextFilter: PlaceFilter): void {
-    startTransition(() => setIsOpen(false));
+    setIsOpen(false);
     if (nextFilter === filter) return;
     setPreferences(nextFilter);
     onChange?.(nextFilter);
@@ -44,7 +45,7 @@ export const FilterButton = memo(function FilterButton({ onChange }: FilterButto
           isActive ? t('placeFilter.active', { number: restrictionCount }) : t('placeFilter.title')
         }
         style={isActive && styles.active}
-        onPress={() => startTransition(() => setIsOpen(true))}
+        onPress={() => setIsOpen(true)}
       />
       {isActive && (
         <View aria-hidden style={styles.badge}>
@@ -53,7 +54,9 @@ export const FilterButton = memo(function FilterButton({ onChange }: FilterButto
           </AppText>
         </View>
       )}
-      {isOpen && <FilterSheet initialFilter={filter} onClose={applyFilter} />}
+      <DeferredUpdate>
+        {isOpen && <FilterSheet initialFilter={filter} onClose={applyFilter} />}
+      </DeferredUpdate>
     </View>
   );
 });
