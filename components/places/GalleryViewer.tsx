@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
+import { AppModal } from '@/components/ui/AppModal';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { OVERLAY_COLORS, SCREEN_PADDING } from '@/config/theme';
@@ -38,18 +38,10 @@ export function GalleryViewer({
   }
 
   return (
-    <Modal
-      aria-label={t('places.pictures')}
-      onRequestClose={onClose}
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <AppModal aria-label={t('places.pictures')} onRequestClose={onClose}>
       <DarkScope>
         <StatusBar style="light" />
-        {/* On Android a modal is outside the app's gesture root. */}
-        <GestureHandlerRootView
-          style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-        >
+        <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <StackHeader backKind="close" onBack={onClose} />
           <View style={styles.stage} onLayout={(event) => setStageSize(event.nativeEvent.layout)}>
             {stageSize && (
@@ -75,9 +67,9 @@ export function GalleryViewer({
           <ScrollView style={styles.caption} contentContainerStyle={styles.captionContent}>
             <GalleryCaption images={images} index={index} onIndexChange={showImage} />
           </ScrollView>
-        </GestureHandlerRootView>
+        </View>
       </DarkScope>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { OVERLAY_COLORS, RADIUS, SCREEN_PADDING, SPACING } from '@/config/theme'
 import { useIsScreenHidden } from '@/context/ScreenHiddenContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { guardPress } from './guardPress';
 import { IconButton } from './IconButton';
@@ -47,14 +48,12 @@ export function Sheet({
   const hasHiddenContent = contentHeight > visibleHeight + SPACING.sm;
   const requestClose = () => isLocked || onClose();
   return (
-    <Modal
+    <AppModal
       aria-label={title}
       visible={isVisible && !isScreenHidden}
       onRequestClose={requestClose}
       animationType={isMotionReduced ? 'none' : 'fade'}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
@@ -101,7 +100,7 @@ export function Sheet({
           ) : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,12 +1,16 @@
-import { isValidElement, type PropsWithChildren } from 'react';
+import { isValidElement, useEffect, useId, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 import { Toaster, type ToastProps } from 'sonner-native';
+import { create } from 'zustand';
 
 import { FLOATING_SHADOW, RADIUS, TYPOGRAPHY } from '@/config/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
+
+/** The hosts of the open modals, in the order of opening. Only the last one draws the toasts. */
+const useModalHostIds = create<string[]>(() => []);
 
 /** sonner-native marks a toast as a live region, which only Android announces. */
 function AnnouncedToast({ children }: PropsWithChildren) {
@@ -15,7 +19,7 @@ function AnnouncedToast({ children }: PropsWithChildren) {
   return children;
 }
 
-export function ToastHost() {
+function ThemedToaster() {
   const { colors, scheme } = useTheme();
   return (
     <Toaster
@@ -41,4 +45,19 @@ export function ToastHost() {
       }}
     />
   );
+}
+
+export function ToastHost() {
+  const isCovered = useModalHostIds((ids) => ids.length > 0);
+  return isCovered ? null : <ThemedToaster />;
+}
+
+export function ModalToastHost() {
+  const hostId = useId();
+  const isTopmost = useModalHostIds((ids) => ids.at(-1) === hostId);
+  useEffect(() => {
+    useModalHostIds.setState((ids) => [...ids, hostId], true);
+    return () => useModalHostIds.setState((ids) => ids.filter((id) => id !== hostId), true);
+  }, [hostId]);
+  return isTopmost ? <ThemedToaster /> : null;
 }
