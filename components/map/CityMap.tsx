@@ -1,10 +1,11 @@
 import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapPolyline, MapTileOverlay } from '@/adapters/mapTypes';
 import { CoverageHint } from '@/components/historicalMaps/CoverageHint';
 import { HistoricalMapButton } from '@/components/historicalMaps/HistoricalMapButton';
 import { HistoricalMapCard } from '@/components/historicalMaps/HistoricalMapCard';
+import { recordTouch } from '@/components/ui/guardPress';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useCity } from '@/hooks/content/useCity';
 import { useSelectedHistoricalMap } from '@/hooks/historicalMaps/useHistoricalMaps';
@@ -101,18 +102,21 @@ export function CityMap({
   return (
     <View style={styles.container} onLayout={handleLayout}>
       {status === 'ready' && viewport && (
-        <Surface
-          ref={mapRef}
-          camera={viewport.camera}
-          markers={markers}
-          polylines={polylines}
-          tileOverlay={props.tileOverlay ?? tileOverlay}
-          isInteractive={isInteractive}
-          bottomInset={insets.bottom + cardHeight}
-          onCameraChange={handleCameraChange}
-          onMarkerPress={props.onMarkerPress}
-          onMapPress={props.onMapPress}
-        />
+        // A tap on a pin can put a list or a card under the finger.
+        <View style={StyleSheet.absoluteFill} onStartShouldSetResponderCapture={recordTouch}>
+          <Surface
+            ref={mapRef}
+            camera={viewport.camera}
+            markers={markers}
+            polylines={polylines}
+            tileOverlay={props.tileOverlay ?? tileOverlay}
+            isInteractive={isInteractive}
+            bottomInset={insets.bottom + cardHeight}
+            onCameraChange={handleCameraChange}
+            onMarkerPress={props.onMarkerPress}
+            onMapPress={props.onMapPress}
+          />
+        </View>
       )}
       <MapOverlays
         insets={insets}

@@ -1,8 +1,9 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { CITY_CENTER, createPlace, NATIONAL_SOCIALISM_TOPIC } from '@/test/fixtures';
 import { getMapProps, panMapTo } from '@/test/mapView';
 import { pressButton, renderApp } from '@/test/renderApp';
+import { tapButton } from '@/test/tap';
 import { offsetCoordinate } from '@/utils/geometry';
 
 const PEOPLE = ['Anna', 'Bert', 'Cora'].map((name, index) =>
@@ -48,6 +49,17 @@ it('draws one pin for an address, with the symbol of its category', async () => 
 it('lists the people of a pin', async () => {
   await renderPeople('/');
   await pressButton('Anna Example, Bert Example and Cora Example, NS era');
+  expect(screen.getByText('3 people at this address')).toBeOnTheScreen();
+});
+
+it('selects nobody from the list with the second half of a double tap on a pin', async () => {
+  await renderPeople('/');
+  await pressButton(/^Anna Example, Bert/);
+  const touch = { pageX: 100, pageY: 100, timestamp: 0 };
+  fireEvent(screen.getByTestId('map'), 'startShouldSetResponderCapture', { nativeEvent: touch });
+
+  tapButton('Bert Example', { ...touch, timestamp: 150 });
+
   expect(screen.getByText('3 people at this address')).toBeOnTheScreen();
 });
 

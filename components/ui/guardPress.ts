@@ -20,6 +20,21 @@ function isDoubleTap(first: Press, second: Press): boolean {
   );
 }
 
+function readPress(event: GestureResponderEvent, isRepeatable: boolean): Press {
+  // The touch's own time, since a busy JavaScript thread delivers the second tap late.
+  const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent;
+  return { x: pageX, y: pageY, timeMs: timestamp, isRepeatable };
+}
+
+/**
+ * An `onStartShouldSetResponderCapture` handler for a native view that handles its own taps. It
+ * counts the touch as the first half of a double tap, and leaves the touch to that view.
+ */
+export function recordTouch(event: GestureResponderEvent): false {
+  lastPress = readPress(event, false);
+  return false;
+}
+
 /** Wraps `onPress` so that the second half of a double tap does nothing. */
 export function guardPress(
   onPress: ((event: GestureResponderEvent) => void) | null | undefined,
@@ -28,9 +43,7 @@ export function guardPress(
   return (event: GestureResponderEvent): void => {
     // A press by keyboard or screen reader has no position.
     if (event?.nativeEvent?.pageX) {
-      // The touch's own time, since a busy JavaScript thread delivers the second tap late.
-      const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent;
-      const press = { x: pageX, y: pageY, timeMs: timestamp, isRepeatable };
+      const press = readPress(event, isRepeatable);
       if (lastPress && isDoubleTap(lastPress, press)) return;
       lastPress = press;
     }
