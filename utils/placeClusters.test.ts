@@ -2,7 +2,8 @@ import { CITY_CENTER, createPlace } from '@/test/fixtures';
 import type { PlaceListItem } from '@/types/api';
 import { EMPTY_FILTER } from '@/types/placeFilter';
 
-import { isInsideBounds, offsetCoordinate } from './geometry';
+import { displaceMapItems } from './displaceMapItems';
+import { calculateDistanceM, isInsideBounds, offsetCoordinate } from './geometry';
 import { calculateViewport } from './mapViewport';
 import {
   createClusterIndexCache,
@@ -130,4 +131,18 @@ it.each([
   [2728, '500+'],
 ])('labels a cluster of %d places %s', (placeCount, expectedLabel) => {
   expect(getClusterLabel(placeCount)).toBe(expectedLabel);
+});
+
+test('two items that a selected pin pushes in one direction do not cover each other', () => {
+  // At zoom 18, a point is 0.38 m.
+  const items = [createPlaceAt(1, 2), createPlaceAt(2, 12)].map((place): MapItem => ({
+    kind: 'pin',
+    group: [place],
+    lat: place.lat,
+    lon: place.lon,
+  }));
+
+  const [first, second] = displaceMapItems(items, CITY_CENTER, 18);
+
+  expect(calculateDistanceM(first!, second!)).toBeGreaterThan(11);
 });

@@ -120,6 +120,7 @@ export function MapScreen() {
         insets={{ top: topInset + HEADER_HEIGHT, bottom: bottomInset }}
         shownPlaceIds={shownPlaceIds}
         selectedPlaces={selectedPlaces}
+        hitPosition={hit}
         markers={hitMarkers}
         controls={
           <IconButton

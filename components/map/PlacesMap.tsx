@@ -10,6 +10,7 @@ import {
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { getMarkerId, usePlaceMarkers } from '@/hooks/map/usePlaceMarkers';
 import type { PlaceListItem } from '@/types/api';
+import type { Coordinate } from '@/types/geo';
 import type { PlaceFilter } from '@/types/placeFilter';
 import type { Viewport } from '@/utils/mapViewport';
 import {
@@ -33,6 +34,8 @@ export interface PlacesMapProps extends CityMapProps {
   shownPlaceIds?: ReadonlySet<string>;
   /** Drawn with large pins. Memoise it. */
   selectedPlaces?: PlaceListItem[];
+  /** The position of a search hit's large pin in `markers`. Memoise it. */
+  hitPosition?: Coordinate;
   /** Called for a pin, and for a row in the list of places that share a position or an address. */
   onPlacePress(place: PlaceListItem): void;
 }
@@ -43,6 +46,7 @@ export function PlacesMap({
   filter,
   shownPlaceIds,
   selectedPlaces = NO_ITEMS,
+  hitPosition,
   markers: extraMarkers = NO_ITEMS,
   onPlacePress,
   onMarkerPress,
@@ -74,10 +78,10 @@ export function PlacesMap({
     [index, viewport, maxItemCount],
   );
   const zoom = viewport?.camera.zoom ?? 0;
-  const drawnItems = useMemo(
-    () => selectedPlaces.reduce((result, place) => displaceMapItems(result, place, zoom), items),
-    [items, selectedPlaces, zoom],
-  );
+  const drawnItems = useMemo(() => {
+    const largePins: Coordinate[] = hitPosition ? [hitPosition] : selectedPlaces;
+    return largePins.reduce((result, pin) => displaceMapItems(result, pin, zoom), items);
+  }, [items, selectedPlaces, hitPosition, zoom]);
   const placeMarkers = usePlaceMarkers(drawnItems, selectedPlaces);
   const markers = useMemo(() => [...placeMarkers, ...extraMarkers], [placeMarkers, extraMarkers]);
 

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { CITY_CENTER, createPlace } from '@/test/fixtures';
-import { getMapProps } from '@/test/mapView';
+import { getMapProps, panMapTo } from '@/test/mapView';
 import { pressButton, renderApp } from '@/test/renderApp';
 import type { Place, SearchHit } from '@/types/api';
 import type { PlaceFilter } from '@/types/placeFilter';
-import { offsetCoordinate } from '@/utils/geometry';
+import { calculateDistanceM, offsetCoordinate } from '@/utils/geometry';
 
 const PEOPLE = ['A', 'B', 'C', 'D', 'E', 'F', 'G'].map((initial, index) =>
   createPlace({
@@ -39,6 +39,7 @@ const HITS_BY_TEXT: Record<string, SearchHit[]> = {
   muster: PERSON_HITS.slice(0, 6),
   gabler: PERSON_HITS.slice(0, 1).map((hit) => ({ ...hit, birthName: 'Gabler' })),
   organ: [{ ...toHit(CHURCH), passage: { before: '… its ', match: 'organ', after: ' was built' } }],
+  'church lane 1': [{ ...toHit(CHURCH), kind: 'address', title: 'Church Lane 1', placeId: null }],
   'zeil 10': [{ kind: 'address', title: 'Zeil 10', subtitle: null, placeId: null, ...CITY_CENTER }],
 };
 
@@ -177,6 +178,15 @@ describe('going back from a hit', () => {
     act(() => router.back());
     expect(await screen.findByText('7 people and places')).toBeOnTheScreen();
   });
+});
+
+test('the pin of an address does not cover the place that lies there', async () => {
+  await searchFor('church lane 1');
+  await pressButton('Church Lane 1');
+  panMapTo({ center: CHURCH, zoom: 18 });
+
+  const churchMarker = getMapProps().markers.find(({ id }) => id === CHURCH.id);
+  expect(calculateDistanceM(churchMarker!, CHURCH)).toBeGreaterThan(10);
 });
 
 test('without the map, an address leads to the places within 1 km, nearest first', async () => {
