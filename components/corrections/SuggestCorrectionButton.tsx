@@ -5,6 +5,7 @@ import { toast } from 'sonner-native';
 import { LongTextField } from '@/components/forms/LongTextField';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardChangesGuard } from '@/components/ui/DiscardChangesGuard';
 import { TextField } from '@/components/ui/TextField';
 import { useCity } from '@/hooks/content/useCity';
 import { useCorrectionSuggestion } from '@/hooks/corrections/useCorrections';
@@ -76,6 +77,7 @@ export function SuggestCorrectionButton({ placeId }: { placeId: string }) {
           onChangeText={setEmail}
         />
       </ConfirmSheet>
+      {!isTextMissing && <DiscardChangesGuard isDirty />}
     </>
   );
 }

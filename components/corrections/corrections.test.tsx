@@ -1,4 +1,5 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { PLACES } from '@/test/fixtures';
 import { pressButton, renderApp, typeText } from '@/test/renderApp';
@@ -45,6 +46,18 @@ describe('suggesting a correction', () => {
     await pressButton('Send to the museum');
 
     expect(api.history.post).toEqual([]);
+  });
+
+  it('asks before leaving the place with an unsent text', async () => {
+    await renderApp('/');
+    act(() => router.push(`/places/${PLACES[0]?.id}`));
+    await pressButton('Suggest a correction');
+    await typeText('Your correction', CORRECTION.text);
+    await pressButton('Close');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('keeps the text when the request fails', async () => {
