@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useOpenIfFocused } from '@/hooks/useOpenIfFocused';
 import { isNotFoundError } from '@/services/api/ApiError';
 import { findTourCode, TOUR_CODE_LENGTH } from '@/utils/tourSharing/tourCode';
 
@@ -20,6 +20,7 @@ export function TourCodeField({ trailing }: { trailing: ReactNode }) {
   const hasLargeText = useHasLargeText();
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const openIfFocused = useOpenIfFocused();
   const [code, setCode] = useState('');
   const lookup = useMutation({ mutationFn: useServices().tourLibrary.findTourIdByCode });
   const isNotFound = isNotFoundError(lookup.error);
@@ -32,7 +33,7 @@ export function TourCodeField({ trailing }: { trailing: ReactNode }) {
       onSuccess(tourId) {
         Keyboard.dismiss();
         setCode('');
-        router.push(`/tours/${tourId}`);
+        openIfFocused(`/tours/${tourId}`);
       },
     });
   }

@@ -1,9 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { deferReply } from '@/test/deferReply';
 import { createAuthoredTour, createFakeTourServer } from '@/test/fakeTourServer';
 import { TOUR } from '@/test/fixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
-import { pressButton, renderApp } from '@/test/renderApp';
+import { pressButton, renderApp, typeText } from '@/test/renderApp';
 import { renderSignedIn } from '@/test/renderSignedIn';
 import { createUser } from '@/test/signedIn';
 
@@ -19,6 +21,17 @@ describe('Tour code', () => {
 
     await screen.findByRole('button', { name: /Start tour/ });
     expect(getPathname()).toBe(`/tours/${TOUR.id}`);
+  });
+
+  test('a late response does not replace the screen that the pupil has moved to', async () => {
+    const { api, getPathname } = await renderApp('/tours');
+    const sendReply = deferReply(api.onGet('/tours/code/K7M2QX'));
+    await typeText('Tour code', 'K7M2QX');
+    act(() => router.push('/saved-places'));
+
+    await sendReply(200, EDUCATOR_TOUR);
+
+    expect(getPathname()).toBe('/saved-places');
   });
 
   test('a link with an unknown code shows "Tour not found"', async () => {

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/config/theme';
 import { useServices } from '@/context/ServicesContext';
 import { useCity } from '@/hooks/content/useCity';
+import { useOpenIfFocused } from '@/hooks/useOpenIfFocused';
 import { useWalkErrorMessage } from '@/hooks/walks/useWalks';
 import { useWalkStart } from '@/hooks/walks/useWalkStart';
 import type { Coordinate } from '@/types/geo';
@@ -21,6 +21,7 @@ export function SavedPlacesFooter({ placeIds }: { placeIds: string[] }) {
   const { walks } = useServices();
   const getErrorMessage = useWalkErrorMessage();
   const { tourMinStops = 0, tourMaxStops = Infinity } = useCity().data?.limits ?? {};
+  const openIfFocused = useOpenIfFocused();
   const [startsHere, setStartsHere] = useState(false);
   const creation = useMutation({
     mutationFn(startPosition: Coordinate | null) {
@@ -36,7 +37,7 @@ export function SavedPlacesFooter({ placeIds }: { placeIds: string[] }) {
     },
   });
   const createWalk = (startPosition: Coordinate | null) =>
-    creation.mutate(startPosition, { onSuccess: (walkId) => router.push(`/tours/${walkId}`) });
+    creation.mutate(startPosition, { onSuccess: (walkId) => openIfFocused(`/tours/${walkId}`) });
   const start = useWalkStart(createWalk);
   const hasTooFewPlaces = placeIds.length < tourMinStops;
 
