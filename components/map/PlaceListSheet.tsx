@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlaceRow } from '@/components/places/PlaceRow';
-import { DeferredList } from '@/components/ui/DeferredList';
 import { DeferredMount } from '@/components/ui/DeferredMount';
+import { RestorableList } from '@/components/ui/RestorableList';
 import { Sheet } from '@/components/ui/Sheet';
 import { SCREEN_PADDING } from '@/config/theme';
 import type { PlaceListItem } from '@/types/api';
@@ -20,14 +22,16 @@ interface PlaceListSheetProps {
   onClose(): void;
 }
 
-/** The places of an address, or of a cluster that no zoom level splits. */
+/** The places of an address, a cluster or an import. It hides while another screen is on top. */
 export function PlaceListSheet({ places, title, onPlacePress, onClose }: PlaceListSheetProps) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const scrollIndexRef = useRef(0);
   const isShort = places.length <= MAX_SHORT_LIST_LENGTH;
   const countKey = isOneAddress(places) ? 'map.peopleHere' : 'map.placesHere';
   return (
     <Sheet
-      isVisible
+      isVisible={isFocused}
       isScrollable={isShort}
       title={title ?? t(countKey, { count: places.length })}
       onClose={onClose}
@@ -40,7 +44,9 @@ export function PlaceListSheet({ places, title, onPlacePress, onClose }: PlaceLi
         </View>
       ) : (
         <DeferredMount>
-          <DeferredList
+          <RestorableList
+            getScrollIndex={() => scrollIndexRef.current}
+            onScrollIndexChange={(index) => (scrollIndexRef.current = index)}
             data={places}
             renderItem={({ item }) => <PlaceRow place={item} onPress={onPlacePress} />}
             contentContainerStyle={styles.list}

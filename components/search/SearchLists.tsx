@@ -1,14 +1,14 @@
 import type { FlashListProps } from '@shopify/flash-list';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DeferredList } from '@/components/ui/DeferredList';
 import { DeferredMount } from '@/components/ui/DeferredMount';
 import { getPagingProps } from '@/components/ui/getPagingProps';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overline } from '@/components/ui/Overline';
 import { QueryView } from '@/components/ui/QueryView';
+import { RestorableList } from '@/components/ui/RestorableList';
 import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { usePlaces } from '@/hooks/content/usePlaces';
@@ -59,22 +59,16 @@ function ListFrame({
   );
 }
 
-/** It opens at the row at which the user left it for a hit. */
 function HitList({
   search,
   onSelect,
   ...listProps
 }: SearchListProps & Omit<FlashListProps<ListedHit>, 'renderItem'>) {
-  const [initialIndex] = useState(() => search.store.getState().scrollIndex);
-  const canRestore = initialIndex > 0 && initialIndex < (listProps.data?.length ?? 0);
-
   return (
-    <DeferredList
+    <RestorableList
       {...listProps}
-      onViewableItemsChanged={({ viewableItems }) =>
-        search.setScrollIndex(viewableItems[0]?.index ?? 0)
-      }
-      initialScrollIndex={canRestore ? initialIndex : undefined}
+      getScrollIndex={() => search.store.getState().scrollIndex}
+      onScrollIndexChange={search.setScrollIndex}
       keyExtractor={getHitKey}
       renderItem={({ item: { distanceM, ...hit } }) => (
         <SearchHitRow hit={hit} distanceM={distanceM} onPress={onSelect} />

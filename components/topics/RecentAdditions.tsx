@@ -57,10 +57,7 @@ function AdditionRow({ addition, topics }: { addition: ResolvedAddition; topics:
           places={places}
           title={title}
           onClose={() => setIsListOpen(false)}
-          onPlacePress={({ id }) => {
-            setIsListOpen(false);
-            router.push(`/places/${id}`);
-          }}
+          onPlacePress={({ id }) => router.push(`/places/${id}`)}
         />
       )}
     </>

@@ -53,6 +53,16 @@ describe('Recently added', () => {
     expect(screen.getByText(SYNAGOGUE.title)).toBeOnTheScreen();
   });
 
+  test('going back from a place of an import returns to its list', async () => {
+    await renderAddition([KAISERSAAL.id, SYNAGOGUE.id]);
+    await pressButton(/2 new places/);
+    await pressButton(KAISERSAAL.title);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: SYNAGOGUE.title })).toBeOnTheScreen();
+  });
+
   test('an import counts only the places that are still published', async () => {
     await renderAddition([KAISERSAAL.id, SYNAGOGUE.id, 'archived-place']);
     expect(await screen.findByText('2 new places')).toBeOnTheScreen();
