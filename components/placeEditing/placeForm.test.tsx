@@ -248,4 +248,17 @@ describe("an editor's form", () => {
 
     expect(getLastInput(api)).toMatchObject({ revision: 2, title: { en: 'St Paul’s' } });
   });
+
+  test('still offers to archive when a refresh shows that an unanswered request did so', async () => {
+    const { api, services } = await renderEditorForm();
+    api.onPost(`${PLACE_URL}/archive`).timeout();
+    await pressButton('Archive place');
+    await pressButton('Archive');
+    api.onGet(PLACE_URL).reply(200, createEditablePlace({ status: 'archived', revision: 2 }));
+
+    await act(() => services.queryClient.invalidateQueries());
+
+    expect(await screen.findByText(/This place is archived/)).toBeOnTheScreen();
+    expect(screen.getByText('Archive this place?')).toBeOnTheScreen();
+  });
 });
