@@ -56,6 +56,18 @@ test('the list shows an approval that happened while the form was open', async (
   expect(await screen.findByText('Published')).toBeOnTheScreen();
 });
 
+test('withdrawing a proposal that is already gone returns to the list', async () => {
+  const { api, getPathname } = await renderProposals([createProposal()]);
+  api.onGet('/proposals/proposal-1').reply(200, createProposal());
+  api.onDelete('/proposals/proposal-1').reply(404, { code: 'place_not_found' });
+  await pressButton(new RegExp(createProposal().title));
+
+  await pressButton('Withdraw proposal');
+  await pressButton('Withdraw');
+
+  await waitFor(() => expect(getPathname()).toBe('/proposals'));
+});
+
 describe('unsent changes', () => {
   test('to a pending proposal are marked on its card only', async () => {
     await renderWithDraft([createProposal()]);

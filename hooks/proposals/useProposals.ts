@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { isNotFoundError } from '@/services/api/ApiError';
 import {
   fetchOwnProposals,
   fetchProposal,
@@ -51,7 +52,11 @@ export function useProposalWithdrawal(placeId: string) {
   const { apiClient, queryClient } = useServices();
   const draft = usePlaceDraftHandle('proposal', placeId);
   return useMutation({
-    mutationFn: () => withdrawProposal(apiClient, placeId),
+    mutationFn: () =>
+      withdrawProposal(apiClient, placeId).catch((error) => {
+        // An unanswered request or another device has withdrawn it.
+        if (!isNotFoundError(error)) throw error;
+      }),
     async onSuccess() {
       void queryClient.invalidateQueries({ queryKey: OWN_PROPOSALS_QUERY_KEY });
       void queryClient.invalidateQueries({ queryKey: REVIEW_QUEUE_QUERY_KEY });
