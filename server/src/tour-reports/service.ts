@@ -3,7 +3,12 @@ import type pg from 'pg';
 import { deleteTourBundles } from '../bundles/storage.js';
 import { recordChange, type NewChange } from '../changes/queries.js';
 import type { ServiceContext } from '../context.js';
-import { executeStatement, queryOptionalRow, runInTransaction } from '../database/queries.js';
+import {
+  executeStatement,
+  queryExists,
+  queryOptionalRow,
+  runInTransaction,
+} from '../database/queries.js';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
 import { createTourNotFoundError } from '../tours/errors.js';
 import { deleteReports, insertReport } from './queries.js';
@@ -80,6 +85,11 @@ export async function takeDownTour(
 ): Promise<void> {
   await runInTransaction(pool, async (transaction) => {
     const ownerId = await lockTourOwner(transaction, decision.tourId);
+    const isRetry = await queryExists(
+      transaction,
+      'SELECT FROM tours WHERE id = $1 AND takedown_reason = $2',
+      [decision.tourId, reason],
+    );
     // A tour without a code has never been public, and so is not for editors to see.
     const updatedCount = await executeStatement(
       transaction,
@@ -89,7 +99,7 @@ export async function takeDownTour(
     );
     if (updatedCount === 0) throw createTourNotFoundError();
     await deleteReports(transaction, decision.tourId);
-    await recordDecision(transaction, decision, 'taken_down');
+    if (!isRetry) await recordDecision(transaction, decision, 'taken_down');
     if (barsOwner) await banOwner(transaction, decision.actorId, ownerId);
   });
   await deleteTourBundles(config.storageDirectory, [decision.tourId]);

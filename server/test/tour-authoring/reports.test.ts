@@ -99,6 +99,15 @@ test('a takedown hides the tour and shows its owner the reason', async () => {
   expect(await listChangeActions(server, tour.id)).toEqual(['taken_down']);
 });
 
+test('a repeated takedown is recorded once', async () => {
+  const { tour, takeDown } = await createReportedTour();
+  await takeDown().expect(204);
+
+  await takeDown().expect(204);
+
+  expect(await listChangeActions(server, tour.id)).toEqual(['taken_down']);
+});
+
 test('the owner can publish again only after the takedown is lifted', async () => {
   const { editor, tour, takeDown, publish } = await createReportedTour();
   await takeDown();
