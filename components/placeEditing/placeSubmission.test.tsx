@@ -32,6 +32,14 @@ test('a form that is opened again waits for the save that is under way', async (
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Stone House');
 });
 
+test('a repeated submission promises no review of a proposal that was rejected meanwhile', async () => {
+  const answerSave = await closeFormWhileSaving();
+
+  await answerSave(200, createProposal({ status: 'rejected' }));
+
+  expect(await screen.findByText('This proposal has already been reviewed.')).toBeOnTheScreen();
+});
+
 test('a save that fails after the form was closed is reported', async () => {
   const showError = jest.spyOn(toast, 'error');
   const answerSave = await closeFormWhileSaving();

@@ -11,6 +11,7 @@ import { useImportErrorMessage } from '@/hooks/placeImport/useImportErrorMessage
 import { usePlaceImport } from '@/hooks/placeImport/usePlaceImport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGoBack } from '@/hooks/useGoBack';
+import { hasErrorCode } from '@/services/api/ApiError';
 import type { DuplicateChoices } from '@/services/api/placeImport';
 
 import { ReadingSection } from './ReadingSection';
@@ -34,7 +35,6 @@ export function ImportReportView({ request, report, importCheck }: ImportReportV
   const count = report.counts.created + report.counts.updated;
   const needsChoice = count === 0 && report.duplicates.some(({ choice }) => choice === null);
   const isBusy = isPending || importCheck.isPending;
-  const error = importCheck.error ?? applyError;
 
   function closeReport() {
     if (!isPending) importCheck.closeReport();
@@ -65,8 +65,15 @@ export function ImportReportView({ request, report, importCheck }: ImportReportV
     );
   }
 
+  function getFooterError(): string | null {
+    if (appliedReport) return null;
+    if (importCheck.error) return getErrorMessage(importCheck.error);
+    if (hasErrorCode(applyError, 'unreachable')) return t('placeImport.report.unanswered');
+    return applyError && getErrorMessage(applyError);
+  }
+
   const footer = (
-    <FormFooter error={error && !appliedReport ? getErrorMessage(error) : null}>
+    <FormFooter error={getFooterError()}>
       {isPending && <AppText variant="secondary">{t('placeImport.report.applying')}</AppText>}
       {renderAction()}
     </FormFooter>

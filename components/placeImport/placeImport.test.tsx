@@ -68,7 +68,7 @@ async function renderReport(report: ImportReport) {
   const { api } = await renderWithFile();
   api.onPost(IMPORT_URL).reply(200, report);
   await pressButton('Check file');
-  await screen.findByText('Nothing has been saved yet');
+  await screen.findByText('Checking saves nothing');
   return { api, getLastFields: () => Object.fromEntries(api.history.post.at(-1)?.data) };
 }
 
@@ -110,11 +110,20 @@ it('applies the options that the dry run checked', async () => {
   ]);
 });
 
+it('says that an unanswered import may have been saved', async () => {
+  const { api } = await renderReport(REPORT);
+  api.onPost(IMPORT_URL).timeout();
+
+  await pressButton('Import 1 place');
+
+  expect(await screen.findByText(/the places may have been saved/)).toBeOnTheScreen();
+});
+
 it('keeps the file and options after going back from the report', async () => {
   await renderWithFile();
   fireEvent.changeText(screen.getByLabelText('From year'), '1848');
   await pressButton('Check file');
-  await screen.findByText('Nothing has been saved yet');
+  await screen.findByText('Checking saves nothing');
 
   await pressButton('Back');
 

@@ -52,6 +52,17 @@ describe('the review queue', () => {
     expect(api.history.post.map(({ url }) => url)).toEqual(['/proposals/proposal-1/approve']);
   });
 
+  test('names the proposal that left the queue after an unanswered approval', async () => {
+    const { api } = await renderQueue();
+    api.onPost().timeout();
+    mockQueue(api, [NEWEST]);
+
+    await pressButton('Approve');
+
+    await screen.findByText('1 proposal');
+    expect(screen.getByText(new RegExp(`^No answer about “${OLDEST.title}”`))).toBeOnTheScreen();
+  });
+
   test('does not call a place in a draft topic published', async () => {
     const { api } = await renderAsRole('editor', '/admin/review', (mock) =>
       mockQueue(mock, [createProposal({ isTopicPublished: false })]),

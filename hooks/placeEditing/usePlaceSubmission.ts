@@ -35,7 +35,11 @@ export function usePlaceSubmission(
         if (!isMounted()) toast.error(t('placeEditing.sendFailed'));
         return;
       }
-      toast.success(t(`placeEditing.done.${mode}`));
+      // The retry of an unanswered submission can arrive after an editor's decision.
+      const { status } = result.response;
+      const isReviewed = mode === 'proposal' && status !== 'pending';
+      if (isReviewed) toast.info(t('review.alreadyReviewed'));
+      else toast.success(t(`placeEditing.done.${mode}`));
       invalidateContent();
     },
     onError(error) {

@@ -39,6 +39,8 @@ export function useReview(proposal: Proposal) {
       // The refresh takes the proposal off the screen, and an inline message with it.
       if (hasErrorCode(error, 'already_reviewed', 'place_not_found')) {
         toast.error(getErrorMessage(error));
+      } else if (hasErrorCode(error, 'unreachable')) {
+        toast.error(t('review.unanswered', { title: proposal.title }));
       }
       invalidateContent();
     },

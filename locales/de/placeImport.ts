@@ -28,7 +28,7 @@ export const placeImport: typeof english = {
   report: {
     dryRunTitle: 'Prüfergebnis',
     appliedTitle: 'Importergebnis',
-    dryRun: 'Noch nichts gespeichert',
+    dryRun: 'Die Prüfung speichert nichts',
     applied: 'Import abgeschlossen',
     appliedMessage: 'Die Orte sind jetzt für alle sichtbar, sofern ihr Thema kein Entwurf ist.',
     nothingToImport: 'Diese Datei würde nichts ändern.',
@@ -39,6 +39,8 @@ export const placeImport: typeof english = {
     apply_one: '1 Ort importieren',
     apply_other: '{{number}} Orte importieren',
     applying: 'Der Import läuft. Eine große Datei kann eine Minute dauern.',
+    unanswered:
+      'Keine Antwort, aber die Orte sind vielleicht gespeichert. Importieren Sie erneut: Kein Ort wird doppelt angelegt.',
     changeFile: 'Andere Datei wählen',
     recheck: 'Erneut prüfen',
     empty: '(leer)',

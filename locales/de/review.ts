@@ -27,6 +27,8 @@ export const review: typeof english = {
     reject: '„{{title}}“ wurde abgelehnt.',
   },
   alreadyReviewed: 'Dieser Vorschlag wurde bereits geprüft.',
+  unanswered:
+    'Keine Antwort zu „{{title}}“. Verschwindet der Vorschlag aus der Liste, ist er entschieden.',
   withdrawn: 'Dieser Vorschlag wurde zurückgezogen.',
   changed: 'Dieser Vorschlag wurde inzwischen geändert. Bitte lesen Sie ihn noch einmal.',
   rejection: {

@@ -26,7 +26,7 @@ export const placeImport = {
   report: {
     dryRunTitle: 'Check result',
     appliedTitle: 'Import result',
-    dryRun: 'Nothing has been saved yet',
+    dryRun: 'Checking saves nothing',
     applied: 'Import finished',
     appliedMessage: 'Visitors see the places now, unless their topic is a draft.',
     nothingToImport: 'This file would change nothing.',
@@ -37,6 +37,8 @@ export const placeImport = {
     apply_one: 'Import 1 place',
     apply_other: 'Import {{number}} places',
     applying: 'Importing. A large file can take a minute.',
+    unanswered:
+      'No answer, but the places may have been saved. Import again to find out: none is duplicated.',
     changeFile: 'Choose another file',
     recheck: 'Check again',
     empty: '(empty)',

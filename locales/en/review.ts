@@ -23,6 +23,7 @@ export const review = {
     reject: '“{{title}}” was rejected.',
   },
   alreadyReviewed: 'This proposal has already been reviewed.',
+  unanswered: 'No answer about “{{title}}”. If it leaves the queue, it has been decided.',
   withdrawn: 'This proposal was withdrawn.',
   changed: 'This proposal was changed in the meantime. Please read it again before you decide.',
   rejection: {

@@ -32,8 +32,8 @@ export async function savePlace(
   client: ApiClient,
   placeId: string,
   input: Schemas['PlaceInput'],
-): Promise<void> {
-  await client.put(toPlaceUrl(placeId), input);
+): Promise<EditablePlace> {
+  return (await client.put<EditablePlace>(toPlaceUrl(placeId), input)).data;
 }
 
 export async function setPlaceArchived(

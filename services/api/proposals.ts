@@ -17,8 +17,8 @@ export async function submitProposal(
   client: ApiClient,
   placeId: string,
   input: Schemas['ProposalInput'],
-): Promise<void> {
-  await client.put(toProposalUrl(placeId), input);
+): Promise<Proposal> {
+  return (await client.put<Proposal>(toProposalUrl(placeId), input)).data;
 }
 
 export async function withdrawProposal(client: ApiClient, placeId: string): Promise<void> {

@@ -12,7 +12,7 @@ import { isEqualValue } from '@/utils/saving/isEqualValue';
 import type { AccountService } from '../account/createAccountService';
 import type { CoreServices } from '../createCoreServices';
 import type { SaveResult } from '../saving/saveRevision';
-import { PLACE_ENDPOINTS } from './placeEndpoints';
+import { PLACE_ENDPOINTS, type SavedPlace } from './placeEndpoints';
 import { sendDraft, type UploadProgress } from './sendDraft';
 
 const DIRECTORY = 'place-drafts';
@@ -87,7 +87,7 @@ export function createPlaceDraftService(core: CoreServices, account: AccountServ
       base: PlaceVersion,
       values: PlaceFormValues,
       onProgress: (progress: UploadProgress | null) => void,
-    ): Promise<SaveResult<PlaceVersion>> {
+    ): Promise<SaveResult<PlaceVersion, SavedPlace>> {
       const draft = buildDraft(base, values);
       write(draft);
       const result = await sendDraft(core, {

@@ -7,6 +7,8 @@ import type { ApiClient } from '../api/client';
 import { fetchEditablePlace, savePlace } from '../api/editablePlaces';
 import { fetchProposal, submitProposal } from '../api/proposals';
 
+export type SavedPlace = Pick<PlaceVersion, 'status'>;
+
 export interface PlaceEndpoint {
   fetchVersion(client: ApiClient, placeId: string): Promise<PlaceVersion>;
   save(
@@ -14,7 +16,7 @@ export interface PlaceEndpoint {
     placeId: string,
     values: PlaceFormValues,
     metadata: SaveMetadata,
-  ): Promise<void>;
+  ): Promise<SavedPlace>;
 }
 
 export const PLACE_ENDPOINTS: Record<PlaceFormMode, PlaceEndpoint> = {

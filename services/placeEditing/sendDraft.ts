@@ -6,7 +6,7 @@ import { hasErrorCode } from '../api/ApiError';
 import type { CoreServices } from '../createCoreServices';
 import { saveRevision, type SaveResult } from '../saving/saveRevision';
 import { uploadMediaItem } from '../uploadMediaItem';
-import type { PlaceEndpoint } from './placeEndpoints';
+import type { PlaceEndpoint, SavedPlace } from './placeEndpoints';
 
 export interface UploadProgress {
   /** The position in the form of the file that is being sent. */
@@ -29,7 +29,7 @@ interface SendOptions {
 export async function sendDraft(
   core: CoreServices,
   options: SendOptions,
-): Promise<SaveResult<PlaceVersion>> {
+): Promise<SaveResult<PlaceVersion, SavedPlace>> {
   const { endpoint, onProgress, userId } = options;
   const { base, values } = options.draft;
   let draft = options.draft;
@@ -60,7 +60,7 @@ export async function sendDraft(
 
   const fetchStored = () => endpoint.fetchVersion(core.apiClient, base.placeId);
 
-  async function sendContent(): Promise<SaveResult<PlaceVersion>> {
+  async function sendContent(): Promise<SaveResult<PlaceVersion, SavedPlace>> {
     const media = await uploadFiles();
     const toMediaId = (key: string) => draft.uploadedIds[key] ?? key;
     const content = {
