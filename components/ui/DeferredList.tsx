@@ -15,7 +15,8 @@ export function DeferredList<Item>(
 ) {
   const rowCount = props.data?.length ?? 0;
   const isMounted = useDeferredMount(rowCount > 0);
-  const isPartial = !isMounted && rowCount > 1 && !props.initialScrollIndex;
+  // FlashList calls `onLoad` only once, and its handler needs all rows.
+  const isPartial = !isMounted && rowCount > 1 && !props.onLoad;
   // From the height of one row, FlashList calculates how many others to mount.
   const partialProps = isPartial && {
     data: props.data?.slice(0, 1),

@@ -1,5 +1,5 @@
-import type { FlashListProps } from '@shopify/flash-list';
-import { useState } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 
 import { DeferredList } from './DeferredList';
 
@@ -15,15 +15,23 @@ export function RestorableList<Item>({
   onScrollIndexChange,
   ...listProps
 }: RestorableListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
   const [initialIndex] = useState(getScrollIndex);
   const canRestore = initialIndex > 0 && initialIndex < (listProps.data?.length ?? 0);
+
+  // With initialScrollIndex and rows of different heights, FlashList overlaps the first two rows.
+  function restoreScrollPosition(): void {
+    void listRef.current?.scrollToIndex({ index: initialIndex, animated: false });
+  }
+
   return (
     <DeferredList
       {...listProps}
+      ref={listRef}
       onViewableItemsChanged={({ viewableItems }) =>
         onScrollIndexChange(viewableItems[0]?.index ?? 0)
       }
-      initialScrollIndex={canRestore ? initialIndex : undefined}
+      onLoad={canRestore ? restoreScrollPosition : undefined}
     />
   );
 }
