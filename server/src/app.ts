@@ -3,6 +3,7 @@ import helmet from 'helmet';
 
 import { createManifestCache } from './bundles/manifestCache.js';
 import type { AppContext, AppDependencies } from './context.js';
+import { createTileSetReader } from './historical-maps/queries.js';
 import { createContentCache } from './http/contentCache.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { ApiError } from './http/errors.js';
@@ -21,6 +22,7 @@ export function createApp(dependencies: AppDependencies): Express {
     ...dependencies,
     contentCache: createContentCache(pool),
     manifestCache: createManifestCache(dependencies),
+    tileSetReader: createTileSetReader(pool),
     findCaller: (token) => authenticateToken(pool, token),
   };
   const parseJsonBody = express.json({ limit: LIMITS.jsonBodyMaxBytes });

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { ManifestCache } from './bundles/manifestCache.js';
 import type { Config } from './config.js';
 import { createPool } from './database/pool.js';
+import type { TileSetReader } from './historical-maps/queries.js';
 import type { ContentCache } from './http/contentCache.js';
 import { createLogger } from './logger.js';
 import type { Mailer } from './mail/mailer.js';
@@ -30,6 +31,7 @@ export type Caller = User;
 export interface AppContext extends AppDependencies {
   contentCache: ContentCache;
   manifestCache: ManifestCache;
+  tileSetReader: TileSetReader;
   findCaller: (token: string) => Promise<Caller | null>;
 }
 

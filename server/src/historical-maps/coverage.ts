@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 
-import type { ServiceContext } from '../context.js';
+import type { AppContext } from '../context.js';
 import type { Coordinate } from '../http/schemas.js';
 import { isExistingPath } from '../storage/files.js';
-import { listPublishedTileSets, type TileSet } from './queries.js';
+import type { TileSet } from './queries.js';
 import { getTilePath, getTileSetDirectory } from './storage.js';
 import { mercator, TILE_MARGIN, TILE_SIZE } from './tileGrid.js';
 
@@ -32,11 +32,11 @@ async function isPositionDrawn(
 
 /** The IDs of the published maps that draw `position`. */
 export async function listCoveringMapIds(
-  { pool, config }: ServiceContext,
+  { config, tileSetReader }: AppContext,
   position: Coordinate,
 ): Promise<string[]> {
   const mapIds: string[] = [];
-  for (const tileSet of await listPublishedTileSets(pool)) {
+  for (const tileSet of await tileSetReader.listPublished()) {
     if (await isPositionDrawn(config.storageDirectory, tileSet, position)) mapIds.push(tileSet.id);
   }
   return mapIds;

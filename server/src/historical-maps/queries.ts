@@ -1,9 +1,12 @@
+import type pg from 'pg';
+
 import {
   executeStatement,
   queryOptionalRow,
   queryRows,
   type Queryable,
 } from '../database/queries.js';
+import { createSharedReader } from '../database/sharedReader.js';
 import type { Language } from '../http/language.js';
 import type { Bounds } from '../http/schemas.js';
 import type { MapDefinition } from './definition.js';
@@ -39,18 +42,20 @@ export function listHistoricalMaps(
   );
 }
 
-export function listPublishedTileSets(database: Queryable): Promise<TileSet[]> {
-  return queryRows(database, `SELECT ${TILE_SET_COLUMNS} FROM published_historical_maps`);
+/** A map view requests dozens of tiles at once, which then share one query. */
+export function createTileSetReader(pool: pg.Pool) {
+  const listPublished = createSharedReader<TileSet>(pool, {
+    name: 'list_published_tile_sets',
+    text: `SELECT ${TILE_SET_COLUMNS} FROM published_historical_maps`,
+  });
+  return {
+    listPublished,
+    findPublished: async (key: TileSetKey) =>
+      (await listPublished()).find(({ id, version }) => id === key.id && version === key.version),
+  };
 }
 
-export function findPublishedTileSet(
-  database: Queryable,
-  key: TileSetKey,
-): Promise<TileSet | null> {
-  const text = `SELECT ${TILE_SET_COLUMNS} FROM published_historical_maps
-    WHERE id = $1 AND tile_version = $2`;
-  return queryOptionalRow(database, { name: 'find_tile_set', text }, [key.id, key.version]);
-}
+export type TileSetReader = ReturnType<typeof createTileSetReader>;
 
 export async function findPreviewTileSet(
   database: Queryable,

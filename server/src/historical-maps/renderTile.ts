@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 
-import type { ServiceContext } from '../context.js';
+import type { AppContext } from '../context.js';
 import { ApiError } from '../http/errors.js';
 import { isExistingPath } from '../storage/files.js';
-import { findPreviewTileSet, findPublishedTileSet, type TileSet } from './queries.js';
+import { findPreviewTileSet, type TileSet } from './queries.js';
 import type { TileSetKey } from './schemas.js';
 import { getTilePath, getTileSetDirectory } from './storage.js';
 import { isTileInBounds, TILE_MARGIN, TILE_SIZE, type TileIndex } from './tileGrid.js';
@@ -36,11 +36,11 @@ function createNotFoundError({ id, version }: TileSetKey): ApiError {
 }
 
 export async function getTile(
-  { pool, config }: ServiceContext,
+  { pool, config, tileSetReader }: AppContext,
   request: TileRequest,
 ): Promise<{ png: Buffer; isPublished: boolean }> {
   // Read before the cache, so that every instance stops serving a map as soon as it is hidden.
-  const publishedTileSet = await findPublishedTileSet(pool, request);
+  const publishedTileSet = await tileSetReader.findPublished(request);
   const tileSet = publishedTileSet ?? (await findPreviewTileSet(pool, request));
   if (!tileSet) throw createNotFoundError(request);
   const { id, version, z, x, y, opacityPercent } = request;
@@ -48,7 +48,7 @@ export async function getTile(
   const png = await tileCache.forceFetch(key, {
     context: () => renderTile(config.storageDirectory, tileSet, request),
   });
-  return { png, isPublished: publishedTileSet !== null };
+  return { png, isPublished: publishedTileSet !== undefined };
 }
 
 async function renderTile(

@@ -5,7 +5,7 @@ import { IMMUTABLE_CACHE_CONTROL, PRIVATE_CACHE_CONTROL, sendStoredFile } from '
 import { defineOperation } from '../http/operation.js';
 import { adminHistoricalMapOperations } from './adminRoutes.js';
 import { listCoveringMapIds } from './coverage.js';
-import { findPublishedTileSet, listHistoricalMaps } from './queries.js';
+import { listHistoricalMaps } from './queries.js';
 import { getTile } from './renderTile.js';
 import {
   historicalMapQuerySchema,
@@ -44,8 +44,8 @@ export const historicalMapOperations = [
     access: 'public',
     params: tileSetParamsSchema,
     responseContentType: 'image/jpeg',
-    async handle({ params, response }, { config, pool }) {
-      if (!(await findPublishedTileSet(pool, params))) {
+    async handle({ params, response }, { config, tileSetReader }) {
+      if (!(await tileSetReader.findPublished(params))) {
         throw new ApiError('not_found', 'No published historical map has this id and version');
       }
       const directory = getTileSetDirectory(config.storageDirectory, params);
