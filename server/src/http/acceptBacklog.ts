@@ -2,7 +2,7 @@ import type { RequestListener, Server } from 'node:http';
 import { setImmediate } from 'node:timers/promises';
 
 // An endless stream of new connections must not keep requests waiting.
-const MAX_DEFERRAL_MS = 250;
+const MAX_DEFERRAL_MS = 1000;
 
 /**
  * Node accepts one connection per turn of the event loop, and busy turns are long. In a burst, the
