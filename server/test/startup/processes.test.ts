@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { createInterface } from 'node:readline';
 
@@ -103,12 +103,13 @@ describe('the production server', () => {
 
 describe('closeGracefully', () => {
   it('lets a running request finish', async () => {
-    const stalledApp = express().use(() => undefined);
+    const handler = new EventEmitter();
+    const stalledApp = express().use((_request, response) => handler.emit('request', response));
     const httpServer = await listen(stalledApp, 0, '127.0.0.1');
     const pendingResponse = supertest(httpServer)
       .get('/')
       .then((response) => response.text);
-    const [, response] = await once(httpServer, 'request');
+    const [response] = await once(handler, 'request');
     const closed = closeGracefully(httpServer);
     response.end('finished');
     await closed;
