@@ -49,21 +49,23 @@ function TourEditor({ editedTour }: { editedTour: EditedTour }) {
       scrollRef={scrollRef}
       right={<SaveStatus editedTour={editedTour} />}
       footer={
-        <EditorFooter
-          editedTour={editedTour}
-          figures={figures}
-          onInvalidFields={revealFieldErrors}
-          onStatusConflict={showStatusConflict}
-        />
+        <DeferredMount>
+          <EditorFooter
+            editedTour={editedTour}
+            figures={figures}
+            onInvalidFields={revealFieldErrors}
+            onStatusConflict={showStatusConflict}
+          />
+        </DeferredMount>
       }
     >
-      <EditorNotices editedTour={editedTour} figures={figures} />
-      <TourFields
-        editedTour={editedTour}
-        showsAllErrors={showsAllErrors}
-        onChange={edits.setFields}
-      />
       <DeferredMount>
+        <EditorNotices editedTour={editedTour} figures={figures} />
+        <TourFields
+          editedTour={editedTour}
+          showsAllErrors={showsAllErrors}
+          onChange={edits.setFields}
+        />
         <StopsSection
           editedTour={editedTour}
           edits={edits}
