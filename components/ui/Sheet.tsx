@@ -71,7 +71,7 @@ export function Sheet({
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="cardTitle" numberOfLines={3} style={styles.expanded}>
+            <AppText role="heading" variant="cardTitle" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             <IconButton
@@ -122,6 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: SCREEN_PADDING,
     paddingRight: SPACING.sm,
   },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xl },
   contentAboveFooter: { paddingBottom: SPACING.sm },
   footer: {
