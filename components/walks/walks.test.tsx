@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { FlatList, ScrollView } from 'react-native';
 
 import { restartOffline, settleQueries } from '@/test/connectivity';
 import { API_BASE_URL } from '@/test/createTestServices';
+import { deferReply } from '@/test/deferReply';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { HAUPTWACHE, KAISERSAAL, PAULSKIRCHE } from '@/test/fixtures';
 import { createErrorBody } from '@/test/mockPublicContent';
@@ -74,6 +76,18 @@ describe('Saved places', () => {
     expect(listWalkRequests(api)).toEqual([
       { placeIds: [HAUPTWACHE.id, KAISERSAAL.id], isRoundTrip: false, keepsOrder: false },
     ]);
+  });
+
+  test('a late walk does not replace the screen that the user has moved to', async () => {
+    const { api, getPathname } = await openSavedPlaces([HAUPTWACHE.id, KAISERSAAL.id]);
+    const sendReply = deferReply(api.onPost('/walks'));
+    await pressButton(/Walk these/);
+    act(() => router.push(`/places/${PAULSKIRCHE.id}`));
+
+    await sendReply(200, createWalkResponse([HAUPTWACHE, KAISERSAAL]));
+    await settleQueries();
+
+    expect(getPathname()).toBe(`/places/${PAULSKIRCHE.id}`);
   });
 
   test('"Start where I am" waits for a position', async () => {
