@@ -26,6 +26,7 @@ import { DiscardDraftButton } from './DiscardDraftButton';
 import { PlaceConflictSheet } from './PlaceConflictSheet';
 import { PlaceFields } from './PlaceFields';
 import { PlaceNotices } from './PlaceNotices';
+import { SentDraftNotice } from './SentDraftNotice';
 import { SubmitBar } from './SubmitBar';
 
 interface PlaceFormProps extends PropsWithChildren {
@@ -109,6 +110,7 @@ export function PlaceForm({
         footer={footer}
         right={hasDraft && !isLocked && <DiscardDraftButton onDiscard={discardDraft} />}
       >
+        {placeId === null && <SentDraftNotice mode={mode} />}
         <PlaceNotices mode={mode} version={latest} isRestored={isRestored && hasDraft} />
         <View style={[styles.sections, isLocked && styles.locked]}>
           <PlaceFields

@@ -12,6 +12,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useHasPlaceDraft } from '@/hooks/placeEditing/usePlaceDraft';
 import { useClosedProposalDrafts } from '@/hooks/proposals/useClosedProposalDrafts';
 import { useOwnProposals, useSeenDecisionReport } from '@/hooks/proposals/useProposals';
+import { useSentDraftRemoval } from '@/hooks/proposals/useSentDraftRemoval';
 import { useContentStyle } from '@/hooks/ui/useContentStyle';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
@@ -27,6 +28,7 @@ export function MyProposalsScreen() {
   const hasDraft = useHasPlaceDraft('proposal', null);
   const closedDrafts = useClosedProposalDrafts(query.data);
   useSeenDecisionReport(query.data);
+  useSentDraftRemoval(query.data);
 
   const footer = (
     <ActionBar>

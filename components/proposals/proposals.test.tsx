@@ -1,12 +1,13 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
+import { settleQueries } from '@/test/connectivity';
 import { createProposal } from '@/test/placeEditingFixtures';
 import { pressButton } from '@/test/renderApp';
 import { renderAsRole } from '@/test/renderSignedIn';
 import { listRequestBodies } from '@/test/requestBodies';
 import { createUser } from '@/test/signedIn';
 import type { Proposal, ProposalSummary } from '@/types/placeEditing';
-import { toProposalVersion } from '@/utils/placeEditing/placeVersions';
+import { createNewVersion, toProposalVersion } from '@/utils/placeEditing/placeVersions';
 
 const UNSENT_BODY = 'From the city archive.';
 const APPROVED = createProposal({ status: 'published' });
@@ -66,6 +67,48 @@ test('withdrawing a proposal that is already gone returns to the list', async ()
   await pressButton('Withdraw');
 
   await waitFor(() => expect(getPathname()).toBe('/proposals'));
+});
+
+describe('after an unanswered first submission, the draft', () => {
+  const PROPOSAL = createProposal();
+  const BASE = createNewVersion(PROPOSAL.id, 'en');
+  const VALUES = toProposalVersion(PROPOSAL).values;
+
+  async function submitWithoutResponse(storedProposals: Proposal[], laterValues = VALUES) {
+    const { api, services } = await renderProposals([]);
+    const userId = createUser('contributor').id;
+    const draft = services.placeDrafts.openDraft({ userId, mode: 'proposal', placeId: null });
+    api.onPut().timeout();
+    api.onGet('/me/proposals').reply(200, storedProposals);
+    for (const stored of storedProposals) api.onGet(`/proposals/${stored.id}`).reply(200, stored);
+    await act(async () => {
+      await expect(draft.submit(BASE, VALUES, jest.fn())).rejects.toThrow();
+      draft.save(BASE, laterValues);
+      await services.queryClient.invalidateQueries();
+    });
+    await settleQueries();
+  }
+
+  test('is removed when the proposal has arrived', async () => {
+    await submitWithoutResponse([PROPOSAL]);
+
+    expect(await screen.findByRole('button', { name: /Propose a place/ })).toBeOnTheScreen();
+  });
+
+  test('stays when the proposal has not arrived', async () => {
+    await submitWithoutResponse([]);
+
+    expect(screen.getByRole('button', { name: /Continue your draft/ })).toBeOnTheScreen();
+  });
+
+  test('keeps later edits, and names the proposal that they would change', async () => {
+    await submitWithoutResponse([PROPOSAL], { ...VALUES, address: 'Markt 44' });
+
+    await pressButton(/Continue your draft/);
+
+    expect(await screen.findByText(new RegExp(`arrived as “${PROPOSAL.title}”`))).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Markt 44')).toBeOnTheScreen();
+  });
 });
 
 describe('unsent changes', () => {

@@ -102,6 +102,8 @@ export const placeEditing: typeof english = {
     'Datei {{number}} von {{total}} wurde nicht gesendet, Ihr Entwurf bleibt erhalten. {{reason}}',
   sendFailed:
     'Der Ort wurde nicht gesendet. Ihr Entwurf bleibt erhalten: Öffnen Sie ihn und versuchen Sie es erneut.',
+  sendUnanswered:
+    'Keine Antwort, aber der Ort ist vielleicht angekommen. Falls nicht, öffnen Sie Ihren Entwurf und versuchen Sie es erneut.',
   stillSending: {
     title: 'Wird noch gesendet',
     message: 'Das Formular öffnet sich, sobald Ihre letzten Änderungen gesendet sind.',
@@ -121,6 +123,8 @@ export const placeEditing: typeof english = {
   draft: {
     listTitle: 'Noch nicht gesendete Änderungen',
     restored: 'Ihre nicht gesendeten Änderungen wurden wiederhergestellt.',
+    alreadySent:
+      'Dieser Entwurf ist bereits als „{{title}}“ angekommen. Erneutes Senden ändert diesen Ort. Für einen anderen Ort verwerfen Sie zuerst die Änderungen.',
     storageFailed:
       'Der Entwurf lässt sich auf diesem Gerät nicht speichern. Lassen Sie die App bis zum Senden geöffnet.',
     footnote: {

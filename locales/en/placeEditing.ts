@@ -90,6 +90,8 @@ export const placeEditing = {
   uploadProgress: 'Upload',
   uploadFailed: 'File {{number}} of {{total}} was not sent, and your draft is kept. {{reason}}',
   sendFailed: 'The place was not sent. Your draft is kept, so you can open it and try again.',
+  sendUnanswered:
+    'No answer, but the place may have arrived. If not, open your draft and try again.',
   stillSending: {
     title: 'Still sending',
     message: 'The form opens as soon as your last changes have been sent.',
@@ -107,6 +109,8 @@ export const placeEditing = {
   draft: {
     listTitle: 'Unsent changes on this phone',
     restored: 'Your unsent changes were restored.',
+    alreadySent:
+      'This draft has already arrived as “{{title}}”. Sending it again changes that place. To enter another place, discard the changes first.',
     storageFailed: 'The draft cannot be stored on this phone. Keep the app open until you send it.',
     footnote: {
       proposal: 'Your draft stays on this phone until you submit it.',

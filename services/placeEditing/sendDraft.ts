@@ -1,5 +1,5 @@
-import type { MediaItem } from '@/types/forms';
 import type { PlaceDraft, PlaceVersion } from '@/types/placeEditing';
+import { toSavedContent } from '@/utils/placeEditing/draftContent';
 import { isBaseIncomplete } from '@/utils/placeEditing/placeVersions';
 
 import { hasErrorCode } from '../api/ApiError';
@@ -39,36 +39,24 @@ export async function sendDraft(
     options.onDraftChange(changes);
   }
 
-  async function uploadFiles(): Promise<MediaItem[]> {
-    const itemsById = new Map<string, MediaItem>();
+  async function uploadFiles(): Promise<void> {
     for (const [index, item] of values.media.entries()) {
-      let mediaId = item.file ? draft.uploadedIds[item.key] : item.key;
-      if (!mediaId) {
-        const reportProgress = (progress: number) =>
-          onProgress({ index, itemCount: values.media.length, progress });
-        core.session.assertActiveUser(userId);
-        reportProgress(0);
-        mediaId = await uploadMediaItem(core, item, reportProgress);
-        updateDraft({ uploadedIds: { ...draft.uploadedIds, [item.key]: mediaId } });
-      }
-      // After a merge, a file can be listed both as local and as the server's.
-      if (!itemsById.has(mediaId)) itemsById.set(mediaId, { ...item, key: mediaId });
+      if (!item.file || draft.uploadedIds[item.key]) continue;
+      const reportProgress = (progress: number) =>
+        onProgress({ index, itemCount: values.media.length, progress });
+      core.session.assertActiveUser(userId);
+      reportProgress(0);
+      const mediaId = await uploadMediaItem(core, item, reportProgress);
+      updateDraft({ uploadedIds: { ...draft.uploadedIds, [item.key]: mediaId } });
     }
     onProgress(null);
-    return [...itemsById.values()];
   }
 
   const fetchStored = () => endpoint.fetchVersion(core.apiClient, base.placeId);
 
   async function sendContent(): Promise<SaveResult<PlaceVersion, SavedPlace>> {
-    const media = await uploadFiles();
-    const toMediaId = (key: string) => draft.uploadedIds[key] ?? key;
-    const content = {
-      ...values,
-      media,
-      thenMediaKey: toMediaId(values.thenMediaKey),
-      nowMediaKey: toMediaId(values.nowMediaKey),
-    };
+    await uploadFiles();
+    const content = toSavedContent(draft);
     const result = await saveRevision({
       content,
       baseRevision: base.revision,
