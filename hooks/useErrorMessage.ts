@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, isAccountDeletedError } from '@/services/api/ApiError';
+import { ApiError, isAccountDeletedError, UnansweredWriteError } from '@/services/api/ApiError';
 
 import { useSession } from './account/useSession';
 
@@ -19,6 +19,7 @@ const hasMessageKey = (status: number): status is keyof typeof MESSAGE_KEYS_BY_S
 
 function selectMessageKey(error: unknown, isSignedIn: boolean) {
   if (!(error instanceof ApiError)) return 'errors.unknown';
+  if (error instanceof UnansweredWriteError) return 'errors.unansweredWrite';
   if (error.status === null) {
     return error.code === 'offline' ? 'errors.offline' : 'errors.unreachable';
   }

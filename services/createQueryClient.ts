@@ -1,6 +1,9 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
 
 import type { ConnectivityStore } from '@/store/connectivityStore';
+
+import { UnansweredWriteError } from './api/ApiError';
+import { invalidateContent } from './invalidateContent';
 
 const STALE_TIME_MS = 60_000;
 
@@ -10,7 +13,12 @@ export function createQueryClient(connectivityStore: ConnectivityStore): QueryCl
   syncOnlineState();
   connectivityStore.subscribe(syncOnlineState);
 
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
+    mutationCache: new MutationCache({
+      onError(error) {
+        if (error instanceof UnansweredWriteError) invalidateContent(queryClient);
+      },
+    }),
     defaultOptions: {
       // Requests fail instead of pausing while offline, so that each screen can say why.
       queries: {
@@ -22,4 +30,5 @@ export function createQueryClient(connectivityStore: ConnectivityStore): QueryCl
       mutations: { networkMode: 'always' },
     },
   });
+  return queryClient;
 }

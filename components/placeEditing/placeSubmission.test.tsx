@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { toast } from 'sonner-native';
 
 import { deferReply } from '@/test/deferReply';
+import { createErrorBody } from '@/test/mockPublicContent';
 import { createProposal } from '@/test/placeEditingFixtures';
 import { pressButton, typeText } from '@/test/renderApp';
 import { renderAsRole } from '@/test/renderSignedIn';
@@ -44,7 +45,15 @@ test('a save that fails after the form was closed is reported', async () => {
   const showError = jest.spyOn(toast, 'error');
   const answerSave = await closeFormWhileSaving();
 
-  await answerSave(500);
+  await answerSave(500, createErrorBody('internal_error'));
 
   expect(showError).toHaveBeenCalledWith(expect.stringContaining('was not sent'));
+});
+
+test('an unanswered save after the form was closed is not reported as unsent', async () => {
+  const answerSave = await closeFormWhileSaving();
+
+  await answerSave(504, 'Gateway Timeout');
+
+  expect(await screen.findByText(/the place may have arrived/)).toBeOnTheScreen();
 });

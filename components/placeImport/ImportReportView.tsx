@@ -11,7 +11,7 @@ import { useImportErrorMessage } from '@/hooks/placeImport/useImportErrorMessage
 import { usePlaceImport } from '@/hooks/placeImport/usePlaceImport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGoBack } from '@/hooks/useGoBack';
-import { hasErrorCode } from '@/services/api/ApiError';
+import { UnansweredWriteError } from '@/services/api/ApiError';
 import type { DuplicateChoices } from '@/services/api/placeImport';
 
 import { ReadingSection } from './ReadingSection';
@@ -68,7 +68,7 @@ export function ImportReportView({ request, report, importCheck }: ImportReportV
   function getFooterError(): string | null {
     if (appliedReport) return null;
     if (importCheck.error) return getErrorMessage(importCheck.error);
-    if (hasErrorCode(applyError, 'unreachable')) return t('placeImport.report.unanswered');
+    if (applyError instanceof UnansweredWriteError) return t('placeImport.report.unanswered');
     return applyError && getErrorMessage(applyError);
   }
 

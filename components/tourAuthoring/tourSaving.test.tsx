@@ -194,6 +194,21 @@ test('Unpublish warns that it saves pending edits', async () => {
   expect(screen.getByText(/Your unsaved changes are then saved too/)).toBeOnTheScreen();
 });
 
+test('the editor shows that an unanswered request has unpublished the tour', async () => {
+  const { api, server } = await renderEditor(PUBLISHED_FIELDS);
+  await pressButton('Unpublish');
+  api.onPost(/\/unpublish$/).reply(() => {
+    server.updateTour(TOUR_ID, { status: 'draft' });
+    return [504, 'Gateway Timeout'];
+  });
+
+  await pressSheetButton('Unpublish');
+
+  expect(await screen.findByText(/may have gone through/)).toBeOnTheScreen();
+  await pressSheetButton('Close');
+  expect(await screen.findByRole('button', { name: /^Publish$/ })).toBeOnTheScreen();
+});
+
 describe('a search for a place that is already a stop', () => {
   async function selectFirstStop(): Promise<void> {
     const { api } = await renderEditor();

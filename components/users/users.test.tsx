@@ -42,6 +42,19 @@ it('asks before an editor resigns, and explains why the only one cannot', async 
   expect(await screen.findByText(/needs at least one editor/)).toBeOnTheScreen();
 });
 
+it('shows the role that an unanswered request has granted', async () => {
+  const { api } = await renderUserList();
+  await pressButton(BANNED_EDUCATOR.email);
+  const roles = [...BANNED_EDUCATOR.roles, 'contributor'];
+  api.onPost('/admin/people/grant').timeout();
+  api.onGet('/admin/people').reply(200, [EDITOR, { ...BANNED_EDUCATOR, roles }]);
+
+  fireEvent.press(screen.getByRole('switch', { name: /^Contributor/ }));
+
+  expect(await screen.findByText(/may have gone through/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('switch', { name: /^Contributor/ })).toBeChecked());
+});
+
 it('removes a publishing ban', async () => {
   const { api } = await renderUserList();
   api.onDelete(`/admin/people/${BANNED_EDUCATOR.id}/publishing-bar`).reply(204);

@@ -32,7 +32,5 @@ export function useDigestUpdate() {
         (overview) => overview && { ...overview, isDigestEnabled },
       );
     },
-    // Only the response may have been lost.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: OVERVIEW_QUERY_KEY }),
   });
 }

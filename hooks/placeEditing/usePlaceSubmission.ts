@@ -5,7 +5,7 @@ import { toast } from 'sonner-native';
 
 import { useContentInvalidation } from '@/hooks/admin/useContentInvalidation';
 import { useIsMounted } from '@/hooks/useIsMounted';
-import { hasErrorCode, isAccountDeletedError } from '@/services/api/ApiError';
+import { hasErrorCode, isAccountDeletedError, UnansweredWriteError } from '@/services/api/ApiError';
 import type { PlaceDraftHandle } from '@/services/placeEditing/createPlaceDraftService';
 import type { UploadProgress } from '@/services/placeEditing/sendDraft';
 import type { PlaceFormMode, PlaceFormValues, PlaceVersion } from '@/types/placeEditing';
@@ -46,7 +46,9 @@ export function usePlaceSubmission(
       // The list of proposals must show the approval, and then offers the draft as text.
       if (hasErrorCode(error, 'already_reviewed')) invalidateContent();
       // A deleted account's draft is erased, which AccountDeletedSheet reports.
-      if (!isMounted() && !isAccountDeletedError(error)) toast.error(t('placeEditing.sendFailed'));
+      if (isMounted() || isAccountDeletedError(error)) return;
+      const isUnanswered = error instanceof UnansweredWriteError;
+      toast.error(t(isUnanswered ? 'placeEditing.sendUnanswered' : 'placeEditing.sendFailed'));
     },
   });
   return { submission, upload };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { useServices } from '@/context/ServicesContext';
-import { hasErrorCode } from '@/services/api/ApiError';
+import { hasErrorCode, UnansweredWriteError } from '@/services/api/ApiError';
 import { approveProposal, rejectProposal } from '@/services/api/proposals';
 import type { Proposal } from '@/types/placeEditing';
 
@@ -39,7 +39,7 @@ export function useReview(proposal: Proposal) {
       // The refresh takes the proposal off the screen, and an inline message with it.
       if (hasErrorCode(error, 'already_reviewed', 'place_not_found')) {
         toast.error(getErrorMessage(error));
-      } else if (hasErrorCode(error, 'unreachable')) {
+      } else if (error instanceof UnansweredWriteError) {
         toast.error(t('review.unanswered', { title: proposal.title }));
       }
       invalidateContent();

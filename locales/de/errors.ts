@@ -3,6 +3,8 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   offline: 'Internetverbindung nötig',
   unreachable: 'Der Server des Museums antwortet nicht. Bitte versuchen Sie es erneut.',
+  unansweredWrite:
+    'Der Server des Museums antwortet nicht. Vielleicht hat es trotzdem geklappt. Falls nicht, versuchen Sie es bitte erneut.',
   server: 'Auf dem Server des Museums ist ein Fehler aufgetreten. Bitte versuchen Sie es erneut.',
   signedOut: 'Bitte melden Sie sich erneut an.',
   signedInAgain: 'Das hat nicht geklappt. Bitte versuchen Sie es erneut.',

@@ -1,6 +1,8 @@
 export const errors = {
   offline: 'Needs a connection',
   unreachable: 'The museum’s server is not answering. Please try again.',
+  unansweredWrite:
+    'The museum’s server is not answering. This may have gone through anyway. If not, please try again.',
   server: 'Something went wrong on the museum’s server. Please try again.',
   signedOut: 'Please sign in again.',
   signedInAgain: 'This did not go through. Please try again.',

@@ -15,6 +15,9 @@ export class ApiError extends Error {
   }
 }
 
+/** A write was sent and no response arrived, so the server may have applied it. */
+export class UnansweredWriteError extends ApiError {}
+
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }

@@ -4,14 +4,15 @@ import type { Schemas } from '@/types/api';
 import type { ApiClient } from './client';
 
 export async function requestSignInCode(client: ApiClient, email: string): Promise<void> {
-  await client.post('/auth/request', { email });
+  await client.post('/auth/request', { email }, { isWrite: false });
 }
 
 export async function verifySignInCode(
   client: ApiClient,
   verification: Schemas['CodeVerification'],
 ): Promise<Schemas['Session']> {
-  return (await client.post<Schemas['Session']>('/auth/verify', verification)).data;
+  return (await client.post<Schemas['Session']>('/auth/verify', verification, { isWrite: false }))
+    .data;
 }
 
 export async function revokeToken(client: ApiClient, token: string): Promise<void> {

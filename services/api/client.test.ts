@@ -2,6 +2,7 @@ import MockAdapter from 'axios-mock-adapter';
 
 import { createErrorBody } from '@/test/mockPublicContent';
 
+import { UnansweredWriteError } from './ApiError';
 import { createApiClient } from './client';
 
 function createMockedClient({ isOffline = false } = {}) {
@@ -68,4 +69,18 @@ test('a Wi-Fi login page with status 200 counts as unreachable', async () => {
   const { api, client } = createMockedClient();
   api.onGet('/places').reply(200, '<html>Log in</html>');
   await expect(client.get('/places')).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+test.each([
+  ['a write', { method: 'post' }, false, true],
+  ['a write that started offline', { method: 'post' }, true, false],
+  ['a POST with isWrite false', { method: 'post', isWrite: false }, false, false],
+  ['a GET', { method: 'get' }, false, false],
+])('classifies the network error of %s', async (_name, config, isOffline, isUnansweredWrite) => {
+  const { api, client } = createMockedClient({ isOffline });
+  api.onAny().networkError();
+
+  const error = await client.request({ url: '/tours', ...config }).catch((reason) => reason);
+
+  expect(error instanceof UnansweredWriteError).toBe(isUnansweredWrite);
 });

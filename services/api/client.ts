@@ -3,7 +3,21 @@ import { create, isCancel, type AxiosError, type AxiosInstance } from 'axios';
 import { REQUEST_TIMEOUT_MS } from '@/config/api';
 import type { Language } from '@/types/language';
 
-import { ApiError, isAccountDeletedError, type ApiErrorCode } from './ApiError';
+import {
+  ApiError,
+  isAccountDeletedError,
+  UnansweredWriteError,
+  type ApiErrorCode,
+} from './ApiError';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Whether the request can change data that a screen shows. Defaults to true except for GET. */
+    isWrite?: boolean;
+    /** Set by the client when it sends the request. */
+    wasOffline?: boolean;
+  }
+}
 
 export type ApiClient = AxiosInstance;
 
@@ -43,7 +57,11 @@ function toApiError(error: AxiosError, isOffline: boolean): ApiError {
     return new ApiError(body.code, body.message ?? body.code, error.response.status, body.details);
   }
   // A response without our error body comes from a proxy or a Wi-Fi login page, not from the API.
-  return new ApiError(isOffline ? 'offline' : 'unreachable', error.message);
+  const code = isOffline ? 'offline' : 'unreachable';
+  const { method, isWrite = method !== 'get', wasOffline } = error.config ?? {};
+  return isWrite && !wasOffline
+    ? new UnansweredWriteError(code, error.message)
+    : new ApiError(code, error.message);
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -61,6 +79,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     request.headers.set('Accept-Language', options.getLanguage(), false);
     const token = await options.getToken();
     if (token) request.headers.Authorization = `${BEARER_PREFIX}${token}`;
+    request.wasOffline = options.isOffline();
     return request;
   });
 

@@ -9,5 +9,6 @@ export function uploadMedia(
   uploadAdapter: UploadAdapter,
   upload: FileUpload,
 ): Promise<Media> {
-  return postFile(client, uploadAdapter, '/media', upload);
+  // No screen shows the file until a later request attaches it.
+  return postFile(client, uploadAdapter, '/media', upload, { isWrite: false });
 }

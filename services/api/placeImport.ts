@@ -46,7 +46,13 @@ export function importPlaces(
     columns: choices.columns ? JSON.stringify(choices.columns) : '',
     duplicates: choices.duplicates ? JSON.stringify(choices.duplicates) : '',
   };
-  return postFile(client, uploadAdapter, '/admin/place-imports', { file, fields });
+  return postFile(
+    client,
+    uploadAdapter,
+    '/admin/place-imports',
+    { file, fields },
+    { isWrite: !options.dryRun },
+  );
 }
 
 export async function fetchPlaceExport(client: ApiClient): Promise<Uint8Array> {

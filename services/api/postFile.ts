@@ -16,6 +16,7 @@ export async function postFile<Data>(
   uploadAdapter: UploadAdapter,
   url: string,
   { file, fields = {}, onProgress }: FileUpload,
+  { isWrite = true } = {},
 ): Promise<Data> {
   const formData = new FormData();
   for (const [name, value] of Object.entries(fields)) {
@@ -25,6 +26,7 @@ export async function postFile<Data>(
   await uploadAdapter.appendFile(formData, 'file', file);
   const response = await client.post<Data>(url, formData, {
     headers: { 'Content-Type': 'multipart/form-data' },
+    isWrite,
     timeout: FILE_TRANSFER_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
   });

@@ -6,5 +6,5 @@ export async function fetchRoute(
   client: ApiClient,
   request: Schemas['RouteRequest'],
 ): Promise<Route> {
-  return (await client.post<Route>('/route', request)).data;
+  return (await client.post<Route>('/route', request, { isWrite: false })).data;
 }

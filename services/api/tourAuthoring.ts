@@ -57,8 +57,12 @@ export async function fetchRoutePreview(
   input: Schemas['TourRoutePreviewInput'],
   signal: AbortSignal,
 ): Promise<Schemas['TourRoutePreview']> {
-  return (await client.post<Schemas['TourRoutePreview']>('/tours/route-preview', input, { signal }))
-    .data;
+  return (
+    await client.post<Schemas['TourRoutePreview']>('/tours/route-preview', input, {
+      signal,
+      isWrite: false,
+    })
+  ).data;
 }
 
 export async function fetchTourByCode(client: ApiClient, code: string): Promise<Tour> {
