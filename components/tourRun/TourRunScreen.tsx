@@ -8,7 +8,6 @@ import { QuestionCard } from '@/components/answers/QuestionCard';
 import { MuteButton } from '@/components/navigation/MuteButton';
 import { TourMap } from '@/components/tours/TourMap';
 import { DeferredMount } from '@/components/ui/DeferredMount';
-import { DeferredUpdate } from '@/components/ui/DeferredUpdate';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { WalkRunNotices } from '@/components/walks/WalkRunNotices';
@@ -71,63 +70,61 @@ function RunningTour({ run }: { run: TourRunView }) {
   useArrivalAnnouncement(run);
 
   return (
-    <DeferredUpdate>
-      <Screen isFullBleed>
-        <DeferredMount>
-          <View style={[styles.stage, pictures.isVisible && styles.pictureStage]}>
-            <View aria-hidden={pictures.isVisible} style={styles.map}>
-              <RunMap run={run} />
-            </View>
-            {pictures.isVisible && (
-              <StopPictures
-                key={run.stop.id}
-                images={pictures.images}
-                pair={findImagePair(run.stop.place)}
-              />
-            )}
+    <Screen isFullBleed>
+      <DeferredMount>
+        <View style={[styles.stage, pictures.isVisible && styles.pictureStage]}>
+          <View aria-hidden={pictures.isVisible} style={styles.map}>
+            <RunMap run={run} />
           </View>
-        </DeferredMount>
-        <View style={[styles.header, { top: insets.top + SPACING.sm }]}>
-          <IconButton
-            variant={buttonVariant}
-            icon="chevron-down"
-            label={t('tourRun.minimize')}
-            onPress={goBack}
-          />
-          <View style={styles.headerActions}>
-            {!pictures.isVisible && <MuteButton />}
-            {pictures.images.length > 0 && (
-              <IconButton
-                variant={buttonVariant}
-                icon={pictures.isVisible ? 'map-outline' : 'images-outline'}
-                label={t(pictures.isVisible ? 'tourRun.showMap' : 'tourRun.showPictures')}
-                onPress={pictures.toggle}
-              />
-            )}
-            <StopListButton run={run} variant={buttonVariant} />
-          </View>
+          {pictures.isVisible && (
+            <StopPictures
+              key={run.stop.id}
+              images={pictures.images}
+              pair={findImagePair(run.stop.place)}
+            />
+          )}
         </View>
-        <DeferredMount>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.panel}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
-          >
-            <StopProgressBar run={run} />
-            <StopCard run={run} hasThumbnail={!pictures.isVisible} />
-            <View>
-              <PlaybackPosition run={run} />
-              <PlayerControls run={run} />
-            </View>
-            <TrackingNotice run={run} />
-            <QuestionCard tour={run.tour} stop={run.stop} />
-            <NextStopCard run={run} />
-            <WalkRunNotices run={run} />
-            <FinishButton run={run} />
-          </ScrollView>
-        </DeferredMount>
-      </Screen>
-    </DeferredUpdate>
+      </DeferredMount>
+      <View style={[styles.header, { top: insets.top + SPACING.sm }]}>
+        <IconButton
+          variant={buttonVariant}
+          icon="chevron-down"
+          label={t('tourRun.minimize')}
+          onPress={goBack}
+        />
+        <View style={styles.headerActions}>
+          {!pictures.isVisible && <MuteButton />}
+          {pictures.images.length > 0 && (
+            <IconButton
+              variant={buttonVariant}
+              icon={pictures.isVisible ? 'map-outline' : 'images-outline'}
+              label={t(pictures.isVisible ? 'tourRun.showMap' : 'tourRun.showPictures')}
+              onPress={pictures.toggle}
+            />
+          )}
+          <StopListButton run={run} variant={buttonVariant} />
+        </View>
+      </View>
+      <DeferredMount>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.panel}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
+        >
+          <StopProgressBar run={run} />
+          <StopCard run={run} hasThumbnail={!pictures.isVisible} />
+          <View>
+            <PlaybackPosition run={run} />
+            <PlayerControls run={run} />
+          </View>
+          <TrackingNotice run={run} />
+          <QuestionCard tour={run.tour} stop={run.stop} />
+          <NextStopCard run={run} />
+          <WalkRunNotices run={run} />
+          <FinishButton run={run} />
+        </ScrollView>
+      </DeferredMount>
+    </Screen>
   );
 }
 
