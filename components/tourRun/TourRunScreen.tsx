@@ -8,6 +8,7 @@ import { QuestionCard } from '@/components/answers/QuestionCard';
 import { MuteButton } from '@/components/navigation/MuteButton';
 import { TourMap } from '@/components/tours/TourMap';
 import { DeferredMount } from '@/components/ui/DeferredMount';
+import { DeferredUpdate } from '@/components/ui/DeferredUpdate';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { WalkRunNotices } from '@/components/walks/WalkRunNotices';
@@ -72,18 +73,20 @@ function RunningTour({ run }: { run: TourRunView }) {
   return (
     <Screen isFullBleed>
       <DeferredMount>
-        <View style={[styles.stage, pictures.isVisible && styles.pictureStage]}>
-          <View aria-hidden={pictures.isVisible} style={styles.map}>
-            <RunMap run={run} />
+        <DeferredUpdate>
+          <View style={[styles.stage, pictures.isVisible && styles.pictureStage]}>
+            <View aria-hidden={pictures.isVisible} style={styles.map}>
+              <RunMap run={run} />
+            </View>
+            {pictures.isVisible && (
+              <StopPictures
+                key={run.stop.id}
+                images={pictures.images}
+                pair={findImagePair(run.stop.place)}
+              />
+            )}
           </View>
-          {pictures.isVisible && (
-            <StopPictures
-              key={run.stop.id}
-              images={pictures.images}
-              pair={findImagePair(run.stop.place)}
-            />
-          )}
-        </View>
+        </DeferredUpdate>
       </DeferredMount>
       <View style={[styles.header, { top: insets.top + SPACING.sm }]}>
         <IconButton
