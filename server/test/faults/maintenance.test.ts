@@ -58,6 +58,19 @@ describe('media files without a row', () => {
   });
 });
 
+it.each([
+  ['media-markers/orphan.jpg', 'media/orphan.jpg'],
+  ['directory-markers/streets%2Forphan', 'streets/orphan/streets.osm.pbf'],
+])('takes the stored marker %s to mean %s', async (markerName, fileName) => {
+  const filePaths = [markerName, fileName].map(resolveStoragePath);
+  for (const filePath of filePaths) {
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, '');
+  }
+  await runMaintenanceNextDay();
+  expect(await Promise.all(filePaths.map(isExistingPath))).toEqual([false, false]);
+});
+
 it('removes an abandoned temporary file', async () => {
   const filePath = await createTemporaryPath(resolveStoragePath());
   await writeFile(filePath, 'partial');
