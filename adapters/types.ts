@@ -100,8 +100,8 @@ export interface KeyValueAdapter {
 export interface DownloadRequest {
   url: string;
   path: string;
-  signal: AbortSignal;
-  onProgress(receivedBytes: number): void;
+  signal?: AbortSignal;
+  onProgress?(receivedBytes: number): void;
 }
 
 /** Paths are relative to the app's document directory. Writes create parent directories. */
@@ -115,7 +115,10 @@ export interface FileAdapter {
   /** A URI for images, the player and uploads. It is valid until the app restarts. */
   resolveUri(path: string): string;
   copyFromUri(sourceUri: string, path: string): Promise<void>;
-  /** Rejects on abort, on a dropped connection and on an HTTP error status. */
+  /**
+   * Rejects on abort, on a dropped connection, on an HTTP error status, and after 10 s (Android) or
+   * 60 s (iOS) without a byte. Android may then leave a partial file at `path`.
+   */
   download(request: DownloadRequest): Promise<void>;
   unzip(archivePath: string, directoryPath: string): Promise<void>;
   getFreeBytes(): Promise<number>;
@@ -135,7 +138,7 @@ export interface PickedImage {
 }
 
 export interface PickerAdapter {
-  /** Empty when the user cancels. Some Android pickers return more than `maxCount`. */
+  /** Empty when the user cancels. `maxCount` is a hint, which a picker may ignore. */
   pickImages(maxCount: number): Promise<PickedImage[]>;
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
 }

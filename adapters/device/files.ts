@@ -55,7 +55,7 @@ export const fileAdapter: FileAdapter = {
     await File.downloadFileAsync(url, prepareFile(path), {
       idempotent: true,
       signal,
-      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
     });
   },
 

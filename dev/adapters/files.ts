@@ -52,7 +52,7 @@ export async function createFileAdapter(simulator: Simulator): Promise<FileAdapt
       const response = await axios.get<Blob>(url, {
         signal,
         responseType: 'blob',
-        onDownloadProgress: (event) => onProgress(event.loaded),
+        onDownloadProgress: (event) => onProgress?.(event.loaded),
       });
       await writeBlob(path, response.data);
     },

@@ -23,10 +23,10 @@ function stallNextDownload({ files }: FakeAdapters) {
   const control = { fail: (_error: Error) => {} };
   files.download.mockImplementationOnce(({ path, signal, onProgress }) => {
     files.contents.set(path, '{"tour.js');
-    onProgress(TOUR.bundleBytes / 2);
+    onProgress?.(TOUR.bundleBytes / 2);
     return new Promise((_resolve, reject) => {
       control.fail = reject;
-      signal.addEventListener('abort', () => reject(new Error('Aborted')));
+      signal?.addEventListener('abort', () => reject(new Error('Aborted')));
     });
   });
   return control;

@@ -6,8 +6,6 @@ import { createWalkMediaStore } from '@/store/walkStore';
 import { ignoreError } from '@/utils/ignoreError';
 
 const MEDIA_DIRECTORY = 'walk-media';
-/** A stalled transfer would otherwise block every later file. */
-const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 const toPath = (url: string) => `${MEDIA_DIRECTORY}/${url.slice(url.lastIndexOf('/') + 1)}`;
 
@@ -29,15 +27,8 @@ export function createWalkMedia({ files, keyValue }: Adapters, apiBaseUrl: strin
   const isStored = (url: string) => store.getState().storedUrls.includes(url);
 
   async function downloadFile(url: string): Promise<void> {
-    const abortController = new AbortController();
-    const timeoutId = setTimeout(() => abortController.abort(), DOWNLOAD_TIMEOUT_MS);
-    try {
-      const { signal } = abortController;
-      await files.download({ url: apiBaseUrl + url, path: toPath(url), signal, onProgress() {} });
-      store.setState(({ storedUrls }) => ({ storedUrls: [...storedUrls, url] }));
-    } finally {
-      clearTimeout(timeoutId);
-    }
+    await files.download({ url: apiBaseUrl + url, path: toPath(url) });
+    store.setState(({ storedUrls }) => ({ storedUrls: [...storedUrls, url] }));
   }
 
   /** Keeps only the retained URLs that have both a record and a file. */

@@ -24,7 +24,7 @@ export function createFakeTokenAdapter() {
 export function createFakeFileAdapter() {
   const contents = new Map<string, string>();
   const archivesByUrl = new Map<string, Record<string, string>>();
-  const state = { documentUri: 'file:///documents' };
+  const state = { documentUri: 'file:///documents', downloadDurationMs: 0 };
   const listPathsUnder = (path: string) =>
     [...contents.keys()].filter((candidate) => candidate.startsWith(`${path}/`));
 
@@ -43,7 +43,13 @@ export function createFakeFileAdapter() {
     ],
     resolveUri: (path: string) => `${state.documentUri}/${path}`,
     copyFromUri: async (sourceUri: string, path: string) => void contents.set(path, sourceUri),
-    download: jest.fn(async ({ url, path }: DownloadRequest) => {
+    download: jest.fn(async ({ url, path, signal }: DownloadRequest) => {
+      // Android streams into `path`, so a failed transfer leaves a partial file.
+      contents.set(path, '');
+      if (state.downloadDurationMs > 0) {
+        await new Promise((resolve) => setTimeout(resolve, state.downloadDurationMs));
+      }
+      if (signal?.aborted) throw new Error(`The download of ${url} was aborted.`);
       const archive = archivesByUrl.get(url);
       if (!archive) throw new Error(`No archive is registered for ${url}.`);
       contents.set(path, JSON.stringify(archive));
