@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { toast } from 'sonner-native';
 
+import { settleQueries } from '@/test/connectivity';
 import { deferReply } from '@/test/deferReply';
 import { createErrorBody } from '@/test/mockPublicContent';
 import { createProposal } from '@/test/placeEditingFixtures';
@@ -10,7 +11,7 @@ import { renderAsRole } from '@/test/renderSignedIn';
 
 const PROPOSAL_PATH = '/proposals/proposal-1';
 
-/** Returns a function that makes the server answer the save. */
+/** `answerSave` makes the server answer the save. */
 async function closeFormWhileSaving() {
   const { api } = await renderAsRole('contributor', PROPOSAL_PATH, (mock) => {
     mock.onGet('/me/proposals').reply(200, []);
@@ -20,11 +21,11 @@ async function closeFormWhileSaving() {
   await typeText('Title', 'Stone House');
   await pressButton('Save');
   await pressButton('Back');
-  return answerSave;
+  return { answerSave, api };
 }
 
 test('a form that is opened again waits for the save that is under way', async () => {
-  const answerSave = await closeFormWhileSaving();
+  const { answerSave } = await closeFormWhileSaving();
 
   act(() => router.push(PROPOSAL_PATH));
   expect(await screen.findByText('Still sending')).toBeOnTheScreen();
@@ -34,7 +35,7 @@ test('a form that is opened again waits for the save that is under way', async (
 });
 
 test('a repeated submission promises no review of a proposal that was rejected meanwhile', async () => {
-  const answerSave = await closeFormWhileSaving();
+  const { answerSave } = await closeFormWhileSaving();
 
   await answerSave(200, createProposal({ status: 'rejected' }));
 
@@ -43,7 +44,7 @@ test('a repeated submission promises no review of a proposal that was rejected m
 
 test('a save that fails after the form was closed is reported', async () => {
   const showError = jest.spyOn(toast, 'error');
-  const answerSave = await closeFormWhileSaving();
+  const { answerSave } = await closeFormWhileSaving();
 
   await answerSave(500, createErrorBody('internal_error'));
 
@@ -51,9 +52,21 @@ test('a save that fails after the form was closed is reported', async () => {
 });
 
 test('an unanswered save after the form was closed is not reported as unsent', async () => {
-  const answerSave = await closeFormWhileSaving();
+  const { answerSave } = await closeFormWhileSaving();
 
   await answerSave(504, 'Gateway Timeout');
 
   expect(await screen.findByText(/the place may have arrived/)).toBeOnTheScreen();
+});
+
+test('a conflict after the form was closed leaves no version cached for later visits', async () => {
+  const { answerSave, api } = await closeFormWhileSaving();
+  await settleQueries();
+  await answerSave(409, createErrorBody('revision_conflict'));
+  api.resetHistory();
+
+  act(() => router.push(PROPOSAL_PATH));
+  await screen.findByLabelText('Title');
+
+  expect(api.history.get.map(({ url }) => url)).toContain(PROPOSAL_PATH);
 });

@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useServices } from '@/context/ServicesContext';
 import { fetchOverview, setDigestEnabled } from '@/services/api/overview';
 import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
+import { updateCachedQueries } from '@/services/updateCachedQueries';
 import type { Schemas } from '@/types/api';
 
 import { useSession } from '../account/useSession';
@@ -27,7 +28,8 @@ export function useDigestUpdate() {
   return useMutation({
     mutationFn: (isEnabled: boolean) => setDigestEnabled(apiClient, isEnabled),
     onSuccess(_result, isDigestEnabled) {
-      queryClient.setQueryData<Schemas['Overview']>(
+      updateCachedQueries<Schemas['Overview']>(
+        queryClient,
         OVERVIEW_QUERY_KEY,
         (overview) => overview && { ...overview, isDigestEnabled },
       );

@@ -7,6 +7,7 @@ import {
   suggestCorrection,
 } from '@/services/api/corrections';
 import { CURSOR_PAGING, PRIVATE_QUERY_KEY, selectPageItems } from '@/services/queryOptions';
+import { updateCachedQueries } from '@/services/updateCachedQueries';
 import type { Schemas } from '@/types/api';
 
 import { useLanguage } from '../useLanguage';
@@ -36,8 +37,9 @@ export function useCorrectionDeletion() {
   return useMutation({
     mutationFn: (correctionId: string) => deleteCorrection(apiClient, correctionId),
     onSuccess(_result, correctionId) {
-      queryClient.setQueriesData<InfiniteData<Schemas['CorrectionPage']>>(
-        { queryKey: CORRECTIONS_QUERY_KEY },
+      updateCachedQueries<InfiniteData<Schemas['CorrectionPage']>>(
+        queryClient,
+        CORRECTIONS_QUERY_KEY,
         (data) =>
           data && {
             ...data,

@@ -18,6 +18,7 @@ import {
 } from '@/services/api/editablePlaces';
 import { PLACE_ENDPOINTS } from '@/services/placeEditing/placeEndpoints';
 import { CURSOR_PAGING, PRIVATE_QUERY_KEY, selectPageItems } from '@/services/queryOptions';
+import { updateCachedQueries } from '@/services/updateCachedQueries';
 import type { EditablePlace, PlaceFormMode, PlaceVersion } from '@/types/placeEditing';
 import { toPlaceVersion } from '@/utils/placeEditing/placeVersions';
 
@@ -56,18 +57,19 @@ export function usePlaceVersion(mode: PlaceFormMode, placeId: string | null) {
 export function usePlaceVersionUpdate(mode: PlaceFormMode) {
   const { queryClient } = useServices();
   return (version: PlaceVersion) =>
-    queryClient.setQueryData(toVersionKey(mode, version.placeId), version);
+    updateCachedQueries(queryClient, toVersionKey(mode, version.placeId), () => version);
 }
 
 function usePlaceMutation<Input = void>(
   sendRequest: (client: ApiClient, input: Input) => Promise<EditablePlace>,
 ) {
-  const { apiClient, queryClient } = useServices();
+  const { apiClient } = useServices();
+  const updateVersion = usePlaceVersionUpdate('editor');
   const invalidateContent = useContentInvalidation();
   return useMutation({
     mutationFn: (input: Input) => sendRequest(apiClient, input),
     onSuccess(place) {
-      queryClient.setQueryData(toVersionKey('editor', place.id), toPlaceVersion(place));
+      updateVersion(toPlaceVersion(place));
       invalidateContent();
     },
   });

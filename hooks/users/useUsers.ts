@@ -9,6 +9,7 @@ import {
   type RoleAssignment,
 } from '@/services/api/users';
 import { PRIVATE_QUERY_KEY } from '@/services/queryOptions';
+import { updateCachedQueries } from '@/services/updateCachedQueries';
 import type { User } from '@/types/account';
 
 const USERS_QUERY_KEY = [...PRIVATE_QUERY_KEY, 'users'];
@@ -27,8 +28,9 @@ function useUserCacheUpdate() {
   const { queryClient, session } = useServices();
   return (user: User) => {
     session.updateUser(user);
-    queryClient.setQueriesData<User[]>(
-      { queryKey: USERS_QUERY_KEY },
+    updateCachedQueries<User[]>(
+      queryClient,
+      USERS_QUERY_KEY,
       (users) =>
         users &&
         [...users.filter(({ id }) => id !== user.id), user].sort((left, right) =>
