@@ -17,6 +17,7 @@ import { useLocationFix, useLocationWatch } from '@/hooks/location/useLocation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useWalks } from '@/hooks/walks/useWalks';
+import { createNextPageLoader } from '@/services/createNextPageLoader';
 import type { TourSummary } from '@/types/api';
 import { getOtherLanguage } from '@/utils/resolveLanguage';
 
@@ -35,7 +36,7 @@ function ShowMoreButton({ query }: { query: ReturnType<typeof useTours> }) {
         label={t('tours.showMore')}
         variant="secondary"
         isLoading={query.isFetchingNextPage}
-        onPress={() => void query.fetchNextPage()}
+        onPress={createNextPageLoader(query)}
       />
     </>
   );

@@ -1,13 +1,13 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
+import { createNextPageLoader } from '@/services/createNextPageLoader';
+
 import { LoadingPlaceholder } from './LoadingPlaceholder';
 import { QueryError } from './QueryError';
 
 /** The props by which a FlashList loads the next page of `query`, and shows how that went. */
 export function getPagingProps(query: UseInfiniteQueryResult<unknown>) {
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
+  const loadNextPage = createNextPageLoader(query);
 
   function renderFooter() {
     if (query.isFetchNextPageError)
