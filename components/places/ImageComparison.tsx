@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -65,7 +65,7 @@ export function ImageComparison({
 
   return (
     <DarkScope>
-      <GestureHandlerRootView style={[styles.frame, style]}>
+      <View style={[styles.frame, style]}>
         <View
           testID="image-comparison"
           style={StyleSheet.absoluteFill}
@@ -96,7 +96,7 @@ export function ImageComparison({
           {renderButton('then', thenImage)}
           {renderButton('now', nowImage)}
         </View>
-      </GestureHandlerRootView>
+      </View>
     </DarkScope>
   );
 }
