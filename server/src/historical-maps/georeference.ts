@@ -10,7 +10,7 @@ export interface Georeference {
   method: 'thin-plate spline' | 'affine fit';
   /** From Web Mercator to scan pixels. */
   toScanPixel(point: Point): Point;
-  /** From scan pixels to Web Mercator. */
+  /** From scan pixels to Web Mercator. A separate fit, which only approximates the inverse. */
   toMercator(pixel: Point): Point;
 }
 
