@@ -19,10 +19,12 @@ const POINTS = [
 ];
 
 async function dragScan(page: Page, { x, y }: { x: number; y: number }): Promise<void> {
-  const box = await page.getByRole('group', { name: 'The scan' }).boundingBox();
+  const pane = page.getByRole('group', { name: 'The scan' });
+  // Unlike the mouse's methods, this waits until the previous click's cover is gone.
+  await pane.hover();
+  const box = await pane.boundingBox();
   if (!box) throw new Error('The pane of the scan is not visible');
   const [startX, startY] = [box.x + box.width / 2, box.y + box.height / 2];
-  await page.mouse.move(startX, startY);
   await page.mouse.down();
   await page.mouse.move(startX + x, startY + y, { steps: 8 });
   await page.mouse.up();
