@@ -62,9 +62,8 @@ export class SceneLoader {
   }
 
   async close(): Promise<void> {
-    const page = this.current?.device.page;
-    await page?.unrouteAll({ behavior: 'ignoreErrors' });
-    await page?.context().close();
+    await this.current?.device.close();
+    this.current = undefined;
   }
 
   private async navigate(scene: Scene, path: string): Promise<Device | undefined> {

@@ -9,6 +9,7 @@ import type { Schemas } from '@/types/api';
 import type { Camera, Coordinate } from '@/types/geo';
 import type { Language } from '@/types/language';
 
+import { acquireContext, releaseContext } from './contextPool';
 import { delayRepeatedClicks } from './delayRepeatedClicks';
 import { API_URL, PREVIEW_URL } from './settings';
 
@@ -84,26 +85,31 @@ export class Device {
     options: DeviceOptions,
     { apiUrl, previewUrl } = DEFAULT_ADDRESSES,
   ): Promise<Device> {
-    const context = await browser.newContext({
+    const context = await acquireContext(browser, {
       baseURL: previewUrl,
       colorScheme: options.theme ?? 'light',
       deviceScaleFactor: options.pixelRatio,
       locale: options.language ?? 'en',
       reducedMotion: 'reduce',
       viewport: options.viewport ?? { width: 390, height: 844 },
-      storageState: {
-        cookies: [],
-        origins: [{ origin: previewUrl, localStorage: createLocalStorage(options, apiUrl) }],
-      },
     });
-    await delayRepeatedClicks(context);
-    return new Device(await context.newPage(), apiUrl);
+    await context.setStorageState({
+      cookies: [],
+      origins: [{ origin: previewUrl, localStorage: createLocalStorage(options, apiUrl) }],
+    });
+    const page = await context.newPage();
+    await delayRepeatedClicks(page);
+    return new Device(page, apiUrl);
   }
 
   /** A cold start at `path`. Storage and simulator settings survive it. */
   async launch(path: string): Promise<void> {
     await this.page.goto(path);
     await this.page.waitForFunction(() => 'simulator' in window);
+  }
+
+  async close(): Promise<void> {
+    await releaseContext(this.page);
   }
 
   async simulate(changes: Partial<SimulatorSettings & { isCallActive: boolean }>): Promise<void> {

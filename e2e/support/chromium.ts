@@ -18,6 +18,8 @@ export const LAUNCH_OPTIONS: LaunchOptions = {
     '--enable-unsafe-swiftshader',
     // Compositing the whole page through SwiftShader takes several times the CPU time.
     '--disable-gpu-compositing',
+    // The pages of a context share one renderer, and with it the compiled bundle.
+    '--process-per-site',
     '--autoplay-policy=no-user-gesture-required',
   ],
 };

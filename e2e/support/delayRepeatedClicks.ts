@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { DOUBLE_TAP } from '@/config/doubleTap';
 
@@ -6,8 +6,8 @@ import { DOUBLE_TAP } from '@/config/doubleTap';
  * Playwright clicks faster than a person, so the app would take two clicks at one position for a
  * double tap. This covers the position for that interval, and Playwright waits for a covered target.
  */
-export async function delayRepeatedClicks(context: BrowserContext): Promise<void> {
-  await context.addInitScript(({ intervalMs, radiusPt }) => {
+export async function delayRepeatedClicks(page: Page): Promise<void> {
+  await page.addInitScript(({ intervalMs, radiusPt }) => {
     window.addEventListener(
       'click',
       ({ clientX, clientY, isTrusted, target }) => {

@@ -23,7 +23,7 @@ export const test = base.extend<Fixtures>({
       await device.launch(path);
       return device;
     });
-    await Promise.all(devices.map(({ page }) => page.context().close()));
+    await Promise.all(devices.map((device) => device.close()));
     expect(devices.flatMap(({ pageErrors }) => pageErrors)).toEqual([]);
   },
 
