@@ -218,7 +218,7 @@ describe('a search for a place that is already a stop', () => {
     await pressButton('Search');
     fireEvent.changeText(screen.getByPlaceholderText(/Search/), 'Kaisersaal');
     await waitFor(() =>
-      expect(screen.getAllByRole('button', { name: /Kaisersaal/ })).toHaveLength(2),
+      expect(screen.getAllByRole('button', { name: /Kaisersaal/ }).length).toBe(2),
     );
     await pressSheetButton(/Kaisersaal/);
   }
