@@ -13,8 +13,8 @@ interface ExportMetadata {
 export function exportBundles(outputDirectory: string) {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   const outputArgs = ['--source-maps', '--output-dir', outputDirectory];
-  // Each worker loads Babel and warms up its JIT again, but a single one would outlast all tests.
-  runExpo(['export', ...platformArgs, ...outputArgs, '--max-workers', '2']);
+  // Each worker loads Babel and warms up its JIT again, which costs more than it saves beside the tests.
+  runExpo(['export', ...platformArgs, ...outputArgs, '--max-workers', '1']);
   const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
   const { fileMetadata }: ExportMetadata = readJson(join(outputDirectory, 'metadata.json'));
 
