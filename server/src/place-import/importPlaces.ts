@@ -10,7 +10,13 @@ import { createTooLargeError } from './errors.js';
 import type { ReadOptions } from './fileSchemas.js';
 import { isPlannedWrite, type PlannedWrite } from './importPlanner.js';
 import { planImport } from './planImport.js';
-import { insertPlaces, listCatalogTopics, updatePlaces } from './queries.js';
+import {
+  insertPlaces,
+  listCatalogTopics,
+  serializePlaces,
+  updatePlaces,
+  type PlaceBatch,
+} from './queries.js';
 import { addRowToReport, createEmptyReport, sortReport } from './report.js';
 import type { DuplicateChoices, ImportDefaults, PlaceImportReport } from './schemas.js';
 import { loadPlaceTable } from './spreadsheet/worker.js';
@@ -27,14 +33,21 @@ export interface PlaceImportOptions extends ReadOptions {
   actorId?: string | null;
 }
 
-async function applyWrites(transaction: Queryable, writes: PlannedWrite[]): Promise<void> {
-  const newPlaces = writes.filter(({ action }) => action === 'created').map(({ place }) => place);
-  const changedPlaces = writes
-    .filter(({ action }) => action === 'updated')
-    .map(({ place }) => place);
-  if (newPlaces.length > 0) await insertPlaces(transaction, newPlaces);
-  if (changedPlaces.length === 0) return;
-  if ((await updatePlaces(transaction, changedPlaces)) !== changedPlaces.length) {
+type WriteBatches = Record<PlannedWrite['action'], PlaceBatch>;
+
+async function serializeWrites(writes: PlannedWrite[]): Promise<WriteBatches> {
+  const listPlaces = (action: PlannedWrite['action']) =>
+    writes.filter((write) => write.action === action).map(({ place }) => place);
+  return {
+    created: await serializePlaces(listPlaces('created')),
+    updated: await serializePlaces(listPlaces('updated')),
+  };
+}
+
+async function applyWrites(transaction: Queryable, { created, updated }: WriteBatches) {
+  if (created.placeCount > 0) await insertPlaces(transaction, created);
+  if (updated.placeCount === 0) return;
+  if ((await updatePlaces(transaction, updated)) !== updated.placeCount) {
     throw new ApiError(
       'revision_conflict',
       'A place was edited during the import, so nothing was saved. Import the file again.',
@@ -74,9 +87,10 @@ export async function importPlaces(
       for await (const plannedRows of planImport(waitForDatabase, table, rules)) {
         for (const plannedRow of plannedRows)
           addRowToReport(report, plannedRow, { topics, maxListLength });
+        const batches = await serializeWrites(dryRun ? [] : plannedRows.filter(isPlannedWrite));
         // Yields to the event loop, which a batch without queries would keep occupied.
         await Promise.all([pendingWrite, setImmediate()]);
-        if (!dryRun) pendingWrite = applyWrites(transaction, plannedRows.filter(isPlannedWrite));
+        pendingWrite = applyWrites(transaction, batches);
         // A rejection while the next batch is planned is awaited later, and must not count as unhandled.
         pendingWrite.catch(() => undefined);
       }

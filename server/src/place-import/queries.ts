@@ -46,22 +46,28 @@ export function listPlaceRecords(database: Queryable, ids: string[]): Promise<Pl
   return queryRows(database, `SELECT id, ${COLUMN_LIST} FROM places WHERE id = ANY($1)`, [ids]);
 }
 
-async function serializePlaces(places: PlaceRecord[]): Promise<string> {
-  return `[${(await mapInSlices(places, (place) => JSON.stringify(place))).join()}]`;
+export interface PlaceBatch {
+  placeCount: number;
+  json: string;
+}
+
+export async function serializePlaces(places: PlaceRecord[]): Promise<PlaceBatch> {
+  const items = await mapInSlices(places, (place) => JSON.stringify(place));
+  return { placeCount: places.length, json: `[${items.join()}]` };
 }
 
 /** The places belong to the museum: with `created_by`, they would count as proposals. */
-export async function insertPlaces(database: Queryable, places: PlaceRecord[]): Promise<void> {
+export async function insertPlaces(database: Queryable, { json }: PlaceBatch): Promise<void> {
   await executeStatement(
     database,
     `INSERT INTO places (id, ${COLUMN_LIST}, status)
      SELECT id, ${COLUMN_LIST}, 'published' FROM json_populate_recordset(NULL::places, $1)`,
-    [await serializePlaces(places)],
+    [json],
   );
 }
 
 /** Returns the number of updated places, which omits those that were saved since they were read. */
-export async function updatePlaces(database: Queryable, places: PlaceRecord[]): Promise<number> {
+export async function updatePlaces(database: Queryable, { json }: PlaceBatch): Promise<number> {
   return executeStatement(
     database,
     `UPDATE places
@@ -69,7 +75,7 @@ export async function updatePlaces(database: Queryable, places: PlaceRecord[]): 
        last_mutation_id = NULL, updated_at = now()
      FROM json_populate_recordset(NULL::places, $1) AS incoming
      WHERE places.id = incoming.id AND places.revision = incoming.revision - 1`,
-    [await serializePlaces(places)],
+    [json],
   );
 }
 

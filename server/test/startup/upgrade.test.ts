@@ -125,6 +125,16 @@ test('search finds a stored place', async () => {
   expect(text).toContain('Paulskirche');
 });
 
+test('search finds a stored place by its edited text', async () => {
+  await server.pool.query(
+    "UPDATE places SET inscription = 'Zinnfiguren' WHERE title_de LIKE '%Paulskirche%'",
+  );
+
+  const { text } = await server.api.get('/search').query({ q: 'Zinnfiguren' }).expect(200);
+
+  expect(text).toContain('Paulskirche');
+});
+
 test('a stored flat number covers only its house, and a range all of its houses', async () => {
   const { rows } = await server.pool.query(
     "SELECT covered_numbers FROM addresses WHERE house_number IN ('903-3', '905-907') ORDER BY house_number",
