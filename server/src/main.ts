@@ -16,6 +16,7 @@ import {
 import { createServiceContext } from './context.js';
 import { assertDatabaseReachable } from './database/connection.js';
 import { migrateDatabase } from './database/migrate.js';
+import { warmUpServer } from './http/warmUp.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { listen, serveUntilSignal } from './server.js';
 
@@ -50,6 +51,9 @@ async function startServer(): Promise<void> {
   const server = await listen(createApp({ ...context, mailer }), config.port, config.listenAddress);
   const { port } = server.address() as AddressInfo;
   context.logger.info({ port, migrationNames }, 'Listening');
+  warmUpServer(server).catch((error: unknown) =>
+    context.logger.warn({ err: error }, 'Warm-up failed'),
+  );
   await serveUntilSignal({ ...context, mailer }, [server]);
   mailer.close();
 }

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import type { ServiceContext } from '../context.js';
-import { queryOptionalRow } from '../database/queries.js';
+import { createSharedReader } from '../database/sharedReader.js';
 import { createTourNotFoundError } from '../tours/errors.js';
 import { loadPublishedManifest } from './manifest.js';
 import type { TourBundleManifest } from './schemas.js';
@@ -18,6 +18,10 @@ const VERSION_STATEMENT = {
 
 /** Answers with one small query for as long as neither the tour nor other content changes. */
 export function createManifestCache({ pool, routingEngine }: ServiceContext) {
+  const readVersion = createSharedReader<{ key: string; isRouteProvisional: boolean }>(
+    pool,
+    VERSION_STATEMENT,
+  );
   const cache = new LRUCache<string, TourBundleManifest, string>({
     max: MAX_ENTRY_COUNT,
     fetchMethod: (_key, _staleValue, { context: tourId }) =>
@@ -27,11 +31,7 @@ export function createManifestCache({ pool, routingEngine }: ServiceContext) {
   return {
     /** Throws `tour_not_found` unless the tour is published. */
     async getManifest(tourId: string): Promise<TourBundleManifest> {
-      const version = await queryOptionalRow<{ key: string; isRouteProvisional: boolean }>(
-        pool,
-        VERSION_STATEMENT,
-        [tourId],
-      );
+      const [version] = await readVersion(tourId);
       if (!version) throw createTourNotFoundError();
       // The return of the routing graph changes no row.
       const isReroutable = version.isRouteProvisional && (await routingEngine.isAvailable());

@@ -4,6 +4,9 @@ import type { Response } from 'express';
 export function createDisconnectSignal(response: Response): AbortSignal {
   if (response.closed) return AbortSignal.abort();
   const controller = new AbortController();
-  response.once('close', () => controller.abort());
+  response.once('close', () => {
+    // Each abort creates a DOMException with a stack trace.
+    if (!response.writableFinished) controller.abort();
+  });
   return controller.signal;
 }

@@ -18,7 +18,7 @@ import {
 import { queryDistancesM, queryRoute, type RouteOptions } from './valhallaQueries.js';
 
 // Navigation sends queries ahead, so that its threads do not idle while the event loop is busy.
-const NAVIGATION_LIMITS = { threadCount: 4, concurrency: 32 };
+const NAVIGATION_LIMITS = { threadCount: 4, concurrency: 256 };
 // Planning keeps them in its queue, where a priority can still overtake.
 const PLANNING_LIMITS = { threadCount: 2, concurrency: 2 };
 const MAX_WAITING_QUERY_COUNT = 1000;

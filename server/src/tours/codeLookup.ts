@@ -1,5 +1,6 @@
 import type pg from 'pg';
 
+import { shareRead } from '../database/sharedReader.js';
 import { assertWithinRateLimit, consumeRateLimit, type RateLimit } from '../http/rateLimit.js';
 import { createTourNotFoundError } from './errors.js';
 import { findPublishedTourIdByCode } from './queries.js';
@@ -17,8 +18,12 @@ export async function resolveTourCode(
   code: string,
   clientAddress: string,
 ): Promise<string> {
-  await assertWithinRateLimit(pool, FAILED_CODE_LOOKUP_LIMIT, clientAddress);
-  const tourId = await findPublishedTourIdByCode(pool, code);
+  await shareRead(pool, [FAILED_CODE_LOOKUP_LIMIT.name, clientAddress], () =>
+    assertWithinRateLimit(pool, FAILED_CODE_LOOKUP_LIMIT, clientAddress),
+  );
+  const tourId = await shareRead(pool, ['find_tour_id_by_code', code], () =>
+    findPublishedTourIdByCode(pool, code),
+  );
   if (tourId) return tourId;
   await consumeRateLimit(pool, FAILED_CODE_LOOKUP_LIMIT, clientAddress);
   throw createTourNotFoundError();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { shareRead } from '../database/sharedReader.js';
 import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
@@ -16,10 +17,12 @@ const listTours = defineOperation({
   access: 'public',
   query: tourListQuerySchema,
   response: tourPageSchema,
-  async handle({ query }, context) {
-    await refreshTourRoutes(context, await listPublishedTourIds(context.pool, query));
-    return listPublishedTours(context.pool, query);
-  },
+  // Educators' tours are outside the content version, so the content cache cannot hold this list.
+  handle: ({ query }, context) =>
+    shareRead(context.pool, ['list_tours', query], async () => {
+      await refreshTourRoutes(context, await listPublishedTourIds(context.pool, query));
+      return listPublishedTours(context.pool, query);
+    }),
 });
 
 const getTourByCode = defineOperation({

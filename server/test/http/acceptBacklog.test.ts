@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { connect, type AddressInfo } from 'node:net';
+import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { serveAfterAcceptBacklog } from '../../src/http/acceptBacklog.js';
+import { MAX_BATCH_SIZE, serveAfterAcceptBacklog } from '../../src/http/acceptBacklog.js';
 
 const CONNECTION_COUNT = 20;
 
@@ -42,4 +44,19 @@ test('a burst of connections is accepted before its requests are served', async 
 
 test('a long burst does not defer requests until its end', async () => {
   expect(await countAcceptedAtFirstRequest(100)).toBeLessThan(CONNECTION_COUNT);
+});
+
+test('deferred requests are served in order, one batch per turn', async () => {
+  const server = createServer();
+  const servedUrls: unknown[] = [];
+  serveAfterAcceptBacklog(server, ({ url }) => servedUrls.push(url));
+  const urls = Array.from({ length: MAX_BATCH_SIZE + 1 }, (_item, index) => `/${index}`);
+
+  server.emit('connection', new PassThrough());
+  for (const url of urls) server.emit('request', { url });
+  while (servedUrls.length === 0) await setImmediate();
+
+  expect(servedUrls).toEqual(urls.slice(0, MAX_BATCH_SIZE));
+  await setImmediate();
+  expect(servedUrls).toEqual(urls);
 });
