@@ -14,6 +14,8 @@ import { trackBusyState } from './trackBusyState';
 // MapLibre counts zoom levels in 512-point tiles, one less than the adapter's 256-point levels.
 const ZOOM_OFFSET = 1;
 const ANIMATION_MS = 400;
+// Only tests hide the streets, and without a GPU each pixel is expensive.
+const BLANK_MAP_PIXEL_RATIO = 0.25;
 
 function toCameraOptions({ center, zoom }: Camera) {
   return { center: { lng: center.lon, lat: center.lat }, zoom: zoom - ZOOM_OFFSET };
@@ -48,6 +50,7 @@ export function PreviewMapView({ ref, simulator, baseMapUrl, ...props }: Preview
         maxZoom: 20,
         // Without a GPU, each frame of a fade is expensive.
         fadeDuration: 0,
+        pixelRatio: baseMapUrl === null ? BLANK_MAP_PIXEL_RATIO : undefined,
       }),
   );
   // Like a native event, the handler runs in a task of its own, which a trace attributes to the app.
