@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import type { IconButtonVariant } from './IconButton';
 
+export const STACK_HEADER_HEIGHT = SPACING.sm + MIN_TOUCH_SIZE + SPACING.md;
+
 export interface StackHeaderProps {
   title?: string;
   backKind?: 'back' | 'close';

@@ -1,8 +1,10 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
-import { toast } from 'sonner-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Toaster, toast } from 'sonner-native';
 
 import { pressButton, renderApp } from '@/test/renderApp';
+
+import { STACK_HEADER_HEIGHT } from './StackHeader';
 
 test('iOS announces the title of a toast', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
@@ -12,6 +14,16 @@ test('iOS announces the title of a toast', async () => {
 
   expect(await screen.findByText('The link could not be opened.')).toBeOnTheScreen();
   expect(announce).toHaveBeenCalledWith('The link could not be opened.');
+});
+
+test('a toast does not cover the header’s buttons', async () => {
+  await renderApp('/legal/credits');
+
+  act(() => void toast('Saved'));
+
+  const views = within(screen.UNSAFE_getByType(Toaster)).UNSAFE_getAllByType(View);
+  const offsets = views.map(({ props }) => StyleSheet.flatten(props.style)?.top);
+  expect(offsets.find(Boolean)).toBe(STACK_HEADER_HEIGHT);
 });
 
 describe('on Android, where a sheet covers the screen’s toasts', () => {

@@ -1,5 +1,6 @@
 import { isValidElement, useEffect, useId, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster, type ToastProps } from 'sonner-native';
 import { create } from 'zustand';
 
@@ -8,6 +9,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
+import { STACK_HEADER_HEIGHT } from './StackHeader';
 
 /** The hosts of the open modals, in the order of opening. Only the last one draws the toasts. */
 const useModalHostIds = create<string[]>(() => []);
@@ -21,11 +23,13 @@ function AnnouncedToast({ children }: PropsWithChildren) {
 
 function ThemedToaster() {
   const { colors, scheme } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Toaster
       theme={scheme}
       ToastWrapper={AnnouncedToast}
       position="top-center"
+      offset={insets.top + STACK_HEADER_HEIGHT}
       icons={{
         success: <Icon name="checkmark-circle-outline" color="success" />,
         error: <Icon name="alert-circle-outline" color="danger" />,
