@@ -1,13 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
+import type { FilterDraft } from '@/hooks/placeFilter/useFilterDraft';
 import { useFormatters } from '@/hooks/useFormatters';
-import { PLACE_FEATURES, type PlaceFeature, type PlaceFilter } from '@/types/placeFilter';
+import { PLACE_FEATURES, type PlaceFeature } from '@/types/placeFilter';
 import { joinLabels } from '@/utils/joinLabels';
 import type { MatchCounts } from '@/utils/placeFilter/countMatches';
 import { toggleFeature } from '@/utils/placeFilter/editFilter';
@@ -20,19 +22,15 @@ const FEATURE_ICONS: Record<PlaceFeature, IconName> = {
 };
 
 interface FeatureOptionsProps {
-  requiredFeatures: PlaceFeature[];
+  draft: FilterDraft;
   /** Undefined until the places have loaded. */
   counts: MatchCounts | undefined;
-  onChange(update: (filter: PlaceFilter) => PlaceFilter): void;
 }
 
-export const FeatureOptions = memo(function FeatureOptions({
-  requiredFeatures,
-  counts,
-  onChange,
-}: FeatureOptionsProps) {
+export const FeatureOptions = memo(function FeatureOptions({ draft, counts }: FeatureOptionsProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const requiredFeatures = useStore(draft.store, (filter) => filter.requiredFeatures);
 
   return (
     <View style={styles.features}>
@@ -47,7 +45,7 @@ export const FeatureOptions = memo(function FeatureOptions({
               counts && formatNumber(counts.byFeature[feature]),
             )}
             isSelected={requiredFeatures.includes(feature)}
-            onPress={() => onChange((filter) => toggleFeature(filter, feature))}
+            onPress={() => draft.update((filter) => toggleFeature(filter, feature))}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/config/theme';
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { useTopics } from '@/hooks/content/useTopics';
+import { useFilterDraft } from '@/hooks/placeFilter/useFilterDraft';
 import { useFormatters } from '@/hooks/useFormatters';
 import { EMPTY_FILTER, type PlaceFilter } from '@/types/placeFilter';
 import { countMatches } from '@/utils/placeFilter/countMatches';
@@ -26,17 +27,16 @@ interface FilterSheetProps {
 export function FilterSheet({ initialFilter, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const [filter, setFilter] = useState(initialFilter);
+  // A tap renders its check mark at once, and the sheet with its counts afterwards.
+  const { draft, deferredFilter } = useFilterDraft(initialFilter);
   const topicsQuery = useTopics();
   const places = usePlaces({ refetchOnMount: false }).data;
-  // A tap renders its check mark at once, and the counts afterwards.
-  const countedFilter = useDeferredValue(filter);
   const counts = useMemo(
-    () => places && countMatches(places, countedFilter),
-    [places, countedFilter],
+    () => places && countMatches(places, deferredFilter),
+    [places, deferredFilter],
   );
-  const isActive = countRestrictions(filter, topicsQuery.data ?? []) > 0;
-  const close = () => onClose(filter);
+  const isActive = countRestrictions(deferredFilter, topicsQuery.data ?? []) > 0;
+  const close = () => onClose(draft.store.getState());
   const showLabel = counts
     ? t('placeFilter.show', { count: counts.total, formattedCount: formatNumber(counts.total) })
     : t('common.done');
@@ -53,27 +53,17 @@ export function FilterSheet({ initialFilter, onClose }: FilterSheetProps) {
             label={t('placeFilter.reset')}
             disabled={!isActive}
             style={styles.reset}
-            onPress={() => setFilter(EMPTY_FILTER)}
+            onPress={() => draft.update(() => EMPTY_FILTER)}
           />
           <Button label={showLabel} style={styles.show} onPress={close} />
         </View>
       }
     >
-      <FeatureOptions
-        requiredFeatures={filter.requiredFeatures}
-        counts={counts}
-        onChange={setFilter}
-      />
+      <FeatureOptions draft={draft} counts={counts} />
       <QueryView query={topicsQuery}>
         {(topics) =>
           topics.map((topic) => (
-            <TopicOptions
-              key={topic.id}
-              topic={topic}
-              filter={filter}
-              counts={counts}
-              onChange={setFilter}
-            />
+            <TopicOptions key={topic.id} topic={topic} draft={draft} counts={counts} />
           ))
         }
       </QueryView>

@@ -1,6 +1,7 @@
 import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { TopicPin } from '@/components/map/TopicPin';
 import { AppText } from '@/components/ui/AppText';
@@ -8,13 +9,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import type { FilterDraft } from '@/hooks/placeFilter/useFilterDraft';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Category, Topic } from '@/types/api';
-import type { PlaceFilter } from '@/types/placeFilter';
 import type { MatchCounts } from '@/utils/placeFilter/countMatches';
 import { showCategories, toggleCategory } from '@/utils/placeFilter/editFilter';
-import { listShownCategoryKeys } from '@/utils/placeFilter/matchFilter';
+import { isCategoryShown, listShownCategoryKeys } from '@/utils/placeFilter/matchFilter';
 
 interface CheckRowProps extends PropsWithChildren {
   label: string;
@@ -46,23 +47,22 @@ function CheckRow({ label, isChecked, onPress, children }: CheckRowProps) {
 interface CategoryRowProps {
   topic: Topic;
   category: Category;
-  isChecked: boolean;
   /** Undefined until the places have loaded. */
   count: number | undefined;
-  onChange(update: (filter: PlaceFilter) => PlaceFilter): void;
+  draft: FilterDraft;
 }
 
 const CategoryRow = memo(function CategoryRow({
   topic,
   category: { key, name, icon },
-  isChecked,
   count,
-  onChange,
+  draft,
 }: CategoryRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const hasLargeText = useHasLargeText();
+  const isChecked = useStore(draft.store, (filter) => isCategoryShown(filter, topic.id, key));
   const formattedCount = count === undefined ? undefined : formatNumber(count);
 
   return (
@@ -71,7 +71,7 @@ const CategoryRow = memo(function CategoryRow({
         formattedCount ? `${name}, ${t('topics.placeCount', { count, formattedCount })}` : name
       }
       isChecked={isChecked}
-      onPress={() => onChange((filter) => toggleCategory(filter, topic, key))}
+      onPress={() => draft.update((filter) => toggleCategory(filter, topic, key))}
     >
       {!hasLargeText && <TopicPin color={topic.color} icon={icon ?? topic.icon} size={32} />}
       <AppText style={styles.name}>{name}</AppText>
@@ -80,39 +80,46 @@ const CategoryRow = memo(function CategoryRow({
   );
 });
 
-interface TopicOptionsProps extends Pick<CategoryRowProps, 'topic' | 'onChange'> {
-  filter: PlaceFilter;
+const TopicRow = memo(function TopicRow({
+  topic,
+  draft,
+}: Pick<CategoryRowProps, 'topic' | 'draft'>) {
+  const styles = useStyles();
+  const shownCount = useStore(draft.store, (filter) => listShownCategoryKeys(filter, topic).length);
+  const allKeys = topic.categories.map(({ key }) => key);
+  const isComplete = shownCount === allKeys.length;
+  return (
+    <CheckRow
+      label={topic.title}
+      isChecked={isComplete || (shownCount > 0 && 'mixed')}
+      onPress={() =>
+        draft.update((filter) => showCategories(filter, topic, isComplete ? [] : allKeys))
+      }
+    >
+      <AppText variant="rowTitle" style={styles.name}>
+        {topic.title}
+      </AppText>
+    </CheckRow>
+  );
+});
+
+interface TopicOptionsProps extends Pick<CategoryRowProps, 'topic' | 'draft'> {
   /** Undefined until the places have loaded. */
   counts: MatchCounts | undefined;
 }
 
-export function TopicOptions({ topic, filter, counts, onChange }: TopicOptionsProps) {
+export function TopicOptions({ topic, counts, draft }: TopicOptionsProps) {
   const styles = useStyles();
-  const allKeys = topic.categories.map(({ key }) => key);
-  const shownKeys = listShownCategoryKeys(filter, topic);
-  const isComplete = shownKeys.length === allKeys.length;
-
   return (
     <View style={styles.topic}>
-      <CheckRow
-        label={topic.title}
-        isChecked={isComplete || (shownKeys.length > 0 && 'mixed')}
-        onPress={() =>
-          onChange((current) => showCategories(current, topic, isComplete ? [] : allKeys))
-        }
-      >
-        <AppText variant="rowTitle" style={styles.name}>
-          {topic.title}
-        </AppText>
-      </CheckRow>
+      <TopicRow topic={topic} draft={draft} />
       {topic.categories.map((category) => (
         <CategoryRow
           key={category.key}
           topic={topic}
           category={category}
-          isChecked={shownKeys.includes(category.key)}
           count={counts && (counts.byCategory.get(topic.id)?.get(category.key) ?? 0)}
-          onChange={onChange}
+          draft={draft}
         />
       ))}
     </View>
