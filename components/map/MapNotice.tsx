@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/context/ServicesContext';
@@ -8,7 +9,6 @@ import { useLanguageFallbackMessage } from '@/hooks/content/useLanguageFallback'
 import { usePlaces } from '@/hooks/content/usePlaces';
 import { useTopics } from '@/hooks/content/useTopics';
 import type { NearMeNotice } from '@/hooks/map/useNearMe';
-import { usePlaceFilter } from '@/hooks/placeFilter/usePlaceFilter';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useSetPreferences } from '@/hooks/usePreferences';
@@ -38,7 +38,10 @@ function useContentNotice(): NoticeProps | null {
   const fallbackMessage = useLanguageFallbackMessage();
   const places = usePlaces();
   const topics = useTopics();
-  const filter = usePlaceFilter();
+  // A selector, so that most changes of the filter cause no render.
+  const hasMatch = useStore(useServices().preferencesStore, (filter) =>
+    places.data?.some((place) => matchesFilter(place, filter)),
+  );
   const setPreferences = useSetPreferences();
   const missingQueries = [useCity(), topics, places].filter(({ data }) => !data);
   const error = missingQueries.find(({ isError }) => isError)?.error;
@@ -57,7 +60,7 @@ function useContentNotice(): NoticeProps | null {
   if (fallbackMessage) return { icon: 'language-outline', message: fallbackMessage };
   if (isOffline) return { icon: 'cloud-offline-outline', message: t('map.offline') };
   if (places.data?.length === 0) return { message: t('map.noPlaces') };
-  if (places.data?.some((place) => matchesFilter(place, filter))) return null;
+  if (hasMatch) return null;
   return {
     icon: 'options-outline',
     message: t('placeFilter.noMatch'),

@@ -1,24 +1,10 @@
-import {
-  startTransition,
-  useDeferredValue,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { startTransition, useImperativeHandle, useMemo, useRef, useState } from 'react';
 
-import { usePlaces } from '@/hooks/content/usePlaces';
 import { getMarkerId, usePlaceMarkers } from '@/hooks/map/usePlaceMarkers';
 import type { PlaceListItem } from '@/types/api';
 import type { Coordinate } from '@/types/geo';
-import type { PlaceFilter } from '@/types/placeFilter';
 import type { Viewport } from '@/utils/mapViewport';
-import {
-  createClusterIndex,
-  createClusterIndexCache,
-  expandCluster,
-  selectMapItems,
-} from '@/utils/placeClusters';
+import { expandCluster, selectMapItems, type ClusterIndex } from '@/utils/placeClusters';
 import { displaceMapItems } from '@/utils/displaceMapItems';
 
 import { CityMap, type CityMapHandle, type CityMapProps } from './CityMap';
@@ -29,9 +15,7 @@ const MAX_MARKER_COUNT = 150;
 const NO_ITEMS: never[] = [];
 
 export interface PlacesMapProps extends CityMapProps {
-  filter: PlaceFilter;
-  /** When set, exactly these places are drawn, whatever the filter. Memoise it. */
-  shownPlaceIds?: ReadonlySet<string>;
+  index: ClusterIndex;
   /** Drawn with large pins. Memoise it. */
   selectedPlaces?: PlaceListItem[];
   /** The position of a search hit's large pin in `markers`. Memoise it. */
@@ -40,11 +24,10 @@ export interface PlacesMapProps extends CityMapProps {
   onPlacePress(place: PlaceListItem): void;
 }
 
-/** A CityMap with the published places, clustered and culled to the viewport. */
+/** A CityMap with the pins and clusters of `index`, culled to the viewport. */
 export function PlacesMap({
   ref,
-  filter,
-  shownPlaceIds,
+  index,
   selectedPlaces = NO_ITEMS,
   hitPosition,
   markers: extraMarkers = NO_ITEMS,
@@ -54,8 +37,6 @@ export function PlacesMap({
   ...mapProps
 }: PlacesMapProps) {
   const mapRef = useRef<CityMapHandle>(null);
-  // Clustering runs in deferred renders, which React can interrupt for a touch.
-  const places = useDeferredValue(usePlaces().data ?? NO_ITEMS);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [listedPlaces, setListedPlaces] = useState<PlaceListItem[] | null>(null);
 
@@ -64,14 +45,6 @@ export function PlacesMap({
     fitTo: (points) => mapRef.current?.fitTo(points),
   }));
 
-  const getClusterIndex = useMemo(() => createClusterIndexCache(places), [places]);
-  const index = useMemo(
-    () =>
-      shownPlaceIds
-        ? createClusterIndex(places.filter(({ id }) => shownPlaceIds.has(id)))
-        : getClusterIndex(filter),
-    [places, shownPlaceIds, getClusterIndex, filter],
-  );
   const maxItemCount = MAX_MARKER_COUNT - selectedPlaces.length - extraMarkers.length - 1;
   const items = useMemo(
     () => (viewport ? selectMapItems(index, viewport, maxItemCount) : NO_ITEMS),
