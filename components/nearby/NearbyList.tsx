@@ -70,7 +70,6 @@ export const NearbyList = memo(function NearbyList({ places, origin }: NearbyLis
         <DeferredList
           data={addresses}
           renderItem={renderRow}
-
           keyExtractor={getRowKey}
           maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
           contentContainerStyle={contentStyle}

@@ -52,6 +52,16 @@ export const PlaceRow = memo(function PlaceRow({
   const styles = useStyles();
   const { isSensitive } = useCategoryLookup()(place);
   const { title, facts } = describePlace(t, place, addressGroup);
+  const details = (
+    <>
+      {facts ? (
+        <AppText variant="secondary" numberOfLines={2}>
+          {facts}
+        </AppText>
+      ) : null}
+      {place.features && <PlaceFeatureSummary features={place.features} />}
+    </>
+  );
   return (
     <RemembranceScope isActive={isSensitive}>
       <Touchable
@@ -64,17 +74,14 @@ export const PlaceRow = memo(function PlaceRow({
           <AppText variant="rowTitle" numberOfLines={3}>
             {title}
           </AppText>
-          <View style={styles.details}>
-            <View style={styles.facts}>
-              {facts ? (
-                <AppText variant="secondary" numberOfLines={2}>
-                  {facts}
-                </AppText>
-              ) : null}
-              {place.features && <PlaceFeatureSummary features={place.features} />}
+          {trailing ? (
+            <View style={styles.details}>
+              <View style={styles.texts}>{details}</View>
+              {trailing}
             </View>
-            {trailing}
-          </View>
+          ) : (
+            details
+          )}
         </View>
       </Touchable>
     </RemembranceScope>
@@ -92,5 +99,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   texts: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
-  facts: { flex: 1, gap: 2 },
 }));

@@ -62,6 +62,8 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
       renderItem={renderPlace}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <View>
           <View onLayout={(event) => (filterOffsetRef.current = event.nativeEvent.layout.height)}>
@@ -85,12 +87,7 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
       }
       ListFooterComponent={
         isComplete ? (
-          <View
-            style={[
-              styles.padded,
-              { minHeight: Math.max(footerHeight, 0), paddingBottom: insets.bottom },
-            ]}
-          >
+          <View style={{ minHeight: Math.max(footerHeight, 0), paddingBottom: insets.bottom }}>
             <QueryView query={query}>
               {() =>
                 places.length === 0 && (
@@ -107,13 +104,7 @@ export function TopicPlaceList({ topic, header, ...scrollProps }: TopicPlaceList
   );
 }
 
-function renderPlace({ item }: { item: PlaceListItem }) {
-  return (
-    <View style={styles.padded}>
-      <PlaceRow place={item} />
-    </View>
-  );
-}
+const renderPlace = ({ item }: { item: PlaceListItem }) => <PlaceRow place={item} />;
 
 function NoPlaces({ topic, onResetFilter }: { topic: Topic; onResetFilter: () => void }) {
   const { t } = useTranslation();
@@ -137,6 +128,7 @@ function NoPlaces({ topic, onResetFilter }: { topic: Topic; onResetFilter: () =>
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: SCREEN_PADDING },
+  content: { paddingHorizontal: SCREEN_PADDING },
+  header: { marginHorizontal: -SCREEN_PADDING },
   filter: { paddingTop: SPACING.xxl, paddingHorizontal: SCREEN_PADDING },
 });

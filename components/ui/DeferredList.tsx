@@ -1,25 +1,28 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
-
-import { useDeferredMount } from '@/hooks/useDeferredMount';
+import { startTransition, useEffect, useState, type Ref } from 'react';
 
 /** About two rows. A change of the data updates and measures every mounted row. */
 const DRAW_DISTANCE = 200;
+/** The row limit of each step. FlashList estimates the other rows' heights from the first row. */
+const ROW_LIMITS = [1, 5, 9];
 
 /**
- * A FlashList that fills its first screen in a transition. FlashList itself mounts those rows in
- * one blocking task, with a commit and a measurement for every few of them.
+ * A FlashList that fills its first screen from the top, with a few rows per transition. FlashList
+ * itself mounts and measures all those rows in one blocking task.
  */
 export function DeferredList<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ) {
-  const rowCount = props.data?.length ?? 0;
-  const isMounted = useDeferredMount(rowCount > 0);
+  const [stepIndex, setStepIndex] = useState(0);
+  const rowLimit = ROW_LIMITS[stepIndex] ?? Infinity;
   // FlashList calls `onLoad` only once, and its handler needs all rows.
-  const isPartial = !isMounted && rowCount > 1 && !props.onLoad;
-  // From the height of one row, FlashList calculates how many others to mount.
+  const isPartial = rowLimit < (props.data?.length ?? 0) && !props.onLoad;
+  useEffect(() => {
+    if (isPartial) startTransition(() => setStepIndex(stepIndex + 1));
+  }, [isPartial, stepIndex]);
+
   const partialProps = isPartial && {
-    data: props.data?.slice(0, 1),
+    data: props.data?.slice(0, rowLimit),
     ListFooterComponent: null,
     onEndReached: null,
   };

@@ -19,9 +19,7 @@ export function Overline({ dotColor, color, style, ...textProps }: OverlineProps
   const lineHeight = TYPOGRAPHY.overline.lineHeight * PixelRatio.getFontScale();
   return (
     <View style={styles.row}>
-      <View style={{ height: lineHeight, justifyContent: 'center' }}>
-        <ColorDot color={dotColor} />
-      </View>
+      <ColorDot color={dotColor} lineHeight={lineHeight} />
       <AppText
         variant="overline"
         color={color ?? 'textSecondary'}
