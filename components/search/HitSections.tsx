@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Overline } from '@/components/ui/Overline';
 import { SPACING } from '@/config/theme';
+import { usePlacesById } from '@/hooks/content/usePlaces';
 import { usePlaceMatches } from '@/hooks/search/useSearchQueries';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -28,11 +29,17 @@ function HitSection({
   hits,
   onSelect,
 }: { title: string } & Pick<HitSectionsProps, 'hits' | 'onSelect'>) {
+  const placesById = usePlacesById();
   return (
     <View style={styles.section}>
       <Overline role="heading">{title}</Overline>
       {hits.map((hit) => (
-        <SearchHitRow key={getHitKey(hit)} hit={hit} onPress={onSelect} />
+        <SearchHitRow
+          key={getHitKey(hit)}
+          hit={hit}
+          place={placesById.get(hit.placeId ?? '')}
+          onPress={onSelect}
+        />
       ))}
     </View>
   );

@@ -9,10 +9,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/config/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { usePlacesById } from '@/hooks/content/usePlaces';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import type { SearchHit } from '@/types/api';
+import type { PlaceListItem, SearchHit } from '@/types/api';
 import { formatLifeYears, splitBirthName } from '@/utils/formatPerson';
 import { joinLabels } from '@/utils/joinLabels';
 
@@ -26,6 +25,8 @@ const ICONS = {
 
 interface SearchHitRowProps {
   hit: SearchHit;
+  /** The hit's entry in the place list. A prop, because a query observer per row is slow to mount. */
+  place: PlaceListItem | undefined;
   distanceM?: number;
   onPress(hit: SearchHit): void;
 }
@@ -41,6 +42,7 @@ function formatTitle(t: TFunction, hit: SearchHit): string {
 
 export const SearchHitRow = memo(function SearchHitRow({
   hit,
+  place,
   distanceM,
   onPress,
 }: SearchHitRowProps) {
@@ -48,7 +50,6 @@ export const SearchHitRow = memo(function SearchHitRow({
   const styles = useStyles();
   const { formatDistance } = useFormatters();
   const hasLargeText = useHasLargeText();
-  const place = usePlacesById().get(hit.placeId ?? '');
   const { kind, passage } = hit;
   const label = kind === 'place' ? place && formatLifeYears(t, place) : t(`search.${kind}`);
   const details = joinLabels(label, hit.subtitle);

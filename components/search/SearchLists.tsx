@@ -1,5 +1,5 @@
-import type { FlashListProps } from '@shopify/flash-list';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,9 +11,9 @@ import { QueryView } from '@/components/ui/QueryView';
 import { RestorableList } from '@/components/ui/RestorableList';
 import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
-import { usePlaces } from '@/hooks/content/usePlaces';
+import { usePlaces, usePlacesById } from '@/hooks/content/usePlaces';
 import { usePlaceMatches } from '@/hooks/search/useSearchQueries';
-import { useSearchState, type SearchSession } from '@/hooks/search/useSearchSession';
+import type { SearchSession } from '@/hooks/search/useSearchSession';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PlaceListItem, SearchHit } from '@/types/api';
@@ -64,15 +64,25 @@ function HitList({
   onSelect,
   ...listProps
 }: SearchListProps & Omit<FlashListProps<ListedHit>, 'renderItem'>) {
+  const placesById = usePlacesById();
+  const renderHit = useCallback<ListRenderItem<ListedHit>>(
+    ({ item }) => (
+      <SearchHitRow
+        hit={item}
+        place={placesById.get(item.placeId ?? '')}
+        distanceM={item.distanceM}
+        onPress={onSelect}
+      />
+    ),
+    [placesById, onSelect],
+  );
   return (
     <RestorableList
       {...listProps}
       getScrollIndex={() => search.store.getState().scrollIndex}
       onScrollIndexChange={search.setScrollIndex}
       keyExtractor={getHitKey}
-      renderItem={({ item: { distanceM, ...hit } }) => (
-        <SearchHitRow hit={hit} distanceM={distanceM} onPress={onSelect} />
-      )}
+      renderItem={renderHit}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
@@ -81,12 +91,12 @@ function HitList({
 }
 
 export function AllMatchesList({
+  text,
   onShowOnMap,
   ...listProps
-}: SearchListProps & { onShowOnMap?(placeIds: string[]): void }) {
+}: SearchListProps & { text: string; onShowOnMap?(placeIds: string[]): void }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const text = useSearchState(listProps.search, 'text').trim();
   // A refresh of the loaded pages would hold back the next one.
   const query = usePlaceMatches(text, { refetchOnMount: false });
   const count = query.data?.totalCount;

@@ -36,11 +36,11 @@ export function SearchView({ search, scope = 'all', onSelect, onShowOnMap }: Sea
   const { t } = useTranslation();
   const limits = useCity().data?.limits;
   const typedText = useSearchState(search, 'text');
-  const list = useSearchState(search, 'list');
   // The keyboard would cover the results that the user returns to.
   const [isNewSearch] = useState(typedText === '');
-  // A keystroke renders the field at once, and the results afterwards.
+  // A keystroke or tap renders the field at once, and the results afterwards.
   const text = useDeferredValue(typedText.trim());
+  const list = useDeferredValue(useSearchState(search, 'list'));
 
   const { setList } = search;
   const selectHit = useCallback(
@@ -64,7 +64,7 @@ export function SearchView({ search, scope = 'all', onSelect, onShowOnMap }: Sea
         />
       </View>
       {list?.kind === 'all' && (
-        <AllMatchesList search={search} onSelect={onSelect} onShowOnMap={onShowOnMap} />
+        <AllMatchesList search={search} text={text} onSelect={onSelect} onShowOnMap={onShowOnMap} />
       )}
       {list?.kind === 'near' && (
         <NearAddressList search={search} origin={list.origin} onSelect={onSelect} />
