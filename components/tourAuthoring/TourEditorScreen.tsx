@@ -66,14 +66,16 @@ function TourEditor({ editedTour }: { editedTour: EditedTour }) {
           showsAllErrors={showsAllErrors}
           onChange={edits.setFields}
         />
-        <StopsSection
-          editedTour={editedTour}
-          edits={edits}
-          figures={figures}
-          isRouting={isRouting}
-          scrollRef={scrollRef}
-        />
-        <TourManagement editedTour={editedTour} onStatusConflict={showStatusConflict} />
+        <DeferredMount>
+          <StopsSection
+            editedTour={editedTour}
+            edits={edits}
+            figures={figures}
+            isRouting={isRouting}
+            scrollRef={scrollRef}
+          />
+          <TourManagement editedTour={editedTour} onStatusConflict={showStatusConflict} />
+        </DeferredMount>
       </DeferredMount>
     </FormScreen>
   );

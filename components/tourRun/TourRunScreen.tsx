@@ -75,16 +75,19 @@ function RunningTour({ run }: { run: TourRunView }) {
       <DeferredMount>
         <DeferredUpdate>
           <View style={[styles.stage, pictures.isVisible && styles.pictureStage]}>
-            <View aria-hidden={pictures.isVisible} style={styles.map}>
-              <RunMap run={run} />
-            </View>
-            {pictures.isVisible && (
-              <StopPictures
-                key={run.stop.id}
-                images={pictures.images}
-                pair={findImagePair(run.stop.place)}
-              />
-            )}
+            {/* A narration may already play, so the player's controls come first. */}
+            <DeferredMount>
+              <View aria-hidden={pictures.isVisible} style={styles.map}>
+                <RunMap run={run} />
+              </View>
+              {pictures.isVisible && (
+                <StopPictures
+                  key={run.stop.id}
+                  images={pictures.images}
+                  pair={findImagePair(run.stop.place)}
+                />
+              )}
+            </DeferredMount>
           </View>
         </DeferredUpdate>
       </DeferredMount>
@@ -149,7 +152,7 @@ export function TourRunScreen() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  stage: { flex: 1, minHeight: '34%' },
+  stage: { flex: 1, minHeight: '34%', backgroundColor: colors.surfaceMuted },
   pictureStage: { minHeight: '48%' },
   map: { flex: 1 },
   headerActions: { flexDirection: 'row', gap: SPACING.sm },
