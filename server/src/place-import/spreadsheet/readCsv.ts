@@ -17,19 +17,23 @@ const MAX_FILLED_ROW_COUNT = LIMITS.importMaxRows + HEADER_SEARCH_ROW_COUNT;
 const MAX_COLUMN_COUNT = 16_384;
 // Several times the longest texts of a place in both languages.
 const MAX_LINE_LENGTH = 1024 * 1024;
-const LINE_END_PATTERN = /[\r\n]|$/g;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
 const EMPTY_ROW: string[] = [];
 
 /** Parsing allocates per line and per cell before it can apply any limit. */
 function assertLinesWithinLimits(text: string): void {
   let lineCount = 0;
   let lineStartIndex = 0;
-  for (const { index } of text.matchAll(LINE_END_PATTERN)) {
-    lineCount += 1;
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    if (code === LINE_FEED || code === CARRIAGE_RETURN) {
+      lineCount += 1;
+      lineStartIndex = index;
+    }
     // CRLF counts twice.
     if (lineCount > 2 * MAX_ROW_COUNT_WITH_EMPTY_ROWS) throw createTooLargeError('too_many_rows');
     if (index - lineStartIndex > MAX_LINE_LENGTH) throw createTooLargeError('content_too_large');
-    lineStartIndex = index;
   }
 }
 
