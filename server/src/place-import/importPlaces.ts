@@ -9,6 +9,7 @@ import { refreshTourRoutesAfterEdit } from '../tours/routeRefresh.js';
 import { createTooLargeError } from './errors.js';
 import type { ReadOptions } from './fileSchemas.js';
 import { isPlannedWrite, type PlannedWrite } from './importPlanner.js';
+import { createIndexMerger } from './indexMerger.js';
 import { planImport } from './planImport.js';
 import {
   insertPlaces,
@@ -44,15 +45,16 @@ async function serializeWrites(writes: PlannedWrite[]): Promise<WriteBatches> {
   };
 }
 
+/** Returns the number of written places. */
 async function applyWrites(transaction: Queryable, { created, updated }: WriteBatches) {
   if (created.placeCount > 0) await insertPlaces(transaction, created);
-  if (updated.placeCount === 0) return;
-  if ((await updatePlaces(transaction, updated)) !== updated.placeCount) {
+  if (updated.placeCount > 0 && (await updatePlaces(transaction, updated)) !== updated.placeCount) {
     throw new ApiError(
       'revision_conflict',
       'A place was edited during the import, so nothing was saved. Import the file again.',
     );
   }
+  return created.placeCount + updated.placeCount;
 }
 
 /** Imports a file in one transaction. Refused rows are reported and left out. */
@@ -82,6 +84,7 @@ export async function importPlaces(
     const rules = { topics, bounds, defaults, overwrite, encoding, duplicates };
     // The next batch is planned while PostgreSQL writes and indexes the previous one.
     let pendingWrite = Promise.resolve();
+    const countIndexedPlaces = createIndexMerger(context);
     const waitForDatabase = () => pendingWrite.then(() => transaction);
     try {
       for await (const plannedRows of planImport(waitForDatabase, table, rules)) {
@@ -90,7 +93,7 @@ export async function importPlaces(
         const batches = await serializeWrites(dryRun ? [] : plannedRows.filter(isPlannedWrite));
         // Yields to the event loop, which a batch without queries would keep occupied.
         await Promise.all([pendingWrite, setImmediate()]);
-        pendingWrite = applyWrites(transaction, batches);
+        pendingWrite = applyWrites(transaction, batches).then(countIndexedPlaces);
         // A rejection while the next batch is planned is awaited later, and must not count as unhandled.
         pendingWrite.catch(() => undefined);
       }

@@ -47,6 +47,7 @@ export async function replaceStreets(
     [JSON.stringify(streetRows)],
   );
   await executeStatement(transaction, 'SELECT add_search_words(array(SELECT name FROM streets))');
+  await executeStatement(transaction, 'SELECT merge_search_indexes()');
   await executeStatement(
     transaction,
     `INSERT INTO addresses
