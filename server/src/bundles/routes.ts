@@ -5,6 +5,7 @@ import { sendStoredFile } from '../http/files.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { ensureBundle } from './build.js';
+import { enqueueDownload } from './downloadQueue.js';
 
 const getTourBundle = defineOperation({
   operationId: 'getTourBundle',
@@ -20,7 +21,7 @@ const getTourBundle = defineOperation({
       const { dir, base } = path.parse(await ensureBundle(context, params.id, signal));
       await sendStoredFile(response, dir, base, 'no-cache');
     }
-    await sendBundle().catch((error: NodeJS.ErrnoException) => {
+    await enqueueDownload(sendBundle, signal).catch((error: NodeJS.ErrnoException) => {
       // A newer revision or the disk limit can delete the file before it is opened.
       if (error.code === 'ENOENT' && !response.headersSent) return sendBundle();
       throw error;

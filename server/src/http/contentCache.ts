@@ -8,6 +8,8 @@ import type pg from 'pg';
 import { createSharedReader } from '../database/sharedReader.js';
 import { createEtag } from './etag.js';
 
+export const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+
 const MAX_CACHE_BYTES = 128 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
 // Below this size, compression saves less than a network packet or two.
@@ -56,7 +58,7 @@ function sendCachedResponse(request: Request, response: Response, cached: Cached
     cached.compressed && (['br', 'gzip'] as const).find((name) => request.acceptsEncodings(name));
   const body = (encoding && cached.compressed?.[encoding]) ?? cached.identity;
   if (encoding) response.setHeader('Content-Encoding', encoding);
-  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Content-Type', JSON_CONTENT_TYPE);
   response.setHeader('Content-Length', body.length);
   response.end(body);
 }

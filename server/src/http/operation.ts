@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import type { AppContext, Caller } from '../context.js';
 import { authorizeRequest, type AccessLevel } from './access.js';
+import { JSON_CONTENT_TYPE } from './contentCache.js';
 import { getRequestLanguage, type Language } from './language.js';
 import { mergeOmitted, type SaveRequest } from './mergeOmitted.js';
 import { parseInput } from './validation.js';
@@ -114,8 +115,10 @@ export function defineOperation<
       return context.contentCache.sendContent(request, response, key, runHandler);
     }
     const result = await runHandler();
-    if (description.response) response.vary('Accept-Language').json(result);
-    else response.end();
+    if (!description.response) response.end();
+    else if (description.method === 'get') response.vary('Accept-Language').json(result);
+    // `json` would hash the body for an ETag, which only a GET can revalidate.
+    else response.setHeader('Content-Type', JSON_CONTENT_TYPE).end(JSON.stringify(result));
   }
 
   return { ...description, serve };

@@ -25,9 +25,8 @@ async function requestPath({ address, port }: AddressInfo, path: string, languag
 /** Fills the content cache and opens database connections, ahead of the first visitors. */
 export async function warmUpServer(server: Server): Promise<void> {
   const address = server.address() as AddressInfo;
-  await Promise.all(
-    languageSchema.options.flatMap((language) =>
-      START_PATHS.map((path) => requestPath(address, path, language)),
-    ),
-  );
+  // One language at a time, because building a large place list takes much memory.
+  for (const language of languageSchema.options) {
+    await Promise.all(START_PATHS.map((path) => requestPath(address, path, language)));
+  }
 }

@@ -56,35 +56,32 @@ const LISTED_TOUR_PAGE = `
 export type TourRow = TourSummary & Pick<Tour, 'code' | 'polyline'>;
 export type TourStopRow = Omit<TourStop, 'place'> & { placeId: string };
 
-export async function listPublishedTourIds(
+/**
+ * Lists curated tours, oldest first, and then listed educator tours, newest first. The tours in
+ * `unroutedTourIds` have a stale or a provisional route.
+ */
+export async function readTourPage(
   database: Queryable,
   { language, topicId, cursor, limit }: TourListQuery,
-): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
-    database,
-    { name: 'list_published_tour_ids', text: `SELECT id FROM (${LISTED_TOUR_PAGE}) AS tour` },
-    [language, topicId, cursor, limit],
-  );
-  return rows.map(({ id }) => id);
-}
-
-/** Lists curated tours, oldest first, and then listed educator tours, newest first. */
-export async function listPublishedTours(
-  database: Queryable,
-  { language, topicId, cursor, limit }: TourListQuery,
-): Promise<TourPage> {
-  const rows = await queryRows<TourSummary & { sortKey: string }>(
+): Promise<{ page: TourPage; unroutedTourIds: string[] }> {
+  const rows = await queryRows<TourSummary & { sortKey: string; isUnrouted: boolean }>(
     database,
     {
       name: 'list_published_tours',
-      text: `SELECT ${TOUR_SUMMARY_COLUMNS}, tour.sort_key AS "sortKey"
+      text: `SELECT ${TOUR_SUMMARY_COLUMNS}, tour.sort_key AS "sortKey",
+               (SELECT is_route_provisional OR inputs.route_input_hash IS DISTINCT FROM input_hash
+                FROM tours JOIN tour_route_inputs AS inputs ON inputs.tour_id = tours.id
+                WHERE tours.id = tour.id) AS "isUnrouted"
              FROM (${LISTED_TOUR_PAGE}) AS tour ${TOUR_SUMMARY_JOIN}
              ORDER BY tour.sort_key`,
     },
     [language, topicId, cursor, limit + 1],
   );
   const { items, nextCursor } = createPage(rows, limit, ({ sortKey }) => sortKey);
-  return { items: items.map(({ sortKey, ...tour }) => tour), nextCursor };
+  return {
+    page: { items: items.map(({ sortKey, isUnrouted, ...tour }) => tour), nextCursor },
+    unroutedTourIds: items.filter(({ isUnrouted }) => isUnrouted).map(({ id }) => id),
+  };
 }
 
 export function findPublishedTourRow(

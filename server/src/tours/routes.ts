@@ -5,7 +5,7 @@ import { getClientAddress } from '../http/clientAddress.js';
 import { defineOperation } from '../http/operation.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { resolveTourCode } from './codeLookup.js';
-import { listPublishedTourIds, listPublishedTours } from './queries.js';
+import { readTourPage } from './queries.js';
 import { refreshTourRoutes } from './routeRefresh.js';
 import { tourCodeSchema, tourListQuerySchema, tourPageSchema, tourSchema } from './schemas.js';
 
@@ -20,8 +20,10 @@ const listTours = defineOperation({
   // Educators' tours are outside the content version, so the content cache cannot hold this list.
   handle: ({ query }, context) =>
     shareRead(context.pool, ['list_tours', query], async () => {
-      await refreshTourRoutes(context, await listPublishedTourIds(context.pool, query));
-      return listPublishedTours(context.pool, query);
+      const { page, unroutedTourIds } = await readTourPage(context.pool, query);
+      if (unroutedTourIds.length === 0) return page;
+      await refreshTourRoutes(context, unroutedTourIds);
+      return (await readTourPage(context.pool, query)).page;
     }),
 });
 
