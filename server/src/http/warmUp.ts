@@ -3,18 +3,15 @@ import { get, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { finished } from 'node:stream/promises';
 
-import { languageSchema, type Language } from './language.js';
-
 /** What the app requests when it opens. */
 const START_PATHS = ['/city', '/topics', '/places', '/tours', '/historical-maps'];
 const TIMEOUT_MS = 5000;
 
-async function requestPath({ address, port }: AddressInfo, path: string, language: Language) {
+async function requestPath({ address, port }: AddressInfo, path: string) {
   const request = get({
     host: address,
     port,
     path,
-    headers: { 'Accept-Language': language },
     agent: false,
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
@@ -22,11 +19,8 @@ async function requestPath({ address, port }: AddressInfo, path: string, languag
   await finished(response.resume());
 }
 
-/** Fills the content cache and opens database connections, ahead of the first visitors. */
+/** Fills the content cache in German and opens database connections, ahead of the first visitors. */
 export async function warmUpServer(server: Server): Promise<void> {
   const address = server.address() as AddressInfo;
-  // One language at a time, because building a large place list takes much memory.
-  for (const language of languageSchema.options) {
-    await Promise.all(START_PATHS.map((path) => requestPath(address, path, language)));
-  }
+  await Promise.all(START_PATHS.map((path) => requestPath(address, path)));
 }

@@ -13,6 +13,8 @@ const WORKER_URL = new URL(`./workerMain${extname(import.meta.url)}`, import.met
 const WORKER_TIMEOUT_MS = 60_000;
 const MAX_IN_PROCESS_BYTES = 64 * 1024;
 const HEAP_LIMIT_MB = 256;
+// V8 reserves three times this size for new objects, and its default is 16 MB.
+const SEMI_SPACE_MB = 4;
 
 /**
  * Spreadsheet libraries block the event loop and allocate whatever a file declares. A child
@@ -20,7 +22,11 @@ const HEAP_LIMIT_MB = 256;
  */
 function forkWorker(request: WorkerRequest): Promise<BatchedPlaceTable> {
   const worker = fork(WORKER_URL, {
-    execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`],
+    execArgv: [
+      ...process.execArgv,
+      `--max-old-space-size=${HEAP_LIMIT_MB}`,
+      `--max-semi-space-size=${SEMI_SPACE_MB}`,
+    ],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     timeout: WORKER_TIMEOUT_MS,
