@@ -31,6 +31,11 @@ export default defineConfig({
   fullyParallel: true,
   // Editors' changes show on every device, so workers cannot share a server.
   workers: hasRunningApi ? 1 : Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  projects: [
+    // Each worker that opens scenes creates their sample content first, so only one does.
+    { name: 'screens', testMatch: 'screens.spec.ts', workers: 1 },
+    { name: 'flows', testIgnore: 'screens.spec.ts' },
+  ],
   globalSetup: hasRunningApi ? undefined : require.resolve('./support/startServers'),
   timeout: 120_000,
   expect: { timeout: 20_000 },

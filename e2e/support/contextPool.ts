@@ -25,8 +25,10 @@ export async function releaseContext(page: Page): Promise<void> {
   const context = page.context();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await context.unrouteAll({ behavior: 'ignoreErrors' });
-  const idlePage = context.pages().find((other) => other !== page) ?? (await context.newPage());
-  await idlePage.goto(IDLE_PATH);
+  if (context.pages().length === 1) {
+    const idlePage = await context.newPage();
+    await idlePage.goto(IDLE_PATH);
+  }
   await page.close();
   idleContexts.add(context);
 }
