@@ -4,7 +4,11 @@ import type { LocationFix } from '@/types/geo';
 
 /** `unknown` lasts until the first permission check answers. */
 export type LocationAvailability =
-  'unknown' | 'undetermined' | 'denied' | 'services-off' | 'available';
+  | 'unknown'
+  | 'undetermined'
+  | 'denied'
+  | 'services-off'
+  | 'available';
 
 export interface LocationState {
   availability: LocationAvailability;

@@ -11,7 +11,9 @@ import { joinLabels } from '@/utils/joinLabels';
 import { ChangedValues } from './ChangedValues';
 
 export type ReportEntry =
-  ImportProblem | ImportReport['changes'][number] | ImportReport['geocodedRows'][number];
+  | ImportProblem
+  | ImportReport['changes'][number]
+  | ImportReport['geocodedRows'][number];
 
 export const OUTCOME_COLORS = {
   created: 'success',

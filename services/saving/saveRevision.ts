@@ -22,7 +22,8 @@ interface SaveRequest<Stored, Response> {
 }
 
 export type SaveResult<Stored, Response = unknown> =
-  { hasConflict: false; response: Response } | { hasConflict: true; stored: Stored };
+  | { hasConflict: false; response: Response }
+  | { hasConflict: true; stored: Stored };
 
 /**
  * Saves a record that has a revision, and can be repeated after any failure: unchanged content

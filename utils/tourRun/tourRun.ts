@@ -9,7 +9,13 @@ export interface Playback extends ResumePoint {
   itemId: string | null;
   /** `pausedExternally` is a pause from the lock screen, or from disconnected headphones. */
   status:
-    'idle' | 'audible' | 'pausedByUser' | 'pausedByCall' | 'pausedExternally' | 'ended' | 'failed';
+    | 'idle'
+    | 'audible'
+    | 'pausedByUser'
+    | 'pausedByCall'
+    | 'pausedExternally'
+    | 'ended'
+    | 'failed';
 }
 
 export const IDLE_PLAYBACK: Playback = {
