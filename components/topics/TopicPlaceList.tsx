@@ -8,6 +8,7 @@ import { PlaceRow } from '@/components/places/PlaceRow';
 import { DeferredList } from '@/components/ui/DeferredList';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
+import { STACK_HEADER_HEIGHT } from '@/components/ui/StackHeader';
 import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
 import { useTopicPlaces } from '@/hooks/topics/useTopicPlaces';
@@ -23,7 +24,6 @@ interface TopicPlaceListProps extends Pick<ScrollViewProps, 'onScroll' | 'scroll
   header: ReactNode;
 }
 
-const STACK_HEADER_HEIGHT = 68;
 const MIN_ROW_HEIGHT = 89;
 const FILTER_HEIGHT = 160;
 
