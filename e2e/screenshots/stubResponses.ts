@@ -1,12 +1,17 @@
 import type { Page, Route } from '@playwright/test';
 
 import { LIMITS } from '@/server/src/limits';
+import type { ApiErrorCode } from '@/services/api/ApiError';
 
 import { API_URL } from '../support/settings';
 import type { ResponseStub, Scene } from './catalog/types';
 import type { SampleContent } from './sampleContent';
 
-const ERROR_CODES: Record<number, string> = { 401: 'unauthenticated', 404: 'not_found' };
+/** The app takes a 404 without the resource's code for a proxy's, and keeps its copy. */
+function getErrorCode(status: number, url: string): ApiErrorCode {
+  if (status === 404) return url.includes('/tours/') ? 'tour_not_found' : 'place_not_found';
+  return status === 401 ? 'unauthenticated' : 'internal_error';
+}
 
 const createText = (length: number) =>
   'Versammlungsort der Arbeiterbildungsvereine und Nationalversammlungsabgeordneten in Sachsenhausen '
@@ -51,7 +56,7 @@ async function fulfillWithStub(route: Route, stub: ResponseStub, content: Sample
   if (stub === 'pending') return;
   if (typeof stub === 'function') return route.fulfill({ json: stub(content) });
   if (typeof stub !== 'number') return route.fulfill({ json: stub });
-  const code = ERROR_CODES[stub] ?? 'internal_error';
+  const code = getErrorCode(stub, route.request().url());
   await route.fulfill({ status: stub, json: { code, message: `Stubbed status ${stub}` } });
 }
 

@@ -26,7 +26,7 @@ export const ACCOUNT_SCREENS: Screen[] = [
       offline: { account: 'editor', isOffline: true },
       deleted: { account: 'contributor', act: restartAfterRemoteDeletion },
       'easy-language': { act: ({ press, t }) => press(t('account.easyLanguageIntroduction')) },
-      language: { act: ({ press, t }) => press(t('account.language')) },
+      language: { act: ({ press, t }) => press(new RegExp(`^${t('account.language')}`)) },
       'display-name': {
         account: 'contributor',
         act: ({ content, press }) => press(content.sessions.contributor.user.email),

@@ -42,7 +42,7 @@ async function switchLanguageOffline({ content, device, page, press, t }: Action
   const otherLanguage = getOtherLanguage(content.tour.language);
   await device.goOffline();
   await page.evaluate(() => window.router.replace('/account'));
-  await press(t('account.language'));
+  await press(new RegExp(`^${t('account.language')}`));
   await page.getByRole('radio', { name: t(`common.languageNames.${otherLanguage}`) }).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await page.evaluate(() => window.router.replace('/tours'));
