@@ -1,5 +1,5 @@
 import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { DeferredMount } from '@/components/ui/DeferredMount';
 import { getPagingProps } from '@/components/ui/getPagingProps';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overline } from '@/components/ui/Overline';
-import { QueryView } from '@/components/ui/QueryView';
+import { QueryView, type QueryViewProps } from '@/components/ui/QueryView';
 import { RestorableList } from '@/components/ui/RestorableList';
 import { StatusView } from '@/components/ui/StatusView';
 import { SCREEN_PADDING, SPACING } from '@/config/theme';
@@ -33,11 +33,12 @@ interface SearchListProps {
 
 const renderPadded = (state: ReactNode) => <View style={styles.list}>{state}</View>;
 
-function ListFrame({
-  title,
-  search,
-  children,
-}: PropsWithChildren<{ title: string; search: SearchSession }>) {
+interface ListFrameProps<Data> extends Pick<QueryViewProps<Data>, 'query' | 'children'> {
+  title: string;
+  search: SearchSession;
+}
+
+function ListFrame<Data>({ title, search, query, children }: ListFrameProps<Data>) {
   const { t } = useTranslation();
   useAnnouncement(title);
   return (
@@ -53,7 +54,9 @@ function ListFrame({
         </Overline>
       </View>
       <View style={styles.expanded}>
-        <DeferredMount>{children}</DeferredMount>
+        <QueryView query={query} renderFrame={renderPadded}>
+          {(data) => <DeferredMount>{children(data)}</DeferredMount>}
+        </QueryView>
       </View>
     </>
   );
@@ -105,17 +108,15 @@ export function AllMatchesList({
       ? t('search.places')
       : t('search.placeCount', { count, formattedCount: formatNumber(count) });
   return (
-    <ListFrame title={title} search={listProps.search}>
-      <QueryView query={query} renderFrame={renderPadded}>
-        {({ hits }) => (
-          <HitList
-            {...listProps}
-            {...getPagingProps(query)}
-            data={hits}
-            ListHeaderComponent={<MatchActions text={text} onShowOnMap={onShowOnMap} />}
-          />
-        )}
-      </QueryView>
+    <ListFrame title={title} search={listProps.search} query={query}>
+      {({ hits }) => (
+        <HitList
+          {...listProps}
+          {...getPagingProps(query)}
+          data={hits}
+          ListHeaderComponent={<MatchActions text={text} onShowOnMap={onShowOnMap} />}
+        />
+      )}
     </ListFrame>
   );
 }
@@ -137,22 +138,20 @@ export function NearAddressList({ origin, ...listProps }: SearchListProps & { or
   const query = usePlaces({ refetchOnMount: false });
   const values = { name: origin.title, distance: useFormatters().formatDistance(NEAR_RADIUS_M) };
   return (
-    <ListFrame title={t('search.near', values)} search={listProps.search}>
-      <QueryView query={query} renderFrame={renderPadded}>
-        {(places) => (
-          <HitList
-            {...listProps}
-            data={listHitsNear(origin, places)}
-            ListEmptyComponent={
-              <StatusView
-                icon="location-outline"
-                title={t('search.nearEmptyTitle')}
-                message={t('search.nearEmpty')}
-              />
-            }
-          />
-        )}
-      </QueryView>
+    <ListFrame title={t('search.near', values)} search={listProps.search} query={query}>
+      {(places) => (
+        <HitList
+          {...listProps}
+          data={listHitsNear(origin, places)}
+          ListEmptyComponent={
+            <StatusView
+              icon="location-outline"
+              title={t('search.nearEmptyTitle')}
+              message={t('search.nearEmpty')}
+            />
+          }
+        />
+      )}
     </ListFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type MockAdapter from 'axios-mock-adapter';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { create } from 'zustand';
 
 import { CITY_CENTER, createPlace } from '@/test/fixtures';
 import { getMapProps, panMapTo } from '@/test/mapView';
@@ -8,6 +9,12 @@ import { pressButton, renderApp } from '@/test/renderApp';
 import type { Place, SearchHit } from '@/types/api';
 import type { PlaceFilter } from '@/types/placeFilter';
 import { calculateDistanceM, offsetCoordinate } from '@/utils/geometry';
+
+// `act` flushes every transition, whereas on a phone a response can arrive before one.
+const mockUseCanMount = create(() => true);
+jest.mock('@/hooks/useDeferredMount', () => ({ useDeferredMount: () => mockUseCanMount() }));
+
+beforeEach(() => mockUseCanMount.setState(true));
 
 const PEOPLE = ['A', 'B', 'C', 'D', 'E', 'F', 'G'].map((initial, index) =>
   createPlace({
@@ -122,6 +129,15 @@ describe('with more matches than it shows', () => {
     await pressButton('Show all 7');
     fireEvent(await screen.findByText('F. Muster'), 'endReached');
     expect(await screen.findByText('G. Muster')).toBeOnTheScreen();
+  });
+
+  it('shows an error that arrives before their list has mounted', async () => {
+    await searchFor('muster', { mockSearch: (api) => api.onGet('/search/places').reply(500) });
+    act(() => mockUseCanMount.setState(false));
+    await pressButton('Show all');
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    act(() => mockUseCanMount.setState(true));
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   it('draws only them on the map', async () => {

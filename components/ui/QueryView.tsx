@@ -5,7 +5,7 @@ import { isNotFoundError } from '@/services/api/ApiError';
 import { LoadingPlaceholder, type PlaceholderShape } from './LoadingPlaceholder';
 import { QueryError, type QueryErrorProps } from './QueryError';
 
-interface QueryViewProps<Data> extends Pick<QueryErrorProps, 'notFound'> {
+export interface QueryViewProps<Data> extends Pick<QueryErrorProps, 'notFound'> {
   query: { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> };
   shape?: PlaceholderShape;
   /** Wraps the loading and error states, for content that brings its own scaffold or padding. */
@@ -13,7 +13,10 @@ interface QueryViewProps<Data> extends Pick<QueryErrorProps, 'notFound'> {
   children: (data: Data) => ReactNode;
 }
 
-/** Keeps showing cached data when a refresh fails, unless the server says that it is gone. */
+/**
+ * Keeps showing cached data when a refresh fails, unless the server says that it is gone. Mount it
+ * with the hook that returns `query`, since that hook ignores an `error` that nothing has read yet.
+ */
 export function QueryView<Data>({
   query,
   shape,
