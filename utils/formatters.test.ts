@@ -36,6 +36,7 @@ test.each([
 });
 
 test.each([
+  [120, '1 kB'],
   [840_000, '840 kB'],
   [6_240_000, '6.2 MB'],
 ])('formats %i bytes as %s', (byteCount, expected) => {

@@ -51,8 +51,8 @@ export function createFormatters(language: Language) {
   }
 
   function formatBytes(byteCount: number): string {
-    return byteCount < 999_500
-      ? joinUnit(integerFormat.format(byteCount / 1000), 'kB')
+    return byteCount <= 999_000
+      ? joinUnit(integerFormat.format(Math.ceil(byteCount / 1000)), 'kB')
       : joinUnit(decimalFormat.format(byteCount / 1_000_000), 'MB');
   }
 
