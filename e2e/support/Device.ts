@@ -9,7 +9,7 @@ import type { Schemas } from '@/types/api';
 import type { Camera, Coordinate } from '@/types/geo';
 import type { Language } from '@/types/language';
 
-import { acquireContext, releaseContext } from './contextPool';
+import { acquireContext, closeIdlePage, releaseContext } from './contextPool';
 import { delayRepeatedClicks } from './delayRepeatedClicks';
 import { API_URL, PREVIEW_URL } from './settings';
 
@@ -106,6 +106,7 @@ export class Device {
   async launch(path: string): Promise<void> {
     await this.page.goto(path);
     await this.page.waitForFunction(() => 'simulator' in window);
+    await closeIdlePage(this.page);
   }
 
   async close(): Promise<void> {

@@ -20,15 +20,18 @@ export async function acquireContext(browser: Browser, options: BrowserContextOp
   return context;
 }
 
-/** Closes `page`, and keeps its context for the next call of `acquireContext`. */
-export async function releaseContext(page: Page): Promise<void> {
-  const context = page.context();
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await context.unrouteAll({ behavior: 'ignoreErrors' });
-  if (context.pages().length === 1) {
-    const idlePage = await context.newPage();
-    await idlePage.goto(IDLE_PATH);
+/** Closes the idle page. Once `page` has loaded the preview, it keeps the renderer running. */
+export async function closeIdlePage(page: Page): Promise<void> {
+  for (const otherPage of page.context().pages()) {
+    if (otherPage !== page) await otherPage.close();
   }
-  await page.close();
-  idleContexts.add(context);
+}
+
+/** Makes `page` the idle page, and keeps its context for the next call of `acquireContext`. */
+export async function releaseContext(page: Page): Promise<void> {
+  // The app stops first, so that no request passes that a route has blocked.
+  await page.goto(IDLE_PATH);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+  idleContexts.add(page.context());
 }

@@ -15,7 +15,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  async openApp({ browser }, provide) {
+  async openApp({ browser }, provide, testInfo) {
     const devices: Device[] = [];
     await provide(async (path, options = {}) => {
       const device = await Device.create(browser, options);
@@ -23,7 +23,11 @@ export const test = base.extend<Fixtures>({
       await device.launch(path);
       return device;
     });
-    await Promise.all(devices.map((device) => device.close()));
+    // Playwright reports a failed test's page when its context closes.
+    const hasFailed = testInfo.status !== testInfo.expectedStatus;
+    await Promise.all(
+      devices.map((device) => (hasFailed ? device.page.context().close() : device.close())),
+    );
     expect(devices.flatMap(({ pageErrors }) => pageErrors)).toEqual([]);
   },
 
